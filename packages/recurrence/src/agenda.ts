@@ -1,0 +1,53 @@
+import type { IsoDate } from "./iso-date";
+import { occurrencesBetween, occursOn } from "./occurrences";
+import type { Holidays, Schedule } from "./rule";
+
+/** The types that go out on a date, in the order given. */
+export function dueOn<T extends Schedule>(
+  types: readonly T[],
+  date: IsoDate,
+  holidays: Holidays,
+): T[] {
+  return types.filter((type) => occursOn(type, date, holidays));
+}
+
+/** `dueOn` for a whole range at once. Dates with nothing due have no entry. */
+export function dueBetween<T extends Schedule>(
+  types: readonly T[],
+  from: IsoDate,
+  to: IsoDate,
+  holidays: Holidays,
+): Map<IsoDate, T[]> {
+  const agenda = new Map<IsoDate, T[]>();
+  for (const type of types) {
+    for (const date of occurrencesBetween(type, from, to, holidays)) {
+      const due = agenda.get(date);
+      if (due) due.push(type);
+      else agenda.set(date, [type]);
+    }
+  }
+  return agenda;
+}
+
+export type Reminder = {
+  date: IsoDate;
+  garbageTypeIds: string[];
+  /** The names joined by "・". Empty when nothing is due: the device words that itself. */
+  body: string;
+};
+
+/** A day's reminder, or null when none is to be sent. Phone and backend both decide here. */
+export function reminderOn(
+  types: readonly (Schedule & { id: string; name: string })[],
+  date: IsoDate,
+  holidays: Holidays,
+  { remindWhenEmpty }: { remindWhenEmpty: boolean },
+): Reminder | null {
+  const due = dueOn(types, date, holidays);
+  if (due.length === 0 && !remindWhenEmpty) return null;
+  return {
+    date,
+    garbageTypeIds: due.map(({ id }) => id),
+    body: due.map(({ name }) => name).join("・"),
+  };
+}

@@ -1,0 +1,59 @@
+import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { getDay } from "date-fns/getDay";
+import { isExists } from "date-fns/isExists";
+
+/** "YYYY-MM-DD": a calendar day, with no time or zone. Such strings sort in date order. */
+export type IsoDate = string;
+
+const ISO_DATE = /^\d{4}-\d{2}-\d{2}$/;
+
+export const yearOf = (date: IsoDate): number => Number(date.slice(0, 4));
+/** 1 is January. */
+export const monthNumberOf = (date: IsoDate): number => Number(date.slice(5, 7));
+export const dayOf = (date: IsoDate): number => Number(date.slice(8, 10));
+
+export function isIsoDate(text: string): boolean {
+  return ISO_DATE.test(text) && isExists(yearOf(text), monthNumberOf(text) - 1, dayOf(text));
+}
+
+export function assertIsoDate(text: string): void {
+  if (!isIsoDate(text)) {
+    throw new RangeError(`Expected a real date as YYYY-MM-DD, got ${JSON.stringify(text)}`);
+  }
+}
+
+/** The day at noon on the device's clock, an hour that no clock change skips or repeats. */
+export function toLocalNoon(date: IsoDate): Date {
+  assertIsoDate(date);
+  return new Date(yearOf(date), monthNumberOf(date) - 1, dayOf(date), 12);
+}
+
+export function isoDate(year: number, monthNumber: number, day: number): IsoDate {
+  const pad = (value: number, width: number): string => String(value).padStart(width, "0");
+  return `${pad(year, 4)}-${pad(monthNumber, 2)}-${pad(day, 2)}`;
+}
+
+/** The day that a device-local `Date` shows, such as one from a date picker. */
+export function fromLocalDate(date: Date): IsoDate {
+  return isoDate(date.getFullYear(), date.getMonth() + 1, date.getDate());
+}
+
+export function plusDays(date: IsoDate, days: number): IsoDate {
+  return fromLocalDate(addDays(toLocalNoon(date), days));
+}
+
+/** Negative when `to` comes before `from`. */
+export function daysFrom(from: IsoDate, to: IsoDate): number {
+  return differenceInCalendarDays(toLocalNoon(to), toLocalNoon(from));
+}
+
+/** 0 is Sunday. */
+export function weekdayOf(date: IsoDate): number {
+  return getDay(toLocalNoon(date));
+}
+
+/** The first date on or after `date` that falls on `weekday`. */
+export function weekdayOnOrAfter(date: IsoDate, weekday: number): IsoDate {
+  return plusDays(date, (weekday - weekdayOf(date) + 7) % 7);
+}
