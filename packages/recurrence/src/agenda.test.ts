@@ -11,7 +11,11 @@ const on = (date, remindWhenEmpty = false) =>
   reminderOn(types, date, new Set(["2027-01-11"]), { remindWhenEmpty });
 
 test("a reminder joins the day's names in order, without those skipped for a holiday", () => {
-  expect(on("2027-01-04")).toEqual({ date: "2027-01-04", garbageTypeIds: ["a", "b"], body: "Plastic・Cans" });
+  expect(on("2027-01-04")).toEqual({
+    date: "2027-01-04",
+    garbageTypeIds: ["a", "b"],
+    body: "Plastic・Cans",
+  });
   expect(on("2027-01-11").body).toBe("Cans");
 });
 

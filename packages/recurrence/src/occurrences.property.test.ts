@@ -15,7 +15,10 @@ const weekday = fc.nat(6);
 const ruleNear = (start) =>
   fc.oneof(
     fc.record({ kind: fc.constant("weekly"), weekdays: some(weekday) }),
-    fc.record({ kind: fc.constant("monthlyDate"), monthDays: some(fc.integer({ min: 1, max: 31 })) }),
+    fc.record({
+      kind: fc.constant("monthlyDate"),
+      monthDays: some(fc.integer({ min: 1, max: 31 })),
+    }),
     fc.record({
       kind: fc.constant("nthWeekday"),
       nthPairs: some(fc.record({ n: fc.integer({ min: 1, max: 5 }), weekday })),

@@ -9,8 +9,10 @@ const weekly = (...weekdays) => ({ kind: "weekly", weekdays });
 const monthly = (...monthDays) => ({ kind: "monthlyDate", monthDays });
 const nth = (weekday, ...ns) => ({ kind: "nthWeekday", nthPairs: ns.map((n) => ({ n, weekday })) });
 const biweekly = (weekday, anchorDate) => ({ kind: "biweekly", weekdays: [weekday], anchorDate });
-const next = (s, from, count, holidays = NONE) => nextOccurrences(s, from, count, holidays).join(" ");
-const between = (s, from, to, holidays = NONE) => occurrencesBetween(s, from, to, holidays).join(" ");
+const next = (s, from, count, holidays = NONE) =>
+  nextOccurrences(s, from, count, holidays).join(" ");
+const between = (s, from, to, holidays = NONE) =>
+  occurrencesBetween(s, from, to, holidays).join(" ");
 
 describe("weekly", () => {
   test("includes the day of asking and crosses the year", () => {
@@ -36,7 +38,9 @@ describe("monthly date", () => {
 
 describe("Nth weekday", () => {
   test("gives the 8th and 22nd in a month that starts on that weekday", () => {
-    expect(between(schedule(nth(3, 2, 4)), "2027-09-01", "2027-09-30")).toBe("2027-09-08 2027-09-22");
+    expect(between(schedule(nth(3, 2, 4)), "2027-09-01", "2027-09-30")).toBe(
+      "2027-09-08 2027-09-22",
+    );
   });
 
   test("counts by day of the month, not by row of the grid", () => {
@@ -70,7 +74,9 @@ describe("biweekly", () => {
   });
 
   test("starts at its anchor, however far ahead", () => {
-    expect(next(schedule(biweekly(4, "2099-12-31")), "2027-01-01", 2)).toBe("2099-12-31 2100-01-14");
+    expect(next(schedule(biweekly(4, "2099-12-31")), "2027-01-01", 2)).toBe(
+      "2099-12-31 2100-01-14",
+    );
     expect(occursOn(schedule(biweekly(4, "2027-01-21")), "2027-01-07", NONE)).toBe(false);
   });
 });
@@ -112,7 +118,10 @@ describe("queries", () => {
     expect(next(schedule(weekly(), monthly(32)), "2027-01-01", 5)).toBe("");
   });
 
-  test.each(["2027-02-30", "2027-1-5", "2027-01-05T00:00:00Z", ""])("refuse the date %j", (date) => {
-    expect(() => occursOn(schedule(weekly(1)), date, NONE)).toThrow(/real date as YYYY-MM-DD/);
-  });
+  test.each(["2027-02-30", "2027-1-5", "2027-01-05T00:00:00Z", ""])(
+    "refuse the date %j",
+    (date) => {
+      expect(() => occursOn(schedule(weekly(1)), date, NONE)).toThrow(/real date as YYYY-MM-DD/);
+    },
+  );
 });

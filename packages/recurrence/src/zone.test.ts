@@ -13,7 +13,11 @@ const CHANGES = ["2027-03-13", "2027-03-27", "2027-04-03", "2027-09-04", "2027-1
 test.each(["Asia/Tokyo", "UTC", "America/Santiago", "America/Los_Angeles", "Asia/Kathmandu"])(
   "the wall clock in %s is right around every clock change",
   (timeZone) => {
-    const oracle = new Intl.DateTimeFormat("sv-SE", { timeZone, dateStyle: "short", timeStyle: "short" });
+    const oracle = new Intl.DateTimeFormat("sv-SE", {
+      timeZone,
+      dateStyle: "short",
+      timeStyle: "short",
+    });
     for (const day of CHANGES) {
       for (let halfHours = 0; halfHours < 96; halfHours++) {
         const instant = new Date(Date.parse(day) + halfHours * 1_800_000);
@@ -25,7 +29,13 @@ test.each(["Asia/Tokyo", "UTC", "America/Santiago", "America/Los_Angeles", "Asia
 );
 
 test("a household time is one instant, also where the device's clock skips it", () => {
-  expect(instantIn("Asia/Tokyo", "2027-03-14", "02:30").toISOString()).toBe("2027-03-13T17:30:00.000Z");
-  expect(instantIn("Asia/Tokyo", "2027-09-05", "00:00").toISOString()).toBe("2027-09-04T15:00:00.000Z");
-  expect(instantIn("Europe/Paris", "2027-07-01", "07:00").toISOString()).toBe("2027-07-01T05:00:00.000Z");
+  expect(instantIn("Asia/Tokyo", "2027-03-14", "02:30").toISOString()).toBe(
+    "2027-03-13T17:30:00.000Z",
+  );
+  expect(instantIn("Asia/Tokyo", "2027-09-05", "00:00").toISOString()).toBe(
+    "2027-09-04T15:00:00.000Z",
+  );
+  expect(instantIn("Europe/Paris", "2027-07-01", "07:00").toISOString()).toBe(
+    "2027-07-01T05:00:00.000Z",
+  );
 });

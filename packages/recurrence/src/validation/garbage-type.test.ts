@@ -4,7 +4,13 @@ import { TYPE_COLORS, fieldErrorsOf, garbageTypeSchema } from "..";
 
 const weekly = { kind: "weekly", weekdays: [1] };
 const parse = (fields) =>
-  garbageTypeSchema.safeParse({ name: "Cans", color: TYPE_COLORS[0], skipHolidays: false, rules: [weekly], ...fields });
+  garbageTypeSchema.safeParse({
+    name: "Cans",
+    color: TYPE_COLORS[0],
+    skipHolidays: false,
+    rules: [weekly],
+    ...fields,
+  });
 const rule = (fields) => ({ rules: [fields] });
 const biweekly = (weekdays, anchorDate) => rule({ kind: "biweekly", weekdays, anchorDate });
 
@@ -27,7 +33,11 @@ test.each([
   ["rules.0.monthDays.1", "out_of_range", rule({ kind: "monthlyDate", monthDays: [1, 32] })],
   ["rules.0.monthDays.0", "invalid", rule({ kind: "monthlyDate", monthDays: [2.5] })],
   ["rules.0.nthPairs", "required", rule({ kind: "nthWeekday", nthPairs: [] })],
-  ["rules.0.nthPairs.0.n", "out_of_range", rule({ kind: "nthWeekday", nthPairs: [{ n: 6, weekday: 1 }] })],
+  [
+    "rules.0.nthPairs.0.n",
+    "out_of_range",
+    rule({ kind: "nthWeekday", nthPairs: [{ n: 6, weekday: 1 }] }),
+  ],
   ["rules.0.weekdays", "required", biweekly([], "2027-01-05")],
   ["rules.0.weekdays", "too_many", biweekly([2, 3], "2027-01-05")],
   ["rules.0.anchorDate", "required", biweekly([2], "")],

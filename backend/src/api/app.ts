@@ -1,0 +1,90 @@
+import { OpenAPIHono } from "@hono/zod-openapi";
+import { Hono, type MiddlewareHandler } from "hono";
+import { bodyLimit } from "hono/body-limit";
+import { routePath } from "hono/route";
+import type { Logger } from "pino";
+
+import { type Context, toIso } from "../services/context";
+import { Refusal } from "../services/refusal";
+import type { Identify } from "../services/sessions";
+import { errorHandler, invalidRequest, refusalReply } from "./errors";
+import { type ApiEnv, type GuardOptions, createGuards } from "./guards";
+import { MAX_BODY_BYTES } from "./limits";
+import type { Api } from "./route-parts";
+import { addAccountRoutes } from "./routes/account";
+import { addTypeRoutes } from "./routes/garbage-types";
+import { addHouseholdRoutes } from "./routes/households";
+import { addPublicRoutes } from "./routes/public";
+import { type ReminderDelivery, addReminderRoutes } from "./routes/reminders";
+import { addVoiceRoutes } from "./routes/voice";
+import { createWebApp } from "./web-app";
+
+const BASE_PATH = "/api/v1";
+
+type AppOptions = GuardOptions & {
+  log: Logger;
+  identify: Identify;
+  reminders: ReminderDelivery;
+  webRoot: string | undefined;
+};
+
+/** Sets the headers of every API reply, and logs the route's pattern: never its values. */
+function stampAndLog(ctx: Context, log: Logger): MiddlewareHandler<ApiEnv> {
+  return async (c, next) => {
+    const started = performance.now();
+    c.env.outgoing.setHeader("Cache-Control", "no-store");
+    c.env.outgoing.setHeader("X-Content-Type-Options", "nosniff");
+    // Devices correct their edit stamps by this. The Date header has only whole seconds.
+    c.env.outgoing.setHeader("Server-Time", toIso(ctx.now()));
+    await next();
+    const { method } = c.req;
+    const { status } = c.res;
+    const level = method === "GET" && status < 400 ? "debug" : "info";
+    if (!log.isLevelEnabled(level)) return;
+    log[level](
+      { method, route: routePath(c), status, ms: Math.round(performance.now() - started) },
+      "request",
+    );
+  };
+}
+
+function createApi(ctx: Context, options: AppOptions): Api {
+  const api: Api = new OpenAPIHono({
+    defaultHook: (result) => {
+      if (!result.success) throw invalidRequest(result.error);
+    },
+  });
+  api.use(stampAndLog(ctx, options.log));
+  api.on(["POST", "PUT", "PATCH"], "*", bodyLimit({ maxSize: MAX_BODY_BYTES }));
+
+  const guards = createGuards(ctx, options);
+  addPublicRoutes(api, ctx, guards);
+  addAccountRoutes(api, ctx, guards, options.identify);
+  addHouseholdRoutes(api, ctx, guards);
+  addTypeRoutes(api, ctx, guards);
+  addReminderRoutes(api, ctx, guards, options.reminders);
+  addVoiceRoutes(api, ctx, guards);
+
+  for (const scheme of ["session", "skillSecret"]) {
+    api.openAPIRegistry.registerComponent("securitySchemes", scheme, {
+      type: "http",
+      scheme: "bearer",
+    });
+  }
+  const document = api.getOpenAPI31Document({
+    openapi: "3.1.0",
+    info: { title: "Garbage Collection Schedule", version: "1" },
+    servers: [{ url: BASE_PATH }],
+  });
+  api.get("/openapi.json", guards.anyone.middleware, (c) => c.json(document));
+  return api;
+}
+
+export function createApp(ctx: Context, options: AppOptions): Hono<ApiEnv> {
+  const app = new Hono<ApiEnv>()
+    .onError(errorHandler(options.log))
+    .notFound((c) => refusalReply(c, new Refusal("not_found")))
+    .route(BASE_PATH, createApi(ctx, options))
+    .all("/api/*", (c) => c.notFound());
+  return options.webRoot ? app.route("/", createWebApp(options.webRoot)) : app;
+}

@@ -1,0 +1,52 @@
+import { fieldErrorsOf } from "@garbage/recurrence";
+import type { Context, ErrorHandler } from "hono";
+import { HTTPException } from "hono/http-exception";
+import type { ContentfulStatusCode } from "hono/utils/http-status";
+import type { Logger } from "pino";
+import type { ZodError } from "zod";
+
+import { Refusal, type RefusalCode } from "../services/refusal";
+import { MAX_BODY_BYTES } from "./limits";
+
+const STATUS: Record<RefusalCode, ContentfulStatusCode> = {
+  unauthenticated: 401,
+  unknown_key: 401,
+  not_member: 403,
+  not_owner: 403,
+  not_found: 404,
+  already_in_household: 409,
+  owner_cannot_leave: 409,
+  invalid: 422,
+  code_not_valid: 422,
+  type_limit: 422,
+  rate_limited: 429,
+};
+
+/** What Hono refuses before a route sees the request. */
+const UNREADABLE: Record<number, { code: string; message: string }> = {
+  400: { code: "malformed_json", message: "The body is not valid JSON" },
+  413: { code: "too_large", message: `The body is larger than ${MAX_BODY_BYTES} bytes` },
+  415: { code: "not_json", message: "Send the body with Content-Type: application/json" },
+};
+
+export function invalidRequest(error: ZodError): Refusal {
+  const fields = fieldErrorsOf(error).slice(0, 20);
+  const causes = fields.map(({ path, code }) => `${path || "body"}: ${code}`);
+  return new Refusal("invalid", { message: `Not valid (${causes.join(", ")})`, fields });
+}
+
+export function refusalReply(c: Context, { code, message, details }: Refusal): Response {
+  if (details.retryAfterSeconds) c.header("Retry-After", String(details.retryAfterSeconds));
+  return c.json({ code, message, fields: details.fields }, STATUS[code]);
+}
+
+export function errorHandler(log: Logger): ErrorHandler {
+  return (error, c) => {
+    if (error instanceof Refusal) return refusalReply(c, error);
+    if (error instanceof HTTPException && error.status in UNREADABLE) {
+      return c.json(UNREADABLE[error.status], error.status);
+    }
+    log.error({ err: error }, "request failed");
+    return c.json({ code: "internal", message: "The server failed. Try again" }, 500);
+  };
+}

@@ -1,0 +1,80 @@
+import { timingSafeEqual } from "node:crypto";
+
+import type { HttpBindings } from "@hono/node-server";
+import type { Context as HonoContext, MiddlewareHandler } from "hono";
+
+import { Allowance } from "../services/allowance";
+import { type Caller, findCaller } from "../services/callers";
+import type { Context } from "../services/context";
+import { Refusal } from "../services/refusal";
+import { fingerprint } from "../services/secrets";
+import type { Rates } from "./limits";
+
+export type ApiEnv = { Bindings: HttpBindings; Variables: { caller: Caller } };
+
+/** Spread into a route: its middleware, and the matching line of the OpenAPI document. */
+type Guard = { middleware: MiddlewareHandler<ApiEnv>; security: Record<string, string[]>[] };
+
+export type Guards = {
+  anyone: Guard;
+  signingIn: Guard;
+  signedIn: Guard;
+  skill: Guard;
+  allowances: Record<keyof Rates, Allowance>;
+};
+
+export type GuardOptions = { rates: Rates; trustedProxies: number; voiceSkillSecret: string };
+
+function bearerOf(c: HonoContext): string {
+  return /^bearer +(\S+)$/i.exec(c.req.header("authorization") ?? "")?.[1] ?? "";
+}
+
+/** Each trusted proxy appends its peer to X-Forwarded-For. Entries before those are the client's own. */
+function addressOf(c: HonoContext<ApiEnv>, trustedProxies: number): string {
+  const forwarded = c.req.header("x-forwarded-for")?.split(",") ?? [];
+  const hops = [...forwarded, c.env.incoming.socket.remoteAddress ?? ""];
+  return hops[Math.max(0, hops.length - 1 - trustedProxies)]?.trim() ?? "";
+}
+
+export function createGuards(ctx: Context, options: GuardOptions): Guards {
+  const allowances = Object.fromEntries(
+    Object.entries(options.rates).map(([name, rate]) => [name, new Allowance(rate)]),
+  ) as Guards["allowances"];
+  const skillFingerprint = Buffer.from(fingerprint(options.voiceSkillSecret));
+
+  const byAddress = (allowance: Allowance): Guard => ({
+    security: [],
+    middleware: async (c, next) => {
+      await allowance.spend(addressOf(c, options.trustedProxies));
+      await next();
+    },
+  });
+
+  async function turnAway(c: HonoContext<ApiEnv>): Promise<never> {
+    await allowances.anonymous.spend(addressOf(c, options.trustedProxies));
+    throw new Refusal("unauthenticated");
+  }
+
+  return {
+    allowances,
+    anyone: byAddress(allowances.anonymous),
+    signingIn: byAddress(allowances.signIns),
+    signedIn: {
+      security: [{ session: [] }],
+      middleware: async (c, next) => {
+        const caller = (await findCaller(ctx, bearerOf(c))) ?? (await turnAway(c));
+        await allowances.signedIn.spend(caller.userId);
+        c.set("caller", caller);
+        await next();
+      },
+    },
+    skill: {
+      security: [{ skillSecret: [] }],
+      middleware: async (c, next) => {
+        const offered = Buffer.from(fingerprint(bearerOf(c)));
+        if (!timingSafeEqual(offered, skillFingerprint)) await turnAway(c);
+        await next();
+      },
+    },
+  };
+}

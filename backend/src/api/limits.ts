@@ -1,0 +1,20 @@
+import type { Rate } from "../services/allowance";
+
+export const MAX_BODY_BYTES = 16 * 1024;
+
+export const RATES = {
+  /** Per client address. */
+  signIns: { count: 60, seconds: 60 },
+  /** Per client address: public routes, and requests whose token is wrong. */
+  anonymous: { count: 1200, seconds: 60 },
+  /** Per user, or per assistant user on the voice routes. */
+  signedIn: { count: 1200, seconds: 60 },
+  /** Wrong invite codes per user. */
+  inviteGuesses: { count: 10, seconds: 600 },
+  /** Wrong link codes per assistant user. */
+  linkGuesses: { count: 5, seconds: 600 },
+  /** Wrong link codes of all assistant users together, since a code has only six digits. */
+  allLinkGuesses: { count: 100, seconds: 600 },
+} satisfies Record<string, Rate>;
+
+export type Rates = typeof RATES;

@@ -1,0 +1,113 @@
+import { expect, test } from "vitest";
+
+import { SKILL_SECRET } from "../../../test/backend";
+import { backendForTest } from "../../../test/setup";
+
+const signIn = (backend, body) => backend.call("POST", "/auth/session", undefined, body);
+
+test("a key opens the same account again, however it is typed", async () => {
+  const backend = await backendForTest();
+  const owner = await backend.newOwner();
+  const typed = owner.key
+    .toUpperCase()
+    .replace(/..../g, "$&－ ")
+    .replace(/\d/g, (d) => "０１２３４５６７８９"[d]);
+  const { body } = await signIn(backend, { credential: typed, displayName: "Other" });
+  expect(body).toMatchObject({
+    user: { id: owner.id, displayName: "Owner" },
+    householdId: owner.householdId,
+  });
+  expect(body.token).not.toBe(owner.token);
+});
+
+test("a mistyped key opens no account", async () => {
+  const backend = await backendForTest();
+  expect(await signIn(backend, { credential: "a".repeat(32) })).toMatchObject({
+    status: 401,
+    body: { code: "unknown_key" },
+  });
+  expect(await signIn(backend, { credential: "password", displayName: "A" })).toMatchObject({
+    status: 422,
+    body: { fields: [{ path: "credential", code: "invalid" }] },
+  });
+  expect((await backend.dump()).users).toEqual([]);
+});
+
+test("the injected stand-in accepts any credential as one fixed user", async () => {
+  const backend = await backendForTest({ identify: () => "fixed" });
+  const [first, second] = [
+    await backend.signUp("Fixed", "anything"),
+    await backend.signUp("Other", "at all"),
+  ];
+  expect(second.id).toBe(first.id);
+});
+
+test("signing out ends that session and its device token, and no other", async () => {
+  const backend = await backendForTest();
+  const phone = await backend.newOwner();
+  const browser = await backend.signUp("Owner", phone.key);
+  const setting = { enabled: true, time: "07:00", remindWhenEmpty: false };
+  await phone.call("PUT", "/me/reminder", { ...setting, deviceToken: "local:phone" });
+  const both = await browser.call("PUT", "/me/reminder", {
+    ...setting,
+    deviceToken: "web:browser",
+  });
+  expect(both.body.deviceTokens.sort()).toEqual(["local:phone", "web:browser"]);
+
+  await phone.call("DELETE", "/auth/session");
+  expect((await phone.call("GET", "/me")).status).toBe(401);
+  expect((await browser.call("GET", "/me")).body.reminder.deviceTokens).toEqual(["web:browser"]);
+});
+
+test("deleting the account of a sole owner leaves no row behind", async () => {
+  const backend = await backendForTest();
+  const empty = await backend.dump();
+  const owner = await backend.newOwner();
+  await owner.put({ updatedAt: "2099-01-01T00:00:00Z" });
+  await owner.invite();
+  await owner.call("PUT", "/me/reminder", {
+    enabled: true,
+    time: "07:00",
+    remindWhenEmpty: true,
+    deviceToken: "web:a",
+  });
+  const { linkCode } = (await owner.call("POST", "/voice-links")).body;
+  await backend.call("POST", "/voice/link", SKILL_SECRET, { assistantUserId: "kitchen", linkCode });
+
+  expect((await owner.call("DELETE", "/me")).status).toBe(204);
+  expect(await backend.dump()).toEqual(empty);
+});
+
+test("an owner with members keeps the account; a member's types outlive theirs", async () => {
+  const backend = await backendForTest();
+  const owner = await backend.newOwner();
+  const member = await backend.newMember(owner);
+  await member.put({ name: "Cans" });
+  expect(await owner.call("DELETE", "/me")).toMatchObject({
+    status: 409,
+    body: { code: "owner_cannot_leave" },
+  });
+  await member.call("DELETE", "/me");
+  expect(await owner.types()).toMatchObject([{ name: "Cans" }]);
+  expect((await owner.call("GET", "/me")).body.household.members).toHaveLength(1);
+});
+
+test("no key, token or code is logged, and keys and tokens are stored only as hashes", async () => {
+  const backend = await backendForTest();
+  const owner = await backend.newOwner();
+  const code = await owner.invite();
+  await (await backend.signUp()).call("POST", "/households/join", { code });
+  await owner.call("GET", `/nowhere/${code}?token=${owner.token}`);
+  const { linkCode } = (await owner.call("POST", "/voice-links")).body;
+  await backend.call("POST", "/voice/link", SKILL_SECRET, { assistantUserId: "kitchen", linkCode });
+
+  const lines = backend.logs.map((line) => JSON.parse(line));
+  expect(lines).toContainEqual(
+    expect.objectContaining({ route: "/api/v1/households/:id/invites", status: 200 }),
+  );
+  const logged = JSON.stringify(lines.map((line) => ({ ...line, time: 0, pid: 0 })));
+  for (const secret of [owner.key, owner.token, code, linkCode, SKILL_SECRET])
+    expect(logged).not.toContain(secret);
+  const stored = JSON.stringify(await backend.dump());
+  for (const secret of [owner.key, owner.token]) expect(stored).not.toContain(secret);
+});

@@ -1,0 +1,82 @@
+import { displayNameSchema } from "@garbage/recurrence";
+import { createRoute, z } from "@hono/zod-openapi";
+
+import { deleteAccount, getAccount } from "../../services/accounts";
+import type { Context } from "../../services/context";
+import { type Identify, signIn, signOut } from "../../services/sessions";
+import type { Guards } from "../guards";
+import { type Api, EMPTY_REPLY, body, replies } from "../route-parts";
+import { householdSchema, idSchema, storedReminderSchema, userSchema } from "../schemas";
+
+const accountSchema = z
+  .object({
+    user: userSchema,
+    household: z.union([householdSchema, z.null()]),
+    reminder: storedReminderSchema,
+  })
+  .meta({ id: "Account" });
+
+export function addAccountRoutes(
+  api: Api,
+  ctx: Context,
+  { signingIn, signedIn }: Guards,
+  identify: Identify,
+): void {
+  api.openapi(
+    createRoute({
+      ...signingIn,
+      method: "post",
+      path: "/auth/session",
+      summary: "Sign in with an account key. With a displayName, an unknown key becomes an account",
+      request: {
+        body: body(z.object({ credential: z.string(), displayName: displayNameSchema.optional() })),
+      },
+      responses: replies(
+        z.object({ token: z.string(), user: userSchema, householdId: idSchema.nullable() }),
+      ),
+    }),
+    async (c) => {
+      const { credential, displayName } = c.req.valid("json");
+      return c.json(await signIn(ctx, identify(credential), displayName), 200);
+    },
+  );
+
+  api.openapi(
+    createRoute({
+      ...signedIn,
+      method: "delete",
+      path: "/auth/session",
+      summary: "Sign out: revoke this token",
+      responses: EMPTY_REPLY,
+    }),
+    async (c) => {
+      await signOut(ctx, c.var.caller);
+      return c.body(null, 204);
+    },
+  );
+
+  api.openapi(
+    createRoute({
+      ...signedIn,
+      method: "get",
+      path: "/me",
+      summary: "The user, their household with its members, and their reminder setting",
+      responses: replies(accountSchema),
+    }),
+    async (c) => c.json(await getAccount(ctx, c.var.caller.userId), 200),
+  );
+
+  api.openapi(
+    createRoute({
+      ...signedIn,
+      method: "delete",
+      path: "/me",
+      summary: "Delete the account, and the household of an owner who has no members",
+      responses: EMPTY_REPLY,
+    }),
+    async (c) => {
+      await deleteAccount(ctx, c.var.caller.userId);
+      return c.body(null, 204);
+    },
+  );
+}

@@ -1,0 +1,60 @@
+import { reminderSettingSchema } from "@garbage/recurrence";
+import { createRoute, z } from "@hono/zod-openapi";
+import { streamSSE } from "hono/streaming";
+
+import type { Context } from "../../services/context";
+import type { ReminderDispatcher } from "../../services/reminder-dispatch";
+import { saveReminder } from "../../services/reminder-settings";
+import type { Guards } from "../guards";
+import type { ReminderStreams } from "../reminder-streams";
+import { type Api, body, replies } from "../route-parts";
+import { opaqueSchema, storedReminderSchema } from "../schemas";
+
+export type ReminderDelivery = { streams: ReminderStreams; dispatcher: ReminderDispatcher };
+
+export function addReminderRoutes(
+  api: Api,
+  ctx: Context,
+  { signedIn }: Guards,
+  { streams, dispatcher }: ReminderDelivery,
+): void {
+  api.openapi(
+    createRoute({
+      ...signedIn,
+      method: "put",
+      path: "/me/reminder",
+      summary: "Save the reminder setting, and add this device's token to the user's others",
+      request: {
+        body: body(reminderSettingSchema.extend({ deviceToken: opaqueSchema.nullish() })),
+      },
+      responses: replies(storedReminderSchema),
+    }),
+    async (c) => {
+      const { deviceToken, ...setting } = c.req.valid("json");
+      return c.json(await saveReminder(ctx, c.var.caller, setting, deviceToken), 200);
+    },
+  );
+
+  api.openapi(
+    createRoute({
+      ...signedIn,
+      method: "get",
+      path: "/me/reminder/stream",
+      summary: "This device's reminders, as server-sent events",
+      request: { query: z.object({ deviceToken: opaqueSchema }) },
+      responses: {
+        200: {
+          description: "`reminder` events, whose data is `{ date, garbageTypeIds, body }` as JSON",
+          content: { "text/event-stream": { schema: z.string() } },
+        },
+      },
+    }),
+    (c) => {
+      const device = { userId: c.var.caller.userId, token: c.req.valid("query").deviceToken };
+      c.header("X-Accel-Buffering", "no");
+      return streamSSE(c, async (stream) => {
+        await Promise.all([streams.hold(device, stream), dispatcher.serve(device.userId)]);
+      });
+    },
+  );
+}

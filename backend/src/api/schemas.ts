@@ -1,0 +1,56 @@
+import { garbageTypeSchema, reminderSettingSchema } from "@garbage/recurrence";
+import { z } from "@hono/zod-openapi";
+
+export const idSchema = z.string().regex(/^[\w-]{1,64}$/, "invalid");
+export const idParams = z.object({ id: idSchema });
+export const instantSchema = z.iso.datetime({ offset: true });
+
+/** A name that another system chose, such as a device token: any text that SQLite stores whole. */
+export const opaqueSchema = z
+  .string()
+  .min(1, "required")
+  .max(512, "too_long")
+  .refine((text) => !/[\p{Cc}\p{Cs}]/u.test(text), "unprintable");
+
+export const errorSchema = z
+  .object({
+    code: z.string(),
+    message: z.string(),
+    fields: z.array(z.object({ path: z.string(), code: z.string() })).optional(),
+  })
+  .meta({ id: "ApiError" });
+
+export const userSchema = z
+  .object({ id: idSchema, displayName: z.string(), createdAt: instantSchema })
+  .meta({ id: "User" });
+
+export const householdSchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    ownerId: idSchema,
+    timezone: z.string(),
+    createdAt: instantSchema,
+    members: z.array(
+      z.object({
+        userId: idSchema,
+        displayName: z.string(),
+        role: z.enum(["owner", "member"]),
+        joinedAt: instantSchema,
+      }),
+    ),
+  })
+  .meta({ id: "Household" });
+
+export const typeEditSchema = garbageTypeSchema.extend({
+  householdId: idSchema,
+  updatedAt: instantSchema,
+});
+
+export const storedTypeSchema = typeEditSchema
+  .extend({ id: idSchema, updatedBy: idSchema })
+  .meta({ id: "GarbageType" });
+
+export const storedReminderSchema = reminderSettingSchema
+  .extend({ deviceTokens: z.array(z.string()) })
+  .meta({ id: "ReminderSetting" });

@@ -1,0 +1,47 @@
+import { copyFileSync } from "node:fs";
+import { join } from "node:path";
+
+import { expect, test } from "vitest";
+
+import { SKILL_SECRET } from "../../test/backend";
+import { launch } from "../../test/command";
+import release from "../../test/fixtures/0.1.0.json";
+import { backendForTest, scratchFolder } from "../../test/setup";
+import { openDatabase } from "./open";
+
+function releasedDatabase() {
+  const file = join(scratchFolder(), "schedule.db");
+  copyFileSync("backend/test/fixtures/0.1.0.db", file);
+  return file;
+}
+
+// The fixture is never regenerated: each later release must open it as it is.
+test("a database of release 0.1.0 opens whole", async () => {
+  const backend = await backendForTest({ db: await openDatabase(releasedDatabase()) });
+  const { token, key, account, types, inviteCode, deletedTypeId } = release;
+  expect((await backend.call("GET", "/me", token)).body).toMatchObject(account);
+  const owner = await backend.signUp("Unused", key);
+  expect(await owner.types()).toMatchObject(types);
+  expect((await owner.put({ updatedAt: "2027-01-01T00:00:00Z" }, deletedTypeId)).body.applied).toBe(
+    false,
+  );
+  expect(
+    (await (await backend.signUp()).call("POST", "/households/join", { code: inviteCode })).status,
+  ).toBe(200);
+  const voice = await backend.call("POST", "/voice/query", SKILL_SECRET, {
+    assistantUserId: "kitchen",
+    day: "tomorrow",
+  });
+  expect(voice.body.speech).toContain("燃やすごみ");
+});
+
+test("a crash in the middle of a migration leaves the database as it was", async () => {
+  const dumpOf = async (file) => (await backendForTest({ db: await openDatabase(file) })).dump();
+  const file = releasedDatabase();
+  expect((await launch("backend/test/crashing-migration.ts", [file], {}).ended).signal).toBe(
+    "SIGKILL",
+  );
+  const dump = await dumpOf(file);
+  expect(dump.garbage_types).not.toEqual([]);
+  expect(dump).toEqual(await dumpOf(releasedDatabase()));
+});

@@ -1,0 +1,77 @@
+#!/usr/bin/env node
+import { fileURLToPath } from "node:url";
+import { parseArgs } from "node:util";
+
+import manifest from "../../package.json";
+import { backup } from "./cli/backup";
+import { voiceSkillSecret } from "./cli/data-folder";
+import { OperatorError, codeOf, reasonOf } from "./cli/operator-error";
+import { serve } from "./cli/serve";
+import { readSettings } from "./cli/settings";
+import { askSpeaker } from "./cli/speaker-stand-in";
+import { httpUrl } from "./server";
+
+const HELP = `Usage: garbage-collection-schedule [command]
+
+Commands:
+  (none)             Serve the app and its API
+  backup FILE        Write a consistent copy of the database, also while the server runs
+  voice [DAY]        Ask the running server as a speaker would: today (default) or tomorrow
+    --code CODE        Link first, with the 6-digit code from the app
+    --locale LOCALE    Answer in Japanese for ja
+
+Options:
+  -h, --help         Show this text
+  -v, --version      Show the version
+
+Settings (environment variables):
+  HOST                 Address to listen on (default 127.0.0.1)
+  PORT                 Port to listen on (default 8787)
+  DATA_DIR             Folder of the database (default ~/.garbage-collection-schedule)
+  VOICE_SKILL_SECRET   Bearer secret of the voice routes (default: generated into DATA_DIR)
+  TRUSTED_PROXIES      Number of proxies whose X-Forwarded-For is believed (default 0)
+  LOG_LEVEL            debug, info, error or silent (default info)`;
+
+// This file and its bundle, dist/bin/main.js, both lie two folders below the package root.
+const WEB_ROOT = fileURLToPath(new URL("../../dist/web", import.meta.url));
+
+async function run(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      help: { type: "boolean", short: "h" },
+      version: { type: "boolean", short: "v" },
+      code: { type: "string" },
+      locale: { type: "string" },
+    },
+  });
+  if (values.help) return console.log(HELP);
+  if (values.version) return console.log(manifest.version);
+
+  const settings = readSettings(process.env);
+  const [command, ...words] = positionals;
+  if (command === undefined) return serve(settings, WEB_ROOT);
+  if (command === "backup") {
+    if (words[0] && words.length === 1) return backup(settings, words[0]);
+    throw new OperatorError("Name one file to write, as in: backup schedule-backup.db");
+  }
+  if (command === "voice") {
+    const speaker = {
+      serverUrl: httpUrl(settings.HOST, settings.PORT),
+      secret: voiceSkillSecret(settings),
+      assistantUserId: "terminal",
+      locale: values.locale,
+    };
+    return console.log(await askSpeaker(speaker, values.code, words.join(" ") || "today"));
+  }
+  throw new OperatorError(`There is no command "${command}". See --help.`);
+}
+
+try {
+  await run();
+} catch (error) {
+  const isUsage = codeOf(error)?.startsWith("ERR_PARSE_ARGS");
+  if (!isUsage && !(error instanceof OperatorError)) throw error;
+  console.error(isUsage ? `${reasonOf(error).split(". ")[0]}. See --help.` : reasonOf(error));
+  process.exitCode = 1;
+}

@@ -1,0 +1,15 @@
+import type { Db } from "../database/schema";
+
+/** What every use case works with. */
+export type Context = {
+  db: Db;
+  /** Milliseconds since 1970. */
+  now: () => number;
+};
+
+/** Runs `work` as one transaction: if it throws, nothing has changed. */
+export function atomically<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
+  return ctx.db.transaction().execute((db) => work({ db, now: ctx.now }));
+}
+
+export const toIso = (instant: number): string => new Date(instant).toISOString();

@@ -1,0 +1,19 @@
+import type { Holidays, IsoDate } from "@garbage/recurrence";
+import holidayJp from "@holiday-jp/holiday_jp";
+
+import { Refusal } from "./refusal";
+
+export type Holiday = { date: IsoDate; name: string; nameEn: string };
+
+// Only the package's date strings are used: its functions read a Date in the machine's zone.
+const BUNDLED: Holiday[] = Object.values(holidayJp.holidays)
+  .map(({ date, name, name_en }) => ({ date, name, nameEn: name_en }))
+  .sort((a, b) => (a.date < b.date ? -1 : 1));
+
+export const HOLIDAY_DATES: Holidays = new Set(BUNDLED.map(({ date }) => date));
+
+export function holidaysOfYear(year: number): Holiday[] {
+  const holidays = BUNDLED.filter(({ date }) => date.startsWith(`${year}-`));
+  if (holidays.length > 0) return holidays;
+  throw new Refusal("not_found", { message: `No holidays are bundled for the year ${year}` });
+}

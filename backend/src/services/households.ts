@@ -1,0 +1,136 @@
+import { randomUUID } from "node:crypto";
+
+import type { Role } from "../database/schema";
+import { membershipOf, requireMember, requireOwner } from "./access";
+import { getUser } from "./users";
+import { type Context, atomically, toIso } from "./context";
+import { Refusal } from "./refusal";
+import { rescheduleReminder } from "./reminder-settings";
+
+export type Household = {
+  id: string;
+  name: string;
+  ownerId: string;
+  timezone: string;
+  createdAt: string;
+  members: { userId: string; displayName: string; role: Role; joinedAt: string }[];
+};
+
+/** For use cases that have already checked access. */
+export async function readHousehold({ db }: Context, id: string): Promise<Household> {
+  const { name, timezone, created_at } = await db
+    .selectFrom("households")
+    .selectAll()
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow();
+  const rows = await db
+    .selectFrom("memberships")
+    .innerJoin("users", "users.id", "memberships.user_id")
+    .select(["user_id as userId", "display_name as displayName", "role", "joined_at"])
+    .where("household_id", "=", id)
+    .orderBy("role", "desc")
+    .orderBy("joined_at")
+    .execute();
+  const members = rows.map(({ joined_at, ...member }) => ({
+    ...member,
+    joinedAt: toIso(joined_at),
+  }));
+  const owner = members.find(({ role }) => role === "owner");
+  if (!owner) throw new Error(`Household ${id} has no owner`);
+  return { id, name, ownerId: owner.userId, timezone, createdAt: toIso(created_at), members };
+}
+
+export async function addMember(
+  tx: Context,
+  householdId: string,
+  userId: string,
+  role: Role,
+): Promise<Household> {
+  await getUser(tx, userId);
+  if (await membershipOf(tx, userId)) throw new Refusal("already_in_household");
+  await tx.db
+    .insertInto("memberships")
+    .values({ user_id: userId, household_id: householdId, role, joined_at: tx.now() })
+    .execute();
+  await rescheduleReminder(tx, userId);
+  return readHousehold(tx, householdId);
+}
+
+export function createHousehold(
+  ctx: Context,
+  userId: string,
+  { name, timezone = "Asia/Tokyo" }: { name: string; timezone?: string },
+): Promise<Household> {
+  return atomically(ctx, async (tx) => {
+    const id = randomUUID();
+    await tx.db
+      .insertInto("households")
+      .values({ id, name, timezone, created_at: tx.now() })
+      .execute();
+    return addMember(tx, id, userId, "owner");
+  });
+}
+
+export function renameHousehold(
+  ctx: Context,
+  userId: string,
+  id: string,
+  name: string,
+): Promise<Household> {
+  return atomically(ctx, async (tx) => {
+    await requireOwner(tx, userId, id);
+    await tx.db.updateTable("households").set({ name }).where("id", "=", id).execute();
+    return readHousehold(tx, id);
+  });
+}
+
+async function requireListed(tx: Context, householdId: string, memberId: string): Promise<void> {
+  if ((await membershipOf(tx, memberId))?.householdId !== householdId) {
+    throw new Refusal("not_found", { message: "This household has no such member" });
+  }
+}
+
+export function transferOwnership(
+  ctx: Context,
+  userId: string,
+  id: string,
+  newOwnerId: string,
+): Promise<Household> {
+  return atomically(ctx, async (tx) => {
+    await requireOwner(tx, userId, id);
+    await requireListed(tx, id, newOwnerId);
+    const memberships = tx.db.updateTable("memberships");
+    await memberships.set({ role: "member" }).where("user_id", "=", userId).execute();
+    await memberships.set({ role: "owner" }).where("user_id", "=", newOwnerId).execute();
+    return readHousehold(tx, id);
+  });
+}
+
+/** Leaving, when `memberId` is the caller. The member's invites and speaker links go by cascade. */
+export function removeMember(
+  ctx: Context,
+  userId: string,
+  id: string,
+  memberId: string,
+): Promise<void> {
+  return atomically(ctx, async (tx) => {
+    if (memberId === userId) {
+      const { role } = await requireMember(tx, userId, id);
+      if (role === "owner") throw new Refusal("owner_cannot_leave");
+    } else {
+      await requireOwner(tx, userId, id);
+      await requireListed(tx, id, memberId);
+      // The removed member may have seen a code that is still open.
+      await tx.db.deleteFrom("invites").where("household_id", "=", id).execute();
+    }
+    await tx.db.deleteFrom("memberships").where("user_id", "=", memberId).execute();
+  });
+}
+
+/** Types, invites, memberships and speaker links go by cascade. */
+export function deleteHousehold(ctx: Context, userId: string, id: string): Promise<void> {
+  return atomically(ctx, async (tx) => {
+    await requireOwner(tx, userId, id);
+    await tx.db.deleteFrom("households").where("id", "=", id).execute();
+  });
+}

@@ -1,0 +1,65 @@
+import { randomUUID } from "node:crypto";
+
+import { accountKeySchema } from "@garbage/recurrence";
+
+import { membershipOf } from "./access";
+import type { Caller } from "./callers";
+import { type Context, atomically } from "./context";
+import { Refusal } from "./refusal";
+import { fingerprint, newSecret } from "./secrets";
+import { type User, getUser } from "./users";
+
+/** Turns a credential into the subject that names its account, or refuses it. */
+export type Identify = (credential: string) => string;
+
+export const identifyByAccountKey: Identify = (credential) => {
+  const key = accountKeySchema.safeParse(credential);
+  if (key.success) return fingerprint(key.data);
+  throw new Refusal("invalid", {
+    message: "credential must be an account key of 32 hex digits",
+    fields: [{ path: "credential", code: "invalid" }],
+  });
+};
+
+/** An unknown subject becomes a user only with a name, so a mistyped key opens no empty account. */
+async function findOrCreateUser(
+  { db, now }: Context,
+  subject: string,
+  displayName: string | undefined,
+): Promise<string> {
+  const known = await db
+    .selectFrom("users")
+    .select("id")
+    .where("auth_subject", "=", subject)
+    .executeTakeFirst();
+  if (known) return known.id;
+  if (displayName === undefined) throw new Refusal("unknown_key");
+  const id = randomUUID();
+  await db
+    .insertInto("users")
+    .values({ id, auth_subject: subject, display_name: displayName, created_at: now() })
+    .execute();
+  return id;
+}
+
+export function signIn(
+  ctx: Context,
+  subject: string,
+  displayName: string | undefined,
+): Promise<{ token: string; user: User; householdId: string | null }> {
+  return atomically(ctx, async (tx) => {
+    const userId = await findOrCreateUser(tx, subject, displayName);
+    const token = newSecret();
+    await tx.db
+      .insertInto("sessions")
+      .values({ token_hash: fingerprint(token), user_id: userId, created_at: tx.now() })
+      .execute();
+    const membership = await membershipOf(tx, userId);
+    return { token, user: await getUser(tx, userId), householdId: membership?.householdId ?? null };
+  });
+}
+
+/** The session's device tokens go with it. */
+export async function signOut({ db }: Context, { sessionHash }: Caller): Promise<void> {
+  await db.deleteFrom("sessions").where("token_hash", "=", sessionHash).execute();
+}

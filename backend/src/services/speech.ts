@@ -1,0 +1,77 @@
+import { dueOn, plusDays, todayIn } from "@garbage/recurrence";
+
+import type { Context } from "./context";
+import { readTypes } from "./garbage-types";
+import { HOLIDAY_DATES } from "./holidays";
+
+type Day = "today" | "tomorrow";
+
+type Phrases = {
+  linked: string;
+  notLinked: string;
+  otherDay: string;
+  due: (day: Day, names: string[]) => string;
+  nothing: (day: Day) => string;
+};
+
+const ENGLISH_LIST = new Intl.ListFormat("en");
+
+const ENGLISH: Phrases = {
+  linked: "This speaker is now linked. Ask me what garbage is today or tomorrow.",
+  notLinked: "Please link this speaker in the Garbage Day app, under Settings, Voice assistant.",
+  otherDay: "I can tell you today's or tomorrow's garbage",
+  due: (day, names) =>
+    `${day === "today" ? "Today" : "Tomorrow"}'s garbage is ${ENGLISH_LIST.format(names)}.`,
+  nothing: (day) => `There is nothing to put out ${day}.`,
+};
+
+const JAPANESE_DAY = { today: "今日", tomorrow: "明日" };
+
+const JAPANESE: Phrases = {
+  linked: "連携しました。今日か明日のごみを聞いてください。",
+  notLinked: "ごみの日アプリの設定から、音声アシスタントを連携してください。",
+  otherDay: "今日か明日のごみをお答えできます。",
+  due: (day, names) => `${JAPANESE_DAY[day]}のごみは、${names.join("、")}です。`,
+  nothing: (day) => `${JAPANESE_DAY[day]}出せるごみはありません。`,
+};
+
+const DAY_WORDS = new Map<string, Day>([
+  ["today", "today"],
+  ["今日", "today"],
+  ["きょう", "today"],
+  ["tomorrow", "tomorrow"],
+  ["明日", "tomorrow"],
+  ["あした", "tomorrow"],
+  ["あす", "tomorrow"],
+]);
+
+const plain = (text = ""): string => text.normalize("NFKC").trim().toLowerCase();
+
+export function phrasesFor(locale: string | undefined): Phrases {
+  return /^ja($|[-_])/.test(plain(locale)) ? JAPANESE : ENGLISH;
+}
+
+/** The answer as plain text. Type names are in it as they were typed. */
+export async function answerQuery(
+  ctx: Context,
+  query: { assistantUserId: string; day: string; locale?: string },
+): Promise<string> {
+  const say = phrasesFor(query.locale);
+  const household = await ctx.db
+    .selectFrom("speaker_links")
+    .innerJoin("households", "households.id", "speaker_links.household_id")
+    .select(["households.id", "timezone"])
+    .where("assistant_user_id", "=", query.assistantUserId)
+    .executeTakeFirst();
+  if (!household) return say.notLinked;
+
+  const day = DAY_WORDS.get(plain(query.day));
+  if (!day) return say.otherDay;
+
+  const today = todayIn(household.timezone, new Date(ctx.now()));
+  const date = day === "today" ? today : plusDays(today, 1);
+  const names = dueOn(await readTypes(ctx, household.id), date, HOLIDAY_DATES).map(
+    ({ name }) => name,
+  );
+  return names.length > 0 ? say.due(day, names) : say.nothing(day);
+}

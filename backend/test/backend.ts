@@ -1,0 +1,56 @@
+// The real backend on an in-memory database, with a clock that the test sets.
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { sql } from "kysely";
+import { pino } from "pino";
+
+import { openDatabase } from "../src/database/open";
+import { type ServerOptions, startServer } from "../src/server";
+import { clientOf } from "./client";
+
+export const SKILL_SECRET = "secret-of-the-test-skill";
+/** Wednesday 6 January 2027, 06:00 in Japan. */
+export const START = Date.parse("2027-01-06T06:00:00+09:00");
+
+export async function startBackend(options: Partial<ServerOptions> = {}) {
+  const db = options.db ?? (await openDatabase(":memory:"));
+  const clock = { now: START };
+  const logs: string[] = [];
+  const now = options.now ?? (() => clock.now);
+  const start = (port: number) =>
+    startServer({
+      db,
+      now,
+      port,
+      host: "127.0.0.1",
+      voiceSkillSecret: SKILL_SECRET,
+      log: pino({ level: "debug" }, { write: (line) => logs.push(line) }),
+      ...options,
+    });
+  let server = await start(0);
+
+  return {
+    ...clientOf(() => server.url, now),
+    url: server.url,
+    db,
+    clock,
+    logs,
+    stop: () => server.stop(),
+    async restart(whileDown = () => {}) {
+      await server.stop();
+      whileDown();
+      // Lets fetch notice that its pooled connections have closed.
+      await sleep(50);
+      server = await start(Number(new URL(server.url).port));
+    },
+    /** Every row of every table. */
+    async dump() {
+      const tables = await db.introspection.getTables();
+      const rowsOf = async (name: string) => [
+        name,
+        (await sql`select * from ${sql.table(name)}`.execute(db)).rows,
+      ];
+      return Object.fromEntries(await Promise.all(tables.map(({ name }) => rowsOf(name))));
+    },
+  };
+}
