@@ -1,0 +1,1 @@
+export { EditTypeScreen as default } from "@/features/editor/editor-screen";

@@ -1,0 +1,1 @@
+export { NewTypeScreen as default } from "@/features/editor/editor-screen";

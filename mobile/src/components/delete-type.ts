@@ -1,0 +1,21 @@
+import type { Messages } from "@/lib/messages/en";
+import type { GarbageType } from "@/lib/storage/records";
+import { deleteType } from "@/lib/sync/edits";
+import { device } from "@/lib/this-device";
+
+import { ask } from "./dialog";
+
+/** Asks, then deletes. Resolves to whether the user agreed. */
+export async function confirmAndDelete(
+  type: Pick<GarbageType, "id" | "name">,
+  t: Messages,
+): Promise<boolean> {
+  const agreed = await ask({
+    title: t.schedules.deleteTitle(type.name),
+    body: t.schedules.deleteBody,
+    action: t.common.delete,
+    cancel: t.common.cancel,
+  });
+  if (agreed) await deleteType(device, type);
+  return agreed;
+}

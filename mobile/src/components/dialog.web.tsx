@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { create } from "zustand";
+
+import { ActionButton } from "./action-button";
+import { Panel } from "./panel";
+import type { Question } from "./question";
+import { SPACE, usePalette } from "./theme";
+import { Words } from "./words";
+
+const useDialog = create<{ open?: Question & { answer: (yes: boolean) => void } }>(() => ({}));
+
+export function ask(question: Question): Promise<boolean> {
+  useDialog.getState().open?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (yes: boolean): void => {
+      useDialog.setState({ open: undefined });
+      resolve(yes);
+    };
+    useDialog.setState({ open: { ...question, answer } });
+  });
+}
+
+export function DialogHost(): ReactNode {
+  const { scrim } = usePalette();
+  const { open } = useDialog();
+  if (!open) return null;
+  const { title, body, action, cancel, answer } = open;
+  return (
+    <Modal transparent aria-label={title} onRequestClose={() => answer(false)}>
+      <ScrollView style={{ backgroundColor: scrim }} contentContainerStyle={styles.center}>
+        <Panel style={styles.dialog}>
+          <Words role="heading" aria-level={2} size="title">
+            {title}
+          </Words>
+          <Words tone="muted">{body}</Words>
+          <View style={styles.buttons}>
+            {cancel !== undefined && (
+              <ActionButton kind="quiet" label={cancel} onPress={() => answer(false)} />
+            )}
+            <ActionButton
+              kind={cancel ? "danger" : "quiet"}
+              label={action}
+              onPress={() => answer(true)}
+            />
+          </View>
+        </Panel>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: SPACE.xl },
+  dialog: { width: "100%", maxWidth: 360, padding: SPACE.xl, paddingBottom: SPACE.md },
+  buttons: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    marginRight: -SPACE.md,
+  },
+});

@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+
+import { useMessages } from "@/lib/messages";
+import { refresh, useSyncFailed } from "@/lib/refresh";
+import { useDevice } from "@/lib/this-device";
+
+import { ActionButton } from "./action-button";
+import { Loading, Placeholder } from "./placeholder";
+
+/** For a device that has nothing stored yet. It must never pass for an empty schedule. */
+export function NotLoaded(): ReactNode {
+  const t = useMessages();
+  const offline = useDevice((state) => state.offline);
+  const failed = useSyncFailed();
+  if (!offline && !failed) return <Loading />;
+  return (
+    <Placeholder title={t.sync.notLoaded} help={t.sync.notLoadedHelp}>
+      <ActionButton kind="secondary" label={t.common.retry} onPress={refresh} />
+    </Placeholder>
+  );
+}

@@ -1,0 +1,57 @@
+import { type ReactNode, useState } from "react";
+import { type TextInputProps, View } from "react-native";
+
+import { ActionButton } from "./action-button";
+import { TextBox } from "./text-box";
+import { SPACE } from "./theme";
+import { useAction } from "./use-action";
+
+type Props = {
+  label: string;
+  action: string;
+  kind?: "primary" | "secondary";
+  initial?: string;
+  help?: string;
+  limit?: number;
+  input?: Omit<TextInputProps, "style" | "value">;
+  /** Resolves to what is wrong with the text, if anything. A rejection becomes a toast. */
+  onSubmit: (text: string) => Promise<string | undefined | void>;
+};
+
+/** For codes and keys: no suggestions, no corrections, and a Latin keyboard. */
+export const CODE_INPUT = {
+  autoCapitalize: "characters",
+  autoComplete: "off",
+  autoCorrect: false,
+  keyboardType: "ascii-capable",
+} as const;
+
+export function OneFieldForm({
+  action,
+  kind,
+  initial = "",
+  input,
+  onSubmit,
+  ...field
+}: Props): ReactNode {
+  const [text, setText] = useState(initial);
+  const [error, setError] = useState<string>();
+  const [submit, busy] = useAction(async () => setError((await onSubmit(text)) ?? undefined));
+  return (
+    <View style={{ gap: SPACE.md }}>
+      <TextBox
+        {...field}
+        {...input}
+        value={text}
+        error={error}
+        returnKeyType="go"
+        onSubmitEditing={() => submit()}
+        onChangeText={(next) => {
+          setText(next);
+          setError(undefined);
+        }}
+      />
+      <ActionButton label={action} kind={kind} busy={busy} onPress={submit} />
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import type { MonthIndex } from "@garbage/recurrence";
+import { type ReactNode, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import type { CalendarRange } from "@/lib/calendar-range";
+
+type Props = {
+  shown: MonthIndex;
+  range: CalendarRange;
+  width: number;
+  height: number;
+  onChange: (index: MonthIndex) => void;
+  renderMonth: (index: MonthIndex) => ReactNode;
+};
+
+/** Reanimated skips the slide by itself when the system asks for reduced motion. */
+const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
+/** How much of a page a swipe must cover, counting where a flick would carry it. */
+const TURN_AT = 0.3;
+const FLICK_SECONDS = 0.15;
+/** At either end the page follows the finger only a little. */
+const RESISTANCE = 0.2;
+
+/** The shown month with its two neighbours, on a strip that follows the finger. */
+export function MonthPager({
+  shown,
+  range: { first, last },
+  width,
+  height,
+  onChange,
+  renderMonth,
+}: Props): ReactNode {
+  // Pages lie at their distance from the first month, so a month change never moves one.
+  const position = useSharedValue(shown - first);
+
+  useEffect(() => {
+    const target = shown - first;
+    // Only the neighbours are drawn, so a longer jump starts from the nearer of them.
+    position.set(Math.min(target + 1, Math.max(target - 1, position.get())));
+    position.set(withTiming(target, SLIDE));
+  }, [shown, first, position]);
+
+  const swipe = Gesture.Pan()
+    .withTestId("month-swipe")
+    .activeOffsetX([-12, 12])
+    .failOffsetY([-16, 16])
+    .onUpdate(({ translationX }) => {
+      const pages = Math.min(1, Math.max(-1, -translationX / width));
+      const isPastEnd = shown + pages < first || shown + pages > last;
+      position.set(shown - first + pages * (isPastEnd ? RESISTANCE : 1));
+    })
+    .onEnd(({ translationX, velocityX }, completed) => {
+      const pages = -(translationX + velocityX * FLICK_SECONDS) / width;
+      const step = completed && Math.abs(pages) > TURN_AT ? Math.sign(pages) : 0;
+      const next = Math.min(last, Math.max(first, shown + step));
+      position.set(withTiming(next - first, SLIDE));
+      if (next !== shown) scheduleOnRN(onChange, next);
+    });
+
+  const strip = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * width }] }));
+  // Three slots in a fixed order: a new month takes over the views of the one that left.
+  const months = [shown - 1, shown, shown + 1]
+    .filter((index) => index >= first && index <= last)
+    .sort((a, b) => (a % 3) - (b % 3));
+
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View style={[styles.window, { width, height }]}>
+        <Animated.View style={[{ height, width: (last - first + 1) * width }, strip]}>
+          {months.map((index) => (
+            <View
+              key={index % 3}
+              testID={index === shown ? "shown-month" : undefined}
+              aria-hidden={index !== shown}
+              style={[styles.page, { width, left: (index - first) * width }]}
+            >
+              {renderMonth(index)}
+            </View>
+          ))}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { overflow: "hidden" },
+  page: { position: "absolute", top: 0 },
+});

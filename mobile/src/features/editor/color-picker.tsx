@@ -1,0 +1,57 @@
+import { TYPE_COLORS } from "@garbage/recurrence";
+import type { ReactNode } from "react";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+
+import { Section } from "@/components/panel";
+import { Tappable } from "@/components/tappable";
+import { RADIUS, usePalette } from "@/components/theme";
+import { TypeMark } from "@/components/type-mark";
+import { useMessages } from "@/lib/messages";
+
+/** Below this, eight targets in one row would be narrower than a thumb. */
+const ONE_ROW_FROM = 375;
+
+export function ColorPicker({
+  value,
+  onChange,
+}: {
+  value: string;
+  onChange: (color: string) => void;
+}): ReactNode {
+  const [t, { accent, surface }] = [useMessages(), usePalette()];
+  const width = useWindowDimensions().width < ONE_ROW_FROM ? "25%" : "12.5%";
+  return (
+    <Section title={t.editor.color}>
+      <View role="radiogroup" aria-label={t.editor.color} style={styles.swatches}>
+        {TYPE_COLORS.map((color, index) => (
+          <Tappable
+            key={color}
+            role="radio"
+            aria-label={t.editor.colors[index]}
+            aria-checked={color === value}
+            onPress={() => onChange(color)}
+            style={[
+              styles.swatch,
+              { width },
+              color === value && { borderColor: accent, backgroundColor: surface },
+            ]}
+          >
+            <TypeMark color={color} size={24} />
+          </Tappable>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatches: { flexDirection: "row", flexWrap: "wrap" },
+  swatch: {
+    height: 44,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 2,
+    borderColor: "transparent",
+    borderRadius: RADIUS,
+  },
+});

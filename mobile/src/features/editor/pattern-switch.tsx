@@ -1,0 +1,61 @@
+import type { Rule } from "@garbage/recurrence";
+import type { ReactNode } from "react";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+
+import { Tappable } from "@/components/tappable";
+import { RADIUS, usePalette } from "@/components/theme";
+import { Words } from "@/components/words";
+import { useMessages } from "@/lib/messages";
+
+const KINDS: Rule["kind"][] = ["weekly", "monthlyDate", "nthWeekday", "biweekly"];
+
+type Props = { value: Rule["kind"]; onChange: (kind: Rule["kind"]) => void };
+
+export function PatternSwitch({ value, onChange }: Props): ReactNode {
+  const [t, palette] = [useMessages(), usePalette()];
+  const { width, fontScale } = useWindowDimensions();
+  // Large text gets two rows of two.
+  const flexBasis = width / fontScale < 320 ? "40%" : 0;
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t.editor.pattern}
+      style={[styles.track, { borderColor: palette.line }]}
+    >
+      {KINDS.map((kind) => (
+        <Tappable
+          key={kind}
+          role="radio"
+          aria-checked={kind === value}
+          onPress={() => onChange(kind)}
+          style={[
+            styles.segment,
+            { flexBasis },
+            kind === value && { backgroundColor: palette.accentWash, borderColor: palette.accent },
+          ]}
+        >
+          <Words
+            size={kind === value ? "label" : "small"}
+            tone={kind === value ? "accent" : "muted"}
+            style={styles.text}
+          >
+            {t.editor.patterns[kind]}
+          </Words>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: "row", flexWrap: "wrap", borderWidth: 1, borderRadius: RADIUS },
+  segment: {
+    flexGrow: 1,
+    minHeight: 44,
+    justifyContent: "center",
+    borderWidth: 1,
+    borderColor: "transparent",
+    borderRadius: RADIUS - 1,
+  },
+  text: { fontSize: 13, lineHeight: 16, textAlign: "center" },
+});

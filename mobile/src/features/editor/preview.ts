@@ -1,0 +1,44 @@
+import {
+  type IsoDate,
+  type Schedule,
+  nextOccurrences,
+  ruleSchema,
+  skippedBetween,
+  yearOf,
+} from "@garbage/recurrence";
+
+import type { Holiday } from "@/lib/storage/records";
+import type { HolidayBook } from "@/lib/sync/views";
+
+import { type RuleDraft, ruleInputOf } from "./draft";
+
+export const PREVIEW_LENGTH = 5;
+
+export type Preview = {
+  dates: IsoDate[];
+  /** Holidays that took away a date before the last one shown. */
+  skipped: Holiday[];
+  /** The years whose holidays decide these dates. */
+  holidayYears: number[];
+  /** Some rule is not finished, and so is not in the dates. */
+  isPartial: boolean;
+};
+
+export function previewOf(
+  cards: RuleDraft[],
+  skipHolidays: boolean,
+  today: IsoDate,
+  holidays: HolidayBook,
+): Preview {
+  const rules = cards.flatMap((card) => ruleSchema.safeParse(ruleInputOf(card)).data ?? []);
+  const schedule: Schedule = { rules, skipHolidays };
+  const dates =
+    rules.length > 0 ? nextOccurrences(schedule, today, PREVIEW_LENGTH, holidays.dates) : [];
+  const skipped = skippedBetween(schedule, today, dates.at(-1) ?? today, holidays.dates);
+  return {
+    dates,
+    skipped: skipped.flatMap((date) => holidays.byDate.get(date) ?? []),
+    holidayYears: skipHolidays ? [...new Set(dates.map(yearOf))] : [],
+    isPartial: rules.length > 0 && rules.length < cards.length,
+  };
+}

@@ -1,0 +1,61 @@
+import type { FieldErrorCode, IsoDate } from "@garbage/recurrence";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ActionButton } from "@/components/action-button";
+import { DateField } from "@/components/date-field";
+import { FieldNote } from "@/components/field-note";
+import { SPACE } from "@/components/theme";
+import { Words } from "@/components/words";
+import { useMessages } from "@/lib/messages";
+import { shortDate } from "@/lib/messages/wording";
+
+import type { RuleDraft } from "./draft";
+import { anchorErrorText, anchorOffers } from "./guidance";
+
+type Props = {
+  rule: RuleDraft;
+  error: FieldErrorCode | undefined;
+  today: IsoDate;
+  onChange: (date: IsoDate) => void;
+};
+
+export function StartDate({ rule, error, today, onChange }: Props): ReactNode {
+  const t = useMessages();
+  const offers = anchorOffers(rule, error, today);
+  return (
+    <View style={styles.field}>
+      <Words size="label" tone="muted">
+        {t.editor.startDate}
+      </Words>
+      <DateField
+        label={t.editor.startDate}
+        value={rule.anchorDate}
+        today={today}
+        invalid={error !== undefined}
+        onChange={onChange}
+      />
+      {error && <FieldNote kind="error">{anchorErrorText(rule, error, today, t)}</FieldNote>}
+      {offers.length > 0 && (
+        <View style={styles.offers}>
+          {offers.map((date) => (
+            <ActionButton
+              key={date}
+              kind="secondary"
+              label={shortDate(date, today, t)}
+              spoken={t.editor.startOn(shortDate(date, today, t))}
+              onPress={() => onChange(date)}
+              style={styles.offer}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.sm },
+  offers: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  offer: { flexGrow: 1, paddingHorizontal: SPACE.sm },
+});

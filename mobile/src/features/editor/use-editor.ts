@@ -1,0 +1,83 @@
+import {
+  type FieldError,
+  type FieldErrorCode,
+  fieldErrorsOf,
+  garbageTypeSchema,
+} from "@garbage/recurrence";
+import { useRef, useState } from "react";
+import { Keyboard } from "react-native";
+
+import { confirmAndDelete } from "@/components/delete-type";
+import { showToast } from "@/components/toast";
+import { useAction } from "@/components/use-action";
+import { isRefused } from "@/lib/api/request";
+import { useMessages } from "@/lib/messages";
+import { refusalText } from "@/lib/messages/wording";
+import { randomId } from "@/lib/random-id";
+import { saveType } from "@/lib/sync/edits";
+import { device } from "@/lib/this-device";
+
+import { type Draft, inputOf } from "./draft";
+import { useLeaveGuard } from "./use-leave-guard";
+
+type Editor = {
+  draft: Draft;
+  change: (changes: Partial<Draft>) => void;
+  /** The error to show at a field, by its path in the schema. */
+  errorAt: (path: string) => FieldErrorCode | undefined;
+  save: () => void;
+  isSaving: boolean;
+  remove: () => void;
+};
+
+/** Wrong as soon as it is entered. Anything else may only be unfinished, and waits for Save. */
+const SHOWN_AT_ONCE: FieldErrorCode[] = ["too_long", "line_break", "unprintable", "anchor_weekday"];
+
+/** `initial` is read once: a refresh never touches an open form. `typeId` is absent for a new type. */
+export function useEditor(
+  typeId: string | undefined,
+  initial: Draft,
+  onInvalid: (first: FieldError) => void,
+): Editor {
+  const t = useMessages();
+  const [opened] = useState(initial);
+  const [draft, setDraft] = useState(initial);
+  const [hasTriedSaving, setTriedSaving] = useState(false);
+  // Kept from try to try, so that saving twice never makes two types.
+  const id = useRef(typeId);
+  const leave = useLeaveGuard(JSON.stringify(inputOf(draft)) !== JSON.stringify(inputOf(opened)));
+
+  const result = garbageTypeSchema.safeParse(inputOf(draft));
+  const errors = fieldErrorsOf(result.error);
+
+  const [save, isSaving] = useAction(async () => {
+    Keyboard.dismiss();
+    setTriedSaving(errors.length > 0);
+    // The schema lists the note before the rules. On the screen it comes last.
+    const first = errors.find(({ path }) => path !== "note") ?? errors[0];
+    if (first) onInvalid(first);
+    if (!result.success) return;
+    id.current = id.current ?? (await randomId());
+    await saveType(device, id.current, result.data).then(
+      (delivery) => {
+        if (delivery === "queued") showToast(t.sync.queued);
+        leave();
+      },
+      (error: unknown) =>
+        showToast((isRefused(error) && refusalText(error.code, t)) || t.editor.saveFailed),
+    );
+  });
+
+  const [remove] = useAction(async () => {
+    if (typeId && (await confirmAndDelete({ id: typeId, name: opened.name }, t))) leave();
+  });
+
+  function errorAt(path: string): FieldErrorCode | undefined {
+    const code = errors.find((error) => error.path === path)?.code;
+    return code && (hasTriedSaving || SHOWN_AT_ONCE.includes(code)) ? code : undefined;
+  }
+
+  const change = (changes: Partial<Draft>): void =>
+    setDraft((current) => ({ ...current, ...changes }));
+  return { draft, change, errorAt, save, isSaving, remove };
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ActionButton } from "@/components/action-button";
+import { ask } from "@/components/dialog";
+import { Row } from "@/components/row";
+import { SPACE } from "@/components/theme";
+import { useAction } from "@/components/use-action";
+import { useMessages } from "@/lib/messages";
+import type { Household } from "@/lib/storage/records";
+import { removeMember, transferOwnership } from "@/lib/sync/household";
+import { device, useDevice } from "@/lib/this-device";
+
+type Props = { household: Household; member: Household["members"][number]; canManage: boolean };
+
+export function MemberRow({
+  household,
+  member: { userId, displayName, role },
+  canManage,
+}: Props): ReactNode {
+  const { household: t, common } = useMessages();
+  const isSelf = useDevice(({ session }) => session?.userId === userId);
+
+  const [promote, isPromoting] = useAction(async () => {
+    const question = {
+      title: t.makeOwnerTitle(displayName),
+      body: t.makeOwnerBody,
+      action: t.makeOwner,
+      cancel: common.cancel,
+    };
+    if (await ask(question)) await transferOwnership(device, household.id, userId);
+  });
+  const [remove, isRemoving] = useAction(async () => {
+    const question = {
+      title: t.removeTitle(displayName),
+      body: t.removeBody,
+      action: t.remove,
+      cancel: common.cancel,
+    };
+    if (await ask(question)) await removeMember(device, household, userId);
+  });
+
+  return (
+    <View role="group" aria-label={displayName}>
+      <Row label={isSelf ? t.you(displayName) : displayName} detail={t.roles[role]} />
+      {canManage && (
+        <View style={styles.actions}>
+          <ActionButton kind="quiet" label={t.makeOwner} busy={isPromoting} onPress={promote} />
+          <ActionButton kind="danger" label={t.remove} busy={isRemoving} onPress={remove} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", marginTop: -SPACE.md },
+});

@@ -1,0 +1,87 @@
+import { type Holidays, type IsoDate, nextOccurrences, summarize } from "@garbage/recurrence";
+import { router } from "expo-router";
+import { type ReactNode, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+
+import { confirmAndDelete } from "@/components/delete-type";
+import { Glyph } from "@/components/glyph";
+import { Tappable } from "@/components/tappable";
+import { SPACE, usePalette } from "@/components/theme";
+import { TypeMark } from "@/components/type-mark";
+import { useAction } from "@/components/use-action";
+import { Words } from "@/components/words";
+import { useMessages } from "@/lib/messages";
+import { nearDay, shortDate } from "@/lib/messages/wording";
+import type { GarbageType } from "@/lib/storage/records";
+
+type Props = { type: GarbageType; today: IsoDate; holidays: Holidays };
+
+export function ScheduleRow({ type, today, holidays }: Props): ReactNode {
+  const [t, palette] = [useMessages(), usePalette()];
+  const swipeable = useRef<SwipeableMethods>(null);
+  const [remove] = useAction(() =>
+    confirmAndDelete(type, t).finally(() => swipeable.current?.close()),
+  );
+  const [next] = nextOccurrences(type, today, 1, holidays);
+  const near = next && nearDay(next, today, t);
+  const summary = [
+    summarize(type.rules, t.language),
+    ...(type.skipHolidays ? [t.schedules.skipsHolidays] : []),
+  ];
+
+  // A screen reader reaches this button in a browser, and the row's "delete" action on a phone.
+  const deleteButton = (): ReactNode => (
+    <Tappable
+      aria-label={t.schedules.deleteNamed(type.name)}
+      tabIndex={-1}
+      onPress={remove}
+      style={[styles.delete, { backgroundColor: palette.alarm }]}
+    >
+      <Glyph name="remove" tone="canvas" />
+    </Tappable>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      renderRightActions={deleteButton}
+      onSwipeableWillOpen={() => remove()}
+      childrenContainerStyle={{ backgroundColor: palette.surface }}
+    >
+      <Tappable
+        accessibilityActions={[{ name: "delete", label: t.common.delete }]}
+        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === "delete" && remove()}
+        onPress={() => router.navigate(`/schedule/${type.id}`)}
+        style={styles.row}
+      >
+        <TypeMark color={type.color} size={20} />
+        <View style={styles.text}>
+          <Words size="strong">{type.name}</Words>
+          <Words size="small">{summary.join(" · ")}</Words>
+          {next !== undefined && (
+            <Words size={near ? "label" : "small"} tone={near ? "accent" : "muted"}>
+              {t.schedules.next(
+                [near, shortDate(next, today, t)].filter(Boolean).join(t.common.listSeparator),
+              )}
+            </Words>
+          )}
+        </View>
+        <Glyph name="next" size={20} tone="muted" />
+      </Tappable>
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.md,
+    padding: SPACE.md,
+    paddingLeft: SPACE.lg,
+  },
+  text: { flex: 1, gap: 2 },
+  delete: { width: 88, alignItems: "center", justifyContent: "center" },
+});

@@ -1,0 +1,26 @@
+import { type ReactNode } from "react";
+
+import { Words } from "@/components/words";
+import { useMinute } from "@/lib/clock";
+import { useMessages } from "@/lib/messages";
+import { dateAndTime } from "@/lib/messages/wording";
+import { planReminders, remindedOnOf } from "@/lib/reminders/plan";
+import { timeZoneOf } from "@/lib/sync/views";
+import { useDevice } from "@/lib/this-device";
+
+/** A phone announces the schedule it last saw, so the last sync stands beside the next reminder. */
+export function ReminderStatus({ isOn }: { isOn: boolean }): ReactNode {
+  const [t, now] = [useMessages(), useMinute()];
+  const state = useDevice((whole) => whole);
+  const at = (instant: number): string => dateAndTime(instant, timeZoneOf(state), t);
+  const [next] = planReminders(state, now, remindedOnOf(state, now)).reminders;
+  const lines = [
+    isOn && (next ? t.settings.nextReminder(at(next.at)) : t.settings.noNextReminder),
+    state.snapshot && t.settings.lastSync(at(state.snapshot.syncedAt)),
+  ];
+  return (
+    <Words size="small" tone="muted">
+      {lines.filter(Boolean).join("\n")}
+    </Words>
+  );
+}

@@ -1,0 +1,41 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { AccountActions } from "@/components/account-actions";
+import { Page } from "@/components/page";
+import { RowPanel, Section } from "@/components/panel";
+import { Row } from "@/components/row";
+import { SyncNotices } from "@/components/sync-notices";
+import { useMessages } from "@/lib/messages";
+import { isOwner } from "@/lib/sync/views";
+import { useDevice } from "@/lib/this-device";
+
+import { AccountKey } from "./account-key";
+import { ReminderSection } from "./reminder-section";
+
+export function SettingsScreen(): ReactNode {
+  const t = useMessages();
+  const householdName = useDevice((state) => state.account?.household?.name);
+  const owner = useDevice(isOwner);
+  return (
+    <Page title={t.tabs.settings}>
+      <SyncNotices />
+      <ReminderSection />
+      <Section title={t.settings.sharing}>
+        <RowPanel>
+          <Row
+            leadsOn
+            label={t.household.title}
+            detail={householdName}
+            onPress={() => router.navigate("/household")}
+          />
+          {owner && <Row leadsOn label={t.voice.title} onPress={() => router.navigate("/voice")} />}
+        </RowPanel>
+      </Section>
+      <Section title={t.settings.account}>
+        <AccountKey />
+        <AccountActions />
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,54 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useEffect, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+
+import { DialogHost } from "@/components/dialog";
+import { calendarYears } from "@/lib/calendar-range";
+import { useToday } from "@/lib/clock";
+import { useHolidayYears } from "@/lib/holidays";
+import { useMessages } from "@/lib/messages";
+import { useDocumentLanguage } from "@/lib/page-document";
+import { queryClient, useSyncLoop } from "@/lib/refresh";
+import { load } from "@/lib/sync/session";
+import { device, useDevice } from "@/lib/this-device";
+
+import { RootStack } from "./root-stack";
+import { useReminders } from "./use-reminders";
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Work that goes on whichever screen is open. */
+function Upkeep(): null {
+  useSyncLoop();
+  useHolidayYears(calendarYears(useToday()));
+  useReminders();
+  return null;
+}
+
+/** Holds the splash until stored data is read, so that the first screen is the right one. */
+export function AppShell(): ReactNode {
+  const loaded = useDevice((state) => state.loaded);
+  const [failure, setFailure] = useState<Error>();
+  useDocumentLanguage(useMessages());
+  useEffect(() => {
+    void load(device).catch(setFailure).finally(SplashScreen.hide);
+  }, []);
+  if (failure) throw failure;
+  if (!loaded) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="auto" />
+          <RootStack />
+          <Upkeep />
+          <DialogHost />
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,18 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { ActionButton } from "@/components/action-button";
+import { Page } from "@/components/page";
+import { Placeholder } from "@/components/placeholder";
+import { useMessages } from "@/lib/messages";
+
+export function NotFound(): ReactNode {
+  const t = useMessages();
+  return (
+    <Page>
+      <Placeholder title={t.recovery.notFound}>
+        <ActionButton label={t.recovery.toToday} onPress={() => router.replace("/")} />
+      </Placeholder>
+    </Page>
+  );
+}

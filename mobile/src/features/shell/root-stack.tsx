@@ -1,0 +1,48 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import type { ReactNode } from "react";
+
+import { SHEET_ROUTE } from "@/components/sheet";
+import { usePalette } from "@/components/theme";
+import { isOwner } from "@/lib/sync/views";
+import { useDevice } from "@/lib/this-device";
+
+import { stageOf } from "./stage";
+
+/** When a screen's guard closes, the stack falls back to `index`, which redirects. */
+export function RootStack(): ReactNode {
+  const { scheme, accent, canvas, surface, ink, line } = usePalette();
+  const stage = useDevice(stageOf);
+  const owner = useDevice(isOwner);
+  const base = scheme === "dark" ? DarkTheme : DefaultTheme;
+  const colors = {
+    ...base.colors,
+    primary: accent,
+    background: canvas,
+    card: surface,
+    text: ink,
+    border: line,
+  };
+  return (
+    <ThemeProvider value={{ ...base, colors }}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="index" />
+        <Stack.Protected guard={stage === "signedOut"}>
+          <Stack.Screen name="onboarding/sign-in" />
+        </Stack.Protected>
+        <Stack.Protected guard={stage === "noHousehold"}>
+          <Stack.Screen name="onboarding/household" />
+        </Stack.Protected>
+        <Stack.Protected guard={stage === "home"}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="day/[date]" options={SHEET_ROUTE} />
+          <Stack.Screen name="schedule/new" options={{ presentation: "modal" }} />
+          <Stack.Screen name="schedule/[id]" options={{ presentation: "modal" }} />
+          <Stack.Screen name="household" />
+        </Stack.Protected>
+        <Stack.Protected guard={owner}>
+          <Stack.Screen name="voice" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,33 @@
+import { NativeTabs } from "expo-router/unstable-native-tabs";
+import type { ReactNode } from "react";
+import { Platform } from "react-native";
+
+import { GLYPHS } from "@/components/glyph";
+import { usePalette } from "@/components/theme";
+import { useMessages } from "@/lib/messages";
+
+import { TABS } from "./tabs";
+
+export function TabBar(): ReactNode {
+  const [t, { accent, accentWash, surface }] = [useMessages(), usePalette()];
+  return (
+    <NativeTabs
+      tintColor={accent}
+      indicatorColor={accentWash}
+      backgroundColor={surface}
+      labelVisibilityMode="labeled"
+    >
+      {TABS.map((name) => (
+        // On iOS the page's safe area already includes the tab bar.
+        <NativeTabs.Trigger
+          key={name}
+          name={name}
+          disableAutomaticContentInsets={Platform.OS === "ios"}
+        >
+          <NativeTabs.Trigger.Label>{t.tabs[name]}</NativeTabs.Trigger.Label>
+          <NativeTabs.Trigger.Icon {...GLYPHS[name]} />
+        </NativeTabs.Trigger>
+      ))}
+    </NativeTabs>
+  );
+}

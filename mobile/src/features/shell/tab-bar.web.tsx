@@ -1,0 +1,61 @@
+import { Tabs } from "expo-router/js-tabs";
+import { useNavigationState } from "expo-router/react-navigation";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Glyph } from "@/components/glyph";
+import { COLUMN, usePalette } from "@/components/theme";
+import { Words } from "@/components/words";
+import { useMessages } from "@/lib/messages";
+
+import { TABS } from "./tabs";
+
+/** A tab in the background stays mounted. Undisplayed, it is also out of the keyboard's reach. */
+function WhileCurrent({
+  routeKey,
+  children,
+}: {
+  routeKey: string;
+  children: ReactNode;
+}): ReactNode {
+  const isCurrent = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
+  return <View style={{ flex: 1, display: isCurrent ? "flex" : "none" }}>{children}</View>;
+}
+
+/** In a browser, native tabs would float over the content. */
+export function TabBar(): ReactNode {
+  const [t, { line }] = [useMessages(), usePalette()];
+  const toneOf = (focused: boolean): "accent" | "muted" => (focused ? "accent" : "muted");
+  return (
+    <Tabs
+      screenLayout={({ children, route }) => (
+        <WhileCurrent routeKey={route.key}>{children}</WhileCurrent>
+      )}
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: "below-icon",
+        tabBarStyle: { ...COLUMN, height: 58, borderTopColor: line },
+      }}
+    >
+      {TABS.map((name) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            tabBarIcon: ({ focused }) => <Glyph name={name} tone={toneOf(focused)} />,
+            tabBarLabel: ({ focused }) => (
+              <Words
+                size="tiny"
+                numberOfLines={1}
+                tone={toneOf(focused)}
+                style={focused && { fontWeight: "700" }}
+              >
+                {t.tabs[name]}
+              </Words>
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,51 @@
+import { router } from "expo-router";
+import { useEffect } from "react";
+
+import { showToast } from "@/components/toast";
+import { onForeground } from "@/lib/foreground";
+import { useMessages } from "@/lib/messages";
+import { registerBackgroundTask } from "@/lib/reminders/background-task";
+import { reconcileReminders } from "@/lib/reminders/local-schedule";
+import { pushGateway } from "@/lib/reminders/push-gateway";
+import { checkRegistration, markBlocked, useRegistration } from "@/lib/reminders/registration";
+import { saveReminder } from "@/lib/sync/edits";
+import { reminderOf } from "@/lib/sync/views";
+import { device, useDevice, useReminderSetting, useTypes } from "@/lib/this-device";
+
+const reconcile = (): void => void reconcileReminders().catch(markBlocked);
+
+/** Keeps this device's reminders in step with the schedule, the setting and the permission. */
+export function useReminders(): void {
+  const [t, types, setting] = [useMessages(), useTypes(), useReminderSetting()];
+  const holidays = useDevice((state) => state.holidaysByYear);
+  const token = useRegistration((registration) =>
+    registration.status === "registered" ? registration.token : undefined,
+  );
+  const isActive = setting.enabled && token !== undefined;
+  const serverLacksToken = useDevice(
+    ({ account, reminderEdit }) =>
+      token !== undefined &&
+      account?.reminder.deviceTokens.includes(token) === false &&
+      reminderEdit?.deviceToken !== token,
+  );
+
+  useEffect(() => {
+    void checkRegistration();
+    // Where the system allows no background work, opening the app still renews the reminders.
+    registerBackgroundTask().catch(() => {});
+    return onForeground(() => void checkRegistration().then(reconcile));
+  }, []);
+
+  useEffect(reconcile, [types, setting, holidays, token, t]);
+
+  useEffect(() => {
+    if (isActive && serverLacksToken)
+      saveReminder(device, reminderOf(device.state), token).catch(() => {});
+  }, [isActive, serverLacksToken, token]);
+
+  useEffect(() => {
+    if (isActive) return pushGateway.onReceive(({ title, body }) => showToast(`${title}\n${body}`));
+  }, [isActive]);
+
+  useEffect(() => pushGateway.onOpen(() => router.dismissTo("/today")), []);
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { RADIUS, SPACE, usePalette } from "@/components/theme";
+import { TypeMark, paintOf } from "@/components/type-mark";
+import { Words } from "@/components/words";
+import type { GarbageType } from "@/lib/storage/records";
+
+/** A large chip can be read from across the kitchen, and carries the type's note. */
+export function TypeChip({ type, large }: { type: GarbageType; large: boolean }): ReactNode {
+  const paint = paintOf(type.color, usePalette());
+  return (
+    <View
+      role="listitem"
+      style={[
+        styles.chip,
+        large && styles.large,
+        { backgroundColor: `${paint}24`, borderColor: `${paint}59` },
+      ]}
+    >
+      <TypeMark color={type.color} size={large ? 32 : 14} />
+      <View style={styles.text}>
+        <Words size={large ? "display" : "strong"}>{type.name}</Words>
+        {large && type.note !== undefined && <Words size="small">{type.note}</Words>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+  },
+  large: { gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xl - SPACE.xs },
+  text: { flexShrink: 1, gap: 2 },
+});

@@ -1,0 +1,83 @@
+import { wallClockIn } from "@garbage/recurrence";
+import type { ReactNode } from "react";
+
+import { ActionButton } from "@/components/action-button";
+import { BackButton } from "@/components/back-button";
+import { CodePanel } from "@/components/code-panel";
+import { ask } from "@/components/dialog";
+import { Page } from "@/components/page";
+import { RowPanel, Section } from "@/components/panel";
+import { Row } from "@/components/row";
+import { useAction } from "@/components/use-action";
+import { ZoneNote } from "@/components/zone-note";
+import { useMessages } from "@/lib/messages";
+import { timeZoneOf } from "@/lib/sync/views";
+import { useDevice } from "@/lib/this-device";
+
+import { useSpeakerLinks } from "./use-speaker-links";
+
+export function VoiceScreen(): ReactNode {
+  const { voice: t, common, date } = useMessages();
+  const timeZone = useDevice(timeZoneOf);
+  const { links, failed, createCode, unlink } = useSpeakerLinks();
+  const pending = links?.find((link) => link.status === "pending");
+  const linked = links?.filter((link) => link.status === "linked") ?? [];
+  const clockAt = (instant: string): { date: string; time: string } =>
+    wallClockIn(timeZone, new Date(instant));
+
+  const [link, isLinking] = useAction(createCode);
+  const [confirmUnlink] = useAction(async (id: string) => {
+    if (
+      await ask({
+        title: t.unlinkTitle,
+        body: t.unlinkBody,
+        action: t.unlink,
+        cancel: common.cancel,
+      })
+    )
+      await unlink(id);
+  });
+
+  function status(): string {
+    if (failed) return t.unknown;
+    if (!links) return common.loading;
+    if (pending) return t.waiting;
+    return linked.length > 0 ? t.linked : t.notLinked;
+  }
+
+  return (
+    <Page title={t.title} leading={<BackButton otherwise="/settings" />}>
+      <Section title={t.status}>
+        <RowPanel>
+          <Row label={status()} />
+          {linked.map(({ id, linkedAt }) => (
+            <Row
+              key={id}
+              label={t.speaker}
+              detail={t.linkedSince(date.monthDayYear(clockAt(linkedAt).date))}
+            >
+              <ActionButton kind="danger" label={t.unlink} onPress={() => confirmUnlink(id)} />
+            </Row>
+          ))}
+        </RowPanel>
+      </Section>
+      {pending && (
+        <CodePanel code={pending.linkCode} help={t.codeHelp(clockAt(pending.codeExpiresAt).time)} />
+      )}
+      {pending && <ZoneNote />}
+      <ActionButton
+        kind={links?.length ? "secondary" : "primary"}
+        label={t.link}
+        busy={isLinking}
+        onPress={link}
+      />
+      <Section title={t.ask}>
+        <RowPanel>
+          {t.phrases.map((phrase) => (
+            <Row key={phrase} label={t.quoted(phrase)} />
+          ))}
+        </RowPanel>
+      </Section>
+    </Page>
+  );
+}

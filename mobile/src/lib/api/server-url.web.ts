@@ -1,0 +1,2 @@
+/** The web app is served by its own backend. */
+export const SERVER_URL: string | undefined = window.location.origin;

@@ -1,0 +1,17 @@
+import { type IsoDate, type MonthIndex, monthAt, monthIndexOf, yearOf } from "@garbage/recurrence";
+
+const MONTHS_BACK = 12;
+const MONTHS_AHEAD = 24;
+
+export type CalendarRange = { first: MonthIndex; current: MonthIndex; last: MonthIndex };
+
+export function calendarRange(today: IsoDate): CalendarRange {
+  const current = monthIndexOf(today);
+  return { first: current - MONTHS_BACK, current, last: current + MONTHS_AHEAD };
+}
+
+export function calendarYears(today: IsoDate): number[] {
+  const { first, last } = calendarRange(today);
+  const [from, to] = [yearOf(monthAt(first).first), yearOf(monthAt(last).first)];
+  return Array.from({ length: to - from + 1 }, (_, offset) => from + offset);
+}

@@ -1,0 +1,9 @@
+import { AppState } from "react-native";
+
+/** Calls `listener` whenever the user comes back to the app. Returns the way to stop. */
+export function onForeground(listener: () => void): () => void {
+  const subscription = AppState.addEventListener("change", (status) => {
+    if (status === "active") listener();
+  });
+  return () => subscription.remove();
+}

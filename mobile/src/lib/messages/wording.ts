@@ -1,0 +1,40 @@
+// Phrases that several screens build from the message table in the same way.
+import { type IsoDate, daysFrom, fieldErrorsOf, wallClockIn, yearOf } from "@garbage/recurrence";
+import type * as z from "zod";
+
+import { isRefused } from "../api/request";
+import type { Holiday } from "../storage/records";
+import type { Messages } from "./en";
+
+export function holidayName(holiday: Holiday, t: Messages): string {
+  return t.language === "ja" ? holiday.name : holiday.nameEn;
+}
+
+/** "Today" or "Tomorrow", or undefined for any other day. */
+export function nearDay(date: IsoDate, today: IsoDate, t: Messages): string | undefined {
+  return [t.date.today, t.date.tomorrow][daysFrom(today, date)];
+}
+
+/** With its weekday, and its year when that is not this one. */
+export function shortDate(date: IsoDate, today: IsoDate, t: Messages): string {
+  return yearOf(date) === yearOf(today) ? t.date.short(date) : t.date.shortWithYear(date);
+}
+
+export function dateAndTime(instant: number | string, timeZone: string, t: Messages): string {
+  const { date, time } = wallClockIn(timeZone, new Date(instant));
+  return `${t.date.short(date)} ${time}`;
+}
+
+export function refusalText(code: string | undefined, t: Messages): string | undefined {
+  return Object.entries(t.failure.byCode).find(([known]) => known === code)?.[1];
+}
+
+export function failureText(error: unknown, t: Messages): string {
+  return isRefused(error) ? (refusalText(error.code, t) ?? t.failure.refused) : t.failure.general;
+}
+
+/** What is wrong with a text under its schema, or undefined. */
+export function textProblem(schema: z.ZodString, text: string, t: Messages): string | undefined {
+  const [problem] = fieldErrorsOf(schema.safeParse(text).error);
+  return problem && t.textError(problem.code, Number(schema.meta()?.maxLength));
+}

@@ -1,0 +1,30 @@
+import * as BackgroundTask from "expo-background-task";
+import * as TaskManager from "expo-task-manager";
+
+import { pullHolidays } from "../sync/pull";
+import { sync } from "../sync/push";
+import { load } from "../sync/session";
+import { device } from "../this-device";
+import { reconcileReminders } from "./local-schedule";
+
+const TASK = "refresh-reminders";
+const INTERVAL_MINUTES = 6 * 60;
+
+// Picks up other members' edits and moves the window of reminders on while the app is closed.
+TaskManager.defineTask(TASK, async () => {
+  await load(device);
+  const year = new Date().getFullYear();
+  if (device.state.session) {
+    await Promise.allSettled([
+      sync(device),
+      pullHolidays(device, year),
+      pullHolidays(device, year + 1),
+    ]);
+  }
+  await reconcileReminders();
+  return BackgroundTask.BackgroundTaskResult.Success;
+});
+
+export function registerBackgroundTask(): Promise<void> {
+  return BackgroundTask.registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES });
+}

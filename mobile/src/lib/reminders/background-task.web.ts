@@ -1,0 +1,2 @@
+/** A closed tab runs nothing. */
+export async function registerBackgroundTask(): Promise<void> {}

@@ -1,0 +1,16 @@
+export type ReceivedReminder = { title: string; body: string };
+
+/** "askable": not granted, but the system will still show its prompt. */
+export type Permission = "granted" | "askable" | "denied";
+
+/** How a device gets its reminders. Phones and browsers each have one. */
+export type PushGateway = {
+  /** Asks for permission if need be. Resolves to this device's token, or null when it is denied. */
+  register(): Promise<string | null>;
+  /** Calls `handler` for a reminder that arrives while the app is open. Returns the way to stop. */
+  onReceive(handler: (reminder: ReceivedReminder) => void): () => void;
+  /** Calls `handler` when the user taps a reminder. Returns the way to stop. */
+  onOpen(handler: () => void): () => void;
+  /** Never prompts. */
+  permission(): Promise<Permission>;
+};

@@ -1,0 +1,3 @@
+import type { SystemSettings } from "./system-settings";
+
+export const systemSettings: SystemSettings = { openNotifications: null, openExactAlarms: null };

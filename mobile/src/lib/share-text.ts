@@ -1,0 +1,7 @@
+import { Share } from "react-native";
+
+/** Opens the system share sheet. expo-sharing cannot: it shares only files. */
+export async function shareText(message: string): Promise<"shared" | "copied"> {
+  await Share.share({ message });
+  return "shared";
+}

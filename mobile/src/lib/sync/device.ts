@@ -1,0 +1,121 @@
+import { type StoreApi, createStore } from "zustand/vanilla";
+
+import { type Call, type Link, isRefused, request } from "../api/request";
+import { Disk, type Storage } from "../storage/disk";
+import type {
+  Account,
+  DayCache,
+  Edit,
+  Holiday,
+  ReminderEdit,
+  Removal,
+  Session,
+  Snapshot,
+} from "../storage/records";
+import { SLOTS } from "../storage/slots";
+
+export type UserState = {
+  session: Session | null;
+  account: Account | null;
+  snapshot: Snapshot | null;
+  /** Oldest first. */
+  outbox: Edit[];
+  reminderEdit: ReminderEdit | null;
+  removal: Removal | null;
+};
+
+export type DeviceState = UserState & {
+  /** Stored data has been read. */
+  loaded: boolean;
+  holidaysByYear: Record<number, Holiday[]>;
+  dayCache: DayCache | null;
+  offline: boolean;
+  clockOffset: number;
+};
+
+export const SIGNED_OUT: UserState = {
+  session: null,
+  account: null,
+  snapshot: null,
+  outbox: [],
+  reminderEdit: null,
+  removal: null,
+};
+
+/** The user signed out while a request was under way, so its reply is nobody's. */
+export class SessionEnded extends Error {}
+
+type Platform = Pick<Link, "serverUrl" | "fetch" | "now"> & { storage: Storage };
+
+/** One installation of the app: its state, its storage and its line to the backend. No React. */
+export class Device {
+  readonly store: StoreApi<DeviceState> = createStore(() => ({
+    ...SIGNED_OUT,
+    loaded: false,
+    holidaysByYear: {},
+    dayCache: null,
+    offline: false,
+    clockOffset: 0,
+  }));
+  readonly disk: Disk;
+  readonly link: Link;
+  /** Counts accepted writes. A read that was under way during one may be out of date. */
+  revision = 0;
+  /** The last push in line. Pushes run one at a time, so edits arrive in order. */
+  lastPush: Promise<void> = Promise.resolve();
+
+  constructor({ storage, ...link }: Platform) {
+    this.disk = new Disk(storage);
+    this.link = {
+      ...link,
+      onReachable: (reachable) => {
+        if (this.state.offline === reachable) this.set({ offline: !reachable });
+      },
+      onClockOffset: (clockOffset) => {
+        const moved = Math.abs(clockOffset - this.state.clockOffset) > 250;
+        if (!moved) return;
+        this.set({ clockOffset });
+        void this.disk.cache(SLOTS.clockOffset, clockOffset);
+      },
+    };
+  }
+
+  get state(): DeviceState {
+    return this.store.getState();
+  }
+
+  get userId(): string {
+    if (!this.state.session) throw new SessionEnded();
+    return this.state.session.userId;
+  }
+
+  set(changes: Partial<DeviceState>): void {
+    this.store.setState(changes);
+  }
+
+  /** The device's clock, corrected by what the server last said. */
+  serverNow(): number {
+    return this.link.now() + this.state.clockOffset;
+  }
+
+  /** A signed-in request. A 401 ends the session, but leaves the user's stored data for their return. */
+  async call<T>(call: Call<T>): Promise<T> {
+    const { session } = this.state;
+    if (!session) throw new SessionEnded();
+    try {
+      const data = await request(this.link, session.token, call);
+      if (this.state.session === session) return data;
+    } catch (error) {
+      if (this.state.session === session) {
+        if (isRefused(error) && error.status === 401) await this.endSession();
+        throw error;
+      }
+    }
+    throw new SessionEnded();
+  }
+
+  async endSession(): Promise<void> {
+    this.set(SIGNED_OUT);
+    await this.disk.remove(SLOTS.session);
+  }
+}

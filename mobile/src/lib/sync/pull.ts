@@ -1,0 +1,32 @@
+import { request } from "../api/request";
+import { accountRecord, holidaysRecord, typeRecord } from "../storage/records";
+import { SLOTS } from "../storage/slots";
+import { adoptAccount, adoptTypes } from "./account";
+import type { Device } from "./device";
+
+/** Fetches the account and the types. It starts over if one of this device's writes overtook it. */
+export async function pull(device: Device): Promise<void> {
+  const { revision } = device;
+  const account = accountRecord.parse(await device.call((api) => api.GET("/me")));
+  if (revision !== device.revision) return pull(device);
+  await adoptAccount(device, account);
+  if (!account.household) return;
+
+  const path = { id: account.household.id };
+  const types = await device.call((api) => api.GET("/households/{id}/types", { params: { path } }));
+  if (revision !== device.revision) return pull(device);
+  await adoptTypes(device, path.id, typeRecord.array().parse(types));
+}
+
+/** If it fails, the year stays as it was: cached, or unavailable. */
+export async function pullHolidays(device: Device, year: number): Promise<void> {
+  // A missing year has a note of its own, and does not make the app "offline".
+  const link = { ...device.link, onReachable: () => {} };
+  const holidays = holidaysRecord.parse(
+    await request(link, undefined, (api) => api.GET("/holidays", { params: { query: { year } } })),
+  );
+  const known = device.state.holidaysByYear;
+  if (JSON.stringify(known[year]) === JSON.stringify(holidays)) return;
+  device.set({ holidaysByYear: { ...known, [year]: holidays } });
+  await device.disk.cache(SLOTS.holidays(year), holidays);
+}

@@ -1,0 +1,86 @@
+// Builds dist/web (the app's web export) and dist/bin (the command), each only if its sources changed.
+import { createHash } from "node:crypto";
+import {
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  readdirSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from "node:fs";
+import { join } from "node:path";
+import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+
+import { build } from "esbuild";
+
+import { EXPO_ENV, run } from "./run";
+
+const SHARED_SOURCES = [
+  "package.json",
+  "package-lock.json",
+  "packages/recurrence/src",
+  "scripts/build.ts",
+];
+
+function filesUnder(path: string): string[] {
+  if (statSync(path).isFile()) return [path];
+  return readdirSync(path)
+    .sort()
+    .flatMap((name) => filesUnder(join(path, name)));
+}
+
+async function buildIfStale(
+  name: string,
+  sources: string[],
+  make: (folder: string) => Promise<void>,
+): Promise<void> {
+  const hash = createHash("sha256");
+  for (const file of [...SHARED_SOURCES, ...sources].flatMap(filesUnder)) {
+    if (!file.includes(".test.")) hash.update(file).update(readFileSync(file));
+  }
+  const [digest, folder, stamp] = [hash.digest("hex"), `dist/${name}`, `dist/${name}.sha256`];
+  if (existsSync(folder) && existsSync(stamp) && readFileSync(stamp, "utf8") === digest) return;
+
+  console.log(`Building ${folder}...`);
+  for (const path of [stamp, folder]) rmSync(path, { recursive: true, force: true });
+  mkdirSync(folder, { recursive: true });
+  await make(folder);
+  writeFileSync(stamp, digest);
+}
+
+await buildIfStale(
+  "web",
+  ["mobile/src", "mobile/assets", "mobile/index.ts", "mobile/app.json", "mobile/babel.config.js"],
+  async (folder) => {
+    await run(`npx expo export --platform web --output-dir ../${folder}`, {
+      cwd: "mobile",
+      env: EXPO_ENV,
+    });
+    for (const file of filesUnder(folder).filter((name) => /\.(js|css|ttf)$/.test(name))) {
+      const bytes = readFileSync(file);
+      writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+      writeFileSync(
+        `${file}.br`,
+        brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+      );
+    }
+  },
+);
+
+await buildIfStale("bin", ["backend/src"], async (outdir) => {
+  await build({
+    entryPoints: ["backend/src/main.ts"],
+    outdir,
+    bundle: true,
+    platform: "node",
+    target: "node20",
+    format: "esm",
+    // The one native module, and so the package's one dependency.
+    external: ["libsql"],
+    // Bundled CommonJS code still calls require for Node's own modules.
+    banner: {
+      js: 'import { createRequire } from "node:module"; const require = createRequire(import.meta.url);',
+    },
+  });
+});

@@ -1,0 +1,42 @@
+// Starts the backend and Expo's dev server, both reachable from a phone on the same network.
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { networkInterfaces } from "node:os";
+
+import { run } from "./run";
+
+function lanAddress(): string | undefined {
+  const addresses = Object.values(networkInterfaces())
+    .flat()
+    .flatMap((info) => (info?.family === "IPv4" && !info.internal ? [info.address] : []));
+  // A home router's range is likelier to be the phone's than a container's or a VPN's.
+  return addresses.find((address) => address.startsWith("192.168.")) ?? addresses[0];
+}
+
+const host = process.env.HOST || lanAddress();
+if (!host) {
+  console.error(
+    "This machine is on no network. Join the phone's Wi-Fi, or set HOST to an address that it can reach.",
+  );
+  process.exit(1);
+}
+
+const backend = spawn(process.execPath, ["--import", "tsx", "backend/src/main.ts"], {
+  env: { LOG_LEVEL: "error", ...process.env, HOST: host },
+  stdio: ["ignore", "pipe", "inherit"],
+});
+backend.on("exit", (code) => code && process.exit(code));
+process.on("exit", () => backend.kill());
+backend.stdout.pipe(process.stdout);
+const [greeting] = await once(backend.stdout, "data");
+const serverUrl = /http:\S+/.exec(String(greeting))?.[0];
+
+// Metro caches the address inside the bundle, hence --clear.
+await run("npx expo start --clear", {
+  cwd: "mobile",
+  env: {
+    EXPO_NO_TELEMETRY: "1",
+    EXPO_PUBLIC_SERVER_URL: serverUrl,
+    REACT_NATIVE_PACKAGER_HOSTNAME: host,
+  },
+}).finally(() => backend.kill());
