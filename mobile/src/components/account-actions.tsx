@@ -9,6 +9,7 @@ import { device } from "@/lib/this-device";
 import { ask } from "./dialog";
 import { RowPanel } from "./panel";
 import { Row } from "./row";
+import { hideToast } from "./toast";
 import { useAction } from "./use-action";
 
 /** Sign out and delete account: in Settings, and for a user who has no household. */
@@ -24,7 +25,9 @@ export function AccountActions(): ReactNode {
       action: t.settings.signOut,
       cancel,
     };
-    if (unsent === 0 || (await ask(question))) await signOut(device);
+    if (unsent > 0 && !(await ask(question))) return;
+    hideToast();
+    await signOut(device);
   });
 
   const [remove] = useAction(async () => {

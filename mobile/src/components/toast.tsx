@@ -12,10 +12,14 @@ const VISIBLE_MS = 6000;
 const useToast = create<{ text?: string }>(() => ({}));
 let timer: ReturnType<typeof setTimeout> | undefined;
 
+export function hideToast(): void {
+  useToast.setState({ text: undefined });
+}
+
 export function showToast(text: string): void {
   clearTimeout(timer);
   useToast.setState({ text });
-  timer = setTimeout(() => useToast.setState({ text: undefined }), VISIBLE_MS);
+  timer = setTimeout(hideToast, VISIBLE_MS);
 }
 
 /** Each page has one, since a native modal would cover a single one at the root. */

@@ -4,4 +4,4 @@ import type { Messages } from "./messages/en";
 
 export function useDocumentLanguage(_t: Messages): void {}
 
-export function useUnloadWarning(_hasUnsavedInput: boolean): void {}
+export function useBrowserGuard(_hasUnsavedInput: boolean, _onBack: () => void): void {}

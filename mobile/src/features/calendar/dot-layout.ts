@@ -1,7 +1,7 @@
 export const DOT_GAP = 1.5;
 
 /** Largest first. Below the last, colours and shapes can no longer be told apart. */
-const SIZES = [13, 10, 8.5, 7];
+const SIZES = [15, 12, 10, 8.5, 7];
 
 export type DotLayout = { size: number; shown: number };
 

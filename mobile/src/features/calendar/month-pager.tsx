@@ -10,6 +10,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { SwipeArea } from "@/components/swipe-area";
 import type { CalendarRange } from "@/lib/calendar-range";
 
 type Props = {
@@ -72,22 +73,24 @@ export function MonthPager({
     .sort((a, b) => (a % 3) - (b % 3));
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View style={[styles.window, { width, height }]}>
-        <Animated.View style={[{ height, width: (last - first + 1) * width }, strip]}>
-          {months.map((index) => (
-            <View
-              key={index % 3}
-              testID={index === shown ? "shown-month" : undefined}
-              aria-hidden={index !== shown}
-              style={[styles.page, { width, left: (index - first) * width }]}
-            >
-              {renderMonth(index)}
-            </View>
-          ))}
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <SwipeArea>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <View style={[styles.window, { width, height }]}>
+          <Animated.View style={[{ height, width: (last - first + 1) * width }, strip]}>
+            {months.map((index) => (
+              <View
+                key={index % 3}
+                testID={index === shown ? "shown-month" : undefined}
+                aria-hidden={index !== shown}
+                style={[styles.page, { width, left: (index - first) * width }]}
+              >
+                {renderMonth(index)}
+              </View>
+            ))}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </SwipeArea>
   );
 }
 

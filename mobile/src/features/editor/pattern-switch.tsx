@@ -15,12 +15,12 @@ export function PatternSwitch({ value, onChange }: Props): ReactNode {
   const [t, palette] = [useMessages(), usePalette()];
   const { width, fontScale } = useWindowDimensions();
   // Large text gets two rows of two.
-  const flexBasis = width / fontScale < 320 ? "40%" : 0;
+  const isStacked = width / fontScale < 320;
   return (
     <View
       role="radiogroup"
       aria-label={t.editor.pattern}
-      style={[styles.track, { borderColor: palette.line }]}
+      style={[styles.track, isStacked && { flexWrap: "wrap" }, { borderColor: palette.line }]}
     >
       {KINDS.map((kind) => (
         <Tappable
@@ -30,15 +30,11 @@ export function PatternSwitch({ value, onChange }: Props): ReactNode {
           onPress={() => onChange(kind)}
           style={[
             styles.segment,
-            { flexBasis },
+            isStacked && { flexBasis: "40%" },
             kind === value && { backgroundColor: palette.accentWash, borderColor: palette.accent },
           ]}
         >
-          <Words
-            size={kind === value ? "label" : "small"}
-            tone={kind === value ? "accent" : "muted"}
-            style={styles.text}
-          >
+          <Words size="label" tone={kind === value ? "accent" : "muted"} style={styles.text}>
             {t.editor.patterns[kind]}
           </Words>
         </Tappable>
@@ -48,9 +44,12 @@ export function PatternSwitch({ value, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", flexWrap: "wrap", borderWidth: 1, borderRadius: RADIUS },
+  track: { flexDirection: "row", borderWidth: 1, borderRadius: RADIUS },
   segment: {
     flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 60,
+    paddingHorizontal: 4,
     minHeight: 44,
     justifyContent: "center",
     borderWidth: 1,

@@ -12,7 +12,7 @@ import type { HolidayBook } from "@/lib/sync/views";
 
 import { type RuleDraft, ruleInputOf } from "./draft";
 
-export const PREVIEW_LENGTH = 5;
+const PREVIEW_LENGTH = 5;
 
 export type Preview = {
   dates: IsoDate[];

@@ -42,7 +42,7 @@ export function useEditor(
   const t = useMessages();
   const [opened] = useState(initial);
   const [draft, setDraft] = useState(initial);
-  const [hasTriedSaving, setTriedSaving] = useState(false);
+  const [wrongAtSave, setWrongAtSave] = useState<string[]>([]);
   // Kept from try to try, so that saving twice never makes two types.
   const id = useRef(typeId);
   const leave = useLeaveGuard(JSON.stringify(inputOf(draft)) !== JSON.stringify(inputOf(opened)));
@@ -52,7 +52,7 @@ export function useEditor(
 
   const [save, isSaving] = useAction(async () => {
     Keyboard.dismiss();
-    setTriedSaving(errors.length > 0);
+    setWrongAtSave(errors.map(({ path }) => path));
     // The schema lists the note before the rules. On the screen it comes last.
     const first = errors.find(({ path }) => path !== "note") ?? errors[0];
     if (first) onInvalid(first);
@@ -74,7 +74,7 @@ export function useEditor(
 
   function errorAt(path: string): FieldErrorCode | undefined {
     const code = errors.find((error) => error.path === path)?.code;
-    return code && (hasTriedSaving || SHOWN_AT_ONCE.includes(code)) ? code : undefined;
+    return code && (wrongAtSave.includes(path) || SHOWN_AT_ONCE.includes(code)) ? code : undefined;
   }
 
   const change = (changes: Partial<Draft>): void =>

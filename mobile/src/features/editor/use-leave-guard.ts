@@ -4,7 +4,9 @@ import { useEffect, useState } from "react";
 
 import { ask } from "@/components/dialog";
 import { useMessages } from "@/lib/messages";
-import { useUnloadWarning } from "@/lib/page-document";
+import { useBrowserGuard } from "@/lib/page-document";
+
+import { closeEditor } from "./close-button";
 
 /** Asks before any way out of a changed form. Returns the way out that does not ask: to the list. */
 export function useLeaveGuard(isChanged: boolean): () => void {
@@ -13,7 +15,7 @@ export function useLeaveGuard(isChanged: boolean): () => void {
   const [isDone, setDone] = useState(false);
   const isGuarded = isChanged && !isDone;
 
-  useUnloadWarning(isGuarded);
+  useBrowserGuard(isGuarded, closeEditor);
   usePreventRemove(isGuarded, async ({ data }) => {
     const { leaveTitle: title, leaveBody: body, keepEditing: cancel } = t.editor;
     if (await ask({ title, body, cancel, action: t.common.discard }))

@@ -6,6 +6,7 @@ import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/R
 
 import { confirmAndDelete } from "@/components/delete-type";
 import { Glyph } from "@/components/glyph";
+import { SwipeArea } from "@/components/swipe-area";
 import { Tappable } from "@/components/tappable";
 import { SPACE, usePalette } from "@/components/theme";
 import { TypeMark } from "@/components/type-mark";
@@ -43,34 +44,38 @@ export function ScheduleRow({ type, today, holidays }: Props): ReactNode {
   );
 
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      renderRightActions={deleteButton}
-      onSwipeableWillOpen={() => remove()}
-      childrenContainerStyle={{ backgroundColor: palette.surface }}
-    >
-      <Tappable
-        accessibilityActions={[{ name: "delete", label: t.common.delete }]}
-        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === "delete" && remove()}
-        onPress={() => router.navigate(`/schedule/${type.id}`)}
-        style={styles.row}
+    <SwipeArea>
+      <Swipeable
+        ref={swipeable}
+        overshootRight={false}
+        renderRightActions={deleteButton}
+        onSwipeableWillOpen={() => remove()}
+        childrenContainerStyle={{ backgroundColor: palette.surface }}
       >
-        <TypeMark color={type.color} size={20} />
-        <View style={styles.text}>
-          <Words size="strong">{type.name}</Words>
-          <Words size="small">{summary.join(" · ")}</Words>
-          {next !== undefined && (
-            <Words size={near ? "label" : "small"} tone={near ? "accent" : "muted"}>
-              {t.schedules.next(
-                [near, shortDate(next, today, t)].filter(Boolean).join(t.common.listSeparator),
-              )}
-            </Words>
-          )}
-        </View>
-        <Glyph name="next" size={20} tone="muted" />
-      </Tappable>
-    </Swipeable>
+        <Tappable
+          accessibilityActions={[{ name: "delete", label: t.common.delete }]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === "delete" && remove()
+          }
+          onPress={() => router.navigate(`/schedule/${type.id}`)}
+          style={styles.row}
+        >
+          <TypeMark color={type.color} size={20} />
+          <View style={styles.text}>
+            <Words size="strong">{type.name}</Words>
+            <Words size="small">{summary.join(" · ")}</Words>
+            {next !== undefined && (
+              <Words size={near ? "label" : "small"} tone={near ? "accent" : "muted"}>
+                {t.schedules.next(
+                  [near, shortDate(next, today, t)].filter(Boolean).join(t.common.listSeparator),
+                )}
+              </Words>
+            )}
+          </View>
+          <Glyph name="next" size={20} tone="muted" />
+        </Tappable>
+      </Swipeable>
+    </SwipeArea>
   );
 }
 

@@ -1,10 +1,10 @@
-import { type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { Words } from "@/components/words";
 import { useMinute } from "@/lib/clock";
 import { useMessages } from "@/lib/messages";
 import { dateAndTime } from "@/lib/messages/wording";
-import { planReminders, remindedOnOf } from "@/lib/reminders/plan";
+import { planReminders } from "@/lib/reminders/plan";
 import { timeZoneOf } from "@/lib/sync/views";
 import { useDevice } from "@/lib/this-device";
 
@@ -13,7 +13,7 @@ export function ReminderStatus({ isOn }: { isOn: boolean }): ReactNode {
   const [t, now] = [useMessages(), useMinute()];
   const state = useDevice((whole) => whole);
   const at = (instant: number): string => dateAndTime(instant, timeZoneOf(state), t);
-  const [next] = planReminders(state, now, remindedOnOf(state, now)).reminders;
+  const [next] = planReminders(state, now).reminders;
   const lines = [
     isOn && (next ? t.settings.nextReminder(at(next.at)) : t.settings.noNextReminder),
     state.snapshot && t.settings.lastSync(at(state.snapshot.syncedAt)),

@@ -12,12 +12,14 @@ import { useAction } from "@/components/use-action";
 import { Words } from "@/components/words";
 import { SERVER_URL } from "@/lib/api/server-url";
 import { useMessages } from "@/lib/messages";
+import { useDevice } from "@/lib/this-device";
 
 import { useSignIn } from "./use-sign-in";
 
 export function SignInScreen(): ReactNode {
   const t = useMessages();
   const { step, goTo, failed, withStoredKey, withName, withTypedKey } = useSignIn();
+  const wasTurnedAway = useDevice((state) => state.wasTurnedAway);
   const [start, busy] = useAction(withStoredKey);
   return (
     <Page>
@@ -29,6 +31,9 @@ export function SignInScreen(): ReactNode {
         <Words tone="muted">{t.signIn.intro}</Words>
       </View>
       {!SERVER_URL && <Notice kind="error" text={t.signIn.noServer} />}
+      {wasTurnedAway && step === "start" && !failed && (
+        <Notice text={t.failure.byCode.unauthenticated} />
+      )}
       {failed && <Notice kind="error" text={t.signIn.failed} />}
       <View style={styles.actions}>
         {step === "name" && (

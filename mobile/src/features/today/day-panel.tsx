@@ -64,7 +64,7 @@ export function DayPanel({
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.sm },
   detail: { flexShrink: 1 },
-  nothing: { paddingVertical: SPACE.lg },
+  nothing: { fontSize: 18, paddingVertical: SPACE.lg },
   chips: { gap: SPACE.sm },
   wrapped: { flexDirection: "row", flexWrap: "wrap" },
 });

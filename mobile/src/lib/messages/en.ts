@@ -201,7 +201,7 @@ export const en = {
     skipHolidays: "Skip public holidays",
     hintSkip: "A collection on a holiday is skipped, not moved.",
     preview: "Next 5 dates",
-    previewEmpty: "Choose the days to see their dates",
+    previewEmpty: "The dates appear once a rule is complete.",
     previewPartial: "An unfinished rule is left out.",
     previewSkipped: (date: string, holiday: string): string => `${date} is skipped: ${holiday}`,
     previewNoHolidays: (years: string): string =>

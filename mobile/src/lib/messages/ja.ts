@@ -188,7 +188,7 @@ export const ja: Messages = {
     skipHolidays: "祝日は収集なし",
     hintSkip: "祝日の収集は休みになり、振り替えはしません。",
     preview: "次の5回",
-    previewEmpty: "収集日を選ぶと日付が表示されます",
+    previewEmpty: "ルールが完成すると日付が表示されます。",
     previewPartial: "未完成のルールは含まれていません。",
     previewSkipped: (date, holiday) => `${date}は${holiday}のため収集なし`,
     previewNoHolidays: (years) => `${years}年の祝日を取得できないため、除外していません。`,

@@ -2,9 +2,9 @@ import * as Notifications from "expo-notifications";
 
 import { currentMessages } from "../messages";
 import type { DayCache } from "../storage/records";
-import { SLOTS } from "../storage/slots";
 import { device } from "../this-device";
-import { planReminders, remindedOnOf } from "./plan";
+import { keepDayCache, remindedOnOf } from "./day-cache";
+import { planReminders } from "./plan";
 import { CHANNEL_ID, pushGateway } from "./push-gateway";
 import type { ReceivedReminder } from "./push-gateway.types";
 import { wordReminder } from "./wording";
@@ -39,7 +39,7 @@ async function reconcileNow(): Promise<void> {
 
   const now = Date.now() + MARGIN_MS;
   const remindedOn = remindedOnOf(state, now);
-  const { reminders, runsOutAt } = planReminders(state, now, remindedOn);
+  const { reminders, runsOutAt } = planReminders(state, now);
   const t = currentMessages();
   const active = permission === "granted" && runsOutAt !== null;
   const requests: Request[] = active
@@ -58,9 +58,7 @@ async function reconcileNow(): Promise<void> {
   const days: DayCache["days"] = active
     ? reminders.map(({ date, garbageTypeIds, at }) => ({ date, garbageTypeIds, at }))
     : [];
-  const dayCache = { userId, remindedOn, computedAt: Date.now(), days };
-  device.set({ dayCache });
-  await device.disk.cache(SLOTS.dayCache, dayCache);
+  await keepDayCache(device, { userId, remindedOn, days });
   for (const { identifier } of pending) {
     if (!wanted.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
   }

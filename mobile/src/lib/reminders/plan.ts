@@ -9,11 +9,12 @@ import {
 
 import type { DeviceState } from "../sync/device";
 import { holidayBookOf, reminderOf, timeZoneOf, typesOf } from "../sync/views";
+import { remindedOnOf } from "./day-cache";
 
 /** iOS keeps 64 pending notifications: these days, and one that asks to open the app. */
 const WINDOW_DAYS = 60;
 
-export type PlannedReminder = Reminder & { at: number };
+type PlannedReminder = Reminder & { at: number };
 
 export type Plan = {
   reminders: PlannedReminder[];
@@ -21,12 +22,13 @@ export type Plan = {
   runsOutAt: number | null;
 };
 
-/** The reminders that lie after `now`, without a second one for the day `remindedOn`. */
-export function planReminders(state: DeviceState, now: number, remindedOn: IsoDate | null): Plan {
+/** The reminders that lie after `now`, without a second one for a day that has had its own. */
+export function planReminders(state: DeviceState, now: number): Plan {
   const setting = reminderOf(state);
   const types = typesOf(state);
   if (!setting.enabled || !types) return { reminders: [], runsOutAt: null };
 
+  const remindedOn = remindedOnOf(state, now);
   const timeZone = timeZoneOf(state);
   const today = todayIn(timeZone, new Date(now));
   const holidays = holidayBookOf(state.holidaysByYear).dates;
@@ -36,10 +38,4 @@ export function planReminders(state: DeviceState, now: number, remindedOn: IsoDa
     .map((reminder) => ({ ...reminder, at: timeOn(reminder.date) }))
     .filter(({ date, at }) => at > now && date !== remindedOn);
   return { reminders, runsOutAt: timeOn(plusDays(today, WINDOW_DAYS)) };
-}
-
-/** The last day on which this user's reminder has gone off on this device. */
-export function remindedOnOf({ dayCache, session }: DeviceState, now: number): IsoDate | null {
-  if (!dayCache || (session && session.userId !== dayCache.userId)) return null;
-  return dayCache.days.filter(({ at }) => at <= now).at(-1)?.date ?? dayCache.remindedOn;
 }

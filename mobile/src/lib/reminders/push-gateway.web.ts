@@ -5,6 +5,7 @@ import { EventSource } from "eventsource";
 import { API_PATH } from "../api/request";
 import { currentMessages } from "../messages";
 import { device } from "../this-device";
+import { keepDayCache } from "./day-cache";
 import { deviceId } from "./device-id";
 import type { PushGateway, ReceivedReminder } from "./push-gateway.types";
 import { wordReminder } from "./wording";
@@ -42,7 +43,9 @@ export const pushGateway: PushGateway = {
   onReceive(handler) {
     const opening = openStream().then((stream) => {
       stream.addEventListener("reminder", ({ data }) => {
-        const reminder = wordReminder(JSON.parse(data) as Reminder, currentMessages());
+        const sent = JSON.parse(data) as Reminder;
+        void keepDayCache(device, { userId: device.userId, remindedOn: sent.date, days: [] });
+        const reminder = wordReminder(sent, currentMessages());
         handler(reminder);
         showNotification(reminder);
       });

@@ -30,6 +30,8 @@ export type DeviceState = UserState & {
   holidaysByYear: Record<number, Holiday[]>;
   dayCache: DayCache | null;
   offline: boolean;
+  /** The server ended the last session, rather than the user. */
+  wasTurnedAway: boolean;
   clockOffset: number;
 };
 
@@ -55,6 +57,7 @@ export class Device {
     holidaysByYear: {},
     dayCache: null,
     offline: false,
+    wasTurnedAway: false,
     clockOffset: 0,
   }));
   readonly disk: Disk;
@@ -107,15 +110,16 @@ export class Device {
       if (this.state.session === session) return data;
     } catch (error) {
       if (this.state.session === session) {
-        if (isRefused(error) && error.status === 401) await this.endSession();
+        if (isRefused(error) && error.status === 401)
+          await this.endSession({ wasTurnedAway: true });
         throw error;
       }
     }
     throw new SessionEnded();
   }
 
-  async endSession(): Promise<void> {
-    this.set(SIGNED_OUT);
+  async endSession({ wasTurnedAway = false } = {}): Promise<void> {
+    this.set({ ...SIGNED_OUT, wasTurnedAway });
     await this.disk.remove(SLOTS.session);
   }
 }

@@ -1,5 +1,6 @@
 // What screens and reminders read: the server's last word, with this device's unsent edits on top.
 import { DEFAULT_REMINDER, type IsoDate, type ReminderSetting } from "@garbage/recurrence";
+import { shallow } from "zustand/vanilla/shallow";
 
 import type { Edit, GarbageType, Holiday } from "../storage/records";
 import type { DeviceState } from "./device";
@@ -50,8 +51,10 @@ export function hasQueuedEdits({ outbox, reminderEdit }: DeviceState): boolean {
 }
 
 /** Edits that exist only on this device, drafts included. */
-export function unsentCount({ outbox, reminderEdit }: DeviceState): number {
-  return outbox.filter(({ status }) => status !== "lost").length + (reminderEdit ? 1 : 0);
+export function unsentCount(state: DeviceState): number {
+  // A reminder edit may only be carrying this device's token, which is no change of the user's.
+  const settingIsSent = shallow(reminderOf(state), reminderOf({ ...state, reminderEdit: null }));
+  return state.outbox.filter(({ status }) => status !== "lost").length + (settingIsSent ? 0 : 1);
 }
 
 export type HolidayBook = {

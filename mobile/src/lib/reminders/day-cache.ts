@@ -1,0 +1,17 @@
+import type { IsoDate } from "@garbage/recurrence";
+
+import type { DayCache } from "../storage/records";
+import { SLOTS } from "../storage/slots";
+import type { Device, DeviceState } from "../sync/device";
+
+export function keepDayCache(device: Device, record: Omit<DayCache, "computedAt">): Promise<void> {
+  const dayCache = { ...record, computedAt: device.link.now() };
+  device.set({ dayCache });
+  return device.disk.cache(SLOTS.dayCache, dayCache);
+}
+
+/** The last day on which this user's reminder has gone off on this device. */
+export function remindedOnOf({ dayCache, session }: DeviceState, now: number): IsoDate | null {
+  if (!dayCache || (session && session.userId !== dayCache.userId)) return null;
+  return dayCache.days.filter(({ at }) => at <= now).at(-1)?.date ?? dayCache.remindedOn;
+}

@@ -1,0 +1,251 @@
+import { expect, test } from "vitest";
+
+import { backendForTest } from "../../../../backend/test/setup";
+import { NETWORK, newPhone } from "../../../test/phone";
+import { deleteType, saveReminder } from "./edits";
+import { createHousehold } from "./household";
+import { pull, pullHolidays } from "./pull";
+import { signIn, signOut } from "./session";
+import { reminderOf } from "./views";
+
+const DAY = 86_400_000;
+
+/** Two members' phones, and one type, "Cans", that both have seen. */
+async function family({ skew = 0 } = {}) {
+  const backend = await backendForTest();
+  const owner = await backend.newOwner();
+  const member = await backend.newMember(owner);
+  await owner.put({ name: "Cans" }, "cans");
+  const mine = await (await newPhone(backend, { skew })).signIn(member);
+  const theirs = await (await newPhone(backend)).signIn(owner);
+  const onServer = async () => (await owner.types()).map(({ name }) => name);
+  function remove(phone) {
+    backend.clock.now += 1000;
+    return deleteType(phone.device, { id: "cans", name: "Cans" });
+  }
+  return { backend, owner, member, mine, theirs, onServer, remove };
+}
+
+test("edits made offline show at once, outlive a restart, and replay in order", async () => {
+  const { mine, onServer, remove } = await family();
+  mine.network = NETWORK.down;
+  expect(await mine.save("z", "Paper")).toBe("queued");
+  await mine.save("a", "Glass");
+  await mine.save("z", "Newspaper");
+  await remove(mine);
+  await mine.restart();
+  expect(mine.names()).toEqual(["Newspaper", "Glass"]);
+  await mine.reconnect();
+  expect(await onServer()).toEqual(["Newspaper", "Glass"]);
+  await mine.restart();
+  expect([mine.names(), mine.outbox()]).toEqual([["Newspaper", "Glass"], []]);
+});
+
+test("an edit loses to a later delete, and its author is told", async () => {
+  const { mine, theirs, onServer, remove } = await family();
+  mine.network = NETWORK.down;
+  await mine.save("cans", "Tins");
+  await remove(theirs);
+  await mine.reconnect();
+  expect([await onServer(), mine.names(), mine.outbox()]).toEqual([[], [], ["Tins lost"]]);
+});
+
+test("a delete loses to a later edit, and its author is told", async () => {
+  const { mine, theirs, onServer, remove } = await family();
+  mine.network = NETWORK.down;
+  await remove(mine);
+  await theirs.save("cans", "Tins");
+  await mine.reconnect();
+  expect([await onServer(), mine.names(), mine.outbox()]).toEqual([
+    ["Tins"],
+    ["Tins"],
+    ["Cans lost"],
+  ]);
+});
+
+test("an edit whose reply was lost is neither doubled, nor called lost, nor put over a later one", async () => {
+  const { mine, theirs, onServer } = await family();
+  mine.network = NETWORK.losesReplies;
+  await mine.save("paper", "Paper");
+  await mine.reconnect();
+  expect([await onServer(), mine.outbox()]).toEqual([["Cans", "Paper"], []]);
+
+  mine.network = NETWORK.losesReplies;
+  await mine.save("cans", "Mine");
+  await theirs.save("cans", "Theirs");
+  await mine.reconnect();
+  expect(await onServer()).toEqual(["Theirs", "Paper"]);
+});
+
+test.each([
+  ["fast", DAY],
+  ["slow", -DAY],
+])("with a clock a day %s, the edit made last wins", async (_, skew) => {
+  const { mine, theirs, onServer } = await family({ skew });
+  mine.network = NETWORK.down;
+  await mine.restart();
+  await mine.save("cans", "Mine, first");
+  await theirs.save("cans", "Theirs, second");
+  await mine.reconnect();
+  expect(await onServer()).toEqual(["Theirs, second"]);
+
+  mine.network = NETWORK.down;
+  await theirs.save("cans", "Theirs, third");
+  await mine.save("cans", "Mine, fourth");
+  await mine.reconnect();
+  expect(await onServer()).toEqual(["Mine, fourth"]);
+});
+
+test("a 31st type made offline becomes a draft, and blocks nothing after it", async () => {
+  const { owner, mine, onServer } = await family();
+  mine.network = NETWORK.down;
+  await mine.save("extra", "Extra");
+  await mine.save("cans", "Tins");
+  for (let i = 0; i < 29; i++) await owner.put();
+  await mine.reconnect();
+  await mine.restart();
+  expect(mine.device.state.outbox).toMatchObject([
+    { status: "refused", refusalCode: "type_limit", fields: { name: "Extra" } },
+  ]);
+  expect((await onServer())[0]).toBe("Tins");
+  expect(mine.names()).not.toContain("Extra");
+
+  await expect(mine.save("extra", "Extra again")).rejects.toMatchObject({ code: "type_limit" });
+  expect(mine.outbox()).toEqual(["Extra refused"]);
+});
+
+test("removal while offline clears the household from the phone, and says why", async () => {
+  const { owner, member, mine } = await family();
+  mine.network = NETWORK.down;
+  await mine.save("paper", "Paper");
+  await owner.call("DELETE", `/households/${owner.householdId}/members/${member.id}`);
+  await mine.reconnect();
+  await mine.restart();
+  expect(mine.device.state).toMatchObject({
+    account: { household: null },
+    outbox: [],
+    removal: { householdName: "Home", unsentEdits: 1 },
+  });
+  expect([...mine.items.values()].join()).not.toMatch(/Cans|Paper/);
+});
+
+test("after a 401, queued edits wait for the same user, unseen by any other", async () => {
+  const { backend, member, mine, onServer } = await family();
+  mine.network = NETWORK.down;
+  await mine.save("paper", "Paper");
+  await backend.call("DELETE", "/auth/session", mine.device.state.session.token);
+  await expect(mine.reconnect()).rejects.toThrow();
+  expect(mine.device.state).toMatchObject({ session: null, snapshot: null, wasTurnedAway: true });
+
+  const stranger = await backend.newOwner();
+  await mine.signIn(stranger);
+  expect([mine.names(), mine.outbox(), await stranger.types()]).toEqual([[], [], []]);
+  await signOut(mine.device);
+  await mine.signIn(member);
+  expect(await onServer()).toEqual(["Cans", "Paper"]);
+});
+
+test.each([
+  ["429", NETWORK.answers(429, '{"code":"rate_limited"}')],
+  ["503", NETWORK.answers(503, '{"code":"internal"}')],
+  ["a Wi-Fi sign-in page", NETWORK.answers(200, "<html>")],
+  ["a proxy's 401 page", NETWORK.answers(401, "<html>")],
+  ["somebody else's JSON", NETWORK.answers(200, "{}")],
+])("an answer of %s keeps the edit and the stored data", async (_, network) => {
+  const { mine, onServer } = await family();
+  mine.network = network;
+  expect(await mine.save("paper", "Paper")).toBe("queued");
+  await expect(mine.sync()).rejects.toThrow();
+  expect(mine.names()).toEqual(["Cans", "Paper"]);
+  await mine.reconnect();
+  expect(await onServer()).toEqual(["Cans", "Paper"]);
+});
+
+test("damaged records take no intact edit with them", async () => {
+  const { mine, onServer } = await family();
+  mine.network = NETWORK.down;
+  await mine.save("broken", "Broken");
+  await mine.save("paper", "Paper");
+  for (const key of mine.items.keys())
+    if (/(types|account|broken)$/.test(key)) mine.items.set(key, '{"types":[{');
+  await mine.restart();
+  expect([mine.names(), mine.outbox()]).toEqual([undefined, ["Paper queued"]]);
+  await mine.reconnect();
+  expect([await onServer(), mine.names()]).toEqual([
+    ["Cans", "Paper"],
+    ["Cans", "Paper"],
+  ]);
+});
+
+test("an edit that storage refuses is not called saved", async () => {
+  const { mine } = await family();
+  mine.storage.setItem = () => Promise.reject(new Error("Disk full"));
+  await expect(mine.save("paper", "Paper")).rejects.toThrow("Disk full");
+  expect(mine.names()).toEqual(["Cans"]);
+});
+
+test("a slow refresh does not undo a save that overtook it", async () => {
+  const { mine } = await family();
+  mine.network = async (request) => {
+    const response = await fetch(request);
+    if (request.url.endsWith("/types")) {
+      mine.network = NETWORK.up;
+      await mine.save("paper", "Paper");
+    }
+    return response;
+  };
+  await pull(mine.device);
+  expect(mine.names()).toEqual(["Cans", "Paper"]);
+});
+
+test("a reply that arrives after sign-out is stored nowhere", async () => {
+  const { mine } = await family();
+  mine.network = async (request) => {
+    const response = await fetch(request);
+    if (request.url.endsWith("/types")) await signOut(mine.device);
+    return response;
+  };
+  await expect(pull(mine.device)).rejects.toThrow();
+  expect([mine.names(), [...mine.items.keys()].filter((key) => key.includes("users"))]).toEqual([
+    undefined,
+    [],
+  ]);
+});
+
+test("a household whose creation reply was lost is found on the next try", async () => {
+  const backend = await backendForTest();
+  const phone = await newPhone(backend);
+  await signIn(phone.device, "a".repeat(32), "Owner");
+  phone.network = NETWORK.losesReplies;
+  await expect(createHousehold(phone.device, "Home")).rejects.toThrow();
+  phone.network = NETWORK.up;
+  await expect(createHousehold(phone.device, "Home")).rejects.toMatchObject({ status: 409 });
+  expect(phone.device.state.account.household.name).toBe("Home");
+});
+
+test("a reminder setting chosen offline applies at once and is sent later", async () => {
+  const { member, mine } = await family();
+  const setting = { enabled: true, time: "06:30", remindWhenEmpty: false };
+  mine.network = NETWORK.down;
+  await saveReminder(mine.device, { ...setting, time: "06:00" }, "local:mine");
+  await saveReminder(mine.device, setting);
+  await mine.restart();
+  expect(reminderOf(mine.device.state)).toEqual(setting);
+  await mine.reconnect();
+  expect((await member.call("GET", "/me")).body.reminder).toEqual({
+    ...setting,
+    deviceTokens: ["local:mine"],
+  });
+});
+
+test("a cached year of holidays stays when the server fails, and no year is stored empty", async () => {
+  const { mine } = await family();
+  await pullHolidays(mine.device, 2027);
+  await expect(pullHolidays(mine.device, 2051)).rejects.toThrow();
+  mine.network = NETWORK.answers(200, "[]");
+  for (const year of [2027, 2028]) await expect(pullHolidays(mine.device, year)).rejects.toThrow();
+  await mine.restart();
+  expect(
+    Object.entries(mine.device.state.holidaysByYear).map(([year, days]) => [year, days.length]),
+  ).toEqual([["2027", 17]]);
+});
