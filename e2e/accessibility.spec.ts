@@ -1,0 +1,85 @@
+import AxeBuilder from "@axe-core/playwright";
+
+import { expect, test } from "./support/fixtures";
+import { addTypes, sampleTown } from "./support/schedules";
+import {
+  answer,
+  button,
+  dayCell,
+  listRow,
+  openNewType,
+  option,
+  resume,
+  tab,
+  text,
+  toggle,
+} from "./support/screens";
+
+for (const colorScheme of ["light", "dark"]) {
+  test(`no screen has a serious axe finding in the ${colorScheme} theme`, async ({
+    town,
+    owner,
+    page,
+  }) => {
+    test.slow();
+    async function check(screen, landmark) {
+      await expect(landmark).toBeVisible();
+      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+      const serious = violations.filter(
+        ({ impact }) => impact === "serious" || impact === "critical",
+      );
+      expect
+        .soft(
+          serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+          screen,
+        )
+        .toEqual([]);
+    }
+    await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
+    await addTypes(owner, sampleTown("en"));
+    await town.newMember(owner);
+
+    await town.visit(page);
+    await check("sign-in", button(page, "Sign in"));
+    await town.open(page, owner);
+    await check("today", text(page, "Plastic"));
+    await tab(page, "Calendar");
+    await toggle(page, "Paper").click();
+    await check("calendar", toggle(page, "Paper"));
+    await dayCell(page, "2027-01-01").click();
+    await check("day sheet", page.getByRole("dialog"));
+    await button(page, "Close").click();
+    await tab(page, "Schedules");
+    await check("schedules", listRow(page, "Paper"));
+
+    await openNewType(page);
+    await page.getByRole("switch").click();
+    await button(page, "Save").click();
+    for (const [pattern, choice] of [
+      ["Weekly", "Monday"],
+      ["Monthly date", "Day 31"],
+      ["Nth weekday", "2nd Monday"],
+      ["Biweekly", "Friday"],
+    ]) {
+      await option(page, pattern).click();
+      await page.getByLabel(choice, { exact: true }).click();
+      await check(pattern, button(page, "Save"));
+    }
+    await button(page, "Close").click();
+    await check("dialog", page.getByRole("dialog"));
+    await answer(page, "Discard");
+
+    await tab(page, "Settings");
+    await check("settings", button(page, "Sign out"));
+    await button(page, "Voice assistant").click();
+    await button(page, "Link").click();
+    await check("voice", page.getByTestId("code"));
+    await button(page, "Back").click();
+    await listRow(page, "Household").click();
+    await button(page, "Create invite code").click();
+    await check("household", page.getByTestId("code"));
+    await owner.call("DELETE", `/households/${owner.householdId}`);
+    await resume(page);
+    await check("join or create", button(page, "Join household"));
+  });
+}

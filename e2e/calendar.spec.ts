@@ -1,0 +1,231 @@
+import { TYPE_COLORS } from "@garbage/recurrence";
+
+import { expect, japan, test } from "./support/fixtures";
+import { addTypes, monthly, sameDayTypes, weekly } from "./support/schedules";
+import {
+  button,
+  chips,
+  dayCell,
+  expectDots,
+  resume,
+  shownMonth,
+  swipe,
+  tab,
+  text,
+  toggle,
+  turnMonths,
+} from "./support/screens";
+
+const title = (page) => page.getByRole("heading", { level: 1 });
+const leftEdge = async (page) => (await shownMonth(page).boundingBox()).x;
+
+async function openCalendar({ town, owner, page }, types = [{}]) {
+  await addTypes(owner, types);
+  await town.open(page, owner);
+  await tab(page, "Calendar");
+  await expect(shownMonth(page)).toBeVisible();
+}
+
+test("13 dots fit a day on the smallest phone, and +N stands for what does not", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openCalendar({ town, owner, page }, [
+    ...sameDayTypes(13, monthly(8, 22)),
+    ...sameDayTypes(17, monthly(22)),
+  ]);
+  await expect(dayCell(page, "2027-01-08").getByTestId("dot")).toHaveCount(13);
+  await expect(dayCell(page, "2027-01-08")).not.toContainText("+");
+  const shown = await dayCell(page, "2027-01-22").getByTestId("dot").count();
+  await expect(dayCell(page, "2027-01-22")).toContainText(`+${30 - shown}`);
+
+  for (const date of ["2027-01-08", "2027-01-22"]) {
+    const bottomOf = ({ y, height }) => y + height;
+    const last = dayCell(page, date).getByTestId("dot").last().locator("xpath=../*[last()]");
+    expect(bottomOf(await last.boundingBox())).toBeLessThanOrEqual(
+      bottomOf(await dayCell(page, date).boundingBox()),
+    );
+  }
+});
+
+test("months of 6, 5 and 4 weeks show only their own days, and move nothing below them", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await openCalendar({ town, owner, page });
+  const { y } = await toggle(page, "Burnable").boundingBox();
+  for (const [turns, name, days] of [
+    [0, "January 2027", 31],
+    [1, "February 2027", 28],
+    [-12, "February 2026", 28],
+  ]) {
+    await turnMonths(page, turns);
+    await expect(title(page)).toHaveText(name);
+    await expect(page.getByRole("button", { name: /day, \w+ \d+, 20/ })).toHaveCount(days);
+    expect((await toggle(page, "Burnable").boundingBox()).y).toBe(y);
+  }
+});
+
+test("the legend tells two types of one colour apart", async ({ town, owner, page }) => {
+  const color = TYPE_COLORS[1];
+  await openCalendar({ town, owner, page }, [
+    { name: "Cans", color, rules: monthly(12, 26) },
+    { name: "Bottles", color, rules: monthly(19) },
+  ]);
+  const highlighted = page.getByRole("button", { name: /highlighted$/ });
+  await toggle(page, "Cans").click();
+  await expect(highlighted).toHaveText(["12", "26"]);
+  await expect(dayCell(page, "2027-01-19").getByTestId("dot")).toHaveCSS("opacity", "0.2");
+  await toggle(page, "Cans").click();
+  await expect(highlighted).toHaveCount(0);
+});
+
+test("Sundays and holidays are red, Saturdays blue, and today says so", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await openCalendar({ town, owner, page });
+  const [red, blue] = ["rgb(174, 42, 28)", "rgb(31, 87, 174)"];
+  for (const [day, color] of [
+    ["09", blue],
+    ["10", red],
+    ["11", red],
+  ]) {
+    await expect(dayCell(page, `2027-01-${day}`).getByText(String(Number(day)))).toHaveCSS(
+      "color",
+      color,
+    );
+  }
+  await expect(dayCell(page, "2027-01-11")).toHaveCSS("background-color", "rgb(251, 231, 226)");
+  await expect(dayCell(page, "2027-01-06")).toHaveAccessibleName(/January 6, 2027, Today/);
+});
+
+test("a swipe follows the finger and turns the month, by touch or mouse", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await openCalendar({ town, owner, page });
+  const rest = await leftEdge(page);
+  await swipe(page, shownMonth(page), -220, () =>
+    expect.poll(() => leftEdge(page)).toBeLessThan(rest - 150),
+  );
+  await expect(title(page)).toHaveText("February 2027");
+  await expect.poll(() => leftEdge(page)).toBe(rest);
+
+  await page.mouse.move(80, 250);
+  await page.mouse.down();
+  await page.mouse.move(320, 250, { steps: 10 });
+  await page.mouse.up();
+  await expect(title(page)).toHaveText("January 2027");
+  await expect.poll(() => leftEdge(page)).toBe(rest);
+  await expect(page).toHaveURL(/\/calendar$/);
+});
+
+test("the calendar stops 12 months back and 24 ahead, and Today returns", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await openCalendar({ town, owner, page });
+  const rest = await leftEdge(page);
+  for (const [turns, name, arrow, drag] of [
+    [-12, "January 2026", "Previous month", 220],
+    [24, "January 2029", "Next month", -220],
+  ]) {
+    await turnMonths(page, turns);
+    await expect(button(page, arrow)).toBeDisabled();
+    await expect.poll(() => leftEdge(page)).toBe(rest);
+    await swipe(page, shownMonth(page), drag);
+    await expect.poll(() => leftEdge(page)).toBe(rest);
+    await expect(title(page)).toHaveText(name);
+    await expect(text(page, "unavailable")).toBeHidden();
+    await button(page, "Today").click();
+    await expect(title(page)).toHaveText("January 2027");
+  }
+});
+
+test("with reduced motion a month changes without sliding", async ({ town, owner, page }) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await openCalendar({ town, owner, page });
+  const offsets = await button(page, "Next month").evaluate(async (next) => {
+    const strip = document.querySelector("[data-testid=shown-month]").parentElement;
+    const seen = new Set([strip.getBoundingClientRect().x]);
+    next.click();
+    for (let frame = 0; frame < 25; frame++) {
+      await new Promise(requestAnimationFrame);
+      seen.add(strip.getBoundingClientRect().x);
+    }
+    return seen.size;
+  });
+  expect(offsets).toBe(2);
+});
+
+test("a day's sheet has its types and notes as plain text, and opens their editor", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await openCalendar({ town, owner, page }, [
+    { name: "<b>Cans</b>", note: "Rinse <img src=x>\nthen crush" },
+  ]);
+  await dayCell(page, "2027-01-07").click();
+  const sheet = page.getByRole("dialog", { name: "Thursday, January 7" });
+  await expect(sheet).toContainText("Rinse <img src=x> then crush");
+  await page.keyboard.press("Escape");
+  await expect(sheet).toBeHidden();
+  await dayCell(page, "2027-01-07").click();
+  await sheet.getByRole("button", { name: /Cans/ }).click();
+  await expect(page.getByLabel("Name")).toHaveValue("<b>Cans</b>");
+  await button(page, "Close").click();
+  await expect(title(page)).toHaveText("January 2027");
+});
+
+test("a year without holiday data has no holidays and says so, until they arrive", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await page.route("**/holidays?year=2027", (route) => route.abort());
+  await openCalendar({ town, owner, page }, [{ rules: weekly(1), skipHolidays: true }]);
+  await expectDots(page, "2027-01", [4, 11, 18, 25]);
+  await expect(text(page, "Holidays for 2027 are unavailable")).toBeVisible();
+  await page.unrouteAll();
+  await resume(page);
+  await expectDots(page, "2027-01", [4, 18, 25]);
+  await expect(text(page, "unavailable")).toBeHidden();
+});
+
+test.describe("on a device in Los Angeles", () => {
+  test.use({ timezoneId: "America/Los_Angeles" });
+
+  test("Today and the calendar turn at the household's midnight, open or on resume", async ({
+    town,
+    owner,
+    page,
+  }) => {
+    await openCalendar({ town, owner, page });
+    await expectDots(page, "2027-01", [4, 7, 11, 14, 18, 21, 25, 28]);
+    await tab(page, "Today");
+    await expect(title(page)).toHaveText("Wednesday, January 6");
+    await expect(text(page, "Dates and times are in Asia/Tokyo")).toBeVisible();
+    await town.passTimeUntil(japan("2027-01-06 23:59"));
+    await expect(text(page, "Nothing to put out today")).toBeVisible();
+    await expect(chips(page, "Tomorrow")).toHaveText(["Burnable"]);
+
+    await town.passTimeUntil(japan("2027-01-07 00:00"));
+    await expect(title(page)).toHaveText("Thursday, January 7");
+    await expect(chips(page, "Today")).toHaveText(["Burnable"]);
+
+    await tab(page, "Calendar");
+    await page.clock.setSystemTime(japan("2027-02-11 00:00"));
+    await resume(page);
+    await expect(dayCell(page, "2027-02-11")).toHaveAccessibleName(/Today/);
+    await tab(page, "Today");
+    await expect(text(page, "National Foundation Day")).toBeVisible();
+  });
+});

@@ -1,0 +1,94 @@
+import { expect, japan, test } from "./support/fixtures";
+import { addTypes, sameDayTypes, weekly } from "./support/schedules";
+import {
+  answer,
+  button,
+  chips,
+  cutOff,
+  expectDots,
+  listRow,
+  openNewType,
+  openType,
+  reconnect,
+  save,
+  tab,
+  text,
+  toggle,
+} from "./support/screens";
+
+test("a cold start shows stored data while the backend hangs", async ({ town, owner, page }) => {
+  await owner.put({ rules: weekly(1, 3), skipHolidays: true });
+  await town.open(page, owner);
+  await expect(chips(page, "Today")).toHaveText(["Burnable"]);
+  await expect(text(page, "unavailable")).toBeHidden();
+
+  await page.route("**/api/**", () => {});
+  await page.reload();
+  await expect(chips(page, "Today")).toHaveText(["Burnable"]);
+  await tab(page, "Calendar");
+  await expectDots(page, "2027-01", [4, 6, 13, 18, 20, 25, 27]);
+  await expect(text(page, "You are offline")).toBeVisible();
+  await openType(page, "Burnable");
+  await page.getByLabel("Name").fill("Renamed");
+  await save(page);
+  await expect(listRow(page, "Renamed")).toBeVisible();
+});
+
+test("a load that failed never passes for an empty schedule", async ({ town, owner, page }) => {
+  await owner.put({ rules: weekly(3) });
+  await page.route("**/types", (route) => route.abort());
+  await town.open(page, owner);
+  await expect(text(page, "Could not load your schedule")).toBeVisible();
+  await expect(text(page, /Add your first|Nothing to put out/)).toBeHidden();
+  await page.unrouteAll();
+  await expect(chips(page, "Today")).toHaveText(["Burnable"]);
+});
+
+test("an edit that lost is reported, and one that was refused is kept as a draft", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await addTypes(owner, sameDayTypes(28, weekly(1)));
+  await owner.put({ name: "Cans" }, "cans");
+  await town.open(page, owner);
+  await openType(page, "Cans");
+  await cutOff(page);
+  await page.getByLabel("Name").fill("Tins");
+  await save(page);
+  await openNewType(page, "Glass");
+  await toggle(page, "Friday").click();
+  await save(page);
+
+  await town.passTimeUntil(japan("2027-01-06 06:05"));
+  await owner.put({ name: "Metal" }, "cans");
+  await owner.put({ name: "Thirtieth" });
+  await reconnect(page);
+  await expect(text(page, "Your change to “Tins” was replaced by a newer one.")).toBeVisible();
+  await expect(
+    text(page, "Your change to “Glass” was not saved. A household can have 30"),
+  ).toBeVisible();
+
+  await button(page, "Delete Type 1").dispatchEvent("click");
+  await answer(page, "Delete");
+  await button(page, "Edit").click();
+  await expect(toggle(page, "Friday")).toBeChecked();
+  await save(page);
+  await expect(listRow(page, "Glass")).toBeVisible();
+  await expect(text(page, "was not saved")).toBeHidden();
+});
+
+test("signing out with unsent edits asks first", async ({ town, owner, page }) => {
+  await town.open(page, owner);
+  await openNewType(page, "Glass");
+  await cutOff(page);
+  await toggle(page, "Friday").click();
+  await save(page);
+  await tab(page, "Settings");
+  await button(page, "Sign out").click();
+  await expect(page.getByRole("dialog")).toContainText("1 change on this device will be lost.");
+  await answer(page, "Sign out");
+  await button(page, "Sign in").click();
+  await expect(page.getByRole("alert")).toHaveText("Sign-in failed, try again");
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("Glass");
+});

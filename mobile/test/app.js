@@ -1,0 +1,106 @@
+// The real routes on a phone that is offline, with a household in storage.
+import { DEFAULT_REMINDER, TYPE_COLORS } from "@garbage/recurrence";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { system } from "expo-notifications";
+import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { Alert, AppState } from "react-native";
+
+import { queryClient } from "@/lib/refresh";
+import { useRegistration } from "@/lib/reminders/registration";
+import { SLOTS } from "@/lib/storage/slots";
+import { device } from "@/lib/this-device";
+
+export const japan = (time) => Date.parse(`${time.replace(" ", "T")}+09:00`);
+export const weekly = (...weekdays) => [{ kind: "weekly", weekdays }];
+
+const updatedAt = "2027-01-01T00:00:00.000Z";
+const owner = { userId: "me", displayName: "Owner", role: "owner", joinedAt: updatedAt };
+
+export const ACCOUNT = {
+  user: { id: "me", displayName: "Owner", createdAt: updatedAt },
+  household: {
+    id: "home",
+    name: "Home",
+    ownerId: "me",
+    timezone: "Asia/Tokyo",
+    createdAt: updatedAt,
+    members: [owner],
+  },
+  reminder: { ...DEFAULT_REMINDER, deviceTokens: [] },
+};
+
+export const typeOf = (name, rules, more) => ({
+  id: name,
+  name,
+  rules,
+  color: TYPE_COLORS[0],
+  skipHolidays: false,
+  updatedAt,
+  ...more,
+});
+
+/** Lets storage, effects and short timers finish. */
+export const settle = () => act(() => jest.advanceTimersByTimeAsync(1100));
+
+/** `replies` answers requests by "METHOD /path". Any other finds no network. */
+export async function launch({
+  path = "/",
+  types = [],
+  reminder = {},
+  signedIn = true,
+  permission,
+  replies = {},
+} = {}) {
+  await AsyncStorage.clear();
+  queryClient.clear();
+  device.store.setState(device.store.getInitialState(), true);
+  useRegistration.setState(useRegistration.getInitialState(), true);
+  system.pending.clear();
+  system.permission = permission ?? { granted: true, canAskAgain: true };
+  AppState.addEventListener.mockClear();
+  jest.spyOn(Alert, "alert").mockImplementation(() => {});
+
+  global.fetch = jest.fn(async (request) => {
+    const reply =
+      replies[`${request.method} ${new URL(request.url).pathname.replace("/api/v1", "")}`];
+    if (!reply) throw new TypeError("Network request failed");
+    return new Response(JSON.stringify(reply));
+  });
+
+  const { disk } = device;
+  if (signedIn) await disk.write(SLOTS.session, { token: "token", userId: "me" });
+  await disk.write(SLOTS.account("me"), {
+    ...ACCOUNT,
+    reminder: { ...ACCOUNT.reminder, ...reminder },
+  });
+  await disk.write(SLOTS.snapshot("me", "home"), { types, syncedAt: japan("2027-01-05 21:00") });
+  await disk.write(SLOTS.holidays(2027), [
+    { date: "2027-01-11", name: "成人の日", nameEn: "Coming of Age Day" },
+  ]);
+
+  const app = renderRouter("./src/app", { initialUrl: path });
+  jest.setSystemTime(japan("2027-01-06 06:00"));
+  await settle();
+  return app;
+}
+
+export async function press(name, role = "button") {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}
+
+/** Taps a button of the system dialog that is open. */
+export async function answer(text) {
+  const [, , buttons] = Alert.alert.mock.lastCall;
+  await act(async () => buttons.find((button) => button.text === text).onPress());
+  await settle();
+}
+
+/** The user comes back to the app at `time` in Japan. */
+export async function resumeAt(time) {
+  jest.setSystemTime(japan(time));
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("active")),
+  );
+  await settle();
+}

@@ -1,0 +1,42 @@
+// Stands in for expo-notifications, after its native source: a request replaces the pending one
+// with its identifier, and iOS throws for a date that has passed.
+const { SchedulableTriggerInputTypes } = jest.requireActual(
+  "expo-notifications/build/Notifications.types",
+);
+const { AndroidImportance } = jest.requireActual(
+  "expo-notifications/build/NotificationChannelManager.types",
+);
+
+const system = {
+  pending: new Map(),
+  permission: {},
+  grantsWhenAsked: true,
+  tapListeners: new Set(),
+};
+
+module.exports = {
+  __esModule: true,
+  system,
+  SchedulableTriggerInputTypes,
+  AndroidImportance,
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(async () => null),
+  getPermissionsAsync: async () => system.permission,
+  requestPermissionsAsync: jest.fn(async () => {
+    system.permission = { granted: system.grantsWhenAsked, canAskAgain: false };
+    return system.permission;
+  }),
+  async scheduleNotificationAsync(request) {
+    if (request.trigger.date <= Date.now()) throw new Error("time interval must be greater than 0");
+    system.pending.set(request.identifier, request);
+    return request.identifier;
+  },
+  getAllScheduledNotificationsAsync: async () => [...system.pending.values()],
+  cancelScheduledNotificationAsync: async (identifier) => void system.pending.delete(identifier),
+  cancelAllScheduledNotificationsAsync: async () => system.pending.clear(),
+  addNotificationReceivedListener: () => ({ remove() {} }),
+  addNotificationResponseReceivedListener(listener) {
+    system.tapListeners.add(listener);
+    return { remove: () => system.tapListeners.delete(listener) };
+  },
+};

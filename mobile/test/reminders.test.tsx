@@ -1,0 +1,203 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import IntentLauncher from "expo-intent-launcher/build/ExpoIntentLauncher";
+import { getLocales } from "expo-localization";
+import * as Notifications from "expo-notifications";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import { defineTask } from "expo-task-manager";
+import { Linking, Platform } from "react-native";
+
+import { systemSettings } from "@/lib/reminders/system-settings";
+import { saveType } from "@/lib/sync/edits";
+import { device } from "@/lib/this-device";
+
+import { ACCOUNT, japan, launch, press, resumeAt, settle, typeOf, weekly } from "./app";
+
+const { system } = Notifications;
+const types = [typeOf("Plastic", weekly(1, 3), { skipHolidays: true }), typeOf("Cans", weekly(3))];
+const launchReminding = (more) =>
+  launch({ path: "/settings", types, reminder: { enabled: true }, ...more });
+
+const pending = () => [...system.pending.values()].sort((a, b) => a.trigger.date - b.trigger.date);
+const firstOf = (count) =>
+  pending()
+    .slice(0, count)
+    .map(({ trigger, content }) => [trigger.date, content.body]);
+
+async function flip(name, value) {
+  fireEvent(screen.getByLabelText(name), "valueChange", value);
+  await settle();
+}
+
+async function chooseTime(hours, minutes) {
+  if (Platform.OS === "android") await press(/^Reminder time/);
+  const picker =
+    Platform.OS === "android"
+      ? DateTimePickerAndroid.open.mock.lastCall[0]
+      : screen.UNSAFE_getByType("DateTimePicker").props;
+  expect(picker.minuteInterval).toBe(5);
+  await act(async () => picker.onValueChange({}, new Date(2027, 0, 6, hours, minutes)));
+  await settle();
+}
+
+test("switching on makes the channel, asks, and schedules each due day at the household's 07:00", async () => {
+  expect(new Date().getTimezoneOffset()).not.toBe(-540);
+  await launchReminding({ reminder: {}, permission: { granted: false, canAskAgain: true } });
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  expect(pending()).toEqual([]);
+
+  await flip("Daily reminder", true);
+  const orderOf = (mock) => mock.mock.invocationCallOrder[0];
+  expect(orderOf(Notifications.setNotificationChannelAsync)).toBeLessThan(
+    orderOf(Notifications.requestPermissionsAsync),
+  );
+  expect(device.state.reminderEdit).toMatchObject({
+    enabled: true,
+    deviceToken: expect.stringMatching(/^local:/),
+  });
+  expect(pending()[0]).toEqual({
+    identifier: "2027-01-06",
+    content: { title: "Today's garbage", body: "Plastic・Cans", sound: "default" },
+    trigger: {
+      type: "date",
+      date: Date.parse("2027-01-05T22:00:00Z"),
+      channelId: "daily-reminder",
+    },
+  });
+  // Monday the 11th is a holiday.
+  expect(firstOf(3).slice(1)).toEqual([
+    [japan("2027-01-13 07:00"), "Plastic・Cans"],
+    [japan("2027-01-18 07:00"), "Plastic"],
+  ]);
+  expect(pending().at(-1)).toMatchObject({
+    content: { title: "Keep your reminders coming" },
+    trigger: { date: japan("2027-03-07 07:00") },
+  });
+});
+
+test("reminding on empty days fills all 60, which stays under iOS's 64", async () => {
+  await launchReminding();
+  await flip("Remind even when nothing is due", true);
+  expect(pending()).toHaveLength(61);
+  expect(firstOf(2)[1]).toEqual([japan("2027-01-07 07:00"), "Nothing to put out today"]);
+  await resumeAt("2027-02-20 06:00");
+  expect(pending().length).toBeLessThanOrEqual(64);
+  expect(pending().at(-1).trigger.date).toBe(japan("2027-04-21 07:00"));
+});
+
+test("an offline edit changes the reminders at once", async () => {
+  await launchReminding();
+  await act(
+    async () => void saveType(device, "Cans", { ...types[1], name: "Tins", rules: weekly(4) }),
+  );
+  await settle();
+  expect(firstOf(2)).toEqual([
+    [japan("2027-01-06 07:00"), "Plastic"],
+    [japan("2027-01-07 07:00"), "Tins"],
+  ]);
+});
+
+test("a time that has passed is not scheduled", async () => {
+  await launchReminding();
+  await chooseTime(5, 55);
+  expect(firstOf(1)).toEqual([[japan("2027-01-13 05:55"), "Plastic・Cans"]]);
+});
+
+test("a day that has had its reminder gets no second one", async () => {
+  await launchReminding();
+  system.pending.delete("2027-01-06");
+  await resumeAt("2027-01-06 07:10");
+  await chooseTime(8, 0);
+  await flip("Daily reminder", false);
+  expect(pending()).toEqual([]);
+  await flip("Daily reminder", true);
+  expect(firstOf(1)).toEqual([[japan("2027-01-13 08:00"), "Plastic・Cans"]]);
+});
+
+test("an alarm that the system is still holding back is not cancelled", async () => {
+  await launchReminding();
+  await resumeAt("2027-01-06 07:10");
+  expect(firstOf(1)).toEqual([[japan("2027-01-06 07:00"), "Plastic・Cans"]]);
+});
+
+test("the background task brings in another member's edit", async () => {
+  const replies = {};
+  await launchReminding({ replies });
+  replies["GET /me"] = { ...ACCOUNT, reminder: { ...ACCOUNT.reminder, enabled: true } };
+  replies["GET /households/home/types"] = [typeOf("Glass", weekly(5))];
+  screen.unmount();
+  const [[, task]] = defineTask.mock.calls;
+  await task();
+  expect(firstOf(1)).toEqual([[japan("2027-01-08 07:00"), "Glass"]]);
+});
+
+test("signing out cancels them all", async () => {
+  await launchReminding();
+  expect(pending()).not.toEqual([]);
+  await press("Sign out");
+  expect(pending()).toEqual([]);
+});
+
+test("being removed cancels them all", async () => {
+  const replies = {};
+  await launchReminding({ replies });
+  replies["GET /me"] = {
+    ...ACCOUNT,
+    household: null,
+    reminder: { ...ACCOUNT.reminder, enabled: true },
+  };
+  await act(() => jest.advanceTimersByTimeAsync(6000));
+  expect(pending()).toEqual([]);
+  expect(screen.getByText(/You are no longer in “Home”/)).toBeOnTheScreen();
+});
+
+test("a denied permission disables the toggle, until the user comes back having allowed it", async () => {
+  await launchReminding({ permission: { granted: false, canAskAgain: false } });
+  expect(screen.getByLabelText("Daily reminder").props).toMatchObject({
+    [Platform.OS === "ios" ? "disabled" : "enabled"]: Platform.OS === "ios",
+  });
+  Linking.openSettings.mockResolvedValue();
+  await press("Open system settings");
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(pending()).toEqual([]);
+
+  system.permission = { granted: true, canAskAgain: true };
+  await resumeAt("2027-01-06 06:05");
+  expect(screen.queryByText(/Notifications are turned off/)).toBeNull();
+  expect(firstOf(1)).toEqual([[japan("2027-01-06 07:00"), "Plastic・Cans"]]);
+});
+
+test("a failed registration shows the banner", async () => {
+  await launchReminding({ reminder: {}, permission: { granted: false, canAskAgain: true } });
+  Notifications.setNotificationChannelAsync.mockRejectedValueOnce(new Error("no channel"));
+  await flip("Daily reminder", true);
+  expect(screen.getByText(/Notifications are turned off/)).toBeOnTheScreen();
+  expect(device.state.reminderEdit).toBeNull();
+});
+
+test("tapping a reminder opens Today", async () => {
+  const app = await launchReminding();
+  await press(/^Household/);
+  await act(async () => system.tapListeners.forEach((listener) => listener({})));
+  await settle();
+  expect(app.getPathname()).toBe("/today");
+});
+
+test("only Android offers Alarms & reminders", async () => {
+  await launchReminding();
+  const isAndroid = Platform.OS === "android";
+  expect(screen.queryAllByRole("button", { name: /^Alarms & reminders/ })).toHaveLength(
+    isAndroid ? 1 : 0,
+  );
+  await systemSettings.openExactAlarms?.();
+  expect(IntentLauncher.startActivity.mock.calls.map(([action]) => action)).toEqual(
+    isAndroid ? ["android.settings.REQUEST_SCHEDULE_EXACT_ALARM"] : [],
+  );
+});
+
+test("reminders follow the device's language", async () => {
+  await launchReminding();
+  getLocales.mockReturnValue([{ languageCode: "fr" }, { languageCode: "ja" }]);
+  await resumeAt("2027-01-06 06:05");
+  getLocales.mockReturnValue([{ languageCode: "en" }]);
+  expect(pending()[0].content).toMatchObject({ title: "今日のごみ", body: "Plastic・Cans" });
+});

@@ -1,0 +1,24 @@
+import { defineConfig } from "@playwright/test";
+
+import { chromiumLaunchOptions } from "./scripts/chromium";
+
+// Each test starts its own backend, which serves the export in dist/web. Run `npm run build` first.
+export default defineConfig({
+  testDir: "e2e",
+  testMatch: "*.spec.ts",
+  fullyParallel: true,
+  forbidOnly: true,
+  retries: 0,
+  workers: "75%",
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  reporter: "list",
+  use: {
+    launchOptions: chromiumLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: "en-US",
+    timezoneId: "Asia/Tokyo",
+    actionTimeout: 15_000,
+  },
+});

@@ -1,0 +1,45 @@
+// Installs the packed tarball outside the checkout, and uses it as an operator would.
+import assert from "node:assert/strict";
+import { execFileSync, spawn } from "node:child_process";
+import { once } from "node:events";
+import { existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+import { run } from "./run";
+
+const home = mkdtempSync(join(tmpdir(), "garbage-package-"));
+process.on("exit", () => rmSync(home, { recursive: true, force: true }));
+
+await run(`npm pack --silent --pack-destination "${home}"`);
+await run(
+  `npm install --global --prefix "${home}" --no-audit --no-fund ./${readdirSync(home)[0]}`,
+  { cwd: home },
+);
+
+const command = join(home, "bin", "garbage-collection-schedule");
+assert.match(execFileSync(command, ["--help"], { encoding: "utf8" }), /^Usage:/);
+
+const server = spawn(command, {
+  cwd: home,
+  env: { PATH: process.env.PATH, HOME: home, PORT: "0" },
+  stdio: ["ignore", "pipe", "inherit"],
+});
+process.on("exit", () => server.kill());
+const [greeting] = await once(server.stdout, "data");
+const url = /http:\S+/.exec(String(greeting))?.[0];
+
+assert.deepEqual(await (await fetch(`${url}/api/v1/health`)).json(), { status: "ok" });
+const script = /src="([^"]+\.js)"/.exec(await (await fetch(`${url}/calendar`)).text())?.[1];
+const bundle = await fetch(`${url}${script}`);
+assert.ok(bundle.headers.has("content-encoding"), "the bundle is served compressed");
+const iconFont = /"(\/assets\/[^"]+\.ttf)"/.exec(await bundle.text())?.[1];
+assert.equal((await fetch(`${url}${iconFont}`, { method: "HEAD" })).status, 200);
+assert.ok(
+  existsSync(join(home, ".garbage-collection-schedule", "schedule.db")),
+  "data lies outside the install",
+);
+
+server.kill("SIGTERM");
+assert.deepEqual(await once(server, "exit"), [0, null]);
+console.log("The packed command serves the app and the API.");
