@@ -4,7 +4,7 @@ import { bodyLimit } from "hono/body-limit";
 import { routePath } from "hono/route";
 import type { Logger } from "pino";
 
-import { type Context, toIso } from "../services/context";
+import type { Context } from "../services/context";
 import { Refusal } from "../services/refusal";
 import type { Identify } from "../services/sessions";
 import { errorHandler, invalidRequest, refusalReply } from "./errors";
@@ -34,8 +34,8 @@ function stampAndLog(ctx: Context, log: Logger): MiddlewareHandler<ApiEnv> {
     const started = performance.now();
     c.env.outgoing.setHeader("Cache-Control", "no-store");
     c.env.outgoing.setHeader("X-Content-Type-Options", "nosniff");
-    // Devices correct their edit stamps by this. The Date header has only whole seconds.
-    c.env.outgoing.setHeader("Server-Time", toIso(ctx.now()));
+    // In milliseconds, which the Date header lacks. Devices correct their edit stamps by it.
+    c.env.outgoing.setHeader("Server-Time", ctx.now());
     await next();
     const { method } = c.req;
     const { status } = c.res;

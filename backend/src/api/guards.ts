@@ -4,7 +4,7 @@ import type { HttpBindings } from "@hono/node-server";
 import type { Context as HonoContext, MiddlewareHandler } from "hono";
 
 import { Allowance } from "../services/allowance";
-import { type Caller, findCaller } from "../services/callers";
+import { type Caller, Callers } from "../services/callers";
 import type { Context } from "../services/context";
 import { Refusal } from "../services/refusal";
 import { fingerprint } from "../services/secrets";
@@ -20,6 +20,7 @@ export type Guards = {
   signingIn: Guard;
   signedIn: Guard;
   skill: Guard;
+  callers: Callers;
   allowances: Record<keyof Rates, Allowance>;
 };
 
@@ -40,6 +41,7 @@ export function createGuards(ctx: Context, options: GuardOptions): Guards {
   const allowances = Object.fromEntries(
     Object.entries(options.rates).map(([name, rate]) => [name, new Allowance(rate)]),
   ) as Guards["allowances"];
+  const callers = new Callers(ctx);
   const skillFingerprint = Buffer.from(fingerprint(options.voiceSkillSecret));
 
   const byAddress = (allowance: Allowance): Guard => ({
@@ -57,12 +59,13 @@ export function createGuards(ctx: Context, options: GuardOptions): Guards {
 
   return {
     allowances,
+    callers,
     anyone: byAddress(allowances.anonymous),
     signingIn: byAddress(allowances.signIns),
     signedIn: {
       security: [{ session: [] }],
       middleware: async (c, next) => {
-        const caller = (await findCaller(ctx, bearerOf(c))) ?? (await turnAway(c));
+        const caller = (await callers.find(bearerOf(c))) ?? (await turnAway(c));
         await allowances.signedIn.spend(caller.userId);
         c.set("caller", caller);
         await next();

@@ -58,12 +58,12 @@ export const MIGRATIONS: Record<string, Migration> = {
       position integer primary key,
       id text not null unique,
       household_id text not null references households on delete cascade,
-      fields text,
-      updated_at integer not null,
-      updated_by text not null
+      document text,
+      updated_at integer not null
     ) strict;
     create index types_by_household on garbage_types (household_id);
-    create index live_types on garbage_types (household_id) where fields is not null;
+    create index live_types on garbage_types (household_id, position, document)
+      where document is not null;
 
     create table clamped_stamps (
       type_id text not null references garbage_types (id) on delete cascade,

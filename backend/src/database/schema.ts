@@ -24,10 +24,9 @@ export type Tables = {
     position: Generated<number>;
     id: string;
     household_id: string;
-    /** The validated fields and rules as JSON. Null marks a tombstone. */
-    fields: string | null;
+    /** The type with its rules, as the JSON that the API returns. Null marks a tombstone. */
+    document: string | null;
     updated_at: Instant;
-    updated_by: string;
   };
   /** Future stamps and what they were clamped to, so that a resend is not clamped afresh. */
   clamped_stamps: { type_id: string; user_id: string; sent: Instant; clamped: Instant };

@@ -1,4 +1,5 @@
 import { membershipOf } from "./access";
+import type { Callers } from "./callers";
 import { type Context, atomically } from "./context";
 import { type Household, readHousehold } from "./households";
 import { Refusal } from "./refusal";
@@ -20,8 +21,8 @@ export function getAccount(
 }
 
 /** Everything of the user's goes by cascade. So does the household of an owner who is alone. */
-export function deleteAccount(ctx: Context, userId: string): Promise<void> {
-  return atomically(ctx, async (tx) => {
+export async function deleteAccount(ctx: Context, callers: Callers, userId: string): Promise<void> {
+  await atomically(ctx, async (tx) => {
     const membership = await membershipOf(tx, userId);
     if (membership?.role === "owner") {
       const { id, members } = await readHousehold(tx, membership.householdId);
@@ -30,4 +31,5 @@ export function deleteAccount(ctx: Context, userId: string): Promise<void> {
     }
     await tx.db.deleteFrom("users").where("id", "=", userId).execute();
   });
+  callers.forgetAll();
 }

@@ -1,7 +1,6 @@
 import { type GarbageTypeFields, LIMITS } from "@garbage/recurrence";
-import type { Selectable } from "kysely";
+import { CompiledQuery } from "kysely";
 
-import type { Tables } from "../database/schema";
 import { requireMember } from "./access";
 import { type Context, atomically, toIso } from "./context";
 import { Refusal } from "./refusal";
@@ -16,107 +15,122 @@ export type GarbageType = GarbageTypeFields & {
 /** `type` is what now stands, whichever write won: null if that is a delete. */
 export type WriteResult = { applied: boolean; type: GarbageType | null };
 
-type Row = Omit<Selectable<Tables["garbage_types"]>, "position">;
-
-function toType({ id, household_id, fields, updated_at, updated_by }: Row): GarbageType | null {
-  if (fields === null) return null;
-  return {
-    id,
-    householdId: household_id,
-    ...(JSON.parse(fields) as GarbageTypeFields),
-    updatedAt: toIso(updated_at),
-    updatedBy: updated_by,
-  };
-}
+const parse = (document: string | null): GarbageType | null => JSON.parse(document ?? "null");
 
 /** In creation order. For use cases that have already checked access. */
 export async function readTypes({ db }: Context, householdId: string): Promise<GarbageType[]> {
   const rows = await db
     .selectFrom("garbage_types")
-    .selectAll()
+    .select("document")
     .where("household_id", "=", householdId)
-    .where("fields", "is not", null)
+    .where("document", "is not", null)
     .orderBy("position")
     .execute();
-  return rows.flatMap((row) => toType(row) ?? []);
+  return rows.flatMap(({ document }) => parse(document) ?? []);
 }
 
-export async function listTypes(
-  ctx: Context,
+const LIST_FOR_MEMBER = `
+  select (
+    select cast('[' || ifnull(group_concat(document), '') || ']' as blob) from (
+      select document from garbage_types
+      where household_id = memberships.household_id and document is not null order by position
+    )
+  ) as json
+  from memberships where user_id = ? and household_id = ?`;
+
+/**
+ * `readTypes` for a member, as JSON bytes. Every open app asks for this each minute, so it is one
+ * ready-made statement, and the stored documents pass through unparsed.
+ */
+export async function listTypesAsJson(
+  { db }: Context,
   userId: string,
   householdId: string,
-): Promise<GarbageType[]> {
-  await requireMember(ctx, userId, householdId);
-  return readTypes(ctx, householdId);
+): Promise<Uint8Array<ArrayBuffer>> {
+  const query = CompiledQuery.raw(LIST_FOR_MEMBER, [userId, householdId]);
+  const [list] = (await db.executeQuery<{ json: ArrayBuffer }>(query)).rows;
+  if (!list) throw new Refusal("not_member");
+  return new Uint8Array(list.json);
 }
+
+type Write = {
+  id: string;
+  householdId: string;
+  userId: string;
+  sentStamp: number;
+  fields: GarbageTypeFields | null;
+};
 
 /**
  * A stamp from the future counts as now. A resend after a lost reply gets the same answer as its
  * first arrival, or it would overwrite whatever was written in between.
  */
-async function effectiveStamp(tx: Context, sent: Row, current: Row | undefined): Promise<number> {
+async function effectiveStamp(
+  tx: Context,
+  { id, userId, sentStamp }: Write,
+  currentStamp = 0,
+): Promise<number> {
   const earlier = await tx.db
     .selectFrom("clamped_stamps")
     .select("clamped")
-    .where("type_id", "=", sent.id)
-    .where("user_id", "=", sent.updated_by)
-    .where("sent", "=", sent.updated_at)
+    .where("type_id", "=", id)
+    .where("user_id", "=", userId)
+    .where("sent", "=", sentStamp)
     .executeTakeFirst();
-  const now = Math.max(tx.now(), (current?.updated_at ?? 0) + 1);
-  return earlier?.clamped ?? Math.min(sent.updated_at, now);
+  return earlier?.clamped ?? Math.min(sentStamp, Math.max(tx.now(), currentStamp + 1));
 }
 
-/** Last write wins. A delete is a write whose `fields` are null. */
-async function write(tx: Context, sent: Row): Promise<WriteResult> {
+/** Last write wins. A delete is a write without fields. */
+async function apply(tx: Context, write: Write): Promise<WriteResult> {
+  const { id, householdId, userId, sentStamp, fields } = write;
   const current = await tx.db
     .selectFrom("garbage_types")
     .selectAll()
-    .where("id", "=", sent.id)
+    .where("id", "=", id)
     .executeTakeFirst();
-  if (current && current.household_id !== sent.household_id) throw new Refusal("not_member");
+  if (current && current.household_id !== householdId) throw new Refusal("not_member");
 
-  const row = { ...sent, updated_at: await effectiveStamp(tx, sent, current) };
-  if (current && row.updated_at <= current.updated_at) {
-    const isResend = row.updated_at === current.updated_at && row.fields === current.fields;
-    return { applied: isResend, type: toType(current) };
+  const stamp = await effectiveStamp(tx, write, current?.updated_at);
+  const type = fields && { id, householdId, ...fields, updatedAt: toIso(stamp), updatedBy: userId };
+  const version = { document: type && JSON.stringify(type), updated_at: stamp };
+  if (current && stamp <= current.updated_at) {
+    const isResend = stamp === current.updated_at && version.document === current.document;
+    return { applied: isResend, type: parse(current.document) };
   }
 
-  if (row.fields !== null && !current?.fields) {
-    const types = await readTypes(tx, row.household_id);
-    if (types.length >= LIMITS.typesPerHousehold) throw new Refusal("type_limit");
+  const isAdded = type !== null && !current?.document;
+  if (isAdded && (await readTypes(tx, householdId)).length >= LIMITS.typesPerHousehold) {
+    throw new Refusal("type_limit");
   }
-  const { fields, updated_at, updated_by } = row;
   await tx.db
     .insertInto("garbage_types")
-    .values(row)
-    .onConflict((conflict) => conflict.column("id").doUpdateSet({ fields, updated_at, updated_by }))
+    .values({ id, household_id: householdId, ...version })
+    .onConflict((conflict) => conflict.column("id").doUpdateSet(version))
     .execute();
-  if (updated_at !== sent.updated_at) {
+  if (stamp !== sentStamp) {
     await tx.db
       .insertInto("clamped_stamps")
-      .values({ type_id: row.id, user_id: updated_by, sent: sent.updated_at, clamped: updated_at })
+      .values({ type_id: id, user_id: userId, sent: sentStamp, clamped: stamp })
       .execute();
   }
-  return { applied: true, type: toType(row) };
+  return { applied: true, type };
 }
-
-type Edit = { id: string; updatedAt: string; householdId?: string };
 
 /** Saves the type, or deletes it when `fields` is null. */
 export function writeType(
   ctx: Context,
   userId: string,
-  edit: Edit,
+  edit: { id: string; updatedAt: string; householdId?: string },
   fields: GarbageTypeFields | null,
 ): Promise<WriteResult> {
   return atomically(ctx, async (tx) => {
     const { householdId } = await requireMember(tx, userId, edit.householdId);
-    return write(tx, {
+    return apply(tx, {
       id: edit.id,
-      household_id: householdId,
-      fields: fields && JSON.stringify(fields),
-      updated_at: Date.parse(edit.updatedAt),
-      updated_by: userId,
+      householdId,
+      userId,
+      sentStamp: Date.parse(edit.updatedAt),
+      fields,
     });
   });
 }

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { accountKeySchema } from "@garbage/recurrence";
 
 import { membershipOf } from "./access";
-import type { Caller } from "./callers";
+import type { Caller, Callers } from "./callers";
 import { type Context, atomically } from "./context";
 import { Refusal } from "./refusal";
 import { fingerprint, newSecret } from "./secrets";
@@ -60,6 +60,11 @@ export function signIn(
 }
 
 /** The session's device tokens go with it. */
-export async function signOut({ db }: Context, { sessionHash }: Caller): Promise<void> {
+export async function signOut(
+  { db }: Context,
+  callers: Callers,
+  { sessionHash }: Caller,
+): Promise<void> {
   await db.deleteFrom("sessions").where("token_hash", "=", sessionHash).execute();
+  callers.forgetAll();
 }

@@ -76,6 +76,7 @@ test("deleting the account of a sole owner leaves no row behind", async () => {
 
   expect((await owner.call("DELETE", "/me")).status).toBe(204);
   expect(await backend.dump()).toEqual(empty);
+  expect((await owner.call("GET", `/households/${owner.householdId}/types`)).status).toBe(401);
 });
 
 test("an owner with members keeps the account; a member's types outlive theirs", async () => {

@@ -19,7 +19,7 @@ const accountSchema = z
 export function addAccountRoutes(
   api: Api,
   ctx: Context,
-  { signingIn, signedIn }: Guards,
+  { signingIn, signedIn, callers }: Guards,
   identify: Identify,
 ): void {
   api.openapi(
@@ -50,7 +50,7 @@ export function addAccountRoutes(
       responses: EMPTY_REPLY,
     }),
     async (c) => {
-      await signOut(ctx, c.var.caller);
+      await signOut(ctx, callers, c.get("caller"));
       return c.body(null, 204);
     },
   );
@@ -63,7 +63,7 @@ export function addAccountRoutes(
       summary: "The user, their household with its members, and their reminder setting",
       responses: replies(accountSchema),
     }),
-    async (c) => c.json(await getAccount(ctx, c.var.caller.userId), 200),
+    async (c) => c.json(await getAccount(ctx, c.get("caller").userId), 200),
   );
 
   api.openapi(
@@ -75,7 +75,7 @@ export function addAccountRoutes(
       responses: EMPTY_REPLY,
     }),
     async (c) => {
-      await deleteAccount(ctx, c.var.caller.userId);
+      await deleteAccount(ctx, callers, c.get("caller").userId);
       return c.body(null, 204);
     },
   );

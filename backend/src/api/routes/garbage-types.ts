@@ -1,7 +1,8 @@
 import { createRoute, z } from "@hono/zod-openapi";
+import type { TypedResponse } from "hono";
 
 import type { Context } from "../../services/context";
-import { listTypes, writeType } from "../../services/garbage-types";
+import { type GarbageType, listTypesAsJson, writeType } from "../../services/garbage-types";
 import type { Guards } from "../guards";
 import { type Api, body, replies } from "../route-parts";
 import { idParams, instantSchema, storedTypeSchema, typeEditSchema } from "../schemas";
@@ -20,7 +21,11 @@ export function addTypeRoutes(api: Api, ctx: Context, { signedIn }: Guards): voi
       request: { params: idParams },
       responses: replies(z.array(storedTypeSchema)),
     }),
-    async (c) => c.json(await listTypes(ctx, c.var.caller.userId, c.req.valid("param").id), 200),
+    async (c) => {
+      const json = await listTypesAsJson(ctx, c.get("caller").userId, c.req.valid("param").id);
+      const reply: Response = c.body(json, 200, { "Content-Type": "application/json" });
+      return reply as Response & TypedResponse<GarbageType[], 200, "json">;
+    },
   );
 
   api.openapi(
@@ -35,7 +40,7 @@ export function addTypeRoutes(api: Api, ctx: Context, { signedIn }: Guards): voi
     async (c) => {
       const { householdId, updatedAt, ...fields } = c.req.valid("json");
       const edit = { ...c.req.valid("param"), householdId, updatedAt };
-      return c.json(await writeType(ctx, c.var.caller.userId, edit, fields), 200);
+      return c.json(await writeType(ctx, c.get("caller").userId, edit, fields), 200);
     },
   );
 
@@ -50,7 +55,7 @@ export function addTypeRoutes(api: Api, ctx: Context, { signedIn }: Guards): voi
     }),
     async (c) => {
       const edit = { ...c.req.valid("param"), ...c.req.valid("query") };
-      return c.json(await writeType(ctx, c.var.caller.userId, edit, null), 200);
+      return c.json(await writeType(ctx, c.get("caller").userId, edit, null), 200);
     },
   );
 }

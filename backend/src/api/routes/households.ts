@@ -37,7 +37,8 @@ export function addHouseholdRoutes(api: Api, ctx: Context, { signedIn, allowance
       },
       responses: replies(householdSchema),
     }),
-    async (c) => c.json(await createHousehold(ctx, c.var.caller.userId, c.req.valid("json")), 200),
+    async (c) =>
+      c.json(await createHousehold(ctx, c.get("caller").userId, c.req.valid("json")), 200),
   );
 
   api.openapi(
@@ -50,7 +51,7 @@ export function addHouseholdRoutes(api: Api, ctx: Context, { signedIn, allowance
       responses: replies(householdSchema),
     }),
     async (c) => {
-      const { userId } = c.var.caller;
+      const { userId } = c.get("caller");
       const join = () => joinHousehold(ctx, userId, c.req.valid("json").code);
       return c.json(await allowances.inviteGuesses.guess(userId, join), 200);
     },
@@ -67,7 +68,7 @@ export function addHouseholdRoutes(api: Api, ctx: Context, { signedIn, allowance
     }),
     async (c) => {
       const [{ id }, { name }] = [c.req.valid("param"), c.req.valid("json")];
-      return c.json(await renameHousehold(ctx, c.var.caller.userId, id, name), 200);
+      return c.json(await renameHousehold(ctx, c.get("caller").userId, id, name), 200);
     },
   );
 
@@ -81,7 +82,7 @@ export function addHouseholdRoutes(api: Api, ctx: Context, { signedIn, allowance
       responses: EMPTY_REPLY,
     }),
     async (c) => {
-      await deleteHousehold(ctx, c.var.caller.userId, c.req.valid("param").id);
+      await deleteHousehold(ctx, c.get("caller").userId, c.req.valid("param").id);
       return c.body(null, 204);
     },
   );
@@ -95,7 +96,8 @@ export function addHouseholdRoutes(api: Api, ctx: Context, { signedIn, allowance
       request: { params: idParams },
       responses: replies(z.object({ code: z.string(), expiresAt: instantSchema })),
     }),
-    async (c) => c.json(await createInvite(ctx, c.var.caller.userId, c.req.valid("param").id), 200),
+    async (c) =>
+      c.json(await createInvite(ctx, c.get("caller").userId, c.req.valid("param").id), 200),
   );
 
   api.openapi(
@@ -109,7 +111,7 @@ export function addHouseholdRoutes(api: Api, ctx: Context, { signedIn, allowance
     }),
     async (c) => {
       const [{ id }, { userId }] = [c.req.valid("param"), c.req.valid("json")];
-      return c.json(await transferOwnership(ctx, c.var.caller.userId, id, userId), 200);
+      return c.json(await transferOwnership(ctx, c.get("caller").userId, id, userId), 200);
     },
   );
 
@@ -124,7 +126,7 @@ export function addHouseholdRoutes(api: Api, ctx: Context, { signedIn, allowance
     }),
     async (c) => {
       const { id, userId } = c.req.valid("param");
-      await removeMember(ctx, c.var.caller.userId, id, userId);
+      await removeMember(ctx, c.get("caller").userId, id, userId);
       return c.body(null, 204);
     },
   );

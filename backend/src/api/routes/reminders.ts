@@ -31,7 +31,7 @@ export function addReminderRoutes(
     }),
     async (c) => {
       const { deviceToken, ...setting } = c.req.valid("json");
-      return c.json(await saveReminder(ctx, c.var.caller, setting, deviceToken), 200);
+      return c.json(await saveReminder(ctx, c.get("caller"), setting, deviceToken), 200);
     },
   );
 
@@ -50,7 +50,7 @@ export function addReminderRoutes(
       },
     }),
     (c) => {
-      const device = { userId: c.var.caller.userId, token: c.req.valid("query").deviceToken };
+      const device = { userId: c.get("caller").userId, token: c.req.valid("query").deviceToken };
       c.header("X-Accel-Buffering", "no");
       return streamSSE(c, async (stream) => {
         await Promise.all([streams.hold(device, stream), dispatcher.serve(device.userId)]);

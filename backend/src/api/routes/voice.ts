@@ -42,7 +42,7 @@ export function addVoiceRoutes(
       summary: "The household's linked speakers and its open link code (owner)",
       responses: replies(z.array(speakerLinkSchema)),
     }),
-    async (c) => c.json(await listSpeakerLinks(ctx, c.var.caller.userId), 200),
+    async (c) => c.json(await listSpeakerLinks(ctx, c.get("caller").userId), 200),
   );
 
   api.openapi(
@@ -53,7 +53,7 @@ export function addVoiceRoutes(
       summary: "Create a link code that works once, for 10 minutes (owner)",
       responses: replies(pendingLinkSchema),
     }),
-    async (c) => c.json(await createLinkCode(ctx, c.var.caller.userId), 200),
+    async (c) => c.json(await createLinkCode(ctx, c.get("caller").userId), 200),
   );
 
   api.openapi(
@@ -66,7 +66,7 @@ export function addVoiceRoutes(
       responses: EMPTY_REPLY,
     }),
     async (c) => {
-      await revokeSpeakerLink(ctx, c.var.caller.userId, c.req.valid("param").id);
+      await revokeSpeakerLink(ctx, c.get("caller").userId, c.req.valid("param").id);
       return c.body(null, 204);
     },
   );
