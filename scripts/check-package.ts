@@ -1,12 +1,13 @@
 // Installs the packed tarball outside the checkout, and uses it as an operator would.
 import assert from "node:assert/strict";
-import { execFileSync, spawn } from "node:child_process";
+import { execFileSync } from "node:child_process";
 import { once } from "node:events";
 import { existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { run } from "./run";
+import { startServerProcess } from "./server-process";
 
 const home = mkdtempSync(join(tmpdir(), "garbage-package-"));
 process.on("exit", () => rmSync(home, { recursive: true, force: true }));
@@ -20,14 +21,11 @@ await run(
 const command = join(home, "bin", "garbage-collection-schedule");
 assert.match(execFileSync(command, ["--help"], { encoding: "utf8" }), /^Usage:/);
 
-const server = spawn(command, {
-  cwd: home,
-  env: { PATH: process.env.PATH, HOME: home, PORT: "0" },
-  stdio: ["ignore", "pipe", "inherit"],
+const { url, child: server } = await startServerProcess(command, [], {
+  PATH: process.env.PATH,
+  HOME: home,
+  PORT: "0",
 });
-process.on("exit", () => server.kill());
-const [greeting] = await once(server.stdout, "data");
-const url = /http:\S+/.exec(String(greeting))?.[0];
 
 assert.deepEqual(await (await fetch(`${url}/api/v1/health`)).json(), { status: "ok" });
 const script = /src="([^"]+\.js)"/.exec(await (await fetch(`${url}/calendar`)).text())?.[1];

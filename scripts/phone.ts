@@ -1,9 +1,8 @@
 // Starts the backend and Expo's dev server, both reachable from a phone on the same network.
-import { spawn } from "node:child_process";
-import { once } from "node:events";
 import { networkInterfaces } from "node:os";
 
 import { run } from "./run";
+import { startServerProcess } from "./server-process";
 
 function lanAddress(): string | undefined {
   const addresses = Object.values(networkInterfaces())
@@ -21,22 +20,19 @@ if (!host) {
   process.exit(1);
 }
 
-const backend = spawn(process.execPath, ["--import", "tsx", "backend/src/main.ts"], {
-  env: { LOG_LEVEL: "error", ...process.env, HOST: host },
-  stdio: ["ignore", "pipe", "inherit"],
-});
-backend.on("exit", (code) => code && process.exit(code));
-process.on("exit", () => backend.kill());
-backend.stdout.pipe(process.stdout);
-const [greeting] = await once(backend.stdout, "data");
-const serverUrl = /http:\S+/.exec(String(greeting))?.[0];
+const backend = await startServerProcess(
+  process.execPath,
+  ["--import", "tsx", "backend/src/main.ts"],
+  { LOG_LEVEL: "error", ...process.env, HOST: host },
+);
+console.log(backend.output());
 
 // Metro caches the address inside the bundle, hence --clear.
 await run("npx expo start --clear", {
   cwd: "mobile",
   env: {
     EXPO_NO_TELEMETRY: "1",
-    EXPO_PUBLIC_SERVER_URL: serverUrl,
+    EXPO_PUBLIC_SERVER_URL: backend.url,
     REACT_NATIVE_PACKAGER_HOSTNAME: host,
   },
-}).finally(() => backend.kill());
+}).finally(() => backend.child.kill());

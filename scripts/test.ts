@@ -1,5 +1,5 @@
 // Every check, quickest first. With "static", only those that run no tests.
-import { EXPO_ENV, run } from "./run";
+import { EXPORT_NATIVE, EXPO_ENV, run } from "./run";
 
 type Step = { name: string; command: string; cwd?: string; env?: Record<string, string> };
 
@@ -22,8 +22,7 @@ const TESTS: Step[] = [
   },
   {
     name: "iOS and Android bundles",
-    // Hermes' compiler ships for x64 Linux, but not for Arm Linux.
-    command: `expo export --platform ios --platform android --output-dir ../dist/native ${process.platform === "linux" && process.arch !== "x64" ? "--no-bytecode" : ""}`,
+    command: EXPORT_NATIVE,
     cwd: "mobile",
   },
   { name: "Web export and command", command: "tsx scripts/build.ts" },

@@ -7,7 +7,7 @@ export { expect };
 export const japan = (time: string) => Date.parse(`${time.replace(" ", "T")}+09:00`);
 
 /** A backend that serves the built app, and whose clock the browsers share. It runs on from START. */
-export async function startTown() {
+async function startTown() {
   let offset = START - Date.now();
   const now = () => Date.now() + offset;
   const backend = await startBackend({ now, webRoot: "dist/web" });

@@ -8,6 +8,7 @@ export {
   monthNumberOf,
   plusDays,
   toLocalNoon,
+  twoDigits,
   weekdayOf,
   weekdayOnOrAfter,
   yearOf,

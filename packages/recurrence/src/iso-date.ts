@@ -29,14 +29,11 @@ export function toLocalNoon(date: IsoDate): Date {
   return new Date(yearOf(date), monthNumberOf(date) - 1, dayOf(date), 12);
 }
 
-export function isoDate(year: number, monthNumber: number, day: number): IsoDate {
-  const pad = (value: number, width: number): string => String(value).padStart(width, "0");
-  return `${pad(year, 4)}-${pad(monthNumber, 2)}-${pad(day, 2)}`;
-}
+export const twoDigits = (value: number): string => String(value).padStart(2, "0");
 
 /** The day that a device-local `Date` shows, such as one from a date picker. */
 export function fromLocalDate(date: Date): IsoDate {
-  return isoDate(date.getFullYear(), date.getMonth() + 1, date.getDate());
+  return `${String(date.getFullYear()).padStart(4, "0")}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
 }
 
 export function plusDays(date: IsoDate, days: number): IsoDate {

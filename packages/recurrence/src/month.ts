@@ -1,17 +1,40 @@
 import { getDay } from "date-fns/getDay";
 import { getDaysInMonth } from "date-fns/getDaysInMonth";
 
-import { type IsoDate, assertIsoDate, isoDate, monthNumberOf, yearOf } from "./iso-date";
+import { type IsoDate, assertIsoDate, monthNumberOf, twoDigits, yearOf } from "./iso-date";
 
 /** Months since January of year 0, so that stepping and comparing months is integer arithmetic. */
 export type MonthIndex = number;
 
 /** All that a pattern needs to know about a month. */
 export type Month = {
-  readonly first: IsoDate;
+  readonly index: MonthIndex;
+  /** "YYYY" */
+  readonly year: string;
   readonly firstWeekday: number;
   readonly length: number;
 };
+
+const FEBRUARY = 1;
+
+const firstNoonOf = (index: MonthIndex): Date =>
+  new Date(Math.floor(index / 12), index % 12, 1, 12);
+const yearTextOf = (index: MonthIndex): string => String(Math.floor(index / 12)).padStart(4, "0");
+
+/** The same in every year, February aside. */
+const LENGTHS = Array.from({ length: 12 }, (_, month) => getDaysInMonth(new Date(2001, month)));
+
+/** "-MM-DD", at month * 32 + day. */
+const DATE_ENDINGS = Array.from(
+  { length: 12 * 32 },
+  (_, at) => `-${twoDigits(Math.floor(at / 32) + 1)}-${twoDigits(at % 32)}`,
+);
+
+function lengthOf(index: MonthIndex): number {
+  return index % 12 === FEBRUARY
+    ? getDaysInMonth(firstNoonOf(index))
+    : (LENGTHS[index % 12] as number);
+}
 
 export function monthIndexOf(date: IsoDate): MonthIndex {
   assertIsoDate(date);
@@ -19,19 +42,27 @@ export function monthIndexOf(date: IsoDate): MonthIndex {
 }
 
 export function monthAt(index: MonthIndex): Month {
-  const year = Math.floor(index / 12);
-  const noon = new Date(year, index % 12, 1, 12);
   return {
-    first: isoDate(year, (index % 12) + 1, 1),
-    firstWeekday: getDay(noon),
-    length: getDaysInMonth(noon),
+    index,
+    year: yearTextOf(index),
+    firstWeekday: getDay(firstNoonOf(index)),
+    length: lengthOf(index),
   };
 }
 
-const DAY_TEXT = Array.from({ length: 32 }, (_, day) => String(day).padStart(2, "0"));
+/** Equal to `monthAt(month.index + 1)`, without asking the calendar what the last month has told. */
+export function monthAfter(month: Month): Month {
+  const index = month.index + 1;
+  return {
+    index,
+    year: index % 12 === 0 ? yearTextOf(index) : month.year,
+    firstWeekday: (month.firstWeekday + month.length) % 7,
+    length: lengthOf(index),
+  };
+}
 
 export function dateIn(month: Month, day: number): IsoDate {
-  return month.first.slice(0, 8) + DAY_TEXT[day];
+  return month.year + DATE_ENDINGS[(month.index % 12) * 32 + day];
 }
 
 /** The month's 4, 5 or 6 weeks, Sunday first. Days of other months are null. */

@@ -1,32 +1,39 @@
+import { earliestOf, span, withoutEarliest } from "./day-set";
 import { type IsoDate, dayOf } from "./iso-date";
-import { dateIn, monthAt, monthIndexOf } from "./month";
-import { daysOfRules, hasDay } from "./patterns";
+import { dateIn, monthAfter, monthAt, monthIndexOf } from "./month";
+import { patternOf } from "./patterns";
 import type { Holidays, Schedule } from "./rule";
 
-/** The last day that an IsoDate can name, and so the only bound on a search. */
-const END_OF_CALENDAR: IsoDate = "9999-12-31";
+/** The last month that an IsoDate can name, and so the only bound on an open search. */
+const END_OF_CALENDAR = monthIndexOf("9999-12-31");
 
-/** Walks month by month from `from`, and stops at `to` or after `limit` dates. */
+/** Walks month by month from `from`, straight to the matching days. Stops at `to` or after `limit` dates. */
 function collect(
   { rules, skipHolidays }: Schedule,
   from: IsoDate,
-  to: IsoDate,
+  to: IsoDate | null,
   limit: number,
   holidays: Holidays,
 ): IsoDate[] {
+  const first = monthAt(monthIndexOf(from));
+  const [lastIndex, lastDay] = to === null ? [END_OF_CALENDAR, 31] : [monthIndexOf(to), dayOf(to)];
+  const patterns = rules.map((rule) => patternOf(rule, first));
   const dates: IsoDate[] = [];
-  const firstMonth = monthIndexOf(from);
-  const lastMonth = monthIndexOf(to);
-  for (let index = firstMonth; index <= lastMonth && dates.length < limit; index++) {
-    const month = monthAt(index);
-    const days = daysOfRules(rules, month);
-    const firstDay = index === firstMonth ? dayOf(from) : 1;
-    const lastDay = index === lastMonth ? dayOf(to) : month.length;
-    for (let day = firstDay; day <= lastDay && dates.length < limit; day++) {
-      if (!hasDay(days, day)) continue;
-      const date = dateIn(month, day);
+
+  for (let month = first, elapsed = 0; month.index <= lastIndex; month = monthAfter(month)) {
+    let days = 0;
+    for (const pattern of patterns) days |= pattern(month, elapsed);
+    days &= span(
+      month === first ? dayOf(from) : 1,
+      month.index === lastIndex ? lastDay : month.length,
+    );
+
+    for (; days !== 0 && dates.length < limit; days = withoutEarliest(days)) {
+      const date = dateIn(month, earliestOf(days));
       if (!(skipHolidays && holidays.has(date))) dates.push(date);
     }
+    if (dates.length >= limit || month.index === lastIndex) break;
+    elapsed += month.length;
   }
   return dates;
 }
@@ -52,7 +59,7 @@ export function nextOccurrences(
   count: number,
   holidays: Holidays,
 ): IsoDate[] {
-  return collect(schedule, from, END_OF_CALENDAR, count, holidays);
+  return collect(schedule, from, null, count, holidays);
 }
 
 /** The dates in the range that the rules name but a holiday takes away. */

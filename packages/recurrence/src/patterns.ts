@@ -1,54 +1,43 @@
+import { type DaySet, everyStepFrom, only } from "./day-set";
 import { daysFrom } from "./iso-date";
-import type { Month } from "./month";
+import { type Month, dateIn } from "./month";
 import type { Rule } from "./rule";
 
-/** Days of one month as bits: bit 0 is the 1st. Joining sets sorts and de-duplicates for free. */
-export type DaySet = number;
-
-export const hasDay = (days: DaySet, day: number): boolean => (days & (1 << (day - 1))) !== 0;
-
-/** A day that the month lacks is skipped, never moved. */
-function only(day: number, month: Month): DaySet {
-  return day >= 1 && day <= month.length ? 1 << (day - 1) : 0;
-}
-
-function every(step: number, firstDay: number, month: Month): DaySet {
-  let days = 0;
-  for (let day = firstDay; day <= month.length; day += step) days |= only(day, month);
-  return days;
-}
+/**
+ * A rule's days in a month that begins `elapsed` days after the first month of the search.
+ * It may name days that the month lacks. The caller drops those, and never moves them.
+ */
+export type Pattern = (month: Month, elapsed: number) => DaySet;
 
 function firstDayOn(weekday: number, month: Month): number {
   return 1 + ((weekday - month.firstWeekday + 7) % 7);
 }
 
-function union<T>(values: readonly T[], daysOf: (value: T) => DaySet): DaySet {
-  let days = 0;
-  for (const value of values) days |= daysOf(value);
-  return days;
-}
-
 /** The four patterns. Every date that the product shows, sends or speaks comes from here. */
-function daysOfRule(rule: Rule, month: Month): DaySet {
+export function patternOf(rule: Rule, firstMonth: Month): Pattern {
   switch (rule.kind) {
     case "weekly":
-      return union(rule.weekdays, (weekday) => every(7, firstDayOn(weekday, month), month));
+      return (month) =>
+        rule.weekdays.reduce(
+          (days, weekday) => days | everyStepFrom(firstDayOn(weekday, month), 7),
+          0,
+        );
     case "monthlyDate":
-      return union(rule.monthDays, (day) => only(day, month));
+      return () => rule.monthDays.reduce((days, day) => days | only(day), 0);
     case "nthWeekday":
-      return union(rule.nthPairs, ({ n, weekday }) =>
-        only(firstDayOn(weekday, month) + 7 * (n - 1), month),
-      );
+      return (month) =>
+        rule.nthPairs.reduce(
+          (days, { n, weekday }) => days | only(firstDayOn(weekday, month) + 7 * (n - 1)),
+          0,
+        );
     case "biweekly": {
-      const firstDay = firstDayOn(rule.weekdays[0], month);
-      const sinceAnchor = daysFrom(rule.anchorDate, month.first) + firstDay - 1;
-      const week = Math.floor(sinceAnchor / 7);
-      const weeksToWait = week < 0 ? -week : week % 2;
-      return every(14, firstDay + 7 * weeksToWait, month);
+      const anchorToFirstMonth = daysFrom(rule.anchorDate, dateIn(firstMonth, 1));
+      return (month, elapsed) => {
+        const firstDay = firstDayOn(rule.weekdays[0], month);
+        const weeksSinceAnchor = Math.floor((anchorToFirstMonth + elapsed + firstDay - 1) / 7);
+        const weeksToWait = weeksSinceAnchor < 0 ? -weeksSinceAnchor : weeksSinceAnchor % 2;
+        return everyStepFrom(firstDay + 7 * weeksToWait, 14);
+      };
     }
   }
-}
-
-export function daysOfRules(rules: readonly Rule[], month: Month): DaySet {
-  return union(rules, (rule) => daysOfRule(rule, month));
 }

@@ -1,0 +1,19 @@
+import { type ChildProcess, spawn } from "node:child_process";
+import { once } from "node:events";
+
+export type ServerProcess = { url: string; child: ChildProcess; output: () => string };
+
+/** Starts a server that prints its address first. It ends with this process, and its failure ends this one. */
+export async function startServerProcess(
+  command: string,
+  args: string[],
+  env: NodeJS.ProcessEnv,
+): Promise<ServerProcess> {
+  const child = spawn(command, args, { env, stdio: ["ignore", "pipe", "inherit"] });
+  process.on("exit", () => child.kill());
+  child.on("exit", (code) => code && process.exit(code));
+  let output = "";
+  child.stdout.on("data", (chunk) => (output += chunk));
+  await once(child.stdout, "data");
+  return { url: /http:\S+/.exec(output)?.[0] ?? "", child, output: () => output };
+}
