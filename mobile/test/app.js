@@ -56,6 +56,7 @@ export async function launch({
   device.store.setState(device.store.getInitialState(), true);
   useRegistration.setState(useRegistration.getInitialState(), true);
   system.pending.clear();
+  system.channel = null;
   system.permission = permission ?? { granted: true, canAskAgain: true };
   AppState.addEventListener.mockClear();
   jest.spyOn(Alert, "alert").mockImplementation(() => {});

@@ -1,5 +1,7 @@
 // Stands in for expo-notifications, after its native source: a request replaces the pending one
 // with its identifier, and iOS throws for a date that has passed.
+const { Platform } = require("react-native");
+
 const { SchedulableTriggerInputTypes } = jest.requireActual(
   "expo-notifications/build/Notifications.types",
 );
@@ -10,6 +12,7 @@ const { AndroidImportance } = jest.requireActual(
 const system = {
   pending: new Map(),
   permission: {},
+  channel: null,
   grantsWhenAsked: true,
   tapListeners: new Set(),
 };
@@ -20,7 +23,11 @@ module.exports = {
   SchedulableTriggerInputTypes,
   AndroidImportance,
   setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(async () => null),
+  setNotificationChannelAsync: jest.fn(async (_id, channel) => {
+    // Android keeps an existing channel as the user left it. iOS has no channels.
+    if (Platform.OS === "android") system.channel ??= channel;
+  }),
+  getNotificationChannelAsync: async () => system.channel,
   getPermissionsAsync: async () => system.permission,
   requestPermissionsAsync: jest.fn(async () => {
     system.permission = { granted: system.grantsWhenAsked, canAskAgain: false };

@@ -174,9 +174,23 @@ test("a failed registration shows the banner", async () => {
   expect(device.state.reminderEdit).toBeNull();
 });
 
-test("tapping a reminder opens Today", async () => {
-  const app = await launchReminding();
-  await press(/^Household/);
+test("switching notifications off in the system's settings shows the banner", async () => {
+  await launchReminding();
+  // Android still says that the app may ask again.
+  system.permission = { granted: false, canAskAgain: Platform.OS === "android" };
+  await resumeAt("2027-01-06 06:05");
+  expect(screen.getByText(/Notifications are turned off/)).toBeOnTheScreen();
+});
+
+test("switching off the reminder's channel alone shows it too", async () => {
+  await launchReminding();
+  system.channel = { importance: Notifications.AndroidImportance.NONE };
+  await resumeAt("2027-01-06 06:05");
+  expect(screen.getByText(/Notifications are turned off/)).toBeOnTheScreen();
+});
+
+test.each(["/settings", "/household"])("tapping a reminder opens Today from %s", async (path) => {
+  const app = await launchReminding({ path });
   await act(async () => system.tapListeners.forEach((listener) => listener({})));
   await settle();
   expect(app.getPathname()).toBe("/today");

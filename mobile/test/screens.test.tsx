@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import * as SecureStore from "expo-secure-store";
+import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Alert, Platform, Share } from "react-native";
 import { State } from "react-native-gesture-handler";
@@ -42,6 +43,7 @@ test("Today shows the household's day from storage, and turns on resume", async 
   expect(screen.getByRole("heading", { name: "Wednesday, January 6" })).toBeOnTheScreen();
   expect(screen.getByLabelText("Today")).toHaveTextContent(/Plastic.*Rinse/);
   expect(screen.getByLabelText("Tomorrow")).toHaveTextContent(/Cans/);
+  expect(router.canGoBack()).toBe(false);
   await resumeAt("2027-01-11 00:00");
   expect(screen.getByLabelText("Today")).toHaveTextContent(
     /Nothing to put out today.*Skipped for the holiday: Plastic/,

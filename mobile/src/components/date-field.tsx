@@ -10,25 +10,37 @@ import type { DateFieldProps } from "./picker-props";
 import { usePalette } from "./theme";
 
 /** Android's date dialog, or iOS's calendar unfolding below the field. */
-export function DateField({ label, value, today, invalid, onChange }: DateFieldProps): ReactNode {
+export function DateField({
+  label,
+  value,
+  suggested,
+  invalid,
+  onChange,
+}: DateFieldProps): ReactNode {
   const [t, palette] = [useMessages(), usePalette()];
   const [unfolded, setUnfolded] = useState(false);
   const picker = {
     mode: "date",
-    value: toLocalNoon(value || today),
+    value: toLocalNoon(value || suggested),
     minimumDate: toLocalNoon(LIMITS.earliestAnchor),
     maximumDate: toLocalNoon(LIMITS.latestAnchor),
     onValueChange: (_event: unknown, date: Date) => onChange(fromLocalDate(date)),
   } as const;
+
+  function open(): void {
+    if (Platform.OS === "android") return DateTimePickerAndroid.open(picker);
+    // iOS shows its opening date as chosen, and reports no tap on it.
+    if (!value) onChange(suggested);
+    setUnfolded(!unfolded);
+  }
+
   return (
     <>
       <PickerButton
         label={label}
         text={value ? t.date.shortWithYear(value) : t.date.choose}
         invalid={invalid}
-        onPress={() =>
-          Platform.OS === "android" ? DateTimePickerAndroid.open(picker) : setUnfolded(!unfolded)
-        }
+        onPress={open}
       />
       {unfolded && (
         <DateTimePicker

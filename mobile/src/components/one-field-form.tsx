@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { type TextInputProps, View } from "react-native";
+import { Keyboard, Platform, type TextInputProps, View } from "react-native";
 
 import { ActionButton } from "./action-button";
 import { TextBox } from "./text-box";
@@ -23,7 +23,7 @@ export const CODE_INPUT = {
   autoCapitalize: "characters",
   autoComplete: "off",
   autoCorrect: false,
-  keyboardType: "ascii-capable",
+  keyboardType: Platform.OS === "android" ? "visible-password" : "ascii-capable",
 } as const;
 
 export function OneFieldForm({
@@ -36,7 +36,11 @@ export function OneFieldForm({
 }: Props): ReactNode {
   const [text, setText] = useState(initial);
   const [error, setError] = useState<string>();
-  const [submit, busy] = useAction(async () => setError((await onSubmit(text)) ?? undefined));
+  const [submit, busy] = useAction(async () => {
+    // It would cover a toast.
+    Keyboard.dismiss();
+    setError((await onSubmit(text)) ?? undefined);
+  });
   return (
     <View style={{ gap: SPACE.md }}>
       <TextBox

@@ -4,7 +4,7 @@ import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
 import { COLUMN, SPACE, TARGET, usePalette } from "./theme";
 import { ToastSlot } from "./toast";
@@ -40,38 +40,41 @@ export function Page({
   const { canvas } = usePalette();
   const lift = floating ? FLOATING_ROOM : 0;
   return (
-    <SafeAreaView role="main" style={[styles.fill, { backgroundColor: canvas }]}>
-      <View style={[styles.fill, COLUMN]}>
-        {title !== undefined && (
-          <View style={[styles.header, !leading && styles.largeHeader]}>
-            {leading}
-            <Words
-              role="heading"
-              size={leading ? "title" : "display"}
-              maxFontSizeMultiplier={1.4}
-              style={styles.fill}
+    // A provider of its own measures this page: a modal has none above it, and a tab may be inset already.
+    <SafeAreaProvider>
+      <SafeAreaView role="main" style={[styles.fill, { backgroundColor: canvas }]}>
+        <View style={[styles.fill, COLUMN]}>
+          {title !== undefined && (
+            <View style={[styles.header, !leading && styles.largeHeader]}>
+              {leading}
+              <Words
+                role="heading"
+                size={leading ? "title" : "display"}
+                maxFontSizeMultiplier={1.4}
+                style={styles.fill}
+              >
+                {title}
+              </Words>
+              {trailing}
+            </View>
+          )}
+          <View style={styles.fill}>
+            <KeyboardAwareScrollView
+              ref={scrollRef}
+              bottomOffset={TARGET * 2}
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="interactive"
+              contentContainerStyle={[styles.content, { paddingBottom: SPACE.xl + lift }]}
             >
-              {title}
-            </Words>
-            {trailing}
+              {children}
+            </KeyboardAwareScrollView>
+            {floating && <View style={styles.floating}>{floating}</View>}
+            <ToastSlot lift={lift} />
           </View>
-        )}
-        <View style={styles.fill}>
-          <KeyboardAwareScrollView
-            ref={scrollRef}
-            bottomOffset={TARGET * 2}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="interactive"
-            contentContainerStyle={[styles.content, { paddingBottom: SPACE.xl + lift }]}
-          >
-            {children}
-          </KeyboardAwareScrollView>
-          {floating && <View style={styles.floating}>{floating}</View>}
-          <ToastSlot lift={lift} />
+          {footer}
         </View>
-        {footer}
-      </View>
-    </SafeAreaView>
+      </SafeAreaView>
+    </SafeAreaProvider>
   );
 }
 

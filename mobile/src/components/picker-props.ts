@@ -5,7 +5,7 @@ export type DateFieldProps = {
   /** Empty until a date is chosen. */
   value: IsoDate;
   /** Where the picker opens while there is no value. */
-  today: IsoDate;
+  suggested: IsoDate;
   invalid: boolean;
   onChange: (date: IsoDate) => void;
 };
@@ -14,5 +14,3 @@ export type DateFieldProps = {
 export type TimeFieldProps = { label: string; value: string; onChange: (time: string) => void };
 
 export const MINUTE_STEP = 5;
-
-export const twoDigits = (value: number): string => String(value).padStart(2, "0");

@@ -28,7 +28,9 @@ export function Placeholder({ title, help, picture, children }: Props): ReactNod
 
 export function Loading(): ReactNode {
   const [t, { muted }] = [useMessages(), usePalette()];
-  return <ActivityIndicator aria-label={t.common.loading} color={muted} style={styles.box} />;
+  return (
+    <ActivityIndicator accessibilityLabel={t.common.loading} color={muted} style={styles.box} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -24,7 +24,8 @@ export function SwitchRow({ label, detail, value, onChange, disabled }: Props): 
       <Switch
         style={SWITCH_SIZE}
         {...THUMB_COLORS}
-        aria-label={label}
+        // A native switch ignores aria-label.
+        accessibilityLabel={label}
         value={value}
         disabled={disabled}
         onValueChange={onChange}

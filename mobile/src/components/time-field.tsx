@@ -1,9 +1,10 @@
+import { twoDigits } from "@garbage/recurrence";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 
 import { PickerButton } from "./picker-button";
-import { MINUTE_STEP, type TimeFieldProps, twoDigits } from "./picker-props";
+import { MINUTE_STEP, type TimeFieldProps } from "./picker-props";
 import { usePalette } from "./theme";
 
 export function TimeField({ label, value, onChange }: TimeFieldProps): ReactNode {
@@ -30,7 +31,7 @@ export function TimeField({ label, value, onChange }: TimeFieldProps): ReactNode
   return (
     <DateTimePicker
       {...picker}
-      aria-label={label}
+      accessibilityLabel={label}
       display="compact"
       accentColor={accent}
       themeVariant={scheme}

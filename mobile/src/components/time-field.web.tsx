@@ -1,10 +1,11 @@
+import { twoDigits } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useMessages } from "@/lib/messages";
 
 import { browserFieldStyle } from "./browser-field";
-import { MINUTE_STEP, type TimeFieldProps, twoDigits } from "./picker-props";
+import { MINUTE_STEP, type TimeFieldProps } from "./picker-props";
 import { SPACE, usePalette } from "./theme";
 import { Words } from "./words";
 

@@ -1,4 +1,4 @@
-import { type IsoDate, type MonthIndex, monthAt, monthIndexOf, yearOf } from "@garbage/recurrence";
+import { type IsoDate, type MonthIndex, monthAt, monthIndexOf } from "@garbage/recurrence";
 
 const MONTHS_BACK = 12;
 const MONTHS_AHEAD = 24;
@@ -12,6 +12,6 @@ export function calendarRange(today: IsoDate): CalendarRange {
 
 export function calendarYears(today: IsoDate): number[] {
   const { first, last } = calendarRange(today);
-  const [from, to] = [yearOf(monthAt(first).first), yearOf(monthAt(last).first)];
+  const [from, to] = [Number(monthAt(first).year), Number(monthAt(last).year)];
   return Array.from({ length: to - from + 1 }, (_, offset) => from + offset);
 }

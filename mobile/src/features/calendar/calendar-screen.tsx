@@ -1,4 +1,4 @@
-import { type IsoDate, type MonthIndex, monthAt, yearOf } from "@garbage/recurrence";
+import { type IsoDate, type MonthIndex, dateIn, monthAt, yearOf } from "@garbage/recurrence";
 import { router, useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View, useWindowDimensions } from "react-native";
@@ -49,7 +49,7 @@ export function CalendarScreen(): ReactNode {
 
   const range = calendarRange(today);
   const shown = Math.min(range.last, Math.max(range.first, chosen ?? range.current));
-  const { first } = monthAt(shown);
+  const first = dateIn(monthAt(shown), 1);
   const [yearBefore, month, yearAfter] = t.date.monthTitle(first, width / fontScale < 390);
   const highlightId = types?.find(({ id }) => id === legendChoice)?.id;
   const cell = cellSizeIn(width, height);

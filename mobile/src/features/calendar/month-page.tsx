@@ -42,7 +42,7 @@ export function MonthPage({
 }: Props): ReactNode {
   const { line } = usePalette();
   const month = monthAt(index);
-  const agenda = dueBetween(types, month.first, dateIn(month, month.length), holidays.dates);
+  const agenda = dueBetween(types, dateIn(month, 1), dateIn(month, month.length), holidays.dates);
   return monthGrid(index).map((week, row) => (
     <View key={row} style={[styles.week, { height: cell.height + HAIRLINE, borderTopColor: line }]}>
       {week.map((date, weekday) => (

@@ -1,7 +1,7 @@
 import { TYPE_COLORS, garbageTypeSchema } from "@garbage/recurrence";
 import { expect, test } from "vitest";
 
-import { blankDraft, blankRule, draftOf, inputOf, withAnchor } from "./draft";
+import { biweeklyWeekdays, blankDraft, blankRule, draftOf, inputOf } from "./draft";
 import { anchorOffers } from "./guidance";
 
 test("opening a type and saving it changes nothing", () => {
@@ -25,10 +25,11 @@ test("once all colours are taken, a new type gets the least used", () => {
   expect(blankDraft(types).color).toBe(TYPE_COLORS[2]);
 });
 
-test("a start date sets the weekday only when none is chosen, and not while half typed", () => {
-  expect(withAnchor(blankRule([]), "2027-01-12").biweeklyDay).toBe(2);
-  expect(withAnchor({ ...blankRule([]), biweeklyDay: 0 }, "2027-01-12").biweeklyDay).toBe(0);
-  expect(withAnchor(blankRule([]), "0202-01-12").biweeklyDay).toBeUndefined();
+test("the weekday follows the start date only until one is chosen", () => {
+  const rule = { ...blankRule([]), anchorDate: "2027-01-12" };
+  expect(biweeklyWeekdays(rule)).toEqual([2]);
+  expect(biweeklyWeekdays({ ...rule, biweeklyDay: 0 })).toEqual([0]);
+  expect(biweeklyWeekdays({ ...rule, anchorDate: "0002-01-12" })).toEqual([]);
 });
 
 test("no start date is offered that would itself be refused", () => {

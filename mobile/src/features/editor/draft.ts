@@ -1,7 +1,6 @@
 import {
   type GarbageTypeFields,
   type IsoDate,
-  LIMITS,
   type NthPair,
   type Rule,
   TYPE_COLORS,
@@ -63,30 +62,26 @@ export function draftOf({ name, color, note = "", skipHolidays, rules }: Garbage
   return { name, color, note, skipHolidays, rules: cards };
 }
 
+/** Until a weekday is chosen, it follows the start date. A weekday never sets or moves the date. */
+export function biweeklyWeekdays({ biweeklyDay, anchorDate }: RuleDraft): number[] {
+  if (biweeklyDay !== undefined) return [biweeklyDay];
+  return isIsoDate(anchorDate) ? [weekdayOf(anchorDate)] : [];
+}
+
 /** The chosen pattern's values alone, for the schema to judge. */
 export function ruleInputOf(rule: RuleDraft): object {
-  const { kind, weekdays, monthDays, nthPairs, biweeklyDay, anchorDate } = rule;
+  const { kind, weekdays, monthDays, nthPairs, anchorDate } = rule;
   const values = {
     weekly: { weekdays },
     monthlyDate: { monthDays },
     nthWeekday: { nthPairs },
-    biweekly: { weekdays: biweeklyDay === undefined ? [] : [biweeklyDay], anchorDate },
+    biweekly: { weekdays: biweeklyWeekdays(rule), anchorDate },
   };
   return { kind, ...values[kind] };
 }
 
 export function inputOf(draft: Draft): object {
   return { ...draft, rules: draft.rules.map(ruleInputOf) };
-}
-
-/** A date picked before any weekday sets the weekday. A weekday never sets or moves the date. */
-export function withAnchor(rule: RuleDraft, anchorDate: IsoDate): RuleDraft {
-  const canTell = isIsoDate(anchorDate) && anchorDate >= LIMITS.earliestAnchor;
-  return {
-    ...rule,
-    anchorDate,
-    biweeklyDay: rule.biweeklyDay ?? (canTell ? weekdayOf(anchorDate) : undefined),
-  };
 }
 
 /** Adds the value or takes it out. The result is in a fixed order, so undoing a tap is no change. */

@@ -9,7 +9,7 @@ import { SPACE } from "@/components/theme";
 import { Words } from "@/components/words";
 import { useMessages } from "@/lib/messages";
 
-import { type RuleDraft, ruleInputOf, toggled, withAnchor } from "./draft";
+import { type RuleDraft, biweeklyWeekdays, ruleInputOf, toggled } from "./draft";
 import { hintFor } from "./guidance";
 import { MonthDayGrid, NthWeekdayGrid, WeekdayChoices } from "./pattern-grids";
 import { PatternSwitch } from "./pattern-switch";
@@ -55,14 +55,14 @@ function PatternFields({ rule, today, anchorError, onChange }: Props): ReactNode
         <>
           <WeekdayChoices
             single
-            chosen={rule.biweeklyDay === undefined ? [] : [rule.biweeklyDay]}
+            chosen={biweeklyWeekdays(rule)}
             onPress={(biweeklyDay) => onChange({ ...rule, biweeklyDay })}
           />
           <StartDate
             rule={rule}
             error={anchorError}
             today={today}
-            onChange={(date) => onChange(withAnchor(rule, date))}
+            onChange={(anchorDate) => onChange({ ...rule, anchorDate })}
           />
         </>
       );

@@ -31,7 +31,7 @@ export function StartDate({ rule, error, today, onChange }: Props): ReactNode {
       <DateField
         label={t.editor.startDate}
         value={rule.anchorDate}
-        today={today}
+        suggested={offers[0] ?? today}
         invalid={error !== undefined}
         onChange={onChange}
       />

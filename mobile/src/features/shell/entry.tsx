@@ -1,5 +1,5 @@
-import { Redirect } from "expo-router";
-import type { ReactNode } from "react";
+import { router, useFocusEffect } from "expo-router";
+import { type ReactNode, useCallback } from "react";
 
 import { NotLoaded } from "@/components/not-loaded";
 import { Page } from "@/components/page";
@@ -15,7 +15,13 @@ const FIRST_SCREEN = {
 
 export function Entry(): ReactNode {
   const stage = useDevice(stageOf);
-  if (stage !== "unknown") return <Redirect href={FIRST_SCREEN[stage]} />;
+  // On a cold start the tabs are already behind this route. A plain redirect would add a second copy.
+  useFocusEffect(
+    useCallback(() => {
+      if (stage !== "unknown") router.dismissTo(FIRST_SCREEN[stage]);
+    }, [stage]),
+  );
+  if (stage !== "unknown") return null;
   return (
     <Page>
       <NotLoaded />

@@ -14,6 +14,11 @@ import { device, useDevice, useReminderSetting, useTypes } from "@/lib/this-devi
 
 const reconcile = (): void => void reconcileReminders().catch(markBlocked);
 
+function openToday(): void {
+  if (router.canDismiss()) router.dismissTo("/today");
+  else router.navigate("/today");
+}
+
 /** Keeps this device's reminders in step with the schedule, the setting and the permission. */
 export function useReminders(): void {
   const [t, types, setting] = [useMessages(), useTypes(), useReminderSetting()];
@@ -47,5 +52,5 @@ export function useReminders(): void {
     if (isActive) return pushGateway.onReceive(({ title, body }) => showToast(`${title}\n${body}`));
   }, [isActive]);
 
-  useEffect(() => pushGateway.onOpen(() => router.dismissTo("/today")), []);
+  useEffect(() => pushGateway.onOpen(openToday), []);
 }

@@ -59,7 +59,7 @@ export async function request<T>(link: Link, token: string | undefined, call: Ca
     const sentAt = link.now();
     const { data, error, response } = await call(api);
     const roundTrip = link.now() - sentAt;
-    const serverTime = Date.parse(response.headers.get("server-time") ?? "");
+    const serverTime = Number(response.headers.get("server-time"));
     if (serverTime && Math.abs(roundTrip) < SLOW_MS) {
       link.onClockOffset(Math.round(serverTime - sentAt - roundTrip / 2));
     }

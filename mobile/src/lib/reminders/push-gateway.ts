@@ -18,13 +18,23 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Android reports "denied" before it has asked, so only `canAskAgain` tells a refusal. */
-function permissionFrom({
-  granted,
-  canAskAgain,
-}: Notifications.NotificationPermissionsStatus): Permission {
+/** Null on iOS, and on an Android phone where the app has never asked for permission. */
+const readChannel = (): Promise<Notifications.NotificationChannel | null> =>
+  Notifications.getNotificationChannelAsync(CHANNEL_ID);
+
+/**
+ * Android says "denied, but ask again" both before the app has asked and after the user has
+ * switched notifications off in its settings. Only the channel tells the two apart. The user can
+ * also switch off the channel alone.
+ */
+async function readPermission(): Promise<Permission> {
+  const [{ granted, canAskAgain }, channel] = await Promise.all([
+    Notifications.getPermissionsAsync(),
+    readChannel(),
+  ]);
+  if (channel?.importance === Notifications.AndroidImportance.NONE) return "denied";
   if (granted) return "granted";
-  return canAskAgain ? "askable" : "denied";
+  return canAskAgain && !channel ? "askable" : "denied";
 }
 
 export const pushGateway: PushGateway = {
@@ -34,10 +44,8 @@ export const pushGateway: PushGateway = {
       name: currentMessages().settings.dailyReminder,
       importance: Notifications.AndroidImportance.HIGH,
     });
-    const granted =
-      (await pushGateway.permission()) === "granted" ||
-      (await Notifications.requestPermissionsAsync()).granted;
-    return granted ? LOCAL_TOKEN_PREFIX + (await deviceId()) : null;
+    if ((await readPermission()) !== "granted") await Notifications.requestPermissionsAsync();
+    return (await readPermission()) === "granted" ? LOCAL_TOKEN_PREFIX + (await deviceId()) : null;
   },
 
   onReceive(handler) {
@@ -53,5 +61,5 @@ export const pushGateway: PushGateway = {
     return () => subscription.remove();
   },
 
-  permission: async () => permissionFrom(await Notifications.getPermissionsAsync()),
+  permission: readPermission,
 };
