@@ -48,6 +48,12 @@ function stampAndLog(ctx: Context, log: Logger): MiddlewareHandler<ApiEnv> {
   };
 }
 
+const countAndLimit = bodyLimit({ maxSize: MAX_BODY_BYTES });
+
+/** Hono's check opens the body as a web stream, which a declared length within the limit can spare. */
+const limitBody: MiddlewareHandler = (c, next) =>
+  Number(c.req.header("content-length")) <= MAX_BODY_BYTES ? next() : countAndLimit(c, next);
+
 function createApi(ctx: Context, options: AppOptions): Api {
   const api: Api = new OpenAPIHono({
     defaultHook: (result) => {
@@ -55,7 +61,7 @@ function createApi(ctx: Context, options: AppOptions): Api {
     },
   });
   api.use(stampAndLog(ctx, options.log));
-  api.on(["POST", "PUT", "PATCH"], "*", bodyLimit({ maxSize: MAX_BODY_BYTES }));
+  api.on(["POST", "PUT", "PATCH"], "*", limitBody);
 
   const guards = createGuards(ctx, options);
   addPublicRoutes(api, ctx, guards);

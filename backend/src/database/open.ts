@@ -52,7 +52,7 @@ function connect(file: string): Db {
     pragma journal_mode = wal;
     pragma synchronous = full;
     pragma foreign_keys = on;
-    pragma cache_size = -32000;
+    pragma cache_size = -16000;
   `);
   return new Kysely<Tables>({
     dialect: new TransactionalDialect({ database: withStatementCache(sqlite) }),

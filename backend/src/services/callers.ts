@@ -20,7 +20,7 @@ async function callerOfSession({ db }: Context, sessionHash: string): Promise<Ca
  * a query. Membership and role are not: every use case reads those afresh.
  */
 export class Callers {
-  private readonly recent = new LRUCache<string, Caller>({ max: 20_000 });
+  private readonly recent = new LRUCache<string, Caller>({ max: 10_000 });
   private endings = 0;
 
   constructor(private readonly ctx: Context) {}
