@@ -96,7 +96,7 @@ export function CalendarScreen(): ReactNode {
               renderMonth={(index) => (
                 <MonthPage
                   index={index}
-                  isShown={index === shown}
+
                   types={types}
                   holidays={holidays}
                   today={today}

@@ -22,8 +22,6 @@ type Props = {
   holiday: Holiday | undefined;
   isToday: boolean;
   isSelected: boolean;
-  /** False on the months to either side, which show only during a swipe. */
-  isReachable: boolean;
   highlightId: string | undefined;
   size: CellSize;
   onPress: (date: IsoDate) => void;
@@ -59,7 +57,6 @@ export function DayCell(props: Props): ReactNode {
     <Tappable
       testID={`day-${date}`}
       aria-label={spoken.filter(Boolean).join(t.common.listSeparator)}
-      tabIndex={props.isReachable ? 0 : -1}
       onPress={() => props.onPress(date)}
       style={[
         styles.cell,

@@ -17,7 +17,6 @@ import { type CellSize, DayCell } from "./day-cell";
 
 type Props = {
   index: MonthIndex;
-  isShown: boolean;
   types: GarbageType[];
   holidays: HolidayBook;
   today: IsoDate;
@@ -31,7 +30,6 @@ const NOTHING: readonly GarbageType[] = [];
 
 export function MonthPage({
   index,
-  isShown,
   types,
   holidays,
   today,
@@ -55,7 +53,7 @@ export function MonthPage({
               holiday={holidays.byDate.get(date)}
               isToday={date === today}
               isSelected={date === selected}
-              isReachable={isShown}
+
               highlightId={highlightId}
               size={cell}
               onPress={onDayPress}

@@ -30,6 +30,9 @@ const FLICK_SECONDS = 0.15;
 /** At either end the page follows the finger only a little. */
 const RESISTANCE = 0.2;
 
+/** For the months to either side, which show only during a swipe. `inert` is for a browser's keyboard. */
+const OUT_OF_REACH = { "aria-hidden": true, inert: true };
+
 /** The shown month with its two neighbours, on a strip that follows the finger. */
 export function MonthPager({
   shown,
@@ -81,7 +84,7 @@ export function MonthPager({
               <View
                 key={index % 3}
                 testID={index === shown ? "shown-month" : undefined}
-                aria-hidden={index !== shown}
+                {...(index !== shown && OUT_OF_REACH)}
                 style={[styles.page, { width, left: (index - first) * width }]}
               >
                 {renderMonth(index)}

@@ -163,7 +163,7 @@ export const ja: Messages = {
     addRule: "ルールを追加",
     removeRule: (position) => `ルール${position}を削除`,
     pattern: "繰り返し",
-    patterns: { weekly: "毎週", monthlyDate: "毎月○日", nthWeekday: "第○曜日", biweekly: "隔週" },
+    patterns: { weekly: "毎週", monthlyDate: "毎月〇日", nthWeekday: "第〇曜日", biweekly: "隔週" },
     prompts: {
       weekly: "曜日を1つ以上選んでください",
       monthlyDate: "日にちを1つ以上選んでください",
@@ -184,7 +184,7 @@ export const ja: Messages = {
     hintFifth: "5回目がない月は収集なしになります。",
     hintNth: (n, day) =>
       `第${n}${weekday(day)}は${n * 7 - 6}〜${n * 7}日にある${weekday(day)}です。カレンダーの${n}行目とは限りません。`,
-    hintBiweekly: "14日ごとです。「第2・第4」は第○曜日を選びます。",
+    hintBiweekly: "14日ごとです。「第2・第4」は第〇曜日を選びます。",
     skipHolidays: "祝日は収集なし",
     hintSkip: "祝日の収集は休みになり、振り替えはしません。",
     preview: "次の5回",
