@@ -36,54 +36,71 @@ function noteWhenTodayShows() {
   });
 }
 
+async function signedInPage(browser, backend, count) {
+  const owner = await backend.newOwner();
+  const schedules = sampleSchedules(count, fromLocalDate(new Date()), 1);
+  await addTypes(
+    owner,
+    schedules.map((schedule, index) => ({ name: `Type ${index}`, ...schedule })),
+  );
+  const page = await (await browser.newContext()).newPage();
+  await page.addInitScript((key) => localStorage.setItem("account-key", key), owner.key);
+  await page.addInitScript(noteWhenTodayShows);
+  await page.goto(backend.url);
+  await button(page, "Sign in").click();
+  await expect(page.getByRole("region", { name: "Tomorrow" })).toBeVisible();
+  return page;
+}
+
+/** The pages take turns, so that noise hits all alike. Gives each page's median. */
+async function inTurns(pages, rounds, time) {
+  const samples = pages.map(() => []);
+  for (let round = 0; round < rounds; round++) {
+    for (const [index, page] of pages.entries()) samples[index].push(await time(page, round));
+  }
+  return samples.map((times) => median(times.flat()));
+}
+
 test("timings", async ({ browser }) => {
   const backend = await startBackend({ now: Date.now, webRoot: "dist/web" });
-  const rows = {};
-  for (const count of [1, 13, 30]) {
-    const owner = await backend.newOwner();
-    const schedules = sampleSchedules(count, fromLocalDate(new Date()), 1);
-    await addTypes(
-      owner,
-      schedules.map((schedule, index) => ({ name: `Type ${index}`, ...schedule })),
-    );
-    const page = await (await browser.newContext()).newPage();
-    await page.addInitScript((key) => localStorage.setItem("account-key", key), owner.key);
-    await page.addInitScript(noteWhenTodayShows);
-    await page.goto(backend.url);
-    await button(page, "Sign in").click();
-    await expect(page.getByRole("region", { name: "Tomorrow" })).toBeVisible();
+  const counts = [1, 13, 30];
+  const pages = [];
+  for (const count of counts) pages.push(await signedInPage(browser, backend, count));
 
-    const starts = [];
-    const network = await page.context().newCDPSession(page);
-    await network.send("Network.enable");
-    await network.send("Network.setBlockedURLs", { urls: ["*/api/*"] });
-    for (let start = 0; start < 7; start++) {
-      await page.reload();
-      starts.push(await page.evaluate(() => window.todayShown));
-    }
-    await network.detach();
-    await page.reload();
+  for (const page of pages) await tab(page, "Calendar");
+  const months = await inTurns(pages, 16, (page, round) =>
+    timeClicks(page, Array(5).fill(round % 8 < 4 ? "Next month" : "Previous month")),
+  );
 
-    await tab(page, "Calendar");
-    const sweep = [...Array(20).fill("Next month"), ...Array(20).fill("Previous month")];
-    const months = await timeClicks(page, [...sweep, ...sweep]);
+  for (const page of pages) {
     await tab(page, "Schedules");
     await page.getByRole("button", { name: /^Type 0 / }).click();
     await page.getByRole("radio", { name: "Nth weekday" }).first().click();
-    const taps = await timeClicks(
-      page,
-      Array(20).fill(["2nd Monday", "5th Friday", "1st Sunday"]).flat(),
-    );
-
-    rows[`${count} types`] = {
-      "month change": median(months),
-      "preview update": median(taps),
-      "start to Today, offline": median(starts),
-    };
-    await page.context().close();
   }
-  for (const row of Object.values(rows))
-    row["month change / 1 type"] = row["month change"] / rows["1 types"]["month change"];
-  report("Browser: median milliseconds", rows);
+  const taps = await inTurns(pages, 20, (page) =>
+    timeClicks(page, ["2nd Monday", "5th Friday", "1st Sunday"]),
+  );
+
+  for (const page of pages) {
+    page.on("dialog", (dialog) => dialog.accept());
+    const network = await page.context().newCDPSession(page);
+    await network.send("Network.enable");
+    await network.send("Network.setBlockedURLs", { urls: ["*/api/*"] });
+  }
+  const starts = await inTurns(pages, 7, async (page) => {
+    await page.goto(backend.url);
+    return page.evaluate(() => window.todayShown);
+  });
+
+  const rows = counts.map((count, index) => [
+    `types: ${count}`,
+    {
+      "month change": months[index],
+      "against 1 type": months[index] / months[0],
+      "preview update": taps[index],
+      "start to Today, offline": starts[index],
+    },
+  ]);
+  report("Browser: median milliseconds", Object.fromEntries(rows));
   await backend.stop();
 });

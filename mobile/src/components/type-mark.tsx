@@ -1,6 +1,6 @@
 import { TYPE_COLORS } from "@garbage/recurrence";
 import type { ReactNode } from "react";
-import { View, type ViewStyle } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import type { Palette } from "./palettes";
 import { usePalette } from "./theme";
@@ -33,24 +33,33 @@ export function paintOf(color: string, palette: Palette): string {
   return palette.types[presetOf(color)] ?? color;
 }
 
-type Props = { color: string; size?: number; faded?: boolean };
+const looks = new Map<string, ViewStyle>();
 
-/** A garbage type's dot. */
-export function TypeMark({ color, size = 16, faded }: Props): ReactNode {
-  const palette = usePalette();
-  return (
-    <View
-      testID="dot"
-      style={{
+/** Registered once per colour, size and theme, since a month draws hundreds of dots in a few looks. */
+function lookOf(color: string, size: number, palette: Palette): ViewStyle {
+  const key = `${color} ${size} ${palette.scheme}`;
+  const look =
+    looks.get(key) ??
+    StyleSheet.create({
+      dot: {
         width: size,
         height: size,
         backgroundColor: paintOf(color, palette),
         // The edge keeps the pale colours visible on a light ground.
         borderWidth: palette.scheme === "light" ? 0.75 : 0,
         borderColor: "#00000052",
-        opacity: faded ? 0.2 : 1,
         ...SHAPES[presetOf(color)]?.(size),
-      }}
-    />
-  );
+      },
+    }).dot;
+  looks.set(key, look);
+  return look;
 }
+
+type Props = { color: string; size?: number; faded?: boolean };
+
+/** A garbage type's dot. */
+export function TypeMark({ color, size = 16, faded }: Props): ReactNode {
+  return <View testID="dot" style={[lookOf(color, size, usePalette()), faded && styles.faded]} />;
+}
+
+const styles = StyleSheet.create({ faded: { opacity: 0.2 } });
