@@ -1,5 +1,8 @@
-// Every check, quickest first. With "static", only those that run no tests.
-import { EXPORT_NATIVE, EXPO_ENV, run } from "./run";
+// Every check. With "static", only those that run no tests.
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+
+import { EXPORT_NATIVE, EXPO_ENV } from "./run";
 
 type Step = { name: string; command: string; cwd?: string; env?: Record<string, string> };
 
@@ -11,7 +14,7 @@ const STATIC: Step[] = [
   { name: "Generated API types", command: "tsx scripts/api-types.ts --check" },
 ];
 
-const TESTS: Step[] = [
+const UNIT_TESTS: Step[] = [
   { name: "Engine, backend and app logic", command: "vitest run --reporter=dot" },
   // The phone is abroad, so that the household's zone is never right by luck.
   {
@@ -20,24 +23,54 @@ const TESTS: Step[] = [
     cwd: "mobile",
     env: { TZ: "America/Los_Angeles" },
   },
-  {
-    name: "iOS and Android bundles",
-    command: EXPORT_NATIVE,
-    cwd: "mobile",
-  },
-  { name: "Web export and command", command: "tsx scripts/build.ts" },
-  { name: "Browser journeys", command: "playwright test" },
-  { name: "Packed command", command: "tsx scripts/check-package.ts" },
 ];
 
-for (const { name, command, cwd, env } of process.argv.includes("static")
-  ? STATIC
-  : [...STATIC, ...TESTS]) {
-  console.log(`\n== ${name}`);
+const BUILDS: Step[] = [
+  { name: "Web export and command", command: "tsx scripts/build.ts" },
+  { name: "iOS and Android bundles", command: EXPORT_NATIVE, cwd: "mobile" },
+];
+
+const ON_THE_BUILD: Step[] = [
+  { name: "Packed command", command: "tsx scripts/check-package.ts" },
+  { name: "Browser journeys", command: "playwright test" },
+];
+
+/** Holds a step's output until it ends, so that steps that run side by side stay readable. */
+async function passes({ name, command, cwd, env }: Step): Promise<boolean> {
+  console.log(`-- ${name}...`);
   const started = performance.now();
-  await run(command, { cwd, env: { ...EXPO_ENV, ...env } }).catch(() => {
-    console.error(`\nFailed: ${name}`);
-    process.exit(1);
+  const child = spawn(command, {
+    shell: true,
+    cwd,
+    env: { ...process.env, ...EXPO_ENV, ...env },
+    stdio: ["ignore", "pipe", "pipe"],
   });
-  console.log(`== ${name}: passed in ${Math.round((performance.now() - started) / 1000)} s`);
+  const output: Buffer[] = [];
+  for (const stream of [child.stdout, child.stderr])
+    stream.on("data", (chunk: Buffer) => output.push(chunk));
+  const [code] = await once(child, "close");
+  const seconds = Math.round((performance.now() - started) / 1000);
+  console.log(
+    `${Buffer.concat(output)}== ${name}: ${code === 0 ? "passed" : "FAILED"} in ${seconds} s\n`,
+  );
+  return code === 0;
 }
+
+/** Runs the lanes side by side, each step by step. After a failure, no further step starts. */
+async function runLanes(...lanes: Step[][]): Promise<void> {
+  await Promise.all(
+    lanes.map(async (steps) => {
+      for (const step of steps) {
+        if (!process.exitCode && !(await passes(step))) process.exitCode = 1;
+      }
+    }),
+  );
+}
+
+if (process.argv.includes("static")) {
+  await runLanes(STATIC);
+} else {
+  await runLanes([...STATIC, ...UNIT_TESTS], BUILDS);
+  await runLanes(ON_THE_BUILD);
+}
+console.log(process.exitCode ? "A check FAILED: see above." : "All checks passed.");
