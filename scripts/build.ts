@@ -53,7 +53,7 @@ await buildIfStale(
   "web",
   ["mobile/src", "mobile/assets", "mobile/index.ts", "mobile/app.json", "mobile/babel.config.js"],
   async (folder) => {
-    await run(`npx expo export --platform web --output-dir ../${folder}`, {
+    await run(`expo export --platform web --output-dir ../${folder}`, {
       cwd: "mobile",
       env: EXPO_ENV,
     });

@@ -28,7 +28,7 @@ const backend = await startServerProcess(
 console.log(backend.output());
 
 // Metro caches the address inside the bundle, hence --clear.
-await run("npx expo start --clear", {
+await run("expo start --clear", {
   cwd: "mobile",
   env: {
     EXPO_NO_TELEMETRY: "1",
