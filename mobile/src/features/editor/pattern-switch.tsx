@@ -30,6 +30,8 @@ export function PatternSwitch({ value, onChange }: Props): ReactNode {
           onPress={() => onChange(kind)}
           style={[
             styles.segment,
+            // Only a label of two words can give way without breaking a word.
+            { flexShrink: t.editor.patterns[kind].includes(" ") ? 1 : 0 },
             isStacked && { flexBasis: "40%" },
             kind === value && { backgroundColor: palette.accentWash, borderColor: palette.accent },
           ]}
@@ -47,8 +49,7 @@ const styles = StyleSheet.create({
   track: { flexDirection: "row", borderWidth: 1, borderRadius: RADIUS },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 60,
+    minWidth: 52,
     paddingHorizontal: 4,
     minHeight: 44,
     justifyContent: "center",

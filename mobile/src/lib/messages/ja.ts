@@ -127,7 +127,7 @@ export const ja: Messages = {
     nothingToday: "今日出せるごみはありません",
     nothingTomorrow: "明日出せるごみはありません",
     addFirst: "最初のごみを登録しましょう",
-    addFirstHelp: "地域の収集カレンダーをお手元にご用意ください。",
+    addFirstHelp: "地域の収集カレンダーをご用意ください。",
     skipped: "祝日のため収集なし",
     skippedNames: (names) => `祝日のため収集なし：${names}`,
   },
