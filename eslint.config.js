@@ -65,5 +65,6 @@ export default defineConfig([
     "The engine is pure: no I/O and no React.",
   ),
   forbid([`${API}/services/**`], ["hono", "hono/*", "@hono/*"], "Services know no HTTP."),
+  { files: ["mobile/*.config.js"], languageOptions: { globals: globals.node } },
   { files: ["mobile/test/**"], languageOptions: { globals: globals.jest } },
 ]);

@@ -62,7 +62,7 @@ test("acceptance 2: weekly on Mon and Thu previews five dates and dots them", as
     "Thu, Jan 21",
   ]);
   await save(page);
-  await expect(listRow(page, "Burnable")).toContainText(/Mon & Thu.*Next: Tomorrow, Thu, Jan 7/);
+  await expect(listRow(page, "Burnable")).toContainText(/Mon & Thu.*Next: Tomorrow \(Thu, Jan 7\)/);
   await tab(page, "Calendar");
   await expectDots(page, "2027-01", [4, 7, 11, 14, 18, 21, 25, 28]);
   expect(await owner.types()).toMatchObject([{ name: "Burnable", rules: weekly(1, 4) }]);

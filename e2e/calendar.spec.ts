@@ -212,7 +212,7 @@ test.describe("on a device in Los Angeles", () => {
     await expectDots(page, "2027-01", [4, 7, 11, 14, 18, 21, 25, 28]);
     await tab(page, "Today");
     await expect(title(page)).toHaveText("Wednesday, January 6");
-    await expect(text(page, "Dates and times are in Asia/Tokyo")).toBeVisible();
+    await expect(text(page, "Dates and times are in Japan time")).toBeVisible();
     await town.passTimeUntil(japan("2027-01-06 23:59"));
     await expect(text(page, "Nothing to put out today")).toBeVisible();
     await expect(chips(page, "Tomorrow")).toHaveText(["Burnable"]);

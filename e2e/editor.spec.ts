@@ -128,6 +128,7 @@ test("a start date is never moved, and the nearest right ones are offered", asyn
   await option(page, "Friday").click();
   await expect(page.getByLabel("Start date")).toHaveValue("2027-01-19");
   await expect(page.getByRole("alert")).toContainText("Jan 19 is a Tuesday. Choose a Friday.");
+  await expect(text(page, "The start date is not on the chosen weekday.")).toBeInViewport();
   await expect(page.getByRole("button", { name: /^Start on/ })).toHaveText([
     "Fri, Jan 15",
     "Fri, Jan 22",
@@ -267,14 +268,14 @@ test.describe("in Japanese", () => {
     ["燃やすごみ", "毎週", ["月曜日", "水曜日", "金曜日"], "毎週月・水・金曜"],
     ["プラスチック製容器包装", "毎週", ["土曜日"], "毎週土曜"],
     ["ペットボトル", "毎週", ["土曜日"], "毎週土曜"],
-    ["燃やさないごみ", "第〇曜日", ["第2火曜日", "第4火曜日"], "第2・第4火曜"],
+    ["燃やさないごみ", "第〇△曜日", ["第2火曜日", "第4火曜日"], "第2・第4火曜"],
     ["資源になるもの", "毎週", ["月曜日"], "毎週月曜"],
   ];
 
   test("a real district's leaflet gives the right month", async ({ town, owner, page }) => {
     await town.open(page, owner);
     for (const [name, pattern, days, summary] of LEAFLET) {
-      await button(page, "ごみを追加").click();
+      await button(page, "ごみの種類を追加").click();
       await page.getByLabel("名前").fill(name);
       await option(page, pattern).click();
       for (const day of days) await toggle(page, day).click();

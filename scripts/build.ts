@@ -51,7 +51,14 @@ async function buildIfStale(
 
 await buildIfStale(
   "web",
-  ["mobile/src", "mobile/assets", "mobile/index.ts", "mobile/app.json", "mobile/babel.config.js"],
+  [
+    "mobile/src",
+    "mobile/assets",
+    "mobile/index.ts",
+    "mobile/app.json",
+    "mobile/babel.config.js",
+    "mobile/metro.config.js",
+  ],
   async (folder) => {
     await run(`expo export --platform web --output-dir ../${folder}`, {
       cwd: "mobile",

@@ -4,14 +4,11 @@
 import { existsSync, mkdirSync, realpathSync, unlinkSync } from "node:fs";
 import { join } from "node:path";
 
-import { dependencies } from "../package.json";
+import { dependencies, name } from "../package.json";
 import { run } from "./run";
 
-const {
-  npm_config_global_prefix: prefix = "",
-  npm_package_name: name = "",
-  _PACOTE_NO_PREPARE_: isInnerInstall,
-} = process.env;
+const prefix = process.env.npm_config_global_prefix ?? "";
+const isInnerInstall = process.env._PACOTE_NO_PREPARE_ !== undefined;
 const home = join(prefix, process.platform === "win32" ? "" : "lib", "node_modules", name);
 const isTemporaryClone = process.cwd().includes(join("_cacache", "tmp"));
 

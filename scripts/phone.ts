@@ -27,8 +27,7 @@ const backend = await startServerProcess(
 );
 console.log(backend.output());
 
-// Metro caches the address inside the bundle, hence --clear.
-await run("expo start --clear", {
+await run("expo start", {
   cwd: "mobile",
   env: {
     EXPO_NO_TELEMETRY: "1",

@@ -5,13 +5,10 @@ import { useMessages } from "@/lib/messages";
 
 import { GlyphButton } from "./glyph-button";
 
-/** A screen that was opened by a link has nothing behind it, so it goes to `otherwise`. */
-export function goBack(otherwise: Href): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(otherwise);
-}
-
-export function BackButton({ otherwise }: { otherwise: Href }): ReactNode {
+/** It names its destination, since a screen that was opened by a link has only Today behind it. */
+export function BackButton({ to }: { to: Href }): ReactNode {
   const t = useMessages();
-  return <GlyphButton glyph="previous" label={t.common.back} onPress={() => goBack(otherwise)} />;
+  return (
+    <GlyphButton glyph="previous" label={t.common.back} onPress={() => router.dismissTo(to)} />
+  );
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { usePathname } from "expo-router";
+import { type ReactNode, useEffect } from "react";
 import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { create } from "zustand";
 
@@ -24,6 +25,9 @@ export function ask(question: Question): Promise<boolean> {
 export function DialogHost(): ReactNode {
   const { scrim } = usePalette();
   const { open } = useDialog();
+  const pathname = usePathname();
+  // A question belongs to its screen, which the browser's Back button can take away.
+  useEffect(() => () => useDialog.getState().open?.answer(false), [pathname]);
   if (!open) return null;
   const { title, body, action, cancel, answer } = open;
   return (

@@ -1,6 +1,6 @@
 import type { NativeStackNavigationOptions } from "expo-router";
 import type { ReactNode } from "react";
-import { Modal, Pressable, StyleSheet, View } from "react-native";
+import { Modal, StyleSheet, View } from "react-native";
 import Animated, { SlideInDown } from "react-native-reanimated";
 
 import { SheetContent, type SheetProps } from "./sheet-content";
@@ -22,7 +22,7 @@ export function Sheet(props: SheetProps): ReactNode {
         >
           <SheetContent {...props} />
         </Animated.View>
-        <Pressable aria-hidden tabIndex={-1} onPress={props.onClose} style={styles.outside} />
+        <div onClick={props.onClose} style={{ flex: 1 }} />
       </View>
     </Modal>
   );
@@ -37,5 +37,4 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: SPACE.xl,
     borderTopRightRadius: SPACE.xl,
   },
-  outside: { flex: 1, cursor: "auto" },
 });

@@ -10,6 +10,21 @@ export function useDocumentLanguage({ language, appName }: Messages): void {
   }, [language, appName]);
 }
 
+let pathAtFirstClick = "";
+
+// Screens change at once here, with no transition to absorb the second half of a double tap.
+window.addEventListener(
+  "click",
+  (event) => {
+    if (event.detail <= 1) pathAtFirstClick = window.location.pathname;
+    else if (pathAtFirstClick !== window.location.pathname) {
+      event.stopPropagation();
+      event.preventDefault();
+    }
+  },
+  { capture: true },
+);
+
 let stay: (() => void) | undefined;
 
 // Added when the app loads, so that it runs before the router's listener.

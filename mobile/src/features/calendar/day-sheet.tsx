@@ -3,7 +3,6 @@ import { Redirect, router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { goBack } from "@/components/back-button";
 import { Glyph } from "@/components/glyph";
 import { MissingHolidaysNote } from "@/components/missing-holidays-note";
 import { NotLoaded } from "@/components/not-loaded";
@@ -50,7 +49,7 @@ export function DaySheet(): ReactNode {
   const { holiday, due, skipped } = agendaOn(date, types ?? [], holidays);
   const title = yearOf(date) === yearOf(today) ? t.date.long(date) : t.date.longWithYear(date);
   return (
-    <Sheet title={title} onClose={() => goBack("/calendar")}>
+    <Sheet title={title} onClose={() => router.dismissTo("/calendar")}>
       {holiday && (
         <Words size="strong" tone="alarm">
           {holidayName(holiday, t)}

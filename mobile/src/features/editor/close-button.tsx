@@ -1,10 +1,11 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { goBack } from "@/components/back-button";
 import { GlyphButton } from "@/components/glyph-button";
 import { useMessages } from "@/lib/messages";
 
-export const closeEditor = (): void => goBack("/schedules");
+/** Back to Today, the calendar or the list. The tabs are always behind the editor. */
+export const closeEditor = (): void => router.back();
 
 export function CloseButton(): ReactNode {
   const t = useMessages();

@@ -7,6 +7,7 @@ import { NotLoaded } from "@/components/not-loaded";
 import { Page } from "@/components/page";
 import { Placeholder } from "@/components/placeholder";
 import { useMessages } from "@/lib/messages";
+import { refusedEditOf } from "@/lib/sync/views";
 import { useDevice, useTypes } from "@/lib/this-device";
 
 import { CloseButton } from "./close-button";
@@ -44,9 +45,7 @@ export function NewTypeScreen(): ReactNode {
 export function EditTypeScreen(): ReactNode {
   const [t, types] = [useMessages(), useTypes()];
   const { id } = useLocalSearchParams<{ id: string }>();
-  const refused = useDevice(({ outbox }) =>
-    outbox.find(({ typeId, status }) => typeId === id && status === "refused"),
-  );
+  const refused = useDevice((state) => refusedEditOf(state, id));
   const fields = refused?.fields ?? types?.find((type) => type.id === id);
   return (
     <Editor

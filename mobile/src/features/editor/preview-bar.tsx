@@ -54,7 +54,7 @@ type Props = { rules: RuleDraft[]; skipHolidays: boolean; today: IsoDate };
 /** Stays in view below the form, so that each tap can be checked against the town's leaflet. */
 export function PreviewBar({ rules, skipHolidays, today }: Props): ReactNode {
   const [t, { surface, line }, holidays] = [useMessages(), usePalette(), useHolidayBook()];
-  const { dates, skipped, holidayYears, isPartial } = previewOf(
+  const { dates, skipped, holidayYears, isPartial, hasWrongStart } = previewOf(
     rules,
     skipHolidays,
     today,
@@ -63,7 +63,9 @@ export function PreviewBar({ rules, skipHolidays, today }: Props): ReactNode {
   useHolidayYears(holidayYears);
   const missingYears = holidayYears.filter((year) => !holidays.years.has(year));
   const notes = [
-    dates.length === 0 && t.editor.previewEmpty,
+    // On a small phone, the error at the date field can be out of view.
+    hasWrongStart && t.editor.previewWrongStart,
+    dates.length === 0 && !hasWrongStart && t.editor.previewEmpty,
     isPartial && t.editor.previewPartial,
     missingYears.length > 0 &&
       t.editor.previewNoHolidays(missingYears.join(t.common.listSeparator)),

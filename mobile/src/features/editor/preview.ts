@@ -1,6 +1,7 @@
 import {
   type IsoDate,
   type Schedule,
+  fieldErrorsOf,
   nextOccurrences,
   ruleSchema,
   skippedBetween,
@@ -22,6 +23,7 @@ export type Preview = {
   holidayYears: number[];
   /** Some rule is not finished, and so is not in the dates. */
   isPartial: boolean;
+  hasWrongStart: boolean;
 };
 
 export function previewOf(
@@ -30,7 +32,8 @@ export function previewOf(
   today: IsoDate,
   holidays: HolidayBook,
 ): Preview {
-  const rules = cards.flatMap((card) => ruleSchema.safeParse(ruleInputOf(card)).data ?? []);
+  const results = cards.map((card) => ruleSchema.safeParse(ruleInputOf(card)));
+  const rules = results.flatMap(({ data }) => data ?? []);
   const schedule: Schedule = { rules, skipHolidays };
   const dates =
     rules.length > 0 ? nextOccurrences(schedule, today, PREVIEW_LENGTH, holidays.dates) : [];
@@ -40,5 +43,8 @@ export function previewOf(
     skipped: skipped.flatMap((date) => holidays.byDate.get(date) ?? []),
     holidayYears: skipHolidays ? [...new Set(dates.map(yearOf))] : [],
     isPartial: rules.length > 0 && rules.length < cards.length,
+    hasWrongStart: results
+      .flatMap(({ error }) => fieldErrorsOf(error))
+      .some(({ code }) => code === "anchor_weekday"),
   };
 }

@@ -15,6 +15,7 @@ import { useMessages } from "@/lib/messages";
 import { refusalText } from "@/lib/messages/wording";
 import { randomId } from "@/lib/random-id";
 import { saveType } from "@/lib/sync/edits";
+import { refusedEditOf } from "@/lib/sync/views";
 import { device } from "@/lib/this-device";
 
 import { type Draft, inputOf } from "./draft";
@@ -45,7 +46,9 @@ export function useEditor(
   const [wrongAtSave, setWrongAtSave] = useState<string[]>([]);
   // Kept from try to try, so that saving twice never makes two types.
   const id = useRef(typeId);
-  const leave = useLeaveGuard(JSON.stringify(inputOf(draft)) !== JSON.stringify(inputOf(opened)));
+  const isChanged = JSON.stringify(inputOf(draft)) !== JSON.stringify(inputOf(opened));
+  const [isDone, setDone] = useState(false);
+  const leave = (): void => setDone(true);
 
   const result = garbageTypeSchema.safeParse(inputOf(draft));
   const errors = fieldErrorsOf(result.error);
@@ -57,6 +60,8 @@ export function useEditor(
     const first = errors.find(({ path }) => path !== "note") ?? errors[0];
     if (first) onInvalid(first);
     if (!result.success) return;
+    // Writing an untouched form back would undo what another member has done since it opened.
+    if (typeId && !isChanged && !refusedEditOf(device.state, typeId)) return leave();
     id.current = id.current ?? (await randomId());
     await saveType(device, id.current, result.data).then(
       (delivery) => {
@@ -72,12 +77,17 @@ export function useEditor(
     if (typeId && (await confirmAndDelete({ id: typeId, name: opened.name }, t))) leave();
   });
 
+  useLeaveGuard({ isChanged, isSaving, isDone });
+
   function errorAt(path: string): FieldErrorCode | undefined {
     const code = errors.find((error) => error.path === path)?.code;
     return code && (wrongAtSave.includes(path) || SHOWN_AT_ONCE.includes(code)) ? code : undefined;
   }
 
-  const change = (changes: Partial<Draft>): void =>
-    setDraft((current) => ({ ...current, ...changes }));
+  /** Locked while saving: input that came too late for the save would be dropped unseen. */
+  function change(changes: Partial<Draft>): void {
+    if (!isSaving) setDraft((current) => ({ ...current, ...changes }));
+  }
+
   return { draft, change, errorAt, save, isSaving, remove };
 }

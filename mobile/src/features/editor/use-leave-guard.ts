@@ -1,6 +1,6 @@
 import { router, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 
 import { ask } from "@/components/dialog";
 import { useMessages } from "@/lib/messages";
@@ -8,15 +8,18 @@ import { useBrowserGuard } from "@/lib/page-document";
 
 import { closeEditor } from "./close-button";
 
-/** Asks before any way out of a changed form. Returns the way out that does not ask: to the list. */
-export function useLeaveGuard(isChanged: boolean): () => void {
+type FormState = { isChanged: boolean; isSaving: boolean; isDone: boolean };
+
+/** Asks before any way out of a changed form, and goes to the list once the form is done. */
+export function useLeaveGuard({ isChanged, isSaving, isDone }: FormState): void {
   const t = useMessages();
   const navigation = useNavigation();
-  const [isDone, setDone] = useState(false);
   const isGuarded = isChanged && !isDone;
 
   useBrowserGuard(isGuarded, closeEditor);
   usePreventRemove(isGuarded, async ({ data }) => {
+    // The save decides within a second whether the form closes.
+    if (isSaving) return;
     const { leaveTitle: title, leaveBody: body, keepEditing: cancel } = t.editor;
     if (await ask({ title, body, cancel, action: t.common.discard }))
       navigation.dispatch(data.action);
@@ -24,6 +27,4 @@ export function useLeaveGuard(isChanged: boolean): () => void {
   useEffect(() => {
     if (isDone) router.dismissTo("/schedules");
   }, [isDone]);
-
-  return () => setDone(true);
 }

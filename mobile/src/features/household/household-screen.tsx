@@ -69,7 +69,7 @@ export function HouseholdScreen(): ReactNode {
   useRefreshOnFocus();
   if (!household) return null;
   return (
-    <Page title={t.household.title} leading={<BackButton otherwise="/settings" />}>
+    <Page title={t.household.title} leading={<BackButton to="/settings" />}>
       <SyncNotices />
       <Words size="display">{household.name}</Words>
       <Section title={t.household.members}>

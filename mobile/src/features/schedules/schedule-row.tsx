@@ -66,9 +66,7 @@ export function ScheduleRow({ type, today, holidays }: Props): ReactNode {
             <Words size="small">{summary.join(" · ")}</Words>
             {next !== undefined && (
               <Words size={near ? "label" : "small"} tone={near ? "accent" : "muted"}>
-                {t.schedules.next(
-                  [near, shortDate(next, today, t)].filter(Boolean).join(t.common.listSeparator),
-                )}
+                {t.schedules.next(shortDate(next, today, t), near)}
               </Words>
             )}
           </View>

@@ -12,7 +12,8 @@ import { useHolidayYears } from "@/lib/holidays";
 import { useMessages } from "@/lib/messages";
 import { useDocumentLanguage } from "@/lib/page-document";
 import { queryClient, useSyncLoop } from "@/lib/refresh";
-import { load } from "@/lib/sync/session";
+import { onWriteElsewhere } from "@/lib/storage/other-tabs";
+import { load, reread } from "@/lib/sync/session";
 import { device, useDevice } from "@/lib/this-device";
 
 import { RootStack } from "./root-stack";
@@ -25,6 +26,7 @@ function Upkeep(): null {
   useSyncLoop();
   useHolidayYears(calendarYears(useToday()));
   useReminders();
+  useEffect(() => onWriteElsewhere(() => void reread(device)), []);
   return null;
 }
 

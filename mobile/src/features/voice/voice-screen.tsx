@@ -46,7 +46,7 @@ export function VoiceScreen(): ReactNode {
   }
 
   return (
-    <Page title={t.title} leading={<BackButton otherwise="/settings" />}>
+    <Page title={t.title} leading={<BackButton to="/settings" />}>
       <Section title={t.status}>
         <RowPanel>
           <Row label={status()} />
@@ -67,7 +67,7 @@ export function VoiceScreen(): ReactNode {
       {pending && <ZoneNote />}
       <ActionButton
         kind={links?.length ? "secondary" : "primary"}
-        label={t.link}
+        label={pending ? t.newCode : linked.length > 0 ? t.linkAnother : t.link}
         busy={isLinking}
         onPress={link}
       />

@@ -53,7 +53,8 @@ export const en = {
       as(compact ? "MMM" : "MMMM")(date),
       as(" yyyy")(date),
     ],
-    zone: (timeZone: string): string => `Dates and times are in ${timeZone}`,
+    zone: (timeZone: string): string =>
+      `Dates and times are in ${timeZone === "Asia/Tokyo" ? "Japan" : timeZone} time`,
     choose: "Choose a date",
     hour: "Hour",
     minute: "Minute",
@@ -125,7 +126,7 @@ export const en = {
     createTitle: "Start a new one",
     name: "Household name",
     create: "Create household",
-    joinTitle: "Or join your family's",
+    joinTitle: "Or join your family's household",
     code: "Invite code",
     codeHelp: "8 characters, from the household's owner.",
     join: "Join household",
@@ -151,7 +152,8 @@ export const en = {
   },
   schedules: {
     add: "Add garbage type",
-    next: (date: string): string => `Next: ${date}`,
+    next: (date: string, near?: string): string =>
+      near ? `Next: ${near} (${date})` : `Next: ${date}`,
     skipsHolidays: "Not on holidays",
     limitTitle: "No room for another type",
     deleteNamed: (name: string): string => `Delete ${name}`,
@@ -202,6 +204,7 @@ export const en = {
     hintSkip: "A collection on a holiday is skipped, not moved.",
     preview: "Next 5 dates",
     previewEmpty: "The dates appear once a rule is complete.",
+    previewWrongStart: "The start date is not on the chosen weekday.",
     previewPartial: "An unfinished rule is left out.",
     previewSkipped: (date: string, holiday: string): string => `${date} is skipped: ${holiday}`,
     previewNoHolidays: (years: string): string =>
@@ -288,6 +291,8 @@ export const en = {
     linkedSince: (date: string): string => `Since ${date}`,
     unknown: "Could not check. Connect and try again.",
     link: "Link",
+    linkAnother: "Link another speaker",
+    newCode: "New code",
     codeHelp: (time: string): string =>
       `Enter this code in your assistant's app. It works once, until ${time}.`,
     unlink: "Unlink",

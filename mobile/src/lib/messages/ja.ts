@@ -46,7 +46,8 @@ export const ja: Messages = {
     longWithYear: (date) => year(date) + long(date),
     year,
     monthTitle: (date) => [year(date), `${monthNumberOf(date)}月`, ""],
-    zone: (timeZone) => `日付と時刻は ${timeZone} のものです`,
+    zone: (timeZone) =>
+      `日付と時刻は${timeZone === "Asia/Tokyo" ? "日本時間" : ` ${timeZone} の時間`}です`,
     choose: "日付を選ぶ",
     hour: "時",
     minute: "分",
@@ -82,7 +83,7 @@ export const ja: Messages = {
     notLoaded: "収集日を読み込めませんでした",
     notLoadedHelp: "一度インターネットに接続してください。その後はオフラインでも使えます。",
     removed: (household) =>
-      `「${household}」のメンバーではなくなりました。オーナーがあなたを外したか、世帯を削除しました。`,
+      `「${household}」のメンバーではなくなりました。メンバーから削除されたか、世帯が削除されました。`,
     removedEdits: (count) => `${count}件の変更は送信できませんでした。`,
     unsent: (count) => `この端末にある未送信の変更${count}件が失われます。`,
   },
@@ -126,7 +127,7 @@ export const ja: Messages = {
   today: {
     nothingToday: "今日出せるごみはありません",
     nothingTomorrow: "明日出せるごみはありません",
-    addFirst: "最初のごみを登録しましょう",
+    addFirst: "ごみの種類を登録しましょう",
     addFirstHelp: "地域の収集カレンダーをご用意ください。",
     skipped: "祝日のため収集なし",
     skippedNames: (names) => `祝日のため収集なし：${names}`,
@@ -142,8 +143,8 @@ export const ja: Messages = {
     noHolidays: (shown) => `${shown}年の祝日を取得できないため、祝日なしとして表示しています。`,
   },
   schedules: {
-    add: "ごみを追加",
-    next: (date) => `次回：${date}`,
+    add: "ごみの種類を追加",
+    next: (date, near) => `次回：${near ? `${near} ` : ""}${date}`,
     skipsHolidays: "祝日は休み",
     limitTitle: "これ以上追加できません",
     deleteNamed: (name) => `${name}を削除`,
@@ -151,8 +152,8 @@ export const ja: Messages = {
     deleteBody: "世帯の全員の画面から削除されます。",
   },
   editor: {
-    newTitle: "ごみを追加",
-    editTitle: "ごみを編集",
+    newTitle: "種類を追加",
+    editTitle: "種類を編集",
     name: "名前",
     namePlaceholder: "燃やすごみ、缶、プラ など",
     color: "色",
@@ -163,7 +164,12 @@ export const ja: Messages = {
     addRule: "ルールを追加",
     removeRule: (position) => `ルール${position}を削除`,
     pattern: "繰り返し",
-    patterns: { weekly: "毎週", monthlyDate: "毎月〇日", nthWeekday: "第〇曜日", biweekly: "隔週" },
+    patterns: {
+      weekly: "毎週",
+      monthlyDate: "毎月〇日",
+      nthWeekday: "第〇△曜日",
+      biweekly: "隔週",
+    },
     prompts: {
       weekly: "曜日を1つ以上選んでください",
       monthlyDate: "日にちを1つ以上選んでください",
@@ -184,20 +190,21 @@ export const ja: Messages = {
     hintFifth: "5回目がない月は収集なしになります。",
     hintNth: (n, day) =>
       `第${n}${weekday(day)}は${n * 7 - 6}〜${n * 7}日にある${weekday(day)}です。カレンダーの${n}行目とは限りません。`,
-    hintBiweekly: "14日ごとです。「第2・第4」は第〇曜日を選びます。",
+    hintBiweekly: "14日ごとです。「第2・第4」の場合は「第〇△曜日」を選んでください。",
     skipHolidays: "祝日は収集なし",
     hintSkip: "祝日の収集は休みになり、振り替えはしません。",
     preview: "次の5回",
     previewEmpty: "ルールが完成すると日付が表示されます。",
+    previewWrongStart: "開始日が、選んだ曜日と合っていません。",
     previewPartial: "未完成のルールは含まれていません。",
     previewSkipped: (date, holiday) => `${date}は${holiday}のため収集なし`,
     previewNoHolidays: (years) => `${years}年の祝日を取得できないため、除外していません。`,
-    deleteType: "このごみを削除",
+    deleteType: "この種類を削除",
     leaveTitle: "変更を破棄しますか？",
     leaveBody: "入力した内容は保存されていません。",
     keepEditing: "編集を続ける",
     saveFailed: "保存できませんでした。入力内容は残っています。",
-    gone: "このごみは削除されました",
+    gone: "この種類は削除されました",
     toList: "収集日の一覧へ",
   },
   household: {
@@ -214,7 +221,7 @@ export const ja: Messages = {
     inviteText: (household, code) =>
       `ごみの日アプリで「${household}」に参加してください。招待コード：${code}`,
     remove: "外す",
-    removeTitle: (name) => `${name}さんを外しますか？`,
+    removeTitle: (name) => `${name}さんを世帯から外しますか？`,
     removeBody: "すぐにアクセスできなくなります。未使用の招待コードも無効になります。",
     makeOwner: "オーナーにする",
     makeOwnerTitle: (name) => `${name}さんをオーナーにしますか？`,
@@ -224,7 +231,7 @@ export const ja: Messages = {
     leaveBody: "戻るには新しい招待コードが必要です。",
     delete: "世帯を削除",
     deleteTitle: "この世帯を削除しますか？",
-    deleteBody: "すべてのごみ、招待、スピーカー連携が全員分削除されます。元に戻せません。",
+    deleteBody: "すべてのごみの種類、招待、スピーカー連携が全員分削除されます。元に戻せません。",
   },
   reminder: {
     title: "今日のごみ",
@@ -256,7 +263,7 @@ export const ja: Messages = {
     deleteTitle: "アカウントを削除しますか？",
     deleteBody: "世帯への参加、設定、スピーカー連携が削除されます。元に戻せません。",
     deleteWithHousehold: (household) =>
-      `アカウントと一緒に、「${household}」とすべてのごみの登録も削除されます。元に戻せません。`,
+      `アカウントと一緒に、「${household}」とすべてのごみの種類も削除されます。元に戻せません。`,
     ownerTitle: "世帯にはオーナーが必要です",
   },
   voice: {
@@ -269,6 +276,8 @@ export const ja: Messages = {
     linkedSince: (date) => `${date}から`,
     unknown: "確認できませんでした。接続してからお試しください。",
     link: "連携する",
+    linkAnother: "別のスピーカーを連携",
+    newCode: "新しいコードを作成",
     codeHelp: (time) =>
       `このコードをアシスタントのアプリに入力してください。${time}まで、1回だけ使えます。`,
     unlink: "連携を解除",

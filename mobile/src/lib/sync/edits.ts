@@ -4,7 +4,7 @@ import type { GarbageTypeFields, ReminderSetting } from "@garbage/recurrence";
 import { Refused, isRefused } from "../api/request";
 import type { Edit, GarbageType } from "../storage/records";
 import { SLOTS } from "../storage/slots";
-import { type Device, SessionEnded } from "./device";
+import type { Device } from "./device";
 import { dropEdit, keepEdit, sameEdit } from "./outbox";
 import { push } from "./push";
 import { isQueued, typesOf } from "./views";
@@ -44,7 +44,7 @@ async function submit(
   change: Pick<Edit, "typeId" | "name" | "fields">,
 ): Promise<Delivery> {
   const householdId = device.state.account?.household?.id;
-  if (!householdId) throw new SessionEnded();
+  if (!householdId) throw new Refused(403, "not_member");
   const drafts = device.state.outbox.filter(
     (edit) => edit.typeId === change.typeId && !isQueued(edit),
   );

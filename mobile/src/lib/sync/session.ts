@@ -1,4 +1,5 @@
 import { yearOf } from "@garbage/recurrence";
+import { replaceEqualDeep } from "@tanstack/react-query";
 
 import { request } from "../api/request";
 import { type Session, accountRecord, editRecord, holidaysRecord } from "../storage/records";
@@ -44,6 +45,13 @@ export async function load(device: Device): Promise<void> {
     clockOffset: clockOffset ?? 0,
     holidaysByYear: Object.fromEntries(years.map((days) => [yearOf(days[0]?.date ?? ""), days])),
   });
+}
+
+/** Takes up what another browser tab has stored: its sign-in or sign-out, and its unsent edits. */
+export async function reread(device: Device): Promise<void> {
+  const session = await device.disk.read(SLOTS.session);
+  const user = session ? await readUser(device, session) : SIGNED_OUT;
+  device.store.setState((state) => replaceEqualDeep(state, { ...state, ...user }));
 }
 
 /** Whatever this same user left unsent on the device is taken up again. */

@@ -33,6 +33,11 @@ export function typesOf({ snapshot, outbox }: DeviceState): GarbageType[] | null
   return snapshot && withEdits(snapshot.types, outbox);
 }
 
+/** The edit of this type that the server refused, which its author has yet to fix or discard. */
+export function refusedEditOf({ outbox }: DeviceState, id: string): Edit | undefined {
+  return outbox.find(({ typeId, status }) => typeId === id && status === "refused");
+}
+
 export function reminderOf({ reminderEdit, account }: DeviceState): ReminderSetting {
   const { enabled, time, remindWhenEmpty } = reminderEdit ?? account?.reminder ?? DEFAULT_REMINDER;
   return { enabled, time, remindWhenEmpty };
