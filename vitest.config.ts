@@ -13,12 +13,18 @@ export default defineConfig({
   test: {
     projects: [
       ...DEVICE_ZONES.map((zone) => ({
-        test: { name: `engine ${zone}`, include: ["packages/**/*.test.ts"], env: { TZ: zone } },
+        test: {
+          name: `engine ${zone}`,
+          include: ["packages/**/*.test.ts"],
+          env: { TZ: zone },
+          isolate: false,
+        },
       })),
       {
         test: {
           name: "backend",
           include: ["backend/**/*.test.ts"],
+          isolate: false,
           env: { TZ: "America/Los_Angeles" },
           testTimeout: 60_000,
         },

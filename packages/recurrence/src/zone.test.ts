@@ -2,6 +2,12 @@ import { expect, test } from "vitest";
 
 import { instantIn, todayIn, wallClockIn } from ".";
 
+test("the suite runs in the device zone that its project names", ({ task }) => {
+  const zone = task.file.projectName.replace("engine ", "");
+  const noonIn = (timeZone) => new Date("2027-01-06T12:00:00Z").toLocaleString("en", { timeZone });
+  expect(noonIn(undefined)).toBe(noonIn(zone));
+});
+
 test("the day changes at the household's midnight", () => {
   expect(todayIn("Asia/Tokyo", new Date("2027-12-31T14:59:59.999Z"))).toBe("2027-12-31");
   expect(todayIn("Asia/Tokyo", new Date("2027-12-31T15:00:00Z"))).toBe("2028-01-01");
