@@ -12,7 +12,7 @@ import type { Logger } from "pino";
 import { type Context, atomically } from "./context";
 import { readTypes } from "./garbage-types";
 import { HOLIDAY_DATES } from "./holidays";
-import { deviceTokensOf, nextReminderAt } from "./reminder-settings";
+import { type Recipient, deviceTokensOf, findRecipient, nextReminderAt } from "./reminder-settings";
 
 export type Device = { userId: string; token: string };
 
@@ -26,15 +26,6 @@ export type ReminderTransport = {
 const GRACE_MS = 60 * 60_000;
 const RETRY_MS = 60_000;
 const BATCH_SIZE = 200;
-
-type Recipient = {
-  userId: string;
-  householdId: string;
-  timezone: string;
-  time: string;
-  remindWhenEmpty: number;
-  timedAt: number;
-};
 
 export class ReminderDispatcher {
   constructor(
@@ -69,7 +60,7 @@ export class ReminderDispatcher {
   async serve(userId: string): Promise<number | null> {
     const now = this.ctx.now();
     try {
-      const recipient = await this.findRecipient(userId);
+      const recipient = await findRecipient(this.ctx, userId);
       if (!recipient) return null;
       await this.sendIfDue(recipient, now);
       return nextReminderAt(recipient.timezone, recipient.time, now);
@@ -77,18 +68,6 @@ export class ReminderDispatcher {
       this.log.error({ err: error, userId }, "reminder failed");
       return now + RETRY_MS;
     }
-  }
-
-  private findRecipient(userId: string): Promise<Recipient | undefined> {
-    return this.ctx.db
-      .selectFrom("reminder_settings as setting")
-      .innerJoin("memberships", "memberships.user_id", "setting.user_id")
-      .innerJoin("households", "households.id", "memberships.household_id")
-      .select(["setting.user_id as userId", "household_id as householdId", "timezone", "time"])
-      .select(["remind_when_empty as remindWhenEmpty", "timed_at as timedAt"])
-      .where("setting.user_id", "=", userId)
-      .where("enabled", "=", 1)
-      .executeTakeFirst();
   }
 
   private async sendIfDue(recipient: Recipient, now: number): Promise<void> {

@@ -43,16 +43,32 @@ export async function getReminder(ctx: Context, userId: string): Promise<StoredR
   return { ...setting, deviceTokens: await deviceTokensOf(ctx, userId) };
 }
 
-/** Call after the user's reminder time or household changes. */
-export async function rescheduleReminder({ db, now }: Context, userId: string): Promise<void> {
-  const active = await db
-    .selectFrom("reminder_settings")
-    .innerJoin("memberships", "memberships.user_id", "reminder_settings.user_id")
+export type Recipient = {
+  userId: string;
+  householdId: string;
+  timezone: string;
+  time: string;
+  remindWhenEmpty: number;
+  timedAt: number;
+};
+
+/** Undefined unless the user has the reminder on and is in a household. */
+export function findRecipient({ db }: Context, userId: string): Promise<Recipient | undefined> {
+  return db
+    .selectFrom("reminder_settings as setting")
+    .innerJoin("memberships", "memberships.user_id", "setting.user_id")
     .innerJoin("households", "households.id", "memberships.household_id")
-    .select(["time", "timezone"])
-    .where("reminder_settings.user_id", "=", userId)
+    .select(["setting.user_id as userId", "household_id as householdId", "timezone", "time"])
+    .select(["remind_when_empty as remindWhenEmpty", "timed_at as timedAt"])
+    .where("setting.user_id", "=", userId)
     .where("enabled", "=", 1)
     .executeTakeFirst();
+}
+
+/** Call after the user's reminder time or household changes. */
+export async function rescheduleReminder(ctx: Context, userId: string): Promise<void> {
+  const { db, now } = ctx;
+  const active = await findRecipient(ctx, userId);
   const next_at = active ? nextReminderAt(active.timezone, active.time, now()) : null;
   await db
     .updateTable("reminder_settings")

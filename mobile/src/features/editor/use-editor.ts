@@ -34,15 +34,14 @@ type Editor = {
 /** Wrong as soon as it is entered. Anything else may only be unfinished, and waits for Save. */
 const SHOWN_AT_ONCE: FieldErrorCode[] = ["too_long", "line_break", "unprintable", "anchor_weekday"];
 
-/** `initial` is read once: a refresh never touches an open form. `typeId` is absent for a new type. */
+/** `opened` is the draft that the form opened with. `typeId` is absent for a new type. */
 export function useEditor(
   typeId: string | undefined,
-  initial: Draft,
+  opened: Draft,
   onInvalid: (first: FieldError) => void,
 ): Editor {
   const t = useMessages();
-  const [opened] = useState(initial);
-  const [draft, setDraft] = useState(initial);
+  const [draft, setDraft] = useState(opened);
   const [wrongAtSave, setWrongAtSave] = useState<string[]>([]);
   // Kept from try to try, so that saving twice never makes two types.
   const id = useRef(typeId);

@@ -3,6 +3,7 @@ import { replaceEqualDeep } from "@tanstack/react-query";
 import type { Account, GarbageType } from "../storage/records";
 import { SLOTS, householdFolder } from "../storage/slots";
 import type { Device } from "./device";
+import { isUnsent } from "./views";
 
 /**
  * Takes the server's word on the account. If that ends a membership, the household's data leaves
@@ -18,7 +19,7 @@ export async function adoptAccount(
   const hasLeft = before && before.id !== account.household?.id;
   const outbox = state.outbox.filter((edit) => edit.householdId === account.household?.id);
   const dropped = state.outbox.filter((edit) => !outbox.includes(edit));
-  const unsentEdits = dropped.filter(({ status }) => status !== "lost").length;
+  const unsentEdits = dropped.filter(isUnsent).length;
   const removal = hasLeft && !byChoice ? { householdName: before.name, unsentEdits } : null;
 
   device.set({

@@ -26,16 +26,20 @@ async function readUser({ disk }: Device, session: Session): Promise<UserState> 
   return { session, account, snapshot, outbox: inOrder(edits), reminderEdit, removal };
 }
 
+async function readStoredUser(device: Device): Promise<UserState> {
+  const session = await device.disk.read(SLOTS.session);
+  return session ? readUser(device, session) : SIGNED_OUT;
+}
+
 /** Reads stored data. It never touches the network. */
 export async function load(device: Device): Promise<void> {
   const { disk } = device;
-  const [session, clockOffset, dayCache, years] = await Promise.all([
-    disk.read(SLOTS.session),
+  const [user, clockOffset, dayCache, years] = await Promise.all([
+    readStoredUser(device),
     disk.read(SLOTS.clockOffset),
     disk.read(SLOTS.dayCache),
     disk.readAll(holidaysRecord, (key) => key.startsWith(SLOTS.holidays("").key)),
   ]);
-  const user = session ? await readUser(device, session) : SIGNED_OUT;
   // The background task and the first screen can both ask. The slower must not undo newer state.
   if (device.state.loaded) return;
   device.set({
@@ -49,8 +53,7 @@ export async function load(device: Device): Promise<void> {
 
 /** Takes up what another browser tab has stored: its sign-in or sign-out, and its unsent edits. */
 export async function reread(device: Device): Promise<void> {
-  const session = await device.disk.read(SLOTS.session);
-  const user = session ? await readUser(device, session) : SIGNED_OUT;
+  const user = await readStoredUser(device);
   device.store.setState((state) => replaceEqualDeep(state, { ...state, ...user }));
 }
 

@@ -18,6 +18,9 @@ export function withType(
 
 export const isQueued = (edit: Edit): boolean => edit.status === "queued";
 
+/** Queued, or refused and kept as a draft. A lost edit did reach the server. */
+export const isUnsent = (edit: Edit): boolean => edit.status !== "lost";
+
 export function withEdits(types: GarbageType[], outbox: Edit[]): GarbageType[] {
   return outbox
     .filter(isQueued)
@@ -59,7 +62,7 @@ export function hasQueuedEdits({ outbox, reminderEdit }: DeviceState): boolean {
 export function unsentCount(state: DeviceState): number {
   // A reminder edit may only be carrying this device's token, which is no change of the user's.
   const settingIsSent = shallow(reminderOf(state), reminderOf({ ...state, reminderEdit: null }));
-  return state.outbox.filter(({ status }) => status !== "lost").length + (settingIsSent ? 0 : 1);
+  return state.outbox.filter(isUnsent).length + (settingIsSent ? 0 : 1);
 }
 
 export type HolidayBook = {
