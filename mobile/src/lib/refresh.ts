@@ -40,7 +40,8 @@ onlineManager.setEventListener((setOnline) => {
 });
 
 export function refresh(): void {
-  void queryClient.refetchQueries({ queryKey: ["sync"] }, { cancelRefetch: false });
+  // Only the active query: those of an earlier session or household would run the same sync again.
+  void queryClient.refetchQueries({ queryKey: ["sync"], type: "active" }, { cancelRefetch: false });
 }
 
 /** A new session or household is a new query, and so is fetched at once. */
