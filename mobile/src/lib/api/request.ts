@@ -21,6 +21,11 @@ export function isRefused(error: unknown, code?: string): error is Refused {
   return error instanceof Refused && (code === undefined || error.code === code);
 }
 
+/** A refusal that waiting will not change, unlike a 408 or a 429. */
+export function isLasting(error: unknown): error is Refused {
+  return isRefused(error) && error.status !== 408 && error.status !== 429;
+}
+
 export type Call<T> = (
   api: Client<paths>,
 ) => Promise<{ data?: T; error?: unknown; response: Response }>;

@@ -1,7 +1,7 @@
 // What a person does to types and to their reminder. All of it works offline.
 import type { GarbageTypeFields, ReminderSetting } from "@garbage/recurrence";
 
-import { Refused, isRefused } from "../api/request";
+import { Refused, isLasting } from "../api/request";
 import type { Edit, GarbageType } from "../storage/records";
 import { SLOTS } from "../storage/slots";
 import type { Device } from "./device";
@@ -25,7 +25,7 @@ async function pushBriefly(device: Device): Promise<void> {
     pushed,
     new Promise((resolve) => setTimeout(resolve, ANSWER_WAIT_MS)),
   ]);
-  if (isRefused(error) && error.status !== 429) throw error;
+  if (isLasting(error)) throw error;
 }
 
 /** The server's time, and later than both the version being edited and all that is queued. */

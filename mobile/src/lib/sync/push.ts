@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { type Refused, isRefused } from "../api/request";
+import { type Refused, isLasting } from "../api/request";
 import { type Edit, accountRecord, typeRecord } from "../storage/records";
 import { SLOTS } from "../storage/slots";
 import { adoptAccount, adoptTypes } from "./account";
@@ -13,7 +13,7 @@ const writeResult = z.object({ applied: z.boolean(), type: typeRecord.nullable()
 
 /** Sending the same request again would not help. All other failures leave the edit queued. */
 function isFinal(error: unknown): error is Refused {
-  return isRefused(error) && ![401, 408, 429].includes(error.status);
+  return isLasting(error) && error.status !== 401;
 }
 
 async function send(device: Device, edit: Edit): Promise<z.output<typeof writeResult>> {

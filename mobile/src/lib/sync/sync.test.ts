@@ -146,6 +146,7 @@ test("after a 401, queued edits wait for the same user, unseen by any other", as
 });
 
 test.each([
+  ["408", NETWORK.answers(408, '{"code":"timeout"}')],
   ["429", NETWORK.answers(429, '{"code":"rate_limited"}')],
   ["503", NETWORK.answers(503, '{"code":"internal"}')],
   ["a Wi-Fi sign-in page", NETWORK.answers(200, "<html>")],
