@@ -18,6 +18,9 @@ const zones = [
   { target: `${API}/database`, from: [`${API}/api`, `${API}/cli`, `${API}/services`] },
   { target: `${APP}/lib`, from: [`${APP}/app`, `${APP}/features`, `${APP}/components`] },
   { target: `${APP}/components`, from: [`${APP}/app`, `${APP}/features`] },
+  // Controls know the theme and the language, and nothing of the app's state.
+  { target: `${APP}/components/ui`, from: `${APP}/components`, except: ["./ui"] },
+  { target: `${APP}/components/ui`, from: `${APP}/lib`, except: ["./messages/index.ts"] },
   { target: `${APP}/features`, from: `${APP}/app` },
   ...readdirSync(`${APP}/features`).map((feature) => ({
     target: `${APP}/features/${feature}`,

@@ -19,7 +19,7 @@ import { EXPO_ENV, run } from "./run";
 const SHARED_SOURCES = [
   "package.json",
   "package-lock.json",
-  "packages/recurrence/src",
+  ...readdirSync("packages").map((name) => `packages/${name}/src`),
   "scripts/build.ts",
 ];
 

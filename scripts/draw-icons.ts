@@ -1,7 +1,7 @@
 // Draws the app's icon, splash mark and notification icon into mobile/assets.
 import { chromium } from "@playwright/test";
 
-import { PALETTES } from "../mobile/src/components/palettes";
+import { PALETTES } from "../mobile/src/components/ui/palettes";
 import { chromiumLaunchOptions } from "./chromium";
 
 const { accent, canvas, types } = PALETTES.light;

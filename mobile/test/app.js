@@ -1,14 +1,15 @@
 // The real routes on a phone that is offline, with a household in storage.
-import { DEFAULT_REMINDER, TYPE_COLORS } from "@garbage/recurrence";
+import { DEFAULT_REMINDER } from "@garbage/protocol";
+import { TYPE_COLORS } from "@garbage/recurrence";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { system } from "expo-notifications";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { Alert, AppState } from "react-native";
 
-import { queryClient } from "@/lib/refresh";
 import { useRegistration } from "@/lib/reminders/registration";
-import { SLOTS } from "@/lib/storage/slots";
-import { device } from "@/lib/this-device";
+import { STORAGE_KEYS } from "@/lib/storage/keys";
+import { device } from "@/lib/store/store";
+import { queryClient } from "@/lib/sync/refresh";
 
 export const japan = (time) => Date.parse(`${time.replace(" ", "T")}+09:00`);
 export const weekly = (...weekdays) => [{ kind: "weekly", weekdays }];
@@ -68,14 +69,17 @@ export async function launch({
     return new Response(JSON.stringify(reply));
   });
 
-  const { disk } = device;
-  if (signedIn) await disk.write(SLOTS.session, { token: "token", userId: "me" });
-  await disk.write(SLOTS.account("me"), {
+  const { storage } = device;
+  if (signedIn) await storage.write(STORAGE_KEYS.session, { token: "token", userId: "me" });
+  await storage.write(STORAGE_KEYS.account("me"), {
     ...ACCOUNT,
     reminder: { ...ACCOUNT.reminder, ...reminder },
   });
-  await disk.write(SLOTS.snapshot("me", "home"), { types, syncedAt: japan("2027-01-05 21:00") });
-  await disk.write(SLOTS.holidays(2027), [
+  await storage.write(STORAGE_KEYS.snapshot("me", "home"), {
+    types,
+    syncedAt: japan("2027-01-05 21:00"),
+  });
+  await storage.write(STORAGE_KEYS.holidays(2027), [
     { date: "2027-01-11", name: "成人の日", nameEn: "Coming of Age Day" },
   ]);
 

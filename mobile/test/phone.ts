@@ -1,11 +1,12 @@
 // The app's real data layer on a stand-in for AsyncStorage, with a network that tests can break.
 import { TYPE_COLORS } from "@garbage/recurrence";
 
-import { Device } from "../src/lib/sync/device";
+import { signIn } from "../src/lib/account/sign-in";
+import { Device } from "../src/lib/store/device";
+import { load } from "../src/lib/store/load";
+import { typesOf } from "../src/lib/store/selectors";
 import { saveType } from "../src/lib/sync/edits";
-import { sync } from "../src/lib/sync/push";
-import { load, signIn } from "../src/lib/sync/session";
-import { typesOf } from "../src/lib/sync/views";
+import { sync } from "../src/lib/sync/sync";
 
 const fieldsOf = (name: string) => ({
   name,

@@ -7,8 +7,8 @@ import { defineTask } from "expo-task-manager";
 import { Linking, Platform } from "react-native";
 
 import { systemSettings } from "@/lib/reminders/system-settings";
+import { device } from "@/lib/store/store";
 import { saveType } from "@/lib/sync/edits";
-import { device } from "@/lib/this-device";
 
 import { ACCOUNT, japan, launch, press, resumeAt, settle, typeOf, weekly } from "./app";
 

@@ -1,14 +1,14 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import * as SecureStore from "expo-secure-store";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import * as SecureStore from "expo-secure-store";
 import { Alert, Platform, Share } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import * as dayAgenda from "@/lib/day-agenda";
-import { typesOf } from "@/lib/sync/views";
-import { device } from "@/lib/this-device";
+import * as dayAgenda from "@/lib/dates/day-agenda";
+import { typesOf } from "@/lib/store/selectors";
+import { device } from "@/lib/store/store";
 
 import { ACCOUNT, answer, launch, press, resumeAt, settle, typeOf, weekly } from "./app";
 

@@ -5,9 +5,9 @@ import { routePath } from "hono/route";
 import type { Logger } from "pino";
 
 import type { Context } from "../services/context";
-import { Refusal } from "../services/refusal";
+import { ServiceError } from "../services/service-error";
 import type { Identify } from "../services/sessions";
-import { errorHandler, invalidRequest, refusalReply } from "./errors";
+import { errorHandler, invalidRequest, errorReply } from "./errors";
 import { type ApiEnv, type GuardOptions, createGuards } from "./guards";
 import { MAX_BODY_BYTES } from "./limits";
 import type { Api } from "./route-parts";
@@ -89,7 +89,7 @@ function createApi(ctx: Context, options: AppOptions): Api {
 export function createApp(ctx: Context, options: AppOptions): Hono<ApiEnv> {
   const app = new Hono<ApiEnv>()
     .onError(errorHandler(options.log))
-    .notFound((c) => refusalReply(c, new Refusal("not_found")))
+    .notFound((c) => errorReply(c, new ServiceError("not_found")))
     .route(BASE_PATH, createApi(ctx, options))
     .all("/api/*", (c) => c.notFound());
   return options.webRoot ? app.route("/", createWebApp(options.webRoot)) : app;

@@ -5,10 +5,10 @@ import type { ContentfulStatusCode } from "hono/utils/http-status";
 import type { Logger } from "pino";
 import type { ZodError } from "zod";
 
-import { Refusal, type RefusalCode } from "../services/refusal";
+import { ServiceError, type ServiceErrorCode } from "../services/service-error";
 import { MAX_BODY_BYTES } from "./limits";
 
-const STATUS: Record<RefusalCode, ContentfulStatusCode> = {
+const STATUS: Record<ServiceErrorCode, ContentfulStatusCode> = {
   unauthenticated: 401,
   unknown_key: 401,
   not_member: 403,
@@ -29,20 +29,20 @@ const UNREADABLE: Record<number, { code: string; message: string }> = {
   415: { code: "not_json", message: "Send the body with Content-Type: application/json" },
 };
 
-export function invalidRequest(error: ZodError): Refusal {
+export function invalidRequest(error: ZodError): ServiceError {
   const fields = fieldErrorsOf(error).slice(0, 20);
   const causes = fields.map(({ path, code }) => `${path || "body"}: ${code}`);
-  return new Refusal("invalid", { message: `Not valid (${causes.join(", ")})`, fields });
+  return new ServiceError("invalid", { message: `Not valid (${causes.join(", ")})`, fields });
 }
 
-export function refusalReply(c: Context, { code, message, details }: Refusal): Response {
+export function errorReply(c: Context, { code, message, details }: ServiceError): Response {
   if (details.retryAfterSeconds) c.header("Retry-After", String(details.retryAfterSeconds));
   return c.json({ code, message, fields: details.fields }, STATUS[code]);
 }
 
 export function errorHandler(log: Logger): ErrorHandler {
   return (error, c) => {
-    if (error instanceof Refusal) return refusalReply(c, error);
+    if (error instanceof ServiceError) return errorReply(c, error);
     if (error instanceof HTTPException && error.status in UNREADABLE) {
       return c.json(UNREADABLE[error.status], error.status);
     }

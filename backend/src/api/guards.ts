@@ -3,11 +3,11 @@ import { timingSafeEqual } from "node:crypto";
 import type { HttpBindings } from "@hono/node-server";
 import type { Context as HonoContext, MiddlewareHandler } from "hono";
 
-import { Allowance } from "../services/allowance";
 import { type Caller, Callers } from "../services/callers";
 import type { Context } from "../services/context";
-import { Refusal } from "../services/refusal";
+import { RateLimiter } from "../services/rate-limiter";
 import { fingerprint } from "../services/secrets";
+import { ServiceError } from "../services/service-error";
 import type { Rates } from "./limits";
 
 export type ApiEnv = { Bindings: HttpBindings; Variables: { caller: Caller } };
@@ -21,7 +21,7 @@ export type Guards = {
   signedIn: Guard;
   skill: Guard;
   callers: Callers;
-  allowances: Record<keyof Rates, Allowance>;
+  limiters: Record<keyof Rates, RateLimiter>;
 };
 
 export type GuardOptions = { rates: Rates; trustedProxies: number; voiceSkillSecret: string };
@@ -38,35 +38,35 @@ function addressOf(c: HonoContext<ApiEnv>, trustedProxies: number): string {
 }
 
 export function createGuards(ctx: Context, options: GuardOptions): Guards {
-  const allowances = Object.fromEntries(
-    Object.entries(options.rates).map(([name, rate]) => [name, new Allowance(rate)]),
-  ) as Guards["allowances"];
+  const limiters = Object.fromEntries(
+    Object.entries(options.rates).map(([name, rate]) => [name, new RateLimiter(rate)]),
+  ) as Guards["limiters"];
   const callers = new Callers(ctx);
   const skillFingerprint = Buffer.from(fingerprint(options.voiceSkillSecret));
 
-  const byAddress = (allowance: Allowance): Guard => ({
+  const byAddress = (limiter: RateLimiter): Guard => ({
     security: [],
     middleware: async (c, next) => {
-      await allowance.spend(addressOf(c, options.trustedProxies));
+      await limiter.consume(addressOf(c, options.trustedProxies));
       await next();
     },
   });
 
   async function turnAway(c: HonoContext<ApiEnv>): Promise<never> {
-    await allowances.anonymous.spend(addressOf(c, options.trustedProxies));
-    throw new Refusal("unauthenticated");
+    await limiters.anonymous.consume(addressOf(c, options.trustedProxies));
+    throw new ServiceError("unauthenticated");
   }
 
   return {
-    allowances,
+    limiters,
     callers,
-    anyone: byAddress(allowances.anonymous),
-    signingIn: byAddress(allowances.signIns),
+    anyone: byAddress(limiters.anonymous),
+    signingIn: byAddress(limiters.signIns),
     signedIn: {
       security: [{ session: [] }],
       middleware: async (c, next) => {
         const caller = (await callers.find(bearerOf(c))) ?? (await turnAway(c));
-        await allowances.signedIn.spend(caller.userId);
+        await limiters.signedIn.consume(caller.userId);
         c.set("caller", caller);
         await next();
       },

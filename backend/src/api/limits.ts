@@ -1,4 +1,4 @@
-import type { Rate } from "../services/allowance";
+import type { Rate } from "../services/rate-limiter";
 
 export const MAX_BODY_BYTES = 16 * 1024;
 

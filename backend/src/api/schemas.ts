@@ -1,4 +1,5 @@
-import { garbageTypeSchema, reminderSettingSchema } from "@garbage/recurrence";
+import { reminderSettingSchema } from "@garbage/protocol";
+import { garbageTypeSchema } from "@garbage/recurrence";
 import { z } from "@hono/zod-openapi";
 
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/, "invalid");

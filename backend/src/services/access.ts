@@ -1,6 +1,6 @@
 import type { Role } from "../database/schema";
 import type { Context } from "./context";
-import { Refusal } from "./refusal";
+import { ServiceError } from "./service-error";
 
 export type Membership = { householdId: string; role: Role };
 
@@ -20,7 +20,7 @@ export async function requireMember(
 ): Promise<Membership> {
   const membership = await membershipOf(ctx, userId);
   if (!membership || (householdId !== undefined && membership.householdId !== householdId)) {
-    throw new Refusal("not_member");
+    throw new ServiceError("not_member");
   }
   return membership;
 }
@@ -31,6 +31,6 @@ export async function requireOwner(
   householdId?: string,
 ): Promise<Membership> {
   const membership = await requireMember(ctx, userId, householdId);
-  if (membership.role !== "owner") throw new Refusal("not_owner");
+  if (membership.role !== "owner") throw new ServiceError("not_owner");
   return membership;
 }

@@ -1,16 +1,16 @@
 import { membershipOf } from "./access";
 import type { Callers } from "./callers";
-import { type Context, atomically } from "./context";
+import { type Context, inTransaction } from "./context";
 import { type Household, readHousehold } from "./households";
-import { Refusal } from "./refusal";
 import { type StoredReminder, getReminder } from "./reminder-settings";
+import { ServiceError } from "./service-error";
 import { type User, getUser } from "./users";
 
 export function getAccount(
   ctx: Context,
   userId: string,
 ): Promise<{ user: User; household: Household | null; reminder: StoredReminder }> {
-  return atomically(ctx, async (tx) => {
+  return inTransaction(ctx, async (tx) => {
     const membership = await membershipOf(tx, userId);
     return {
       user: await getUser(tx, userId),
@@ -22,11 +22,11 @@ export function getAccount(
 
 /** Everything of the user's goes by cascade. So does the household of an owner who is alone. */
 export async function deleteAccount(ctx: Context, callers: Callers, userId: string): Promise<void> {
-  await atomically(ctx, async (tx) => {
+  await inTransaction(ctx, async (tx) => {
     const membership = await membershipOf(tx, userId);
     if (membership?.role === "owner") {
       const { id, members } = await readHousehold(tx, membership.householdId);
-      if (members.length > 1) throw new Refusal("owner_cannot_leave");
+      if (members.length > 1) throw new ServiceError("owner_cannot_leave");
       await tx.db.deleteFrom("households").where("id", "=", id).execute();
     }
     await tx.db.deleteFrom("users").where("id", "=", userId).execute();

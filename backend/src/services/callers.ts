@@ -1,8 +1,8 @@
 import { LRUCache } from "lru-cache";
 
 import type { Context } from "./context";
-import { Refusal } from "./refusal";
 import { fingerprint } from "./secrets";
+import { ServiceError } from "./service-error";
 
 export type Caller = { userId: string; sessionHash: string };
 
@@ -45,5 +45,5 @@ export class Callers {
 
 /** For a write that refers to the session, which may have ended since its token was checked. */
 export async function requireSession(tx: Context, { sessionHash }: Caller): Promise<void> {
-  if (!(await callerOfSession(tx, sessionHash))) throw new Refusal("unauthenticated");
+  if (!(await callerOfSession(tx, sessionHash))) throw new ServiceError("unauthenticated");
 }

@@ -8,7 +8,7 @@ export type Context = {
 };
 
 /** Runs `work` as one transaction: if it throws, nothing has changed. */
-export function atomically<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
+export function inTransaction<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
   return ctx.db.transaction().execute((db) => work({ db, now: ctx.now }));
 }
 

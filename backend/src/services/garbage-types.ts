@@ -2,8 +2,8 @@ import { type GarbageTypeFields, LIMITS } from "@garbage/recurrence";
 import { CompiledQuery } from "kysely";
 
 import { requireMember } from "./access";
-import { type Context, atomically, toIso } from "./context";
-import { Refusal } from "./refusal";
+import { type Context, inTransaction, toIso } from "./context";
+import { ServiceError } from "./service-error";
 
 export type GarbageType = GarbageTypeFields & {
   id: string;
@@ -49,7 +49,7 @@ export async function listTypesAsJson(
 ): Promise<Uint8Array<ArrayBuffer>> {
   const query = CompiledQuery.raw(LIST_FOR_MEMBER, [userId, householdId]);
   const [list] = (await db.executeQuery<{ json: ArrayBuffer }>(query)).rows;
-  if (!list) throw new Refusal("not_member");
+  if (!list) throw new ServiceError("not_member");
   return new Uint8Array(list.json);
 }
 
@@ -88,7 +88,7 @@ async function apply(tx: Context, write: Write): Promise<WriteResult> {
     .selectAll()
     .where("id", "=", id)
     .executeTakeFirst();
-  if (current && current.household_id !== householdId) throw new Refusal("not_member");
+  if (current && current.household_id !== householdId) throw new ServiceError("not_member");
 
   const stamp = await effectiveStamp(tx, write, current?.updated_at);
   const type = fields && { id, householdId, ...fields, updatedAt: toIso(stamp), updatedBy: userId };
@@ -100,7 +100,7 @@ async function apply(tx: Context, write: Write): Promise<WriteResult> {
 
   const isAdded = type !== null && !current?.document;
   if (isAdded && (await readTypes(tx, householdId)).length >= LIMITS.typesPerHousehold) {
-    throw new Refusal("type_limit");
+    throw new ServiceError("type_limit");
   }
   await tx.db
     .insertInto("garbage_types")
@@ -123,7 +123,7 @@ export function writeType(
   edit: { id: string; updatedAt: string; householdId?: string },
   fields: GarbageTypeFields | null,
 ): Promise<WriteResult> {
-  return atomically(ctx, async (tx) => {
+  return inTransaction(ctx, async (tx) => {
     const { householdId } = await requireMember(tx, userId, edit.householdId);
     return apply(tx, {
       id: edit.id,

@@ -1,7 +1,7 @@
 import type { Holidays, IsoDate } from "@garbage/recurrence";
 import holidayJp from "@holiday-jp/holiday_jp";
 
-import { Refusal } from "./refusal";
+import { ServiceError } from "./service-error";
 
 export type Holiday = { date: IsoDate; name: string; nameEn: string };
 
@@ -15,5 +15,5 @@ export const HOLIDAY_DATES: Holidays = new Set(BUNDLED.map(({ date }) => date));
 export function holidaysOfYear(year: number): Holiday[] {
   const holidays = BUNDLED.filter(({ date }) => date.startsWith(`${year}-`));
   if (holidays.length > 0) return holidays;
-  throw new Refusal("not_found", { message: `No holidays are bundled for the year ${year}` });
+  throw new ServiceError("not_found", { message: `No holidays are bundled for the year ${year}` });
 }

@@ -2,10 +2,10 @@ import { randomUUID } from "node:crypto";
 
 import type { Role } from "../database/schema";
 import { membershipOf, requireMember, requireOwner } from "./access";
-import { getUser } from "./users";
-import { type Context, atomically, toIso } from "./context";
-import { Refusal } from "./refusal";
+import { type Context, inTransaction, toIso } from "./context";
 import { rescheduleReminder } from "./reminder-settings";
+import { ServiceError } from "./service-error";
+import { getUser } from "./users";
 
 export type Household = {
   id: string;
@@ -47,7 +47,7 @@ export async function addMember(
   role: Role,
 ): Promise<Household> {
   await getUser(tx, userId);
-  if (await membershipOf(tx, userId)) throw new Refusal("already_in_household");
+  if (await membershipOf(tx, userId)) throw new ServiceError("already_in_household");
   await tx.db
     .insertInto("memberships")
     .values({ user_id: userId, household_id: householdId, role, joined_at: tx.now() })
@@ -61,7 +61,7 @@ export function createHousehold(
   userId: string,
   { name, timezone = "Asia/Tokyo" }: { name: string; timezone?: string },
 ): Promise<Household> {
-  return atomically(ctx, async (tx) => {
+  return inTransaction(ctx, async (tx) => {
     const id = randomUUID();
     await tx.db
       .insertInto("households")
@@ -77,7 +77,7 @@ export function renameHousehold(
   id: string,
   name: string,
 ): Promise<Household> {
-  return atomically(ctx, async (tx) => {
+  return inTransaction(ctx, async (tx) => {
     await requireOwner(tx, userId, id);
     await tx.db.updateTable("households").set({ name }).where("id", "=", id).execute();
     return readHousehold(tx, id);
@@ -86,7 +86,7 @@ export function renameHousehold(
 
 async function requireListed(tx: Context, householdId: string, memberId: string): Promise<void> {
   if ((await membershipOf(tx, memberId))?.householdId !== householdId) {
-    throw new Refusal("not_found", { message: "This household has no such member" });
+    throw new ServiceError("not_found", { message: "This household has no such member" });
   }
 }
 
@@ -96,7 +96,7 @@ export function transferOwnership(
   id: string,
   newOwnerId: string,
 ): Promise<Household> {
-  return atomically(ctx, async (tx) => {
+  return inTransaction(ctx, async (tx) => {
     await requireOwner(tx, userId, id);
     await requireListed(tx, id, newOwnerId);
     const memberships = tx.db.updateTable("memberships");
@@ -113,10 +113,10 @@ export function removeMember(
   id: string,
   memberId: string,
 ): Promise<void> {
-  return atomically(ctx, async (tx) => {
+  return inTransaction(ctx, async (tx) => {
     if (memberId === userId) {
       const { role } = await requireMember(tx, userId, id);
-      if (role === "owner") throw new Refusal("owner_cannot_leave");
+      if (role === "owner") throw new ServiceError("owner_cannot_leave");
     } else {
       await requireOwner(tx, userId, id);
       await requireListed(tx, id, memberId);
@@ -129,7 +129,7 @@ export function removeMember(
 
 /** Types, invites, memberships and speaker links go by cascade. */
 export function deleteHousehold(ctx: Context, userId: string, id: string): Promise<void> {
-  return atomically(ctx, async (tx) => {
+  return inTransaction(ctx, async (tx) => {
     await requireOwner(tx, userId, id);
     await tx.db.deleteFrom("households").where("id", "=", id).execute();
   });

@@ -1,11 +1,11 @@
 import { randomInt } from "node:crypto";
 
-import { tidyCode } from "@garbage/recurrence";
+import { tidyCode } from "@garbage/protocol";
 
 import { requireOwner } from "./access";
-import { type Context, atomically, toIso } from "./context";
+import { type Context, inTransaction, toIso } from "./context";
 import { type Household, addMember } from "./households";
-import { Refusal } from "./refusal";
+import { ServiceError } from "./service-error";
 
 /** Without the look-alikes 0, O, 1, I and L. */
 const ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
@@ -17,7 +17,7 @@ export function createInvite(
   userId: string,
   householdId: string,
 ): Promise<{ code: string; expiresAt: string }> {
-  return atomically(ctx, async (tx) => {
+  return inTransaction(ctx, async (tx) => {
     await requireOwner(tx, userId, householdId);
     await tx.db
       .deleteFrom("invites")
@@ -39,7 +39,7 @@ export function createInvite(
 
 /** Wrong, used and expired codes get the same refusal. A failed join leaves the code unused. */
 export function joinHousehold(ctx: Context, userId: string, code: string): Promise<Household> {
-  return atomically(ctx, async (tx) => {
+  return inTransaction(ctx, async (tx) => {
     const invite = await tx.db
       .updateTable("invites")
       .set({ used_by: userId, used_at: tx.now() })
@@ -49,7 +49,7 @@ export function joinHousehold(ctx: Context, userId: string, code: string): Promi
       .returning("household_id")
       .executeTakeFirst();
     if (!invite)
-      throw new Refusal("code_not_valid", { fields: [{ path: "code", code: "invalid" }] });
+      throw new ServiceError("code_not_valid", { fields: [{ path: "code", code: "invalid" }] });
     return addMember(tx, invite.household_id, userId, "member");
   });
 }

@@ -1,15 +1,10 @@
 import { setImmediate as yieldToRequests } from "node:timers/promises";
 
-import {
-  LOCAL_TOKEN_PREFIX,
-  type Reminder,
-  instantIn,
-  reminderOn,
-  todayIn,
-} from "@garbage/recurrence";
+import { LOCAL_TOKEN_PREFIX } from "@garbage/protocol";
+import { type Reminder, instantIn, reminderOn, todayIn } from "@garbage/recurrence";
 import type { Logger } from "pino";
 
-import { type Context, atomically } from "./context";
+import { type Context, inTransaction } from "./context";
 import { readTypes } from "./garbage-types";
 import { HOLIDAY_DATES } from "./holidays";
 import { type Recipient, deviceTokensOf, findRecipient, nextReminderAt } from "./reminder-settings";
@@ -104,7 +99,7 @@ export class ReminderDispatcher {
 
   /** Enters the day in the ledger. False if it is there already. */
   private claim(userId: string, date: string): Promise<boolean> {
-    return atomically(this.ctx, async ({ db }) => {
+    return inTransaction(this.ctx, async ({ db }) => {
       await db
         .deleteFrom("reminder_sends")
         .where("user_id", "=", userId)
@@ -121,7 +116,7 @@ export class ReminderDispatcher {
 
   /** Leaves alone a user who chose a new time while the batch was being served. */
   private advance(served: [string, number | null][], batchAt: number): Promise<void> {
-    return atomically(this.ctx, async ({ db }) => {
+    return inTransaction(this.ctx, async ({ db }) => {
       for (const [userId, next_at] of served) {
         await db
           .updateTable("reminder_settings")

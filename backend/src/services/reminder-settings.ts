@@ -1,13 +1,8 @@
-import {
-  DEFAULT_REMINDER,
-  type ReminderSetting,
-  instantIn,
-  plusDays,
-  todayIn,
-} from "@garbage/recurrence";
+import { DEFAULT_REMINDER, type ReminderSetting } from "@garbage/protocol";
+import { instantIn, plusDays, todayIn } from "@garbage/recurrence";
 
-import { type Context, atomically } from "./context";
 import { type Caller, requireSession } from "./callers";
+import { type Context, inTransaction } from "./context";
 
 export type StoredReminder = ReminderSetting & { deviceTokens: string[] };
 
@@ -103,7 +98,7 @@ export function saveReminder(
   { enabled, time, remindWhenEmpty }: ReminderSetting,
   deviceToken: string | null | undefined,
 ): Promise<StoredReminder> {
-  return atomically(ctx, async (tx) => {
+  return inTransaction(ctx, async (tx) => {
     await requireSession(tx, caller);
     const before = await getReminder(tx, caller.userId);
     const columns = {

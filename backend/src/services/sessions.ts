@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import { accountKeySchema } from "@garbage/recurrence";
+import { accountKeySchema } from "@garbage/protocol";
 
 import { membershipOf } from "./access";
 import type { Caller, Callers } from "./callers";
-import { type Context, atomically } from "./context";
-import { Refusal } from "./refusal";
+import { type Context, inTransaction } from "./context";
 import { fingerprint, newSecret } from "./secrets";
+import { ServiceError } from "./service-error";
 import { type User, getUser } from "./users";
 
 /** Turns a credential into the subject that names its account, or refuses it. */
@@ -15,7 +15,7 @@ export type Identify = (credential: string) => string;
 export const identifyByAccountKey: Identify = (credential) => {
   const key = accountKeySchema.safeParse(credential);
   if (key.success) return fingerprint(key.data);
-  throw new Refusal("invalid", {
+  throw new ServiceError("invalid", {
     message: "credential must be an account key of 32 hex digits",
     fields: [{ path: "credential", code: "invalid" }],
   });
@@ -33,7 +33,7 @@ async function findOrCreateUser(
     .where("auth_subject", "=", subject)
     .executeTakeFirst();
   if (known) return known.id;
-  if (displayName === undefined) throw new Refusal("unknown_key");
+  if (displayName === undefined) throw new ServiceError("unknown_key");
   const id = randomUUID();
   await db
     .insertInto("users")
@@ -47,7 +47,7 @@ export function signIn(
   subject: string,
   displayName: string | undefined,
 ): Promise<{ token: string; user: User; householdId: string | null }> {
-  return atomically(ctx, async (tx) => {
+  return inTransaction(ctx, async (tx) => {
     const userId = await findOrCreateUser(tx, subject, displayName);
     const token = newSecret();
     await tx.db

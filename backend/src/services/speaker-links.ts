@@ -1,10 +1,10 @@
 import { randomInt, randomUUID } from "node:crypto";
 
-import { tidyCode } from "@garbage/recurrence";
+import { tidyCode } from "@garbage/protocol";
 
 import { requireOwner } from "./access";
-import { type Context, atomically, toIso } from "./context";
-import { Refusal } from "./refusal";
+import { type Context, inTransaction, toIso } from "./context";
+import { ServiceError } from "./service-error";
 
 export type PendingLink = {
   id: string;
@@ -34,7 +34,7 @@ export async function listSpeakerLinks(ctx: Context, userId: string): Promise<Sp
 
 /** A household has one open code at a time: a new one ends the last. */
 export function createLinkCode(ctx: Context, userId: string): Promise<PendingLink> {
-  return atomically(ctx, async (tx) => {
+  return inTransaction(ctx, async (tx) => {
     const { householdId } = await requireOwner(tx, userId);
     const links = tx.db.deleteFrom("speaker_links");
     await links.where("code_expires_at", "<=", tx.now()).execute();
@@ -63,22 +63,22 @@ export function createLinkCode(ctx: Context, userId: string): Promise<PendingLin
 }
 
 export function revokeSpeakerLink(ctx: Context, userId: string, id: string): Promise<void> {
-  return atomically(ctx, async (tx) => {
+  return inTransaction(ctx, async (tx) => {
     const { householdId } = await requireOwner(tx, userId);
     const link = await tx.db
       .deleteFrom("speaker_links")
       .where("id", "=", id)
       .returning("household_id")
       .executeTakeFirst();
-    if (!link) throw new Refusal("not_found", { message: "There is no such speaker link" });
+    if (!link) throw new ServiceError("not_found", { message: "There is no such speaker link" });
     // The refusal rolls the delete back.
-    if (link.household_id !== householdId) throw new Refusal("not_member");
+    if (link.household_id !== householdId) throw new ServiceError("not_member");
   });
 }
 
 /** An assistant user has one link: a right code replaces the last, a wrong one leaves it. */
 export function redeemLinkCode(ctx: Context, assistantUserId: string, code: string): Promise<void> {
-  return atomically(ctx, async ({ db, now }) => {
+  return inTransaction(ctx, async ({ db, now }) => {
     await db.deleteFrom("speaker_links").where("assistant_user_id", "=", assistantUserId).execute();
     const { numUpdatedRows } = await db
       .updateTable("speaker_links")
@@ -92,7 +92,7 @@ export function redeemLinkCode(ctx: Context, assistantUserId: string, code: stri
       .where("code_expires_at", ">", now())
       .executeTakeFirst();
     if (numUpdatedRows === 0n) {
-      throw new Refusal("code_not_valid", { fields: [{ path: "linkCode", code: "invalid" }] });
+      throw new ServiceError("code_not_valid", { fields: [{ path: "linkCode", code: "invalid" }] });
     }
   });
 }

@@ -1,5 +1,5 @@
 import { type Context, toIso } from "./context";
-import { Refusal } from "./refusal";
+import { ServiceError } from "./service-error";
 
 export type User = { id: string; displayName: string; createdAt: string };
 
@@ -9,6 +9,6 @@ export async function getUser({ db }: Context, id: string): Promise<User> {
     .selectFrom("users")
     .select(["display_name", "created_at"])
     .where("id", "=", id)
-    .executeTakeFirstOrThrow(() => new Refusal("unauthenticated"));
+    .executeTakeFirstOrThrow(() => new ServiceError("unauthenticated"));
   return { id, displayName: row.display_name, createdAt: toIso(row.created_at) };
 }

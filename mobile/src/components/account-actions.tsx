@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 
+import { deleteAccount, signOut } from "@/lib/account/sign-in";
 import { useMessages } from "@/lib/messages";
 import { accountKey } from "@/lib/storage/account-key";
-import { deleteAccount, signOut } from "@/lib/sync/session";
-import { isOwner, unsentCount } from "@/lib/sync/views";
-import { device } from "@/lib/this-device";
+import { isOwner, unsentCount } from "@/lib/store/selectors";
+import { device } from "@/lib/store/store";
 
-import { ask } from "./dialog";
-import { RowPanel } from "./panel";
-import { Row } from "./row";
-import { hideToast } from "./toast";
+import { showDialog } from "./ui/overlays/dialog";
+import { hideToast } from "./ui/overlays/toast";
+import { RowPanel } from "./ui/panel";
+import { Row } from "./ui/row";
 import { useAction } from "./use-action";
 
 /** Sign out and delete account: in Settings, and for a user who has no household. */
@@ -25,7 +25,7 @@ export function AccountActions(): ReactNode {
       action: t.settings.signOut,
       cancel,
     };
-    if (unsent > 0 && !(await ask(question))) return;
+    if (unsent > 0 && !(await showDialog(question))) return;
     hideToast();
     await signOut(device);
   });
@@ -33,7 +33,7 @@ export function AccountActions(): ReactNode {
   const [remove] = useAction(async () => {
     const owned = isOwner(device.state) ? device.state.account?.household : undefined;
     if (owned && owned.members.length > 1) {
-      await ask({
+      await showDialog({
         title: t.settings.ownerTitle,
         body: t.failure.byCode.owner_cannot_leave,
         action: t.common.ok,
@@ -41,7 +41,9 @@ export function AccountActions(): ReactNode {
       return;
     }
     const body = owned ? t.settings.deleteWithHousehold(owned.name) : t.settings.deleteBody;
-    if (!(await ask({ title: t.settings.deleteTitle, body, action: t.common.delete, cancel })))
+    if (
+      !(await showDialog({ title: t.settings.deleteTitle, body, action: t.common.delete, cancel }))
+    )
       return;
     await deleteAccount(device);
     await accountKey.remove();
@@ -50,7 +52,7 @@ export function AccountActions(): ReactNode {
   return (
     <RowPanel>
       <Row label={t.settings.signOut} tone="accent" onPress={leave} />
-      <Row label={t.settings.deleteAccount} tone="alarm" onPress={remove} />
+      <Row label={t.settings.deleteAccount} tone="error" onPress={remove} />
     </RowPanel>
   );
 }

@@ -2,8 +2,8 @@ import { TYPE_COLORS } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { SPACE } from "./theme";
 import { TypeMark } from "./type-mark";
+import { SPACE } from "./ui/theme";
 
 /** The app's one illustration: a row of its own dots. */
 export function BrandMarks(): ReactNode {

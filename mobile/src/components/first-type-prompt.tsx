@@ -3,16 +3,16 @@ import type { ReactNode } from "react";
 
 import { useMessages } from "@/lib/messages";
 
-import { ActionButton } from "./action-button";
 import { BrandMarks } from "./brand-marks";
-import { Placeholder } from "./placeholder";
+import { ActionButton } from "./ui/action-button";
+import { Placeholder } from "./ui/placeholder";
 
 export function FirstTypePrompt(): ReactNode {
   const t = useMessages();
   return (
     <Placeholder picture={<BrandMarks />} title={t.today.addFirst} help={t.today.addFirstHelp}>
       <ActionButton
-        glyph="add"
+        icon="add"
         label={t.schedules.add}
         onPress={() => router.navigate("/schedule/new")}
       />

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
-import { useHolidayBook } from "@/lib/holidays";
+import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
 
-import { FieldNote } from "./field-note";
+import { FieldNote } from "./ui/fields/field-note";
 
 export function MissingHolidaysNote({ year }: { year: number }): ReactNode {
   const t = useMessages();

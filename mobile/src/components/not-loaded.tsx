@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
 import { useMessages } from "@/lib/messages";
-import { refresh, useSyncFailed } from "@/lib/refresh";
-import { useDevice } from "@/lib/this-device";
+import { useDevice } from "@/lib/store/store";
+import { refresh, useSyncFailed } from "@/lib/sync/refresh";
 
-import { ActionButton } from "./action-button";
-import { Loading, Placeholder } from "./placeholder";
+import { ActionButton } from "./ui/action-button";
+import { Loading, Placeholder } from "./ui/placeholder";
 
 /** For a device that has nothing stored yet. It must never pass for an empty schedule. */
 export function NotLoaded(): ReactNode {

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { Keyboard, Platform, type TextInputProps, View } from "react-native";
 
-import { ActionButton } from "./action-button";
-import { TextBox } from "./text-box";
-import { SPACE } from "./theme";
+import { ActionButton } from "./ui/action-button";
+import { TextBox } from "./ui/fields/text-box";
+import { SPACE } from "./ui/theme";
 import { useAction } from "./use-action";
 
 type Props = {

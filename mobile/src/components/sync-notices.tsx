@@ -3,14 +3,14 @@ import type { ReactNode } from "react";
 
 import { useMessages } from "@/lib/messages";
 import { refusalText } from "@/lib/messages/wording";
-import { editKey } from "@/lib/storage/slots";
+import { editKey } from "@/lib/storage/keys";
 import type { Edit } from "@/lib/storage/records";
-import { dismissRemoval } from "@/lib/sync/account";
+import { isQueued } from "@/lib/store/selectors";
+import { device, useDevice } from "@/lib/store/store";
+import { dismissRemoval } from "@/lib/sync/adopt";
 import { dropEdit } from "@/lib/sync/outbox";
-import { isQueued } from "@/lib/sync/views";
-import { device, useDevice } from "@/lib/this-device";
 
-import { Notice } from "./notice";
+import { Notice } from "./ui/notice";
 import { useAction } from "./use-action";
 
 function SetAsideEdit({ edit }: { edit: Edit }): ReactNode {

@@ -2,8 +2,8 @@ import { TYPE_COLORS } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 
-import type { Palette } from "./palettes";
-import { usePalette } from "./theme";
+import type { Palette } from "./ui/palettes";
+import { usePalette } from "./ui/theme";
 
 /** Each colour has a shape of its own, so that no one has to tell two dots apart by hue alone. */
 const SHAPES: ((size: number) => ViewStyle)[] = [

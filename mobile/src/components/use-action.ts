@@ -1,29 +1,24 @@
-import { useRef, useState } from "react";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useId } from "react";
 
 import { useMessages } from "@/lib/messages";
 import { failureText } from "@/lib/messages/wording";
 
-import { showToast } from "./toast";
+import { showToast } from "./ui/overlays/toast";
 
-/** Runs an action one tap at a time, says whether it is running, and shows its failure as a toast. */
+/** A mutation that runs one tap at a time, and shows its failure as a toast. */
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
 ): [run: (...args: Args) => void, busy: boolean] {
-  const t = useMessages();
-  const [busy, setBusy] = useState(false);
-  // State alone would let a second tap through before the next render.
-  const running = useRef(false);
-
-  function run(...args: Args): void {
-    if (running.current) return;
-    running.current = true;
-    setBusy(true);
-    void action(...args)
-      .catch((error: unknown) => showToast(failureText(error, t)))
-      .finally(() => {
-        running.current = false;
-        setBusy(false);
-      });
-  }
-  return [run, busy];
+  const [t, queryClient, mutationKey] = [useMessages(), useQueryClient(), [useId()]];
+  const { mutate, isPending } = useMutation({
+    mutationKey,
+    mutationFn: (args: Args) => action(...args),
+    onError: (error) => showToast(failureText(error, t)),
+  });
+  // `isPending` would let a second tap through before the next render.
+  const run = (...args: Args): void => {
+    if (queryClient.isMutating({ mutationKey }) === 0) mutate(args);
+  };
+  return [run, isPending];
 }

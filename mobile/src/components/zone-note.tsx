@@ -2,10 +2,10 @@ import { useCalendars } from "expo-localization";
 import type { ReactNode } from "react";
 
 import { useMessages } from "@/lib/messages";
-import { timeZoneOf } from "@/lib/sync/views";
-import { useDevice } from "@/lib/this-device";
+import { timeZoneOf } from "@/lib/store/selectors";
+import { useDevice } from "@/lib/store/store";
 
-import { FieldNote } from "./field-note";
+import { FieldNote } from "./ui/fields/field-note";
 
 /** Names the household's zone on a device that is in another. */
 export function ZoneNote(): ReactNode {

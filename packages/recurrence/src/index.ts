@@ -17,15 +17,6 @@ export { type MonthIndex, dateIn, monthAt, monthGrid, monthIndexOf } from "./mon
 export { nextOccurrences, occurrencesBetween, occursOn, skippedBetween } from "./occurrences";
 export type { Holidays, NthPair, Rule, Schedule } from "./rule";
 export { type Language, WEEKDAY_NAMES, summarize } from "./summary";
-export {
-  DEFAULT_REMINDER,
-  LOCAL_TOKEN_PREFIX,
-  type ReminderSetting,
-  accountKeySchema,
-  displayNameSchema,
-  householdNameSchema,
-  reminderSettingSchema,
-} from "./validation/account";
 export { type FieldError, type FieldErrorCode, fieldErrorsOf } from "./validation/field-errors";
 export {
   type GarbageTypeFields,
@@ -34,5 +25,5 @@ export {
   ruleSchema,
 } from "./validation/garbage-type";
 export { LIMITS } from "./validation/limits";
-export { textLength, tidyCode } from "./validation/text";
+export { singleLine, textLength } from "./validation/text";
 export { instantIn, todayIn, wallClockIn } from "./zone";

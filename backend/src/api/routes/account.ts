@@ -1,4 +1,4 @@
-import { displayNameSchema } from "@garbage/recurrence";
+import { displayNameSchema } from "@garbage/protocol";
 import { createRoute, z } from "@hono/zod-openapi";
 
 import { deleteAccount, getAccount } from "../../services/accounts";

@@ -1,4 +1,4 @@
-import { householdNameSchema } from "@garbage/recurrence";
+import { householdNameSchema } from "@garbage/protocol";
 import { createRoute, z } from "@hono/zod-openapi";
 
 import type { Context } from "../../services/context";
@@ -25,7 +25,7 @@ const timezoneSchema = z.string().transform((name, { issues }) => {
   }
 });
 
-export function addHouseholdRoutes(api: Api, ctx: Context, { signedIn, allowances }: Guards): void {
+export function addHouseholdRoutes(api: Api, ctx: Context, { signedIn, limiters }: Guards): void {
   api.openapi(
     createRoute({
       ...signedIn,
@@ -53,7 +53,7 @@ export function addHouseholdRoutes(api: Api, ctx: Context, { signedIn, allowance
     async (c) => {
       const { userId } = c.get("caller");
       const join = () => joinHousehold(ctx, userId, c.req.valid("json").code);
-      return c.json(await allowances.inviteGuesses.guess(userId, join), 200);
+      return c.json(await limiters.inviteGuesses.guess(userId, join), 200);
     },
   );
 

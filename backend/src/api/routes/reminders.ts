@@ -1,4 +1,4 @@
-import { reminderSettingSchema } from "@garbage/recurrence";
+import { reminderSettingSchema } from "@garbage/protocol";
 import { createRoute, z } from "@hono/zod-openapi";
 import { streamSSE } from "hono/streaming";
 

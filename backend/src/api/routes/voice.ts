@@ -32,7 +32,7 @@ const speechSchema = z.object({ speech: z.string() });
 export function addVoiceRoutes(
   api: Api,
   ctx: Context,
-  { signedIn, skill, allowances }: Guards,
+  { signedIn, skill, limiters }: Guards,
 ): void {
   api.openapi(
     createRoute({
@@ -82,8 +82,8 @@ export function addVoiceRoutes(
     }),
     async (c) => {
       const { assistantUserId, linkCode, locale } = c.req.valid("json");
-      await allowances.linkGuesses.guess(assistantUserId, () =>
-        allowances.allLinkGuesses.guess("all", () =>
+      await limiters.linkGuesses.guess(assistantUserId, () =>
+        limiters.allLinkGuesses.guess("all", () =>
           redeemLinkCode(ctx, assistantUserId, String(linkCode)),
         ),
       );
@@ -102,7 +102,7 @@ export function addVoiceRoutes(
     }),
     async (c) => {
       const query = c.req.valid("json");
-      await allowances.signedIn.spend(`assistant ${query.assistantUserId}`);
+      await limiters.signedIn.consume(`assistant ${query.assistantUserId}`);
       return c.json({ speech: await answerQuery(ctx, query) }, 200);
     },
   );

@@ -5,17 +5,17 @@ import { View, useWindowDimensions } from "react-native";
 
 import { MissingHolidaysNote } from "@/components/missing-holidays-note";
 import { NotLoaded } from "@/components/not-loaded";
-import { Page } from "@/components/page";
 import { SyncNotices } from "@/components/sync-notices";
-import { COLUMN, HAIRLINE, SPACE } from "@/components/theme";
-import { Words } from "@/components/words";
+import { AppText } from "@/components/ui/app-text";
+import { Page } from "@/components/ui/page";
+import { COLUMN, HAIRLINE, SPACE } from "@/components/ui/theme";
 import { ZoneNote } from "@/components/zone-note";
-import { calendarRange } from "@/lib/calendar-range";
-import { useToday } from "@/lib/clock";
-import { useHolidayBook } from "@/lib/holidays";
+import { calendarRange } from "@/lib/dates/calendar-range";
+import { useToday } from "@/lib/dates/clock";
+import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
-import { useRefreshOnFocus } from "@/lib/refresh";
-import { useTypes } from "@/lib/this-device";
+import { useTypes } from "@/lib/store/store";
+import { useRefreshOnFocus } from "@/lib/sync/refresh";
 
 import type { CellSize } from "./day-cell";
 import { Legend } from "./legend";
@@ -64,9 +64,9 @@ export function CalendarScreen(): ReactNode {
   }
 
   const muted = (text: string): ReactNode => (
-    <Words size="display" tone="muted" style={{ fontWeight: "400" }}>
+    <AppText size="display" tone="muted" style={{ fontWeight: "400" }}>
       {text}
-    </Words>
+    </AppText>
   );
 
   return (

@@ -2,10 +2,10 @@ import { type IsoDate, dayOf } from "@garbage/recurrence";
 import { type ReactNode, memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Tappable } from "@/components/tappable";
-import { usePalette } from "@/components/theme";
 import { TypeMark } from "@/components/type-mark";
-import { Words, toneOfDay } from "@/components/words";
+import { AppPressable } from "@/components/ui/app-pressable";
+import { AppText, toneOfDay } from "@/components/ui/app-text";
+import { usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 import { holidayName } from "@/lib/messages/wording";
 import type { GarbageType, Holiday } from "@/lib/storage/records";
@@ -54,16 +54,16 @@ export function DayCell(props: Props): ReactNode {
     isHighlighted && t.calendar.highlighted,
   ];
   return (
-    <Tappable
+    <AppPressable
       testID={`day-${date}`}
       aria-label={spoken.filter(Boolean).join(t.common.listSeparator)}
       onPress={() => props.onPress(date)}
       style={[
         styles.cell,
-        holiday && { backgroundColor: palette.alarmWash },
+        holiday && { backgroundColor: palette.holidayWash },
         isHighlighted && {
           borderColor: palette.accent,
-          backgroundColor: holiday ? palette.alarmWash : palette.accentWash,
+          backgroundColor: holiday ? palette.holidayWash : palette.accentWash,
         },
       ]}
     >
@@ -75,13 +75,13 @@ export function DayCell(props: Props): ReactNode {
           isSelected && { backgroundColor: palette.accent },
         ]}
       >
-        <Words
+        <AppText
           size={isToday || isHighlighted ? "label" : "small"}
           tone={isSelected ? "onAccent" : toneOfDay(props.weekday, holiday !== undefined)}
           maxFontSizeMultiplier={1.25}
         >
           {dayOf(date)}
-        </Words>
+        </AppText>
       </View>
       <View style={styles.dots}>
         {due.slice(0, shown).map(({ id, color }, index) => (
@@ -93,10 +93,10 @@ export function DayCell(props: Props): ReactNode {
           />
         ))}
         {shown < due.length && (
-          <Words allowFontScaling={false} style={styles.more}>{`+${due.length - shown}`}</Words>
+          <AppText allowFontScaling={false} style={styles.more}>{`+${due.length - shown}`}</AppText>
         )}
       </View>
-    </Tappable>
+    </AppPressable>
   );
 }
 

@@ -3,41 +3,45 @@ import { Redirect, router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Glyph } from "@/components/glyph";
 import { MissingHolidaysNote } from "@/components/missing-holidays-note";
 import { NotLoaded } from "@/components/not-loaded";
-import { RowPanel } from "@/components/panel";
-import { Sheet } from "@/components/sheet";
-import { Tappable } from "@/components/tappable";
-import { SPACE, TARGET } from "@/components/theme";
 import { TypeMark } from "@/components/type-mark";
-import { Words } from "@/components/words";
-import { useToday } from "@/lib/clock";
-import { agendaOn } from "@/lib/day-agenda";
-import { useHolidayBook } from "@/lib/holidays";
+import { AppPressable } from "@/components/ui/app-pressable";
+import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
+import { Sheet } from "@/components/ui/overlays/sheet";
+import { RowPanel } from "@/components/ui/panel";
+import { SPACE, TARGET } from "@/components/ui/theme";
+import { useToday } from "@/lib/dates/clock";
+import { agendaOn } from "@/lib/dates/day-agenda";
+import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
 import { holidayName } from "@/lib/messages/wording";
 import type { GarbageType } from "@/lib/storage/records";
-import { useTypes } from "@/lib/this-device";
+import { useTypes } from "@/lib/store/store";
 
 function TypeEntry({ type, isSkipped }: { type: GarbageType; isSkipped: boolean }): ReactNode {
   const t = useMessages();
   const detail = isSkipped ? t.today.skipped : type.note;
   return (
-    <Tappable onPress={() => router.replace(`/schedule/${type.id}`)} style={styles.entry}>
+    <AppPressable onPress={() => router.replace(`/schedule/${type.id}`)} style={styles.entry}>
       <TypeMark color={type.color} size={20} faded={isSkipped} />
       <View style={styles.text}>
-        <Words size="strong" tone={isSkipped ? "muted" : "ink"} style={isSkipped && styles.struck}>
+        <AppText
+          size="strong"
+          tone={isSkipped ? "muted" : "ink"}
+          style={isSkipped && styles.struck}
+        >
           {type.name}
-        </Words>
+        </AppText>
         {detail !== undefined && (
-          <Words size="small" tone="muted">
+          <AppText size="small" tone="muted">
             {detail}
-          </Words>
+          </AppText>
         )}
       </View>
-      <Glyph name="next" size={20} tone="muted" />
-    </Tappable>
+      <Icon name="next" size={20} tone="muted" />
+    </AppPressable>
   );
 }
 
@@ -51,12 +55,12 @@ export function DaySheet(): ReactNode {
   return (
     <Sheet title={title} onClose={() => router.dismissTo("/calendar")}>
       {holiday && (
-        <Words size="strong" tone="alarm">
+        <AppText size="strong" tone="holiday">
           {holidayName(holiday, t)}
-        </Words>
+        </AppText>
       )}
       {types === null && <NotLoaded />}
-      {types !== null && due.length === 0 && <Words tone="muted">{t.calendar.nothing}</Words>}
+      {types !== null && due.length === 0 && <AppText tone="muted">{t.calendar.nothing}</AppText>}
       {due.length + skipped.length > 0 && (
         <RowPanel>
           {[...due, ...skipped].map((type) => (

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Tappable } from "@/components/tappable";
-import { HAIRLINE, RADIUS, SPACE, usePalette } from "@/components/theme";
 import { TypeMark } from "@/components/type-mark";
-import { Words } from "@/components/words";
+import { AppPressable } from "@/components/ui/app-pressable";
+import { AppText } from "@/components/ui/app-text";
+import { HAIRLINE, RADIUS, SPACE, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 import type { GarbageType } from "@/lib/storage/records";
 
@@ -26,7 +26,7 @@ export function Legend({ types, highlightId, onHighlight }: Props): ReactNode {
           ? { backgroundColor: palette.accentWash, borderColor: palette.accent }
           : { backgroundColor: palette.surface, borderColor: palette.line };
         return (
-          <Tappable
+          <AppPressable
             key={id}
             role="checkbox"
             aria-checked={isOn}
@@ -34,24 +34,24 @@ export function Legend({ types, highlightId, onHighlight }: Props): ReactNode {
             style={[styles.entry, styles.toggle, colors]}
           >
             <TypeMark color={color} size={13} />
-            <Words size="small" style={styles.name}>
+            <AppText size="small" style={styles.name}>
               {name}
-            </Words>
-          </Tappable>
+            </AppText>
+          </AppPressable>
         );
       })}
       <View style={styles.entry}>
         <View
           style={[
             styles.holiday,
-            { backgroundColor: palette.alarmWash, borderColor: palette.line },
+            { backgroundColor: palette.holidayWash, borderColor: palette.line },
           ]}
         >
           <HolidayCorner />
         </View>
-        <Words size="small" tone="muted" style={styles.name}>
+        <AppText size="small" tone="muted" style={styles.name}>
           {t.calendar.holiday}
-        </Words>
+        </AppText>
       </View>
     </View>
   );

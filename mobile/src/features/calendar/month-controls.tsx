@@ -2,11 +2,11 @@ import type { MonthIndex } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { GlyphButton } from "@/components/glyph-button";
-import { Tappable } from "@/components/tappable";
-import { TARGET } from "@/components/theme";
-import { Words } from "@/components/words";
-import type { CalendarRange } from "@/lib/calendar-range";
+import { AppPressable } from "@/components/ui/app-pressable";
+import { AppText } from "@/components/ui/app-text";
+import { IconOnlyButton } from "@/components/ui/icon-only-button";
+import { TARGET } from "@/components/ui/theme";
+import type { CalendarRange } from "@/lib/dates/calendar-range";
 import { useMessages } from "@/lib/messages";
 
 type Props = { shown: MonthIndex; range: CalendarRange; onChange: (index: MonthIndex) => void };
@@ -15,20 +15,20 @@ export function MonthControls({ shown, range, onChange }: Props): ReactNode {
   const { calendar } = useMessages();
   return (
     <>
-      <GlyphButton
-        glyph="previous"
+      <IconOnlyButton
+        icon="previous"
         tone="accent"
         label={calendar.previous}
         disabled={shown <= range.first}
         onPress={() => onChange(shown - 1)}
       />
-      <Tappable onPress={() => onChange(range.current)} style={styles.today}>
-        <Words size="strong" tone="accent" maxFontSizeMultiplier={1.25}>
+      <AppPressable onPress={() => onChange(range.current)} style={styles.today}>
+        <AppText size="strong" tone="accent" maxFontSizeMultiplier={1.25}>
           {calendar.toToday}
-        </Words>
-      </Tappable>
-      <GlyphButton
-        glyph="next"
+        </AppText>
+      </AppPressable>
+      <IconOnlyButton
+        icon="next"
         tone="accent"
         label={calendar.next}
         disabled={shown >= range.last}

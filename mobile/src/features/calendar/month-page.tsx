@@ -9,9 +9,9 @@ import {
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { HAIRLINE, usePalette } from "@/components/theme";
+import { HAIRLINE, usePalette } from "@/components/ui/theme";
 import type { GarbageType } from "@/lib/storage/records";
-import type { HolidayBook } from "@/lib/sync/views";
+import type { HolidayBook } from "@/lib/store/selectors";
 
 import { type CellSize, DayCell } from "./day-cell";
 

@@ -10,8 +10,8 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { SwipeArea } from "@/components/swipe-area";
-import type { CalendarRange } from "@/lib/calendar-range";
+import { SwipeArea } from "@/components/ui/swipe-area";
+import type { CalendarRange } from "@/lib/dates/calendar-range";
 
 type Props = {
   shown: MonthIndex;

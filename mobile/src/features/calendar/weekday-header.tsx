@@ -2,8 +2,8 @@ import { WEEKDAY_NAMES } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SPACE } from "@/components/theme";
-import { Words, toneOfDay } from "@/components/words";
+import { AppText, toneOfDay } from "@/components/ui/app-text";
+import { SPACE } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 
 /** Hidden from screen readers: each day says its own weekday. */
@@ -12,7 +12,7 @@ export function WeekdayHeader(): ReactNode {
   return (
     <View aria-hidden style={styles.row}>
       {WEEKDAY_NAMES[language].map((name, weekday) => (
-        <Words
+        <AppText
           key={name}
           size="tiny"
           tone={toneOfDay(weekday, false, "muted")}
@@ -20,7 +20,7 @@ export function WeekdayHeader(): ReactNode {
           style={styles.name}
         >
           {name}
-        </Words>
+        </AppText>
       ))}
     </View>
   );

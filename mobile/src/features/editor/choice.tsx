@@ -2,9 +2,9 @@ import { selectionAsync } from "expo-haptics";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
-import { Tappable } from "@/components/tappable";
-import { usePalette } from "@/components/theme";
-import { type Tone, Words } from "@/components/words";
+import { AppPressable } from "@/components/ui/app-pressable";
+import { type Tone, AppText } from "@/components/ui/app-text";
+import { usePalette } from "@/components/ui/theme";
 
 type Props = {
   text: string;
@@ -23,22 +23,22 @@ export function Choice({ text, spoken, isOn, role = "checkbox", tone, onPress }:
     onPress();
   }
   return (
-    <Tappable
+    <AppPressable
       role={role}
       aria-label={spoken}
       aria-checked={isOn}
       onPress={choose}
       style={[styles.choice, { backgroundColor: isOn ? accent : well }]}
     >
-      <Words
+      <AppText
         size={isOn ? "label" : "small"}
         tone={isOn ? "onAccent" : tone}
         maxFontSizeMultiplier={1.2}
         style={styles.text}
       >
         {text}
-      </Words>
-    </Tappable>
+      </AppText>
+    </AppPressable>
   );
 }
 

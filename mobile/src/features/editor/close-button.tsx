@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { GlyphButton } from "@/components/glyph-button";
+import { IconOnlyButton } from "@/components/ui/icon-only-button";
 import { useMessages } from "@/lib/messages";
 
 /** Back to Today, the calendar or the list. The tabs are always behind the editor. */
@@ -9,5 +9,5 @@ export const closeEditor = (): void => router.back();
 
 export function CloseButton(): ReactNode {
   const t = useMessages();
-  return <GlyphButton glyph="close" label={t.common.close} onPress={closeEditor} />;
+  return <IconOnlyButton icon="close" label={t.common.close} onPress={closeEditor} />;
 }

@@ -2,10 +2,10 @@ import { TYPE_COLORS } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 
-import { Section } from "@/components/panel";
-import { Tappable } from "@/components/tappable";
-import { RADIUS, usePalette } from "@/components/theme";
 import { TypeMark } from "@/components/type-mark";
+import { AppPressable } from "@/components/ui/app-pressable";
+import { Section } from "@/components/ui/panel";
+import { RADIUS, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 
 /** Below this, eight targets in one row would be narrower than a thumb. */
@@ -24,7 +24,7 @@ export function ColorPicker({
     <Section title={t.editor.color}>
       <View role="radiogroup" aria-label={t.editor.color} style={styles.swatches}>
         {TYPE_COLORS.map((color, index) => (
-          <Tappable
+          <AppPressable
             key={color}
             role="radio"
             aria-label={t.editor.colors[index]}
@@ -37,7 +37,7 @@ export function ColorPicker({
             ]}
           >
             <TypeMark color={color} size={24} />
-          </Tappable>
+          </AppPressable>
         ))}
       </View>
     </Section>

@@ -2,13 +2,13 @@ import { type FieldError, LIMITS } from "@garbage/recurrence";
 import { type ReactNode, useRef } from "react";
 import { StyleSheet, type TextInput, View } from "react-native";
 
-import { ActionButton } from "@/components/action-button";
-import { Page } from "@/components/page";
-import { RowPanel } from "@/components/panel";
-import { SwitchRow } from "@/components/switch-row";
-import { TextBox } from "@/components/text-box";
-import { SPACE } from "@/components/theme";
-import { useToday } from "@/lib/clock";
+import { ActionButton } from "@/components/ui/action-button";
+import { SwitchRow } from "@/components/ui/fields/switch-row";
+import { TextBox } from "@/components/ui/fields/text-box";
+import { Page } from "@/components/ui/page";
+import { RowPanel } from "@/components/ui/panel";
+import { SPACE } from "@/components/ui/theme";
+import { useToday } from "@/lib/dates/clock";
 import { useMessages } from "@/lib/messages";
 
 import { CloseButton } from "./close-button";
@@ -89,7 +89,7 @@ export function EditorForm({ typeId, initial }: { typeId?: string; initial: Draf
         {rules.length < LIMITS.rulesPerType && (
           <ActionButton
             kind="quiet"
-            glyph="add"
+            icon="add"
             label={t.editor.addRule}
             onPress={addRule}
             style={styles.addRule}

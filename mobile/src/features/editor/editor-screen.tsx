@@ -2,13 +2,13 @@ import { LIMITS } from "@garbage/recurrence";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 
-import { ActionButton } from "@/components/action-button";
 import { NotLoaded } from "@/components/not-loaded";
-import { Page } from "@/components/page";
-import { Placeholder } from "@/components/placeholder";
+import { ActionButton } from "@/components/ui/action-button";
+import { Page } from "@/components/ui/page";
+import { Placeholder } from "@/components/ui/placeholder";
 import { useMessages } from "@/lib/messages";
-import { refusedEditOf } from "@/lib/sync/views";
-import { useDevice, useTypes } from "@/lib/this-device";
+import { refusedEditOf } from "@/lib/store/selectors";
+import { useDevice, useTypes } from "@/lib/store/store";
 
 import { CloseButton } from "./close-button";
 import { type Draft, blankDraft, draftOf } from "./draft";

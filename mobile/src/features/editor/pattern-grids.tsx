@@ -2,7 +2,7 @@ import type { NthPair } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Words, toneOfDay } from "@/components/words";
+import { AppText, toneOfDay } from "@/components/ui/app-text";
 import { useMessages } from "@/lib/messages";
 
 import { CHOICE_GAP, Choice, ChoiceRow } from "./choice";
@@ -65,7 +65,7 @@ export function NthWeekdayGrid({ values, onChange }: GridProps<NthPair>): ReactN
     <View style={styles.grid}>
       {WEEKS.map((n) => (
         <ChoiceRow key={n}>
-          <Words
+          <AppText
             aria-hidden
             size="tiny"
             tone="muted"
@@ -73,7 +73,7 @@ export function NthWeekdayGrid({ values, onChange }: GridProps<NthPair>): ReactN
             style={styles.week}
           >
             {t.editor.nth(n)}
-          </Words>
+          </AppText>
           {WEEKDAYS.map((weekday) => (
             <Choice
               key={weekday}

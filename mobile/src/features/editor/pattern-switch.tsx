@@ -2,9 +2,9 @@ import type { Rule } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 
-import { Tappable } from "@/components/tappable";
-import { RADIUS, usePalette } from "@/components/theme";
-import { Words } from "@/components/words";
+import { AppPressable } from "@/components/ui/app-pressable";
+import { AppText } from "@/components/ui/app-text";
+import { RADIUS, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 
 const KINDS: Rule["kind"][] = ["weekly", "monthlyDate", "nthWeekday", "biweekly"];
@@ -23,7 +23,7 @@ export function PatternSwitch({ value, onChange }: Props): ReactNode {
       style={[styles.track, isStacked && { flexWrap: "wrap" }, { borderColor: palette.line }]}
     >
       {KINDS.map((kind) => (
-        <Tappable
+        <AppPressable
           key={kind}
           role="radio"
           aria-checked={kind === value}
@@ -36,10 +36,10 @@ export function PatternSwitch({ value, onChange }: Props): ReactNode {
             kind === value && { backgroundColor: palette.accentWash, borderColor: palette.accent },
           ]}
         >
-          <Words size="label" tone={kind === value ? "accent" : "muted"} style={styles.text}>
+          <AppText size="label" tone={kind === value ? "accent" : "muted"} style={styles.text}>
             {t.editor.patterns[kind]}
-          </Words>
-        </Tappable>
+          </AppText>
+        </AppPressable>
       ))}
     </View>
   );

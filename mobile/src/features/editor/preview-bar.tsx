@@ -2,9 +2,9 @@ import { type IsoDate, weekdayOf, yearOf } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { HAIRLINE, SPACE, usePalette } from "@/components/theme";
-import { Words, toneOfDay } from "@/components/words";
-import { useHolidayBook, useHolidayYears } from "@/lib/holidays";
+import { AppText, toneOfDay } from "@/components/ui/app-text";
+import { HAIRLINE, SPACE, usePalette } from "@/components/ui/theme";
+import { useHolidayBook, useHolidayYears } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
 import { holidayName, nearDay, shortDate } from "@/lib/messages/wording";
 
@@ -31,19 +31,19 @@ function DateTile({
       aria-label={[shortDate(date, today, t), near].filter(Boolean).join(t.common.listSeparator)}
       style={[styles.tile, { backgroundColor: near ? accentWash : well }]}
     >
-      <Words size="tiny" tone={toneOfDay(weekday, isHoliday, "muted")}>
+      <AppText size="tiny" tone={toneOfDay(weekday, isHoliday, "muted")}>
         {t.date.weekdayShort(weekday)}
-      </Words>
-      <Words size="label">{t.date.tile(date)}</Words>
+      </AppText>
+      <AppText size="label">{t.date.tile(date)}</AppText>
       {year !== undefined && (
-        <Words size="tiny" tone="muted" style={styles.caption}>
+        <AppText size="tiny" tone="muted" style={styles.caption}>
           {year}
-        </Words>
+        </AppText>
       )}
       {near !== undefined && (
-        <Words size="tiny" tone="accent" style={styles.caption}>
+        <AppText size="tiny" tone="accent" style={styles.caption}>
           {near}
-        </Words>
+        </AppText>
       )}
     </View>
   );
@@ -79,9 +79,9 @@ export function PreviewBar({ rules, skipHolidays, today }: Props): ReactNode {
       style={[styles.bar, { backgroundColor: surface, borderTopColor: line }]}
       contentContainerStyle={styles.content}
     >
-      <Words role="heading" aria-level={2} size="label">
+      <AppText role="heading" aria-level={2} size="label">
         {t.editor.preview}
-      </Words>
+      </AppText>
       {dates.length > 0 && (
         <View role="list" style={styles.tiles}>
           {dates.map((date, index) => (
@@ -100,18 +100,18 @@ export function PreviewBar({ rules, skipHolidays, today }: Props): ReactNode {
           )}
           style={styles.skipped}
         >
-          <Words size="tiny" tone="muted" style={styles.struck}>
+          <AppText size="tiny" tone="muted" style={styles.struck}>
             {shortDate(holiday.date, today, t)}
-          </Words>
-          <Words size="tiny" tone="alarm">
+          </AppText>
+          <AppText size="tiny" tone="holiday">
             {holidayName(holiday, t)}
-          </Words>
+          </AppText>
         </View>
       ))}
       {notes.map((note) => (
-        <Words key={note} size="small" tone="muted">
+        <AppText key={note} size="small" tone="muted">
           {note}
-        </Words>
+        </AppText>
       ))}
     </ScrollView>
   );

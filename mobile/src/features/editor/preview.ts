@@ -9,7 +9,7 @@ import {
 } from "@garbage/recurrence";
 
 import type { Holiday } from "@/lib/storage/records";
-import type { HolidayBook } from "@/lib/sync/views";
+import type { HolidayBook } from "@/lib/store/selectors";
 
 import { type RuleDraft, ruleInputOf } from "./draft";
 

@@ -2,11 +2,11 @@ import { type FieldErrorCode, type IsoDate, ruleSchema, summarize } from "@garba
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { FieldNote } from "@/components/field-note";
-import { GlyphButton } from "@/components/glyph-button";
-import { Panel } from "@/components/panel";
-import { SPACE } from "@/components/theme";
-import { Words } from "@/components/words";
+import { AppText } from "@/components/ui/app-text";
+import { FieldNote } from "@/components/ui/fields/field-note";
+import { IconOnlyButton } from "@/components/ui/icon-only-button";
+import { Panel } from "@/components/ui/panel";
+import { SPACE } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 
 import { type RuleDraft, biweeklyWeekdays, ruleInputOf, toggled } from "./draft";
@@ -79,11 +79,11 @@ export function RuleCard(props: Props): ReactNode {
     <Panel role="group" aria-label={t.editor.rule(position)} style={styles.card}>
       {onRemove && (
         <View style={styles.heading}>
-          <Words size="label" tone="muted">
+          <AppText size="label" tone="muted">
             {t.editor.rule(position)}
-          </Words>
-          <GlyphButton
-            glyph="close"
+          </AppText>
+          <IconOnlyButton
+            icon="close"
             tone="muted"
             label={t.editor.removeRule(position)}
             onPress={onRemove}
@@ -93,7 +93,7 @@ export function RuleCard(props: Props): ReactNode {
       <PatternSwitch value={rule.kind} onChange={(kind) => onChange({ ...rule, kind })} />
       <PatternFields {...props} />
       {lacksDays && <FieldNote kind="error">{t.editor.prompts[rule.kind]}</FieldNote>}
-      {finished && <Words size="strong">{summarize([finished], t.language)}</Words>}
+      {finished && <AppText size="strong">{summarize([finished], t.language)}</AppText>}
       {hint !== undefined && <FieldNote kind="hint">{hint}</FieldNote>}
     </Panel>
   );

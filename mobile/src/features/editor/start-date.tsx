@@ -2,11 +2,11 @@ import type { FieldErrorCode, IsoDate } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ActionButton } from "@/components/action-button";
-import { DateField } from "@/components/date-field";
-import { FieldNote } from "@/components/field-note";
-import { SPACE } from "@/components/theme";
-import { Words } from "@/components/words";
+import { ActionButton } from "@/components/ui/action-button";
+import { AppText } from "@/components/ui/app-text";
+import { DateField } from "@/components/ui/fields/date-field";
+import { FieldNote } from "@/components/ui/fields/field-note";
+import { SPACE } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 import { shortDate } from "@/lib/messages/wording";
 
@@ -25,9 +25,9 @@ export function StartDate({ rule, error, today, onChange }: Props): ReactNode {
   const offers = anchorOffers(rule, error, today);
   return (
     <View style={styles.field}>
-      <Words size="label" tone="muted">
+      <AppText size="label" tone="muted">
         {t.editor.startDate}
-      </Words>
+      </AppText>
       <DateField
         label={t.editor.startDate}
         value={rule.anchorDate}

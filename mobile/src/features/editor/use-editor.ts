@@ -8,15 +8,15 @@ import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { confirmAndDelete } from "@/components/delete-type";
-import { showToast } from "@/components/toast";
+import { showToast } from "@/components/ui/overlays/toast";
 import { useAction } from "@/components/use-action";
-import { isRefused } from "@/lib/api/request";
+import { isApiError } from "@/lib/api/request";
 import { useMessages } from "@/lib/messages";
 import { refusalText } from "@/lib/messages/wording";
-import { randomId } from "@/lib/random-id";
+import { randomId } from "@/lib/platform/random-id";
+import { refusedEditOf } from "@/lib/store/selectors";
+import { device } from "@/lib/store/store";
 import { saveType } from "@/lib/sync/edits";
-import { refusedEditOf } from "@/lib/sync/views";
-import { device } from "@/lib/this-device";
 
 import { type Draft, inputOf } from "./draft";
 import { useLeaveGuard } from "./use-leave-guard";
@@ -68,7 +68,7 @@ export function useEditor(
         leave();
       },
       (error: unknown) =>
-        showToast((isRefused(error) && refusalText(error.code, t)) || t.editor.saveFailed),
+        showToast((isApiError(error) && refusalText(error.code, t)) || t.editor.saveFailed),
     );
   });
 

@@ -2,8 +2,8 @@ import { type RefObject, useRef } from "react";
 import type { View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
-import type { PageScroll } from "@/components/page";
-import { SPACE } from "@/components/theme";
+import type { PageScroll } from "@/components/ui/page";
+import { SPACE } from "@/components/ui/theme";
 
 type FieldScroll = {
   scrollRef: RefObject<PageScroll | null>;

@@ -2,9 +2,9 @@ import { router, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect } from "react";
 
-import { ask } from "@/components/dialog";
+import { showDialog } from "@/components/ui/overlays/dialog";
 import { useMessages } from "@/lib/messages";
-import { useBrowserGuard } from "@/lib/page-document";
+import { useBrowserGuard } from "@/lib/platform/browser-guard";
 
 import { closeEditor } from "./close-button";
 
@@ -21,7 +21,7 @@ export function useLeaveGuard({ isChanged, isSaving, isDone }: FormState): void 
     // The save decides within a second whether the form closes.
     if (isSaving) return;
     const { leaveTitle: title, leaveBody: body, keepEditing: cancel } = t.editor;
-    if (await ask({ title, body, cancel, action: t.common.discard }))
+    if (await showDialog({ title, body, cancel, action: t.common.discard }))
       navigation.dispatch(data.action);
   });
   useEffect(() => {

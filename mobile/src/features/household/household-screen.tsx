@@ -1,23 +1,23 @@
-import { LIMITS, householdNameSchema } from "@garbage/recurrence";
+import { NAME_LIMITS, householdNameSchema } from "@garbage/protocol";
 import type { ReactNode } from "react";
 
-import { ActionButton } from "@/components/action-button";
-import { BackButton } from "@/components/back-button";
-import { ask } from "@/components/dialog";
 import { OneFieldForm } from "@/components/one-field-form";
-import { Page } from "@/components/page";
-import { RowPanel, Section } from "@/components/panel";
 import { SyncNotices } from "@/components/sync-notices";
-import { showToast } from "@/components/toast";
+import { ActionButton } from "@/components/ui/action-button";
+import { AppText } from "@/components/ui/app-text";
+import { BackButton } from "@/components/ui/back-button";
+import { showDialog } from "@/components/ui/overlays/dialog";
+import { showToast } from "@/components/ui/overlays/toast";
+import { Page } from "@/components/ui/page";
+import { RowPanel, Section } from "@/components/ui/panel";
 import { useAction } from "@/components/use-action";
-import { Words } from "@/components/words";
+import { deleteHousehold, removeMember, renameHousehold } from "@/lib/account/household";
 import { useMessages } from "@/lib/messages";
 import { textProblem } from "@/lib/messages/wording";
-import { useRefreshOnFocus } from "@/lib/refresh";
 import type { Household } from "@/lib/storage/records";
-import { deleteHousehold, removeMember, renameHousehold } from "@/lib/sync/household";
-import { isOwner, unsentCount } from "@/lib/sync/views";
-import { device, useDevice } from "@/lib/this-device";
+import { isOwner, unsentCount } from "@/lib/store/selectors";
+import { device, useDevice } from "@/lib/store/store";
+import { useRefreshOnFocus } from "@/lib/sync/refresh";
 
 import { Invite } from "./invite";
 import { MemberRow } from "./member-row";
@@ -35,7 +35,7 @@ function RenameForm({ household }: { household: Household }): ReactNode {
       kind="secondary"
       label={t.setup.name}
       initial={household.name}
-      limit={LIMITS.householdName}
+      limit={NAME_LIMITS.householdName}
       action={t.household.rename}
       onSubmit={rename}
     />
@@ -54,7 +54,7 @@ function ExitButton({ household, owner }: { household: Household; owner: boolean
           t.household.leaveTitle,
           `${t.household.leaveBody} ${unsent > 0 ? t.sync.unsent(unsent) : ""}`.trim(),
         ];
-    if (!(await ask({ title, body, action, cancel: t.common.cancel }))) return;
+    if (!(await showDialog({ title, body, action, cancel: t.common.cancel }))) return;
     await (owner
       ? deleteHousehold(device, household.id)
       : removeMember(device, household, device.userId));
@@ -71,7 +71,7 @@ export function HouseholdScreen(): ReactNode {
   return (
     <Page title={t.household.title} leading={<BackButton to="/settings" />}>
       <SyncNotices />
-      <Words size="display">{household.name}</Words>
+      <AppText size="display">{household.name}</AppText>
       <Section title={t.household.members}>
         <RowPanel>
           {household.members.map((member) => (

@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from "react";
 
-import { ActionButton } from "@/components/action-button";
-import { CodePanel } from "@/components/code-panel";
-import { showToast } from "@/components/toast";
+import { ActionButton } from "@/components/ui/action-button";
+import { CodePanel } from "@/components/ui/code-panel";
+import { showToast } from "@/components/ui/overlays/toast";
 import { useAction } from "@/components/use-action";
+import { createInvite } from "@/lib/account/household";
 import { useMessages } from "@/lib/messages";
 import { dateAndTime } from "@/lib/messages/wording";
-import { shareText } from "@/lib/share-text";
+import { shareText } from "@/lib/platform/share-text";
 import type { Household } from "@/lib/storage/records";
-import { createInvite } from "@/lib/sync/household";
-import { device } from "@/lib/this-device";
+import { device } from "@/lib/store/store";
 
 export function Invite({ household }: { household: Household }): ReactNode {
   const t = useMessages();

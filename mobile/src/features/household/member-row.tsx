@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ActionButton } from "@/components/action-button";
-import { ask } from "@/components/dialog";
-import { Row } from "@/components/row";
-import { SPACE } from "@/components/theme";
+import { ActionButton } from "@/components/ui/action-button";
+import { showDialog } from "@/components/ui/overlays/dialog";
+import { Row } from "@/components/ui/row";
+import { SPACE } from "@/components/ui/theme";
 import { useAction } from "@/components/use-action";
+import { removeMember, transferOwnership } from "@/lib/account/household";
 import { useMessages } from "@/lib/messages";
 import type { Household } from "@/lib/storage/records";
-import { removeMember, transferOwnership } from "@/lib/sync/household";
-import { device, useDevice } from "@/lib/this-device";
+import { device, useDevice } from "@/lib/store/store";
 
 type Props = { household: Household; member: Household["members"][number]; canManage: boolean };
 
@@ -28,7 +28,7 @@ export function MemberRow({
       action: t.makeOwner,
       cancel: common.cancel,
     };
-    if (await ask(question)) await transferOwnership(device, household.id, userId);
+    if (await showDialog(question)) await transferOwnership(device, household.id, userId);
   });
   const [remove, isRemoving] = useAction(async () => {
     const question = {
@@ -37,7 +37,7 @@ export function MemberRow({
       action: t.remove,
       cancel: common.cancel,
     };
-    if (await ask(question)) await removeMember(device, household, userId);
+    if (await showDialog(question)) await removeMember(device, household, userId);
   });
 
   return (

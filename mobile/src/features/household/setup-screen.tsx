@@ -1,17 +1,17 @@
-import { LIMITS, householdNameSchema } from "@garbage/recurrence";
+import { NAME_LIMITS, householdNameSchema } from "@garbage/protocol";
 import type { ReactNode } from "react";
 
 import { AccountActions } from "@/components/account-actions";
 import { CODE_INPUT, OneFieldForm } from "@/components/one-field-form";
-import { Page } from "@/components/page";
-import { Panel } from "@/components/panel";
 import { SyncNotices } from "@/components/sync-notices";
-import { Words } from "@/components/words";
-import { isRefused } from "@/lib/api/request";
+import { AppText } from "@/components/ui/app-text";
+import { Page } from "@/components/ui/page";
+import { Panel } from "@/components/ui/panel";
+import { createHousehold, joinHousehold } from "@/lib/account/household";
+import { isApiError } from "@/lib/api/request";
 import { useMessages } from "@/lib/messages";
 import { textProblem } from "@/lib/messages/wording";
-import { createHousehold, joinHousehold } from "@/lib/sync/household";
-import { device } from "@/lib/this-device";
+import { device } from "@/lib/store/store";
 
 export function SetupScreen(): ReactNode {
   const t = useMessages();
@@ -22,7 +22,7 @@ export function SetupScreen(): ReactNode {
 
   function join(code: string): Promise<string | void> {
     return joinHousehold(device, code).catch((error: unknown) =>
-      isRefused(error, "code_not_valid") ? t.failure.byCode.code_not_valid : Promise.reject(error),
+      isApiError(error, "code_not_valid") ? t.failure.byCode.code_not_valid : Promise.reject(error),
     );
   }
 
@@ -30,20 +30,20 @@ export function SetupScreen(): ReactNode {
     <Page title={t.setup.title}>
       <SyncNotices />
       <Panel>
-        <Words role="heading" aria-level={2} size="strong">
+        <AppText role="heading" aria-level={2} size="strong">
           {t.setup.createTitle}
-        </Words>
+        </AppText>
         <OneFieldForm
           label={t.setup.name}
-          limit={LIMITS.householdName}
+          limit={NAME_LIMITS.householdName}
           action={t.setup.create}
           onSubmit={create}
         />
       </Panel>
       <Panel>
-        <Words role="heading" aria-level={2} size="strong">
+        <AppText role="heading" aria-level={2} size="strong">
           {t.setup.joinTitle}
-        </Words>
+        </AppText>
         <OneFieldForm
           kind="secondary"
           label={t.setup.code}

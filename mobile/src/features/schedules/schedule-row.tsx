@@ -5,13 +5,13 @@ import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { confirmAndDelete } from "@/components/delete-type";
-import { Glyph } from "@/components/glyph";
-import { SwipeArea } from "@/components/swipe-area";
-import { Tappable } from "@/components/tappable";
-import { SPACE, usePalette } from "@/components/theme";
 import { TypeMark } from "@/components/type-mark";
+import { AppPressable } from "@/components/ui/app-pressable";
+import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
+import { SwipeArea } from "@/components/ui/swipe-area";
+import { SPACE, usePalette } from "@/components/ui/theme";
 import { useAction } from "@/components/use-action";
-import { Words } from "@/components/words";
 import { useMessages } from "@/lib/messages";
 import { nearDay, shortDate } from "@/lib/messages/wording";
 import type { GarbageType } from "@/lib/storage/records";
@@ -33,14 +33,14 @@ export function ScheduleRow({ type, today, holidays }: Props): ReactNode {
 
   // A screen reader reaches this button in a browser, and the row's "delete" action on a phone.
   const deleteButton = (): ReactNode => (
-    <Tappable
+    <AppPressable
       aria-label={t.schedules.deleteNamed(type.name)}
       tabIndex={-1}
       onPress={remove}
-      style={[styles.delete, { backgroundColor: palette.alarm }]}
+      style={[styles.delete, { backgroundColor: palette.error }]}
     >
-      <Glyph name="remove" tone="canvas" />
-    </Tappable>
+      <Icon name="remove" tone="canvas" />
+    </AppPressable>
   );
 
   return (
@@ -52,7 +52,7 @@ export function ScheduleRow({ type, today, holidays }: Props): ReactNode {
         onSwipeableWillOpen={() => remove()}
         childrenContainerStyle={{ backgroundColor: palette.surface }}
       >
-        <Tappable
+        <AppPressable
           accessibilityActions={[{ name: "delete", label: t.common.delete }]}
           onAccessibilityAction={({ nativeEvent }) =>
             nativeEvent.actionName === "delete" && remove()
@@ -62,16 +62,16 @@ export function ScheduleRow({ type, today, holidays }: Props): ReactNode {
         >
           <TypeMark color={type.color} size={20} />
           <View style={styles.text}>
-            <Words size="strong">{type.name}</Words>
-            <Words size="small">{summary.join(" · ")}</Words>
+            <AppText size="strong">{type.name}</AppText>
+            <AppText size="small">{summary.join(" · ")}</AppText>
             {next !== undefined && (
-              <Words size={near ? "label" : "small"} tone={near ? "accent" : "muted"}>
+              <AppText size={near ? "label" : "small"} tone={near ? "accent" : "muted"}>
                 {t.schedules.next(shortDate(next, today, t), near)}
-              </Words>
+              </AppText>
             )}
           </View>
-          <Glyph name="next" size={20} tone="muted" />
-        </Tappable>
+          <Icon name="next" size={20} tone="muted" />
+        </AppPressable>
       </Swipeable>
     </SwipeArea>
   );

@@ -3,39 +3,39 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { ask } from "@/components/dialog";
 import { FirstTypePrompt } from "@/components/first-type-prompt";
-import { Glyph } from "@/components/glyph";
 import { NotLoaded } from "@/components/not-loaded";
-import { Page } from "@/components/page";
-import { RowPanel } from "@/components/panel";
 import { SyncNotices } from "@/components/sync-notices";
-import { Tappable } from "@/components/tappable";
-import { usePalette } from "@/components/theme";
-import { useToday } from "@/lib/clock";
-import { useHolidayBook } from "@/lib/holidays";
+import { AppPressable } from "@/components/ui/app-pressable";
+import { Icon } from "@/components/ui/icon";
+import { showDialog } from "@/components/ui/overlays/dialog";
+import { Page } from "@/components/ui/page";
+import { RowPanel } from "@/components/ui/panel";
+import { usePalette } from "@/components/ui/theme";
+import { useToday } from "@/lib/dates/clock";
+import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
-import { useRefreshOnFocus } from "@/lib/refresh";
-import { useTypes } from "@/lib/this-device";
+import { useTypes } from "@/lib/store/store";
+import { useRefreshOnFocus } from "@/lib/sync/refresh";
 
 import { ScheduleRow } from "./schedule-row";
 
 function AddButton({ isFull }: { isFull: boolean }): ReactNode {
   const [t, { accent }] = [useMessages(), usePalette()];
   const explainLimit = (): void =>
-    void ask({
+    void showDialog({
       title: t.schedules.limitTitle,
       body: t.failure.byCode.type_limit,
       action: t.common.ok,
     });
   return (
-    <Tappable
+    <AppPressable
       aria-label={t.schedules.add}
       onPress={isFull ? explainLimit : () => router.navigate("/schedule/new")}
       style={[styles.add, { backgroundColor: accent }]}
     >
-      <Glyph name="add" size={28} tone="onAccent" />
-    </Tappable>
+      <Icon name="add" size={28} tone="onAccent" />
+    </AppPressable>
   );
 }
 

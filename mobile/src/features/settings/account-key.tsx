@@ -1,10 +1,10 @@
 import { useFocusEffect } from "expo-router";
 import { type ReactNode, useCallback, useState } from "react";
 
-import { CodePanel } from "@/components/code-panel";
-import { RowPanel } from "@/components/panel";
-import { Row } from "@/components/row";
-import { showToast } from "@/components/toast";
+import { CodePanel } from "@/components/ui/code-panel";
+import { showToast } from "@/components/ui/overlays/toast";
+import { RowPanel } from "@/components/ui/panel";
+import { Row } from "@/components/ui/row";
 import { useAction } from "@/components/use-action";
 import { useMessages } from "@/lib/messages";
 import { accountKey } from "@/lib/storage/account-key";

@@ -1,22 +1,22 @@
-import type { ReminderSetting } from "@garbage/recurrence";
+import type { ReminderSetting } from "@garbage/protocol";
 import type { ReactNode } from "react";
 
-import { ask } from "@/components/dialog";
-import { Notice } from "@/components/notice";
-import { RowPanel, Section } from "@/components/panel";
-import { Row } from "@/components/row";
-import { SwitchRow } from "@/components/switch-row";
-import { TimeField } from "@/components/time-field";
-import { showToast } from "@/components/toast";
+import { SwitchRow } from "@/components/ui/fields/switch-row";
+import { TimeField } from "@/components/ui/fields/time-field";
+import { Notice } from "@/components/ui/notice";
+import { showDialog } from "@/components/ui/overlays/dialog";
+import { showToast } from "@/components/ui/overlays/toast";
+import { RowPanel, Section } from "@/components/ui/panel";
+import { Row } from "@/components/ui/row";
 import { useAction } from "@/components/use-action";
 import { ZoneNote } from "@/components/zone-note";
 import { useMessages } from "@/lib/messages";
 import { failureText } from "@/lib/messages/wording";
 import { register, useRegistration } from "@/lib/reminders/registration";
 import { systemSettings } from "@/lib/reminders/system-settings";
+import { reminderOf } from "@/lib/store/selectors";
+import { device, useReminderSetting } from "@/lib/store/store";
 import { saveReminder } from "@/lib/sync/edits";
-import { reminderOf } from "@/lib/sync/views";
-import { device, useReminderSetting } from "@/lib/this-device";
 
 import { ReminderStatus } from "./reminder-status";
 
@@ -42,7 +42,11 @@ export function ReminderSection(): ReactNode {
   const [open] = useAction((screen: (() => Promise<unknown>) | null) =>
     screen
       ? screen()
-      : ask({ title: t.settings.reminder, body: t.settings.browserSettings, action: t.common.ok }),
+      : showDialog({
+          title: t.settings.reminder,
+          body: t.settings.browserSettings,
+          action: t.common.ok,
+        }),
   );
 
   return (

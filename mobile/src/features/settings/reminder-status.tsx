@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 
-import { Words } from "@/components/words";
-import { useMinute } from "@/lib/clock";
+import { AppText } from "@/components/ui/app-text";
+import { useMinute } from "@/lib/dates/clock";
 import { useMessages } from "@/lib/messages";
 import { dateAndTime } from "@/lib/messages/wording";
 import { planReminders } from "@/lib/reminders/plan";
-import { timeZoneOf } from "@/lib/sync/views";
-import { useDevice } from "@/lib/this-device";
+import { timeZoneOf } from "@/lib/store/selectors";
+import { useDevice } from "@/lib/store/store";
 
 /** A phone announces the schedule it last saw, so the last sync stands beside the next reminder. */
 export function ReminderStatus({ isOn }: { isOn: boolean }): ReactNode {
@@ -19,8 +19,8 @@ export function ReminderStatus({ isOn }: { isOn: boolean }): ReactNode {
     state.snapshot && t.settings.lastSync(at(state.snapshot.syncedAt)),
   ];
   return (
-    <Words size="small" tone="muted">
+    <AppText size="small" tone="muted">
       {lines.filter(Boolean).join("\n")}
-    </Words>
+    </AppText>
   );
 }

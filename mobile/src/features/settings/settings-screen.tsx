@@ -2,13 +2,13 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { AccountActions } from "@/components/account-actions";
-import { Page } from "@/components/page";
-import { RowPanel, Section } from "@/components/panel";
-import { Row } from "@/components/row";
 import { SyncNotices } from "@/components/sync-notices";
+import { Page } from "@/components/ui/page";
+import { RowPanel, Section } from "@/components/ui/panel";
+import { Row } from "@/components/ui/row";
 import { useMessages } from "@/lib/messages";
-import { isOwner } from "@/lib/sync/views";
-import { useDevice } from "@/lib/this-device";
+import { isOwner } from "@/lib/store/selectors";
+import { useDevice } from "@/lib/store/store";
 
 import { AccountKey } from "./account-key";
 import { ReminderSection } from "./reminder-section";

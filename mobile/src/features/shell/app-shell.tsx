@@ -1,3 +1,5 @@
+// Loaded with the app, so that its listener comes before the router's.
+import "@/lib/platform/browser-guard";
 import { QueryClientProvider } from "@tanstack/react-query";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
@@ -5,16 +7,17 @@ import { type ReactNode, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
-import { DialogHost } from "@/components/dialog";
-import { calendarYears } from "@/lib/calendar-range";
-import { useToday } from "@/lib/clock";
-import { useHolidayYears } from "@/lib/holidays";
+import { DialogHost } from "@/components/ui/overlays/dialog";
+import { calendarYears } from "@/lib/dates/calendar-range";
+import { useToday } from "@/lib/dates/clock";
+import { useHolidayYears } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
-import { useDocumentLanguage } from "@/lib/page-document";
-import { queryClient, useSyncLoop } from "@/lib/refresh";
+import { useDocumentLanguage } from "@/lib/platform/document-language";
+import { guardDoubleTaps } from "@/lib/platform/double-tap-guard";
 import { onWriteElsewhere } from "@/lib/storage/other-tabs";
-import { load, reread } from "@/lib/sync/session";
-import { device, useDevice } from "@/lib/this-device";
+import { load, reread } from "@/lib/store/load";
+import { device, useDevice } from "@/lib/store/store";
+import { queryClient, useSyncLoop } from "@/lib/sync/refresh";
 
 import { RootStack } from "./root-stack";
 import { useReminders } from "./use-reminders";
@@ -27,6 +30,7 @@ function Upkeep(): null {
   useHolidayYears(calendarYears(useToday()));
   useReminders();
   useEffect(() => onWriteElsewhere(() => void reread(device)), []);
+  useEffect(() => guardDoubleTaps(), []);
   return null;
 }
 

@@ -2,8 +2,8 @@ import { router, useFocusEffect } from "expo-router";
 import { type ReactNode, useCallback } from "react";
 
 import { NotLoaded } from "@/components/not-loaded";
-import { Page } from "@/components/page";
-import { useDevice } from "@/lib/this-device";
+import { Page } from "@/components/ui/page";
+import { useDevice } from "@/lib/store/store";
 
 import { stageOf } from "./stage";
 

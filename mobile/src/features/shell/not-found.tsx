@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { ActionButton } from "@/components/action-button";
-import { Page } from "@/components/page";
-import { Placeholder } from "@/components/placeholder";
+import { ActionButton } from "@/components/ui/action-button";
+import { Page } from "@/components/ui/page";
+import { Placeholder } from "@/components/ui/placeholder";
 import { useMessages } from "@/lib/messages";
 
 export function NotFound(): ReactNode {

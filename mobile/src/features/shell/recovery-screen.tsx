@@ -2,9 +2,9 @@ import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { ActionButton } from "@/components/action-button";
-import { Placeholder } from "@/components/placeholder";
-import { SPACE, usePalette } from "@/components/theme";
+import { ActionButton } from "@/components/ui/action-button";
+import { Placeholder } from "@/components/ui/placeholder";
+import { SPACE, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 
 /** Shown after a rendering error. The outbox lives outside React, so it is untouched. */

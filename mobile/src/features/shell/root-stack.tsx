@@ -1,10 +1,10 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import type { ReactNode } from "react";
 
-import { SHEET_ROUTE } from "@/components/sheet";
-import { usePalette } from "@/components/theme";
-import { isOwner } from "@/lib/sync/views";
-import { useDevice } from "@/lib/this-device";
+import { SHEET_ROUTE } from "@/components/ui/overlays/sheet";
+import { usePalette } from "@/components/ui/theme";
+import { isOwner } from "@/lib/store/selectors";
+import { useDevice } from "@/lib/store/store";
 
 import { stageOf } from "./stage";
 

@@ -2,8 +2,8 @@ import { NativeTabs } from "expo-router/unstable-native-tabs";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 
-import { GLYPHS } from "@/components/glyph";
-import { usePalette } from "@/components/theme";
+import { ICONS } from "@/components/ui/icon";
+import { usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 
 import { TABS } from "./tabs";
@@ -25,7 +25,7 @@ export function TabBar(): ReactNode {
           disableAutomaticContentInsets={Platform.OS === "ios"}
         >
           <NativeTabs.Trigger.Label>{t.tabs[name]}</NativeTabs.Trigger.Label>
-          <NativeTabs.Trigger.Icon {...GLYPHS[name]} />
+          <NativeTabs.Trigger.Icon {...ICONS[name]} />
         </NativeTabs.Trigger>
       ))}
     </NativeTabs>

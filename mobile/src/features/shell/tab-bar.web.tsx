@@ -3,9 +3,9 @@ import { useNavigationState } from "expo-router/react-navigation";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Glyph } from "@/components/glyph";
-import { COLUMN, usePalette } from "@/components/theme";
-import { Words } from "@/components/words";
+import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
+import { COLUMN, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 
 import { TABS } from "./tabs";
@@ -42,16 +42,16 @@ export function TabBar(): ReactNode {
           key={name}
           name={name}
           options={{
-            tabBarIcon: ({ focused }) => <Glyph name={name} tone={toneOf(focused)} />,
+            tabBarIcon: ({ focused }) => <Icon name={name} tone={toneOf(focused)} />,
             tabBarLabel: ({ focused }) => (
-              <Words
+              <AppText
                 size="tiny"
                 numberOfLines={1}
                 tone={toneOf(focused)}
                 style={focused && { fontWeight: "700" }}
               >
                 {t.tabs[name]}
-              </Words>
+              </AppText>
             ),
           }}
         />

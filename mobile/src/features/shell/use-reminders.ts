@@ -1,16 +1,16 @@
 import { router } from "expo-router";
 import { useEffect } from "react";
 
-import { showToast } from "@/components/toast";
-import { onForeground } from "@/lib/foreground";
+import { showToast } from "@/components/ui/overlays/toast";
 import { useMessages } from "@/lib/messages";
+import { onForeground } from "@/lib/platform/foreground";
 import { registerBackgroundTask } from "@/lib/reminders/background-task";
 import { reconcileReminders } from "@/lib/reminders/local-schedule";
 import { pushGateway } from "@/lib/reminders/push-gateway";
 import { checkRegistration, markBlocked, useRegistration } from "@/lib/reminders/registration";
+import { reminderOf } from "@/lib/store/selectors";
+import { device, useDevice, useReminderSetting, useTypes } from "@/lib/store/store";
 import { saveReminder } from "@/lib/sync/edits";
-import { reminderOf } from "@/lib/sync/views";
-import { device, useDevice, useReminderSetting, useTypes } from "@/lib/this-device";
 
 const reconcile = (): void => void reconcileReminders().catch(markBlocked);
 

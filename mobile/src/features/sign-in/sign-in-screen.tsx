@@ -1,18 +1,18 @@
-import { LIMITS } from "@garbage/recurrence";
+import { NAME_LIMITS } from "@garbage/protocol";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ActionButton } from "@/components/action-button";
 import { BrandMarks } from "@/components/brand-marks";
-import { Notice } from "@/components/notice";
 import { CODE_INPUT, OneFieldForm } from "@/components/one-field-form";
-import { Page } from "@/components/page";
-import { SPACE } from "@/components/theme";
+import { ActionButton } from "@/components/ui/action-button";
+import { AppText } from "@/components/ui/app-text";
+import { Notice } from "@/components/ui/notice";
+import { Page } from "@/components/ui/page";
+import { SPACE } from "@/components/ui/theme";
 import { useAction } from "@/components/use-action";
-import { Words } from "@/components/words";
 import { SERVER_URL } from "@/lib/api/server-url";
 import { useMessages } from "@/lib/messages";
-import { useDevice } from "@/lib/this-device";
+import { useDevice } from "@/lib/store/store";
 
 import { useSignIn } from "./use-sign-in";
 
@@ -25,10 +25,10 @@ export function SignInScreen(): ReactNode {
     <Page>
       <View style={styles.intro}>
         <BrandMarks />
-        <Words role="heading" size="display">
+        <AppText role="heading" size="display">
           {t.appName}
-        </Words>
-        <Words tone="muted">{t.signIn.intro}</Words>
+        </AppText>
+        <AppText tone="muted">{t.signIn.intro}</AppText>
       </View>
       {!SERVER_URL && <Notice kind="error" text={t.signIn.noServer} />}
       {wasTurnedAway && step === "start" && !failed && (
@@ -40,7 +40,7 @@ export function SignInScreen(): ReactNode {
           <OneFieldForm
             label={t.signIn.yourName}
             help={t.signIn.yourNameHelp}
-            limit={LIMITS.displayName}
+            limit={NAME_LIMITS.displayName}
             input={{ autoFocus: true, autoComplete: "name" }}
             action={t.signIn.continue}
             onSubmit={withName}
@@ -57,9 +57,9 @@ export function SignInScreen(): ReactNode {
         )}
         {step === "start" ? (
           <>
-            <Words size="small" tone="muted">
+            <AppText size="small" tone="muted">
               {t.signIn.noPassword}
-            </Words>
+            </AppText>
             <ActionButton label={t.signIn.button} busy={busy} onPress={start} />
             <ActionButton kind="quiet" label={t.signIn.haveKey} onPress={() => goTo("key")} />
           </>

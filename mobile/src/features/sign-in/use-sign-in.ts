@@ -1,14 +1,14 @@
-import { accountKeySchema, displayNameSchema } from "@garbage/recurrence";
+import { accountKeySchema, displayNameSchema } from "@garbage/protocol";
 import { useState } from "react";
 
-import { ask } from "@/components/dialog";
-import { isRefused } from "@/lib/api/request";
+import { showDialog } from "@/components/ui/overlays/dialog";
+import { signIn } from "@/lib/account/sign-in";
+import { isApiError } from "@/lib/api/request";
 import { useMessages } from "@/lib/messages";
 import { textProblem } from "@/lib/messages/wording";
-import { randomId } from "@/lib/random-id";
+import { randomId } from "@/lib/platform/random-id";
 import { accountKey } from "@/lib/storage/account-key";
-import { signIn } from "@/lib/sync/session";
-import { device } from "@/lib/this-device";
+import { device } from "@/lib/store/store";
 
 type Step = "start" | "name" | "key";
 
@@ -40,7 +40,7 @@ export function useSignIn(): SignIn {
     return work().then(
       () => true,
       (error: unknown) => {
-        const isUnknown = isRefused(error, "unknown_key");
+        const isUnknown = isApiError(error, "unknown_key");
         setFailed(!isUnknown);
         return !isUnknown;
       },
@@ -68,7 +68,7 @@ export function useSignIn(): SignIn {
       action: t.signIn.replaceKey,
       cancel: t.common.cancel,
     };
-    if (stored && stored !== key && !(await ask(question))) return undefined;
+    if (stored && stored !== key && !(await showDialog(question))) return undefined;
     const known = await attempt(() => signIn(device, key).then(() => accountKey.write(key)));
     return known ? undefined : t.signIn.keyUnknown;
   }

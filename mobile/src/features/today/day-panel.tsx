@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { FieldNote } from "@/components/field-note";
-import { Panel } from "@/components/panel";
-import { SPACE } from "@/components/theme";
-import { Words } from "@/components/words";
-import type { DayAgenda } from "@/lib/day-agenda";
+import { AppText } from "@/components/ui/app-text";
+import { FieldNote } from "@/components/ui/fields/field-note";
+import { Panel } from "@/components/ui/panel";
+import { SPACE } from "@/components/ui/theme";
+import type { DayAgenda } from "@/lib/dates/day-agenda";
 import { useMessages } from "@/lib/messages";
 
 import { TypeChip } from "./type-chip";
@@ -34,19 +34,23 @@ export function DayPanel({
   return (
     <Panel role="region" aria-label={title}>
       <View style={styles.heading}>
-        <Words role="heading" aria-level={2} size="strong" tone={prominent ? "accent" : "ink"}>
+        <AppText role="heading" aria-level={2} size="strong" tone={prominent ? "accent" : "ink"}>
           {title}
-        </Words>
+        </AppText>
         {detail !== undefined && (
-          <Words size="small" tone="muted" style={styles.detail}>
+          <AppText size="small" tone="muted" style={styles.detail}>
             {detail}
-          </Words>
+          </AppText>
         )}
       </View>
       {due.length === 0 ? (
-        <Words size={prominent ? "title" : "body"} tone="muted" style={prominent && styles.nothing}>
+        <AppText
+          size={prominent ? "title" : "body"}
+          tone="muted"
+          style={prominent && styles.nothing}
+        >
           {nothing}
-        </Words>
+        </AppText>
       ) : (
         <View role="list" style={[styles.chips, !large && styles.wrapped]}>
           {due.map((type) => (

@@ -4,17 +4,17 @@ import type { ReactNode } from "react";
 import { FirstTypePrompt } from "@/components/first-type-prompt";
 import { MissingHolidaysNote } from "@/components/missing-holidays-note";
 import { NotLoaded } from "@/components/not-loaded";
-import { Page } from "@/components/page";
 import { SyncNotices } from "@/components/sync-notices";
-import { Words } from "@/components/words";
+import { AppText } from "@/components/ui/app-text";
+import { Page } from "@/components/ui/page";
 import { ZoneNote } from "@/components/zone-note";
-import { useToday } from "@/lib/clock";
-import { agendaOn } from "@/lib/day-agenda";
-import { useHolidayBook } from "@/lib/holidays";
+import { useToday } from "@/lib/dates/clock";
+import { agendaOn } from "@/lib/dates/day-agenda";
+import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
 import { holidayName } from "@/lib/messages/wording";
-import { useRefreshOnFocus } from "@/lib/refresh";
-import { useTypes } from "@/lib/this-device";
+import { useTypes } from "@/lib/store/store";
+import { useRefreshOnFocus } from "@/lib/sync/refresh";
 
 import { DayPanel } from "./day-panel";
 
@@ -29,9 +29,9 @@ export function TodayScreen(): ReactNode {
   return (
     <Page title={t.date.long(today)}>
       {now.holiday && (
-        <Words size="strong" tone="alarm" style={{ marginTop: -12 }}>
+        <AppText size="strong" tone="holiday" style={{ marginTop: -12 }}>
           {holidayName(now.holiday, t)}
-        </Words>
+        </AppText>
       )}
       <SyncNotices />
       {types === null && <NotLoaded />}

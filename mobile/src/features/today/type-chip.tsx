@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { RADIUS, SPACE, usePalette } from "@/components/theme";
 import { TypeMark, paintOf } from "@/components/type-mark";
-import { Words } from "@/components/words";
+import { AppText } from "@/components/ui/app-text";
+import { RADIUS, SPACE, usePalette } from "@/components/ui/theme";
 import type { GarbageType } from "@/lib/storage/records";
 
 /** A large chip can be read from across the kitchen, and carries the type's note. */
@@ -20,8 +20,8 @@ export function TypeChip({ type, large }: { type: GarbageType; large: boolean })
     >
       <TypeMark color={type.color} size={large ? 32 : 14} />
       <View style={styles.text}>
-        <Words size={large ? "display" : "strong"}>{type.name}</Words>
-        {large && type.note !== undefined && <Words size="small">{type.note}</Words>}
+        <AppText size={large ? "display" : "strong"}>{type.name}</AppText>
+        {large && type.note !== undefined && <AppText size="small">{type.note}</AppText>}
       </View>
     </View>
   );

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 
 import type { components } from "@/lib/api/schema";
-import { device, useDevice } from "@/lib/this-device";
+import { device, useDevice } from "@/lib/store/store";
 
 type SpeakerLink = components["schemas"]["SpeakerLink"];
 

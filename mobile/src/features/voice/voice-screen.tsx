@@ -1,18 +1,18 @@
 import { wallClockIn } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 
-import { ActionButton } from "@/components/action-button";
-import { BackButton } from "@/components/back-button";
-import { CodePanel } from "@/components/code-panel";
-import { ask } from "@/components/dialog";
-import { Page } from "@/components/page";
-import { RowPanel, Section } from "@/components/panel";
-import { Row } from "@/components/row";
+import { ActionButton } from "@/components/ui/action-button";
+import { BackButton } from "@/components/ui/back-button";
+import { CodePanel } from "@/components/ui/code-panel";
+import { showDialog } from "@/components/ui/overlays/dialog";
+import { Page } from "@/components/ui/page";
+import { RowPanel, Section } from "@/components/ui/panel";
+import { Row } from "@/components/ui/row";
 import { useAction } from "@/components/use-action";
 import { ZoneNote } from "@/components/zone-note";
 import { useMessages } from "@/lib/messages";
-import { timeZoneOf } from "@/lib/sync/views";
-import { useDevice } from "@/lib/this-device";
+import { timeZoneOf } from "@/lib/store/selectors";
+import { useDevice } from "@/lib/store/store";
 
 import { useSpeakerLinks } from "./use-speaker-links";
 
@@ -28,7 +28,7 @@ export function VoiceScreen(): ReactNode {
   const [link, isLinking] = useAction(createCode);
   const [confirmUnlink] = useAction(async (id: string) => {
     if (
-      await ask({
+      await showDialog({
         title: t.unlinkTitle,
         body: t.unlinkBody,
         action: t.unlink,

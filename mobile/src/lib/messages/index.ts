@@ -1,7 +1,7 @@
 import { getLocales } from "expo-localization";
 import { create } from "zustand";
 
-import { onForeground } from "../foreground";
+import { onForeground } from "../platform/foreground";
 import { type Messages, en } from "./en";
 import { ja } from "./ja";
 

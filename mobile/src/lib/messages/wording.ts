@@ -2,7 +2,7 @@
 import { type IsoDate, daysFrom, fieldErrorsOf, wallClockIn, yearOf } from "@garbage/recurrence";
 import type * as z from "zod";
 
-import { isRefused } from "../api/request";
+import { isApiError } from "../api/request";
 import type { Holiday } from "../storage/records";
 import type { Messages } from "./en";
 
@@ -30,7 +30,7 @@ export function refusalText(code: string | undefined, t: Messages): string | und
 }
 
 export function failureText(error: unknown, t: Messages): string {
-  return isRefused(error) ? (refusalText(error.code, t) ?? t.failure.refused) : t.failure.general;
+  return isApiError(error) ? (refusalText(error.code, t) ?? t.failure.refused) : t.failure.general;
 }
 
 /** What is wrong with a text under its schema, or undefined. */

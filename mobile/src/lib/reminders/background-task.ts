@@ -1,10 +1,10 @@
 import * as BackgroundTask from "expo-background-task";
 import * as TaskManager from "expo-task-manager";
 
+import { load } from "../store/load";
+import { device } from "../store/store";
 import { pullHolidays } from "../sync/pull";
-import { sync } from "../sync/push";
-import { load } from "../sync/session";
-import { device } from "../this-device";
+import { sync } from "../sync/sync";
 import { reconcileReminders } from "./local-schedule";
 
 const TASK = "refresh-reminders";

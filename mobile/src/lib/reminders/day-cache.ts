@@ -1,13 +1,13 @@
 import type { IsoDate } from "@garbage/recurrence";
 
+import { STORAGE_KEYS } from "../storage/keys";
 import type { DayCache } from "../storage/records";
-import { SLOTS } from "../storage/slots";
-import type { Device, DeviceState } from "../sync/device";
+import type { Device, DeviceState } from "../store/device";
 
 export function keepDayCache(device: Device, record: Omit<DayCache, "computedAt">): Promise<void> {
-  const dayCache = { ...record, computedAt: device.link.now() };
+  const dayCache = { ...record, computedAt: device.connection.now() };
   device.set({ dayCache });
-  return device.disk.cache(SLOTS.dayCache, dayCache);
+  return device.storage.cache(STORAGE_KEYS.dayCache, dayCache);
 }
 
 /** The last day on which this user's reminder has gone off on this device. */

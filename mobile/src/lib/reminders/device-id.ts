@@ -1,12 +1,12 @@
-import { randomId } from "../random-id";
-import { SLOTS } from "../storage/slots";
-import { device } from "../this-device";
+import { randomId } from "../platform/random-id";
+import { STORAGE_KEYS } from "../storage/keys";
+import { device } from "../store/store";
 
 let pending: Promise<string> | undefined;
 
 async function readOrCreate(): Promise<string> {
-  const id = (await device.disk.read(SLOTS.deviceId)) ?? (await randomId());
-  await device.disk.cache(SLOTS.deviceId, id);
+  const id = (await device.storage.read(STORAGE_KEYS.deviceId)) ?? (await randomId());
+  await device.storage.cache(STORAGE_KEYS.deviceId, id);
   return id;
 }
 

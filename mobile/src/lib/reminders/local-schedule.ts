@@ -2,7 +2,7 @@ import * as Notifications from "expo-notifications";
 
 import { currentMessages } from "../messages";
 import type { DayCache } from "../storage/records";
-import { device } from "../this-device";
+import { device } from "../store/store";
 import { keepDayCache, remindedOnOf } from "./day-cache";
 import { planReminders } from "./plan";
 import { CHANNEL_ID, pushGateway } from "./push-gateway";

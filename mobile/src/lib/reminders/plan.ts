@@ -7,8 +7,8 @@ import {
   todayIn,
 } from "@garbage/recurrence";
 
-import type { DeviceState } from "../sync/device";
-import { holidayBookOf, reminderOf, timeZoneOf, typesOf } from "../sync/views";
+import type { DeviceState } from "../store/device";
+import { holidayBookOf, reminderOf, timeZoneOf, typesOf } from "../store/selectors";
 import { remindedOnOf } from "./day-cache";
 
 /** iOS keeps 64 pending notifications: these days, and one that asks to open the app. */

@@ -1,5 +1,5 @@
 // Phones schedule their own reminders, so nothing here asks Apple, Google or Expo for a token.
-import { LOCAL_TOKEN_PREFIX } from "@garbage/recurrence";
+import { LOCAL_TOKEN_PREFIX } from "@garbage/protocol";
 import * as Notifications from "expo-notifications";
 
 import { currentMessages } from "../messages";

@@ -4,7 +4,7 @@ import { EventSource } from "eventsource";
 
 import { API_PATH } from "../api/request";
 import { currentMessages } from "../messages";
-import { device } from "../this-device";
+import { device } from "../store/store";
 import { keepDayCache } from "./day-cache";
 import { deviceId } from "./device-id";
 import type { PushGateway, ReceivedReminder } from "./push-gateway.types";
@@ -24,7 +24,7 @@ function showNotification({ title, body }: ReceivedReminder): void {
 /** The built-in EventSource cannot send a bearer token. */
 async function openStream(): Promise<EventSource> {
   const query = new URLSearchParams({ deviceToken: await deviceToken() });
-  return new EventSource(`${device.link.serverUrl}${API_PATH}/me/reminder/stream?${query}`, {
+  return new EventSource(`${device.connection.serverUrl}${API_PATH}/me/reminder/stream?${query}`, {
     async fetch(url, init) {
       const authorization = `Bearer ${device.state.session?.token}`;
       const response = await fetch(url, { ...init, headers: { ...init.headers, authorization } });

@@ -1,5 +1,6 @@
 // The shapes that the device stores. Replies pass through them too, so that what is written can be read.
-import { garbageTypeSchema, reminderSettingSchema } from "@garbage/recurrence";
+import { reminderSettingSchema } from "@garbage/protocol";
+import { garbageTypeSchema } from "@garbage/recurrence";
 import * as z from "zod";
 
 import type { components } from "../api/schema";

@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { backendForTest } from "../../../../backend/test/setup";
 import dump from "../../../test/fixtures/storage-0.1.0.json";
 import { newPhone } from "../../../test/phone";
-import { reminderOf } from "../sync/views";
+import { reminderOf } from "../store/selectors";
 
 // The fixture is never regenerated: each later release must open it as it is.
 test("what release 0.1.0 stored opens whole", async () => {

@@ -1,13 +1,14 @@
 // What a person does to types and to their reminder. All of it works offline.
-import type { GarbageTypeFields, ReminderSetting } from "@garbage/recurrence";
+import type { ReminderSetting } from "@garbage/protocol";
+import type { GarbageTypeFields } from "@garbage/recurrence";
 
-import { Refused, isLasting } from "../api/request";
+import { ApiError, isLasting } from "../api/request";
+import { STORAGE_KEYS } from "../storage/keys";
 import type { Edit, GarbageType } from "../storage/records";
-import { SLOTS } from "../storage/slots";
-import type { Device } from "./device";
+import type { Device } from "../store/device";
+import { isQueued, typesOf } from "../store/selectors";
 import { dropEdit, keepEdit, sameEdit } from "./outbox";
 import { push } from "./push";
-import { isQueued, typesOf } from "./views";
 
 /** Long enough for a refusal to reach the open form, short enough not to feel like waiting. */
 const ANSWER_WAIT_MS = 1000;
@@ -44,7 +45,7 @@ async function submit(
   change: Pick<Edit, "typeId" | "name" | "fields">,
 ): Promise<Delivery> {
   const householdId = device.state.account?.household?.id;
-  if (!householdId) throw new Refused(403, "not_member");
+  if (!householdId) throw new ApiError(403, "not_member");
   const drafts = device.state.outbox.filter(
     (edit) => edit.typeId === change.typeId && !isQueued(edit),
   );
@@ -57,12 +58,12 @@ async function submit(
   await keepEdit(device, edit);
   await pushBriefly(device);
 
-  if (device.state.account?.household?.id !== householdId) throw new Refused(403, "not_member");
+  if (device.state.account?.household?.id !== householdId) throw new ApiError(403, "not_member");
   const left = device.state.outbox.find((other) => sameEdit(other, edit));
   if (left?.status === "refused") {
     // The form is still open and holds the edit, so it needs no draft.
     await dropEdit(device, left);
-    throw new Refused(422, left.refusalCode ?? "unknown");
+    throw new ApiError(422, left.refusalCode ?? "unknown");
   }
   for (const draft of drafts) await dropEdit(device, draft);
   return left?.status === "queued" ? "queued" : "sent";
@@ -90,8 +91,8 @@ export async function saveReminder(
   deviceToken = device.state.reminderEdit?.deviceToken,
 ): Promise<void> {
   const reminderEdit = { ...setting, deviceToken };
-  const slot = SLOTS.reminderEdit(device.userId);
+  const entry = STORAGE_KEYS.reminderEdit(device.userId);
   device.set({ reminderEdit });
-  await device.disk.write(slot, reminderEdit);
+  await device.storage.write(entry, reminderEdit);
   await pushBriefly(device);
 }

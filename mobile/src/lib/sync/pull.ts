@@ -1,8 +1,8 @@
 import { request } from "../api/request";
+import { STORAGE_KEYS } from "../storage/keys";
 import { accountRecord, holidaysRecord, typeRecord } from "../storage/records";
-import { SLOTS } from "../storage/slots";
-import { adoptAccount, adoptTypes } from "./account";
-import type { Device } from "./device";
+import type { Device } from "../store/device";
+import { adoptAccount, adoptTypes } from "./adopt";
 
 /** Fetches the account and the types. It starts over if one of this device's writes overtook it. */
 export async function pull(device: Device): Promise<void> {
@@ -21,12 +21,14 @@ export async function pull(device: Device): Promise<void> {
 /** If it fails, the year stays as it was: cached, or unavailable. */
 export async function pullHolidays(device: Device, year: number): Promise<void> {
   // A missing year has a note of its own, and does not make the app "offline".
-  const link = { ...device.link, onReachable: () => {} };
+  const connection = { ...device.connection, onReachable: () => {} };
   const holidays = holidaysRecord.parse(
-    await request(link, undefined, (api) => api.GET("/holidays", { params: { query: { year } } })),
+    await request(connection, undefined, (api) =>
+      api.GET("/holidays", { params: { query: { year } } }),
+    ),
   );
   const known = device.state.holidaysByYear;
   if (JSON.stringify(known[year]) === JSON.stringify(holidays)) return;
   device.set({ holidaysByYear: { ...known, [year]: holidays } });
-  await device.disk.cache(SLOTS.holidays(year), holidays);
+  await device.storage.cache(STORAGE_KEYS.holidays(year), holidays);
 }

@@ -1,18 +1,18 @@
 import * as z from "zod";
 
-import { type Refused, isLasting } from "../api/request";
+import { type ApiError, isLasting } from "../api/request";
+import { STORAGE_KEYS } from "../storage/keys";
 import { type Edit, accountRecord, typeRecord } from "../storage/records";
-import { SLOTS } from "../storage/slots";
-import { adoptAccount, adoptTypes } from "./account";
-import type { Device } from "./device";
+import type { Device } from "../store/device";
+import { isQueued, withType } from "../store/selectors";
+import { adoptAccount, adoptTypes } from "./adopt";
 import { dropEdit, keepEdit, sameEdit } from "./outbox";
 import { pull } from "./pull";
-import { isQueued, withType } from "./views";
 
 const writeResult = z.object({ applied: z.boolean(), type: typeRecord.nullable() });
 
 /** Sending the same request again would not help. All other failures leave the edit queued. */
-function isFinal(error: unknown): error is Refused {
+function isFinal(error: unknown): error is ApiError {
   return isLasting(error) && error.status !== 401;
 }
 
@@ -60,7 +60,7 @@ async function pushReminder(device: Device): Promise<void> {
   const settle = async (): Promise<void> => {
     if (device.state.reminderEdit !== body) return;
     device.set({ reminderEdit: null });
-    await device.disk.remove(SLOTS.reminderEdit(device.userId));
+    await device.storage.remove(STORAGE_KEYS.reminderEdit(device.userId));
   };
   try {
     const saved = await device.call((api) => api.PUT("/me/reminder", { body }));
@@ -83,13 +83,4 @@ export function push(device: Device): Promise<void> {
   const next = (): Promise<void> => drain(device);
   device.lastPush = device.lastPush.then(next, next);
   return device.lastPush;
-}
-
-/** An edit that is stuck does not keep other members' changes away. */
-export async function sync(device: Device): Promise<void> {
-  try {
-    await push(device);
-  } finally {
-    await pull(device);
-  }
 }

@@ -2,11 +2,11 @@ import { expect, test } from "vitest";
 
 import { backendForTest } from "../../../../backend/test/setup";
 import { NETWORK, newPhone } from "../../../test/phone";
+import { createHousehold } from "../account/household";
+import { signIn, signOut } from "../account/sign-in";
+import { reminderOf } from "../store/selectors";
 import { deleteType, saveReminder } from "./edits";
-import { createHousehold } from "./household";
 import { pull, pullHolidays } from "./pull";
-import { signIn, signOut } from "./session";
-import { reminderOf } from "./views";
 
 const DAY = 86_400_000;
 

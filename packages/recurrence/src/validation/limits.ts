@@ -4,8 +4,6 @@ export const LIMITS = {
   note: 200,
   rulesPerType: 4,
   typesPerHousehold: 30,
-  householdName: 30,
-  displayName: 30,
   earliestAnchor: "2000-01-01",
   latestAnchor: "2099-12-31",
 } as const;

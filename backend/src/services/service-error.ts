@@ -1,0 +1,29 @@
+import { type FieldError, LIMITS } from "@garbage/recurrence";
+
+const MESSAGES = {
+  unauthenticated: "The bearer token is missing, wrong or revoked",
+  unknown_key: "No account has this key. Send a displayName to create one",
+  not_member: "You are not a member of this household",
+  not_owner: "Only the household's owner can do this",
+  not_found: "There is nothing at this address",
+  already_in_household: "Leave your household before creating or joining another",
+  owner_cannot_leave: "Make another member the owner, or delete the household, first",
+  invalid: "The request is not valid",
+  code_not_valid: "Code not valid",
+  type_limit: `A household may have at most ${LIMITS.typesPerHousehold} garbage types`,
+  rate_limited: "Too many requests. Wait and try again",
+} as const;
+
+export type ServiceErrorCode = keyof typeof MESSAGES;
+
+type Details = { message?: string; fields?: FieldError[]; retryAfterSeconds?: number };
+
+/** A use case's "no". The API layer gives each code its HTTP status. */
+export class ServiceError extends Error {
+  constructor(
+    readonly code: ServiceErrorCode,
+    readonly details: Details = {},
+  ) {
+    super(details.message ?? MESSAGES[code]);
+  }
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "../app-text";
+import { Icon } from "../icon";
+import { SPACE } from "../theme";
+import { useAnnouncement } from "../use-announcement";
+
+type Props = { kind: "error" | "hint"; children: string };
+
+/** One line that stands at a field: what is wrong, or what is easy to get wrong. */
+export function FieldNote({ kind, children }: Props): ReactNode {
+  const isError = kind === "error";
+  const tone = isError ? "error" : "muted";
+  useAnnouncement(isError ? children : undefined);
+  return (
+    <View role={isError ? "alert" : undefined} style={styles.note}>
+      <View style={styles.icon}>
+        <Icon name={kind} size={16} tone={tone} />
+      </View>
+      <AppText size="small" tone={tone} style={styles.text}>
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexDirection: "row", gap: SPACE.xs + 2 },
+  icon: { paddingTop: 2 },
+  text: { flex: 1 },
+});

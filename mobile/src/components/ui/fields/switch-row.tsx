@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+import { Switch } from "react-native";
+
+import { Row } from "../row";
+import { usePalette } from "../theme";
+import { SWITCH_SIZE } from "./switch-size";
+
+type Props = {
+  label: string;
+  detail?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+};
+
+const THUMB = "#FFFFFF";
+/** React Native for Web colours the thumb of a switch that is on by a prop of its own. */
+const THUMB_COLORS = { thumbColor: THUMB, activeThumbColor: THUMB };
+
+export function SwitchRow({ label, detail, value, onChange, disabled }: Props): ReactNode {
+  const { switchOn, outline } = usePalette();
+  return (
+    <Row label={label} detail={detail} tone={disabled ? "muted" : "ink"}>
+      <Switch
+        style={SWITCH_SIZE}
+        {...THUMB_COLORS}
+        // A native switch ignores aria-label.
+        accessibilityLabel={label}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+        hitSlop={12}
+        trackColor={{ true: switchOn, false: outline }}
+      />
+    </Row>
+  );
+}

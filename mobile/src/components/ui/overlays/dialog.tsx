@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { Alert } from "react-native";
+
+import type { DialogOptions } from "./dialog-options";
+
+/** Resolves to true when the user chooses the action. */
+export function showDialog({ title, body, action, cancel }: DialogOptions): Promise<boolean> {
+  return new Promise((resolve) => {
+    const yes = { text: action, onPress: () => resolve(true) };
+    const no = { text: cancel, onPress: () => resolve(false) };
+    Alert.alert(
+      title,
+      body,
+      cancel
+        ? [
+            { ...no, style: "cancel" },
+            { ...yes, style: "destructive" },
+          ]
+        : [yes],
+      {
+        cancelable: true,
+        onDismiss: no.onPress,
+      },
+    );
+  });
+}
+
+/** The system draws a phone's dialogs. */
+export function DialogHost(): ReactNode {
+  return null;
+}

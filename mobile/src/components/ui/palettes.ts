@@ -1,0 +1,52 @@
+import { TYPE_COLORS } from "@garbage/recurrence";
+
+const light = {
+  scheme: "light" as "light" | "dark",
+  canvas: "#F8F6F1",
+  surface: "#FFFFFF",
+  well: "#EFECE5",
+  line: "#DFDAD0",
+  outline: "#8C867B",
+  ink: "#24221E",
+  muted: "#655F57",
+  accent: "#17594F",
+  onAccent: "#FFFFFF",
+  accentWash: "#DDEDE7",
+  switchOn: "#2C8474",
+  error: "#AE2A1C",
+  errorWash: "#FBE7E2",
+  cautionWash: "#FAF0D2",
+  holiday: "#AE2A1C",
+  holidayWash: "#FBE7E2",
+  saturday: "#1F57AE",
+  scrim: "#1514128C",
+  /** How TYPE_COLORS are drawn, in their order. */
+  types: TYPE_COLORS as readonly string[],
+};
+
+export type Palette = typeof light;
+
+const dark: Palette = {
+  scheme: "dark",
+  canvas: "#151412",
+  surface: "#201E1B",
+  well: "#2D2B27",
+  line: "#3A3731",
+  outline: "#847E73",
+  ink: "#F1EEE8",
+  muted: "#B0AAA0",
+  accent: "#7FD1BE",
+  onAccent: "#0B2420",
+  accentWash: "#1B3630",
+  switchOn: "#3FA08C",
+  error: "#FF9F92",
+  errorWash: "#38201C",
+  cautionWash: "#37301A",
+  holiday: "#FF9F92",
+  holidayWash: "#38201C",
+  saturday: "#8FB8FF",
+  scrim: "#000000B3",
+  types: ["#DC3030", "#3691FF", "#50A57F", "#FFE64D", "#B7609C", "#7EE0FF", "#F57C00", "#E2DDD6"],
+};
+
+export const PALETTES = { light, dark };

@@ -1,0 +1,67 @@
+// What a person does to the household. The server decides each of these, so they need a connection.
+import { type Call, isApiError } from "../api/request";
+import { type Household, accountRecord } from "../storage/records";
+import type { Device } from "../store/device";
+import { adoptAccount, adoptTypes, dismissRemoval } from "../sync/adopt";
+import { pull } from "../sync/pull";
+
+async function change(device: Device, call: Call<Household | undefined>): Promise<void> {
+  try {
+    const household = (await device.call(call)) ?? null;
+    device.revision += 1;
+    await adoptAccount(device, accountRecord.parse({ ...device.state.account, household }), {
+      byChoice: true,
+    });
+    await dismissRemoval(device);
+  } catch (error) {
+    // The device's picture was out of date: a reply was lost, or another device got there first.
+    if (isApiError(error) && [403, 404, 409].includes(error.status)) await pull(device);
+    throw error;
+  }
+}
+
+const params = (id: string): { path: { id: string } } => ({ path: { id } });
+
+export async function createHousehold(device: Device, name: string): Promise<void> {
+  await change(device, (api) => api.POST("/households", { body: { name } }));
+  const id = device.state.account?.household?.id;
+  if (id && !device.state.snapshot) await adoptTypes(device, id, []);
+}
+
+export function joinHousehold(device: Device, code: string): Promise<void> {
+  return change(device, (api) => api.POST("/households/join", { body: { code } }));
+}
+
+export function renameHousehold(device: Device, id: string, name: string): Promise<void> {
+  return change(device, (api) =>
+    api.PATCH("/households/{id}", { params: params(id), body: { name } }),
+  );
+}
+
+export function transferOwnership(device: Device, id: string, userId: string): Promise<void> {
+  return change(device, (api) =>
+    api.POST("/households/{id}/transfer", { params: params(id), body: { userId } }),
+  );
+}
+
+export function deleteHousehold(device: Device, id: string): Promise<void> {
+  return change(device, (api) => api.DELETE("/households/{id}", { params: params(id) }));
+}
+
+/** Leaves, when `userId` is the user's own. */
+export function removeMember(device: Device, household: Household, userId: string): Promise<void> {
+  const path = { id: household.id, userId };
+  const members = household.members.filter((member) => member.userId !== userId);
+  const data = userId === device.userId ? undefined : { ...household, members };
+  return change(device, async (api) => ({
+    ...(await api.DELETE("/households/{id}/members/{userId}", { params: { path } })),
+    data,
+  }));
+}
+
+export function createInvite(
+  device: Device,
+  id: string,
+): Promise<{ code: string; expiresAt: string }> {
+  return device.call((api) => api.POST("/households/{id}/invites", { params: params(id) }));
+}

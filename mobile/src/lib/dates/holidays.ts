@@ -1,0 +1,29 @@
+import { useQueries } from "@tanstack/react-query";
+import { useMemo } from "react";
+
+import { isApiError } from "../api/request";
+import { type HolidayBook, holidayBookOf } from "../store/selectors";
+import { device, useDevice } from "../store/store";
+import { pullHolidays } from "../sync/pull";
+
+const DAY_MS = 24 * 60 * 60_000;
+const RETRY_MS = 15_000;
+
+export function useHolidayBook(): HolidayBook {
+  const holidaysByYear = useDevice((state) => state.holidaysByYear);
+  return useMemo(() => holidayBookOf(holidaysByYear), [holidaysByYear]);
+}
+
+/** Keeps these years cached. Nothing waits for it. */
+export function useHolidayYears(years: number[]): void {
+  useQueries({
+    queries: years.map((year) => ({
+      queryKey: ["holidays", year],
+      queryFn: () => pullHolidays(device, year).then(() => null),
+      staleTime: DAY_MS,
+      refetchInterval: ({ state }: { state: { error: unknown } }) =>
+        state.error && !isApiError(state.error, "not_found") ? RETRY_MS : false,
+      notifyOnChangeProps: [],
+    })),
+  });
+}

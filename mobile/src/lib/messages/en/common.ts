@@ -1,0 +1,50 @@
+import { type FieldErrorCode, LIMITS } from "@garbage/recurrence";
+
+export const common = {
+  cancel: "Cancel",
+  close: "Close",
+  back: "Back",
+  save: "Save",
+  delete: "Delete",
+  discard: "Discard",
+  ok: "OK",
+  retry: "Try again",
+  loading: "Loading",
+  listSeparator: ", ",
+};
+
+export const tabs = {
+  today: "Today",
+  calendar: "Calendar",
+  schedules: "Schedules",
+  settings: "Settings",
+};
+
+export const textError = (code: FieldErrorCode, maxLength: number): string =>
+  ({
+    required: "Enter a name",
+    too_long: `Shorten this to ${maxLength} characters`,
+    line_break: "Keep this on one line",
+  })[code as string] ?? "Remove the characters that cannot be shown";
+
+export const failure = {
+  general: "That did not work. Check your connection and try again.",
+  refused: "The server did not accept that. Try again.",
+  byCode: {
+    unauthenticated: "You have been signed out. Sign in again.",
+    not_member: "You are no longer a member of this household.",
+    not_owner: "Only the owner can do that.",
+    already_in_household: "You are already in a household.",
+    owner_cannot_leave: "First make another member the owner, or delete the household.",
+    code_not_valid: "Code not valid",
+    type_limit: `A household can have ${LIMITS.typesPerHousehold} garbage types. Delete one to add another.`,
+    rate_limited: "Too many tries. Wait a few minutes and try again.",
+  },
+};
+
+export const recovery = {
+  title: "Something went wrong",
+  help: "Your schedule and any unsent changes are still saved on this device.",
+  notFound: "This page does not exist",
+  toToday: "Go to Today",
+};

@@ -1,0 +1,30 @@
+export const settings = {
+  reminder: "Reminder",
+  dailyReminder: "Daily reminder",
+  time: "Reminder time",
+  remindWhenEmpty: "Remind even when nothing is due",
+  blocked: "Notifications are turned off for this app, so it cannot remind you.",
+  openSettings: "Open system settings",
+  browserSettings:
+    "Allow notifications for this site in your browser's site settings, then come back.",
+  exactAlarms: "Alarms & reminders",
+  exactAlarmsHelp: "Allow this, or Android may deliver the reminder up to an hour late.",
+  nextReminder: (when: string): string => `Next reminder: ${when}`,
+  noNextReminder: "Nothing is due in the next 60 days",
+  lastSync: (when: string): string => `Last sync: ${when}`,
+  sharing: "Sharing",
+  account: "Account",
+  showKey: "Show account key",
+  hideKey: "Hide account key",
+  keyHelp:
+    "Use it to sign in on another device. Keep a copy somewhere private: it is the only way into your account.",
+  keyMissing: "This device no longer has the key.",
+  signOut: "Sign out",
+  signOutTitle: "Sign out before syncing?",
+  deleteAccount: "Delete account",
+  deleteTitle: "Delete your account?",
+  deleteBody: "Your membership, settings and speaker links are deleted. This cannot be undone.",
+  deleteWithHousehold: (household: string): string =>
+    `Your account is deleted, and so is “${household}” with all its garbage types. This cannot be undone.`,
+  ownerTitle: "Your household needs an owner",
+};

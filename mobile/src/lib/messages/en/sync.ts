@@ -1,0 +1,17 @@
+const changes = (count: number): string => (count === 1 ? "1 change" : `${count} changes`);
+
+export const sync = {
+  offline: "You are offline. Showing what is saved on this device.",
+  offlineWithEdits: (count: number): string =>
+    `You are offline. ${changes(count)} will sync later.`,
+  queued: "Saved on this device. It will sync when you are back online.",
+  lost: (name: string): string => `Your change to “${name}” was replaced by a newer one.`,
+  refused: (name: string): string => `Your change to “${name}” was not saved.`,
+  editDraft: "Edit",
+  notLoaded: "Could not load your schedule",
+  notLoadedHelp: "Connect to the internet once. After that it works offline.",
+  removed: (household: string): string =>
+    `You are no longer in “${household}”. The owner removed you or deleted the household.`,
+  removedEdits: (count: number): string => `${changes(count)} of yours could not be sent.`,
+  unsent: (count: number): string => `${changes(count)} on this device will be lost.`,
+};

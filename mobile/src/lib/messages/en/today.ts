@@ -1,0 +1,8 @@
+export const today = {
+  nothingToday: "Nothing to put out today",
+  nothingTomorrow: "Nothing to put out tomorrow",
+  addFirst: "Add your first garbage type",
+  addFirstHelp: "Have your town's collection leaflet at hand.",
+  skipped: "Skipped for the holiday",
+  skippedNames: (names: string): string => `Skipped for the holiday: ${names}`,
+};

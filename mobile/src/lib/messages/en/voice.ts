@@ -1,0 +1,21 @@
+export const voice = {
+  title: "Voice assistant",
+  status: "Status",
+  notLinked: "Not linked",
+  waiting: "Waiting for the code",
+  linked: "Linked",
+  speaker: "Speaker",
+  linkedSince: (date: string): string => `Since ${date}`,
+  unknown: "Could not check. Connect and try again.",
+  link: "Link",
+  linkAnother: "Link another speaker",
+  newCode: "New code",
+  codeHelp: (time: string): string =>
+    `Enter this code in your assistant's app. It works once, until ${time}.`,
+  unlink: "Unlink",
+  unlinkTitle: "Unlink this speaker?",
+  unlinkBody: "It will stop answering until you link it again.",
+  ask: "Then ask",
+  phrases: ["what garbage is today", "what garbage is tomorrow"],
+  quoted: (phrase: string): string => `“${phrase}”`,
+};

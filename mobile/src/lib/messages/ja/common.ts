@@ -1,0 +1,52 @@
+import { LIMITS } from "@garbage/recurrence";
+
+import type { Messages } from "../en";
+
+export const common: Messages["common"] = {
+  cancel: "キャンセル",
+  close: "閉じる",
+  back: "戻る",
+  save: "保存",
+  delete: "削除",
+  discard: "破棄",
+  ok: "OK",
+  retry: "再試行",
+  loading: "読み込み中",
+  listSeparator: "、",
+};
+
+export const tabs: Messages["tabs"] = {
+  today: "今日",
+  calendar: "カレンダー",
+  schedules: "収集日",
+  settings: "設定",
+};
+
+export const textError: Messages["textError"] = (code, maxLength) =>
+  ({
+    required: "名前を入力してください",
+    too_long: `${maxLength}文字以内にしてください`,
+    line_break: "改行せずに入力してください",
+  })[code as string] ?? "表示できない文字を取り除いてください";
+
+export const failure: Messages["failure"] = {
+  general: "うまくいきませんでした。接続を確認して、もう一度お試しください。",
+  refused: "サーバーが受け付けませんでした。もう一度お試しください。",
+  byCode: {
+    unauthenticated: "サインアウトされました。もう一度サインインしてください。",
+    not_member: "この世帯のメンバーではなくなりました。",
+    not_owner: "この操作ができるのはオーナーだけです。",
+    already_in_household: "すでに世帯に参加しています。",
+    owner_cannot_leave: "先に他のメンバーをオーナーにするか、世帯を削除してください。",
+    code_not_valid: "コードが無効です",
+    type_limit: `登録できるごみは${LIMITS.typesPerHousehold}種類までです。追加するには、どれかを削除してください。`,
+    rate_limited: "試行回数が多すぎます。数分待ってからお試しください。",
+  },
+};
+
+export const recovery: Messages["recovery"] = {
+  title: "問題が発生しました",
+  help: "収集日と未送信の変更は、この端末に保存されています。",
+  notFound: "このページはありません",
+  toToday: "今日の画面へ",
+};

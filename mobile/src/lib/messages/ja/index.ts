@@ -1,0 +1,35 @@
+import type { Messages } from "../en";
+import { calendar } from "./calendar";
+import { common, failure, recovery, tabs, textError } from "./common";
+import { date } from "./date";
+import { editor } from "./editor";
+import { household, setup } from "./household";
+import { reminder } from "./reminder";
+import { schedules } from "./schedules";
+import { settings } from "./settings";
+import { signIn } from "./sign-in";
+import { sync } from "./sync";
+import { today } from "./today";
+import { voice } from "./voice";
+
+export const ja: Messages = {
+  language: "ja",
+  appName: "ごみの日",
+  common,
+  date,
+  tabs,
+  textError,
+  failure,
+  sync,
+  recovery,
+  signIn,
+  setup,
+  today,
+  calendar,
+  schedules,
+  editor,
+  household,
+  reminder,
+  settings,
+  voice,
+};

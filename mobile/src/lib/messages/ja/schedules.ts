@@ -1,0 +1,11 @@
+import type { Messages } from "../en";
+
+export const schedules: Messages["schedules"] = {
+  add: "ごみの種類を追加",
+  next: (date, near) => `次回：${near ? `${near} ` : ""}${date}`,
+  skipsHolidays: "祝日は休み",
+  limitTitle: "これ以上追加できません",
+  deleteNamed: (name) => `${name}を削除`,
+  deleteTitle: (name) => `「${name}」を削除しますか？`,
+  deleteBody: "世帯の全員の画面から削除されます。",
+};

@@ -1,0 +1,31 @@
+import type { Messages } from "../en";
+
+export const settings: Messages["settings"] = {
+  reminder: "通知",
+  dailyReminder: "毎日の通知",
+  time: "通知する時刻",
+  remindWhenEmpty: "収集がない日も通知",
+  blocked: "このアプリの通知がオフになっているため、お知らせできません。",
+  openSettings: "端末の設定を開く",
+  browserSettings: "ブラウザのサイト設定で通知を許可してから、戻ってください。",
+  exactAlarms: "アラームとリマインダー",
+  exactAlarmsHelp: "許可しないと、通知が最大1時間遅れることがあります。",
+  nextReminder: (when) => `次の通知：${when}`,
+  noNextReminder: "60日以内に収集はありません",
+  lastSync: (when) => `最終同期：${when}`,
+  sharing: "共有",
+  account: "アカウント",
+  showKey: "アカウントキーを表示",
+  hideKey: "アカウントキーを隠す",
+  keyHelp:
+    "別の端末でのサインインに使います。アカウントに入る唯一の方法なので、人に見られない場所に控えてください。",
+  keyMissing: "この端末にはキーが残っていません。",
+  signOut: "サインアウト",
+  signOutTitle: "同期せずにサインアウトしますか？",
+  deleteAccount: "アカウントを削除",
+  deleteTitle: "アカウントを削除しますか？",
+  deleteBody: "世帯への参加、設定、スピーカー連携が削除されます。元に戻せません。",
+  deleteWithHousehold: (household) =>
+    `アカウントと一緒に、「${household}」とすべてのごみの種類も削除されます。元に戻せません。`,
+  ownerTitle: "世帯にはオーナーが必要です",
+};

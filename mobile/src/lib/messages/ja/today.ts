@@ -1,0 +1,10 @@
+import type { Messages } from "../en";
+
+export const today: Messages["today"] = {
+  nothingToday: "今日出せるごみはありません",
+  nothingTomorrow: "明日出せるごみはありません",
+  addFirst: "ごみの種類を登録しましょう",
+  addFirstHelp: "地域の収集カレンダーをご用意ください。",
+  skipped: "祝日のため収集なし",
+  skippedNames: (names) => `祝日のため収集なし：${names}`,
+};

@@ -1,0 +1,23 @@
+import type { Messages } from "../en";
+
+export const voice: Messages["voice"] = {
+  title: "音声アシスタント",
+  status: "状態",
+  notLinked: "未連携",
+  waiting: "コードの入力待ち",
+  linked: "連携済み",
+  speaker: "スピーカー",
+  linkedSince: (date) => `${date}から`,
+  unknown: "確認できませんでした。接続してからお試しください。",
+  link: "連携する",
+  linkAnother: "別のスピーカーを連携",
+  newCode: "新しいコードを作成",
+  codeHelp: (time) =>
+    `このコードをアシスタントのアプリに入力してください。${time}まで、1回だけ使えます。`,
+  unlink: "連携を解除",
+  unlinkTitle: "連携を解除しますか？",
+  unlinkBody: "もう一度連携するまで、スピーカーは答えなくなります。",
+  ask: "話しかけ方",
+  phrases: ["今日のごみは何？", "明日のごみは何？"],
+  quoted: (phrase) => `「${phrase}」`,
+};

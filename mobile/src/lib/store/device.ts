@@ -1,0 +1,125 @@
+import { type StoreApi, createStore } from "zustand/vanilla";
+
+import { type Call, type Connection, isApiError, request } from "../api/request";
+import { JsonStorage, type Storage } from "../storage/json-storage";
+import { STORAGE_KEYS } from "../storage/keys";
+import type {
+  Account,
+  DayCache,
+  Edit,
+  Holiday,
+  ReminderEdit,
+  Removal,
+  Session,
+  Snapshot,
+} from "../storage/records";
+
+export type UserState = {
+  session: Session | null;
+  account: Account | null;
+  snapshot: Snapshot | null;
+  /** Oldest first. */
+  outbox: Edit[];
+  reminderEdit: ReminderEdit | null;
+  removal: Removal | null;
+};
+
+export type DeviceState = UserState & {
+  /** Stored data has been read. */
+  loaded: boolean;
+  holidaysByYear: Record<number, Holiday[]>;
+  dayCache: DayCache | null;
+  offline: boolean;
+  /** The server ended the last session, rather than the user. */
+  wasTurnedAway: boolean;
+  clockOffset: number;
+};
+
+export const SIGNED_OUT: UserState = {
+  session: null,
+  account: null,
+  snapshot: null,
+  outbox: [],
+  reminderEdit: null,
+  removal: null,
+};
+
+/** The user signed out while a request was under way, so its reply is nobody's. */
+export class SessionEnded extends Error {}
+
+type Platform = Pick<Connection, "serverUrl" | "fetch" | "now"> & { storage: Storage };
+
+/** One installation of the app: its state, its storage and its line to the backend. No React. */
+export class Device {
+  readonly store: StoreApi<DeviceState> = createStore(() => ({
+    ...SIGNED_OUT,
+    loaded: false,
+    holidaysByYear: {},
+    dayCache: null,
+    offline: false,
+    wasTurnedAway: false,
+    clockOffset: 0,
+  }));
+  readonly storage: JsonStorage;
+  readonly connection: Connection;
+  /** Counts accepted writes. A read that was under way during one may be out of date. */
+  revision = 0;
+  /** The last push in line. Pushes run one at a time, so edits arrive in order. */
+  lastPush: Promise<void> = Promise.resolve();
+
+  constructor({ storage, ...connection }: Platform) {
+    this.storage = new JsonStorage(storage);
+    this.connection = {
+      ...connection,
+      onReachable: (reachable) => {
+        if (this.state.offline === reachable) this.set({ offline: !reachable });
+      },
+      onClockOffset: (clockOffset) => {
+        const moved = Math.abs(clockOffset - this.state.clockOffset) > 250;
+        if (!moved) return;
+        this.set({ clockOffset });
+        void this.storage.cache(STORAGE_KEYS.clockOffset, clockOffset);
+      },
+    };
+  }
+
+  get state(): DeviceState {
+    return this.store.getState();
+  }
+
+  get userId(): string {
+    if (!this.state.session) throw new SessionEnded();
+    return this.state.session.userId;
+  }
+
+  set(changes: Partial<DeviceState>): void {
+    this.store.setState(changes);
+  }
+
+  /** The device's clock, corrected by what the server last said. */
+  serverNow(): number {
+    return this.connection.now() + this.state.clockOffset;
+  }
+
+  /** A signed-in request. A 401 ends the session, but leaves the user's stored data for their return. */
+  async call<T>(call: Call<T>): Promise<T> {
+    const { session } = this.state;
+    if (!session) throw new SessionEnded();
+    try {
+      const data = await request(this.connection, session.token, call);
+      if (this.state.session === session) return data;
+    } catch (error) {
+      if (this.state.session === session) {
+        if (isApiError(error) && error.status === 401)
+          await this.endSession({ wasTurnedAway: true });
+        throw error;
+      }
+    }
+    throw new SessionEnded();
+  }
+
+  async endSession({ wasTurnedAway = false } = {}): Promise<void> {
+    this.set({ ...SIGNED_OUT, wasTurnedAway });
+    await this.storage.remove(STORAGE_KEYS.session);
+  }
+}
