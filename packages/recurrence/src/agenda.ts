@@ -1,6 +1,7 @@
 import type { IsoDate } from "./iso-date";
 import { occurrencesBetween, occursOn } from "./occurrences";
 import type { Holidays, Schedule } from "./rule";
+import { needsYearEndCheck } from "./year-end";
 
 /** The types that go out on a date, in the order given. */
 export function dueOn<T extends Schedule>(
@@ -29,11 +30,18 @@ export function dueBetween<T extends Schedule>(
   return agenda;
 }
 
+/** Each name once, in the order given: two types may share one. */
+export function distinctNames(types: readonly { name: string }[]): string[] {
+  return [...new Set(types.map(({ name }) => name))];
+}
+
 export type Reminder = {
   date: IsoDate;
   garbageTypeIds: string[];
   /** The names joined by "・". Empty when nothing is due: the device words that itself. */
   body: string;
+  /** Present when a due type may in truth fall in a year-end break that nobody has entered. */
+  checkYearEnd?: true;
 };
 
 /** A day's reminder, or null when none is to be sent. Phone and backend both decide here. */
@@ -48,6 +56,7 @@ export function reminderOn(
   return {
     date,
     garbageTypeIds: due.map(({ id }) => id),
-    body: due.map(({ name }) => name).join("・"),
+    body: distinctNames(due).join("・"),
+    ...(due.some((type) => needsYearEndCheck(type, date)) && { checkYearEnd: true }),
   };
 }

@@ -1,4 +1,17 @@
-export { type Reminder, dueBetween, dueOn, reminderOn } from "./agenda";
+export { type Reminder, distinctNames, dueBetween, dueOn, reminderOn } from "./agenda";
+export { breakOn, isYearly, withBreaks } from "./breaks";
+export {
+  type EditRefusal,
+  type EditResult,
+  addDate,
+  canMoveCycle,
+  cycleMoveRefusal,
+  moveCycle,
+  moveDate,
+  restoreDate,
+  skipDate,
+  withoutPast,
+} from "./edits";
 export {
   type IsoDate,
   dayOf,
@@ -14,16 +27,38 @@ export {
   yearOf,
 } from "./iso-date";
 export { type MonthIndex, dateIn, monthAt, monthGrid, monthIndexOf } from "./month";
-export { nextOccurrences, occurrencesBetween, occursOn, skippedBetween } from "./occurrences";
-export type { Holidays, NthPair, Rule, Schedule } from "./rule";
+export {
+  type Cancellation,
+  type LastOccurrence,
+  cancellationsBetween,
+  lastOccurrence,
+  nextOccurrences,
+  occurrencesBetween,
+  occursOn,
+  skippedBetween,
+} from "./occurrences";
+export {
+  type Break,
+  type Handled,
+  type Holidays,
+  type HouseholdBreaks,
+  LAST_WEEK,
+  type Limits,
+  type NthPair,
+  type Rule,
+  type Schedule,
+} from "./rule";
 export { type Language, WEEKDAY_NAMES, summarize } from "./summary";
+export { breakSchema, breaksSchema } from "./validation/break";
 export { type FieldError, type FieldErrorCode, fieldErrorsOf } from "./validation/field-errors";
 export {
   type GarbageTypeFields,
   TYPE_COLORS,
+  garbageTypeFieldsSchema,
   garbageTypeSchema,
-  ruleSchema,
 } from "./validation/garbage-type";
 export { LIMITS } from "./validation/limits";
+export { ruleSchema } from "./validation/rule";
 export { singleLine, textLength } from "./validation/text";
+export { comingNewYear, isNewYearAnswered, needsYearEndCheck } from "./year-end";
 export { instantIn, todayIn, wallClockIn } from "./zone";

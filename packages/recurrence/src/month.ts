@@ -30,7 +30,7 @@ const DATE_ENDINGS = Array.from(
   (_, at) => `-${twoDigits(Math.floor(at / 32) + 1)}-${twoDigits(at % 32)}`,
 );
 
-function lengthOf(index: MonthIndex): number {
+export function lengthOf(index: MonthIndex): number {
   return index % 12 === FEBRUARY
     ? getDaysInMonth(firstNoonOf(index))
     : (LENGTHS[index % 12] as number);

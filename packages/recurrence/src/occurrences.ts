@@ -1,45 +1,81 @@
-import { earliestOf, span, withoutEarliest } from "./day-set";
-import { type IsoDate, dayOf } from "./iso-date";
-import { dateIn, monthAfter, monthAt, monthIndexOf } from "./month";
+import { breakDays, breakOn } from "./breaks";
+import { type DayKey, LAST_KEY, dayOfKey, daysWithin, keyAt, keyOf, monthOfKey } from "./day-key";
+import { type DaySet, earliestOf, only, span, withoutEarliest } from "./day-set";
+import { type IsoDate, assertIsoDate } from "./iso-date";
+import { type MonthIndex, dateIn, monthAfter, monthAt } from "./month";
 import { patternOf } from "./patterns";
-import type { Holidays, Schedule } from "./rule";
+import { reachOf } from "./reach";
+import type { Handled, Holidays, Rule, Schedule } from "./rule";
 
-/** The last month that an IsoDate can name, and so the only bound on an open search. */
-const END_OF_CALENDAR = monthIndexOf("9999-12-31");
+export const NO_HOLIDAYS: Holidays = new Set();
 
-/** Walks month by month from `from`, straight to the matching days. Stops at `to` or after `limit` dates. */
+type Fields =
+  | "rules"
+  | "skipHolidays"
+  | "addedDates"
+  | "skippedDates"
+  | "breaks"
+  | "collectsAtNewYear";
+
+function checkedKeyOf(date: IsoDate): DayKey {
+  assertIsoDate(date);
+  return keyOf(date);
+}
+
+/** The listed dates within a range, in any order, at their month's distance from the first. */
+function daysByMonth(dates: IsoDate[], first: DayKey, last: DayKey): (DaySet | undefined)[] {
+  const months: (DaySet | undefined)[] = [];
+  for (const date of dates) {
+    const key = keyOf(date);
+    if (key < first || key > last) continue;
+    const at: MonthIndex = monthOfKey(key) - monthOfKey(first);
+    months[at] = (months[at] ?? 0) | only(dayOfKey(key));
+  }
+  return months;
+}
+
+/** Walks month by month, straight to the matching days. Stops at `last` or after `limit` dates. */
 function collect(
-  { rules, skipHolidays }: Schedule,
-  from: IsoDate,
-  to: IsoDate | null,
+  {
+    rules,
+    skipHolidays,
+    addedDates = [],
+    skippedDates = [],
+    breaks = [],
+  }: Handled<Schedule, Fields>,
+  first: DayKey,
+  last: DayKey,
   limit: number,
   holidays: Holidays,
 ): IsoDate[] {
-  const first = monthAt(monthIndexOf(from));
-  const [lastIndex, lastDay] = to === null ? [END_OF_CALENDAR, 31] : [monthIndexOf(to), dayOf(to)];
-  const patterns = rules.map((rule) => patternOf(rule, first));
   const dates: IsoDate[] = [];
+  if (first > last) return dates;
+  const firstMonth = monthAt(monthOfKey(first));
+  const patterns = rules.map((rule) => patternOf(rule, firstMonth));
+  const addedByMonth = daysByMonth(addedDates, first, last);
+  const skippedByMonth = daysByMonth(skippedDates, first, last);
 
-  for (let month = first, elapsed = 0; month.index <= lastIndex; month = monthAfter(month)) {
+  for (let month = firstMonth, elapsed = 0; ; month = monthAfter(month)) {
+    const at = month.index - firstMonth.index;
     let days = 0;
     for (const pattern of patterns) days |= pattern(month, elapsed);
-    days &= span(
-      month === first ? dayOf(from) : 1,
-      month.index === lastIndex ? lastDay : month.length,
-    );
+    days &= span(1, month.length) & daysWithin(month.index, first, last);
+    if (days !== 0) days &= ~(breakDays(breaks, month.index) | (skippedByMonth[at] ?? 0));
+    const added = addedByMonth[at] ?? 0;
 
-    for (; days !== 0 && dates.length < limit; days = withoutEarliest(days)) {
-      const date = dateIn(month, earliestOf(days));
-      if (!(skipHolidays && holidays.has(date))) dates.push(date);
+    for (days |= added; days !== 0 && dates.length < limit; days = withoutEarliest(days)) {
+      const day = earliestOf(days);
+      const date = dateIn(month, day);
+      if (!skipHolidays || (added & only(day)) !== 0 || !holidays.has(date)) dates.push(date);
     }
-    if (dates.length >= limit || month.index === lastIndex) break;
+    if (dates.length >= limit || month.index === monthOfKey(last)) return dates;
     elapsed += month.length;
   }
-  return dates;
 }
 
 export function occursOn(schedule: Schedule, date: IsoDate, holidays: Holidays): boolean {
-  return collect(schedule, date, date, 1, holidays).length > 0;
+  const key = checkedKeyOf(date);
+  return collect(schedule, key, key, 1, holidays).length > 0;
 }
 
 /** Both ends included, ascending, each date once. */
@@ -49,27 +85,74 @@ export function occurrencesBetween(
   to: IsoDate,
   holidays: Holidays,
 ): IsoDate[] {
-  return collect(schedule, from, to, Infinity, holidays);
+  return collect(schedule, checkedKeyOf(from), checkedKeyOf(to), Infinity, holidays);
 }
 
-/** The first `count` dates on or after `from`. */
+/** The first `count` dates on or after `from`, or as many as are left. */
 export function nextOccurrences(
   schedule: Schedule,
   from: IsoDate,
   count: number,
   holidays: Holidays,
 ): IsoDate[] {
-  return collect(schedule, from, null, count, holidays);
+  const { first, last } = reachOf(schedule);
+  return collect(schedule, Math.max(checkedKeyOf(from), first), last, count, holidays);
 }
 
-/** The dates in the range that the rules name but a holiday takes away. */
+/** The first date that a rule names on or after `from`. */
+export function firstDateOf(rule: Rule, from: IsoDate): IsoDate | undefined {
+  return nextOccurrences({ rules: [rule], skipHolidays: false }, from, 1, NO_HOLIDAYS)[0];
+}
+
+export type LastOccurrence =
+  | { kind: "endless" }
+  | { kind: "ends"; date: IsoDate }
+  | { kind: "never" };
+
+/** Whether a schedule goes on for ever, has a last date, past or coming, or has no date at all. */
+export function lastOccurrence(schedule: Schedule, holidays: Holidays): LastOccurrence {
+  const { first, last } = reachOf(schedule);
+  if (last === LAST_KEY) return { kind: "endless" };
+  // The walk only runs forwards, so look at ever longer stretches before the end.
+  for (let months = 1; ; months *= 4) {
+    const start = Math.max(first, keyAt(monthOfKey(last) - months, 1));
+    const date = collect(schedule, start, last, Infinity, holidays).at(-1);
+    if (date) return { kind: "ends", date };
+    if (start === first) return { kind: "never" };
+  }
+}
+
+export type Cancellation = { date: IsoDate; reason: "holiday" | "break" | "skipped" };
+
+/**
+ * The dates that a rule names but that are not due. Of several reasons the one that a person
+ * entered most directly is given: skipped, then break, then holiday.
+ */
+export function cancellationsBetween(
+  schedule: Handled<Schedule, Fields>,
+  from: IsoDate,
+  to: IsoDate,
+  holidays: Holidays,
+): Cancellation[] {
+  const due = new Set(occurrencesBetween(schedule, from, to, holidays));
+  const skipped = new Set(schedule.skippedDates);
+  const reasonOn = (date: IsoDate): Cancellation["reason"] => {
+    if (skipped.has(date)) return "skipped";
+    return breakOn(schedule.breaks ?? [], date) ? "break" : "holiday";
+  };
+  return occurrencesBetween({ ...schedule, skippedDates: [], breaks: [] }, from, to, NO_HOLIDAYS)
+    .filter((date) => !due.has(date))
+    .map((date) => ({ date, reason: reasonOn(date) }));
+}
+
+/** The dates in the range that would be due but for a holiday. */
 export function skippedBetween(
   schedule: Schedule,
   from: IsoDate,
   to: IsoDate,
   holidays: Holidays,
 ): IsoDate[] {
-  if (!schedule.skipHolidays) return [];
-  const unskipped = { rules: schedule.rules, skipHolidays: false };
-  return occurrencesBetween(unskipped, from, to, holidays).filter((date) => holidays.has(date));
+  return cancellationsBetween(schedule, from, to, holidays)
+    .filter(({ reason }) => reason === "holiday")
+    .map(({ date }) => date);
 }

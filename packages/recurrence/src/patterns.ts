@@ -1,7 +1,8 @@
-import { type DaySet, everyStepFrom, only } from "./day-set";
+import { type DayKey, FIRST_KEY, LAST_KEY, daysWithin, keyOf } from "./day-key";
+import { type DaySet, everyStepFrom, only, span } from "./day-set";
 import { daysFrom } from "./iso-date";
-import { type Month, dateIn } from "./month";
-import type { Rule } from "./rule";
+import { type Month, type MonthIndex, dateIn, lengthOf } from "./month";
+import { type Handled, LAST_WEEK, type Limits, type Rule, cycleWeeksOf } from "./rule";
 
 /**
  * A rule's days in a month that begins `elapsed` days after the first month of the search.
@@ -13,31 +14,86 @@ function firstDayOn(weekday: number, month: Month): number {
   return 1 + ((weekday - month.firstWeekday + 7) % 7);
 }
 
+/** The seven days among which a month's Nth weekday lies. */
+function nthWeek(n: number, monthLength: number): DaySet {
+  const last = n === LAST_WEEK ? monthLength : 7 * n;
+  return daysWithin(0, last - 6, last);
+}
+
+const everyWeekOn = (weekday: number, month: Month): DaySet =>
+  everyStepFrom(firstDayOn(weekday, month), 7);
+
 /** The four patterns. Every date that the product shows, sends or speaks comes from here. */
-export function patternOf(rule: Rule, firstMonth: Month): Pattern {
+function unlimitedPatternOf(rule: Rule, firstMonth: Month): Pattern {
   switch (rule.kind) {
     case "weekly":
       return (month) =>
-        rule.weekdays.reduce(
-          (days, weekday) => days | everyStepFrom(firstDayOn(weekday, month), 7),
-          0,
-        );
+        rule.weekdays.reduce((days, weekday) => days | everyWeekOn(weekday, month), 0);
     case "monthlyDate":
-      return () => rule.monthDays.reduce((days, day) => days | only(day), 0);
+      return () => daySetOf(rule.monthDays);
     case "nthWeekday":
       return (month) =>
         rule.nthPairs.reduce(
-          (days, { n, weekday }) => days | only(firstDayOn(weekday, month) + 7 * (n - 1)),
+          (days, { n, weekday }) => days | (everyWeekOn(weekday, month) & nthWeek(n, month.length)),
           0,
         );
     case "biweekly": {
+      const weeks = cycleWeeksOf(rule);
       const anchorToFirstMonth = daysFrom(rule.anchorDate, dateIn(firstMonth, 1));
       return (month, elapsed) => {
         const firstDay = firstDayOn(rule.weekdays[0], month);
         const weeksSinceAnchor = Math.floor((anchorToFirstMonth + elapsed + firstDay - 1) / 7);
-        const weeksToWait = weeksSinceAnchor < 0 ? -weeksSinceAnchor : weeksSinceAnchor % 2;
-        return everyStepFrom(firstDay + 7 * weeksToWait, 14);
+        const weeksToWait =
+          weeksSinceAnchor < 0 ? -weeksSinceAnchor : (weeks - (weeksSinceAnchor % weeks)) % weeks;
+        return everyStepFrom(firstDay + 7 * weeksToWait, 7 * weeks);
       };
     }
   }
+}
+
+const daySetOf = (days: number[]): DaySet => days.reduce((set, day) => set | only(day), 0);
+
+const appliesIn = ({ months }: Limits, month: MonthIndex): boolean =>
+  months?.includes((month % 12) + 1) ?? true;
+
+/** A rule has no date outside these two days. */
+export function periodOf(rule: Handled<Rule, "kind" | "months" | "from" | "until">): {
+  first: DayKey;
+  last: DayKey;
+} {
+  const from = rule.from === undefined ? FIRST_KEY : keyOf(rule.from);
+  return {
+    first: rule.kind === "biweekly" ? Math.max(from, keyOf(rule.anchorDate)) : from,
+    last: rule.until === undefined ? LAST_KEY : keyOf(rule.until),
+  };
+}
+
+/** Limits only hide days, so they shift neither the biweekly phase nor the Nth count. */
+export function patternOf(rule: Rule, firstMonth: Month): Pattern {
+  const pattern = unlimitedPatternOf(rule, firstMonth);
+  const { first, last } = periodOf(rule);
+  return (month, elapsed) =>
+    appliesIn(rule, month.index)
+      ? pattern(month, elapsed) & daysWithin(month.index, first, last)
+      : 0;
+}
+
+/** Over the years each day of the year falls on every weekday, and in every week of a cycle. */
+function possibleDays(rule: Rule, monthLength: number): DaySet {
+  switch (rule.kind) {
+    case "weekly":
+    case "biweekly":
+      return rule.weekdays.length > 0 ? span(1, 31) : 0;
+    case "monthlyDate":
+      return daySetOf(rule.monthDays);
+    case "nthWeekday":
+      return rule.nthPairs.reduce((days, { n }) => days | nthWeek(n, monthLength), 0);
+  }
+}
+
+/** The days that a rule names in some year's month of this name and length, its period aside. */
+export function possibleDaysIn(rule: Rule, month: MonthIndex): DaySet {
+  if (!appliesIn(rule, month)) return 0;
+  const length = lengthOf(month);
+  return possibleDays(rule, length) & span(1, length);
 }

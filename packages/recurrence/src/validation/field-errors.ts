@@ -11,6 +11,12 @@ const FIELD_ERROR_CODES = [
   "out_of_range",
   "invalid_date",
   "anchor_weekday",
+  "end_before_start",
+  "anchor_after_end",
+  "never_in_months",
+  "never_in_period",
+  "added_and_skipped",
+  "mixed_forms",
   "invalid",
 ] as const;
 
@@ -28,4 +34,10 @@ export function fieldErrorsOf(error: z.ZodError | undefined): FieldError[] {
     if (!codes.has(path)) codes.set(path, code);
   }
   return Array.from(codes, ([path, code]) => ({ path, code }));
+}
+
+/** Runs a check across fields as soon as these are valid, whatever is wrong with the others. */
+export function whenValid(...fields: string[]): (payload: z.core.ParsePayload) => boolean {
+  return ({ issues }) =>
+    issues.every(({ path: [field] = [] }) => typeof field === "string" && !fields.includes(field));
 }

@@ -1,8 +1,10 @@
 import * as z from "zod";
 
-import { isIsoDate, weekdayOf } from "../iso-date";
-import type { NthPair, Rule } from "../rule";
+import type { HouseholdBreaks, Schedule } from "../rule";
+import { dateSchema } from "./date";
+import { whenValid } from "./field-errors";
 import { LIMITS } from "./limits";
+import { ruleSchema } from "./rule";
 import { paragraph, singleLine } from "./text";
 
 /** Red, blue, green, yellow, purple, sky, orange, charcoal. Stored as written, so never changed. */
@@ -17,61 +19,23 @@ export const TYPE_COLORS = [
   "#3A3A3A",
 ] as const;
 
-function sortedSet<T>(item: z.ZodType<T, T>, rank: (value: T) => number): z.ZodType<T[], T[]> {
-  return z
-    .array(item)
-    .min(1, "required")
-    .transform((values) =>
-      [...new Map(values.map((value) => [rank(value), value])).values()].sort(
-        (a, b) => rank(a) - rank(b),
-      ),
-    );
-}
+export const hasRuleOrDate = ({ rules, addedDates = [] }: Schedule): boolean =>
+  rules.length > 0 || addedDates.length > 0;
 
-const between = (min: number, max: number): z.ZodInt =>
-  z.int().min(min, "out_of_range").max(max, "out_of_range");
+const dateList = z
+  .array(dateSchema)
+  .overwrite((dates) => [...new Set(dates)].sort())
+  .max(LIMITS.datesPerList, "too_many");
 
-const weekday = between(0, 6);
-const nthPair = z.object({ n: between(1, 5), weekday });
+const scheduleShape = {
+  skipHolidays: z.boolean(),
+  rules: z.array(ruleSchema).max(LIMITS.rulesPerType, "too_many"),
+  addedDates: dateList.optional(),
+  skippedDates: dateList.optional(),
+} satisfies Record<Exclude<keyof Schedule, keyof HouseholdBreaks>, z.ZodType>;
 
-const anchorDate = z
-  .string()
-  .overwrite((text) => text.normalize("NFKC").trim())
-  .min(1, "required")
-  .refine(isIsoDate, "invalid_date")
-  .refine((date) => date >= LIMITS.earliestAnchor && date <= LIMITS.latestAnchor, "out_of_range")
-  .meta({ format: "date" });
-
-const biweekly = z
-  .object({
-    kind: z.literal("biweekly"),
-    weekdays: z
-      .array(weekday)
-      .min(1, "required")
-      .max(1, "too_many")
-      .transform((weekdays) => weekdays as [number]),
-    anchorDate,
-  })
-  .refine((rule) => weekdayOf(rule.anchorDate) === rule.weekdays[0], {
-    path: ["anchorDate"],
-    error: "anchor_weekday",
-    when: ({ issues }) => issues.length === 0,
-  });
-
-export const ruleSchema = z
-  .discriminatedUnion("kind", [
-    z.object({ kind: z.literal("weekly"), weekdays: sortedSet(weekday, Number) }),
-    z.object({ kind: z.literal("monthlyDate"), monthDays: sortedSet(between(1, 31), Number) }),
-    z.object({
-      kind: z.literal("nthWeekday"),
-      nthPairs: sortedSet(nthPair, (pair: NthPair) => pair.n * 7 + pair.weekday),
-    }),
-    biweekly,
-  ])
-  .meta({ id: "Rule" }) satisfies z.ZodType<Rule>;
-
-/** What a person enters for a garbage type. The editor and the backend both validate with it. */
-export const garbageTypeSchema = z.object({
+/** A type's fields, each checked by itself. Extend this one. */
+export const garbageTypeFieldsSchema = z.object({
   name: singleLine(LIMITS.typeName),
   color: z
     .string()
@@ -81,8 +45,26 @@ export const garbageTypeSchema = z.object({
   note: paragraph(LIMITS.note)
     .optional()
     .overwrite((note) => note || undefined),
-  skipHolidays: z.boolean(),
-  rules: z.array(ruleSchema).min(1, "required").max(LIMITS.rulesPerType, "too_many"),
+  ...scheduleShape,
 });
+
+/** What a person enters for a garbage type. The editor and the backend both validate with it. */
+export const garbageTypeSchema = garbageTypeFieldsSchema
+  .refine(hasRuleOrDate, {
+    path: ["rules"],
+    error: "required",
+    when: whenValid("rules", "addedDates"),
+  })
+  .refine(
+    ({ addedDates, skippedDates = [] }) => {
+      const added = new Set(addedDates);
+      return !skippedDates.some((date) => added.has(date));
+    },
+    {
+      path: ["skippedDates"],
+      error: "added_and_skipped",
+      when: whenValid("addedDates", "skippedDates"),
+    },
+  );
 
 export type GarbageTypeFields = z.output<typeof garbageTypeSchema>;

@@ -1,0 +1,35 @@
+import { type DaySet, span } from "./day-set";
+import type { IsoDate } from "./iso-date";
+import type { MonthIndex } from "./month";
+
+/** A day as `month index * 32 + day`: it sorts like the date, and splits into month and day. */
+export type DayKey = number;
+
+export const keyAt = (month: MonthIndex, day: number): DayKey => month * 32 + day;
+export const monthOfKey = (key: DayKey): MonthIndex => key >> 5;
+export const dayOfKey = (key: DayKey): number => key & 31;
+
+/** The ends of the calendar. `Date` reads a year below 100 as 19xx. */
+export const FIRST_KEY = keyAt(100 * 12, 1);
+export const LAST_KEY = keyAt(9999 * 12 + 11, 31);
+
+const ZERO = "0".charCodeAt(0);
+const twoDigitsAt = (text: string, at: number): number =>
+  (text.charCodeAt(at) - ZERO) * 10 + text.charCodeAt(at + 1) - ZERO;
+
+/** The "MM-DD" that `text` ends with, as a day of year 0. */
+export function yearlyKeyOf(text: string): DayKey {
+  return keyAt(twoDigitsAt(text, text.length - 5) - 1, twoDigitsAt(text, text.length - 2));
+}
+
+/** For a date that has been validated. */
+export function keyOf(date: IsoDate): DayKey {
+  return keyAt((twoDigitsAt(date, 0) * 100 + twoDigitsAt(date, 2)) * 12, 0) + yearlyKeyOf(date);
+}
+
+/** The days of a month that lie from `first` to `last`. */
+export function daysWithin(month: MonthIndex, first: DayKey, last: DayKey): DaySet {
+  const before = keyAt(month, 0);
+  if (last <= before || first > before + 31) return 0;
+  return span(Math.max(first - before, 1), Math.min(last - before, 31));
+}

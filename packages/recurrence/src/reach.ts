@@ -1,0 +1,50 @@
+import { breakDays, isYearly } from "./breaks";
+import { type DayKey, FIRST_KEY, LAST_KEY, keyOf } from "./day-key";
+import { periodOf, possibleDaysIn } from "./patterns";
+import type { Break, Handled, Rule, Schedule } from "./rule";
+
+/** A common year and a leap year's February: every month that there is, by name and length. */
+const KINDS_OF_MONTH = [
+  ...Array.from({ length: 12 }, (_, month) => 2001 * 12 + month),
+  2004 * 12 + 1,
+];
+
+/**
+ * Whether a rule would keep giving dates if it had no end. Only its months and the yearly breaks
+ * can stop that: holidays, skipped dates and the other breaks run out.
+ */
+export function recurs(rule: Rule, yearlyBreaks: readonly Break[]): boolean {
+  return KINDS_OF_MONTH.some((month) => {
+    const days = possibleDaysIn(rule, month);
+    return days !== 0 && (days & ~breakDays(yearlyBreaks, month)) !== 0;
+  });
+}
+
+/**
+ * The schedule has no date outside these two days, so a search may stop there. `last` is LAST_KEY
+ * only if dates do keep coming, and lies before `first` if there can be none.
+ */
+export function reachOf({
+  rules,
+  addedDates = [],
+  breaks = [],
+}: Handled<
+  Schedule,
+  "rules" | "skipHolidays" | "addedDates" | "skippedDates" | "breaks" | "collectsAtNewYear"
+>): { first: DayKey; last: DayKey } {
+  const yearlyBreaks = breaks.filter(({ from }) => isYearly(from));
+  let first = LAST_KEY;
+  let last = FIRST_KEY;
+  for (const rule of rules) {
+    if (!recurs(rule, yearlyBreaks)) continue;
+    const period = periodOf(rule);
+    first = Math.min(first, period.first);
+    last = Math.max(last, period.last);
+  }
+  for (const date of addedDates) {
+    const key = keyOf(date);
+    first = Math.min(first, key);
+    last = Math.max(last, key);
+  }
+  return { first, last };
+}
