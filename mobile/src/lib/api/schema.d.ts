@@ -660,6 +660,8 @@ export interface paths {
                         note?: string;
                         skipHolidays: boolean;
                         rules: components["schemas"]["Rule"][];
+                        addedDates?: string[];
+                        skippedDates?: string[];
                         householdId: string;
                         /** Format: date-time */
                         updatedAt: string;
@@ -1113,6 +1115,8 @@ export interface components {
             note?: string;
             skipHolidays: boolean;
             rules: components["schemas"]["Rule"][];
+            addedDates?: string[];
+            skippedDates?: string[];
             householdId: string;
             /** Format: date-time */
             updatedAt: string;
@@ -1123,23 +1127,45 @@ export interface components {
             /** @enum {string} */
             kind: "weekly";
             weekdays: number[];
+            months?: number[];
+            /** Format: date */
+            from?: string;
+            /** Format: date */
+            until?: string;
         } | {
             /** @enum {string} */
             kind: "monthlyDate";
             monthDays: number[];
+            months?: number[];
+            /** Format: date */
+            from?: string;
+            /** Format: date */
+            until?: string;
         } | {
             /** @enum {string} */
             kind: "nthWeekday";
             nthPairs: {
+                /** @description 1 to 5, or -1 for the last */
                 n: number;
                 weekday: number;
             }[];
+            months?: number[];
+            /** Format: date */
+            from?: string;
+            /** Format: date */
+            until?: string;
         } | {
             /** @enum {string} */
             kind: "biweekly";
             weekdays: number[];
             /** Format: date */
             anchorDate: string;
+            everyWeeks?: 2 | 3 | 4;
+            months?: number[];
+            /** Format: date */
+            from?: string;
+            /** Format: date */
+            until?: string;
         };
         WriteResult: {
             applied: boolean;

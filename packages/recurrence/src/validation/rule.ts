@@ -61,7 +61,7 @@ const shapes = {
         .max(1, "too_many")
         .transform((weekdays) => weekdays as [number]),
       anchorDate: dateSchema,
-      everyWeeks: z.literal([2, 3, 4], "out_of_range").optional(),
+      everyWeeks: z.union([z.literal(2), z.literal(3), z.literal(4)], "out_of_range").optional(),
       ...limits,
     })
     .refine((rule) => weekdayOf(rule.anchorDate) === rule.weekdays[0], {
