@@ -141,7 +141,7 @@ export function moveCycle<T extends Schedule>(
   if (!isInRange(to)) return refuse("out_of_range");
   if (daysFrom(to, from) >= 7 * cycleWeeksOf(cycle)) return refuse("too_early");
 
-  const parts = [endedBefore(cycle, from), restartedOn(cycle, to)].filter(hasDates);
+  const parts = [endedBefore(cycle, to < from ? to : from), restartedOn(cycle, to)].filter(hasDates);
   const rules = fields.rules.flatMap((rule) => (rule === cycle ? parts : [rule]));
   const moved = unlisted(skipped({ ...fields, rules }, from, holidays), to);
   const isDue = occursOn(moved, to, holidays) && !fields.addedDates?.includes(to);

@@ -48,7 +48,8 @@ export {
   type Rule,
   type Schedule,
 } from "./rule";
-export { type Language, WEEKDAY_NAMES, summarize } from "./summary";
+export { type Language, WEEKDAY_NAMES } from "./summary/phrases";
+export { summarize, summarizeSchedule } from "./summary/summary";
 export { breakSchema, breaksSchema } from "./validation/break";
 export { type FieldError, type FieldErrorCode, fieldErrorsOf } from "./validation/field-errors";
 export {

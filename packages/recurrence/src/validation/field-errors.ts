@@ -41,3 +41,5 @@ export function whenValid(...fields: string[]): (payload: z.core.ParsePayload) =
   return ({ issues }) =>
     issues.every(({ path: [field] = [] }) => typeof field === "string" && !fields.includes(field));
 }
+
+export const isValidSoFar = ({ issues }: z.core.ParsePayload): boolean => issues.length === 0;

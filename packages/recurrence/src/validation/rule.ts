@@ -5,7 +5,7 @@ import { firstDateOf } from "../occurrences";
 import { recurs } from "../reach";
 import { type Handled, LAST_WEEK, type Limits, type Rule, weekRank } from "../rule";
 import { dateSchema } from "./date";
-import { type FieldErrorCode, whenValid } from "./field-errors";
+import { type FieldErrorCode, isValidSoFar, whenValid } from "./field-errors";
 import { LIMITS } from "./limits";
 
 function sortedSet<T>(item: z.ZodType<T, T>, rank: (value: T) => number): z.ZodType<T[], T[]> {
@@ -113,7 +113,7 @@ export const ruleSchema = z
   .refine((rule) => !rule.until || firstDateOf(rule, LIMITS.earliestAnchor) !== undefined, {
     path: ["until"],
     error: "never_in_period" satisfies FieldErrorCode,
-    when: ({ issues }) => issues.length === 0,
+    when: isValidSoFar,
   })
   .overwrite(withoutDefaults)
   .meta({ id: "Rule" }) satisfies z.ZodType<Rule>;
