@@ -54,8 +54,17 @@ export async function furnish(backend) {
       [401, 403, 403, 204],
       `${house}/members/${sibling.id}`,
     ),
+    "PUT /households/{id}/breaks": row([401, 403, 200, 200], `${house}/breaks`, {
+      breaks: [{ from: "12-31", to: "01-03" }],
+      updatedAt,
+    }),
     "GET /households/{id}/types": row([401, 403, 200, 200], `${house}/types`),
-    "PUT /types/{id}": row([401, 403, 200, 200], "/types/cans", { ...type, rules }),
+    "PUT /types/{id}": row([401, 403, 200, 200], "/types/cans", {
+      ...type,
+      rules,
+      addedDates: ["2027-02-02"],
+      changed: ["name", "2027-02-02"],
+    }),
     "DELETE /types/{id}": row([401, 403, 200, 200], `/types/cans?updatedAt=${updatedAt}`),
     "GET /voice-links": row([401, 200, 403, 200]),
     "POST /voice-links": row([401, 200, 403, 200]),

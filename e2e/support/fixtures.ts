@@ -23,6 +23,7 @@ async function startTown() {
 
   return {
     ...backend,
+    now,
     visit,
     /** Signs in as a person that the test made through the API, and waits for Today. */
     async open(page, person) {

@@ -4,8 +4,9 @@ import { TYPE_COLORS } from "@garbage/recurrence";
 import { signIn } from "../src/lib/account/sign-in";
 import { Device } from "../src/lib/store/device";
 import { load } from "../src/lib/store/load";
-import { typesOf } from "../src/lib/store/selectors";
-import { saveType } from "../src/lib/sync/edits";
+import { shownOf, typesOf } from "../src/lib/store/selectors";
+import { submit } from "../src/lib/sync/edits";
+import { dropEdit } from "../src/lib/sync/outbox";
 import { sync } from "../src/lib/sync/sync";
 
 const fieldsOf = (name: string) => ({
@@ -32,7 +33,7 @@ export async function newPhone(backend, { skew = 0, items = new Map() } = {}) {
     device: undefined,
     storage: {
       getItem: async (key) => items.get(key) ?? null,
-      setItem: async (key, value) => void items.set(key, value),
+      multiSet: async (pairs) => pairs.forEach(([key, value]) => items.set(key, value)),
       getAllKeys: async () => [...items.keys()].reverse(),
       multiRemove: async (keys) => keys.forEach((key) => items.delete(key)),
     },
@@ -51,10 +52,22 @@ export async function newPhone(backend, { skew = 0, items = new Map() } = {}) {
       await sync(phone.device);
       return phone;
     },
-    /** Each edit happens a second after whatever came before. */
-    save(id, name) {
+    shown: (id, kind = "type") => shownOf(phone.device.state, { kind, id }),
+    /** Each edit happens a second after whatever came before. Null deletes. */
+    edit(id, changes, { kind = "type", base = phone.shown(id, kind) } = {}) {
       backend.clock.now += 1000;
-      return saveType(phone.device, id, fieldsOf(name));
+      const fields = changes && { ...(base ?? fieldsOf("New")), ...changes };
+      return submit(phone.device, [{ kind, id, base, fields }]);
+    },
+    save: (id, name) => phone.edit(id, { name }),
+    setReminder: (changes) => phone.edit(phone.device.userId, changes, { kind: "reminder" }),
+    notices: () => phone.device.state.outbox.filter(({ status }) => status !== "queued"),
+    /** "Apply again" or "Put it back" on the first notice. */
+    async actOnNotice() {
+      const [notice] = phone.notices();
+      backend.clock.now += 1000;
+      await submit(phone.device, [notice]);
+      await dropEdit(phone.device, notice);
     },
     sync: () => sync(phone.device),
     reconnect() {
@@ -62,7 +75,10 @@ export async function newPhone(backend, { skew = 0, items = new Map() } = {}) {
       return phone.sync();
     },
     names: () => typesOf(phone.device.state)?.map(({ name }) => name),
-    outbox: () => phone.device.state.outbox.map(({ name, status }) => `${name} ${status}`),
+    outbox: () =>
+      phone.device.state.outbox.map(
+        ({ kind, base, fields, status }) => `${(fields ?? base)?.name ?? kind} ${status}`,
+      ),
   };
   await phone.restart();
   return phone;

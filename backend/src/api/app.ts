@@ -5,13 +5,14 @@ import { routePath } from "hono/route";
 import type { Logger } from "pino";
 
 import type { Context } from "../services/context";
-import { ServiceError } from "../services/service-error";
+import { ServiceError, invalidRequest } from "../services/service-error";
 import type { Identify } from "../services/sessions";
-import { errorHandler, invalidRequest, errorReply } from "./errors";
+import { errorHandler, errorReply } from "./errors";
 import { type ApiEnv, type GuardOptions, createGuards } from "./guards";
 import { MAX_BODY_BYTES } from "./limits";
 import type { Api } from "./route-parts";
 import { addAccountRoutes } from "./routes/account";
+import { addBreakRoutes } from "./routes/breaks";
 import { addTypeRoutes } from "./routes/garbage-types";
 import { addHouseholdRoutes } from "./routes/households";
 import { addPublicRoutes } from "./routes/public";
@@ -68,6 +69,7 @@ function createApi(ctx: Context, options: AppOptions): Api {
   addAccountRoutes(api, ctx, guards, options.identify);
   addHouseholdRoutes(api, ctx, guards);
   addTypeRoutes(api, ctx, guards);
+  addBreakRoutes(api, ctx, guards);
   addReminderRoutes(api, ctx, guards, options.reminders);
   addVoiceRoutes(api, ctx, guards);
 

@@ -1,9 +1,7 @@
-import { fieldErrorsOf } from "@garbage/recurrence";
 import type { Context, ErrorHandler } from "hono";
 import { HTTPException } from "hono/http-exception";
 import type { ContentfulStatusCode } from "hono/utils/http-status";
 import type { Logger } from "pino";
-import type { ZodError } from "zod";
 
 import { ServiceError, type ServiceErrorCode } from "../services/service-error";
 import { MAX_BODY_BYTES } from "./limits";
@@ -28,12 +26,6 @@ const UNREADABLE: Record<number, { code: string; message: string }> = {
   413: { code: "too_large", message: `The body is larger than ${MAX_BODY_BYTES} bytes` },
   415: { code: "not_json", message: "Send the body with Content-Type: application/json" },
 };
-
-export function invalidRequest(error: ZodError): ServiceError {
-  const fields = fieldErrorsOf(error).slice(0, 20);
-  const causes = fields.map(({ path, code }) => `${path || "body"}: ${code}`);
-  return new ServiceError("invalid", { message: `Not valid (${causes.join(", ")})`, fields });
-}
 
 export function errorReply(c: Context, { code, message, details }: ServiceError): Response {
   if (details.retryAfterSeconds) c.header("Retry-After", String(details.retryAfterSeconds));

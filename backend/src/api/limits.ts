@@ -1,6 +1,10 @@
 import type { Rate } from "../services/rate-limiter";
 
-export const MAX_BODY_BYTES = 16 * 1024;
+/**
+ * The largest valid edit of a type is about 60 kB: 800 dates, 1,600 changed keys, and 2,200 code
+ * points of text at 12 bytes each when escaped.
+ */
+export const MAX_BODY_BYTES = 64 * 1024;
 
 export const RATES = {
   /** Per client address. */

@@ -1,6 +1,7 @@
 import { reminderSettingSchema } from "@garbage/protocol";
-import { garbageTypeSchema } from "@garbage/recurrence";
 import { z } from "@hono/zod-openapi";
+
+import { breakSettingSchema } from "../services/breaks";
 
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/, "invalid");
 export const idParams = z.object({ id: idSchema });
@@ -40,18 +41,10 @@ export const householdSchema = z
         joinedAt: instantSchema,
       }),
     ),
+    breakSetting: breakSettingSchema,
   })
   .meta({ id: "Household" });
 
-export const typeEditSchema = garbageTypeSchema.extend({
-  householdId: idSchema,
-  updatedAt: instantSchema,
-});
-
-export const storedTypeSchema = typeEditSchema
-  .extend({ id: idSchema, updatedBy: idSchema })
-  .meta({ id: "GarbageType" });
-
 export const storedReminderSchema = reminderSettingSchema
-  .extend({ deviceTokens: z.array(z.string()) })
+  .extend({ updatedAt: instantSchema, deviceTokens: z.array(z.string()) })
   .meta({ id: "ReminderSetting" });

@@ -6,6 +6,14 @@ type Flag = 0 | 1;
 
 export type Role = "owner" | "member";
 
+/** What every record that devices edit offline has. */
+export type VersionColumns = {
+  /** When each field was last written, as JSON. "*" stands for all that are not named. */
+  stamps: string;
+  /** Grows with every write. */
+  updated_at: Instant;
+};
+
 export type Tables = {
   users: { id: string; auth_subject: string; display_name: string; created_at: Instant };
   sessions: { token_hash: string; user_id: string; created_at: Instant };
@@ -24,13 +32,25 @@ export type Tables = {
     position: Generated<number>;
     id: string;
     household_id: string;
-    /** The type with its rules, as the JSON that the API returns. Null marks a tombstone. */
+    /** The type's fields, as JSON. Null marks a tombstone. */
     document: string | null;
-    updated_at: Instant;
+    updated_by: string | null;
+  } & VersionColumns;
+  household_breaks: { household_id: string; document: string } & VersionColumns;
+  /** A user's last edits of each record, so that one sent again gets the same answer. */
+  edit_receipts: {
+    position: Generated<number>;
+    user_id: string;
+    household_id: string | null;
+    record: string;
+    /** The edit's own stamp, and the one that it counted as. */
+    sent: Instant;
+    stamp: Instant;
+    digest: string;
+    /** The fields that the edit found, as JSON. */
+    previous: string | null;
   };
-  /** Future stamps and what they were clamped to, so that a resend is not clamped afresh. */
-  clamped_stamps: { type_id: string; user_id: string; sent: Instant; clamped: Instant };
-  reminder_settings: {
+  reminder_settings: VersionColumns & {
     user_id: string;
     enabled: Flag;
     time: string;

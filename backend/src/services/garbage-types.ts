@@ -1,136 +1,124 @@
-import { type GarbageTypeFields, LIMITS } from "@garbage/recurrence";
-import { CompiledQuery } from "kysely";
+import { mergeFields } from "@garbage/protocol";
+import {
+  type GarbageTypeFields,
+  type HouseholdBreaks,
+  LIMITS,
+  garbageTypeSchema,
+  withBreaks,
+} from "@garbage/recurrence";
+import type { Selectable } from "kysely";
 
+import type { Tables } from "../database/schema";
 import { requireMember } from "./access";
+import { readBreaks } from "./breaks";
 import { type Context, inTransaction, toIso } from "./context";
-import { ServiceError } from "./service-error";
+import { type Edit, type Outcome, applyEdit } from "./last-write-wins";
+import { ServiceError, invalidRequest } from "./service-error";
 
 export type GarbageType = GarbageTypeFields & {
   id: string;
   householdId: string;
   updatedAt: string;
-  updatedBy: string;
+  /** Null once that user has deleted their account. */
+  updatedBy: string | null;
 };
 
-/** `type` is what now stands, whichever write won: null if that is a delete. */
-export type WriteResult = { applied: boolean; type: GarbageType | null };
+type Row = Selectable<Tables["garbage_types"]>;
 
-const parse = (document: string | null): GarbageType | null => JSON.parse(document ?? "null");
+const fieldsOf = (row: Row): GarbageTypeFields | null => JSON.parse(row.document ?? "null");
 
-/** In creation order. For use cases that have already checked access. */
-export async function readTypes({ db }: Context, householdId: string): Promise<GarbageType[]> {
+function typeOf(row: Row): GarbageType | null {
+  const fields = fieldsOf(row);
+  const { id, household_id: householdId, updated_at, updated_by: updatedBy } = row;
+  return fields && { id, householdId, ...fields, updatedAt: toIso(updated_at), updatedBy };
+}
+
+function findRow({ db }: Context, id: string): Promise<Row | undefined> {
+  return db.selectFrom("garbage_types").selectAll().where("id", "=", id).executeTakeFirst();
+}
+
+async function readTypes({ db }: Context, householdId: string): Promise<GarbageType[]> {
   const rows = await db
     .selectFrom("garbage_types")
-    .select("document")
+    .selectAll()
     .where("household_id", "=", householdId)
     .where("document", "is not", null)
     .orderBy("position")
     .execute();
-  return rows.flatMap(({ document }) => parse(document) ?? []);
+  return rows.flatMap((row) => typeOf(row) ?? []);
 }
 
-const LIST_FOR_MEMBER = `
-  select (
-    select cast('[' || ifnull(group_concat(document), '') || ']' as blob) from (
-      select document from garbage_types
-      where household_id = memberships.household_id and document is not null order by position
-    )
-  ) as json
-  from memberships where user_id = ? and household_id = ?`;
-
-/**
- * `readTypes` for a member, as JSON bytes. Every open app asks for this each minute, so it is one
- * ready-made statement, and the stored documents pass through unparsed.
- */
-export async function listTypesAsJson(
-  { db }: Context,
+/** In creation order. */
+export async function listTypes(
+  ctx: Context,
   userId: string,
   householdId: string,
-): Promise<Uint8Array<ArrayBuffer>> {
-  const query = CompiledQuery.raw(LIST_FOR_MEMBER, [userId, householdId]);
-  const [list] = (await db.executeQuery<{ json: ArrayBuffer }>(query)).rows;
-  if (!list) throw new ServiceError("not_member");
-  return new Uint8Array(list.json);
+): Promise<GarbageType[]> {
+  await requireMember(ctx, userId, householdId);
+  return readTypes(ctx, householdId);
 }
 
-type Write = {
-  id: string;
-  householdId: string;
-  userId: string;
-  sentStamp: number;
-  fields: GarbageTypeFields | null;
-};
-
-/**
- * A stamp from the future counts as now. A resend after a lost reply gets the same answer as its
- * first arrival, or it would overwrite whatever was written in between.
- */
-async function effectiveStamp(
-  tx: Context,
-  { id, userId, sentStamp }: Write,
-  currentStamp = 0,
-): Promise<number> {
-  const earlier = await tx.db
-    .selectFrom("clamped_stamps")
-    .select("clamped")
-    .where("type_id", "=", id)
-    .where("user_id", "=", userId)
-    .where("sent", "=", sentStamp)
-    .executeTakeFirst();
-  return earlier?.clamped ?? Math.min(sentStamp, Math.max(tx.now(), currentStamp + 1));
+/** The types with the household's breaks, which is what dates come from. It checks no access. */
+export async function readSchedules(
+  ctx: Context,
+  householdId: string,
+): Promise<(GarbageType & HouseholdBreaks)[]> {
+  const { updatedAt: _, ...breaks } = await readBreaks(ctx, householdId);
+  return withBreaks(await readTypes(ctx, householdId), breaks);
 }
 
-/** Last write wins. A delete is a write without fields. */
-async function apply(tx: Context, write: Write): Promise<WriteResult> {
-  const { id, householdId, userId, sentStamp, fields } = write;
-  const current = await tx.db
-    .selectFrom("garbage_types")
-    .selectAll()
-    .where("id", "=", id)
-    .executeTakeFirst();
-  if (current && current.household_id !== householdId) throw new ServiceError("not_member");
-
-  const stamp = await effectiveStamp(tx, write, current?.updated_at);
-  const type = fields && { id, householdId, ...fields, updatedAt: toIso(stamp), updatedBy: userId };
-  const version = { document: type && JSON.stringify(type), updated_at: stamp };
-  if (current && stamp <= current.updated_at) {
-    const isResend = stamp === current.updated_at && version.document === current.document;
-    return { applied: isResend, type: parse(current.document) };
-  }
-
-  const isAdded = type !== null && !current?.document;
-  if (isAdded && (await readTypes(tx, householdId)).length >= LIMITS.typesPerHousehold) {
-    throw new ServiceError("type_limit");
-  }
-  await tx.db
-    .insertInto("garbage_types")
-    .values({ id, household_id: householdId, ...version })
-    .onConflict((conflict) => conflict.column("id").doUpdateSet(version))
-    .execute();
-  if (stamp !== sentStamp) {
-    await tx.db
-      .insertInto("clamped_stamps")
-      .values({ type_id: id, user_id: userId, sent: sentStamp, clamped: stamp })
-      .execute();
-  }
-  return { applied: true, type };
+function validated(fields: GarbageTypeFields): GarbageTypeFields {
+  const { data, error } = garbageTypeSchema.safeParse(fields);
+  if (error) throw invalidRequest(error);
+  // The merge leaves out a date list that is empty.
+  return mergeFields(data, data, []);
 }
 
-/** Saves the type, or deletes it when `fields` is null. */
+/** Saves the type, or deletes it. `type` is what now stands, whichever write won. */
 export function writeType(
   ctx: Context,
   userId: string,
-  edit: { id: string; updatedAt: string; householdId?: string },
-  fields: GarbageTypeFields | null,
-): Promise<WriteResult> {
+  {
+    id,
+    householdId: named,
+    ...edit
+  }: Edit<GarbageTypeFields | null> & { id: string; householdId?: string },
+): Promise<Outcome<GarbageTypeFields | null> & { type: GarbageType | null }> {
   return inTransaction(ctx, async (tx) => {
-    const { householdId } = await requireMember(tx, userId, edit.householdId);
-    return apply(tx, {
-      id: edit.id,
-      householdId,
+    const { householdId } = await requireMember(tx, userId, named);
+    const row = await findRow(tx, id);
+    if (row && row.household_id !== householdId) throw new ServiceError("not_member");
+    const current = row && { ...row, fields: fieldsOf(row) };
+
+    // A date list that a whole write leaves out stays as stored.
+    const { addedDates, skippedDates } = (!edit.changed && current?.fields) || {};
+    const fields = edit.fields && validated({ addedDates, skippedDates, ...edit.fields });
+
+    const outcome = await applyEdit(
+      tx,
       userId,
-      sentStamp: Date.parse(edit.updatedAt),
-      fields,
-    });
+      {
+        name: `type ${id}`,
+        householdId,
+        current,
+        async save(merged, version) {
+          const isAdded = merged && !current?.fields;
+          if (isAdded && (await readTypes(tx, householdId)).length >= LIMITS.typesPerHousehold) {
+            throw new ServiceError("type_limit");
+          }
+          // Two valid edits can merge into an invalid type, such as one with no rule and no date.
+          const document = merged && JSON.stringify(validated(merged));
+          const columns = { ...version, document, updated_by: userId };
+          await tx.db
+            .insertInto("garbage_types")
+            .values({ id, household_id: householdId, ...columns })
+            .onConflict((conflict) => conflict.column("id").doUpdateSet(columns))
+            .execute();
+        },
+      },
+      { ...edit, fields },
+    );
+    const standing = await findRow(tx, id);
+    return { ...outcome, type: standing ? typeOf(standing) : null };
   });
 }

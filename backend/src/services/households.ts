@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { Role } from "../database/schema";
 import { membershipOf, requireMember, requireOwner } from "./access";
+import { type BreakSetting, readBreaks } from "./breaks";
 import { type Context, inTransaction, toIso } from "./context";
 import { rescheduleReminder } from "./reminder-settings";
 import { ServiceError } from "./service-error";
@@ -14,10 +15,12 @@ export type Household = {
   timezone: string;
   createdAt: string;
   members: { userId: string; displayName: string; role: Role; joinedAt: string }[];
+  breakSetting: BreakSetting;
 };
 
 /** For use cases that have already checked access. */
-export async function readHousehold({ db }: Context, id: string): Promise<Household> {
+export async function readHousehold(ctx: Context, id: string): Promise<Household> {
+  const { db } = ctx;
   const { name, timezone, created_at } = await db
     .selectFrom("households")
     .selectAll()
@@ -37,7 +40,15 @@ export async function readHousehold({ db }: Context, id: string): Promise<Househ
   }));
   const owner = members.find(({ role }) => role === "owner");
   if (!owner) throw new Error(`Household ${id} has no owner`);
-  return { id, name, ownerId: owner.userId, timezone, createdAt: toIso(created_at), members };
+  return {
+    id,
+    name,
+    ownerId: owner.userId,
+    timezone,
+    createdAt: toIso(created_at),
+    members,
+    breakSetting: await readBreaks(ctx, id),
+  };
 }
 
 export async function addMember(

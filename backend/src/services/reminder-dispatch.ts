@@ -5,7 +5,7 @@ import { type Reminder, instantIn, reminderOn, todayIn } from "@garbage/recurren
 import type { Logger } from "pino";
 
 import { type Context, inTransaction } from "./context";
-import { readTypes } from "./garbage-types";
+import { readSchedules } from "./garbage-types";
 import { HOLIDAY_DATES } from "./holidays";
 import { type Recipient, deviceTokensOf, findRecipient, nextReminderAt } from "./reminder-settings";
 
@@ -79,7 +79,7 @@ export class ReminderDispatcher {
     const dueAt = instantIn(timezone, date, recipient.time).getTime();
     if (now < dueAt || now - dueAt > GRACE_MS || dueAt < recipient.timedAt) return;
 
-    const types = await readTypes(this.ctx, recipient.householdId);
+    const types = await readSchedules(this.ctx, recipient.householdId);
     const remindWhenEmpty = recipient.remindWhenEmpty === 1;
     const reminder = reminderOn(types, date, HOLIDAY_DATES, { remindWhenEmpty });
     if (!reminder || !(await this.claim(userId, date))) return;

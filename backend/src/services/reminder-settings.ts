@@ -1,10 +1,12 @@
 import { DEFAULT_REMINDER, type ReminderSetting } from "@garbage/protocol";
 import { instantIn, plusDays, todayIn } from "@garbage/recurrence";
 
+import type { VersionColumns } from "../database/schema";
 import { type Caller, requireSession } from "./callers";
-import { type Context, inTransaction } from "./context";
+import { type Context, inTransaction, toIso } from "./context";
+import { type Edit, NEVER_WRITTEN, type Outcome, applyEdit } from "./last-write-wins";
 
-export type StoredReminder = ReminderSetting & { deviceTokens: string[] };
+export type StoredReminder = ReminderSetting & { updatedAt: string; deviceTokens: string[] };
 
 /** Browsers that were cleared never sign out, so past this many the oldest token is dropped. */
 const MAX_DEVICES = 50;
@@ -26,16 +28,30 @@ export async function deviceTokensOf({ db }: Context, userId: string): Promise<s
   return devices.map(({ token }) => token);
 }
 
-export async function getReminder(ctx: Context, userId: string): Promise<StoredReminder> {
-  const row = await ctx.db
+async function readVersion(
+  { db }: Context,
+  userId: string,
+): Promise<VersionColumns & { fields: ReminderSetting }> {
+  const row = await db
     .selectFrom("reminder_settings")
     .selectAll()
     .where("user_id", "=", userId)
     .executeTakeFirst();
-  const setting = row
-    ? { enabled: row.enabled === 1, time: row.time, remindWhenEmpty: row.remind_when_empty === 1 }
-    : DEFAULT_REMINDER;
-  return { ...setting, deviceTokens: await deviceTokensOf(ctx, userId) };
+  if (!row) return { ...NEVER_WRITTEN, fields: DEFAULT_REMINDER };
+  const { enabled, time, remind_when_empty } = row;
+  return {
+    ...row,
+    fields: { enabled: enabled === 1, time, remindWhenEmpty: remind_when_empty === 1 },
+  };
+}
+
+export async function getReminder(ctx: Context, userId: string): Promise<StoredReminder> {
+  const { fields, updated_at } = await readVersion(ctx, userId);
+  return {
+    ...fields,
+    updatedAt: toIso(updated_at),
+    deviceTokens: await deviceTokensOf(ctx, userId),
+  };
 }
 
 export type Recipient = {
@@ -95,25 +111,38 @@ async function addDevice(
 export function saveReminder(
   ctx: Context,
   caller: Caller,
-  { enabled, time, remindWhenEmpty }: ReminderSetting,
+  edit: Edit<ReminderSetting>,
   deviceToken: string | null | undefined,
-): Promise<StoredReminder> {
+): Promise<Outcome<ReminderSetting> & StoredReminder> {
+  const { userId } = caller;
   return inTransaction(ctx, async (tx) => {
     await requireSession(tx, caller);
-    const before = await getReminder(tx, caller.userId);
-    const columns = {
-      enabled: enabled ? 1 : 0,
-      time,
-      remind_when_empty: remindWhenEmpty ? 1 : 0,
-    } as const;
-    await tx.db
-      .insertInto("reminder_settings")
-      .values({ user_id: caller.userId, timed_at: tx.now(), ...columns })
-      .onConflict((conflict) => conflict.column("user_id").doUpdateSet(columns))
-      .execute();
-    if (before.enabled !== enabled || before.time !== time)
-      await rescheduleReminder(tx, caller.userId);
+    const current = await readVersion(tx, userId);
+    async function save(
+      { enabled, time, remindWhenEmpty }: ReminderSetting,
+      version: VersionColumns,
+    ): Promise<void> {
+      const columns = {
+        ...version,
+        enabled: enabled ? 1 : 0,
+        time,
+        remind_when_empty: remindWhenEmpty ? 1 : 0,
+      } as const;
+      await tx.db
+        .insertInto("reminder_settings")
+        .values({ user_id: userId, timed_at: tx.now(), ...columns })
+        .onConflict((conflict) => conflict.column("user_id").doUpdateSet(columns))
+        .execute();
+      if (current.fields.enabled !== enabled || current.fields.time !== time)
+        await rescheduleReminder(tx, userId);
+    }
+    const outcome = await applyEdit(
+      tx,
+      userId,
+      { name: "reminder", householdId: null, current, save },
+      edit,
+    );
     if (deviceToken) await addDevice(tx, caller, deviceToken);
-    return getReminder(tx, caller.userId);
+    return { ...outcome, ...(await getReminder(tx, userId)) };
   });
 }

@@ -1,4 +1,5 @@
-import { type FieldError, LIMITS } from "@garbage/recurrence";
+import { type FieldError, LIMITS, fieldErrorsOf } from "@garbage/recurrence";
+import type { ZodError } from "zod";
 
 const MESSAGES = {
   unauthenticated: "The bearer token is missing, wrong or revoked",
@@ -26,4 +27,10 @@ export class ServiceError extends Error {
   ) {
     super(details.message ?? MESSAGES[code]);
   }
+}
+
+export function invalidRequest(error: ZodError): ServiceError {
+  const fields = fieldErrorsOf(error).slice(0, 20);
+  const causes = fields.map(({ path, code }) => `${path || "body"}: ${code}`);
+  return new ServiceError("invalid", { message: `Not valid (${causes.join(", ")})`, fields });
 }

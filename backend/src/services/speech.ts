@@ -1,7 +1,7 @@
 import { dueOn, plusDays, todayIn } from "@garbage/recurrence";
 
 import type { Context } from "./context";
-import { readTypes } from "./garbage-types";
+import { readSchedules } from "./garbage-types";
 import { HOLIDAY_DATES } from "./holidays";
 
 type Day = "today" | "tomorrow";
@@ -70,7 +70,7 @@ export async function answerQuery(
 
   const today = todayIn(household.timezone, new Date(ctx.now()));
   const date = day === "today" ? today : plusDays(today, 1);
-  const names = dueOn(await readTypes(ctx, household.id), date, HOLIDAY_DATES).map(
+  const names = dueOn(await readSchedules(ctx, household.id), date, HOLIDAY_DATES).map(
     ({ name }) => name,
   );
   return names.length > 0 ? say.due(day, names) : say.nothing(day);

@@ -1,21 +1,21 @@
-import type { Messages } from "@/lib/messages/en";
-import type { GarbageType } from "@/lib/storage/records";
-import { device } from "@/lib/store/store";
-import { deleteType } from "@/lib/sync/edits";
+import type { GarbageTypeFields } from "@garbage/recurrence";
 
+import type { Messages } from "@/lib/messages/en";
+
+import { saveChanges } from "./save-changes";
 import { showDialog } from "./ui/overlays/dialog";
 
-/** Asks, then deletes. Resolves to whether the user agreed. */
+/** Asks, then deletes the type that the user sees as `base`. Resolves to whether they agreed. */
 export async function confirmAndDelete(
-  type: Pick<GarbageType, "id" | "name">,
+  id: string,
+  base: GarbageTypeFields,
   t: Messages,
 ): Promise<boolean> {
   const agreed = await showDialog({
-    title: t.schedules.deleteTitle(type.name),
+    title: t.schedules.deleteTitle(base.name),
     body: t.schedules.deleteBody,
     action: t.common.delete,
     cancel: t.common.cancel,
   });
-  if (agreed) await deleteType(device, type);
-  return agreed;
+  return agreed && saveChanges([{ kind: "type", id, base, fields: null }], t);
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { useMessages } from "@/lib/messages";
 import { useDevice } from "@/lib/store/store";
-import { refresh, useSyncFailed } from "@/lib/sync/refresh";
+import { refresh } from "@/lib/sync/refresh";
 
 import { ActionButton } from "./ui/action-button";
 import { Loading, Placeholder } from "./ui/placeholder";
@@ -10,9 +10,8 @@ import { Loading, Placeholder } from "./ui/placeholder";
 /** For a device that has nothing stored yet. It must never pass for an empty schedule. */
 export function NotLoaded(): ReactNode {
   const t = useMessages();
-  const offline = useDevice((state) => state.offline);
-  const failed = useSyncFailed();
-  if (!offline && !failed) return <Loading />;
+  const failed = useDevice((state) => state.offline || state.stale);
+  if (!failed) return <Loading />;
   return (
     <Placeholder title={t.sync.notLoaded} help={t.sync.notLoadedHelp}>
       <ActionButton kind="secondary" label={t.common.retry} onPress={refresh} />

@@ -1,52 +1,56 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useMessages } from "@/lib/messages";
-import { refusalText } from "@/lib/messages/wording";
 import { editKey } from "@/lib/storage/keys";
-import type { Edit } from "@/lib/storage/records";
-import { isQueued } from "@/lib/store/selectors";
+import { countRecords, isQueued, unreadableTypesOf } from "@/lib/store/selectors";
 import { device, useDevice } from "@/lib/store/store";
 import { dismissRemoval } from "@/lib/sync/adopt";
-import { dropEdit } from "@/lib/sync/outbox";
 
+import { EditNotice } from "./edit-notice";
 import { Notice } from "./ui/notice";
 import { useAction } from "./use-action";
 
-function SetAsideEdit({ edit }: { edit: Edit }): ReactNode {
-  const t = useMessages();
-  const [drop] = useAction(() => dropEdit(device, edit));
-  const ok = { label: t.common.ok, onPress: drop };
-  if (edit.status === "lost") return <Notice text={t.sync.lost(edit.name)} actions={[ok]} />;
-
-  const draftActions = [
-    { label: t.common.discard, onPress: drop },
-    { label: t.sync.editDraft, onPress: () => router.navigate(`/schedule/${edit.typeId}`) },
-  ];
-  const text = [t.sync.refused(edit.name), refusalText(edit.refusalCode, t)]
-    .filter(Boolean)
-    .join(" ");
-  return <Notice kind="error" text={text} actions={edit.fields ? draftActions : [ok]} />;
+function ConnectionNotice(): ReactNode {
+  const { sync: t } = useMessages();
+  const offline = useDevice((state) => state.offline);
+  const stale = useDevice((state) => state.stale);
+  const queued = useDevice(({ outbox }) => countRecords(outbox.filter(isQueued)));
+  if (offline) return <Notice text={queued > 0 ? t.offlineWithEdits(queued) : t.offline} />;
+  return stale && <Notice text={t.stale} />;
 }
 
-/** What the user needs to know about syncing: being offline or removed, and edits that did not stand. */
-export function SyncNotices(): ReactNode {
-  const t = useMessages();
-  const offline = useDevice((state) => state.offline);
-  const outbox = useDevice((state) => state.outbox);
+function RemovalNotice(): ReactNode {
+  const { sync: t, common } = useMessages();
   const removal = useDevice((state) => state.removal);
   const [dismiss] = useAction(() => dismissRemoval(device));
-  const queued = outbox.filter(isQueued).length;
+  if (!removal) return null;
+  const { householdName, unsentEdits } = removal;
+  return (
+    <Notice
+      text={`${t.removed(householdName)} ${unsentEdits > 0 ? t.removedEdits(unsentEdits) : ""}`.trim()}
+      actions={[{ label: common.ok, onPress: dismiss }]}
+    />
+  );
+}
+
+/** Without it, a day on which only such a type is due would pass for an empty one. */
+function UnreadableNotice(): ReactNode {
+  const t = useMessages();
+  const names = useDevice(unreadableTypesOf).map(({ name }) => name);
+  return (
+    names.length > 0 && <Notice text={t.sync.unreadable(names.join(t.common.listSeparator))} />
+  );
+}
+
+/** What the user needs to know about syncing: what may be missing or old, and edits that met others. */
+export function SyncNotices(): ReactNode {
+  const outbox = useDevice((state) => state.outbox);
   return (
     <>
-      {offline && <Notice text={queued > 0 ? t.sync.offlineWithEdits(queued) : t.sync.offline} />}
-      {removal && (
-        <Notice
-          text={`${t.sync.removed(removal.householdName)} ${removal.unsentEdits > 0 ? t.sync.removedEdits(removal.unsentEdits) : ""}`.trim()}
-          actions={[{ label: t.common.ok, onPress: dismiss }]}
-        />
-      )}
-      {outbox.map((edit) => !isQueued(edit) && <SetAsideEdit key={editKey(edit)} edit={edit} />)}
+      <ConnectionNotice />
+      <RemovalNotice />
+      <UnreadableNotice />
+      {outbox.map((edit) => !isQueued(edit) && <EditNotice key={editKey(edit)} edit={edit} />)}
     </>
   );
 }

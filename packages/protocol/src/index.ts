@@ -1,5 +1,7 @@
 export { NAME_LIMITS, accountKeySchema, displayNameSchema, householdNameSchema } from "./account";
+export { NO_BREAKS } from "./breaks";
 export { tidyCode } from "./code";
+export { type FieldKey, changedKeys, mergeFields } from "./fields";
 export {
   DEFAULT_REMINDER,
   LOCAL_TOKEN_PREFIX,

@@ -1,3 +1,4 @@
+import { plusDays } from "@garbage/recurrence";
 import { expect, test } from "vitest";
 
 import { START } from "../../../test/backend";
@@ -109,4 +110,78 @@ test("a wrong field is named, and nothing is stored", async () => {
     { path: "updatedAt", code: "invalid" },
   ]);
   expect(await owner.types()).toEqual([]);
+});
+
+test("an edit that names what it changed writes only that, and can ask what it found", async () => {
+  const { owner, member } = await family();
+  await owner.put({ note: "Rinse", updatedAt: at(-9) }, "t");
+  await owner.put({ rules: weekly(2), changed: ["rules"], updatedAt: at(-1) }, "t");
+  const { body } = await member.put(
+    { name: "Tins", changed: ["name", "note"], updatedAt: at(-5) },
+    "t?previous=true",
+  );
+  expect(body).toMatchObject({
+    applied: true,
+    type: { name: "Tins", rules: weekly(2) },
+    previous: { name: "Burnable", note: "Rinse" },
+  });
+  expect(body.type.note).toBeUndefined();
+  const older = await member.put(
+    { name: "Late", changed: ["name", "rules"], updatedAt: at(-2) },
+    "t",
+  );
+  expect(older.body).toEqual({ applied: false, type: body.type });
+  expect((await member.put({ changed: ["icon"] }, "t")).body.fields).toEqual([
+    { path: "changed.0", code: "invalid" },
+  ]);
+});
+
+test("a date list that is left out stays, and an empty one clears it", async () => {
+  const { owner } = await family();
+  const lists = { addedDates: ["2027-02-02"], skippedDates: ["2027-02-01"] };
+  await owner.put({ ...lists, updatedAt: at(-9) }, "t");
+  expect((await owner.put({ rules: [], updatedAt: at(-8) }, "t")).body.type).toMatchObject(lists);
+  expect((await owner.put({ addedDates: lists.skippedDates, updatedAt: at(-7) }, "t")).status).toBe(
+    422,
+  );
+  const { type } = (await owner.put({ addedDates: [], updatedAt: at(-6) }, "t")).body;
+  expect([type.addedDates, type.skippedDates]).toEqual([undefined, lists.skippedDates]);
+});
+
+test("two edits that would leave a type with no rule and no date are not merged", async () => {
+  const { owner, member } = await family();
+  const addedDates = ["2027-02-02"];
+  await owner.put({ addedDates, updatedAt: at(-9) }, "t");
+  await owner.put({ addedDates, rules: [], changed: ["rules"], updatedAt: at(-8) }, "t");
+  expect((await member.put({ changed: addedDates }, "t")).status).toBe(422);
+  expect(await owner.types()).toMatchObject([{ addedDates }]);
+});
+
+test("the largest valid edit fits the body limit, and a date's stamp outlives many others", async () => {
+  const { owner, member } = await family();
+  const days = (year) => Array.from({ length: 400 }, (_, day) => plusDays(`${year}-01-01`, day));
+  const family4 = "👨‍👩‍👧‍👦\u{E0061}\u{E0062}\u{E0063}";
+  const text = { name: family4.repeat(20), note: family4.repeat(200) };
+  await owner.put({ updatedAt: at(-99) }, "t");
+  let before = [];
+  for (const [turn, year] of [2030, 2040, 2050].entries()) {
+    const [addedDates, skippedDates] = [days(year), days(year + 2)];
+    const changed = [...before, ...addedDates, ...skippedDates, "name", "note"];
+    const edit = {
+      ...(await owner.types())[0],
+      ...text,
+      addedDates,
+      skippedDates,
+      changed,
+      updatedAt: at(turn - 50),
+    };
+    const escaped = JSON.stringify(edit).replace(
+      /[^ -~]/g,
+      (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, "0")}`,
+    );
+    expect((await owner.call("PUT", "/types/t", escaped)).body.applied).toBe(true);
+    before = [...addedDates, ...skippedDates];
+  }
+  const late = { skippedDates: ["2030-01-01"], changed: ["2030-01-01"], updatedAt: at(-60) };
+  expect((await member.put(late, "t")).body.applied).toBe(false);
 });

@@ -1,14 +1,28 @@
+import { garbageTypeFieldsSchema } from "@garbage/recurrence";
 import { createRoute, z } from "@hono/zod-openapi";
-import type { TypedResponse } from "hono";
 
 import type { Context } from "../../services/context";
-import { type GarbageType, listTypesAsJson, writeType } from "../../services/garbage-types";
+import { listTypes, writeType } from "../../services/garbage-types";
+import { changedSchema, editQuery, editReply } from "../edit-parts";
 import type { Guards } from "../guards";
 import { type Api, body, replies } from "../route-parts";
-import { idParams, instantSchema, storedTypeSchema, typeEditSchema } from "../schemas";
+import { idParams, idSchema, instantSchema } from "../schemas";
+
+const stampedTypeSchema = garbageTypeFieldsSchema.extend({
+  householdId: idSchema,
+  updatedAt: instantSchema,
+});
+
+const storedTypeSchema = stampedTypeSchema
+  .extend({ id: idSchema, updatedBy: idSchema.nullable() })
+  .meta({ id: "GarbageType" });
 
 const writeResultSchema = z
-  .object({ applied: z.boolean(), type: z.union([storedTypeSchema, z.null()]) })
+  .object({
+    applied: z.boolean(),
+    type: z.union([storedTypeSchema, z.null()]),
+    previous: garbageTypeFieldsSchema.nullish(),
+  })
   .meta({ id: "WriteResult" });
 
 export function addTypeRoutes(api: Api, ctx: Context, { signedIn }: Guards): void {
@@ -21,11 +35,7 @@ export function addTypeRoutes(api: Api, ctx: Context, { signedIn }: Guards): voi
       request: { params: idParams },
       responses: replies(z.array(storedTypeSchema)),
     }),
-    async (c) => {
-      const json = await listTypesAsJson(ctx, c.get("caller").userId, c.req.valid("param").id);
-      const reply: Response = c.body(json, 200, { "Content-Type": "application/json" });
-      return reply as Response & TypedResponse<GarbageType[], 200, "json">;
-    },
+    async (c) => c.json(await listTypes(ctx, c.get("caller").userId, c.req.valid("param").id), 200),
   );
 
   api.openapi(
@@ -33,14 +43,19 @@ export function addTypeRoutes(api: Api, ctx: Context, { signedIn }: Guards): voi
       ...signedIn,
       method: "put",
       path: "/types/{id}",
-      summary: "Create or replace a garbage type. The newer updatedAt wins",
-      request: { params: idParams, body: body(typeEditSchema) },
+      summary: "Create or edit a garbage type. The newer updatedAt wins",
+      request: {
+        params: idParams,
+        query: editQuery,
+        body: body(stampedTypeSchema.extend({ changed: changedSchema(garbageTypeFieldsSchema) })),
+      },
       responses: replies(writeResultSchema),
     }),
     async (c) => {
-      const { householdId, updatedAt, ...fields } = c.req.valid("json");
-      const edit = { ...c.req.valid("param"), householdId, updatedAt };
-      return c.json(await writeType(ctx, c.get("caller").userId, edit, fields), 200);
+      const { householdId, updatedAt, changed, ...fields } = c.req.valid("json");
+      const edit = { ...c.req.valid("param"), householdId, updatedAt, changed, fields };
+      const result = await writeType(ctx, c.get("caller").userId, edit);
+      return c.json(editReply(result, c.req.valid("query")), 200);
     },
   );
 
@@ -50,12 +65,13 @@ export function addTypeRoutes(api: Api, ctx: Context, { signedIn }: Guards): voi
       method: "delete",
       path: "/types/{id}",
       summary: "Delete a garbage type. The newer updatedAt wins",
-      request: { params: idParams, query: z.object({ updatedAt: instantSchema }) },
+      request: { params: idParams, query: editQuery.extend({ updatedAt: instantSchema }) },
       responses: replies(writeResultSchema),
     }),
     async (c) => {
-      const edit = { ...c.req.valid("param"), ...c.req.valid("query") };
-      return c.json(await writeType(ctx, c.get("caller").userId, edit, null), 200);
+      const query = c.req.valid("query");
+      const edit = { ...c.req.valid("param"), updatedAt: query.updatedAt, fields: null };
+      return c.json(editReply(await writeType(ctx, c.get("caller").userId, edit), query), 200);
     },
   );
 }

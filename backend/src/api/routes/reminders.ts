@@ -5,10 +5,11 @@ import { streamSSE } from "hono/streaming";
 import type { Context } from "../../services/context";
 import type { ReminderDispatcher } from "../../services/reminder-dispatch";
 import { saveReminder } from "../../services/reminder-settings";
+import { changedSchema, editQuery, editReply } from "../edit-parts";
 import type { Guards } from "../guards";
 import type { ReminderStreams } from "../reminder-streams";
 import { type Api, body, replies } from "../route-parts";
-import { opaqueSchema, storedReminderSchema } from "../schemas";
+import { instantSchema, opaqueSchema, storedReminderSchema } from "../schemas";
 
 export type ReminderDelivery = { streams: ReminderStreams; dispatcher: ReminderDispatcher };
 
@@ -25,13 +26,31 @@ export function addReminderRoutes(
       path: "/me/reminder",
       summary: "Save the reminder setting, and add this device's token to the user's others",
       request: {
-        body: body(reminderSettingSchema.extend({ deviceToken: opaqueSchema.nullish() })),
+        query: editQuery,
+        body: body(
+          reminderSettingSchema.extend({
+            updatedAt: instantSchema.optional(),
+            changed: changedSchema(reminderSettingSchema),
+            deviceToken: opaqueSchema.nullish(),
+          }),
+        ),
       },
-      responses: replies(storedReminderSchema),
+      responses: replies(
+        storedReminderSchema.extend({
+          applied: z.boolean(),
+          previous: reminderSettingSchema.optional(),
+        }),
+      ),
     }),
     async (c) => {
-      const { deviceToken, ...setting } = c.req.valid("json");
-      return c.json(await saveReminder(ctx, c.get("caller"), setting, deviceToken), 200);
+      const { deviceToken, updatedAt, changed, ...fields } = c.req.valid("json");
+      const result = await saveReminder(
+        ctx,
+        c.get("caller"),
+        { fields, updatedAt, changed },
+        deviceToken,
+      );
+      return c.json(editReply(result, c.req.valid("query")), 200);
     },
   );
 

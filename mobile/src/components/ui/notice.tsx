@@ -8,12 +8,14 @@ import { useAnnouncement } from "./use-announcement";
 
 type Props = {
   text: string;
+  /** Lines that the text introduces. */
+  details?: string[];
   kind?: "caution" | "error";
   actions?: { label: string; onPress: () => void }[];
 };
 
 /** A message that stays for as long as it is true, or until it is acted on. */
-export function Notice({ text, kind = "caution", actions = [] }: Props): ReactNode {
+export function Notice({ text, details = [], kind = "caution", actions = [] }: Props): ReactNode {
   const palette = usePalette();
   useAnnouncement(text);
   return (
@@ -26,6 +28,7 @@ export function Notice({ text, kind = "caution", actions = [] }: Props): ReactNo
     >
       <AppText size="small" style={styles.text}>
         {text}
+        {details.length > 0 && <AppText size="label">{`\n${details.join("\n")}`}</AppText>}
       </AppText>
       {actions.length > 0 && (
         <View style={styles.actions}>

@@ -8,7 +8,8 @@ import { AppText, toneOfDay } from "@/components/ui/app-text";
 import { usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 import { holidayName } from "@/lib/messages/wording";
-import type { GarbageType, Holiday } from "@/lib/storage/records";
+import type { Holiday } from "@/lib/storage/records";
+import type { GarbageType } from "@/lib/storage/schedule-records";
 
 import { DOT_GAP, layOutDots } from "./dot-layout";
 import { HolidayCorner } from "./holiday-corner";

@@ -17,7 +17,7 @@ import { agendaOn } from "@/lib/dates/day-agenda";
 import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
 import { holidayName } from "@/lib/messages/wording";
-import type { GarbageType } from "@/lib/storage/records";
+import type { GarbageType } from "@/lib/storage/schedule-records";
 import { useTypes } from "@/lib/store/store";
 
 function TypeEntry({ type, isSkipped }: { type: GarbageType; isSkipped: boolean }): ReactNode {

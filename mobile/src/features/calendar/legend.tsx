@@ -6,7 +6,7 @@ import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { HAIRLINE, RADIUS, SPACE, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
-import type { GarbageType } from "@/lib/storage/records";
+import type { GarbageType } from "@/lib/storage/schedule-records";
 
 import { HolidayCorner } from "./holiday-corner";
 

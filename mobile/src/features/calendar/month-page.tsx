@@ -10,8 +10,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { HAIRLINE, usePalette } from "@/components/ui/theme";
-import type { GarbageType } from "@/lib/storage/records";
-import type { HolidayBook } from "@/lib/store/selectors";
+import type { HolidayBook } from "@/lib/dates/holiday-book";
+import type { GarbageType } from "@/lib/storage/schedule-records";
 
 import { type CellSize, DayCell } from "./day-cell";
 

@@ -13,13 +13,13 @@ import { useMessages } from "@/lib/messages";
 
 import { CloseButton } from "./close-button";
 import { ColorPicker } from "./color-picker";
-import { type Draft, blankRule } from "./draft";
+import { blankRule } from "./draft";
 import { PreviewBar } from "./preview-bar";
 import { RuleCard } from "./rule-card";
-import { useEditor } from "./use-editor";
+import { type Opened, useEditor } from "./use-editor";
 import { useFieldScroll } from "./use-field-scroll";
 
-export function EditorForm({ typeId, initial }: { typeId?: string; initial: Draft }): ReactNode {
+export function EditorForm({ opened }: { opened: Opened }): ReactNode {
   const [t, today] = [useMessages(), useToday()];
   const { scrollRef, formRef, place, scrollTo } = useFieldScroll();
   const nameRef = useRef<TextInput>(null);
@@ -28,7 +28,7 @@ export function EditorForm({ typeId, initial }: { typeId?: string; initial: Draf
     scrollTo(path.split(".").slice(0, 2).join("."));
     if (path === "name") nameRef.current?.focus();
   }
-  const { draft, change, errorAt, save, isSaving, remove } = useEditor(typeId, initial, moveTo);
+  const { draft, change, errorAt, save, isSaving, remove } = useEditor(opened, moveTo);
   const { rules } = draft;
 
   function textError(path: string, limit: number): string | undefined {
@@ -43,7 +43,7 @@ export function EditorForm({ typeId, initial }: { typeId?: string; initial: Draf
 
   return (
     <Page
-      title={typeId ? t.editor.editTitle : t.editor.newTitle}
+      title={opened.typeId ? t.editor.editTitle : t.editor.newTitle}
       leading={<CloseButton />}
       trailing={
         <ActionButton label={t.common.save} busy={isSaving} onPress={save} style={styles.save} />
@@ -114,9 +114,7 @@ export function EditorForm({ typeId, initial }: { typeId?: string; initial: Draf
             onChangeText={(note) => change({ note })}
           />
         </View>
-        {typeId !== undefined && (
-          <ActionButton kind="danger" label={t.editor.deleteType} onPress={remove} />
-        )}
+        {opened.base && <ActionButton kind="danger" label={t.editor.deleteType} onPress={remove} />}
       </View>
     </Page>
   );

@@ -7,23 +7,25 @@ import { ActionButton } from "@/components/ui/action-button";
 import { Page } from "@/components/ui/page";
 import { Placeholder } from "@/components/ui/placeholder";
 import { useMessages } from "@/lib/messages";
-import { refusedEditOf } from "@/lib/store/selectors";
+import { fieldsOfType } from "@/lib/storage/schedule-records";
+import { refusedEditOf, unreadableTypesOf } from "@/lib/store/selectors";
 import { useDevice, useTypes } from "@/lib/store/store";
 
 import { CloseButton } from "./close-button";
-import { type Draft, blankDraft, draftOf } from "./draft";
+import { blankDraft, draftOf } from "./draft";
 import { EditorForm } from "./editor-form";
+import type { Opened } from "./use-editor";
 
-type Props = { typeId?: string; draft: Draft | undefined; whyNot: string; isLoaded: boolean };
+type Props = { title: string; wanted: Opened | undefined; whyNot: string; isLoaded: boolean };
 
 /** Once the form has opened it stays, whatever a refresh then does to the household's types. */
-function Editor({ typeId, draft, whyNot, isLoaded }: Props): ReactNode {
+function Editor({ title, wanted, whyNot, isLoaded }: Props): ReactNode {
   const t = useMessages();
-  const [opened, setOpened] = useState(draft);
-  if (draft && !opened) setOpened(draft);
-  if (opened) return <EditorForm typeId={typeId} initial={opened} />;
+  const [opened, setOpened] = useState(wanted);
+  if (wanted && !opened) setOpened(wanted);
+  if (opened) return <EditorForm opened={opened} />;
   return (
-    <Page title={typeId ? t.editor.editTitle : t.editor.newTitle} leading={<CloseButton />}>
+    <Page title={title} leading={<CloseButton />}>
       {isLoaded ? (
         <Placeholder title={whyNot}>
           <ActionButton label={t.editor.toList} onPress={() => router.dismissTo("/schedules")} />
@@ -38,7 +40,14 @@ function Editor({ typeId, draft, whyNot, isLoaded }: Props): ReactNode {
 export function NewTypeScreen(): ReactNode {
   const [t, types] = [useMessages(), useTypes()];
   const draft = types && types.length < LIMITS.typesPerHousehold ? blankDraft(types) : undefined;
-  return <Editor draft={draft} whyNot={t.failure.byCode.type_limit} isLoaded={types !== null} />;
+  return (
+    <Editor
+      title={t.editor.newTitle}
+      wanted={draft && { base: null, draft }}
+      whyNot={t.failure.byCode.type_limit}
+      isLoaded={types !== null}
+    />
+  );
 }
 
 /** An edit of this type that the server refused opens in the type's place. */
@@ -46,13 +55,16 @@ export function EditTypeScreen(): ReactNode {
   const [t, types] = [useMessages(), useTypes()];
   const { id } = useLocalSearchParams<{ id: string }>();
   const refused = useDevice((state) => refusedEditOf(state, id));
-  const fields = refused?.fields ?? types?.find((type) => type.id === id);
+  const isUnreadable = useDevice(unreadableTypesOf).some((type) => type.id === id);
+  const type = types?.find((other) => other.id === id);
+  const shown = type ? fieldsOfType(type) : null;
+  const { base, fields } = refused?.fields ? refused : { base: shown, fields: shown };
   return (
     <Editor
       key={id}
-      typeId={id}
-      draft={fields && draftOf(fields)}
-      whyNot={t.editor.gone}
+      title={t.editor.editTitle}
+      wanted={fields && !isUnreadable ? { typeId: id, base, draft: draftOf(fields) } : undefined}
+      whyNot={isUnreadable ? t.failure.byCode.update_required : t.editor.gone}
       isLoaded={types !== null}
     />
   );

@@ -8,8 +8,8 @@ import {
   yearOf,
 } from "@garbage/recurrence";
 
+import type { HolidayBook } from "@/lib/dates/holiday-book";
 import type { Holiday } from "@/lib/storage/records";
-import type { HolidayBook } from "@/lib/store/selectors";
 
 import { type RuleDraft, ruleInputOf } from "./draft";
 

@@ -1,6 +1,7 @@
 import {
   type FieldError,
   type FieldErrorCode,
+  type GarbageTypeFields,
   fieldErrorsOf,
   garbageTypeSchema,
 } from "@garbage/recurrence";
@@ -8,6 +9,7 @@ import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { confirmAndDelete } from "@/components/delete-type";
+import { saveChanges } from "@/components/save-changes";
 import { showToast } from "@/components/ui/overlays/toast";
 import { useAction } from "@/components/use-action";
 import { isApiError } from "@/lib/api/request";
@@ -16,7 +18,7 @@ import { refusalText } from "@/lib/messages/wording";
 import { randomId } from "@/lib/platform/random-id";
 import { refusedEditOf } from "@/lib/store/selectors";
 import { device } from "@/lib/store/store";
-import { saveType } from "@/lib/sync/edits";
+import { dropEdit } from "@/lib/sync/outbox";
 
 import { type Draft, inputOf } from "./draft";
 import { useLeaveGuard } from "./use-leave-guard";
@@ -34,10 +36,16 @@ type Editor = {
 /** Wrong as soon as it is entered. Anything else may only be unfinished, and waits for Save. */
 const SHOWN_AT_ONCE: FieldErrorCode[] = ["too_long", "line_break", "unprintable", "anchor_weekday"];
 
-/** `opened` is the draft that the form opened with. `typeId` is absent for a new type. */
+export type Opened = {
+  /** Absent for a new type. */
+  typeId?: string;
+  /** The version that the edit starts from. Null if the type does not exist yet. */
+  base: GarbageTypeFields | null;
+  draft: Draft;
+};
+
 export function useEditor(
-  typeId: string | undefined,
-  opened: Draft,
+  { typeId, base, draft: opened }: Opened,
   onInvalid: (first: FieldError) => void,
 ): Editor {
   const t = useMessages();
@@ -47,7 +55,13 @@ export function useEditor(
   const id = useRef(typeId);
   const isChanged = JSON.stringify(inputOf(draft)) !== JSON.stringify(inputOf(opened));
   const [isDone, setDone] = useState(false);
-  const leave = (): void => setDone(true);
+
+  /** The form has taken the place of a refused draft, if there was one. */
+  async function finish(): Promise<void> {
+    const refused = typeId && refusedEditOf(device.state, typeId);
+    if (refused) await dropEdit(device, refused);
+    setDone(true);
+  }
 
   const result = garbageTypeSchema.safeParse(inputOf(draft));
   const errors = fieldErrorsOf(result.error);
@@ -59,21 +73,16 @@ export function useEditor(
     const first = errors.find(({ path }) => path !== "note") ?? errors[0];
     if (first) onInvalid(first);
     if (!result.success) return;
-    // Writing an untouched form back would undo what another member has done since it opened.
-    if (typeId && !isChanged && !refusedEditOf(device.state, typeId)) return leave();
     id.current = id.current ?? (await randomId());
-    await saveType(device, id.current, result.data).then(
-      (delivery) => {
-        if (delivery === "queued") showToast(t.sync.queued);
-        leave();
-      },
+    await saveChanges([{ kind: "type", id: id.current, base, fields: result.data }], t).then(
+      (saved) => (saved ? finish() : undefined),
       (error: unknown) =>
         showToast((isApiError(error) && refusalText(error.code, t)) || t.editor.saveFailed),
     );
   });
 
   const [remove] = useAction(async () => {
-    if (typeId && (await confirmAndDelete({ id: typeId, name: opened.name }, t))) leave();
+    if (typeId && base && (await confirmAndDelete(typeId, base, t))) await finish();
   });
 
   useLeaveGuard({ isChanged, isSaving, isDone });

@@ -14,7 +14,7 @@ import { SPACE, usePalette } from "@/components/ui/theme";
 import { useAction } from "@/components/use-action";
 import { useMessages } from "@/lib/messages";
 import { nearDay, shortDate } from "@/lib/messages/wording";
-import type { GarbageType } from "@/lib/storage/records";
+import { type GarbageType, fieldsOfType } from "@/lib/storage/schedule-records";
 
 type Props = { type: GarbageType; today: IsoDate; holidays: Holidays };
 
@@ -22,7 +22,7 @@ export function ScheduleRow({ type, today, holidays }: Props): ReactNode {
   const [t, palette] = [useMessages(), usePalette()];
   const swipeable = useRef<SwipeableMethods>(null);
   const [remove] = useAction(() =>
-    confirmAndDelete(type, t).finally(() => swipeable.current?.close()),
+    confirmAndDelete(type.id, fieldsOfType(type), t).finally(() => swipeable.current?.close()),
   );
   const [next] = nextOccurrences(type, today, 1, holidays);
   const near = next && nearDay(next, today, t);

@@ -11,11 +11,13 @@ import { Icon } from "@/components/ui/icon";
 import { showDialog } from "@/components/ui/overlays/dialog";
 import { Page } from "@/components/ui/page";
 import { RowPanel } from "@/components/ui/panel";
+import { Row } from "@/components/ui/row";
 import { usePalette } from "@/components/ui/theme";
 import { useToday } from "@/lib/dates/clock";
 import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
-import { useTypes } from "@/lib/store/store";
+import { unreadableTypesOf } from "@/lib/store/selectors";
+import { useDevice, useTypes } from "@/lib/store/store";
 import { useRefreshOnFocus } from "@/lib/sync/refresh";
 
 import { ScheduleRow } from "./schedule-row";
@@ -42,19 +44,24 @@ function AddButton({ isFull }: { isFull: boolean }): ReactNode {
 export function SchedulesScreen(): ReactNode {
   const [t, types, today, holidays] = [useMessages(), useTypes(), useToday(), useHolidayBook()];
   useRefreshOnFocus();
-  const hasTypes = types !== null && types.length > 0;
+  const unreadable = useDevice(unreadableTypesOf);
+  const count = (types?.length ?? 0) + unreadable.length;
+  const hasTypes = types !== null && count > 0;
   return (
     <Page
       title={t.tabs.schedules}
-      floating={hasTypes && <AddButton isFull={types.length >= LIMITS.typesPerHousehold} />}
+      floating={hasTypes && <AddButton isFull={count >= LIMITS.typesPerHousehold} />}
     >
       <SyncNotices />
       {types === null && <NotLoaded />}
-      {types?.length === 0 && <FirstTypePrompt />}
+      {types !== null && !hasTypes && <FirstTypePrompt />}
       {hasTypes && (
         <RowPanel>
           {types.map((type) => (
             <ScheduleRow key={type.id} type={type} today={today} holidays={holidays.dates} />
+          ))}
+          {unreadable.map(({ id, name }) => (
+            <Row key={id} label={name} detail={t.sync.updateApp} tone="muted" />
           ))}
         </RowPanel>
       )}

@@ -16,7 +16,7 @@ import { register, useRegistration } from "@/lib/reminders/registration";
 import { systemSettings } from "@/lib/reminders/system-settings";
 import { reminderOf } from "@/lib/store/selectors";
 import { device, useReminderSetting } from "@/lib/store/store";
-import { saveReminder } from "@/lib/sync/edits";
+import { submit } from "@/lib/sync/edits";
 
 import { ReminderStatus } from "./reminder-status";
 
@@ -28,15 +28,16 @@ export function ReminderSection(): ReactNode {
   const isOn = setting.enabled && status === "registered";
   const { openNotifications, openExactAlarms } = systemSettings;
 
-  function change(changes: Partial<ReminderSetting>, token?: string): void {
-    saveReminder(device, { ...reminderOf(device.state), ...changes }, token).catch(
-      (error: unknown) => showToast(failureText(error, t)),
-    );
+  // Not through `useAction`: a second change must not wait for the first one's reply.
+  function change(changes: Partial<ReminderSetting>): void {
+    const base = reminderOf(device.state);
+    submit(device, [
+      { kind: "reminder", id: device.userId, base, fields: { ...base, ...changes } },
+    ]).catch((error: unknown) => showToast(failureText(error, t)));
   }
 
   const [switchOn] = useAction(async () => {
-    const token = await register();
-    if (token) change({ enabled: true }, token);
+    if (await register()) change({ enabled: true });
   });
 
   const [open] = useAction((screen: (() => Promise<unknown>) | null) =>

@@ -1,3 +1,4 @@
+import { skipToken, useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useEffect } from "react";
 
@@ -5,12 +6,13 @@ import { showToast } from "@/components/ui/overlays/toast";
 import { useMessages } from "@/lib/messages";
 import { onForeground } from "@/lib/platform/foreground";
 import { registerBackgroundTask } from "@/lib/reminders/background-task";
+import { sendDeviceToken } from "@/lib/reminders/device-token";
 import { reconcileReminders } from "@/lib/reminders/local-schedule";
 import { pushGateway } from "@/lib/reminders/push-gateway";
 import { checkRegistration, markBlocked, useRegistration } from "@/lib/reminders/registration";
-import { reminderOf } from "@/lib/store/selectors";
 import { device, useDevice, useReminderSetting, useTypes } from "@/lib/store/store";
-import { saveReminder } from "@/lib/sync/edits";
+
+const RETRY_MS = 5000;
 
 const reconcile = (): void => void reconcileReminders().catch(markBlocked);
 
@@ -28,10 +30,8 @@ export function useReminders(): void {
   );
   const isActive = setting.enabled && token !== undefined;
   const serverLacksToken = useDevice(
-    ({ account, reminderEdit }) =>
-      token !== undefined &&
-      account?.reminder.deviceTokens.includes(token) === false &&
-      reminderEdit?.deviceToken !== token,
+    ({ account }) =>
+      token !== undefined && account?.reminder.deviceTokens.includes(token) === false,
   );
 
   useEffect(() => {
@@ -43,10 +43,15 @@ export function useReminders(): void {
 
   useEffect(reconcile, [types, setting, holidays, token, t]);
 
-  useEffect(() => {
-    if (isActive && serverLacksToken)
-      saveReminder(device, reminderOf(device.state), token).catch(() => {});
-  }, [isActive, serverLacksToken, token]);
+  useQuery({
+    queryKey: ["device-token", token],
+    queryFn:
+      isActive && serverLacksToken
+        ? () => sendDeviceToken(device, token).then(() => null)
+        : skipToken,
+    refetchInterval: RETRY_MS,
+    notifyOnChangeProps: [],
+  });
 
   useEffect(() => {
     if (isActive) return pushGateway.onReceive(({ title, body }) => showToast(`${title}\n${body}`));

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { TypeMark, paintOf } from "@/components/type-mark";
 import { AppText } from "@/components/ui/app-text";
 import { RADIUS, SPACE, usePalette } from "@/components/ui/theme";
-import type { GarbageType } from "@/lib/storage/records";
+import type { GarbageType } from "@/lib/storage/schedule-records";
 
 /** A large chip can be read from across the kitchen, and carries the type's note. */
 export function TypeChip({ type, large }: { type: GarbageType; large: boolean }): ReactNode {

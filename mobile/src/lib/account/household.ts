@@ -7,8 +7,7 @@ import { pull } from "../sync/pull";
 
 async function change(device: Device, call: Call<Household | undefined>): Promise<void> {
   try {
-    const household = (await device.call(call)) ?? null;
-    device.revision += 1;
+    const household = (await device.write(call)) ?? null;
     await adoptAccount(device, accountRecord.parse({ ...device.state.account, household }), {
       byChoice: true,
     });

@@ -1,5 +1,5 @@
 import { request } from "../api/request";
-import { STORAGE_KEYS, userFolder } from "../storage/keys";
+import { STORAGE_KEYS, outboxFolder, userFolder } from "../storage/keys";
 import { accountRecord } from "../storage/records";
 import type { Device } from "../store/device";
 import { readUser } from "../store/load";
@@ -24,9 +24,10 @@ export async function signIn(
 }
 
 async function forgetUser(device: Device): Promise<void> {
-  const folder = userFolder(device.userId);
+  const { userId, storage } = device;
   await device.endSession();
-  await device.storage.removeFolder(folder);
+  await storage.removeFolder(outboxFolder(userId));
+  await storage.removeFolder(userFolder(userId));
 }
 
 /** Works offline: the device forgets the token at once, and the server is told if it answers. */

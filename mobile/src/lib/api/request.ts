@@ -40,12 +40,12 @@ export type Connection = {
   onClockOffset: (offset: number) => void;
 };
 
-/** A proxy or a Wi-Fi sign-in page can answer in the backend's place, but not in its JSON. */
-function errorIn(status: number, body: unknown): ApiError {
-  if (status >= 500 || typeof body !== "object" || body === null) {
-    throw new Error(`The backend did not answer (${status})`);
-  }
-  return new ApiError(status, "code" in body ? String(body.code) : "unknown");
+/** A gateway or a Wi-Fi sign-in page can answer in the backend's place, but not with its error codes. */
+function errorIn(status: number, body: unknown): Error {
+  const code = (body as { code?: unknown } | null | undefined)?.code;
+  return status < 500 && typeof code === "string"
+    ? new ApiError(status, code)
+    : new Error(`The backend did not answer (${status})`);
 }
 
 export async function request<T>(

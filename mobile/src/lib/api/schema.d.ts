@@ -641,10 +641,13 @@ export interface paths {
             cookie?: never;
         };
         get?: never;
-        /** Create or replace a garbage type. The newer updatedAt wins */
+        /** Create or edit a garbage type. The newer updatedAt wins */
         put: {
             parameters: {
-                query?: never;
+                query?: {
+                    /** @description Adds `previous` to the reply: the fields that a written edit found */
+                    previous?: "true";
+                };
                 header?: never;
                 path: {
                     id: string;
@@ -665,6 +668,8 @@ export interface paths {
                         householdId: string;
                         /** Format: date-time */
                         updatedAt: string;
+                        /** @description What the author changed. Only that is written. Left out: everything */
+                        changed?: string[];
                     };
                 };
             };
@@ -694,6 +699,8 @@ export interface paths {
         delete: {
             parameters: {
                 query: {
+                    /** @description Adds `previous` to the reply: the fields that a written edit found */
+                    previous?: "true";
                     updatedAt: string;
                 };
                 header?: never;
@@ -729,6 +736,77 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/households/{id}/breaks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Save the days on which nothing is collected. The newer updatedAt wins */
+        put: {
+            parameters: {
+                query?: {
+                    /** @description Adds `previous` to the reply: the fields that a written edit found */
+                    previous?: "true";
+                };
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        breaks: components["schemas"]["Break"][];
+                        collectsAtNewYear?: boolean;
+                        /** Format: date-time */
+                        updatedAt: string;
+                        /** @description What the author changed. Only that is written. Left out: everything */
+                        changed?: string[];
+                    };
+                };
+            };
+            responses: {
+                /** @description Done */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            breaks: components["schemas"]["Break"][];
+                            collectsAtNewYear: boolean;
+                            /** Format: date-time */
+                            updatedAt: string;
+                            applied: boolean;
+                            previous?: {
+                                breaks: components["schemas"]["Break"][];
+                                collectsAtNewYear: boolean;
+                            };
+                        };
+                    };
+                };
+                /** @description A refusal. `code` says why. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ApiError"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/me/reminder": {
         parameters: {
             query?: never;
@@ -740,7 +818,10 @@ export interface paths {
         /** Save the reminder setting, and add this device's token to the user's others */
         put: {
             parameters: {
-                query?: never;
+                query?: {
+                    /** @description Adds `previous` to the reply: the fields that a written edit found */
+                    previous?: "true";
+                };
                 header?: never;
                 path?: never;
                 cookie?: never;
@@ -751,6 +832,10 @@ export interface paths {
                         enabled: boolean;
                         time: string;
                         remindWhenEmpty: boolean;
+                        /** Format: date-time */
+                        updatedAt?: string;
+                        /** @description What the author changed. Only that is written. Left out: everything */
+                        changed?: string[];
                         deviceToken?: string | null;
                     };
                 };
@@ -762,7 +847,20 @@ export interface paths {
                         [name: string]: unknown;
                     };
                     content: {
-                        "application/json": components["schemas"]["ReminderSetting"];
+                        "application/json": {
+                            enabled: boolean;
+                            time: string;
+                            remindWhenEmpty: boolean;
+                            /** Format: date-time */
+                            updatedAt: string;
+                            deviceTokens: string[];
+                            applied: boolean;
+                            previous?: {
+                                enabled: boolean;
+                                time: string;
+                                remindWhenEmpty: boolean;
+                            };
+                        };
                     };
                 };
                 /** @description A refusal. `code` says why. */
@@ -1101,11 +1199,26 @@ export interface components {
                 /** Format: date-time */
                 joinedAt: string;
             }[];
+            breakSetting: components["schemas"]["BreakSetting"];
+        };
+        BreakSetting: {
+            breaks: components["schemas"]["Break"][];
+            collectsAtNewYear: boolean;
+            /** Format: date-time */
+            updatedAt: string;
+        };
+        Break: {
+            /** @description MM-DD for every year, or YYYY-MM-DD for once */
+            from: string;
+            /** @description MM-DD for every year, or YYYY-MM-DD for once */
+            to: string;
         };
         ReminderSetting: {
             enabled: boolean;
             time: string;
             remindWhenEmpty: boolean;
+            /** Format: date-time */
+            updatedAt: string;
             deviceTokens: string[];
         };
         GarbageType: {
@@ -1121,7 +1234,7 @@ export interface components {
             /** Format: date-time */
             updatedAt: string;
             id: string;
-            updatedBy: string;
+            updatedBy: string | null;
         };
         Rule: {
             /** @enum {string} */
@@ -1170,6 +1283,16 @@ export interface components {
         WriteResult: {
             applied: boolean;
             type: components["schemas"]["GarbageType"] | null;
+            previous?: {
+                name: string;
+                /** @description One of #C82100, #1238B0, #3F9B70, #E8C010, #A65D95, #48B4F5, #D07800, #3A3A3A */
+                color: string;
+                note?: string;
+                skipHolidays: boolean;
+                rules: components["schemas"]["Rule"][];
+                addedDates?: string[];
+                skippedDates?: string[];
+            } | null;
         };
         SpeakerLink: {
             id: string;

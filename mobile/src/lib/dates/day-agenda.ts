@@ -1,7 +1,8 @@
 import { type IsoDate, dueOn, skippedBetween } from "@garbage/recurrence";
 
-import type { GarbageType, Holiday } from "../storage/records";
-import type { HolidayBook } from "../store/selectors";
+import type { Holiday } from "../storage/records";
+import type { GarbageType } from "../storage/schedule-records";
+import type { HolidayBook } from "./holiday-book";
 
 export type DayAgenda = {
   holiday: Holiday | undefined;

@@ -1,17 +1,15 @@
 import { useQueries } from "@tanstack/react-query";
-import { useMemo } from "react";
 
 import { isApiError } from "../api/request";
-import { type HolidayBook, holidayBookOf } from "../store/selectors";
 import { device, useDevice } from "../store/store";
 import { pullHolidays } from "../sync/pull";
+import { type HolidayBook, holidayBookOf } from "./holiday-book";
 
 const DAY_MS = 24 * 60 * 60_000;
 const RETRY_MS = 15_000;
 
 export function useHolidayBook(): HolidayBook {
-  const holidaysByYear = useDevice((state) => state.holidaysByYear);
-  return useMemo(() => holidayBookOf(holidaysByYear), [holidaysByYear]);
+  return useDevice(holidayBookOf);
 }
 
 /** Keeps these years cached. Nothing waits for it. */

@@ -1,5 +1,13 @@
 // Phrases that several screens build from the message table in the same way.
-import { type IsoDate, daysFrom, fieldErrorsOf, wallClockIn, yearOf } from "@garbage/recurrence";
+import {
+  type Break,
+  type IsoDate,
+  isIsoDate,
+  daysFrom,
+  fieldErrorsOf,
+  wallClockIn,
+  yearOf,
+} from "@garbage/recurrence";
 import type * as z from "zod";
 
 import { isApiError } from "../api/request";
@@ -18,6 +26,14 @@ export function nearDay(date: IsoDate, today: IsoDate, t: Messages): string | un
 /** With its weekday, and its year when that is not this one. */
 export function shortDate(date: IsoDate, today: IsoDate, t: Messages): string {
   return yearOf(date) === yearOf(today) ? t.date.short(date) : t.date.shortWithYear(date);
+}
+
+/** A break that comes once has its year. */
+export function breakText({ from, to }: Break, t: Messages): string {
+  // A leap year gives every "MM-DD" a real date.
+  const say = (end: string): string =>
+    isIsoDate(end) ? t.date.monthDayYear(end) : t.date.monthDay(`2000-${end}`);
+  return from === to ? say(from) : t.date.range(say(from), say(to));
 }
 
 export function dateAndTime(instant: number | string, timeZone: string, t: Messages): string {

@@ -7,8 +7,9 @@ import {
   todayIn,
 } from "@garbage/recurrence";
 
+import { holidayBookOf } from "../dates/holiday-book";
 import type { DeviceState } from "../store/device";
-import { holidayBookOf, reminderOf, timeZoneOf, typesOf } from "../store/selectors";
+import { reminderOf, timeZoneOf, typesOf } from "../store/selectors";
 import { remindedOnOf } from "./day-cache";
 
 /** iOS keeps 64 pending notifications: these days, and one that asks to open the app. */
@@ -31,7 +32,7 @@ export function planReminders(state: DeviceState, now: number): Plan {
   const remindedOn = remindedOnOf(state, now);
   const timeZone = timeZoneOf(state);
   const today = todayIn(timeZone, new Date(now));
-  const holidays = holidayBookOf(state.holidaysByYear).dates;
+  const holidays = holidayBookOf(state).dates;
   const timeOn = (date: IsoDate): number => instantIn(timeZone, date, setting.time).getTime();
   const reminders = Array.from({ length: WINDOW_DAYS }, (_, offset) => plusDays(today, offset))
     .flatMap((date) => reminderOn(types, date, holidays, setting) ?? [])

@@ -5,7 +5,7 @@ import type { StorageKey } from "./keys";
 
 export type Storage = Pick<
   AsyncStorageStatic,
-  "getItem" | "setItem" | "getAllKeys" | "multiRemove"
+  "getItem" | "multiSet" | "getAllKeys" | "multiRemove"
 >;
 
 /** Typed JSON records on AsyncStorage. */
@@ -21,15 +21,24 @@ export class JsonStorage {
     }
   }
 
-  /** Every intact record of one shape whose key passes `matches`. */
-  async readAll<T>(schema: z.ZodType<T>, matches: (key: string) => boolean): Promise<T[]> {
-    const keys = (await this.storage.getAllKeys()).filter(matches);
+  async keys(): Promise<string[]> {
+    return [...(await this.storage.getAllKeys())].sort();
+  }
+
+  /** Every intact record in a folder, in the order of their keys. */
+  async readFolder<T>(folder: string, schema: z.ZodType<T>): Promise<T[]> {
+    const keys = (await this.keys()).filter((key) => key.startsWith(folder));
     const records = await Promise.all(keys.map((key) => this.read({ key, schema })));
     return records.flatMap((record) => (record === null ? [] : [record]));
   }
 
-  write<T>({ key }: StorageKey<T>, value: T): Promise<void> {
-    return this.storage.setItem(key, JSON.stringify(value));
+  /** In one step, which a phone's storage makes all or nothing. */
+  writeAll<T>(records: [StorageKey<T>, T][]): Promise<void> {
+    return this.storage.multiSet(records.map(([{ key }, value]) => [key, JSON.stringify(value)]));
+  }
+
+  write<T>(entry: StorageKey<T>, value: T): Promise<void> {
+    return this.writeAll([[entry, value]]);
   }
 
   /** For what the server can supply again: a full disk must not stop the app from showing it. */
@@ -42,7 +51,7 @@ export class JsonStorage {
   }
 
   async removeFolder(folder: string): Promise<void> {
-    const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(folder));
+    const keys = (await this.keys()).filter((key) => key.startsWith(folder));
     if (keys.length > 0) await this.storage.multiRemove(keys);
   }
 }

@@ -1,4 +1,4 @@
-// Where each record lives. A change of shape needs a new version here and a migration from the old.
+// Where each record lives. A shape that old records do not fit needs a new version, and a migration.
 import * as z from "zod";
 
 import {
@@ -6,7 +6,6 @@ import {
   type DayCache,
   type Edit,
   type Holiday,
-  type ReminderEdit,
   type Removal,
   type Session,
   type Snapshot,
@@ -14,7 +13,6 @@ import {
   dayCacheRecord,
   editRecord,
   holidaysRecord,
-  reminderEditRecord,
   removalRecord,
   sessionRecord,
   snapshotRecord,
@@ -27,9 +25,10 @@ const entry = <T>(key: string, schema: z.ZodType<T>): StorageKey<T> => ({ key, s
 export const userFolder = (userId: string): string => `v1/users/${userId}/`;
 export const householdFolder = (userId: string, householdId: string): string =>
   `${userFolder(userId)}households/${householdId}/`;
+export const outboxFolder = (userId: string): string => `v2/outbox/${userId}/`;
 
 /** One key per edit, so that a damaged record or a second browser tab cannot take others with it. */
-export const editKey = ({ updatedAt, typeId }: Edit): string => `outbox/${updatedAt}/${typeId}`;
+export const editKey = ({ updatedAt, kind, id }: Edit): string => `${updatedAt}/${kind}/${id}`;
 
 export const STORAGE_KEYS = {
   session: entry<Session>("v1/session", sessionRecord),
@@ -42,10 +41,8 @@ export const STORAGE_KEYS = {
     entry(`${userFolder(userId)}account`, accountRecord),
   removal: (userId: string): StorageKey<Removal> =>
     entry(`${userFolder(userId)}removal`, removalRecord),
-  reminderEdit: (userId: string): StorageKey<ReminderEdit> =>
-    entry(`${userFolder(userId)}reminder-edit`, reminderEditRecord),
   snapshot: (userId: string, householdId: string): StorageKey<Snapshot> =>
     entry(`${householdFolder(userId, householdId)}types`, snapshotRecord),
   edit: (userId: string, edit: Edit): StorageKey<Edit> =>
-    entry(householdFolder(userId, edit.householdId) + editKey(edit), editRecord),
+    entry(outboxFolder(userId) + editKey(edit), editRecord),
 };

@@ -1,66 +1,125 @@
 // The shapes that the device stores. Replies pass through them too, so that what is written can be read.
-import { reminderSettingSchema } from "@garbage/protocol";
-import { garbageTypeSchema } from "@garbage/recurrence";
+import { NO_BREAKS, type ReminderSetting } from "@garbage/protocol";
+import type { GarbageTypeFields, HouseholdBreaks } from "@garbage/recurrence";
 import * as z from "zod";
 
 import type { components } from "../api/schema";
+import { breakRecord } from "./schedule-records";
 
 // Zod's compiled parsers need eval, which Hermes lacks and the web app's content policy forbids.
 z.config({ jitless: true });
 
 type Wire = components["schemas"];
 
+const NEVER = new Date(0).toISOString();
+
 export const sessionRecord = z.object({ token: z.string(), userId: z.string() });
 export type Session = z.output<typeof sessionRecord>;
 
+export const reminderFieldsRecord = z.object({
+  enabled: z.boolean(),
+  time: z.string().regex(/^\d\d:\d\d$/),
+  remindWhenEmpty: z.boolean(),
+}) satisfies z.ZodType<ReminderSetting>;
+
+export const reminderRecord = reminderFieldsRecord.extend({
+  updatedAt: z.string().default(NEVER),
+  deviceTokens: z.array(z.string()),
+});
+
+export const breakFieldsRecord = z.object({
+  breaks: z.array(breakRecord),
+  collectsAtNewYear: z.boolean(),
+}) satisfies z.ZodType<HouseholdBreaks>;
+
+export const breakSettingRecord = breakFieldsRecord.extend({ updatedAt: z.string() });
+
+const householdRecord = z.object({
+  id: z.string(),
+  name: z.string(),
+  ownerId: z.string(),
+  timezone: z.string(),
+  createdAt: z.string(),
+  members: z.array(
+    z.object({
+      userId: z.string(),
+      displayName: z.string(),
+      role: z.enum(["owner", "member"]),
+      joinedAt: z.string(),
+    }),
+  ),
+  breakSetting: breakSettingRecord.default({ ...NO_BREAKS, updatedAt: NEVER }),
+});
+export type Household = z.output<typeof householdRecord>;
+
 export const accountRecord = z.object({
   user: z.object({ id: z.string(), displayName: z.string(), createdAt: z.string() }),
-  household: z
-    .object({
-      id: z.string(),
-      name: z.string(),
-      ownerId: z.string(),
-      timezone: z.string(),
-      createdAt: z.string(),
-      members: z.array(
-        z.object({
-          userId: z.string(),
-          displayName: z.string(),
-          role: z.enum(["owner", "member"]),
-          joinedAt: z.string(),
-        }),
-      ),
-    })
-    .nullable(),
-  reminder: reminderSettingSchema.extend({ deviceTokens: z.array(z.string()) }),
+  household: householdRecord.nullable(),
+  reminder: reminderRecord,
 }) satisfies z.ZodType<Wire["Account"]>;
-export type Account = Wire["Account"];
-export type Household = Wire["Household"];
+export type Account = z.output<typeof accountRecord>;
 
-export const typeRecord = garbageTypeSchema.extend({ id: z.string(), updatedAt: z.string() });
-export type GarbageType = z.output<typeof typeRecord>;
+/** Kept whole, with whatever a newer server has added: a later release of the app can read that. */
+export const storedTypeRecord = z
+  .looseObject({ id: z.string(), name: z.string(), updatedAt: z.string() })
+  .transform(({ householdId: _household, updatedBy: _author, ...type }) => type);
+export type StoredType = z.output<typeof storedTypeRecord>;
+
+/** As the server sent them. Check `isUnderstood` before taking dates from them. */
+export function fieldsOfStored({
+  id: _id,
+  updatedAt: _at,
+  ...fields
+}: StoredType): GarbageTypeFields {
+  return fields as GarbageTypeFields;
+}
 
 /** The server's types as last seen. */
-export const snapshotRecord = z.object({ types: z.array(typeRecord), syncedAt: z.number() });
+export const snapshotRecord = z.object({ types: z.array(storedTypeRecord), syncedAt: z.number() });
 export type Snapshot = z.output<typeof snapshotRecord>;
 
-export const editRecord = z.object({
-  householdId: z.string(),
-  typeId: z.string(),
-  updatedAt: z.string(),
-  name: z.string(),
-  /** Null for a delete. */
-  fields: garbageTypeSchema.nullable(),
-  /** A refused or lost edit stays until its author has dealt with it. */
-  status: z.enum(["queued", "refused", "lost"]),
-  refusalCode: z.string().optional(),
-});
-export type Edit = z.output<typeof editRecord>;
+/** The kinds of record that can be edited offline, and the fields of each. */
+export type FieldsOf = {
+  type: GarbageTypeFields;
+  reminder: ReminderSetting;
+  breaks: HouseholdBreaks;
+};
+export type RecordKind = keyof FieldsOf;
 
-export const reminderEditRecord = reminderSettingSchema.extend({
-  deviceToken: z.string().optional(),
-});
-export type ReminderEdit = z.output<typeof reminderEditRecord>;
+/** A step of one record from one version to the next. Null is a record that does not exist. */
+export type Change<K extends RecordKind = RecordKind> = {
+  kind: K;
+  /** The type's id, the household's for its breaks, and the user's for their reminder. */
+  id: string;
+  /** What its author saw. */
+  base: FieldsOf[K] | null;
+  fields: FieldsOf[K] | null;
+};
+
+/** One side of a change. It may hold what only a newer server knows, to be handed back unread. */
+export const sideRecord = z.custom<FieldsOf[RecordKind] | null>((side) => typeof side === "object");
+
+/** A change in the outbox. Unless it is queued, it stays until its author has dealt with it. */
+export const editRecord = z.object({
+  kind: z.enum(["type", "reminder", "breaks"]),
+  id: z.string(),
+  base: sideRecord,
+  fields: sideRecord,
+  /** Null for the reminder, which outlasts a membership. */
+  householdId: z.string().nullable(),
+  updatedAt: z.string(),
+  /**
+   * "lost": a newer write stands, and this change would apply the author's again.
+   * "replaced": the author overwrote somebody's change unawares, and this would put it back.
+   */
+  status: z.enum(["queued", "refused", "lost", "replaced"]),
+  refusalCode: z.string().optional(),
+}) satisfies z.ZodType<Change>;
+export type Edit<K extends RecordKind = RecordKind> = Omit<
+  z.output<typeof editRecord>,
+  keyof Change
+> &
+  Change<K>;
 
 /** Why the household has gone from this device, kept until the user has read it. */
 export const removalRecord = z.object({ householdName: z.string(), unsentEdits: z.number() });
@@ -70,7 +129,7 @@ export type Removal = z.output<typeof removalRecord>;
 export const holidaysRecord = z
   .array(z.object({ date: z.string(), name: z.string(), nameEn: z.string() }))
   .min(1) satisfies z.ZodType<Wire["Holiday"][]>;
-export type Holiday = Wire["Holiday"];
+export type Holiday = z.output<typeof holidaysRecord>[number];
 
 /** The reminders handed to the system. It outlives a sign-out, so that no day gets a second one. */
 export const dayCacheRecord = z.object({

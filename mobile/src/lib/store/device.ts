@@ -8,7 +8,6 @@ import type {
   DayCache,
   Edit,
   Holiday,
-  ReminderEdit,
   Removal,
   Session,
   Snapshot,
@@ -20,7 +19,6 @@ export type UserState = {
   snapshot: Snapshot | null;
   /** Oldest first. */
   outbox: Edit[];
-  reminderEdit: ReminderEdit | null;
   removal: Removal | null;
 };
 
@@ -30,6 +28,8 @@ export type DeviceState = UserState & {
   holidaysByYear: Record<number, Holiday[]>;
   dayCache: DayCache | null;
   offline: boolean;
+  /** The last sync failed, so the schedule may be out of date. */
+  stale: boolean;
   /** The server ended the last session, rather than the user. */
   wasTurnedAway: boolean;
   clockOffset: number;
@@ -40,7 +40,6 @@ export const SIGNED_OUT: UserState = {
   account: null,
   snapshot: null,
   outbox: [],
-  reminderEdit: null,
   removal: null,
 };
 
@@ -57,12 +56,13 @@ export class Device {
     holidaysByYear: {},
     dayCache: null,
     offline: false,
+    stale: false,
     wasTurnedAway: false,
     clockOffset: 0,
   }));
   readonly storage: JsonStorage;
   readonly connection: Connection;
-  /** Counts accepted writes. A read that was under way during one may be out of date. */
+  /** Counts writes, this tab's and others'. A read that was under way during one may be out of date. */
   revision = 0;
   /** The last push in line. Pushes run one at a time, so edits arrive in order. */
   lastPush: Promise<void> = Promise.resolve();
@@ -118,8 +118,15 @@ export class Device {
     throw new SessionEnded();
   }
 
+  /** A call that changes something, which puts any read that is under way out of date. */
+  async write<T>(call: Call<T>): Promise<T> {
+    const data = await this.call(call);
+    this.revision += 1;
+    return data;
+  }
+
   async endSession({ wasTurnedAway = false } = {}): Promise<void> {
-    this.set({ ...SIGNED_OUT, wasTurnedAway });
+    this.set({ ...SIGNED_OUT, stale: false, wasTurnedAway });
     await this.storage.remove(STORAGE_KEYS.session);
   }
 }

@@ -2,27 +2,23 @@
 import { yearOf } from "@garbage/recurrence";
 import { replaceEqualDeep } from "@tanstack/react-query";
 
-import { STORAGE_KEYS, userFolder } from "../storage/keys";
+import { STORAGE_KEYS, outboxFolder } from "../storage/keys";
+import { migrateStorage } from "../storage/migrate";
 import { type Session, editRecord, holidaysRecord } from "../storage/records";
-import { inOrder } from "../sync/outbox";
 import { type Device, SIGNED_OUT, type UserState } from "./device";
 
 export async function readUser({ storage }: Device, session: Session): Promise<UserState> {
   const { userId } = session;
-  const [account, reminderEdit, removal, edits] = await Promise.all([
+  const [account, removal, outbox] = await Promise.all([
     storage.read(STORAGE_KEYS.account(userId)),
-    storage.read(STORAGE_KEYS.reminderEdit(userId)),
     storage.read(STORAGE_KEYS.removal(userId)),
-    storage.readAll(
-      editRecord,
-      (key) => key.startsWith(userFolder(userId)) && key.includes("/outbox/"),
-    ),
+    storage.readFolder(outboxFolder(userId), editRecord),
   ]);
   const snapshot = account?.household
     ? await storage.read(STORAGE_KEYS.snapshot(userId, account.household.id))
     : null;
 
-  return { session, account, snapshot, outbox: inOrder(edits), reminderEdit, removal };
+  return { session, account, snapshot, outbox, removal };
 }
 
 async function readStoredUser(device: Device): Promise<UserState> {
@@ -33,11 +29,12 @@ async function readStoredUser(device: Device): Promise<UserState> {
 /** Reads stored data. It never touches the network. */
 export async function load(device: Device): Promise<void> {
   const { storage } = device;
-  const [user, clockOffset, dayCache, years] = await Promise.all([
+  const clockOffset = (await storage.read(STORAGE_KEYS.clockOffset)) ?? 0;
+  await migrateStorage(storage, device.connection.now() + clockOffset);
+  const [user, dayCache, years] = await Promise.all([
     readStoredUser(device),
-    storage.read(STORAGE_KEYS.clockOffset),
     storage.read(STORAGE_KEYS.dayCache),
-    storage.readAll(holidaysRecord, (key) => key.startsWith(STORAGE_KEYS.holidays("").key)),
+    storage.readFolder(STORAGE_KEYS.holidays("").key, holidaysRecord),
   ]);
   // The background task and the first screen can both ask. The slower must not undo newer state.
   if (device.state.loaded) return;
@@ -45,13 +42,51 @@ export async function load(device: Device): Promise<void> {
     ...user,
     loaded: true,
     dayCache,
-    clockOffset: clockOffset ?? 0,
+    clockOffset,
     holidaysByYear: Object.fromEntries(years.map((days) => [yearOf(days[0]?.date ?? ""), days])),
   });
 }
 
-/** Takes up what another browser tab has stored: its sign-in or sign-out, and its unsent edits. */
+function newer<T extends { updatedAt: string }>(stored: T, held: T | undefined): T {
+  return held && held.updatedAt > stored.updatedAt ? held : stored;
+}
+
+/** A tab whose refresh was slow can store a record that is older than one already held here. */
+function keepingNewer(stored: UserState, held: UserState): UserState {
+  const { account, snapshot } = stored;
+  if (!account || account.user.id !== held.account?.user.id) return stored;
+  const heldHousehold =
+    held.account.household?.id === account.household?.id ? held.account.household : null;
+  return {
+    ...stored,
+    account: {
+      ...account,
+      reminder: newer(account.reminder, held.account.reminder),
+      household: account.household && {
+        ...account.household,
+        breakSetting: newer(account.household.breakSetting, heldHousehold?.breakSetting),
+      },
+    },
+    snapshot: snapshot && {
+      ...snapshot,
+      types: snapshot.types.map((type) =>
+        newer(
+          type,
+          held.snapshot?.types.find(({ id }) => id === type.id),
+        ),
+      ),
+    },
+  };
+}
+
+/** Takes up what another browser tab has stored: its sign-in or sign-out, and its edits. */
 export async function reread(device: Device): Promise<void> {
-  const user = await readStoredUser(device);
-  device.store.setState((state) => replaceEqualDeep(state, { ...state, ...user }));
+  const before = device.state.outbox;
+  const stored = await readStoredUser(device);
+  // An edit that was made here during the read is not in what was read.
+  if (device.state.outbox !== before) return reread(device);
+  device.store.setState((state) =>
+    replaceEqualDeep(state, { ...state, ...keepingNewer(stored, state) }),
+  );
+  if (device.state.outbox !== before) device.revision += 1;
 }

@@ -1,50 +1,118 @@
 // What screens and reminders read: the server's last word, with this device's unsent edits on top.
-import { DEFAULT_REMINDER, type ReminderSetting } from "@garbage/protocol";
-import type { IsoDate } from "@garbage/recurrence";
-import { shallow } from "zustand/vanilla/shallow";
+import { DEFAULT_REMINDER, NO_BREAKS, type ReminderSetting } from "@garbage/protocol";
+import { type GarbageTypeFields, type HouseholdBreaks, withBreaks } from "@garbage/recurrence";
+import { createSelector } from "reselect";
 
-import type { Edit, GarbageType, Holiday } from "../storage/records";
+import {
+  type Change,
+  type Edit,
+  type FieldsOf,
+  type RecordKind,
+  breakFieldsRecord,
+  fieldsOfStored,
+  reminderFieldsRecord,
+} from "../storage/records";
+import { type GarbageType, isUnderstood } from "../storage/schedule-records";
+import { applyChange, isKind } from "../sync/changes";
 import type { DeviceState } from "./device";
-
-/** Replaces the type in place, adds it at the end, or removes it when `type` is null. */
-export function withType(
-  types: GarbageType[],
-  id: string,
-  type: GarbageType | null,
-): GarbageType[] {
-  if (!type) return types.filter((other) => other.id !== id);
-  if (!types.some((other) => other.id === id)) return [...types, type];
-  return types.map((other) => (other.id === id ? type : other));
-}
 
 export const isQueued = (edit: Edit): boolean => edit.status === "queued";
 
-/** Queued, or refused and kept as a draft. A lost edit did reach the server. */
-export const isUnsent = (edit: Edit): boolean => edit.status !== "lost";
+/** Queued, or refused and kept as a draft. The others did reach the server. */
+export const isUnsent = (edit: Edit): boolean => isQueued(edit) || edit.status === "refused";
 
-export function withEdits(types: GarbageType[], outbox: Edit[]): GarbageType[] {
-  return outbox
-    .filter(isQueued)
-    .reduce(
-      (shown, { typeId: id, fields, updatedAt }) =>
-        withType(shown, id, fields && { ...fields, id, updatedAt }),
-      types,
-    );
+function withQueued<K extends RecordKind>(
+  stored: FieldsOf[K] | null,
+  edits: Edit[],
+  kind: K,
+): FieldsOf[K] | null {
+  return edits.reduce(
+    (shown, edit) => (isQueued(edit) && isKind(edit, kind) ? applyChange<K>(shown, edit) : shown),
+    stored,
+  );
 }
 
-/** Null until the household's types have been fetched once: unknown is not the same as none. */
-export function typesOf({ snapshot, outbox }: DeviceState): GarbageType[] | null {
-  return snapshot && withEdits(snapshot.types, outbox);
+const outboxOf = (state: DeviceState): Edit[] => state.outbox;
+
+export const reminderOf: (state: DeviceState) => ReminderSetting = createSelector(
+  [(state: DeviceState) => state.account?.reminder, outboxOf],
+  (stored, outbox) =>
+    withQueued(reminderFieldsRecord.parse(stored ?? DEFAULT_REMINDER), outbox, "reminder") ??
+    DEFAULT_REMINDER,
+);
+
+export const breaksOf: (state: DeviceState) => HouseholdBreaks = createSelector(
+  [(state: DeviceState) => state.account?.household?.breakSetting, outboxOf],
+  (stored, outbox) =>
+    withQueued(breakFieldsRecord.parse(stored ?? NO_BREAKS), outbox, "breaks") ?? NO_BREAKS,
+);
+
+/** Every type by its id, in creation order, whether this release understands it or not. */
+const typeFieldsOf = createSelector(
+  [(state: DeviceState) => state.snapshot?.types, outboxOf],
+  (types, outbox): Map<string, GarbageTypeFields | null> | undefined => {
+    if (!types) return undefined;
+    const stored = new Map(types.map((type) => [type.id, fieldsOfStored(type)]));
+    const ids = [
+      ...stored.keys(),
+      ...outbox.filter((edit) => isQueued(edit) && isKind(edit, "type")).map(({ id }) => id),
+    ];
+    return new Map(
+      ids.map((id) => [
+        id,
+        withQueued(
+          stored.get(id) ?? null,
+          outbox.filter((edit) => edit.id === id),
+          "type",
+        ),
+      ]),
+    );
+  },
+);
+
+const sortedTypesOf = createSelector([typeFieldsOf], (byId) => {
+  const types = [...(byId ?? [])].flatMap(([id, fields]) =>
+    fields ? [{ id, fields, isKnown: isUnderstood(fields) }] : [],
+  );
+  return {
+    known:
+      byId && types.filter(({ isKnown }) => isKnown).map(({ id, fields }) => ({ ...fields, id })),
+    unknown: types
+      .filter(({ isKnown }) => !isKnown)
+      .map(({ id, fields }) => ({ id, name: fields.name })),
+  };
+});
+
+/** In creation order. Null until they have been fetched once: unknown is not the same as none. */
+export const typesOf: (state: DeviceState) => GarbageType[] | null = createSelector(
+  [sortedTypesOf, breaksOf],
+  ({ known }, breaks) => (known ? withBreaks(known, breaks) : null),
+);
+
+/** Types that a newer server holds more of than this release understands. They get no dates. */
+export function unreadableTypesOf(state: DeviceState): { id: string; name: string }[] {
+  return sortedTypesOf(state).unknown;
+}
+
+const SHOWN: { [K in RecordKind]: (state: DeviceState, id: string) => FieldsOf[K] | null } = {
+  type: (state, id) => typeFieldsOf(state)?.get(id) ?? null,
+  reminder: reminderOf,
+  breaks: breaksOf,
+};
+
+/** The fields that the device shows for a record, which is where a change to it starts. */
+export function shownOf<K extends RecordKind>(
+  state: DeviceState,
+  { kind, id }: Pick<Change<K>, "kind" | "id">,
+): FieldsOf[K] | null {
+  return SHOWN[kind](state, id);
 }
 
 /** The edit of this type that the server refused, which its author has yet to fix or discard. */
-export function refusedEditOf({ outbox }: DeviceState, id: string): Edit | undefined {
-  return outbox.find(({ typeId, status }) => typeId === id && status === "refused");
-}
-
-export function reminderOf({ reminderEdit, account }: DeviceState): ReminderSetting {
-  const { enabled, time, remindWhenEmpty } = reminderEdit ?? account?.reminder ?? DEFAULT_REMINDER;
-  return { enabled, time, remindWhenEmpty };
+export function refusedEditOf({ outbox }: DeviceState, id: string): Edit<"type"> | undefined {
+  return outbox
+    .filter((edit) => isKind(edit, "type"))
+    .findLast((edit) => edit.id === id && edit.status === "refused");
 }
 
 export function timeZoneOf({ account }: DeviceState): string {
@@ -55,32 +123,12 @@ export function isOwner({ account }: DeviceState): boolean {
   return account !== null && account.household?.ownerId === account.user.id;
 }
 
-export function hasQueuedEdits({ outbox, reminderEdit }: DeviceState): boolean {
-  return reminderEdit !== null || outbox.some(isQueued);
+/** How many records the edits touch. Five turns of one time picker are one change to a person. */
+export function countRecords(edits: Edit[]): number {
+  return new Set(edits.map(({ kind, id }) => `${kind} ${id}`)).size;
 }
 
-/** Edits that exist only on this device, drafts included. */
-export function unsentCount(state: DeviceState): number {
-  // A reminder edit may only be carrying this device's token, which is no change of the user's.
-  const settingIsSent = shallow(reminderOf(state), reminderOf({ ...state, reminderEdit: null }));
-  return state.outbox.filter(isUnsent).length + (settingIsSent ? 0 : 1);
-}
-
-export type HolidayBook = {
-  dates: ReadonlySet<IsoDate>;
-  byDate: ReadonlyMap<IsoDate, Holiday>;
-  years: ReadonlySet<number>;
-};
-
-export function holidayBookOf(holidaysByYear: DeviceState["holidaysByYear"]): HolidayBook {
-  const byDate = new Map(
-    Object.values(holidaysByYear)
-      .flat()
-      .map((holiday) => [holiday.date, holiday]),
-  );
-  return {
-    byDate,
-    dates: new Set(byDate.keys()),
-    years: new Set(Object.keys(holidaysByYear).map(Number)),
-  };
+/** Changes that exist only on this device, drafts included. */
+export function unsentCount({ outbox }: DeviceState): number {
+  return countRecords(outbox.filter(isUnsent));
 }

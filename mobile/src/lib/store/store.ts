@@ -1,13 +1,11 @@
 import type { ReminderSetting } from "@garbage/protocol";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { useMemo } from "react";
 import { useStore } from "zustand";
-import { useShallow } from "zustand/react/shallow";
 
 import { SERVER_URL } from "../api/server-url";
-import type { GarbageType } from "../storage/records";
+import type { GarbageType } from "../storage/schedule-records";
 import { Device, type DeviceState } from "./device";
-import { reminderOf, withEdits } from "./selectors";
+import { reminderOf, typesOf } from "./selectors";
 
 export const device = new Device({
   storage: AsyncStorage,
@@ -22,11 +20,9 @@ export function useDevice<T>(select: (state: DeviceState) => T): T {
 
 /** The household's types in creation order, or null until they have been fetched once. */
 export function useTypes(): GarbageType[] | null {
-  const stored = useDevice((state) => state.snapshot?.types);
-  const outbox = useDevice((state) => state.outbox);
-  return useMemo(() => (stored ? withEdits(stored, outbox) : null), [stored, outbox]);
+  return useDevice(typesOf);
 }
 
 export function useReminderSetting(): ReminderSetting {
-  return useDevice(useShallow(reminderOf));
+  return useDevice(reminderOf);
 }

@@ -1,9 +1,9 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 
 import { STORAGE_KEYS, householdFolder } from "../storage/keys";
-import type { Account, GarbageType } from "../storage/records";
+import type { Account, StoredType } from "../storage/records";
 import type { Device } from "../store/device";
-import { isUnsent } from "../store/selectors";
+import { countRecords, isUnsent } from "../store/selectors";
 
 /**
  * Takes the server's word on the account. If that ends a membership, the household's data leaves
@@ -17,9 +17,11 @@ export async function adoptAccount(
   const { storage, userId, state } = device;
   const before = state.account?.household;
   const hasLeft = before && before.id !== account.household?.id;
-  const outbox = state.outbox.filter((edit) => edit.householdId === account.household?.id);
+  const outbox = state.outbox.filter(
+    ({ householdId }) => !householdId || householdId === account.household?.id,
+  );
   const dropped = state.outbox.filter((edit) => !outbox.includes(edit));
-  const unsentEdits = dropped.filter(isUnsent).length;
+  const unsentEdits = countRecords(dropped.filter(isUnsent));
   const removal = hasLeft && !byChoice ? { householdName: before.name, unsentEdits } : null;
 
   device.set({
@@ -39,7 +41,7 @@ export async function adoptAccount(
 export async function adoptTypes(
   device: Device,
   householdId: string,
-  types: GarbageType[],
+  types: StoredType[],
 ): Promise<void> {
   const { account, snapshot: before } = device.state;
   if (account?.household?.id !== householdId) return;

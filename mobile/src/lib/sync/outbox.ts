@@ -1,24 +1,32 @@
+// The outbox's edits, kept alike in storage and in memory.
 import { STORAGE_KEYS, editKey } from "../storage/keys";
-// The outbox's records, kept alike in storage and in memory.
 import type { Edit } from "../storage/records";
-import { type Device, SessionEnded } from "../store/device";
+import type { Device } from "../store/device";
 
 export const sameEdit = (a: Edit, b: Edit): boolean => editKey(a) === editKey(b);
 
-/** Adds the edit, or replaces its record. Storage comes first: what a screen shows is safe. */
-export async function keepEdit(device: Device, edit: Edit): Promise<void> {
-  const { session } = device.state;
-  await device.storage.write(STORAGE_KEYS.edit(device.userId, edit), edit);
-  if (device.state.session !== session) throw new SessionEnded();
-  const others = device.state.outbox.filter((other) => !sameEdit(other, edit));
-  device.set({ outbox: inOrder([...others, edit]) });
+function replaceInMemory(device: Device, old: Edit[], edits: Edit[]): void {
+  const others = device.state.outbox.filter((other) => !old.some((edit) => sameEdit(other, edit)));
+  device.set({ outbox: [...others, ...edits].sort((a, b) => (editKey(a) < editKey(b) ? -1 : 1)) });
+}
+
+/**
+ * Adds the edits, or replaces their records. They show at once, so that the next tap builds on
+ * them, and are taken back if storage refuses them.
+ */
+export async function keepEdits(device: Device, edits: Edit[]): Promise<void> {
+  const { userId, state } = device;
+  const replaced = state.outbox.filter((other) => edits.some((edit) => sameEdit(other, edit)));
+  replaceInMemory(device, edits, edits);
+  try {
+    await device.storage.writeAll(edits.map((edit) => [STORAGE_KEYS.edit(userId, edit), edit]));
+  } catch (error) {
+    if (device.state.session === state.session) replaceInMemory(device, edits, replaced);
+    throw error;
+  }
 }
 
 export async function dropEdit(device: Device, edit: Edit): Promise<void> {
-  device.set({ outbox: device.state.outbox.filter((other) => !sameEdit(other, edit)) });
+  replaceInMemory(device, [edit], []);
   await device.storage.remove(STORAGE_KEYS.edit(device.userId, edit));
-}
-
-export function inOrder(edits: Edit[]): Edit[] {
-  return edits.sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt));
 }

@@ -1,6 +1,6 @@
 import { request } from "../api/request";
 import { STORAGE_KEYS } from "../storage/keys";
-import { accountRecord, holidaysRecord, typeRecord } from "../storage/records";
+import { accountRecord, holidaysRecord, storedTypeRecord } from "../storage/records";
 import type { Device } from "../store/device";
 import { adoptAccount, adoptTypes } from "./adopt";
 
@@ -15,7 +15,7 @@ export async function pull(device: Device): Promise<void> {
   const path = { id: account.household.id };
   const types = await device.call((api) => api.GET("/households/{id}/types", { params: { path } }));
   if (revision !== device.revision) return pull(device);
-  await adoptTypes(device, path.id, typeRecord.array().parse(types));
+  await adoptTypes(device, path.id, storedTypeRecord.array().parse(types));
 }
 
 /** If it fails, the year stays as it was: cached, or unavailable. */

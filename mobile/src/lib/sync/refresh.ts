@@ -1,17 +1,11 @@
 // TanStack Query decides when to fetch. What is fetched lives in the device's own store.
-import {
-  QueryClient,
-  type UseQueryOptions,
-  focusManager,
-  onlineManager,
-  useQuery,
-} from "@tanstack/react-query";
+import { QueryClient, focusManager, onlineManager, useQuery } from "@tanstack/react-query";
 import { addNetworkStateListener } from "expo-network";
 import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 import { AppState } from "react-native";
 
-import { hasQueuedEdits } from "../store/selectors";
+import { isQueued } from "../store/selectors";
 import { device, useDevice } from "../store/store";
 import { sync } from "./sync";
 
@@ -45,29 +39,19 @@ export function refresh(): void {
   void queryClient.refetchQueries({ queryKey: ["sync"], type: "active" }, { cancelRefetch: false });
 }
 
-/** A new session or household is a new query, and so is fetched at once. */
-function useSyncQuery(): UseQueryOptions<null> {
+/** Syncs on launch, resume and reconnect, every minute, and sooner while something is stuck. */
+export function useSyncLoop(): void {
   const token = useDevice((state) => state.session?.token);
   const householdId = useDevice((state) => state.account?.household?.id);
-  return {
+  const stuck = useDevice((state) => state.offline || state.stale || state.outbox.some(isQueued));
+  useQuery({
+    // A new session or household is a new query, and so is fetched at once.
     queryKey: ["sync", token, householdId],
     queryFn: () => sync(device).then(() => null),
     enabled: token !== undefined,
-  };
-}
-
-/** Syncs on launch, resume and reconnect, every minute, and sooner while something is stuck. */
-export function useSyncLoop(): void {
-  const stuck = useDevice((state) => state.offline || hasQueuedEdits(state));
-  useQuery({
-    ...useSyncQuery(),
-    refetchInterval: ({ state }) => (stuck || state.error ? RETRY_MS : REFRESH_MS),
+    refetchInterval: stuck ? RETRY_MS : REFRESH_MS,
     notifyOnChangeProps: [],
   });
-}
-
-export function useSyncFailed(): boolean {
-  return useQuery(useSyncQuery()).isError;
 }
 
 export function useRefreshOnFocus(): void {

@@ -2,11 +2,17 @@ import type { Device } from "../store/device";
 import { pull } from "./pull";
 import { push } from "./push";
 
-/** An edit that is stuck does not keep other members' changes away. */
+/**
+ * The pull comes first, so that no queued edit lands on a type that this release can no longer
+ * read. Neither half's failure stops the other.
+ */
 export async function sync(device: Device): Promise<void> {
+  const { session } = device.state;
+  let stale = true;
   try {
-    await push(device);
+    await pull(device).finally(() => push(device));
+    stale = false;
   } finally {
-    await pull(device);
+    if (device.state.session === session && device.state.stale !== stale) device.set({ stale });
   }
 }

@@ -38,6 +38,7 @@ export const failure = {
     owner_cannot_leave: "First make another member the owner, or delete the household.",
     code_not_valid: "Code not valid",
     type_limit: `A household can have ${LIMITS.typesPerHousehold} garbage types. Delete one to add another.`,
+    update_required: "Update the app to change it.",
     rate_limited: "Too many tries. Wait a few minutes and try again.",
   },
 };

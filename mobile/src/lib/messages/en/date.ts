@@ -30,6 +30,7 @@ export const date = {
   ],
   zone: (timeZone: string): string =>
     `Dates and times are in ${timeZone === "Asia/Tokyo" ? "Japan" : timeZone} time`,
+  range: (from: string, to: string): string => `${from} – ${to}`,
   choose: "Choose a date",
   hour: "Hour",
   minute: "Minute",

@@ -2,6 +2,7 @@ import type { Language } from "@garbage/recurrence";
 
 import { calendar } from "./calendar";
 import { common, failure, recovery, tabs, textError } from "./common";
+import { conflicts } from "./conflicts";
 import { date } from "./date";
 import { editor } from "./editor";
 import { household, setup } from "./household";
@@ -22,6 +23,7 @@ export const en = {
   textError,
   failure,
   sync,
+  conflicts,
   recovery,
   signIn,
   setup,

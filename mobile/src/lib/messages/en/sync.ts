@@ -5,9 +5,9 @@ export const sync = {
   offlineWithEdits: (count: number): string =>
     `You are offline. ${changes(count)} will sync later.`,
   queued: "Saved on this device. It will sync when you are back online.",
-  lost: (name: string): string => `Your change to “${name}” was replaced by a newer one.`,
-  refused: (name: string): string => `Your change to “${name}” was not saved.`,
-  editDraft: "Edit",
+  stale: "Could not sync. This schedule may be out of date.",
+  updateApp: "Update the app",
+  unreadable: (names: string): string => `Update the app to see the dates of: ${names}`,
   notLoaded: "Could not load your schedule",
   notLoadedHelp: "Connect to the internet once. After that it works offline.",
   removed: (household: string): string =>

@@ -40,6 +40,7 @@ export const failure: Messages["failure"] = {
     owner_cannot_leave: "先に他のメンバーをオーナーにするか、世帯を削除してください。",
     code_not_valid: "コードが無効です",
     type_limit: `登録できるごみは${LIMITS.typesPerHousehold}種類までです。追加するには、どれかを削除してください。`,
+    update_required: "変更するには、アプリを更新してください。",
     rate_limited: "試行回数が多すぎます。数分待ってからお試しください。",
   },
 };

@@ -32,6 +32,7 @@ export const date: Messages["date"] = {
   monthTitle: (date) => [year(date), `${monthNumberOf(date)}月`, ""],
   zone: (timeZone) =>
     `日付と時刻は${timeZone === "Asia/Tokyo" ? "日本時間" : ` ${timeZone} の時間`}です`,
+  range: (from, to) => `${from}〜${to}`,
   choose: "日付を選ぶ",
   hour: "時",
   minute: "分",

@@ -1,6 +1,7 @@
 import type { Messages } from "../en";
 import { calendar } from "./calendar";
 import { common, failure, recovery, tabs, textError } from "./common";
+import { conflicts } from "./conflicts";
 import { date } from "./date";
 import { editor } from "./editor";
 import { household, setup } from "./household";
@@ -21,6 +22,7 @@ export const ja: Messages = {
   textError,
   failure,
   sync,
+  conflicts,
   recovery,
   signIn,
   setup,

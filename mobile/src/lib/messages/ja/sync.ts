@@ -4,9 +4,9 @@ export const sync: Messages["sync"] = {
   offline: "オフラインです。保存済みの内容を表示しています。",
   offlineWithEdits: (count) => `オフラインです。${count}件の変更はあとで同期します。`,
   queued: "この端末に保存しました。オンラインになると同期します。",
-  lost: (name) => `「${name}」への変更は、より新しい変更で置き換えられました。`,
-  refused: (name) => `「${name}」への変更は保存されませんでした。`,
-  editDraft: "編集",
+  stale: "同期できませんでした。表示中の収集日は古い可能性があります。",
+  updateApp: "アプリを更新してください",
+  unreadable: (names) => `次の収集日を表示するには、アプリを更新してください：${names}`,
   notLoaded: "収集日を読み込めませんでした",
   notLoadedHelp: "一度インターネットに接続してください。その後はオフラインでも使えます。",
   removed: (household) =>

@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { useMessages } from "@/lib/messages";
+import { describeChange, subjectOf } from "@/lib/messages/describe-change";
+import { refusalText } from "@/lib/messages/wording";
+import type { Edit } from "@/lib/storage/records";
+import { device } from "@/lib/store/store";
+import { effectOf, inverseOf } from "@/lib/sync/changes";
+import { dropEdit } from "@/lib/sync/outbox";
+
+import { saveChanges } from "./save-changes";
+import { Notice } from "./ui/notice";
+import { useAction } from "./use-action";
+
+/** Tells the author of an edit that it was refused, lost to another, or replaced another. */
+export function EditNotice({ edit }: { edit: Edit }): ReactNode {
+  const t = useMessages();
+  const { conflicts: say, common } = t;
+  const [drop] = useAction(() => dropEdit(device, edit));
+  const [apply] = useAction(async () => {
+    if (await saveChanges([edit], t)) await dropEdit(device, edit);
+  });
+  // A type goes by the name that the author knew it by.
+  const subject = subjectOf(edit.status === "replaced" ? edit : inverseOf(edit), t);
+  const [effect, details] = [effectOf(edit), describeChange(edit, t)];
+  const discard = { label: common.discard, onPress: drop };
+
+  switch (edit.status) {
+    case "queued":
+      return null;
+    case "lost":
+      return (
+        <Notice
+          text={say.lost[effect](subject)}
+          details={details}
+          actions={[discard, { label: say.applyAgain, onPress: apply }]}
+        />
+      );
+    case "replaced":
+      return (
+        <Notice
+          text={say.replaced[effect](subject)}
+          details={details}
+          actions={[
+            { label: say.keepMine, onPress: drop },
+            { label: edit.fields ? say.putBack : say.deleteAgain, onPress: apply },
+          ]}
+        />
+      );
+    case "refused": {
+      const text = [say.refused(subject), refusalText(edit.refusalCode, t)]
+        .filter(Boolean)
+        .join(" ");
+      const isDraft = edit.kind === "type" && edit.fields && edit.refusalCode !== "update_required";
+      const next = isDraft
+        ? { label: say.editDraft, onPress: () => router.navigate(`/schedule/${edit.id}`) }
+        : { label: common.retry, onPress: apply };
+      return (
+        <Notice
+          kind="error"
+          text={text}
+          details={isDraft ? [] : details}
+          actions={[discard, next]}
+        />
+      );
+    }
+  }
+}

@@ -1,0 +1,42 @@
+import type { Messages } from "../en";
+
+export const conflicts: Messages["conflicts"] = {
+  subjects: { type: (name) => `「${name}」`, breaks: "収集の休み", reminder: "通知の設定" },
+  refused: (what) => `${what}への変更は保存されませんでした。`,
+  editDraft: "編集",
+  lost: {
+    create: (what) => `${what}はあとから削除されたため、変更は残っていません。入力した内容：`,
+    update: (what) => `${what}への変更は、より新しい変更で置き換えられました。入力した内容：`,
+    delete: (what) => `${what}はあとから変更されたため、削除されませんでした。`,
+  },
+  applyAgain: "もう一度反映",
+  replaced: {
+    create: (what) => `他のメンバーか端末が変更した${what}を削除しました。削除前の内容：`,
+    update: (what) => `他のメンバーか端末による${what}への変更を上書きしました。上書き前の内容：`,
+    delete: (what) => `${what}は他のメンバーか端末が削除していましたが、今回の変更で復活しました。`,
+  },
+  putBack: "元に戻す",
+  deleteAgain: "もう一度削除",
+  keepMine: "このままにする",
+  ask: {
+    create: { title: "それでも削除しますか？", action: "削除" },
+    update: { title: "新しい変更を上書きしますか？", action: "上書き" },
+    delete: { title: "復活させますか？", action: "復活させる" },
+  },
+  changedMeanwhile: (what) => `他のメンバーか端末が${what}を変更しました。現在の内容：`,
+  deletedMeanwhile: (what) => `他のメンバーか端末が${what}を削除しました。`,
+  line: (label, value) => `${label}：${value}`,
+  labels: {
+    note: "メモ",
+    rules: "収集日",
+    added: "臨時収集",
+    skipped: "収集なし",
+    usual: "通常どおり",
+    breaks: "休みの期間",
+    collectsAtNewYear: "年末年始も収集あり",
+  },
+  on: "オン",
+  off: "オフ",
+  none: "なし",
+  andMore: (count) => `ほか${count}日`,
+};

@@ -1,0 +1,70 @@
+// What this release understands of a schedule. Anything more would make its dates a guess.
+import {
+  type Break,
+  type GarbageTypeFields,
+  type HouseholdBreaks,
+  type Limits,
+  type Rule,
+  isIsoDate,
+} from "@garbage/recurrence";
+import * as z from "zod";
+
+/** A field that is added to the engine must be added here, or this fails to compile. */
+type Shape<T> = { [Field in keyof T]-?: z.ZodType<T[Field]> };
+
+const date = z.string().refine(isIsoDate);
+const upTo = (max: number): z.ZodInt => z.int().min(1).max(max);
+const weekday = z.int().min(0).max(6);
+
+const limits = {
+  months: z.array(upTo(12)).optional(),
+  from: date.optional(),
+  until: date.optional(),
+} satisfies Shape<Limits>;
+
+const RULES = {
+  weekly: { ...limits, kind: z.literal("weekly"), weekdays: z.array(weekday) },
+  monthlyDate: { ...limits, kind: z.literal("monthlyDate"), monthDays: z.array(upTo(31)) },
+  nthWeekday: {
+    ...limits,
+    kind: z.literal("nthWeekday"),
+    nthPairs: z.array(z.strictObject({ n: z.literal([1, 2, 3, 4, 5, -1]), weekday })),
+  },
+  biweekly: {
+    ...limits,
+    kind: z.literal("biweekly"),
+    weekdays: z.tuple([weekday]),
+    anchorDate: date,
+    everyWeeks: z.literal([2, 3, 4]).optional(),
+  },
+} satisfies { [Kind in Rule["kind"]]: Shape<Extract<Rule, { kind: Kind }>> };
+
+const typeFieldsRecord = z.strictObject({
+  name: z.string(),
+  color: z.string(),
+  note: z.string().optional(),
+  skipHolidays: z.boolean(),
+  rules: z.array(
+    z.union(Object.values(RULES).map((shape) => z.strictObject(shape) as z.ZodType<Rule>)),
+  ),
+  addedDates: z.array(date).optional(),
+  skippedDates: z.array(date).optional(),
+} satisfies Shape<GarbageTypeFields>);
+
+export function isUnderstood(fields: unknown): fields is GarbageTypeFields {
+  return typeFieldsRecord.safeParse(fields).success;
+}
+
+/** A leap year gives every "MM-DD" a real date. */
+const breakEnd = z.string().refine((end) => isIsoDate(end) || isIsoDate(`2000-${end}`));
+
+export const breakRecord = z.strictObject({ from: breakEnd, to: breakEnd } satisfies Shape<Break>);
+
+/** A type as screens see it: with its household's breaks, so that no date can miss them. */
+export type GarbageType = GarbageTypeFields & HouseholdBreaks & { id: string };
+
+/** The part of a shown type that is its own, and so can be edited. */
+export function fieldsOfType(type: GarbageType): GarbageTypeFields {
+  const { id: _id, breaks: _breaks, collectsAtNewYear: _collects, ...fields } = type;
+  return fields;
+}

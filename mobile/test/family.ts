@@ -1,0 +1,15 @@
+import { backendForTest } from "../../backend/test/setup";
+import { newPhone } from "./phone";
+
+/** Two members' phones, and one type, "Cans" on Mon & Thu, that both have seen. */
+export async function family({ skew = 0 } = {}) {
+  const backend = await backendForTest();
+  const owner = await backend.newOwner();
+  const member = await backend.newMember(owner);
+  await owner.put({ name: "Cans" }, "cans");
+  const mine = await (await newPhone(backend, { skew })).signIn(member);
+  const theirs = await (await newPhone(backend)).signIn(owner);
+  const onServer = async () => (await owner.types()).map(({ name }) => name);
+  const remove = (phone) => phone.edit("cans", null);
+  return { backend, owner, member, mine, theirs, onServer, remove };
+}
