@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { reminderOn } from ".";
+import { reminderOn, withBreaks } from ".";
 
 const mondays = [{ kind: "weekly", weekdays: [1] }];
 const types = [
@@ -22,4 +22,27 @@ test("a reminder joins the day's names in order, without those skipped for a hol
 test("an empty day has a reminder only when asked for", () => {
   expect(on("2027-01-05")).toBeNull();
   expect(on("2027-01-05", true)).toEqual({ date: "2027-01-05", garbageTypeIds: [], body: "" });
+});
+
+test("two types of one name are named once", () => {
+  const twice = [...types, { ...types[0], id: "c" }];
+  expect(reminderOn(twice, "2027-01-04", new Set(), { remindWhenEmpty: false })).toMatchObject({
+    garbageTypeIds: ["a", "b", "c"],
+    body: "Plastic・Cans",
+  });
+});
+
+test("a reminder asks to check the year end until the household has answered", () => {
+  const at = (breaks, collectsAtNewYear = false) =>
+    reminderOn(withBreaks(types, { breaks, collectsAtNewYear }), "2028-01-03", new Set(), {
+      remindWhenEmpty: true,
+    });
+  const plain = { date: "2028-01-03", garbageTypeIds: ["a", "b"], body: "Plastic・Cans" };
+  expect(at([])).toStrictEqual({ ...plain, checkYearEnd: true });
+  expect(at([], true)).toStrictEqual(plain);
+  expect(at([{ from: "12-31", to: "01-03" }])).toStrictEqual({
+    ...plain,
+    garbageTypeIds: [],
+    body: "",
+  });
 });

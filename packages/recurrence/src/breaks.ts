@@ -1,4 +1,4 @@
-import { daysWithin, keyAt, keyOf, yearlyKeyOf } from "./day-key";
+import { type DayKey, daysWithin, keyAt, keyOf, monthOfKey, yearlyKeyOf } from "./day-key";
 import { type DaySet, only } from "./day-set";
 import { type IsoDate, dayOf } from "./iso-date";
 import { type MonthIndex, monthIndexOf } from "./month";
@@ -9,26 +9,35 @@ export const isYearly = (end: string): boolean => end.length === "MM-DD".length;
 
 const NEW_YEARS_EVE = keyAt(11, 31);
 
-function daysOf({ from, to }: Break, month: MonthIndex): DaySet {
-  if (!isYearly(from)) return daysWithin(month, keyOf(from), keyOf(to));
-  const first = yearlyKeyOf(from);
-  const last = yearlyKeyOf(to);
-  return first <= last
-    ? daysWithin(month % 12, first, last)
-    : daysWithin(month % 12, first, NEW_YEARS_EVE) | daysWithin(month % 12, 0, last);
+function mark(months: DaySet[], first: DayKey, last: DayKey): void {
+  for (let month = monthOfKey(first); month <= monthOfKey(last); month += 1) {
+    months[month] = (months[month] ?? 0) | daysWithin(month, first, last);
+  }
 }
 
-/** The days of a month that lie in any of the breaks. */
-export function breakDays(breaks: readonly Break[], month: MonthIndex): DaySet {
-  let days = 0;
-  for (const period of breaks) days |= daysOf(period, month);
-  return days;
+/** Reads the breaks once, and gives the days of any month that lie in one of them. */
+export function breakDaysOf(breaks: readonly Break[]): (month: MonthIndex) => DaySet {
+  const everyYear: DaySet[] = [];
+  const once: { first: DayKey; last: DayKey }[] = [];
+  for (const { from, to } of breaks) {
+    if (!isYearly(from)) once.push({ first: keyOf(from), last: keyOf(to) });
+    else if (from <= to) mark(everyYear, yearlyKeyOf(from), yearlyKeyOf(to));
+    else {
+      mark(everyYear, yearlyKeyOf(from), NEW_YEARS_EVE);
+      mark(everyYear, 0, yearlyKeyOf(to));
+    }
+  }
+  return (month) => {
+    let days = everyYear[month % 12] ?? 0;
+    for (const { first, last } of once) days |= daysWithin(month, first, last);
+    return days;
+  };
 }
 
 /** The first of the breaks that holds the date. */
 export function breakOn(breaks: readonly Break[], date: IsoDate): Break | undefined {
   const month = monthIndexOf(date);
-  return breaks.find((period) => (daysOf(period, month) & only(dayOf(date))) !== 0);
+  return breaks.find((period) => (breakDaysOf([period])(month) & only(dayOf(date))) !== 0);
 }
 
 /** Types as the engine needs them. Each side joins here once, so no surface can forget a break. */

@@ -1,5 +1,5 @@
 import { type DaySet, span } from "./day-set";
-import type { IsoDate } from "./iso-date";
+import { type IsoDate, dayOf, monthNumberOf, twoDigitsAt, yearOf } from "./iso-date";
 import type { MonthIndex } from "./month";
 
 /** A day as `month index * 32 + day`: it sorts like the date, and splits into month and day. */
@@ -13,19 +13,13 @@ export const dayOfKey = (key: DayKey): number => key & 31;
 export const FIRST_KEY = keyAt(100 * 12, 1);
 export const LAST_KEY = keyAt(9999 * 12 + 11, 31);
 
-const ZERO = "0".charCodeAt(0);
-const twoDigitsAt = (text: string, at: number): number =>
-  (text.charCodeAt(at) - ZERO) * 10 + text.charCodeAt(at + 1) - ZERO;
-
-/** The "MM-DD" that `text` ends with, as a day of year 0. */
-export function yearlyKeyOf(text: string): DayKey {
-  return keyAt(twoDigitsAt(text, text.length - 5) - 1, twoDigitsAt(text, text.length - 2));
-}
+/** "MM-DD" as a day of year 0. */
+export const yearlyKeyOf = (text: string): DayKey =>
+  keyAt(twoDigitsAt(text, 0) - 1, twoDigitsAt(text, 3));
 
 /** For a date that has been validated. */
-export function keyOf(date: IsoDate): DayKey {
-  return keyAt((twoDigitsAt(date, 0) * 100 + twoDigitsAt(date, 2)) * 12, 0) + yearlyKeyOf(date);
-}
+export const keyOf = (date: IsoDate): DayKey =>
+  keyAt(yearOf(date) * 12 + monthNumberOf(date) - 1, dayOf(date));
 
 /** The days of a month that lie from `first` to `last`. */
 export function daysWithin(month: MonthIndex, first: DayKey, last: DayKey): DaySet {

@@ -1,11 +1,16 @@
 /** Days of one month as bits: bit 0 is the 1st. Joining sets sorts and de-duplicates for free. */
 export type DaySet = number;
 
-/** Days `first`, `first + step` and so on, up to the 31st. */
-export function everyStepFrom(first: number, step: number): DaySet {
+/** The 1st and every `step`th day after it. */
+export function everyStep(step: number): DaySet {
   let days = 0;
-  for (let day = first; day <= 31; day += step) days |= only(day);
+  for (let day = 1; day <= 31; day += step) days |= only(day);
   return days;
+}
+
+/** Moves the set so that its 1st falls on `first`. */
+export function startingOn(days: DaySet, first: number): DaySet {
+  return first <= 31 ? days << (first - 1) : 0;
 }
 
 export function only(day: number): DaySet {

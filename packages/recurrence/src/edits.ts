@@ -141,18 +141,22 @@ export function moveCycle<T extends Schedule>(
   if (!isInRange(to)) return refuse("out_of_range");
   if (daysFrom(to, from) >= 7 * cycleWeeksOf(cycle)) return refuse("too_early");
 
-  const parts = [endedBefore(cycle, to < from ? to : from), restartedOn(cycle, to)].filter(hasDates);
+  const parts = [endedBefore(cycle, to < from ? to : from), restartedOn(cycle, to)].filter(
+    hasDates,
+  );
   const rules = fields.rules.flatMap((rule) => (rule === cycle ? parts : [rule]));
   const moved = unlisted(skipped({ ...fields, rules }, from, holidays), to);
   const isDue = occursOn(moved, to, holidays) && !fields.addedDates?.includes(to);
   return checked(isDue ? moved : listed(moved, "addedDates", to));
 }
 
-/** Drops the dates and rules that ended before a date. A type with nothing later stays whole. */
+/** Drops the dates and rules that ended before a date. A type that has ended keeps what ended last. */
 export function withoutPast<T extends Schedule>(fields: T, before: IsoDate): T {
-  const current = {
-    ...keeping(fields, (date) => date >= before),
-    rules: fields.rules.filter(({ until }) => !until || until >= before),
+  const ends = [...fields.rules.map(({ until = before }) => until), ...(fields.addedDates ?? [])];
+  const lastEnd = ends.sort().at(-1) ?? before;
+  const start = lastEnd < before ? lastEnd : before;
+  return {
+    ...keeping(fields, (date) => date >= start),
+    rules: fields.rules.filter(({ until = start }) => until >= start),
   };
-  return hasRuleOrDate(current) ? current : fields;
 }

@@ -8,10 +8,16 @@ export type IsoDate = string;
 
 const ISO_DATE = /^\d{4}-\d{2}-\d{2}$/;
 
-export const yearOf = (date: IsoDate): number => Number(date.slice(0, 4));
+const ZERO = "0".charCodeAt(0);
+
+/** Reads two digits without cutting out a string, since every query reads each listed date. */
+export const twoDigitsAt = (text: string, at: number): number =>
+  (text.charCodeAt(at) - ZERO) * 10 + text.charCodeAt(at + 1) - ZERO;
+
+export const yearOf = (date: IsoDate): number => twoDigitsAt(date, 0) * 100 + twoDigitsAt(date, 2);
 /** 1 is January. */
-export const monthNumberOf = (date: IsoDate): number => Number(date.slice(5, 7));
-export const dayOf = (date: IsoDate): number => Number(date.slice(8, 10));
+export const monthNumberOf = (date: IsoDate): number => twoDigitsAt(date, 5);
+export const dayOf = (date: IsoDate): number => twoDigitsAt(date, 8);
 
 export function isIsoDate(text: string): boolean {
   return ISO_DATE.test(text) && isExists(yearOf(text), monthNumberOf(text) - 1, dayOf(text));

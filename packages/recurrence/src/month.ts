@@ -1,5 +1,6 @@
 import { getDay } from "date-fns/getDay";
 import { getDaysInMonth } from "date-fns/getDaysInMonth";
+import { isExists } from "date-fns/isExists";
 
 import { type IsoDate, assertIsoDate, monthNumberOf, twoDigits, yearOf } from "./iso-date";
 
@@ -31,9 +32,8 @@ const DATE_ENDINGS = Array.from(
 );
 
 export function lengthOf(index: MonthIndex): number {
-  return index % 12 === FEBRUARY
-    ? getDaysInMonth(firstNoonOf(index))
-    : (LENGTHS[index % 12] as number);
+  if (index % 12 !== FEBRUARY) return LENGTHS[index % 12] as number;
+  return isExists(Math.floor(index / 12), FEBRUARY, 29) ? 29 : 28;
 }
 
 export function monthIndexOf(date: IsoDate): MonthIndex {

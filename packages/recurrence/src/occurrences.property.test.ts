@@ -1,55 +1,27 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { dueBetween, dueOn, nextOccurrences, occurrencesBetween, occursOn } from ".";
-import { rruleDates } from "../test/rrule-oracle";
+import {
+  breakOn,
+  cancellationsBetween,
+  dueBetween,
+  dueOn,
+  lastOccurrence,
+  nextOccurrences,
+  occurrencesBetween,
+  occursOn,
+} from ".";
+import { rruleSetDates } from "../test/rrule-oracle";
+import { RUNS, plainSituation, situation } from "../test/situations";
 
-const RUNS = { seed: 20270106, numRuns: 150 };
-
-// Test dates are made in UTC, without the engine's own arithmetic.
-const dayNumber = (n) => new Date(Date.UTC(2000, 0, 1 + n));
-const iso = (n) => dayNumber(n).toISOString().slice(0, 10);
-const some = (item) => fc.array(item, { minLength: 1, maxLength: 4 });
-const weekday = fc.nat(6);
-
-const ruleNear = (start) =>
-  fc.oneof(
-    fc.record({ kind: fc.constant("weekly"), weekdays: some(weekday) }),
-    fc.record({
-      kind: fc.constant("monthlyDate"),
-      monthDays: some(fc.integer({ min: 1, max: 31 })),
-    }),
-    fc.record({
-      kind: fc.constant("nthWeekday"),
-      nthPairs: some(fc.record({ n: fc.integer({ min: 1, max: 5 }), weekday })),
-    }),
-    fc.integer({ min: start - 3000, max: start + 300 }).map((n) => ({
-      kind: "biweekly",
-      weekdays: [dayNumber(n).getUTCDay()],
-      anchorDate: iso(n),
-    })),
-  );
-
-const situation = fc.integer({ min: 3000, max: 36000 }).chain((start) =>
-  fc.record({
-    days: fc.nat(500).map((span) => Array.from({ length: span + 1 }, (_, i) => iso(start + i))),
-    schedule: fc.record({ rules: some(ruleNear(start)), skipHolidays: fc.boolean() }),
-    holidays: fc
-      .array(fc.nat(500), { maxLength: 80, size: "max" })
-      .map((offsets) => new Set(offsets.map((offset) => iso(start + offset)))),
-  }),
-);
-
-test("a range has the dates that rrule gives", () => {
+test.each([
+  ["plain", plainSituation],
+  ["with limits and exceptions", situation],
+])("a range has the dates that rrule gives: %s", (_, situations) => {
   fc.assert(
-    fc.property(situation, ({ days, schedule, holidays }) => {
-      const [from, to] = [days[0], days.at(-1)];
-      const named = new Set();
-      for (const rule of schedule.rules) {
-        rruleDates(rule, from, (date) => date <= to && Boolean(named.add(date)));
-      }
-      const expected = [...named].filter((d) => !(schedule.skipHolidays && holidays.has(d))).sort();
-      expect(occurrencesBetween(schedule, from, to, holidays)).toEqual(expected);
+    fc.property(situations, ({ days, schedule, holidays }) => {
+      const query = [schedule, days[0], days.at(-1), holidays];
+      expect(occurrencesBetween(...query)).toEqual(rruleSetDates(...query));
     }),
     RUNS,
   );
@@ -57,12 +29,47 @@ test("a range has the dates that rrule gives", () => {
 
 test("the day, range and next-dates queries agree", () => {
   fc.assert(
-    fc.property(situation, ({ days, schedule, holidays }) => {
+    fc.property(fc.oneof(plainSituation, situation), ({ days, schedule, holidays }) => {
       const dates = occurrencesBetween(schedule, days[0], days.at(-1), holidays);
       expect(days.filter((day) => occursOn(schedule, day, holidays))).toEqual(dates);
       const oneMore = nextOccurrences(schedule, days[0], dates.length + 1, holidays);
-      expect(oneMore.slice(0, -1)).toEqual(dates);
-      expect(oneMore.at(-1) > days.at(-1)).toBe(true);
+      const end = oneMore[dates.length] ?? "2500-12-31";
+      expect(oneMore).toEqual(occurrencesBetween(schedule, days[0], end, holidays));
+    }),
+    RUNS,
+  );
+});
+
+test("the last date is the one after which none comes", () => {
+  const seen = new Set();
+  fc.assert(
+    fc.property(situation, ({ schedule, holidays }) => {
+      const last = lastOccurrence(schedule, holidays);
+      seen.add(last.kind);
+      const from = { endless: "2101-01-01", ends: last.date, never: "1900-01-01" }[last.kind];
+      const dates = occurrencesBetween(schedule, from, "2200-12-31", holidays);
+      if (last.kind === "endless") expect(dates).not.toEqual([]);
+      else expect(dates).toEqual(last.kind === "ends" ? [last.date] : []);
+    }),
+    RUNS,
+  );
+  expect(seen.size).toBe(3);
+});
+
+test("every date that a rule names is due, or cancelled for a true reason", () => {
+  fc.assert(
+    fc.property(situation, ({ days, schedule, holidays }) => {
+      const range = [days[0], days.at(-1), holidays];
+      const due = occurrencesBetween(schedule, ...range);
+      const named = occurrencesBetween({ rules: schedule.rules, skipHolidays: false }, ...range);
+      const cancellations = cancellationsBetween(schedule, ...range);
+      expect(cancellations.map(({ date }) => date)).toEqual(named.filter((d) => !due.includes(d)));
+      const holds = {
+        skipped: (date) => schedule.skippedDates.includes(date),
+        break: (date) => breakOn(schedule.breaks, date),
+        holiday: (date) => schedule.skipHolidays && holidays.has(date),
+      };
+      expect(cancellations.filter(({ date, reason }) => !holds[reason](date))).toEqual([]);
     }),
     RUNS,
   );

@@ -1,8 +1,8 @@
-import { breakDays, breakOn } from "./breaks";
+import { breakDaysOf, breakOn } from "./breaks";
 import { type DayKey, LAST_KEY, dayOfKey, daysWithin, keyAt, keyOf, monthOfKey } from "./day-key";
 import { type DaySet, earliestOf, only, span, withoutEarliest } from "./day-set";
 import { type IsoDate, assertIsoDate } from "./iso-date";
-import { type MonthIndex, dateIn, monthAfter, monthAt } from "./month";
+import { dateIn, monthAfter, monthAt } from "./month";
 import { patternOf } from "./patterns";
 import { reachOf } from "./reach";
 import type { Handled, Holidays, Rule, Schedule } from "./rule";
@@ -28,7 +28,7 @@ function daysByMonth(dates: IsoDate[], first: DayKey, last: DayKey): (DaySet | u
   for (const date of dates) {
     const key = keyOf(date);
     if (key < first || key > last) continue;
-    const at: MonthIndex = monthOfKey(key) - monthOfKey(first);
+    const at = monthOfKey(key) - monthOfKey(first);
     months[at] = (months[at] ?? 0) | only(dayOfKey(key));
   }
   return months;
@@ -52,6 +52,7 @@ function collect(
   if (first > last) return dates;
   const firstMonth = monthAt(monthOfKey(first));
   const patterns = rules.map((rule) => patternOf(rule, firstMonth));
+  const breakDays = breakDaysOf(breaks);
   const addedByMonth = daysByMonth(addedDates, first, last);
   const skippedByMonth = daysByMonth(skippedDates, first, last);
 
@@ -60,7 +61,7 @@ function collect(
     let days = 0;
     for (const pattern of patterns) days |= pattern(month, elapsed);
     days &= span(1, month.length) & daysWithin(month.index, first, last);
-    if (days !== 0) days &= ~(breakDays(breaks, month.index) | (skippedByMonth[at] ?? 0));
+    days &= ~(breakDays(month.index) | (skippedByMonth[at] ?? 0));
     const added = addedByMonth[at] ?? 0;
 
     for (days |= added; days !== 0 && dates.length < limit; days = withoutEarliest(days)) {

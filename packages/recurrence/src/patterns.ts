@@ -1,5 +1,5 @@
 import { type DayKey, FIRST_KEY, LAST_KEY, daysWithin, keyOf } from "./day-key";
-import { type DaySet, everyStepFrom, only, span } from "./day-set";
+import { type DaySet, everyStep, only, span, startingOn } from "./day-set";
 import { daysFrom } from "./iso-date";
 import { type Month, type MonthIndex, dateIn, lengthOf } from "./month";
 import { type Handled, LAST_WEEK, type Limits, type Rule, cycleWeeksOf } from "./rule";
@@ -20,8 +20,10 @@ function nthWeek(n: number, monthLength: number): DaySet {
   return daysWithin(0, last - 6, last);
 }
 
+const EVERY_WEEK = everyStep(7);
+
 const everyWeekOn = (weekday: number, month: Month): DaySet =>
-  everyStepFrom(firstDayOn(weekday, month), 7);
+  startingOn(EVERY_WEEK, firstDayOn(weekday, month));
 
 /** The four patterns. Every date that the product shows, sends or speaks comes from here. */
 function unlimitedPatternOf(rule: Rule, firstMonth: Month): Pattern {
@@ -39,13 +41,14 @@ function unlimitedPatternOf(rule: Rule, firstMonth: Month): Pattern {
         );
     case "biweekly": {
       const weeks = cycleWeeksOf(rule);
+      const cycle = everyStep(7 * weeks);
       const anchorToFirstMonth = daysFrom(rule.anchorDate, dateIn(firstMonth, 1));
       return (month, elapsed) => {
         const firstDay = firstDayOn(rule.weekdays[0], month);
         const weeksSinceAnchor = Math.floor((anchorToFirstMonth + elapsed + firstDay - 1) / 7);
         const weeksToWait =
           weeksSinceAnchor < 0 ? -weeksSinceAnchor : (weeks - (weeksSinceAnchor % weeks)) % weeks;
-        return everyStepFrom(firstDay + 7 * weeksToWait, 7 * weeks);
+        return startingOn(cycle, firstDay + 7 * weeksToWait);
       };
     }
   }

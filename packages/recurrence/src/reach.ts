@@ -1,7 +1,9 @@
-import { breakDays, isYearly } from "./breaks";
+import { breakDaysOf, isYearly } from "./breaks";
 import { type DayKey, FIRST_KEY, LAST_KEY, keyOf } from "./day-key";
+import type { DaySet } from "./day-set";
+import type { MonthIndex } from "./month";
 import { periodOf, possibleDaysIn } from "./patterns";
-import type { Break, Handled, Rule, Schedule } from "./rule";
+import type { Handled, Rule, Schedule } from "./rule";
 
 /** A common year and a leap year's February: every month that there is, by name and length. */
 const KINDS_OF_MONTH = [
@@ -10,14 +12,11 @@ const KINDS_OF_MONTH = [
 ];
 
 /**
- * Whether a rule would keep giving dates if it had no end. Only its months and the yearly breaks
- * can stop that: holidays, skipped dates and the other breaks run out.
+ * Whether a rule would keep giving dates if it had no end. Only its months and the days closed
+ * every year can stop that: holidays, skipped dates and the other breaks run out.
  */
-export function recurs(rule: Rule, yearlyBreaks: readonly Break[]): boolean {
-  return KINDS_OF_MONTH.some((month) => {
-    const days = possibleDaysIn(rule, month);
-    return days !== 0 && (days & ~breakDays(yearlyBreaks, month)) !== 0;
-  });
+export function recurs(rule: Rule, closedDays: (month: MonthIndex) => DaySet = () => 0): boolean {
+  return KINDS_OF_MONTH.some((month) => (possibleDaysIn(rule, month) & ~closedDays(month)) !== 0);
 }
 
 /**
@@ -32,11 +31,11 @@ export function reachOf({
   Schedule,
   "rules" | "skipHolidays" | "addedDates" | "skippedDates" | "breaks" | "collectsAtNewYear"
 >): { first: DayKey; last: DayKey } {
-  const yearlyBreaks = breaks.filter(({ from }) => isYearly(from));
+  const closedDays = breakDaysOf(breaks.filter(({ from }) => isYearly(from)));
   let first = LAST_KEY;
   let last = FIRST_KEY;
   for (const rule of rules) {
-    if (!recurs(rule, yearlyBreaks)) continue;
+    if (!recurs(rule, closedDays)) continue;
     const period = periodOf(rule);
     first = Math.min(first, period.first);
     last = Math.max(last, period.last);

@@ -7,21 +7,42 @@ export type PeerRule = {
   start: string;
   weekdays?: { weekday: number; n?: number }[];
   monthDays?: number[];
+  months?: number[];
+  until?: string;
 };
 
-/** `from` starts every pattern but biweekly, whose phase hangs on its anchor. */
+/**
+ * `from` starts every pattern but biweekly, whose phase hangs on its anchor. So the caller drops
+ * the dates before `startOf(rule, from)`.
+ */
 export function toPeerRule(rule: Rule, from: string): PeerRule {
+  const common = {
+    interval: 1,
+    start: startOf(rule, from),
+    months: rule.months,
+    until: rule.until,
+  };
   switch (rule.kind) {
     case "monthlyDate":
-      return { frequency: "monthly", interval: 1, start: from, monthDays: rule.monthDays };
+      return { ...common, frequency: "monthly", monthDays: rule.monthDays };
     case "nthWeekday":
-      return { frequency: "monthly", interval: 1, start: from, weekdays: rule.nthPairs };
-    default:
+      return { ...common, frequency: "monthly", weekdays: rule.nthPairs };
+    case "weekly":
       return {
+        ...common,
         frequency: "weekly",
-        interval: rule.kind === "biweekly" ? 2 : 1,
-        start: rule.kind === "biweekly" ? rule.anchorDate : from,
         weekdays: rule.weekdays.map((weekday) => ({ weekday })),
+      };
+    case "biweekly":
+      return {
+        ...common,
+        frequency: "weekly",
+        interval: rule.everyWeeks ?? 2,
+        start: rule.anchorDate,
+        weekdays: [{ weekday: rule.weekdays[0] }],
       };
   }
 }
+
+export const startOf = (rule: Rule, from: string): string =>
+  rule.from && rule.from > from ? rule.from : from;

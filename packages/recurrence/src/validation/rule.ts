@@ -109,7 +109,7 @@ export const ruleSchema = z
     (rule) => rule.kind !== "biweekly" || !rule.until || rule.anchorDate <= rule.until,
     errorAt("anchorDate", "anchor_after_end", ["until"]),
   )
-  .refine((rule) => recurs(rule, []), errorAt("months", "never_in_months", PATTERN_FIELDS))
+  .refine((rule) => recurs(rule), errorAt("months", "never_in_months", PATTERN_FIELDS))
   .refine((rule) => !rule.until || firstDateOf(rule, LIMITS.earliestAnchor) !== undefined, {
     path: ["until"],
     error: "never_in_period" satisfies FieldErrorCode,
