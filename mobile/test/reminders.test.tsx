@@ -7,8 +7,9 @@ import { defineTask } from "expo-task-manager";
 import { Linking, Platform } from "react-native";
 
 import { systemSettings } from "@/lib/reminders/system-settings";
+import { shownOf } from "@/lib/store/selectors";
 import { device } from "@/lib/store/store";
-import { saveType } from "@/lib/sync/edits";
+import { submit } from "@/lib/sync/edits";
 
 import { ACCOUNT, japan, launch, press, resumeAt, settle, typeOf, weekly } from "./app";
 
@@ -50,10 +51,9 @@ test("switching on makes the channel, asks, and schedules each due day at the ho
   expect(orderOf(Notifications.setNotificationChannelAsync)).toBeLessThan(
     orderOf(Notifications.requestPermissionsAsync),
   );
-  expect(device.state.reminderEdit).toMatchObject({
-    enabled: true,
-    deviceToken: expect.stringMatching(/^local:/),
-  });
+  expect(device.state.outbox).toMatchObject([{ kind: "reminder", fields: { enabled: true } }]);
+  const sent = await Promise.all(fetch.mock.calls.map(([request]) => request.text()));
+  expect(sent).toContainEqual(expect.stringContaining('"deviceToken":"local:'));
   expect(pending()[0]).toEqual({
     identifier: "2027-01-06",
     content: { title: "Today's garbage", body: "Plastic・Cans", sound: "default" },
@@ -86,9 +86,9 @@ test("reminding on empty days fills all 60, which stays under iOS's 64", async (
 
 test("an offline edit changes the reminders at once", async () => {
   await launchReminding();
-  await act(
-    async () => void saveType(device, "Cans", { ...types[1], name: "Tins", rules: weekly(4) }),
-  );
+  const base = shownOf(device.state, { kind: "type", id: "Cans" });
+  const fields = { ...base, name: "Tins", rules: weekly(4) };
+  await act(async () => void submit(device, [{ kind: "type", id: "Cans", base, fields }]));
   await settle();
   expect(firstOf(2)).toEqual([
     [japan("2027-01-06 07:00"), "Plastic"],
@@ -171,7 +171,7 @@ test("a failed registration shows the banner", async () => {
   Notifications.setNotificationChannelAsync.mockRejectedValueOnce(new Error("no channel"));
   await flip("Daily reminder", true);
   expect(screen.getByText(/Notifications are turned off/)).toBeOnTheScreen();
-  expect(device.state.reminderEdit).toBeNull();
+  expect(device.state.outbox).toEqual([]);
 });
 
 test("switching notifications off in the system's settings shows the banner", async () => {

@@ -140,5 +140,5 @@ test("a rendering error shows the recovery screen and keeps the outbox", async (
   quiet.mockRestore();
   await press("Try again");
   expect(screen.getByLabelText("Today")).toHaveTextContent(/Tins/);
-  expect(device.state.outbox).toMatchObject([{ name: "Tins", status: "queued" }]);
+  expect(device.state.outbox).toMatchObject([{ fields: { name: "Tins" }, status: "queued" }]);
 });

@@ -2,6 +2,8 @@ import { TYPE_COLORS } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 
+import type { Mark } from "@/lib/store/marks";
+
 import type { Palette } from "./ui/palettes";
 import { usePalette } from "./ui/theme";
 
@@ -55,10 +57,10 @@ function lookOf(color: string, size: number, palette: Palette): ViewStyle {
   return look;
 }
 
-type Props = { color: string; size?: number; faded?: boolean };
+type Props = { mark: Mark; size?: number; faded?: boolean };
 
 /** A garbage type's dot. */
-export function TypeMark({ color, size = 16, faded }: Props): ReactNode {
+export function TypeMark({ mark: { color }, size = 16, faded }: Props): ReactNode {
   return <View testID="dot" style={[lookOf(color, size, usePalette()), faded && styles.faded]} />;
 }
 

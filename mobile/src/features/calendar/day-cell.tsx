@@ -9,7 +9,7 @@ import { usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 import { holidayName } from "@/lib/messages/wording";
 import type { Holiday } from "@/lib/storage/records";
-import type { GarbageType } from "@/lib/storage/schedule-records";
+import type { GarbageType } from "@/lib/store/garbage-type";
 
 import { DOT_GAP, layOutDots } from "./dot-layout";
 import { HolidayCorner } from "./holiday-corner";
@@ -85,10 +85,10 @@ export function DayCell(props: Props): ReactNode {
         </AppText>
       </View>
       <View style={styles.dots}>
-        {due.slice(0, shown).map(({ id, color }, index) => (
+        {due.slice(0, shown).map(({ id, mark }, index) => (
           <Dot
             key={index}
-            color={color}
+            mark={mark}
             size={dotSize}
             faded={highlightId !== undefined && id !== highlightId}
           />

@@ -1,4 +1,4 @@
-import { isIsoDate, yearOf } from "@garbage/recurrence";
+import { type Cancellation, isIsoDate, yearOf } from "@garbage/recurrence";
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -17,15 +17,22 @@ import { agendaOn } from "@/lib/dates/day-agenda";
 import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
 import { holidayName } from "@/lib/messages/wording";
-import type { GarbageType } from "@/lib/storage/schedule-records";
+import type { GarbageType } from "@/lib/store/garbage-type";
 import { useTypes } from "@/lib/store/store";
 
-function TypeEntry({ type, isSkipped }: { type: GarbageType; isSkipped: boolean }): ReactNode {
+function TypeEntry({
+  type,
+  reason,
+}: {
+  type: GarbageType;
+  reason?: Cancellation["reason"];
+}): ReactNode {
   const t = useMessages();
-  const detail = isSkipped ? t.today.skipped : type.note;
+  const isSkipped = reason !== undefined;
+  const detail = reason ? t.cancelled[reason] : type.note;
   return (
     <AppPressable onPress={() => router.replace(`/schedule/${type.id}`)} style={styles.entry}>
-      <TypeMark color={type.color} size={20} faded={isSkipped} />
+      <TypeMark mark={type.mark} size={20} faded={isSkipped} />
       <View style={styles.text}>
         <AppText
           size="strong"
@@ -50,7 +57,7 @@ export function DaySheet(): ReactNode {
   const { date } = useLocalSearchParams<{ date: string }>();
   if (!isIsoDate(date)) return <Redirect href="/calendar" />;
 
-  const { holiday, due, skipped } = agendaOn(date, types ?? [], holidays);
+  const { holiday, due, cancelled } = agendaOn(date, types ?? [], holidays);
   const title = yearOf(date) === yearOf(today) ? t.date.long(date) : t.date.longWithYear(date);
   return (
     <Sheet title={title} onClose={() => router.dismissTo("/calendar")}>
@@ -61,10 +68,10 @@ export function DaySheet(): ReactNode {
       )}
       {types === null && <NotLoaded />}
       {types !== null && due.length === 0 && <AppText tone="muted">{t.calendar.nothing}</AppText>}
-      {due.length + skipped.length > 0 && (
+      {due.length + cancelled.length > 0 && (
         <RowPanel>
-          {[...due, ...skipped].map((type) => (
-            <TypeEntry key={type.id} type={type} isSkipped={skipped.includes(type)} />
+          {[...due.map((type) => ({ type })), ...cancelled].map((entry) => (
+            <TypeEntry key={entry.type.id} {...entry} />
           ))}
         </RowPanel>
       )}

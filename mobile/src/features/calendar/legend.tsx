@@ -6,7 +6,7 @@ import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { HAIRLINE, RADIUS, SPACE, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
-import type { GarbageType } from "@/lib/storage/schedule-records";
+import type { GarbageType } from "@/lib/store/garbage-type";
 
 import { HolidayCorner } from "./holiday-corner";
 
@@ -20,7 +20,7 @@ export function Legend({ types, highlightId, onHighlight }: Props): ReactNode {
   const [t, palette] = [useMessages(), usePalette()];
   return (
     <View role="group" aria-label={t.calendar.legend} style={styles.legend}>
-      {types.map(({ id, name, color }) => {
+      {types.map(({ id, name, mark }) => {
         const isOn = id === highlightId;
         const colors = isOn
           ? { backgroundColor: palette.accentWash, borderColor: palette.accent }
@@ -33,7 +33,7 @@ export function Legend({ types, highlightId, onHighlight }: Props): ReactNode {
             onPress={() => onHighlight(isOn ? undefined : id)}
             style={[styles.entry, styles.toggle, colors]}
           >
-            <TypeMark color={color} size={13} />
+            <TypeMark mark={mark} size={13} />
             <AppText size="small" style={styles.name}>
               {name}
             </AppText>

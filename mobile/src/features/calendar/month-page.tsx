@@ -11,7 +11,7 @@ import { StyleSheet, View } from "react-native";
 
 import { HAIRLINE, usePalette } from "@/components/ui/theme";
 import type { HolidayBook } from "@/lib/dates/holiday-book";
-import type { GarbageType } from "@/lib/storage/schedule-records";
+import type { GarbageType } from "@/lib/store/garbage-type";
 
 import { type CellSize, DayCell } from "./day-cell";
 

@@ -7,6 +7,7 @@ import { AppPressable } from "@/components/ui/app-pressable";
 import { Section } from "@/components/ui/panel";
 import { RADIUS, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
+import { markOfColor } from "@/lib/store/marks";
 
 /** Below this, eight targets in one row would be narrower than a thumb. */
 const ONE_ROW_FROM = 375;
@@ -36,7 +37,7 @@ export function ColorPicker({
               color === value && { borderColor: accent, backgroundColor: surface },
             ]}
           >
-            <TypeMark color={color} size={24} />
+            <TypeMark mark={markOfColor(color)} size={24} />
           </AppPressable>
         ))}
       </View>

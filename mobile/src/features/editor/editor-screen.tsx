@@ -7,7 +7,7 @@ import { ActionButton } from "@/components/ui/action-button";
 import { Page } from "@/components/ui/page";
 import { Placeholder } from "@/components/ui/placeholder";
 import { useMessages } from "@/lib/messages";
-import { fieldsOfType } from "@/lib/storage/schedule-records";
+import { fieldsOfType } from "@/lib/store/garbage-type";
 import { refusedEditOf, unreadableTypesOf } from "@/lib/store/selectors";
 import { useDevice, useTypes } from "@/lib/store/store";
 

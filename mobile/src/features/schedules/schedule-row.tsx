@@ -14,7 +14,7 @@ import { SPACE, usePalette } from "@/components/ui/theme";
 import { useAction } from "@/components/use-action";
 import { useMessages } from "@/lib/messages";
 import { nearDay, shortDate } from "@/lib/messages/wording";
-import { type GarbageType, fieldsOfType } from "@/lib/storage/schedule-records";
+import { type GarbageType, fieldsOfType } from "@/lib/store/garbage-type";
 
 type Props = { type: GarbageType; today: IsoDate; holidays: Holidays };
 
@@ -60,7 +60,7 @@ export function ScheduleRow({ type, today, holidays }: Props): ReactNode {
           onPress={() => router.navigate(`/schedule/${type.id}`)}
           style={styles.row}
         >
-          <TypeMark color={type.color} size={20} />
+          <TypeMark mark={type.mark} size={20} />
           <View style={styles.text}>
             <AppText size="strong">{type.name}</AppText>
             <AppText size="small">{summary.join(" · ")}</AppText>

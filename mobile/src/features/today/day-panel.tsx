@@ -24,13 +24,12 @@ const MOST_LARGE_CHIPS = 4;
 export function DayPanel({
   title,
   detail,
-  agenda: { due, skipped },
+  agenda: { due, cancelled },
   nothing,
   prominent,
 }: Props): ReactNode {
   const t = useMessages();
   const large = prominent === true && due.length <= MOST_LARGE_CHIPS;
-  const skippedNames = skipped.map(({ name }) => name).join(t.common.listSeparator);
   return (
     <Panel role="region" aria-label={title}>
       <View style={styles.heading}>
@@ -58,9 +57,11 @@ export function DayPanel({
           ))}
         </View>
       )}
-      {skippedNames !== "" && (
-        <FieldNote kind="hint">{t.today.skippedNames(skippedNames)}</FieldNote>
-      )}
+      {cancelled.map(({ type, reason }) => (
+        <FieldNote key={type.id} kind="hint">
+          {t.conflicts.line(t.cancelled[reason], type.name)}
+        </FieldNote>
+      ))}
     </Panel>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { TypeMark, paintOf } from "@/components/type-mark";
 import { AppText } from "@/components/ui/app-text";
 import { RADIUS, SPACE, usePalette } from "@/components/ui/theme";
-import type { GarbageType } from "@/lib/storage/schedule-records";
+import type { GarbageType } from "@/lib/store/garbage-type";
 
 /** A large chip can be read from across the kitchen, and carries the type's note. */
 export function TypeChip({ type, large }: { type: GarbageType; large: boolean }): ReactNode {
@@ -18,7 +18,7 @@ export function TypeChip({ type, large }: { type: GarbageType; large: boolean })
         { backgroundColor: `${paint}24`, borderColor: `${paint}59` },
       ]}
     >
-      <TypeMark color={type.color} size={large ? 32 : 14} />
+      <TypeMark mark={type.mark} size={large ? 32 : 14} />
       <View style={styles.text}>
         <AppText size={large ? "display" : "strong"}>{type.name}</AppText>
         {large && type.note !== undefined && <AppText size="small">{type.note}</AppText>}

@@ -1,20 +1,25 @@
-import { type IsoDate, dueOn, skippedBetween } from "@garbage/recurrence";
+import { type Cancellation, type IsoDate, cancellationsBetween, dueOn } from "@garbage/recurrence";
 
 import type { Holiday } from "../storage/records";
-import type { GarbageType } from "../storage/schedule-records";
+import type { GarbageType } from "../store/garbage-type";
 import type { HolidayBook } from "./holiday-book";
 
 export type DayAgenda = {
   holiday: Holiday | undefined;
   due: GarbageType[];
-  /** Types whose rules name the day, but which skip its holiday. */
-  skipped: GarbageType[];
+  /** Types whose rules name the day, but which do not go out, and why. */
+  cancelled: { type: GarbageType; reason: Cancellation["reason"] }[];
 };
 
 export function agendaOn(date: IsoDate, types: GarbageType[], holidays: HolidayBook): DayAgenda {
   return {
     holiday: holidays.byDate.get(date),
     due: dueOn(types, date, holidays.dates),
-    skipped: types.filter((type) => skippedBetween(type, date, date, holidays.dates).length > 0),
+    cancelled: types.flatMap((type) =>
+      cancellationsBetween(type, date, date, holidays.dates).map(({ reason }) => ({
+        type,
+        reason,
+      })),
+    ),
   };
 }

@@ -2,7 +2,6 @@
 import {
   type Break,
   type GarbageTypeFields,
-  type HouseholdBreaks,
   type Limits,
   type Rule,
   isIsoDate,
@@ -59,12 +58,3 @@ export function isUnderstood(fields: unknown): fields is GarbageTypeFields {
 const breakEnd = z.string().refine((end) => isIsoDate(end) || isIsoDate(`2000-${end}`));
 
 export const breakRecord = z.strictObject({ from: breakEnd, to: breakEnd } satisfies Shape<Break>);
-
-/** A type as screens see it: with its household's breaks, so that no date can miss them. */
-export type GarbageType = GarbageTypeFields & HouseholdBreaks & { id: string };
-
-/** The part of a shown type that is its own, and so can be edited. */
-export function fieldsOfType(type: GarbageType): GarbageTypeFields {
-  const { id: _id, breaks: _breaks, collectsAtNewYear: _collects, ...fields } = type;
-  return fields;
-}

@@ -44,7 +44,7 @@ export const SIGNED_OUT: UserState = {
 };
 
 /** The user signed out while a request was under way, so its reply is nobody's. */
-export class SessionEnded extends Error {}
+class SessionEnded extends Error {}
 
 type Platform = Pick<Connection, "serverUrl" | "fetch" | "now"> & { storage: Storage };
 

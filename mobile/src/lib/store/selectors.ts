@@ -12,9 +12,11 @@ import {
   fieldsOfStored,
   reminderFieldsRecord,
 } from "../storage/records";
-import { type GarbageType, isUnderstood } from "../storage/schedule-records";
+import { isUnderstood } from "../storage/schedule-records";
 import { applyChange, isKind } from "../sync/changes";
 import type { DeviceState } from "./device";
+import type { GarbageType } from "./garbage-type";
+import { withMarks } from "./marks";
 
 export const isQueued = (edit: Edit): boolean => edit.status === "queued";
 
@@ -86,7 +88,7 @@ const sortedTypesOf = createSelector([typeFieldsOf], (byId) => {
 /** In creation order. Null until they have been fetched once: unknown is not the same as none. */
 export const typesOf: (state: DeviceState) => GarbageType[] | null = createSelector(
   [sortedTypesOf, breaksOf],
-  ({ known }, breaks) => (known ? withBreaks(known, breaks) : null),
+  ({ known }, breaks) => (known ? withMarks(withBreaks(known, breaks)) : null),
 );
 
 /** Types that a newer server holds more of than this release understands. They get no dates. */

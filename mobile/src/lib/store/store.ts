@@ -3,8 +3,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useStore } from "zustand";
 
 import { SERVER_URL } from "../api/server-url";
-import type { GarbageType } from "../storage/schedule-records";
 import { Device, type DeviceState } from "./device";
+import type { GarbageType } from "./garbage-type";
 import { reminderOf, typesOf } from "./selectors";
 
 export const device = new Device({

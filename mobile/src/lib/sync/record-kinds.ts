@@ -19,7 +19,7 @@ import { isUnderstood } from "../storage/schedule-records";
 import type { Device, DeviceState } from "../store/device";
 import { adoptAccount, adoptTypes } from "./adopt";
 
-export type Reply<F> = {
+type Reply<F> = {
   applied: boolean;
   /** What the edit found, if the server wrote it. */
   previous?: F | null;

@@ -1,4 +1,4 @@
-import { type FieldErrorCode, LIMITS } from "@garbage/recurrence";
+import { type Cancellation, type FieldErrorCode, LIMITS } from "@garbage/recurrence";
 
 export const common = {
   cancel: "Cancel",
@@ -12,6 +12,15 @@ export const common = {
   loading: "Loading",
   listSeparator: ", ",
 };
+
+/** Why a type that a rule names is not due. */
+export const cancelled = {
+  holiday: "Skipped for the holiday",
+  break: "No collection during the break",
+  skipped: "Not collected",
+} satisfies Record<Cancellation["reason"], string>;
+
+export const checkYearEnd = "Check the year-end break";
 
 export const tabs = {
   today: "Today",

@@ -1,7 +1,7 @@
 import type { Language } from "@garbage/recurrence";
 
 import { calendar } from "./calendar";
-import { common, failure, recovery, tabs, textError } from "./common";
+import { cancelled, checkYearEnd, common, failure, recovery, tabs, textError } from "./common";
 import { conflicts } from "./conflicts";
 import { date } from "./date";
 import { editor } from "./editor";
@@ -19,6 +19,8 @@ export const en = {
   appName: "Garbage Day",
   common,
   date,
+  cancelled,
+  checkYearEnd,
   tabs,
   textError,
   failure,

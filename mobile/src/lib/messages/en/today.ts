@@ -3,6 +3,4 @@ export const today = {
   nothingTomorrow: "Nothing to put out tomorrow",
   addFirst: "Add your first garbage type",
   addFirstHelp: "Have your town's collection leaflet at hand.",
-  skipped: "Skipped for the holiday",
-  skippedNames: (names: string): string => `Skipped for the holiday: ${names}`,
 };

@@ -15,6 +15,14 @@ export const common: Messages["common"] = {
   listSeparator: "、",
 };
 
+export const cancelled: Messages["cancelled"] = {
+  holiday: "祝日のため収集なし",
+  break: "休みの期間のため収集なし",
+  skipped: "この日は収集なし",
+};
+
+export const checkYearEnd = "年末年始の休みを確認";
+
 export const tabs: Messages["tabs"] = {
   today: "今日",
   calendar: "カレンダー",

@@ -1,6 +1,6 @@
 import type { Messages } from "../en";
 import { calendar } from "./calendar";
-import { common, failure, recovery, tabs, textError } from "./common";
+import { cancelled, checkYearEnd, common, failure, recovery, tabs, textError } from "./common";
 import { conflicts } from "./conflicts";
 import { date } from "./date";
 import { editor } from "./editor";
@@ -18,6 +18,8 @@ export const ja: Messages = {
   appName: "ごみの日",
   common,
   date,
+  cancelled,
+  checkYearEnd,
   tabs,
   textError,
   failure,

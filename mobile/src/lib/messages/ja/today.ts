@@ -5,6 +5,4 @@ export const today: Messages["today"] = {
   nothingTomorrow: "明日出せるごみはありません",
   addFirst: "ごみの種類を登録しましょう",
   addFirstHelp: "地域の収集カレンダーをご用意ください。",
-  skipped: "祝日のため収集なし",
-  skippedNames: (names) => `祝日のため収集なし：${names}`,
 };
