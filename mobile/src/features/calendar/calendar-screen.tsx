@@ -9,6 +9,7 @@ import { SyncNotices } from "@/components/sync-notices";
 import { AppText } from "@/components/ui/app-text";
 import { Page } from "@/components/ui/page";
 import { COLUMN, HAIRLINE, SPACE } from "@/components/ui/theme";
+import { WeekdayHeader } from "@/components/ui/weekday-header";
 import { ZoneNote } from "@/components/zone-note";
 import { calendarRange } from "@/lib/dates/calendar-range";
 import { useToday } from "@/lib/dates/clock";
@@ -22,7 +23,6 @@ import { Legend } from "./legend";
 import { MonthControls } from "./month-controls";
 import { MonthPage } from "./month-page";
 import { MonthPager } from "./month-pager";
-import { WeekdayHeader } from "./weekday-header";
 
 /** The grid is always as tall as the longest month, so that nothing below it jumps. */
 const WEEKS = 6;

@@ -2,9 +2,10 @@ import { WEEKDAY_NAMES } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, toneOfDay } from "@/components/ui/app-text";
-import { SPACE } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
+
+import { AppText, toneOfDay } from "./app-text";
+import { SPACE } from "./theme";
 
 /** Hidden from screen readers: each day says its own weekday. */
 export function WeekdayHeader(): ReactNode {
