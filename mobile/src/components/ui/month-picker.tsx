@@ -2,7 +2,6 @@ import { type IsoDate, dateIn, dayOf, monthAt, monthGrid, monthIndexOf } from "@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useToday } from "@/lib/dates/clock";
 import { useMessages } from "@/lib/messages";
 
 import { AppPressable } from "./app-pressable";
@@ -21,6 +20,7 @@ export type DayLook = {
 type Props = {
   /** What is being chosen, for screen readers. */
   label: string;
+  today: IsoDate;
   /** The first and last day that can be chosen. */
   min: IsoDate;
   max: IsoDate;
@@ -40,8 +40,8 @@ const ROW = 44;
 
 /** A month to tap days in. */
 export function MonthPicker(props: Props): ReactNode {
-  const { label, min, max, opensAt, chosen, multiple, onDayPress, lookOf } = props;
-  const [t, palette, today] = [useMessages(), usePalette(), useToday()];
+  const { label, today, min, max, opensAt, chosen, multiple, onDayPress, lookOf } = props;
+  const [t, palette] = [useMessages(), usePalette()];
   const [wanted, setWanted] = useState(() => monthIndexOf(opensAt ?? today));
   const [first, last] = [monthIndexOf(min), monthIndexOf(max)];
   const shown = Math.min(last, Math.max(first, wanted));
