@@ -110,6 +110,7 @@ test("a screen reader deletes a row by its action", async () => {
   fireEvent(screen.getByRole("button", { name: /^Cans/ }), "accessibilityAction", {
     nativeEvent: { actionName: "delete" },
   });
+  await settle();
   expect(Alert.alert.mock.lastCall[0]).toBe("Delete “Cans”?");
   await answer("Delete");
   expect(typesOf(device.state)).toMatchObject([{ name: "Plastic" }]);
