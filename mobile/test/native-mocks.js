@@ -18,8 +18,12 @@ jest.mock("expo-symbols", () => ({
   SymbolView: () => null,
   unstable_getMaterialSymbolSourceAsync: async () => null,
 }));
-jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
-jest.mock("expo-haptics", () => ({ selectionAsync: jest.fn() }));
+jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  selectionAsync: jest.fn(),
+  notificationAsync: jest.fn(),
+}));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-background-task", () => ({
   registerTaskAsync: jest.fn(async () => {}),

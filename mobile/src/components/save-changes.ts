@@ -1,3 +1,5 @@
+import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
+
 import { describeChange, subjectOf } from "@/lib/messages/describe-change";
 import type { Messages } from "@/lib/messages/en";
 import type { Change, RecordKind } from "@/lib/storage/records";
@@ -34,6 +36,7 @@ export async function saveChanges<K extends RecordKind>(
     device,
     real.map((change) => rebase(change, shownOf(state, change))),
   );
+  if (real.length > 0) void notificationAsync(NotificationFeedbackType.Success);
   if (delivery === "queued" && device.state.offline) showToast(t.sync.queued);
   return true;
 }

@@ -1,23 +1,12 @@
 import type { ReactNode } from "react";
 
 import { useMessages } from "@/lib/messages";
-import { editKey } from "@/lib/storage/keys";
-import { countRecords, isQueued, unreadableTypesOf } from "@/lib/store/selectors";
+import { unreadableTypesOf } from "@/lib/store/selectors";
 import { device, useDevice } from "@/lib/store/store";
 import { dismissRemoval } from "@/lib/sync/adopt";
 
-import { EditNotice } from "./edit-notice";
 import { Notice } from "./ui/notice";
 import { useAction } from "./use-action";
-
-function ConnectionNotice(): ReactNode {
-  const { sync: t } = useMessages();
-  const offline = useDevice((state) => state.offline);
-  const stale = useDevice((state) => state.stale);
-  const queued = useDevice(({ outbox }) => countRecords(outbox.filter(isQueued)));
-  if (offline) return <Notice text={queued > 0 ? t.offlineWithEdits(queued) : t.offline} />;
-  return stale && <Notice text={t.stale} />;
-}
 
 function RemovalNotice(): ReactNode {
   const { sync: t, common } = useMessages();
@@ -42,15 +31,12 @@ function UnreadableNotice(): ReactNode {
   );
 }
 
-/** What the user needs to know about syncing: what may be missing or old, and edits that met others. */
+/** What is missing from the screen, and why. */
 export function SyncNotices(): ReactNode {
-  const outbox = useDevice((state) => state.outbox);
   return (
     <>
-      <ConnectionNotice />
       <RemovalNotice />
       <UnreadableNotice />
-      {outbox.map((edit) => !isQueued(edit) && <EditNotice key={editKey(edit)} edit={edit} />)}
     </>
   );
 }

@@ -1,10 +1,17 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
 import { useId } from "react";
 
 import { useMessages } from "@/lib/messages";
 import { failureText } from "@/lib/messages/wording";
 
 import { showToast } from "./ui/overlays/toast";
+
+/** How every failed action is told: a toast to read, and a buzz for whoever has looked away. */
+export function showFailure(text: string): void {
+  void notificationAsync(NotificationFeedbackType.Error);
+  showToast(text);
+}
 
 /** A mutation that runs one tap at a time, and shows its failure as a toast. */
 export function useAction<Args extends unknown[]>(
@@ -14,7 +21,7 @@ export function useAction<Args extends unknown[]>(
   const { mutate, isPending } = useMutation({
     mutationKey,
     mutationFn: (args: Args) => action(...args),
-    onError: (error) => showToast(failureText(error, t)),
+    onError: (error) => showFailure(failureText(error, t)),
   });
   // `isPending` would let a second tap through before the next render.
   const run = (...args: Args): void => {

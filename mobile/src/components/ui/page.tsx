@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, type Ref, useState } from "react";
+import { RefreshControl, StyleSheet, View } from "react-native";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -12,7 +12,9 @@ import { COLUMN, SPACE, TARGET, usePalette } from "./theme";
 
 export type PageScroll = KeyboardAwareScrollViewRef;
 
-type Props = {
+export type PageProps = {
+  /** Above the title, in place of the room there. It must keep one height, shown or not. */
+  banner?: ReactNode;
   title?: ReactNode;
   /** Before the title. A page that has one gets a smaller title. */
   leading?: ReactNode;
@@ -22,6 +24,8 @@ type Props = {
   /** Floats over the content's lower right corner. */
   floating?: ReactNode;
   scrollRef?: Ref<PageScroll>;
+  /** Pull to refresh, on phones. The spinner turns until it resolves. */
+  onRefresh?: () => Promise<void>;
   children: ReactNode;
 };
 
@@ -29,23 +33,45 @@ const FLOATING_ROOM = 72;
 
 /** Every screen: clear of the system bars, with a fixed header and content that avoids the keyboard. */
 export function Page({
+  banner,
   title,
   leading,
   trailing,
   footer,
   floating,
   scrollRef,
+  onRefresh,
   children,
-}: Props): ReactNode {
-  const { canvas } = usePalette();
+}: PageProps): ReactNode {
+  const { canvas, surface, accent } = usePalette();
+  const [isPulled, setPulled] = useState(false);
+  const refreshControl = onRefresh && (
+    <RefreshControl
+      refreshing={isPulled}
+      onRefresh={() => {
+        setPulled(true);
+        void onRefresh().finally(() => setPulled(false));
+      }}
+      tintColor={accent}
+      colors={[accent]}
+      progressBackgroundColor={surface}
+    />
+  );
   const lift = floating ? FLOATING_ROOM : 0;
   return (
     // A provider of its own measures this page: a modal has none above it, and a tab may be inset already.
     <SafeAreaProvider>
       <SafeAreaView role="main" style={[styles.fill, { backgroundColor: canvas }]}>
         <View style={[styles.fill, COLUMN]}>
+          {banner}
           {title !== undefined && (
-            <View style={[styles.header, !leading && styles.largeHeader]}>
+            <View
+              style={[
+                styles.header,
+                !leading && styles.largeHeader,
+                !!banner && styles.underBanner,
+              ]}
+            >
               {leading}
               <AppText
                 role="heading"
@@ -61,6 +87,7 @@ export function Page({
           <View style={styles.fill}>
             <KeyboardAwareScrollView
               ref={scrollRef}
+              refreshControl={refreshControl}
               bottomOffset={TARGET * 2}
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="interactive"
@@ -87,6 +114,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.xs,
   },
   largeHeader: { paddingLeft: SPACE.lg, paddingTop: SPACE.sm },
+  underBanner: { minHeight: TARGET - SPACE.xs, paddingTop: 0 },
   content: { flexGrow: 1, gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
   floating: { position: "absolute", right: SPACE.lg, bottom: SPACE.lg },
 });

@@ -6,8 +6,8 @@ import { View, useWindowDimensions } from "react-native";
 import { MissingHolidaysNote } from "@/components/missing-holidays-note";
 import { NotLoaded } from "@/components/not-loaded";
 import { SyncNotices } from "@/components/sync-notices";
+import { SyncedPage } from "@/components/synced-page";
 import { AppText } from "@/components/ui/app-text";
-import { Page } from "@/components/ui/page";
 import { COLUMN, HAIRLINE, SPACE } from "@/components/ui/theme";
 import { WeekdayHeader } from "@/components/ui/weekday-header";
 import { ZoneNote } from "@/components/zone-note";
@@ -70,7 +70,7 @@ export function CalendarScreen(): ReactNode {
   );
 
   return (
-    <Page
+    <SyncedPage
       title={
         <>
           {muted(yearBefore)}
@@ -113,6 +113,6 @@ export function CalendarScreen(): ReactNode {
           <ZoneNote />
         </>
       )}
-    </Page>
+    </SyncedPage>
   );
 }

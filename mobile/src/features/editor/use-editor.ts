@@ -10,8 +10,7 @@ import { Keyboard } from "react-native";
 
 import { confirmAndDelete } from "@/components/delete-type";
 import { saveChanges } from "@/components/save-changes";
-import { showToast } from "@/components/ui/overlays/toast";
-import { useAction } from "@/components/use-action";
+import { showFailure, useAction } from "@/components/use-action";
 import { isApiError } from "@/lib/api/request";
 import { useMessages } from "@/lib/messages";
 import { refusalText } from "@/lib/messages/wording";
@@ -77,7 +76,7 @@ export function useEditor(
     await saveChanges([{ kind: "type", id: id.current, base, fields: result.data }], t).then(
       (saved) => (saved ? finish() : undefined),
       (error: unknown) =>
-        showToast((isApiError(error) && refusalText(error.code, t)) || t.editor.saveFailed),
+        showFailure((isApiError(error) && refusalText(error.code, t)) || t.editor.saveFailed),
     );
   });
 

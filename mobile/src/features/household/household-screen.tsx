@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 
 import { OneFieldForm } from "@/components/one-field-form";
 import { SyncNotices } from "@/components/sync-notices";
+import { SyncedPage } from "@/components/synced-page";
 import { ActionButton } from "@/components/ui/action-button";
 import { AppText } from "@/components/ui/app-text";
 import { BackButton } from "@/components/ui/back-button";
 import { showDialog } from "@/components/ui/overlays/dialog";
 import { showToast } from "@/components/ui/overlays/toast";
-import { Page } from "@/components/ui/page";
 import { RowPanel, Section } from "@/components/ui/panel";
 import { useAction } from "@/components/use-action";
 import { deleteHousehold, removeMember, renameHousehold } from "@/lib/account/household";
@@ -69,7 +69,7 @@ export function HouseholdScreen(): ReactNode {
   useRefreshOnFocus();
   if (!household) return null;
   return (
-    <Page title={t.household.title} leading={<BackButton to="/settings" />}>
+    <SyncedPage title={t.household.title} leading={<BackButton to="/settings" />}>
       <SyncNotices />
       <AppText size="display">{household.name}</AppText>
       <Section title={t.household.members}>
@@ -88,6 +88,6 @@ export function HouseholdScreen(): ReactNode {
       {owner && <Invite key={household.members.length} household={household} />}
       {owner && <RenameForm household={household} />}
       <ExitButton household={household} owner={owner} />
-    </Page>
+    </SyncedPage>
   );
 }

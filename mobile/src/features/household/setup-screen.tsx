@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { AccountActions } from "@/components/account-actions";
 import { CODE_INPUT, OneFieldForm } from "@/components/one-field-form";
 import { SyncNotices } from "@/components/sync-notices";
+import { SyncedPage } from "@/components/synced-page";
 import { AppText } from "@/components/ui/app-text";
-import { Page } from "@/components/ui/page";
 import { Panel } from "@/components/ui/panel";
 import { createHousehold, joinHousehold } from "@/lib/account/household";
 import { isApiError } from "@/lib/api/request";
@@ -27,7 +27,7 @@ export function SetupScreen(): ReactNode {
   }
 
   return (
-    <Page title={t.setup.title}>
+    <SyncedPage title={t.setup.title}>
       <SyncNotices />
       <Panel>
         <AppText role="heading" aria-level={2} size="strong">
@@ -54,6 +54,6 @@ export function SetupScreen(): ReactNode {
         />
       </Panel>
       <AccountActions />
-    </Page>
+    </SyncedPage>
   );
 }

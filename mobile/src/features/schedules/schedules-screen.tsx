@@ -6,10 +6,10 @@ import { StyleSheet } from "react-native";
 import { FirstTypePrompt } from "@/components/first-type-prompt";
 import { NotLoaded } from "@/components/not-loaded";
 import { SyncNotices } from "@/components/sync-notices";
+import { SyncedPage } from "@/components/synced-page";
 import { AppPressable } from "@/components/ui/app-pressable";
 import { Icon } from "@/components/ui/icon";
 import { showDialog } from "@/components/ui/overlays/dialog";
-import { Page } from "@/components/ui/page";
 import { RowPanel } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
 import { usePalette } from "@/components/ui/theme";
@@ -48,7 +48,7 @@ export function SchedulesScreen(): ReactNode {
   const count = (types?.length ?? 0) + unreadable.length;
   const hasTypes = types !== null && count > 0;
   return (
-    <Page
+    <SyncedPage
       title={t.tabs.schedules}
       floating={hasTypes && <AddButton isFull={count >= LIMITS.typesPerHousehold} />}
     >
@@ -65,7 +65,7 @@ export function SchedulesScreen(): ReactNode {
           ))}
         </RowPanel>
       )}
-    </Page>
+    </SyncedPage>
   );
 }
 

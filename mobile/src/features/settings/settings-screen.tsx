@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { AccountActions } from "@/components/account-actions";
 import { SyncNotices } from "@/components/sync-notices";
-import { Page } from "@/components/ui/page";
+import { SyncedPage } from "@/components/synced-page";
 import { RowPanel, Section } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
 import { useMessages } from "@/lib/messages";
@@ -18,7 +18,7 @@ export function SettingsScreen(): ReactNode {
   const householdName = useDevice((state) => state.account?.household?.name);
   const owner = useDevice(isOwner);
   return (
-    <Page title={t.tabs.settings}>
+    <SyncedPage title={t.tabs.settings}>
       <SyncNotices />
       <ReminderSection />
       <Section title={t.settings.sharing}>
@@ -36,6 +36,6 @@ export function SettingsScreen(): ReactNode {
         <AccountKey />
         <AccountActions />
       </Section>
-    </Page>
+    </SyncedPage>
   );
 }

@@ -5,8 +5,8 @@ import { FirstTypePrompt } from "@/components/first-type-prompt";
 import { MissingHolidaysNote } from "@/components/missing-holidays-note";
 import { NotLoaded } from "@/components/not-loaded";
 import { SyncNotices } from "@/components/sync-notices";
+import { SyncedPage } from "@/components/synced-page";
 import { AppText } from "@/components/ui/app-text";
-import { Page } from "@/components/ui/page";
 import { ZoneNote } from "@/components/zone-note";
 import { useToday } from "@/lib/dates/clock";
 import { agendaOn } from "@/lib/dates/day-agenda";
@@ -27,7 +27,7 @@ export function TodayScreen(): ReactNode {
     agendaOn(tomorrow, types ?? [], holidays),
   ];
   return (
-    <Page title={t.date.long(today)}>
+    <SyncedPage title={t.date.long(today)}>
       {now.holiday && (
         <AppText size="strong" tone="holiday" style={{ marginTop: -12 }}>
           {holidayName(now.holiday, t)}
@@ -54,6 +54,6 @@ export function TodayScreen(): ReactNode {
         </>
       )}
       <ZoneNote />
-    </Page>
+    </SyncedPage>
   );
 }

@@ -30,14 +30,16 @@ export type Call<T> = (
   api: Client<paths>,
 ) => Promise<{ data?: T; error?: unknown; response: Response }>;
 
+export type Reachability = "answered" | "slow" | "unreachable";
+
 export type Connection = {
   serverUrl: string;
   fetch: (request: Request) => Promise<Response>;
   now: () => number;
-  /** False after a failure or 3 seconds of silence, true with any answer from the backend. */
-  onReachable: (reachable: boolean) => void;
-  /** The server's clock minus the device's, in milliseconds. */
-  onClockOffset: (offset: number) => void;
+  /** "slow" after 3 seconds of silence. An answer that comes later than that is not reported. */
+  onReachable: (outcome: Reachability) => void;
+  /** The server's clock minus the device's, give or take `margin`, in milliseconds. */
+  onClockOffset: (offset: number, margin: number) => void;
 };
 
 /** A gateway or a Wi-Fi sign-in page can answer in the backend's place, but not with its error codes. */
@@ -54,8 +56,13 @@ export async function request<T>(
   call: Call<T>,
 ): Promise<T> {
   const abort = new AbortController();
+  let isSlow = false;
+  function report(outcome: Reachability): void {
+    isSlow = isSlow || outcome === "slow";
+    if (outcome !== "answered" || !isSlow) connection.onReachable(outcome);
+  }
   const timers = [
-    setTimeout(() => connection.onReachable(false), SLOW_MS),
+    setTimeout(() => report("slow"), SLOW_MS),
     setTimeout(() => abort.abort(), TIMEOUT_MS),
   ];
   const api = createClient<paths>({
@@ -69,14 +76,15 @@ export async function request<T>(
     const { data, error, response } = await call(api);
     const roundTrip = connection.now() - sentAt;
     const serverTime = Number(response.headers.get("server-time"));
-    if (serverTime && Math.abs(roundTrip) < SLOW_MS) {
-      connection.onClockOffset(Math.round(serverTime - sentAt - roundTrip / 2));
+    // Any other round trip means that the clock was set, or the app was asleep, meanwhile.
+    if (serverTime && roundTrip >= 0 && roundTrip < TIMEOUT_MS) {
+      connection.onClockOffset(Math.round(serverTime - sentAt - roundTrip / 2), roundTrip / 2);
     }
     if (!response.ok) throw errorIn(response.status, error);
-    connection.onReachable(true);
+    report("answered");
     return data as T;
   } catch (error) {
-    connection.onReachable(isApiError(error));
+    report(isApiError(error) ? "answered" : "unreachable");
     throw error;
   } finally {
     timers.forEach(clearTimeout);

@@ -1,6 +1,7 @@
 import { type StoreApi, createStore } from "zustand/vanilla";
 
-import { type Call, type Connection, isApiError, request } from "../api/request";
+import { type Call, type Connection, type Reachability, isApiError, request } from "../api/request";
+import { wasSetBack } from "../dates/wrong-clock";
 import { JsonStorage, type Storage } from "../storage/json-storage";
 import { STORAGE_KEYS } from "../storage/keys";
 import type {
@@ -46,6 +47,12 @@ export const SIGNED_OUT: UserState = {
 /** The user signed out while a request was under way, so its reply is nobody's. */
 class SessionEnded extends Error {}
 
+/**
+ * Prompt answers in a row that end "offline". A sync is two requests, so a line that answers only
+ * one of them, or is quick only now and then, does not make the banner come and go.
+ */
+const ANSWERS_TO_RECOVER = { unreachable: 2, slow: 4 };
+
 type Platform = Pick<Connection, "serverUrl" | "fetch" | "now"> & { storage: Storage };
 
 /** One installation of the app: its state, its storage and its line to the backend. No React. */
@@ -66,21 +73,32 @@ export class Device {
   revision = 0;
   /** The last push in line. Pushes run one at a time, so edits arrive in order. */
   lastPush: Promise<void> = Promise.resolve();
+  private answersNeeded = 0;
 
   constructor({ storage, ...connection }: Platform) {
     this.storage = new JsonStorage(storage);
     this.connection = {
       ...connection,
-      onReachable: (reachable) => {
-        if (this.state.offline === reachable) this.set({ offline: !reachable });
-      },
-      onClockOffset: (clockOffset) => {
-        const moved = Math.abs(clockOffset - this.state.clockOffset) > 250;
-        if (!moved) return;
-        this.set({ clockOffset });
-        void this.storage.cache(STORAGE_KEYS.clockOffset, clockOffset);
+      onReachable: (outcome) => this.noteReachability(outcome),
+      onClockOffset: (offset, margin) => {
+        const moved = Math.abs(offset - this.state.clockOffset) > Math.max(250, margin);
+        if (moved) this.keepClockOffset(offset);
       },
     };
+  }
+
+  private noteReachability(outcome: Reachability): void {
+    this.answersNeeded =
+      outcome === "answered"
+        ? Math.max(0, this.answersNeeded - 1)
+        : Math.max(this.answersNeeded, ANSWERS_TO_RECOVER[outcome]);
+    const offline = this.answersNeeded > 0;
+    if (offline !== this.state.offline) this.set({ offline });
+  }
+
+  private keepClockOffset(clockOffset: number): void {
+    this.set({ clockOffset });
+    void this.storage.cache(STORAGE_KEYS.clockOffset, clockOffset);
   }
 
   get state(): DeviceState {
@@ -105,6 +123,8 @@ export class Device {
   async call<T>(call: Call<T>): Promise<T> {
     const { session } = this.state;
     if (!session) throw new SessionEnded();
+    // Kept, the old offset would date this device's edits in the past, where they lose.
+    if (wasSetBack(this.state, this.connection.now())) this.keepClockOffset(0);
     try {
       const data = await request(this.connection, session.token, call);
       if (this.state.session === session) return data;

@@ -11,6 +11,7 @@ import { sync } from "./sync";
 
 const REFRESH_MS = 60_000;
 const RETRY_MS = 5000;
+const BRIEF_MS = 1000;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -28,15 +29,29 @@ focusManager.setEventListener((setFocused) => {
 });
 
 onlineManager.setEventListener((setOnline) => {
-  const subscription = addNetworkStateListener(({ isConnected }) =>
-    setOnline(isConnected !== false),
-  );
+  const subscription = addNetworkStateListener(({ isConnected }) => {
+    setOnline(isConnected !== false);
+    if (isConnected !== false) return;
+    device.connection.onReachable("unreachable");
+    // The server has the last word: one on this very device still answers.
+    void refresh();
+  });
   return () => subscription.remove();
 });
 
-export function refresh(): void {
+/** Resolves when the sync is over, however it went. */
+export function refresh(): Promise<void> {
   // Only the active query: those of an earlier session or household would run the same sync again.
-  void queryClient.refetchQueries({ queryKey: ["sync"], type: "active" }, { cancelRefetch: false });
+  return queryClient.refetchQueries(
+    { queryKey: ["sync"], type: "active" },
+    { cancelRefetch: false },
+  );
+}
+
+/** Hears what others have changed, if that takes no more than a moment. */
+export async function refreshBriefly(): Promise<void> {
+  if (device.state.offline) return;
+  await Promise.race([refresh(), new Promise((resolve) => setTimeout(resolve, BRIEF_MS))]);
 }
 
 /** Syncs on launch, resume and reconnect, every minute, and sooner while something is stuck. */
@@ -55,5 +70,5 @@ export function useSyncLoop(): void {
 }
 
 export function useRefreshOnFocus(): void {
-  useFocusEffect(useCallback(() => refresh(), []));
+  useFocusEffect(useCallback(() => void refresh(), []));
 }

@@ -1,11 +1,12 @@
 const changes = (count: number): string => (count === 1 ? "1 change" : `${count} changes`);
 
 export const sync = {
-  offline: "You are offline. Showing what is saved on this device.",
+  offline: "You are offline. Showing the saved schedule.",
   offlineWithEdits: (count: number): string =>
     `You are offline. ${changes(count)} will sync later.`,
   queued: "Saved on this device. It will sync when you are back online.",
   stale: "Could not sync. This schedule may be out of date.",
+  toReview: (count: number): string => `${changes(count)} to review`,
   updateApp: "Update the app",
   unreadable: (names: string): string => `Update the app to see the dates of: ${names}`,
   notLoaded: "Could not load your schedule",

@@ -1,10 +1,11 @@
 import type { Messages } from "../en";
 
 export const sync: Messages["sync"] = {
-  offline: "オフラインです。保存済みの内容を表示しています。",
-  offlineWithEdits: (count) => `オフラインです。${count}件の変更はあとで同期します。`,
+  offline: "オフラインです。保存済みの内容を表示中",
+  offlineWithEdits: (count) => `オフラインです。${count}件の変更はあとで同期`,
   queued: "この端末に保存しました。オンラインになると同期します。",
-  stale: "同期できませんでした。表示中の収集日は古い可能性があります。",
+  stale: "同期できません。収集日が古い可能性があります",
+  toReview: (count) => `確認が必要な変更が${count}件あります`,
   updateApp: "アプリを更新してください",
   unreadable: (names) => `次の収集日を表示するには、アプリを更新してください：${names}`,
   notLoaded: "収集日を読み込めませんでした",

@@ -1,0 +1,57 @@
+import { type ReactNode, useState } from "react";
+import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
+
+import { useMessages } from "@/lib/messages";
+import { editKey } from "@/lib/storage/keys";
+import { isQueued } from "@/lib/store/selectors";
+import { useDevice } from "@/lib/store/store";
+
+import { EditNotice } from "./edit-notice";
+import { AppPressable } from "./ui/app-pressable";
+import { AppText } from "./ui/app-text";
+import { Icon } from "./ui/icon";
+import { HAIRLINE, SPACE, usePalette } from "./ui/theme";
+
+export const FOLDED_TRAY_HEIGHT = 44;
+const SHARE_OF_WINDOW = 0.35;
+
+/** Edits that met others. It stands below the scrolling content, so it is always in view. */
+export function EditNoticeTray({ startsFolded = false }: { startsFolded?: boolean }): ReactNode {
+  const [t, { surface, line }, { height }] = [useMessages(), usePalette(), useWindowDimensions()];
+  const [isOpen, setOpen] = useState(!startsFolded);
+  const edits = useDevice((state) => state.outbox).filter((edit) => !isQueued(edit));
+  if (edits.length === 0) return null;
+  return (
+    <View style={{ backgroundColor: surface, borderColor: line, borderTopWidth: HAIRLINE }}>
+      <AppPressable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.bar}>
+        <Icon name="error" size={20} tone="error" />
+        <AppText size="label" aria-live="polite" style={styles.title}>
+          {t.sync.toReview(edits.length)}
+        </AppText>
+        <Icon name={isOpen ? "expand" : "collapse"} size={20} tone="muted" />
+      </AppPressable>
+      {isOpen && (
+        <ScrollView
+          style={{ maxHeight: height * SHARE_OF_WINDOW }}
+          contentContainerStyle={styles.notices}
+        >
+          {edits.map((edit) => (
+            <EditNotice key={editKey(edit)} edit={edit} />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: FOLDED_TRAY_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+  },
+  title: { flex: 1 },
+  notices: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+});
