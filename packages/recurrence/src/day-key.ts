@@ -1,5 +1,5 @@
 import { type DaySet, span } from "./day-set";
-import { type IsoDate, dayOf, monthNumberOf, twoDigitsAt, yearOf } from "./iso-date";
+import { FIRST_YEAR, type IsoDate, dayOf, monthNumberOf, twoDigitsAt, yearOf } from "./iso-date";
 import type { MonthIndex } from "./month";
 
 /** A day as `month index * 32 + day`: it sorts like the date, and splits into month and day. */
@@ -9,8 +9,8 @@ export const keyAt = (month: MonthIndex, day: number): DayKey => month * 32 + da
 export const monthOfKey = (key: DayKey): MonthIndex => key >> 5;
 export const dayOfKey = (key: DayKey): number => key & 31;
 
-/** The ends of the calendar. `Date` reads a year below 100 as 19xx. */
-export const FIRST_KEY = keyAt(100 * 12, 1);
+/** The ends of the calendar. */
+export const FIRST_KEY = keyAt(FIRST_YEAR * 12, 1);
 export const LAST_KEY = keyAt(9999 * 12 + 11, 31);
 
 /** "MM-DD" as a day of year 0. */

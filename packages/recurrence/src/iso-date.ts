@@ -1,6 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { getDay } from "date-fns/getDay";
+import { getDaysInMonth } from "date-fns/getDaysInMonth";
 import { isExists } from "date-fns/isExists";
 
 /** "YYYY-MM-DD": a calendar day, with no time or zone. Such strings sort in date order. */
@@ -19,8 +20,24 @@ export const yearOf = (date: IsoDate): number => twoDigitsAt(date, 0) * 100 + tw
 export const monthNumberOf = (date: IsoDate): number => twoDigitsAt(date, 5);
 export const dayOf = (date: IsoDate): number => twoDigitsAt(date, 8);
 
+/** The same in every year, February aside. */
+const MONTH_LENGTHS = Array.from({ length: 12 }, (_, month) =>
+  getDaysInMonth(new Date(2001, month)),
+);
+
+/** 1 is January. A month that does not exist has no days. */
+export function daysInMonth(year: number, month: number): number {
+  return month === 2 && isExists(year, 1, 29) ? 29 : (MONTH_LENGTHS[month - 1] ?? 0);
+}
+
+/** `Date` reads a year below 100 as 19xx. */
+export const FIRST_YEAR = 100;
+
 export function isIsoDate(text: string): boolean {
-  return ISO_DATE.test(text) && isExists(yearOf(text), monthNumberOf(text) - 1, dayOf(text));
+  if (!ISO_DATE.test(text)) return false;
+  const year = yearOf(text);
+  const day = dayOf(text);
+  return year >= FIRST_YEAR && day >= 1 && day <= daysInMonth(year, monthNumberOf(text));
 }
 
 export function assertIsoDate(text: string): void {

@@ -1,8 +1,13 @@
 import { getDay } from "date-fns/getDay";
-import { getDaysInMonth } from "date-fns/getDaysInMonth";
-import { isExists } from "date-fns/isExists";
 
-import { type IsoDate, assertIsoDate, monthNumberOf, twoDigits, yearOf } from "./iso-date";
+import {
+  type IsoDate,
+  assertIsoDate,
+  daysInMonth,
+  monthNumberOf,
+  twoDigits,
+  yearOf,
+} from "./iso-date";
 
 /** Months since January of year 0, so that stepping and comparing months is integer arithmetic. */
 export type MonthIndex = number;
@@ -16,14 +21,9 @@ export type Month = {
   readonly length: number;
 };
 
-const FEBRUARY = 1;
-
 const firstNoonOf = (index: MonthIndex): Date =>
   new Date(Math.floor(index / 12), index % 12, 1, 12);
 const yearTextOf = (index: MonthIndex): string => String(Math.floor(index / 12)).padStart(4, "0");
-
-/** The same in every year, February aside. */
-const LENGTHS = Array.from({ length: 12 }, (_, month) => getDaysInMonth(new Date(2001, month)));
 
 /** "-MM-DD", at month * 32 + day. */
 const DATE_ENDINGS = Array.from(
@@ -32,8 +32,7 @@ const DATE_ENDINGS = Array.from(
 );
 
 export function lengthOf(index: MonthIndex): number {
-  if (index % 12 !== FEBRUARY) return LENGTHS[index % 12] as number;
-  return isExists(Math.floor(index / 12), FEBRUARY, 29) ? 29 : 28;
+  return daysInMonth(Math.floor(index / 12), (index % 12) + 1);
 }
 
 export function monthIndexOf(date: IsoDate): MonthIndex {

@@ -118,10 +118,18 @@ describe("queries", () => {
     expect(next(schedule(weekly(), monthly(32)), "2027-01-01", 5)).toBe("");
   });
 
-  test.each(["2027-02-30", "2027-1-5", "2027-01-05T00:00:00Z", ""])(
-    "refuse the date %j",
-    (date) => {
-      expect(() => occursOn(schedule(weekly(1)), date, NONE)).toThrow(/real date as YYYY-MM-DD/);
-    },
-  );
+  test.each([
+    "2027-02-30",
+    "2100-02-29",
+    "2027-04-31",
+    "2027-13-01",
+    "2027-00-10",
+    "2027-01-00",
+    "0027-01-05",
+    "2027-1-5",
+    "2027-01-05T00:00:00Z",
+    "",
+  ])("refuse the date %j", (date) => {
+    expect(() => occursOn(schedule(weekly(1)), date, NONE)).toThrow(/real date as YYYY-MM-DD/);
+  });
 });

@@ -31,8 +31,10 @@ function unlimitedPatternOf(rule: Rule, firstMonth: Month): Pattern {
     case "weekly":
       return (month) =>
         rule.weekdays.reduce((days, weekday) => days | everyWeekOn(weekday, month), 0);
-    case "monthlyDate":
-      return () => daySetOf(rule.monthDays);
+    case "monthlyDate": {
+      const days = daySetOf(rule.monthDays);
+      return () => days;
+    }
     case "nthWeekday":
       return (month) =>
         rule.nthPairs.reduce(
