@@ -48,7 +48,7 @@ export {
   type Rule,
   type Schedule,
 } from "./rule";
-export { type Language, WEEKDAY_NAMES } from "./summary/phrases";
+export { type Language, PHRASES, WEEKDAY_NAMES } from "./summary/phrases";
 export { summarize, summarizeSchedule } from "./summary/summary";
 export { breakSchema, breaksSchema } from "./validation/break";
 export { type FieldError, type FieldErrorCode, fieldErrorsOf } from "./validation/field-errors";

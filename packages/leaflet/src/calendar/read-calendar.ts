@@ -1,0 +1,115 @@
+import { type IsoDate, LIMITS } from "@garbage/recurrence";
+
+import { type Entry, type Sheet, emptyEntry, emptySheet, joinEntries } from "../entry";
+import { fold } from "../grammar/tokenize";
+import { LEAFLET_LIMITS, type RefusalCode } from "../leaflet";
+import { groupBy, unique } from "../lists";
+import { namesIn, tidy } from "../names";
+import { problemAt } from "../problem";
+import { datesOfRules } from "../rules";
+import { NO_COLLECTION } from "../vocabulary";
+import { type CalendarEvent, dayInJapan, eventsIn } from "./events";
+import { repeatsWithinADay } from "./repeat-rule";
+import { type Expansion, seriesOf } from "./series";
+
+export const isCalendar = (text: string): boolean => /^BEGIN:V(?:CALENDAR|EVENT) *$/im.test(text);
+
+const isHeld = (date: IsoDate): boolean =>
+  date >= LIMITS.earliestAnchor && date <= LIMITS.latestAnchor;
+
+/** One event's days, less those that are excluded, moved or cancelled. */
+function daysOf(
+  event: CalendarEvent,
+  replaced: Set<IsoDate>,
+  sheet: Sheet,
+  expansion: Expansion,
+): Omit<Entry, "name"> {
+  const series = event.repeats.map((repeat) => seriesOf(repeat, event, expansion));
+  const own = series.length > 0 ? series.flatMap(({ dates }) => dates) : [dayInJapan(event.start)];
+  const isSeries = series.length > 0 || event.added.length > 0;
+  const off = new Set([...event.excluded, ...(isSeries ? replaced : [])]);
+  const dates = [...own, ...event.added].filter(
+    (date) => !off.has(date) && (isSeries || !replaced.has(date)),
+  );
+  const codes = [
+    ...series.map(({ problem }) => problem),
+    dates.every(isHeld) ? undefined : ("invalid_date" as const),
+  ];
+  for (const code of codes) if (code) sheet.problems.push(problemAt(event.source, code));
+  return {
+    ...emptyEntry("", event.source),
+    rules: series.flatMap(({ rules }) => rules),
+    dates: dates.filter(isHeld),
+    daysOff: [...off].filter(isHeld).map((date) => ({ from: date, to: date })),
+    notes: [event.description.split("\n").map(tidy).join("\n").trim()],
+  };
+}
+
+/** A day that one event leaves out stays if another event of the type has it. */
+function joinEvents(same: Entry[]): Entry {
+  const entry = joinEntries(same);
+  const listed = new Set(entry.dates);
+  const series = same
+    .filter(({ rules }) => rules.length > 0)
+    .map(({ rules, daysOff }) => ({ rules, off: new Set(daysOff.map(({ from }) => from)) }));
+  const daysOff = entry.daysOff.filter(
+    (day) =>
+      !listed.has(day.from) &&
+      series.every(({ rules, off }) => off.has(day.from) || datesOfRules(rules, day).length === 0),
+  );
+  // What differs from day to day is not the type's note.
+  const notes = unique(entry.notes);
+  return { ...entry, daysOff, notes: notes.length === 1 ? notes.filter(Boolean) : [] };
+}
+
+export function readCalendar(text: string, today: IsoDate): Sheet | RefusalCode {
+  const { events, damaged } = eventsIn(text);
+  const repeats = events.flatMap((event) => event.repeats);
+  if (repeats.some(repeatsWithinADay)) return "unbounded_calendar";
+  if (repeats.length > LEAFLET_LIMITS.repeatingEvents) return "calendar_too_large";
+  if (events.length + damaged.length === 0) return "empty";
+
+  const sheet = emptySheet("", "calendar");
+  sheet.problems = damaged.map((source) => problemAt(source, "broken_event"));
+  const series = new Map(
+    events.filter(({ replaces }) => !replaces).map((event) => [event.uid, event]),
+  );
+  const changes = groupBy(
+    events.filter(({ replaces }) => replaces),
+    ({ uid }) => uid,
+  );
+  const replacedIn = new Map(
+    [...changes].map(([uid, all]) => [uid, new Set(all.map(({ replaces = "" }) => replaces))]),
+  );
+  const seen = events
+    .map(({ start }) => dayInJapan(start))
+    .filter(isHeld)
+    .reduce((a, b) => (b < a ? b : a), today);
+  const expansion = { today, seen, spent: 0 };
+
+  const entries: Entry[] = [];
+  for (const event of events) {
+    const parent = event.replaces ? series.get(event.uid) : undefined;
+    if (event.isCancelled || parent?.isCancelled) continue;
+    const title = event.title || (parent?.title ?? "");
+    const names = namesIn(title.slice(0, LEAFLET_LIMITS.lineLength));
+    if (event.spansDays || NO_COLLECTION.test(fold(title))) {
+      sheet.problems.push(problemAt(event.source, "notice"));
+      continue;
+    }
+    if (names.length === 0) sheet.problems.push(problemAt(event.source, "no_name"));
+    const days = daysOf(
+      event,
+      (!event.replaces && replacedIn.get(event.uid)) || new Set(),
+      sheet,
+      expansion,
+    );
+    if (names.length > 1)
+      expansion.spent += (days.dates.length + days.daysOff.length - 1) * (names.length - 1);
+    if (expansion.spent > LEAFLET_LIMITS.expandedDates) return "calendar_too_large";
+    if (days.rules.length + days.dates.length > 0)
+      for (const name of names) entries.push({ ...days, name });
+  }
+  sheet.entries = [...groupBy(entries, ({ name }) => name).values()].map(joinEvents);
+  return sheet;
+}

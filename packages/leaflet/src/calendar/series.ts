@@ -1,0 +1,114 @@
+import {
+  type IsoDate,
+  LIMITS,
+  type Rule,
+  daysFrom,
+  nextOccurrences,
+  plusDays,
+} from "@garbage/recurrence";
+
+import { yearFrom } from "../grammar/date-context";
+import { LEAFLET_LIMITS, type ProblemCode } from "../leaflet";
+import { NO_HOLIDAYS, datesOfRules, firstDates, startingOn } from "../rules";
+import { type CalendarEvent, dayInJapan, momentOf } from "./events";
+import { type Repeat, expansionOf, rulesOf } from "./repeat-rule";
+
+export type Series = { rules: Rule[]; dates: IsoDate[]; problem?: ProblemCode };
+
+export type Expansion = {
+  today: IsoDate;
+  /** The first day that anyone will look at. */
+  seen: IsoDate;
+  /** Dates that the calendar's repeats have been expanded to so far. */
+  spent: number;
+};
+
+/** ical.js may search this long for a repeat's next date, or to find that it has none. */
+const PRICE_OF_A_SEARCH = 200;
+
+/** The last day in Japan on which the event can start. */
+function lastDayOf({ until }: Repeat, { start }: CalendarEvent): IsoDate | undefined {
+  if (!until) return undefined;
+  const end = momentOf(until.toString());
+  if (end.zone !== "UTC") return end.date;
+  const clockInJapan = ({ time, zone }: typeof start): string =>
+    zone ? `${(Number(time.slice(0, 2)) + 9) % 24}${time.slice(2)}`.padStart(5, "0") : time;
+  const isKnown = start.zone === undefined || start.zone === "UTC";
+  return plusDays(dayInJapan(end), isKnown && clockInJapan(end) < clockInJapan(start) ? -1 : 0);
+}
+
+/** An event at 22:00 UTC on Mondays is on Tuesdays in Japan. Only weekly rules can be moved so. */
+function inJapan(rules: Rule[], { start }: CalendarEvent): Rule[] | undefined {
+  if (start.zone && start.zone !== "UTC") return undefined;
+  const shift = daysFrom(start.date, dayInJapan(start));
+  if (shift === 0) return rules;
+  const moved = rules.flatMap((rule): Rule[] => {
+    if (rule.months) return [];
+    if (rule.kind === "weekly")
+      return [{ ...rule, weekdays: rule.weekdays.map((day) => (day + 1) % 7) }];
+    if (rule.kind !== "biweekly") return [];
+    return [
+      { ...rule, weekdays: [(rule.weekdays[0] + 1) % 7], anchorDate: plusDays(rule.anchorDate, 1) },
+    ];
+  });
+  return moved.length === rules.length ? moved : undefined;
+}
+
+function limited(rules: Rule[], repeat: Repeat, event: CalendarEvent, { seen }: Expansion): Series {
+  const first = dayInJapan(event.start);
+  const counted = repeat.count
+    ? nextOccurrences({ rules, skipHolidays: false }, first, repeat.count, NO_HOLIDAYS).at(-1)
+    : undefined;
+  const last = counted ?? lastDayOf(repeat, event);
+  const end = last && last <= LIMITS.latestAnchor ? { until: last } : {};
+  return {
+    rules: rules
+      .map((rule) => ({ ...rule, ...end }))
+      .filter((rule) => firstDates(rule, first, 1).length > 0)
+      .map((rule) => startingOn(rule, first, seen)),
+    dates: [],
+    // Calendars disagree on whether such a start is itself an occurrence.
+    problem:
+      datesOfRules(rules, { from: first, to: first }).length === 0 ? "wrong_weekday" : undefined,
+  };
+}
+
+function expanded(repeat: Repeat, event: CalendarEvent, expansion: Expansion): Series {
+  const next = expansionOf(repeat, event.start.date);
+  if (!next) return { rules: [], dates: [], problem: "unsupported" };
+  expansion.spent += PRICE_OF_A_SEARCH;
+  const until = lastDayOf(repeat, event);
+  const isEndless = !until && !repeat.count;
+  const last = isEndless ? yearFrom(expansion.today).to : (until ?? LIMITS.latestAnchor);
+  const dates: IsoDate[] = [];
+  while (
+    dates.length < (repeat.count ?? Infinity) &&
+    expansion.spent <= LEAFLET_LIMITS.expandedDates
+  ) {
+    const local = next();
+    const date = local && dayInJapan({ ...event.start, date: local });
+    if (!date || date > last) break;
+    dates.push(date);
+    expansion.spent += 1;
+  }
+  if (!isEndless) return { rules: [], dates };
+  return {
+    rules: [],
+    dates: dates.filter((date) => date >= expansion.today),
+    problem: "listed_for_a_year",
+  };
+}
+
+/** A repeat as the engine's rules where it has them, and otherwise as dates. */
+export function seriesOf(repeat: Repeat, event: CalendarEvent, expansion: Expansion): Series {
+  expansion.spent += repeat.count ?? 0;
+  if (expansion.spent > LEAFLET_LIMITS.expandedDates) return { rules: [], dates: [] };
+  const local = rulesOf(repeat, event.start.date);
+  const rules = local && inJapan(local, event);
+  try {
+    return rules ? limited(rules, repeat, event, expansion) : expanded(repeat, event, expansion);
+  } catch {
+    // ical.js throws on a repeat that makes no sense.
+    return { rules: [], dates: [], problem: "broken_event" };
+  }
+}

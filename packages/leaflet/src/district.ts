@@ -1,0 +1,167 @@
+import {
+  type IsoDate,
+  LIMITS,
+  type Rule,
+  type Schedule,
+  TYPE_COLORS,
+  breakSchema,
+  daysFrom,
+  garbageTypeSchema,
+  monthNumberOf,
+  occurrencesBetween,
+  ruleSchema,
+  yearOf,
+} from "@garbage/recurrence";
+
+import type { Entry, Sheet } from "./entry";
+import { wholeMonth, yearFrom } from "./grammar/date-context";
+import type { District, LeafletContext, ProblemCode, Span } from "./leaflet";
+import { groupBy, unique } from "./lists";
+import { nameAndNote, shortName } from "./names";
+import { fromDates } from "./patterns/from-dates";
+import { problemAt } from "./problem";
+import { datesOfRules, mergeRules, weekdaysOfRule } from "./rules";
+
+/** A list that covers less may be a season, so its pattern ends with it. */
+const NEARLY_A_YEAR = 300;
+
+const sorted = (dates: IsoDate[]): IsoDate[] => unique(dates).sort();
+const isList = ({ rules }: Entry): boolean => rules.length === 0;
+
+function spanOf({ entries, period, dating }: Sheet): Span | undefined {
+  if (dating === "exact") return undefined;
+  const dates = sorted(entries.filter(isList).flatMap((entry) => entry.dates));
+  const [first, last] = [dates[0], dates.at(-1)];
+  if (!first || !last) return period;
+  if (dating === "calendar") return { from: first, to: last };
+  const monthOf = (date: IsoDate): Span | null => wholeMonth(yearOf(date), monthNumberOf(date));
+  // A list that starts late in a month, as on 31 March, says nothing of the weeks before.
+  const from = first.slice(8) > "21" ? first : (monthOf(first)?.from ?? first);
+  const to = last.slice(8) < "08" && last.slice(5, 7) !== "03" ? last : (monthOf(last)?.to ?? last);
+  const ends = sorted([from, to, ...(period ? [period.from, period.to] : [])]);
+  return { from: ends[0] as IsoDate, to: ends.at(-1) as IsoDate };
+}
+
+/** The entry as it was written. A day that is both listed and off is off. */
+function writtenSchedule(entry: Entry, sheet: Sheet): Schedule {
+  const { rules, dates, daysOff, skipHolidays = sheet.skipHolidays ?? false } = entry;
+  const singles = new Set(daysOff.filter(({ from, to }) => from === to).map(({ from }) => from));
+  const ranges = daysOff.filter(({ from, to }) => from < to);
+  const isOff = (date: IsoDate): boolean =>
+    singles.has(date) || ranges.some(({ from, to }) => from <= date && date <= to);
+  const merged = mergeRules(rules);
+  return {
+    rules: merged,
+    skipHolidays,
+    addedDates: sorted(dates.filter((date) => !isOff(date))),
+    skippedDates: sorted([
+      ...(rules.length > 0 ? singles : []),
+      ...ranges.flatMap((days) => datesOfRules(merged, days)),
+    ]),
+  };
+}
+
+/** The schedule within what a type can hold, and what that cost. */
+function fitted(schedule: Schedule, { today, holidays }: LeafletContext): [Schedule, ProblemCode?] {
+  const { rules, addedDates = [], skippedDates = [] } = schedule;
+  const coming = (dates: IsoDate[]): IsoDate[] =>
+    dates.length > LIMITS.datesPerList ? dates.filter((date) => date >= today) : dates;
+  const [added, skipped] = [coming(addedDates), coming(skippedDates)];
+  if (rules.length > LIMITS.rulesPerType || skipped.length > LIMITS.datesPerList) {
+    const { from, to } = yearFrom(today);
+    const listed = occurrencesBetween(schedule, from, to, holidays);
+    return [{ rules: [], skipHolidays: false, addedDates: listed }, "listed_for_a_year"];
+  }
+  const kept = {
+    ...schedule,
+    addedDates: added.slice(0, LIMITS.datesPerList),
+    skippedDates: skipped,
+  };
+  return added.length > LIMITS.datesPerList ? [kept, "too_many_dates"] : [kept];
+}
+
+function addType(
+  district: District,
+  entry: Entry,
+  schedule: Schedule,
+  context: LeafletContext,
+): void {
+  const [{ rules, skipHolidays, addedDates = [], skippedDates = [] }, loss] = fitted(
+    schedule,
+    context,
+  );
+  const { data } = garbageTypeSchema.safeParse({
+    ...nameAndNote(entry.name, unique(entry.notes)),
+    color: TYPE_COLORS[0],
+    rules,
+    skipHolidays,
+    ...(addedDates.length > 0 ? { addedDates } : {}),
+    ...(skippedDates.length > 0 ? { skippedDates } : {}),
+  });
+  if (!data) {
+    // Such as the 31st in June only, or a period that ends before it starts.
+    const sound = rules.filter((rule) => ruleSchema.safeParse(rule).success);
+    const draft = { name: shortName(entry.name), rules: sound, skipHolidays };
+    district.problems.push({ ...problemAt(entry.source, "contradiction"), draft });
+    return;
+  }
+  const { color: _color, ...type } = data;
+  const { span } = district;
+  if (span && type.rules.some(({ until }) => !until || until > span.to)) {
+    district.continued.push(district.types.length);
+  }
+  district.types.push(type);
+  if (loss) district.problems.push(problemAt(entry.source, loss));
+}
+
+/** Turns what was read into types and breaks that can be saved. */
+export function districtOf(sheet: Sheet, context: LeafletContext): District {
+  const span = spanOf(sheet);
+  const district: District = {
+    name: sheet.name,
+    types: [],
+    breaks: [],
+    problems: [...sheet.problems],
+    continued: [],
+    ...(span && { span }),
+  };
+  const schedules = new Map(sheet.entries.map((entry) => [entry, writtenSchedule(entry, sheet)]));
+  const stated = [...groupBy(sheet.breaks, ({ from, to }) => `${from} ${to}`).values()].flatMap(
+    (same) => same.slice(0, 1),
+  );
+  for (const { source, ...period } of stated) {
+    if (!breakSchema.safeParse(period).success)
+      district.problems.push(problemAt(source, "invalid_date"));
+    else if (district.breaks.length < LIMITS.breaksPerHousehold) district.breaks.push(period);
+    else district.problems.push(problemAt(source, "too_many_breaks"));
+  }
+
+  const { closed } = sheet;
+  const isOnClosedDay = (rule: Rule): boolean =>
+    rule.kind === "monthlyDate" ||
+    weekdaysOfRule(rule).some((day) => closed?.weekdays.includes(day));
+  if (closed && sheet.entries.some(({ rules }) => rules.some(isOnClosedDay))) {
+    district.problems.push(problemAt(closed.source, "unsupported"));
+  }
+
+  const lists = sheet.entries.filter(isList);
+  if (span && lists.length > 0) {
+    const dates = lists.map((entry) => schedules.get(entry)?.addedDates ?? []);
+    const areAllTypes =
+      lists.length === sheet.entries.length && sheet.problems.every(({ draft }) => !draft);
+    const found = fromDates(dates, span, district.breaks, areAllTypes, context);
+    const isSeason = sheet.dating === "list" && daysFrom(span.from, span.to) < NEARLY_A_YEAR;
+    for (const [at, entry] of lists.entries()) {
+      const schedule = found.schedules[at];
+      if (!schedule) continue;
+      const rules = schedule.rules.map((rule) =>
+        isSeason ? { ...rule, until: rule.until ?? span.to } : rule,
+      );
+      schedules.set(entry, { ...schedule, rules });
+    }
+    district.breaks = found.breaks;
+  }
+  for (const [entry, schedule] of schedules) addType(district, entry, schedule, context);
+  district.problems.sort((a, b) => a.line - b.line);
+  return district;
+}

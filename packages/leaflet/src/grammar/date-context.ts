@@ -1,0 +1,72 @@
+import { type IsoDate, dateIn, isIsoDate, monthAt, plusDays, twoDigits } from "@garbage/recurrence";
+
+import type { Span } from "../leaflet";
+import { SMALL, YEAR, numbersIn, yearFirst } from "./numbers";
+import { fold } from "./tokenize";
+
+/** What the whole input says about the dates in it. */
+export type DateContext = {
+  today: IsoDate;
+  /** The year that the input names. Dates without a year lie in it. */
+  period?: Span;
+  /** Whether 01/02/2028 is in February. Unknown if no date of that form settles it. */
+  dayFirst?: boolean;
+};
+
+const FISCAL_YEAR = new RegExp(
+  `(?<![a-z\\d])(${YEAR}) ?(?:\\(\\d{4}年?\\))?年 ?(?:\\(\\d{4}年?\\))?度|\\b(?:fy|fiscal(?: year)?) ?(\\d{4})`,
+);
+const MONTH = `${YEAR} ?年 ?${SMALL} ?月(?: ?${SMALL} ?日)?`;
+const MONTHS = new RegExp(`(${MONTH}) ?(?:~|-|から) ?(${MONTH})`);
+
+export function dateFrom(year: number, month: number, day: number): IsoDate | null {
+  const date = `${year}-${twoDigits(month)}-${twoDigits(day)}`;
+  return year >= 2000 && year <= 2099 && isIsoDate(date) ? date : null;
+}
+
+export function wholeMonth(year: number, month: number): Span | null {
+  const from = dateFrom(year, month, 1);
+  if (!from) return null;
+  const facts = monthAt(year * 12 + month - 1);
+  return { from, to: dateIn(facts, facts.length) };
+}
+
+/** The twelve months that start on `from`. */
+export function yearFrom(from: IsoDate): Span {
+  const anniversary = `${Number(from.slice(0, 4)) + 1}${from.slice(4).replace("02-29", "03-01")}`;
+  return { from, to: plusDays(anniversary, -1) };
+}
+
+function fiscalYearIn(text: string): Span | undefined {
+  const [, japanese, english] = FISCAL_YEAR.exec(fold(text)) ?? [];
+  const from = dateFrom(yearFirst(japanese ?? english ?? "")[0] ?? 0, 4, 1);
+  return from ? yearFrom(from) : undefined;
+}
+
+export function withoutFiscalYear(text: string): string {
+  const match = FISCAL_YEAR.exec(fold(text));
+  return match?.index === 0 ? text.slice(match[0].length).replace(/^[版の]? ?/, "") : text;
+}
+
+/** The period of a title: 令和9年度, or 令和9年4月~令和10年3月. */
+export function periodIn(title: string): Span | undefined {
+  const [, first = "", last = ""] = MONTHS.exec(fold(title)) ?? [];
+  const [start, end] = [first, last].map((text) => {
+    const [year = 0, month = 0] = yearFirst(text);
+    return wholeMonth(year, month);
+  });
+  const isYear = start && end && yearFrom(start.from).to === end.to;
+  return isYear ? { from: start.from, to: end.to } : fiscalYearIn(title);
+}
+
+export function dateContextOf(text: string, today: IsoDate): DateContext {
+  const written = fold(text).match(/(?<!\d)\d{1,2}[-/.]\d{1,2}[-/.]\d{4}(?!\d)/g) ?? [];
+  const [dayFirst, monthFirst] = [0, 1].map((place) =>
+    written.some((date) => (numbersIn(date)[place] ?? 0) > 12),
+  );
+  return {
+    today,
+    period: fiscalYearIn(text),
+    dayFirst: dayFirst === monthFirst ? undefined : dayFirst,
+  };
+}

@@ -1,0 +1,162 @@
+import { type IsoDate, type Rule, occursOn } from "@garbage/recurrence";
+
+import type { ProblemCode, UnfinishedRule } from "../leaflet";
+import { range, unique } from "../lists";
+import { NO_HOLIDAYS } from "../rules";
+import {
+  type Clause,
+  type DaysOff,
+  type PatternClause,
+  clausesOf,
+  isFinished,
+  nthRule,
+} from "./clause";
+import type { DateContext } from "./date-context";
+import { parse } from "./parse";
+import { ALL_MONTHS, scopePatterns, startCycle } from "./scope";
+
+/** All that a piece of text says about one type's days. With a `problem` it is only a draft. */
+export type Reading = {
+  rules: Rule[];
+  dates: IsoDate[];
+  daysOff: DaysOff[];
+  /** Undefined where the text does not say. */
+  skipHolidays?: boolean;
+  /** The New Year is off, on dates that are not given. */
+  newYearOff: boolean;
+  remarks: string[];
+  footnotes: string[];
+  problem?: ProblemCode;
+  unfinishedRule?: UnfinishedRule;
+};
+
+function withoutWeekdays(rule: Rule, off: { weeks: number[]; weekdays: number[] }): Rule[] | null {
+  const isOff = (weekday: number): boolean =>
+    off.weekdays.length === 0 || off.weekdays.includes(weekday);
+  const staysIn = (n: number): boolean => off.weeks.length > 0 && !off.weeks.includes(n);
+  if (rule.kind === "monthlyDate") return null;
+  if (rule.kind === "biweekly") return isOff(rule.weekdays[0]) ? null : [rule];
+  if (rule.kind === "nthWeekday") {
+    if (rule.nthPairs.some(({ n, weekday }) => n < 0 && isOff(weekday))) return null;
+    const nthPairs = rule.nthPairs.filter(({ n, weekday }) => !isOff(weekday) || staysIn(n));
+    return [{ ...rule, nthPairs }];
+  }
+  const { kind: _kind, weekdays, ...limits } = rule;
+  const [whole, thinned] = [weekdays.filter((day) => !isOff(day)), weekdays.filter(isOff)];
+  const weeks = range(1, 5).filter(staysIn);
+  return [
+    ...(whole.length > 0 || weeks.length === 0 ? [{ ...rule, weekdays: whole }] : []),
+    ...(thinned.length > 0 && weeks.length > 0 ? [{ ...nthRule(weeks, thinned), ...limits }] : []),
+  ];
+}
+
+/** Null if the rules cannot hold what is left. */
+function withoutOff(rules: Rule[], clauses: Clause[]): Rule[] | null {
+  const monthsOff = clausesOf(clauses, "monthsOff").flatMap(({ months }) => months);
+  let left = rules.map((rule) => {
+    const months = (rule.months ?? ALL_MONTHS).filter((month) => !monthsOff.includes(month));
+    return monthsOff.length > 0 ? { ...rule, months } : rule;
+  });
+  for (const off of clausesOf(clauses, "weekdaysOff")) {
+    const parts = left.map((rule) => withoutWeekdays(rule, off));
+    if (parts.includes(null)) return null;
+    left = parts.flatMap((part) => part ?? []);
+  }
+  return left;
+}
+
+/** How often a rule comes in a week (7), a month (30) or a year (365), as a leaflet would count. */
+function timesIn(days: number, rule: Rule): number {
+  if (rule.kind === "weekly" && days === 7) return rule.weekdays.length;
+  const monthly =
+    rule.kind === "weekly"
+      ? rule.weekdays.length * 4
+      : rule.kind === "biweekly"
+        ? 4 / (rule.everyWeeks ?? 2)
+        : rule.kind === "nthWeekday"
+          ? rule.nthPairs.length
+          : rule.monthDays.length;
+  return days === 365 ? monthly * (rule.months?.length ?? 12) : days === 30 ? monthly : monthly / 4;
+}
+
+function checkFrequency(reading: Reading, clauses: Clause[]): ProblemCode | undefined {
+  const { rules, dates } = reading;
+  const unmet = clausesOf(clauses, "frequency").find(({ times, days }) => {
+    if (rules.length === 0) return dates.length === 0;
+    const counts = rules.map((rule) => timesIn(days, rule));
+    return !counts.includes(times) && counts.reduce((a, b) => a + b) !== times;
+  });
+  if (!unmet) return undefined;
+  const [rule] = rules;
+  if (!rule) return "needs_weekday";
+  if (rule.kind !== "weekly" || unmet.days === 7) return "contradiction";
+  reading.rules = rules.slice(1);
+  reading.unfinishedRule = { ...rule, kind: "nthWeekday", weeks: [] };
+  return "needs_weeks";
+}
+
+/** Dates beside a rule, with no word such as 追加, spell that rule out: 水曜 4/7、4/21. */
+function reconcile(
+  reading: Reading,
+  patterns: PatternClause[],
+  listed: IsoDate[],
+): ProblemCode | undefined {
+  const { rules } = reading;
+  const isNamed = (date: IsoDate): boolean =>
+    occursOn({ rules, skipHolidays: false }, date, NO_HOLIDAYS);
+  if (rules.length > 0 && listed.length > 0) {
+    if (!listed.every(isNamed))
+      return patterns.every(({ bare }) => bare) ? "wrong_weekday" : "ambiguous";
+    if (rules.every((rule) => rule.kind === "biweekly")) return undefined;
+    if (listed.length === 1 && !patterns.every(({ bare }) => bare)) return "ambiguous";
+    reading.rules = [];
+  }
+  reading.dates = [...reading.dates, ...listed];
+  return undefined;
+}
+
+function interpret(reading: Reading, clauses: Clause[]): ProblemCode | undefined {
+  const datesOf = (added: boolean): IsoDate[] =>
+    clausesOf(clauses, "dates").flatMap((clause) => (clause.added === added ? clause.dates : []));
+  const [listed, added] = [datesOf(false), datesOf(true)];
+  const scoped = scopePatterns(clauses);
+  const patterns: PatternClause[] =
+    typeof scoped === "string" ? clausesOf(clauses, "pattern") : scoped;
+
+  let cycleProblem: ProblemCode | undefined;
+  for (const pattern of patterns) {
+    cycleProblem ??= startCycle(pattern, patterns.length === 1 ? listed[0] : undefined);
+  }
+  reading.dates = added;
+  reading.rules = patterns.map(({ rule }) => rule).filter(isFinished);
+  const [unfinished] = patterns.flatMap(({ rule }) => (isFinished(rule) ? [] : [rule]));
+  reading.unfinishedRule = unfinished;
+
+  const stated = clausesOf(clauses, "problem")[0]?.code;
+  if (stated || cycleProblem) return stated ?? cycleProblem;
+  if (typeof scoped === "string") return scoped;
+  if (unfinished) return unfinished.weekdays.length === 0 ? "needs_weekday" : "needs_weeks";
+  if (unique(clausesOf(clauses, "holidays").map(({ skip }) => skip)).length > 1)
+    return "contradiction";
+
+  const left = withoutOff(reading.rules, clauses);
+  if (!left) return "unsupported";
+  reading.rules = left;
+  return reconcile(reading, patterns, listed) ?? checkFrequency(reading, clauses);
+}
+
+/** Reads one tidy line that holds no name. */
+export function readRule(text: string, context: DateContext): Reading {
+  const { clauses, remarks, footnotes } = parse(text, context);
+  const reading: Reading = {
+    rules: [],
+    dates: [],
+    daysOff: clausesOf(clauses, "daysOff").flatMap(({ days }) => days),
+    skipHolidays: clausesOf(clauses, "holidays")[0]?.skip,
+    newYearOff: clausesOf(clauses, "newYearOff").length > 0,
+    remarks,
+    footnotes,
+  };
+  reading.problem = interpret(reading, clauses);
+  return reading;
+}

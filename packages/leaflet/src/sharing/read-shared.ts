@@ -1,0 +1,65 @@
+import { type Sheet, addReading, breakOf, emptySheet } from "../entry";
+import { yearFrom } from "../grammar/date-context";
+import { readRule } from "../grammar/read-rule";
+import { LEAFLET_LIMITS } from "../leaflet";
+import { tidy } from "../names";
+import { type Source, problemAt } from "../problem";
+import { BULLET, WORDING, unquoted } from "./wording";
+
+const WORDINGS = Object.values(WORDING);
+
+/** A chat app may put the sender's name before the title. */
+const isTitle = (text: string): boolean => WORDINGS.some(({ title }) => text.endsWith(title));
+
+export const isShared = (lines: Source[]): boolean =>
+  lines.some(({ text }) => isTitle(text.trim()));
+
+/** What follows one of the labels, in either language. */
+function after(label: "note" | "breaks" | "added" | "skipped", text: string): string | undefined {
+  const start = WORDINGS.map((words) => words[label] + words.colon.trim()).find((own) =>
+    text.startsWith(own),
+  );
+  return start === undefined ? undefined : text.slice(start.length).trim();
+}
+
+type Block = { source: Source; name: string; rule: string[]; notes: string[] };
+
+/** Reads what `writeLeaflet` wrote. A rule has no colon, so a name may hold any. */
+export function readShared(lines: Source[], today: string): Sheet {
+  const sheet = emptySheet("", "exact");
+  const blocks: Block[] = [];
+  for (const source of lines) {
+    const text = source.text.trim();
+    const block = blocks.at(-1);
+    const [note, days] = [after("note", text), after("breaks", text)];
+    const colon = Math.max(text.lastIndexOf(":"), text.lastIndexOf("："));
+    const isDetail =
+      WORDINGS.some((words) => text === words.skipsHolidays) ||
+      (after("added", text) ?? after("skipped", text));
+    if (text.length > LEAFLET_LIMITS.lineLength)
+      sheet.problems.push(problemAt(source, "unreadable"));
+    else if (text.startsWith(BULLET) && colon > 0) {
+      const name = unquoted(text.slice(BULLET.length, colon).trim());
+      blocks.push({ source, name, rule: [text.slice(colon + 1)], notes: [] });
+    } else if (block && note !== undefined) block.notes.push(unquoted(note));
+    else if (block && isDetail) block.rule.push(text);
+    else if (days !== undefined) {
+      // A yearly break may start or end on 29 February.
+      const leapYear = yearFrom("2024-01-01");
+      const { daysOff, problem } = readRule(tidy(`${WORDING.en.skipped} ${days}`), {
+        today,
+        period: leapYear,
+      });
+      if (problem) sheet.problems.push(problemAt(source, problem));
+      else sheet.breaks.push(...daysOff.map((own) => ({ ...breakOf(own), source })));
+    } else if (text && !isTitle(text)) sheet.problems.push(problemAt(source, "other_text"));
+  }
+  for (const { source, name, rule, notes } of blocks) {
+    const reading = readRule(tidy(rule.join("; ")), { today });
+    addReading(sheet, name, source, {
+      ...reading,
+      remarks: notes.length > 0 ? [notes.join("\n")] : [],
+    });
+  }
+  return sheet;
+}

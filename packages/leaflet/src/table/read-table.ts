@@ -1,0 +1,80 @@
+import type { Sheet } from "../entry";
+import { type DateContext, periodIn } from "../grammar/date-context";
+import { readByDate } from "./by-date";
+import { readByDistrict } from "./by-district";
+import { readByType } from "./by-type";
+import { readByWeek } from "./by-week";
+import { DISTRICT_HEADING } from "./headings";
+import { type Layout, layoutOf } from "./layout";
+import { type Row, filledCells, isRuleCell, rowsOf } from "./rows";
+import type { Table } from "./table";
+
+const DELIMITERS = ["\t", ",", ";", "|", "，"];
+const SAMPLE_ROWS = 80;
+
+const READERS: Record<Layout["rowIs"], (table: Table) => Sheet[]> = {
+  district: readByDistrict,
+  date: readByDate,
+  type: readByType,
+  week: readByWeek,
+};
+
+/** The delimiter whose layout has a header, and then the most cells that hold rules. */
+function bestLayout(text: string): (Layout & { delimiter: string }) | undefined {
+  const found = DELIMITERS.filter((delimiter) => text.includes(delimiter)).flatMap((delimiter) => {
+    const sample = rowsOf(text, delimiter, SAMPLE_ROWS);
+    const layout = layoutOf(sample);
+    const rows = sample.filter(({ cells }) => cells.length > 1).length;
+    return layout
+      ? [{ ...layout, delimiter, score: rows + (layout.header ? SAMPLE_ROWS : 0) }]
+      : [];
+  });
+  return found.sort((a, b) => b.score - a.score)[0];
+}
+
+/** A table of districts that has lost its tabs. An empty cell would leave no trace, so no row may be short. */
+function spacedTable(text: string): { layout: Layout; rows: Row[] } | undefined {
+  const spaced = text.replace(/[ \u3000]+/g, " ").replace(/^ | $/gm, "");
+  const layout = layoutOf(rowsOf(spaced, " ", SAMPLE_ROWS));
+  if (layout?.rowIs !== "district" || !DISTRICT_HEADING.test(layout.headings[0] ?? ""))
+    return undefined;
+  const rows = rowsOf(spaced, " ").map((row) => ({
+    ...row,
+    hasOpenQuote: row.written.length !== layout.headings.length,
+  }));
+  return { layout, rows };
+}
+
+/** Undefined if the text is no table. */
+export function readTable(text: string, dates: DateContext): Sheet[] | undefined {
+  const delimited = bestLayout(text);
+  const found = delimited
+    ? { layout: delimited, rows: rowsOf(text, delimited.delimiter) }
+    : spacedTable(text);
+  if (!found) return undefined;
+  const { layout } = found;
+  const header = layout.header?.cells.join();
+  const rows = found.rows.filter(
+    ({ cells }) => cells.length !== layout.header?.cells.length || cells.join() !== header,
+  );
+  // A row with one cell is a line of text, unless it is a district or a date with nothing in it.
+  const isStray = (row: Row): boolean => {
+    if (row.line < layout.firstBodyLine) return true;
+    if (filledCells(row).length > 1 || row.hasOpenQuote) return false;
+    if (layout.rowIs === "date")
+      return !isRuleCell(filledCells(row)[0] ?? "") || row.written.length === 1;
+    return layout.rowIs === "type" || row.cells.length === 1
+      ? row.written.length === 1 || /[休※]|除く|収集|collection/i.test(row.text)
+      : false;
+  };
+  const titles = rows.filter(({ line }) => line < layout.firstBodyLine);
+  const period =
+    titles.map(({ text: title }) => periodIn(title.slice(0, 200))).find(Boolean) ?? dates.period;
+  const table = {
+    ...layout,
+    body: rows.filter((row) => !isStray(row)),
+    strays: rows.filter(isStray),
+    context: { ...dates, period },
+  };
+  return READERS[layout.rowIs](table);
+}

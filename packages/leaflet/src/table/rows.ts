@@ -1,0 +1,75 @@
+import Papa from "papaparse";
+
+import { has } from "../grammar/shape";
+import { type Token, fold, isKind, tokenize } from "../grammar/tokenize";
+import { tidy } from "../names";
+import type { Source } from "../problem";
+import { BLANK } from "../vocabulary";
+
+/** Cells are tidy, and none is empty at the end. `text` is the row as written. */
+export type Row = Source & { cells: string[]; written: string[]; hasOpenQuote: boolean };
+
+/** Leaves out rows with nothing in them. `limit` counts those too. */
+export function rowsOf(text: string, delimiter: string, limit = 0): Row[] {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: "\n", preview: limit });
+  const damaged = new Set(errors.map(({ row }) => row));
+  let next = 1;
+  return data.flatMap((written, at) => {
+    const whole = written.join(delimiter);
+    const line = next;
+    next += whole.split("\n").length;
+    const cells = written
+      .map(tidy)
+      .map((cell) => (cell.length < 20 && BLANK.test(fold(cell)) ? "" : cell));
+    while (cells.at(-1) === "") cells.pop();
+    return cells.length > 0
+      ? [{ line, text: whole, cells, written, hasOpenQuote: damaged.has(at) }]
+      : [];
+  });
+}
+
+export const filledCells = ({ cells }: Row): string[] => cells.filter(Boolean);
+
+/** A row that is no part of the grid, such as a title or a notice, as a line of text. */
+export const asLine = (row: Row): Source => ({
+  line: row.line,
+  text: filledCells(row).length === 1 ? (filledCells(row)[0] as string) : row.text,
+});
+
+/** The start of a cell is enough to tell what it holds. */
+export const openingOf = (cell: string): Token[] =>
+  tokenize(cell.slice(0, 48)).filter(
+    (token) => !isKind(token, "filler", "open", "close", "label", "stop"),
+  );
+
+export function isRuleCell(cell: string): boolean {
+  const tokens = openingOf(cell);
+  const firstWord = tokens.findIndex((token) => token.kind === "word");
+  const head = firstWord < 0 ? tokens : tokens.slice(0, firstWord);
+  return has(
+    head,
+    "weekday",
+    "letter",
+    "short",
+    "daily",
+    "ordinal",
+    "th",
+    "cycle",
+    "day",
+    "date",
+    "yearLast",
+    "stamp",
+  );
+}
+
+export function isWeekdayCell(cell: string): boolean {
+  const tokens = openingOf(cell);
+  return tokens.length === 1 && has(tokens, "weekday", "letter");
+}
+
+export function isDateCell(cell: string): boolean {
+  const tokens = openingOf(cell).filter(
+    (token) => !isKind(token, "weekday", "letter", "time", "comma"),
+  );
+  return tokens.length === 1 && has(tokens, "date", "yearLast", "stamp");
+}

@@ -1,0 +1,28 @@
+import { type Sheet, emptySheet, withShared } from "../entry";
+import type { DateContext } from "../grammar/date-context";
+import { problemAt } from "../problem";
+import { readLines } from "../text/read-text";
+import type { Layout } from "./layout";
+import { type Row, asLine } from "./rows";
+
+/** `body` holds the grid's rows, and `strays` its titles and notices. */
+export type Table = Layout & { body: Row[]; strays: Row[]; context: DateContext };
+
+export const districtNameOf = ({ cells }: Row, { districtColumns }: Table): string =>
+  districtColumns
+    .map((column) => cells[column])
+    .filter(Boolean)
+    .join(" ");
+
+/** What the lines around the grid say, for all districts. A type among them belongs to none. */
+export function sharedSheet({ strays, context, firstBodyLine }: Table): Sheet {
+  const sheets = readLines(strays.map(asLine), context, firstBodyLine);
+  const [shared = emptySheet("", "list")] = sheets;
+  const lost = sheets.flatMap(({ entries }) =>
+    entries.map(({ source }) => problemAt(source, "other_text")),
+  );
+  return { ...shared, name: "", entries: [], problems: [...shared.problems, ...lost] };
+}
+
+export const sharedBy = (sheets: Sheet[], shared: Sheet): Sheet[] =>
+  sheets.length > 0 ? sheets.map((sheet) => withShared(sheet, shared)) : [shared];
