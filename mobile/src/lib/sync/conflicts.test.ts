@@ -171,3 +171,18 @@ test("a second tab's slow refresh does not take back a time that was just set", 
   await reread(mine.device);
   expect(reminderOf(mine.device.state).time).toBe("21:00");
 });
+
+test("an edit that lost to a delete is not forgotten when the author's next one loses too", async () => {
+  const { mine, theirs, remove } = await family();
+  mine.network = NETWORK.down;
+  await mine.edit("cans", { note: "Caps off" });
+  await remove(theirs);
+  await mine.edit("cans", { name: "Tins" });
+  mine.network = async (request) => {
+    const response = await fetch(request);
+    if (request.method === "PUT" && !theirs.shown("cans")) await theirs.save("cans", "Metal");
+    return response;
+  };
+  await mine.sync();
+  expect(told(mine)).toEqual([["lost", "Name: Tins", "Note: Caps off"]]);
+});

@@ -55,7 +55,11 @@ async function play(backend, steps, fieldOf) {
     const base = phone.shown(id);
     if (step.action === "save" || (step.action === "delete" && base)) {
       const changes = step.action === "save" ? FIELDS[fieldOf(step)](index) : null;
-      edits.push({ phone, id, base, changes });
+      // Whoever is still waiting to create the type again knows that it was deleted.
+      const isRecreating = phone.device.state.outbox.some(
+        (edit) => edit.id === id && edit.status === "queued" && !edit.base,
+      );
+      edits.push({ phone, id, seen: isRecreating ? [base, null] : [base], changes });
       await phone.edit(id, changes);
     }
     if (step.action === "sync") await phone.sync().catch(() => {});
@@ -123,7 +127,7 @@ test("no edit is lost in silence", () =>
           survives: shows(standing(id)),
           changedKnowingly: edits
             .slice(index + 1)
-            .some((later) => later.id === id && shows(later.base) && overwrites(later)),
+            .some((later) => later.id === id && later.seen.some(shows) && overwrites(later)),
           told: notices.some(
             (notice) =>
               notice.id === id &&

@@ -2,7 +2,7 @@ import { type ApiError, isLasting } from "../api/request";
 import type { Edit, RecordKind } from "../storage/records";
 import type { Device } from "../store/device";
 import { isQueued } from "../store/selectors";
-import { keysOf, overwrittenBy, rebase, supersedes } from "./changes";
+import { keysOf, overwrittenBy, rebase, sameRecord, supersedes } from "./changes";
 import { dropEdit, keepEdits, sameEdit } from "./outbox";
 import { pull } from "./pull";
 import { RECORD_KINDS } from "./record-kinds";
@@ -45,14 +45,16 @@ async function pushEdit(device: Device, edit: Edit): Promise<void> {
   const { outbox } = device.state;
   // Another tab may have settled it meanwhile.
   if (!outbox.some((other) => sameEdit(other, edit) && isQueued(other))) return;
-  // An edit that did not stand needs no notice if its author has since done it over.
-  const isMoot =
-    notice?.status !== "replaced" &&
-    outbox.some(
-      (other) =>
-        isQueued(other) && other.updatedAt > edit.updatedAt && supersedes(other, notice ?? edit),
-    );
-  await (notice && !isMoot ? keepEdits(device, [notice]) : dropEdit(device, edit));
+  if (!notice) return dropEdit(device, edit);
+  const next = outbox.find(
+    (other) => isQueued(other) && sameRecord(other, edit) && other.updatedAt > edit.updatedAt,
+  );
+  if (notice.status === "replaced" || !next || !supersedes(next, notice)) {
+    return keepEdits(device, [notice]);
+  }
+  // The author has done it over. The next edit takes its place, and answers for both.
+  await keepEdits(device, [{ ...next, base: edit.base }]);
+  await dropEdit(device, edit);
 }
 
 async function drain(device: Device): Promise<void> {
