@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { expect, test } from "vitest";
 
 import { weekly } from "../test/client";
-import { runCommand, serveFrom } from "../test/command";
+import { expectRefusal, runCommand, serveFrom } from "../test/command";
 import { scratchFolder } from "../test/setup";
 import { MIGRATIONS } from "./database/migrations";
 import { openDatabase } from "./database/open";
@@ -92,8 +92,7 @@ test("an operator's mistake gets one line that says what to do", async () => {
     [["--prot"], {}, /Unknown option '--prot'. See --help/],
   ];
   for (const [args, env, advice] of mistakes) {
-    const { code, stderr } = await runCommand(args, { DATA_DIR: scratchFolder(), ...env });
-    expect([code, stderr.trimEnd().split("\n")]).toEqual([1, [expect.stringMatching(advice)]]);
+    await expectRefusal(args, { DATA_DIR: scratchFolder(), ...env }, advice);
   }
   expect(readFileSync(file, "utf8")).toBe("not a database ".repeat(100));
 });

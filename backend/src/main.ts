@@ -6,6 +6,7 @@ import manifest from "../../package.json";
 import { backup } from "./cli/backup";
 import { voiceSkillSecret } from "./cli/data-folder";
 import { OperatorError, codeOf, reasonOf } from "./cli/operator-error";
+import { restore } from "./cli/restore";
 import { serve } from "./cli/serve";
 import { readSettings } from "./cli/settings";
 import { askSpeaker } from "./cli/speaker-stand-in";
@@ -16,6 +17,7 @@ const HELP = `Usage: garbage-collection-schedule [command]
 Commands:
   (none)             Serve the app and its API
   backup FILE        Write a consistent copy of the database, also while the server runs
+  restore FILE       Check a backup and put it in place of the database. Stop the server first
   voice [DAY]        Ask the running server as a speaker would: today (default) or tomorrow
     --code CODE        Link first, with the 6-digit code from the app
     --locale LOCALE    Answer in Japanese for ja
@@ -54,6 +56,10 @@ async function run(): Promise<void> {
   if (command === "backup") {
     if (words[0] && words.length === 1) return backup(settings, words[0]);
     throw new OperatorError("Name one file to write, as in: backup schedule-backup.db");
+  }
+  if (command === "restore") {
+    if (words[0] && words.length === 1) return restore(settings, words[0]);
+    throw new OperatorError("Name one backup to restore, as in: restore schedule-backup.db");
   }
   if (command === "voice") {
     const speaker = {

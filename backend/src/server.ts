@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import type { Server } from "node:http";
-import type { AddressInfo } from "node:net";
+import type { AddressInfo, Socket } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { createAdaptorServer } from "@hono/node-server";
@@ -9,6 +9,7 @@ import type { Logger } from "pino";
 import { createApp } from "./api/app";
 import { RATES, type Rates } from "./api/limits";
 import { ReminderStreams } from "./api/reminder-streams";
+import { finishErasures } from "./database/erasure";
 import type { Db } from "./database/schema";
 import { ReminderDispatcher } from "./services/reminder-dispatch";
 import { type Identify, identifyByAccountKey } from "./services/sessions";
@@ -26,6 +27,7 @@ export type ServerOptions = {
   now?: () => number;
   identify?: Identify;
   rates?: Partial<Rates>;
+  tickMs?: number;
 };
 
 export type RunningServer = {
@@ -35,27 +37,37 @@ export type RunningServer = {
 };
 
 const TICK_MS = 1000;
-const DRAIN_MS = 1000;
+/** How long a stop waits for a client that is slow to send its request or read the reply. */
+const DRAIN_MS = 30_000;
 
 export function httpUrl(host: string, port: number): string {
   return `http://${host.includes(":") ? `[${host}]` : host}:${port}`;
 }
 
-async function keepDispatching(
-  dispatcher: ReminderDispatcher,
-  log: Logger,
-  signal: AbortSignal,
-): Promise<void> {
-  while (!signal.aborted) {
-    await dispatcher
-      .tick()
-      .catch((error: unknown) => log.error({ err: error }, "reminder tick failed"));
-    await sleep(TICK_MS, undefined, { signal }).catch(() => {});
-  }
+/** Returns a function that closes `server` once the requests under way are answered. */
+function gracefulClose(server: Server, streams: ReminderStreams): () => Promise<void> {
+  const sockets = new Set<Socket>();
+  server.on("connection", (socket) => {
+    sockets.add(socket.once("close", () => sockets.delete(socket)));
+  });
+  return async () => {
+    server.prependListener("request", (_, reply) => reply.setHeader("Connection", "close"));
+    const closed = once(server.close(), "close");
+    const sweep = setInterval(() => {
+      streams.closeAll();
+      server.closeIdleConnections();
+      // Browsers open spare connections, which Node does not count as idle.
+      for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+    }, 10);
+    const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+    await closed;
+    clearInterval(sweep);
+    clearTimeout(deadline);
+  };
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { db, log, host, now = Date.now } = options;
+  const { db, log, host, now = Date.now, tickMs = TICK_MS } = options;
   const ctx = { db, now };
   const streams = new ReminderStreams();
   const dispatcher = new ReminderDispatcher(ctx, streams, log);
@@ -69,23 +81,33 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     reminders: { streams, dispatcher },
   });
 
+  const logFailure = (job: string) => (err: unknown) => log.error({ err }, `${job} failed`);
+  // Nobody is waiting yet, so a file of any size can be rewritten.
+  await finishErasures(db, Infinity).catch(logFailure("erasure"));
+
   const server = createAdaptorServer({ fetch: app.fetch }) as Server;
+  const close = gracefulClose(server, streams);
   await once(server.listen(options.port, host), "listening");
+
   const stopping = new AbortController();
-  const dispatching = keepDispatching(dispatcher, log, stopping.signal);
+  async function repeat(job: string, work: () => Promise<void>): Promise<void> {
+    const { signal } = stopping;
+    while (!signal.aborted) {
+      await work().catch(logFailure(job));
+      await sleep(tickMs, undefined, { signal }).catch(() => {});
+    }
+  }
+  const jobs = [
+    repeat("reminder tick", () => dispatcher.tick()),
+    repeat("erasure", () => finishErasures(db)),
+  ];
 
   const { port } = server.address() as AddressInfo;
   return {
     url: httpUrl(host, port),
     async stop() {
       stopping.abort();
-      const closed = once(server.close(), "close");
-      streams.closeAll();
-      const sweep = setInterval(() => server.closeIdleConnections(), 20);
-      const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
-      await Promise.all([closed, dispatching]);
-      clearInterval(sweep);
-      clearTimeout(deadline);
+      await Promise.all([close(), ...jobs]);
     },
   };
 }

@@ -42,6 +42,11 @@ export function clientOf(serverUrl: () => string, now: () => number = Date.now) 
           ...fields,
         }),
       types: async () => (await person.call("GET", `/households/${person.householdId}/types`)).body,
+      /** Opens this session's reminder stream. */
+      listen: (deviceToken: string) =>
+        fetch(`${serverUrl()}/api/v1/me/reminder/stream?deviceToken=${deviceToken}`, {
+          headers: { authorization: `Bearer ${body.token}` },
+        }),
       invite: async () =>
         (await person.call("POST", `/households/${person.householdId}/invites`)).body.code,
     };

@@ -2,12 +2,22 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 
-import { onTestFinished } from "vitest";
+import { expect, onTestFinished } from "vitest";
 
 import { clientOf } from "./client";
 
-export function launch(script: string, args: string[], env: Record<string, string>) {
-  const child = spawn(process.execPath, ["--import", "tsx", script, ...args], {
+/** Past `maxFileBytes`, a write to any file fails, as on a full disk. */
+export function launch(
+  script: string,
+  args: string[],
+  env: Record<string, string>,
+  { maxFileBytes = 0 } = {},
+) {
+  const limit = maxFileBytes
+    ? ["sh", "-c", `ulimit -f ${maxFileBytes / 512}; exec "$@"`, "sh"]
+    : [];
+  const [command, ...words] = [...limit, process.execPath, "--import", "tsx", script, ...args];
+  const child = spawn(command, words, {
     env: { ...process.env, PORT: "0", LOG_LEVEL: "error", ...env },
   });
   onTestFinished(() => void child.kill("SIGKILL"));
@@ -20,17 +30,24 @@ export function launch(script: string, args: string[], env: Record<string, strin
   };
 }
 
-const MAIN = "backend/src/main.ts";
+export const MAIN = "backend/src/main.ts";
 
 export const runCommand = (args: string[], env = {}) => launch(MAIN, args, env).ended;
 
-export async function serveFrom(DATA_DIR: string, env = {}) {
-  const { child, ended } = launch(MAIN, [], { DATA_DIR, ...env });
+/** The command fails with one line, which matches `advice`. */
+export async function expectRefusal(args: string[], env, advice: RegExp) {
+  const { code, stderr } = await runCommand(args, env);
+  expect([code, stderr.trimEnd().split("\n")]).toEqual([1, [expect.stringMatching(advice)]]);
+}
+
+export async function serveFrom(DATA_DIR: string, env = {}, limits = {}) {
+  const { child, ended } = launch(MAIN, [], { DATA_DIR, ...env }, limits);
   const failed = ended.then(({ stderr }) => Promise.reject(new Error(stderr)));
   const [line] = await Promise.race([once(child.stdout, "data"), failed]);
   const url = /http:\S+/.exec(String(line))[0];
   return {
     ...clientOf(() => url),
+    child,
     port: new URL(url).port,
     kill: (signal: NodeJS.Signals) => (child.kill(signal), ended),
   };

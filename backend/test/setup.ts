@@ -1,9 +1,11 @@
-import { mkdtempSync, rmSync } from "node:fs";
+import { copyFileSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
+import Sqlite from "libsql";
 import { onTestFinished } from "vitest";
 
+import { openDatabase } from "../src/database/open";
 import { startBackend } from "./backend";
 
 /** A backend for the length of one Vitest test. */
@@ -17,4 +19,21 @@ export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), "garbage-test-"));
   onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
   return folder;
+}
+
+/** A data folder as release 0.1.0 left it. */
+export function releasedFolder() {
+  const folder = scratchFolder();
+  copyFileSync("backend/test/fixtures/0.1.0.db", join(folder, "schedule.db"));
+  return folder;
+}
+
+/** A backend on a file, and a second connection to that file, as the sqlite3 shell would have. */
+export async function backendOnDisk(options = {}) {
+  const folder = scratchFolder();
+  const file = join(folder, "schedule.db");
+  const db = await openDatabase(file);
+  const otherProgram = new Sqlite(file);
+  onTestFinished(() => (otherProgram.close(), db.destroy()));
+  return { backend: await backendForTest({ db, ...options }), folder, otherProgram };
 }

@@ -14,6 +14,7 @@ import type { Api } from "./route-parts";
 import { addAccountRoutes } from "./routes/account";
 import { addBreakRoutes } from "./routes/breaks";
 import { addTypeRoutes } from "./routes/garbage-types";
+import { addHealthRoute } from "./routes/health";
 import { addHouseholdRoutes } from "./routes/households";
 import { addPublicRoutes } from "./routes/public";
 import { type ReminderDelivery, addReminderRoutes } from "./routes/reminders";
@@ -65,8 +66,9 @@ function createApi(ctx: Context, options: AppOptions): Api {
   api.on(["POST", "PUT", "PATCH"], "*", limitBody);
 
   const guards = createGuards(ctx, options);
-  addPublicRoutes(api, ctx, guards);
-  addAccountRoutes(api, ctx, guards, options.identify);
+  addHealthRoute(api, ctx, guards);
+  addPublicRoutes(api, guards);
+  addAccountRoutes(api, ctx, guards, options.identify, options.reminders.streams);
   addHouseholdRoutes(api, ctx, guards);
   addTypeRoutes(api, ctx, guards);
   addBreakRoutes(api, ctx, guards);

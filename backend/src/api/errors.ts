@@ -3,6 +3,7 @@ import { HTTPException } from "hono/http-exception";
 import type { ContentfulStatusCode } from "hono/utils/http-status";
 import type { Logger } from "pino";
 
+import { describeOutage } from "../services/health";
 import { ServiceError, type ServiceErrorCode } from "../services/service-error";
 import { MAX_BODY_BYTES } from "./limits";
 
@@ -39,6 +40,8 @@ export function errorHandler(log: Logger): ErrorHandler {
       return c.json(UNREADABLE[error.status], error.status);
     }
     log.error({ err: error }, "request failed");
+    const outage = describeOutage(error);
+    if (outage) return c.json({ code: "unavailable", message: `${outage}. Try again later` }, 503);
     return c.json({ code: "internal", message: "The server failed. Try again" }, 500);
   };
 }

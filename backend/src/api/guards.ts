@@ -3,7 +3,7 @@ import { timingSafeEqual } from "node:crypto";
 import type { HttpBindings } from "@hono/node-server";
 import type { Context as HonoContext, MiddlewareHandler } from "hono";
 
-import { type Caller, Callers } from "../services/callers";
+import { type Caller, findCaller } from "../services/callers";
 import type { Context } from "../services/context";
 import { RateLimiter } from "../services/rate-limiter";
 import { fingerprint } from "../services/secrets";
@@ -20,7 +20,6 @@ export type Guards = {
   signingIn: Guard;
   signedIn: Guard;
   skill: Guard;
-  callers: Callers;
   limiters: Record<keyof Rates, RateLimiter>;
 };
 
@@ -41,7 +40,6 @@ export function createGuards(ctx: Context, options: GuardOptions): Guards {
   const limiters = Object.fromEntries(
     Object.entries(options.rates).map(([name, rate]) => [name, new RateLimiter(rate)]),
   ) as Guards["limiters"];
-  const callers = new Callers(ctx);
   const skillFingerprint = Buffer.from(fingerprint(options.voiceSkillSecret));
 
   const byAddress = (limiter: RateLimiter): Guard => ({
@@ -59,13 +57,12 @@ export function createGuards(ctx: Context, options: GuardOptions): Guards {
 
   return {
     limiters,
-    callers,
     anyone: byAddress(limiters.anonymous),
     signingIn: byAddress(limiters.signIns),
     signedIn: {
       security: [{ session: [] }],
       middleware: async (c, next) => {
-        const caller = (await callers.find(bearerOf(c))) ?? (await turnAway(c));
+        const caller = (await findCaller(ctx, bearerOf(c))) ?? (await turnAway(c));
         await limiters.signedIn.consume(caller.userId);
         c.set("caller", caller);
         await next();

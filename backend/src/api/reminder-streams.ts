@@ -1,21 +1,22 @@
 import type { Reminder } from "@garbage/recurrence";
 import type { SSEStreamingApi } from "hono/streaming";
 
+import type { Caller } from "../services/callers";
 import type { Device, ReminderTransport } from "../services/reminder-dispatch";
 
 const MAX_STREAMS_PER_USER = 20;
 /** Shorter than the 60 seconds after which proxies commonly drop a silent connection. */
 const HEARTBEAT_MS = 25_000;
 
-type Listener = { token: string; stream: SSEStreamingApi };
+type Listener = { token: string; sessionHash: string; stream: SSEStreamingApi };
 
 /** The transport to browsers that have the app open: one server-sent event stream per tab. */
 export class ReminderStreams implements ReminderTransport {
   private readonly byUser = new Map<string, Listener[]>();
 
   /** Resolves when the stream ends. */
-  hold({ userId, token }: Device, stream: SSEStreamingApi): Promise<void> {
-    const listener = { token, stream };
+  hold({ userId, sessionHash }: Caller, token: string, stream: SSEStreamingApi): Promise<void> {
+    const listener = { token, sessionHash, stream };
     const listeners = [...(this.byUser.get(userId) ?? []), listener];
     this.byUser.set(userId, listeners);
     if (listeners.length > MAX_STREAMS_PER_USER) listeners[0]?.stream.abort();
@@ -50,7 +51,17 @@ export class ReminderStreams implements ReminderTransport {
     void stream.writeSSE({ event: "reminder", data: JSON.stringify(reminder) });
   }
 
+  closeSession({ userId, sessionHash }: Caller): void {
+    for (const listener of this.byUser.get(userId) ?? []) {
+      if (listener.sessionHash === sessionHash) listener.stream.abort();
+    }
+  }
+
+  closeUser(userId: string): void {
+    for (const { stream } of this.byUser.get(userId) ?? []) stream.abort();
+  }
+
   closeAll(): void {
-    for (const { stream } of [...this.byUser.values()].flat()) stream.abort();
+    for (const userId of this.byUser.keys()) this.closeUser(userId);
   }
 }

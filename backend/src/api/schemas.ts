@@ -1,8 +1,6 @@
 import { reminderSettingSchema } from "@garbage/protocol";
 import { z } from "@hono/zod-openapi";
 
-import { breakSettingSchema } from "../services/breaks";
-
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/, "invalid");
 export const idParams = z.object({ id: idSchema });
 export const instantSchema = z.iso.datetime({ offset: true });
@@ -25,25 +23,6 @@ export const errorSchema = z
 export const userSchema = z
   .object({ id: idSchema, displayName: z.string(), createdAt: instantSchema })
   .meta({ id: "User" });
-
-export const householdSchema = z
-  .object({
-    id: idSchema,
-    name: z.string(),
-    ownerId: idSchema,
-    timezone: z.string(),
-    createdAt: instantSchema,
-    members: z.array(
-      z.object({
-        userId: idSchema,
-        displayName: z.string(),
-        role: z.enum(["owner", "member"]),
-        joinedAt: instantSchema,
-      }),
-    ),
-    breakSetting: breakSettingSchema,
-  })
-  .meta({ id: "Household" });
 
 export const storedReminderSchema = reminderSettingSchema
   .extend({ updatedAt: instantSchema, deviceTokens: z.array(z.string()) })

@@ -1,28 +1,43 @@
-import { chmodSync, existsSync } from "node:fs";
+import { existsSync, renameSync, statSync } from "node:fs";
 import { resolve } from "node:path";
 
-import { copyDatabase } from "../database/open";
+import { copyDatabase } from "../database/files";
+import { storageFaultOf } from "../database/storage-fault";
 import { databaseFile } from "./data-folder";
 import { OperatorError, reasonOf } from "./operator-error";
+import { stageDatabase } from "./private-files";
 import type { Settings } from "./settings";
+
+function requireUnused(destination: string): void {
+  if (existsSync(destination)) {
+    throw new OperatorError(`${destination} already exists. Name a new file for the backup.`);
+  }
+}
 
 export async function backup(settings: Settings, file: string): Promise<void> {
   const [source, destination] = [databaseFile(settings), resolve(file)];
-  if (!existsSync(source)) {
+  if (!existsSync(source) || statSync(source).size === 0) {
     throw new OperatorError(
       `There is no database at ${source}. Set DATA_DIR to the server's data folder.`,
     );
   }
-  if (existsSync(destination)) {
-    throw new OperatorError(`${destination} already exists. Name a new file for the backup.`);
-  }
+  requireUnused(destination);
   try {
-    await copyDatabase(source, destination);
+    await stageDatabase(
+      destination,
+      (staged) => copyDatabase(source, staged),
+      (staged) => {
+        requireUnused(destination);
+        renameSync(staged, destination);
+      },
+    );
   } catch (error) {
+    if (error instanceof OperatorError) throw error;
     throw new OperatorError(
-      `Cannot write ${destination} (${reasonOf(error)}). Name a file in a writable folder.`,
+      storageFaultOf(error) === "damaged"
+        ? `Cannot read ${source} (${reasonOf(error)}). Restore an earlier backup.`
+        : `Cannot write ${destination} (${reasonOf(error)}). Name a file in a writable folder with free space.`,
     );
   }
-  chmodSync(destination, 0o600);
   console.log(`Backup written to ${destination}`);
 }

@@ -1,13 +1,19 @@
 import { accessSync, constants, existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { lockFile } from "../database/files";
 import { NewerDatabaseError, openDatabase } from "../database/open";
 import type { Db } from "../database/schema";
+import { storageFaultOf } from "../database/storage-fault";
 import { newSecret } from "../services/secrets";
 import { OperatorError, codeOf, reasonOf } from "./operator-error";
+import { createPrivately, makePrivate } from "./private-files";
 import type { Settings } from "./settings";
 
 export const databaseFile = ({ DATA_DIR }: Settings): string => join(DATA_DIR, "schedule.db");
+
+export const openElsewhere = (file: string): OperatorError =>
+  new OperatorError(`Another program is using ${file}. Close it and try again.`);
 
 function prepareFolder({ DATA_DIR }: Settings): void {
   try {
@@ -20,12 +26,33 @@ function prepareFolder({ DATA_DIR }: Settings): void {
   }
 }
 
-export async function openDataFolder(settings: Settings): Promise<Db> {
+/** Claims the folder for this process, until the returned function is called or the process ends. */
+export function lockDataFolder(settings: Settings): () => void {
   prepareFolder(settings);
+  const file = join(settings.DATA_DIR, "server.lock");
+  try {
+    createPrivately(file);
+    makePrivate(file);
+    return lockFile(file);
+  } catch (error) {
+    throw new OperatorError(
+      storageFaultOf(error) === "locked"
+        ? `Another server is using ${settings.DATA_DIR}. Stop it first, or set DATA_DIR to another folder.`
+        : `Cannot lock ${file} (${reasonOf(error)}). Check that this user can write to it.`,
+    );
+  }
+}
+
+/** Call with the folder locked. */
+export async function openDataFolder(settings: Settings): Promise<Db> {
   const file = databaseFile(settings);
   try {
+    createPrivately(file);
+    // SQLite gives new companions the database's mode, but a crash may have left older ones.
+    makePrivate(file, `${file}-wal`, `${file}-shm`);
     return await openDatabase(file);
   } catch (error) {
+    if (storageFaultOf(error) === "locked") throw openElsewhere(file);
     throw new OperatorError(
       error instanceof NewerDatabaseError
         ? `${file} was written by a newer release. Install that release again, or restore a backup from this one.`
@@ -39,6 +66,7 @@ export function voiceSkillSecret(settings: Settings): string {
   if (settings.VOICE_SKILL_SECRET) return settings.VOICE_SKILL_SECRET;
   prepareFolder(settings);
   const file = join(settings.DATA_DIR, "voice-skill-secret");
+  makePrivate(file);
   const stored = existsSync(file) && readFileSync(file, "utf8").trim();
   if (stored) return stored;
   const secret = newSecret();

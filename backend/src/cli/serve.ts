@@ -1,11 +1,13 @@
+import { once } from "node:events";
 import { existsSync } from "node:fs";
 
 import { pino } from "pino";
 
 import { startServer } from "../server";
-import { openDataFolder, voiceSkillSecret } from "./data-folder";
+import { lockDataFolder, openDataFolder, voiceSkillSecret } from "./data-folder";
 import { OperatorError, codeOf } from "./operator-error";
 import type { Settings } from "./settings";
+import { stopSignal } from "./stop-signal";
 
 function explainListenError(error: unknown, { HOST, PORT }: Settings): unknown {
   switch (codeOf(error)) {
@@ -27,13 +29,14 @@ function explainListenError(error: unknown, { HOST, PORT }: Settings): unknown {
   }
 }
 
-/** Serves until SIGINT or SIGTERM. */
+/** Serves until the process is asked to stop. */
 export async function serve(settings: Settings, webRoot: string): Promise<void> {
-  const stopRequested = new Promise((resolve) =>
-    process.on("SIGINT", resolve).on("SIGTERM", resolve),
-  );
+  const stopRequested = once(stopSignal(), "abort");
+  // A closed terminal or a log on a full disk must not end the server.
+  for (const output of [process.stdout, process.stderr]) output.on("error", () => {});
   const log = pino({ level: settings.LOG_LEVEL, base: undefined }, process.stderr);
   const hasWebApp = existsSync(webRoot);
+  const unlock = lockDataFolder(settings);
   const db = await openDataFolder(settings);
   try {
     const server = await startServer({
@@ -54,5 +57,6 @@ export async function serve(settings: Settings, webRoot: string): Promise<void> 
     log.info("stopped");
   } finally {
     await db.destroy();
+    unlock();
   }
 }

@@ -1,5 +1,7 @@
 import { type Migration, sql } from "kysely";
 
+import { FAULTS } from "./migration-0003";
+
 function statements(script: string): Migration {
   return {
     async up(db) {
@@ -150,4 +152,6 @@ export const MIGRATIONS: Record<string, Migration> = {
       where user_id in (select id from users) order by clamped;
     drop table clamped_stamps;
   `),
+
+  "0003_faults": statements(FAULTS),
 };

@@ -1,4 +1,3 @@
-import { copyFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { expect, test } from "vitest";
@@ -6,14 +5,10 @@ import { expect, test } from "vitest";
 import { SKILL_SECRET } from "../../test/backend";
 import { launch } from "../../test/command";
 import release from "../../test/fixtures/0.1.0.json";
-import { backendForTest, scratchFolder } from "../../test/setup";
+import { backendForTest, releasedFolder } from "../../test/setup";
 import { openDatabase } from "./open";
 
-function releasedDatabase() {
-  const file = join(scratchFolder(), "schedule.db");
-  copyFileSync("backend/test/fixtures/0.1.0.db", file);
-  return file;
-}
+const releasedDatabase = () => join(releasedFolder(), "schedule.db");
 
 // The fixture is never regenerated: each later release must open it as it is.
 test("a database of release 0.1.0 opens whole", async () => {

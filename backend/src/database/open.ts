@@ -3,13 +3,13 @@ import {
   type Migration,
   Migrator,
   SqliteAdapter,
-  SqliteDialect,
-  type SqliteDatabase,
-  type SqliteStatement,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
   sql,
 } from "kysely";
 import Sqlite from "libsql";
 
+import { LibsqlDriver } from "./driver";
 import { MIGRATIONS } from "./migrations";
 import type { Db, Tables } from "./schema";
 
@@ -22,40 +22,27 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-class TransactionalDialect extends SqliteDialect {
-  override createAdapter(): SqliteAdapter {
-    return new TransactionalAdapter();
-  }
-}
-
-/** Kysely prepares each query anew. Its SQL texts are a fixed set, so they can all be kept. */
-function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
-  const prepared = new Map<string, SqliteStatement>();
-  return {
-    close: () => sqlite.close(),
-    prepare(text) {
-      const statement = prepared.get(text) ?? (sqlite.prepare(text) as unknown as SqliteStatement);
-      prepared.set(text, statement);
-      return statement;
-    },
-    get inTransaction() {
-      return sqlite.inTransaction;
-    },
-  };
-}
-
 function connect(file: string): Db {
   const sqlite = new Sqlite(file);
   // "synchronous = full": a write is on the disk before its request is answered.
+  // The busy timeout serves these pragmas only. From then on the driver waits for locks.
   sqlite.exec(`
     pragma busy_timeout = 5000;
     pragma journal_mode = wal;
     pragma synchronous = full;
     pragma foreign_keys = on;
+    pragma secure_delete = on;
+    pragma temp_store = file;
     pragma cache_size = -16000;
+    pragma busy_timeout = 0;
   `);
   return new Kysely<Tables>({
-    dialect: new TransactionalDialect({ database: withStatementCache(sqlite) }),
+    dialect: {
+      createAdapter: () => new TransactionalAdapter(),
+      createDriver: () => new LibsqlDriver(sqlite),
+      createIntrospector: (db) => new SqliteIntrospector(db),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+    },
   });
 }
 
@@ -71,16 +58,6 @@ export async function openDatabase(
   try {
     const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db);
     throw rows.every(({ name }) => name in migrations) ? error : new NewerDatabaseError();
-  } finally {
-    await db.destroy();
-  }
-}
-
-/** Writes a consistent copy of `file`, also while a server is writing to it. */
-export async function copyDatabase(file: string, destination: string): Promise<void> {
-  const db = connect(file);
-  try {
-    await sql`vacuum into ${destination}`.execute(db);
   } finally {
     await db.destroy();
   }

@@ -59,10 +59,17 @@ export type Tables = {
     timed_at: Instant;
     /** When the dispatcher next looks at this user. Null while there is nothing to send. */
     next_at: Instant | null;
+    /** When the dispatcher last set `next_at`. In the future only if the clock was put back. */
+    served_at: Generated<Instant>;
   };
   device_tokens: { user_id: string; token: string; session_hash: string; created_at: Instant };
   /** The ledger that makes a reminder once a day. */
-  reminder_sends: { user_id: string; date: string };
+  reminder_sends: {
+    user_id: string;
+    date: string;
+    /** The clock has since shown an earlier date, so this day may not have come yet. */
+    doubted: Generated<Flag>;
+  };
   speaker_links: {
     id: string;
     household_id: string;
@@ -72,6 +79,10 @@ export type Tables = {
     code_expires_at: Instant | null;
     linked_at: Instant | null;
   };
+  /** Deletions whose traces may still be in the files. */
+  pending_erasures: { id: Generated<number>; log_emptied: Generated<Flag> };
+  /** Always empty. The health check writes here. */
+  write_probe: { filler: Uint8Array };
 };
 
 /** The database, or a transaction on it. */

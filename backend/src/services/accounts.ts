@@ -1,6 +1,6 @@
+import { finishErasures, requestErasure } from "../database/erasure";
 import { membershipOf } from "./access";
-import type { Callers } from "./callers";
-import { type Context, inTransaction } from "./context";
+import { type Context, inReadTransaction, inTransaction } from "./context";
 import { type Household, readHousehold } from "./households";
 import { type StoredReminder, getReminder } from "./reminder-settings";
 import { ServiceError } from "./service-error";
@@ -10,7 +10,7 @@ export function getAccount(
   ctx: Context,
   userId: string,
 ): Promise<{ user: User; household: Household | null; reminder: StoredReminder }> {
-  return inTransaction(ctx, async (tx) => {
+  return inReadTransaction(ctx, async (tx) => {
     const membership = await membershipOf(tx, userId);
     return {
       user: await getUser(tx, userId),
@@ -21,7 +21,7 @@ export function getAccount(
 }
 
 /** Everything of the user's goes by cascade. So does the household of an owner who is alone. */
-export async function deleteAccount(ctx: Context, callers: Callers, userId: string): Promise<void> {
+export async function deleteAccount(ctx: Context, userId: string): Promise<void> {
   await inTransaction(ctx, async (tx) => {
     const membership = await membershipOf(tx, userId);
     if (membership?.role === "owner") {
@@ -30,6 +30,8 @@ export async function deleteAccount(ctx: Context, callers: Callers, userId: stri
       await tx.db.deleteFrom("households").where("id", "=", id).execute();
     }
     await tx.db.deleteFrom("users").where("id", "=", userId).execute();
+    await requestErasure(tx.db);
   });
-  callers.forgetAll();
+  // The account is gone either way. The server tries the erasure again, and logs what stops it.
+  await finishErasures(ctx.db).catch(() => {});
 }

@@ -1,5 +1,3 @@
-import { LRUCache } from "lru-cache";
-
 import type { Context } from "./context";
 import { fingerprint } from "./secrets";
 import { ServiceError } from "./service-error";
@@ -15,32 +13,9 @@ async function callerOfSession({ db }: Context, sessionHash: string): Promise<Ca
   return session && { userId: session.user_id, sessionHash };
 }
 
-/**
- * Tells whose token a request carries. Recent sessions are remembered, which spares each request
- * a query. Membership and role are not: every use case reads those afresh.
- */
-export class Callers {
-  private readonly recent = new LRUCache<string, Caller>({ max: 10_000 });
-  private endings = 0;
-
-  constructor(private readonly ctx: Context) {}
-
-  async find(token: string): Promise<Caller | undefined> {
-    const sessionHash = fingerprint(token);
-    const known = this.recent.get(sessionHash);
-    if (known) return known;
-    const { endings } = this;
-    const caller = await callerOfSession(this.ctx, sessionHash);
-    // A session that ended during the query must not be remembered.
-    if (caller && endings === this.endings) this.recent.set(sessionHash, caller);
-    return caller;
-  }
-
-  /** Whatever deletes sessions calls this before it answers. */
-  forgetAll(): void {
-    this.endings += 1;
-    this.recent.clear();
-  }
+/** Tells whose token a request carries. */
+export function findCaller(ctx: Context, token: string): Promise<Caller | undefined> {
+  return callerOfSession(ctx, fingerprint(token));
 }
 
 /** For a write that refers to the session, which may have ended since its token was checked. */

@@ -1,6 +1,47 @@
-import type { Context } from "./context";
+import { type StorageFault, storageFaultOf } from "../database/storage-fault";
+import { type Context, inTransaction } from "./context";
 
-export async function checkHealth({ db }: Context): Promise<{ status: "ok" }> {
-  await db.selectFrom("users").select("id").limit(1).execute();
-  return { status: "ok" };
+/** Anyone may ask for the health, so this is the most often that asking syncs the disk. */
+const PROBE_EVERY_MS = 5000;
+/** More than a request writes, so that the probe does not fit where a save does not. */
+const PROBE_BYTES = 128 * 1024;
+
+const OUTAGES: Record<StorageFault, string> = {
+  locked: "Another program has locked the server's database",
+  full: "The server's disk is full",
+  unwritable: "The server cannot write to its disk",
+  damaged: "The server's database is damaged",
+};
+
+/** Names the cause, if `error` is a fault of the database's file or disk. */
+export function describeOutage(error: unknown): string | undefined {
+  const fault = storageFaultOf(error);
+  return fault && OUTAGES[fault];
+}
+
+export class HealthCheck {
+  private probedAt = -Infinity;
+
+  constructor(private readonly ctx: Context) {}
+
+  /** Throws what a write would throw. Taking the lock alone touches no disk. */
+  check(): Promise<void> {
+    return inTransaction(this.ctx, async ({ db }) => {
+      if (performance.now() - this.probedAt < PROBE_EVERY_MS) return;
+      this.probedAt = performance.now();
+      await db
+        .insertInto("write_probe")
+        .values((eb) => ({ filler: eb.fn("randomblob", [eb.lit(PROBE_BYTES)]) }))
+        .execute();
+      await db.deleteFrom("write_probe").execute();
+    }).catch((error: unknown) => {
+      this.noteFailure(error);
+      throw error;
+    });
+  }
+
+  /** After a storage fault, every check writes until one succeeds. */
+  noteFailure(error: unknown): void {
+    if (storageFaultOf(error)) this.probedAt = -Infinity;
+  }
 }

@@ -1,9 +1,14 @@
-import type { Holidays, IsoDate } from "@garbage/recurrence";
+import type { Holidays } from "@garbage/recurrence";
 import holidayJp from "@holiday-jp/holiday_jp";
+import * as z from "zod";
 
 import { ServiceError } from "./service-error";
 
-export type Holiday = { date: IsoDate; name: string; nameEn: string };
+export const holidaySchema = z
+  .object({ date: z.iso.date(), name: z.string(), nameEn: z.string() })
+  .meta({ id: "Holiday" });
+
+type Holiday = z.output<typeof holidaySchema>;
 
 // Only the package's date strings are used: its functions read a Date in the machine's zone.
 const BUNDLED: Holiday[] = Object.values(holidayJp.holidays)

@@ -1,22 +1,35 @@
 import { randomUUID } from "node:crypto";
 
+import * as z from "zod";
+
 import type { Role } from "../database/schema";
 import { membershipOf, requireMember, requireOwner } from "./access";
-import { type BreakSetting, readBreaks } from "./breaks";
+import { breakSettingSchema, readBreaks } from "./breaks";
 import { type Context, inTransaction, toIso } from "./context";
 import { rescheduleReminder } from "./reminder-settings";
 import { ServiceError } from "./service-error";
 import { getUser } from "./users";
 
-export type Household = {
-  id: string;
-  name: string;
-  ownerId: string;
-  timezone: string;
-  createdAt: string;
-  members: { userId: string; displayName: string; role: Role; joinedAt: string }[];
-  breakSetting: BreakSetting;
-};
+export const householdSchema = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    ownerId: z.string(),
+    timezone: z.string(),
+    createdAt: z.iso.datetime(),
+    members: z.array(
+      z.object({
+        userId: z.string(),
+        displayName: z.string(),
+        role: z.enum(["owner", "member"]),
+        joinedAt: z.iso.datetime(),
+      }),
+    ),
+    breakSetting: breakSettingSchema,
+  })
+  .meta({ id: "Household" });
+
+export type Household = z.output<typeof householdSchema>;
 
 /** For use cases that have already checked access. */
 export async function readHousehold(ctx: Context, id: string): Promise<Household> {

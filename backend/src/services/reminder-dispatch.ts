@@ -4,9 +4,11 @@ import { LOCAL_TOKEN_PREFIX } from "@garbage/protocol";
 import { type Reminder, instantIn, reminderOn, todayIn } from "@garbage/recurrence";
 import type { Logger } from "pino";
 
+import { storageFaultOf } from "../database/storage-fault";
 import { type Context, inTransaction } from "./context";
 import { readSchedules } from "./garbage-types";
 import { HOLIDAY_DATES } from "./holidays";
+import { claimDay, doubtLaterDays, releaseDay } from "./reminder-ledger";
 import { type Recipient, deviceTokensOf, findRecipient, nextReminderAt } from "./reminder-settings";
 
 export type Device = { userId: string; token: string };
@@ -22,6 +24,8 @@ const GRACE_MS = 60 * 60_000;
 const RETRY_MS = 60_000;
 const BATCH_SIZE = 200;
 
+type Visit = { userId: string; servedAt: number; nextAt: number | null };
+
 export class ReminderDispatcher {
   constructor(
     private readonly ctx: Context,
@@ -31,6 +35,7 @@ export class ReminderDispatcher {
 
   /** Serves every user whose time has come. An index finds them, so the others cost nothing. */
   async tick(): Promise<void> {
+    await this.followClockBack();
     for (;;) {
       const batchAt = this.ctx.now();
       const due = await this.ctx.db
@@ -41,32 +46,58 @@ export class ReminderDispatcher {
         .limit(BATCH_SIZE)
         .execute();
       if (due.length === 0) return;
-      const served: [string, number | null][] = [];
-      for (const { user_id } of due) served.push([user_id, await this.serve(user_id)]);
-      await this.advance(served, batchAt);
+      const visits: Visit[] = [];
+      for (const { user_id } of due) visits.push(await this.visit(user_id));
+      await this.advance(visits, batchAt);
       await yieldToRequests();
     }
   }
 
-  /**
-   * Sends today's reminder if it is due and unsent, and returns when to look at the user again.
-   * Also called when a device connects, since it may have just missed its tick.
-   */
-  async serve(userId: string): Promise<number | null> {
-    const now = this.ctx.now();
+  /** For a device that has just connected, and so may have missed its tick. */
+  async serve(userId: string): Promise<void> {
+    await this.visit(userId).catch((err: unknown) => this.log.error({ err }, "reminder failed"));
+  }
+
+  /** Makes due at once the users whose times were worked out while the clock ran ahead. */
+  private async followClockBack(): Promise<void> {
+    const { db } = this.ctx;
+    for (const column of ["timed_at", "served_at"] as const) {
+      const now = this.ctx.now();
+      // Read first, so that an idle tick never needs the write lock.
+      const ahead = db.selectFrom("reminder_settings").select("user_id").where(column, ">", now);
+      if (!(await ahead.limit(1).executeTakeFirst())) continue;
+      await db
+        .updateTable("reminder_settings")
+        // The true moment is unknown. An early one risks a needless reminder, not a missed one.
+        .set({ [column]: now - GRACE_MS, next_at: now })
+        .where(column, ">", now)
+        .execute();
+    }
+  }
+
+  /** Sends today's reminder if it is due and unsent, and tells when to look at the user again. */
+  private async visit(userId: string): Promise<Visit> {
+    const servedAt = this.ctx.now();
     try {
       const recipient = await findRecipient(this.ctx, userId);
-      if (!recipient) return null;
-      await this.sendIfDue(recipient, now);
-      return nextReminderAt(recipient.timezone, recipient.time, now);
+      if (!recipient) return { userId, servedAt, nextAt: null };
+      await this.sendIfDue(recipient, servedAt);
+      const nextAt = nextReminderAt(recipient.timezone, recipient.time, servedAt);
+      return { userId, servedAt, nextAt };
     } catch (error) {
-      this.log.error({ err: error, userId }, "reminder failed");
-      return now + RETRY_MS;
+      // It would fail everyone alike. They all stay due for the next tick.
+      if (storageFaultOf(error)) throw error;
+      this.log.error({ err: error }, "reminder failed");
+      return { userId, servedAt, nextAt: servedAt + RETRY_MS };
     }
   }
 
   private async sendIfDue(recipient: Recipient, now: number): Promise<void> {
     const { userId, timezone } = recipient;
+    // Always today's: a late reminder for yesterday would name the wrong garbage.
+    const date = todayIn(timezone, new Date(now));
+    await doubtLaterDays(this.ctx, userId, date);
+
     const devices = (await deviceTokensOf(this.ctx, userId))
       .map((token) => ({ userId, token }))
       .filter(
@@ -74,53 +105,30 @@ export class ReminderDispatcher {
       );
     if (devices.length === 0) return;
 
-    // Always today's: a late reminder for yesterday would name the wrong garbage.
-    const date = todayIn(timezone, new Date(now));
     const dueAt = instantIn(timezone, date, recipient.time).getTime();
     if (now < dueAt || now - dueAt > GRACE_MS || dueAt < recipient.timedAt) return;
 
     const types = await readSchedules(this.ctx, recipient.householdId);
     const remindWhenEmpty = recipient.remindWhenEmpty === 1;
     const reminder = reminderOn(types, date, HOLIDAY_DATES, { remindWhenEmpty });
-    if (!reminder || !(await this.claim(userId, date))) return;
+    if (!reminder || !(await claimDay(this.ctx, userId, date, now - dueAt))) return;
 
     try {
       await Promise.any(devices.map((device) => this.transport.send(device, reminder)));
     } catch (error) {
       // No device got it, so the day is free for the retry.
-      await this.ctx.db
-        .deleteFrom("reminder_sends")
-        .where("user_id", "=", userId)
-        .where("date", "=", date)
-        .execute();
+      await releaseDay(this.ctx, userId, date);
       throw error;
     }
   }
 
-  /** Enters the day in the ledger. False if it is there already. */
-  private claim(userId: string, date: string): Promise<boolean> {
-    return inTransaction(this.ctx, async ({ db }) => {
-      await db
-        .deleteFrom("reminder_sends")
-        .where("user_id", "=", userId)
-        .where("date", "<", date)
-        .execute();
-      const { numInsertedOrUpdatedRows } = await db
-        .insertInto("reminder_sends")
-        .values({ user_id: userId, date })
-        .onConflict((conflict) => conflict.doNothing())
-        .executeTakeFirst();
-      return numInsertedOrUpdatedRows === 1n;
-    });
-  }
-
   /** Leaves alone a user who chose a new time while the batch was being served. */
-  private advance(served: [string, number | null][], batchAt: number): Promise<void> {
+  private advance(visits: Visit[], batchAt: number): Promise<void> {
     return inTransaction(this.ctx, async ({ db }) => {
-      for (const [userId, next_at] of served) {
+      for (const { userId, servedAt, nextAt } of visits) {
         await db
           .updateTable("reminder_settings")
-          .set({ next_at })
+          .set({ served_at: servedAt, next_at: nextAt })
           .where("user_id", "=", userId)
           .where("next_at", "<=", batchAt)
           .execute();

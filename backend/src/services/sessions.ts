@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { accountKeySchema } from "@garbage/protocol";
 
 import { membershipOf } from "./access";
-import type { Caller, Callers } from "./callers";
+import type { Caller } from "./callers";
 import { type Context, inTransaction } from "./context";
 import { fingerprint, newSecret } from "./secrets";
 import { ServiceError } from "./service-error";
@@ -60,11 +60,6 @@ export function signIn(
 }
 
 /** The session's device tokens go with it. */
-export async function signOut(
-  { db }: Context,
-  callers: Callers,
-  { sessionHash }: Caller,
-): Promise<void> {
+export async function signOut({ db }: Context, { sessionHash }: Caller): Promise<void> {
   await db.deleteFrom("sessions").where("token_hash", "=", sessionHash).execute();
-  callers.forgetAll();
 }

@@ -1,4 +1,4 @@
-import { dueOn, plusDays, todayIn } from "@garbage/recurrence";
+import { distinctNames, dueOn, needsYearEndCheck, plusDays, todayIn } from "@garbage/recurrence";
 
 import type { Context } from "./context";
 import { readSchedules } from "./garbage-types";
@@ -12,6 +12,7 @@ type Phrases = {
   otherDay: string;
   due: (day: Day, names: string[]) => string;
   nothing: (day: Day) => string;
+  withYearEndCheck: (answer: string) => string;
 };
 
 const ENGLISH_LIST = new Intl.ListFormat("en");
@@ -23,6 +24,7 @@ const ENGLISH: Phrases = {
   due: (day, names) =>
     `${day === "today" ? "Today" : "Tomorrow"}'s garbage is ${ENGLISH_LIST.format(names)}.`,
   nothing: (day) => `There is nothing to put out ${day}.`,
+  withYearEndCheck: (answer) => `${answer} Please check the year-end break.`,
 };
 
 const JAPANESE_DAY = { today: "今日", tomorrow: "明日" };
@@ -33,11 +35,14 @@ const JAPANESE: Phrases = {
   otherDay: "今日か明日のごみをお答えできます。",
   due: (day, names) => `${JAPANESE_DAY[day]}のごみは、${names.join("、")}です。`,
   nothing: (day) => `${JAPANESE_DAY[day]}出せるごみはありません。`,
+  withYearEndCheck: (answer) => `${answer}年末年始の休みを確認してください。`,
 };
 
 const DAY_WORDS = new Map<string, Day>([
   ["today", "today"],
   ["今日", "today"],
+  ["本日", "today"],
+  ["ほんじつ", "today"],
   ["きょう", "today"],
   ["tomorrow", "tomorrow"],
   ["明日", "tomorrow"],
@@ -70,8 +75,8 @@ export async function answerQuery(
 
   const today = todayIn(household.timezone, new Date(ctx.now()));
   const date = day === "today" ? today : plusDays(today, 1);
-  const names = dueOn(await readSchedules(ctx, household.id), date, HOLIDAY_DATES).map(
-    ({ name }) => name,
-  );
-  return names.length > 0 ? say.due(day, names) : say.nothing(day);
+  const due = dueOn(await readSchedules(ctx, household.id), date, HOLIDAY_DATES);
+  if (due.length === 0) return say.nothing(day);
+  const answer = say.due(day, distinctNames(due));
+  return due.some((type) => needsYearEndCheck(type, date)) ? say.withYearEndCheck(answer) : answer;
 }

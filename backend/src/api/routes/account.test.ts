@@ -33,13 +33,31 @@ test("a mistyped key opens no account", async () => {
   expect((await backend.dump()).users).toEqual([]);
 });
 
-test("the injected stand-in accepts any credential as one fixed user", async () => {
-  const backend = await backendForTest({ identify: () => "fixed" });
-  const [first, second] = [
-    await backend.signUp("Fixed", "anything"),
-    await backend.signUp("Other", "at all"),
-  ];
-  expect(second.id).toBe(first.id);
+test("only an injected stand-in takes any credential, and its user is an ordinary one", async () => {
+  const real = await backendForTest();
+  const standIn = await backendForTest({ db: real.db, identify: () => "fixed" });
+  const owner = await standIn.newOwner();
+  const body = { credential: "anything", displayName: "Other" };
+  const { token } = (await signIn(standIn, body)).body;
+  expect((await real.call("GET", "/me", token)).body).toMatchObject({
+    user: { id: owner.id, displayName: "Owner" },
+    household: { id: owner.householdId },
+  });
+
+  // Without it, neither that credential nor the stand-in's subject opens the account.
+  for (const credential of ["anything", "fixed"]) {
+    expect((await signIn(real, { ...body, credential })).status).toBe(422);
+  }
+  expect((await signIn(real, { credential: owner.key })).body.code).toBe("unknown_key");
+  expect((await real.dump()).users).toHaveLength(1);
+});
+
+test("a token is checked against the database on every request", async () => {
+  const backend = await backendForTest();
+  const owner = await backend.newOwner();
+  expect((await owner.call("GET", "/me")).status).toBe(200);
+  await backend.db.deleteFrom("sessions").execute();
+  expect((await owner.call("GET", "/me")).status).toBe(401);
 });
 
 test("signing out ends that session and its device token, and no other", async () => {
@@ -93,7 +111,7 @@ test("an owner with members keeps the account; a member's types outlive theirs",
   expect((await owner.call("GET", "/me")).body.household.members).toHaveLength(1);
 });
 
-test("no key, token or code is logged, and keys and tokens are stored only as hashes", async () => {
+test("no key, token, code or user id is logged, and keys and tokens are stored only as hashes", async () => {
   const backend = await backendForTest();
   const owner = await backend.newOwner();
   const code = await owner.invite();
@@ -107,7 +125,7 @@ test("no key, token or code is logged, and keys and tokens are stored only as ha
     expect.objectContaining({ route: "/api/v1/households/:id/invites", status: 200 }),
   );
   const logged = JSON.stringify(lines.map((line) => ({ ...line, time: 0, pid: 0 })));
-  for (const secret of [owner.key, owner.token, code, linkCode, SKILL_SECRET])
+  for (const secret of [owner.id, owner.key, owner.token, code, linkCode, SKILL_SECRET])
     expect(logged).not.toContain(secret);
   const stored = JSON.stringify(await backend.dump());
   for (const secret of [owner.key, owner.token]) expect(stored).not.toContain(secret);

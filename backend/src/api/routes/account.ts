@@ -3,10 +3,12 @@ import { createRoute, z } from "@hono/zod-openapi";
 
 import { deleteAccount, getAccount } from "../../services/accounts";
 import type { Context } from "../../services/context";
+import { householdSchema } from "../../services/households";
 import { type Identify, signIn, signOut } from "../../services/sessions";
 import type { Guards } from "../guards";
+import type { ReminderStreams } from "../reminder-streams";
 import { type Api, EMPTY_REPLY, body, replies } from "../route-parts";
-import { householdSchema, idSchema, storedReminderSchema, userSchema } from "../schemas";
+import { idSchema, storedReminderSchema, userSchema } from "../schemas";
 
 const accountSchema = z
   .object({
@@ -19,8 +21,9 @@ const accountSchema = z
 export function addAccountRoutes(
   api: Api,
   ctx: Context,
-  { signingIn, signedIn, callers }: Guards,
+  { signingIn, signedIn }: Guards,
   identify: Identify,
+  streams: ReminderStreams,
 ): void {
   api.openapi(
     createRoute({
@@ -50,7 +53,8 @@ export function addAccountRoutes(
       responses: EMPTY_REPLY,
     }),
     async (c) => {
-      await signOut(ctx, callers, c.get("caller"));
+      await signOut(ctx, c.get("caller"));
+      streams.closeSession(c.get("caller"));
       return c.body(null, 204);
     },
   );
@@ -75,7 +79,9 @@ export function addAccountRoutes(
       responses: EMPTY_REPLY,
     }),
     async (c) => {
-      await deleteAccount(ctx, callers, c.get("caller").userId);
+      const { userId } = c.get("caller");
+      await deleteAccount(ctx, userId);
+      streams.closeUser(userId);
       return c.body(null, 204);
     },
   );

@@ -5,6 +5,7 @@ import type { Context } from "../../services/context";
 import {
   createHousehold,
   deleteHousehold,
+  householdSchema,
   removeMember,
   renameHousehold,
   transferOwnership,
@@ -12,7 +13,7 @@ import {
 import { createInvite, joinHousehold } from "../../services/invites";
 import type { Guards } from "../guards";
 import { type Api, EMPTY_REPLY, body, replies } from "../route-parts";
-import { householdSchema, idParams, idSchema, instantSchema } from "../schemas";
+import { idParams, idSchema, instantSchema } from "../schemas";
 
 /** An IANA zone name in any case, stored in its canonical spelling. */
 const timezoneSchema = z.string().transform((name, { issues }) => {

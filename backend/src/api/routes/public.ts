@@ -1,27 +1,10 @@
 import { createRoute, z } from "@hono/zod-openapi";
 
-import type { Context } from "../../services/context";
-import { checkHealth } from "../../services/health";
-import { holidaysOfYear } from "../../services/holidays";
+import { holidaySchema, holidaysOfYear } from "../../services/holidays";
 import type { Guards } from "../guards";
 import { type Api, replies } from "../route-parts";
 
-const holidaySchema = z
-  .object({ date: z.iso.date(), name: z.string(), nameEn: z.string() })
-  .meta({ id: "Holiday" });
-
-export function addPublicRoutes(api: Api, ctx: Context, { anyone }: Guards): void {
-  api.openapi(
-    createRoute({
-      ...anyone,
-      method: "get",
-      path: "/health",
-      summary: "Succeeds once the database answers",
-      responses: replies(z.object({ status: z.literal("ok") })),
-    }),
-    async (c) => c.json(await checkHealth(ctx), 200),
-  );
-
+export function addPublicRoutes(api: Api, { anyone }: Guards): void {
   api.openapi(
     createRoute({
       ...anyone,

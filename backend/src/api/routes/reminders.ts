@@ -2,6 +2,7 @@ import { reminderSettingSchema } from "@garbage/protocol";
 import { createRoute, z } from "@hono/zod-openapi";
 import { streamSSE } from "hono/streaming";
 
+import { requireSession } from "../../services/callers";
 import type { Context } from "../../services/context";
 import type { ReminderDispatcher } from "../../services/reminder-dispatch";
 import { saveReminder } from "../../services/reminder-settings";
@@ -69,10 +70,17 @@ export function addReminderRoutes(
       },
     }),
     (c) => {
-      const device = { userId: c.get("caller").userId, token: c.req.valid("query").deviceToken };
+      const caller = c.get("caller");
       c.header("X-Accel-Buffering", "no");
       return streamSSE(c, async (stream) => {
-        await Promise.all([streams.hold(device, stream), dispatcher.serve(device.userId)]);
+        await Promise.all([
+          streams.hold(caller, c.req.valid("query").deviceToken, stream),
+          // A sign-out just after the token was checked found no stream to close yet.
+          requireSession(ctx, caller).then(
+            () => dispatcher.serve(caller.userId),
+            () => stream.abort(),
+          ),
+        ]);
       });
     },
   );

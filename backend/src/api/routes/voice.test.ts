@@ -98,3 +98,33 @@ test("unlinking ends a link, and so does its creator leaving", async () => {
   await owner.call("DELETE", `/households/${owner.householdId}/members/${owner.id}`);
   expect(await ask("today")).toMatch(LINK_PROMPT);
 });
+
+test("本日 is today, and two types of one name are named once", async () => {
+  const { owner, newCode, ask } = await home();
+  for (const name of ["資源", "びん", "資源"]) await owner.put({ name, rules: weekly(3) });
+  expect(await ask("本日", (await newCode()).linkCode, { locale: "ja" })).toBe(
+    "今日のごみは、資源、びんです。",
+  );
+});
+
+test("a type that is due in an unanswered year-end break comes with a warning", async () => {
+  const { backend, owner, newCode, ask } = await home();
+  await owner.put({ name: "Cans", rules: weekly(2, 3) });
+  await ask("today", (await newCode()).linkCode);
+  backend.clock.now = Date.parse("2027-12-28T08:00+09:00");
+  expect(await ask("today")).toBe("Today's garbage is Cans.");
+  expect(await ask("tomorrow")).toBe(
+    "Tomorrow's garbage is Cans. Please check the year-end break.",
+  );
+  expect(await ask("明日", undefined, { locale: "ja" })).toBe(
+    "明日のごみは、Cansです。年末年始の休みを確認してください。",
+  );
+  backend.clock.now = Date.parse("2027-12-29T08:00+09:00");
+  expect(await ask("tomorrow")).toBe("There is nothing to put out tomorrow.");
+
+  await owner.call("PUT", `/households/${owner.householdId}/breaks`, {
+    breaks: [{ from: "12-31", to: "01-03" }],
+    updatedAt: new Date(backend.clock.now).toISOString(),
+  });
+  expect(await ask("today")).toBe("Today's garbage is Cans.");
+});

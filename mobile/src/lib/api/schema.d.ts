@@ -8,7 +8,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Succeeds once the database answers */
+        /** Succeeds while the database can be written */
         get: {
             parameters: {
                 query?: never;

@@ -1,0 +1,29 @@
+import { createRoute, z } from "@hono/zod-openapi";
+
+import type { Context } from "../../services/context";
+import { HealthCheck } from "../../services/health";
+import type { Guards } from "../guards";
+import { type Api, replies } from "../route-parts";
+
+/** Add it before the other routes, since it watches them fail. */
+export function addHealthRoute(api: Api, ctx: Context, { anyone }: Guards): void {
+  const health = new HealthCheck(ctx);
+  api.use(async (c, next) => {
+    await next();
+    health.noteFailure(c.error);
+  });
+
+  api.openapi(
+    createRoute({
+      ...anyone,
+      method: "get",
+      path: "/health",
+      summary: "Succeeds while the database can be written",
+      responses: replies(z.object({ status: z.literal("ok") })),
+    }),
+    async (c) => {
+      await health.check();
+      return c.json({ status: "ok" } as const, 200);
+    },
+  );
+}
