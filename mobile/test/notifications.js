@@ -15,6 +15,13 @@ const system = {
   channel: null,
   grantsWhenAsked: true,
   tapListeners: new Set(),
+  receivedListeners: new Set(),
+  /** A pending request goes off while the app is open. */
+  deliver(identifier) {
+    const request = system.pending.get(identifier);
+    system.pending.delete(identifier);
+    for (const listener of system.receivedListeners) listener({ date: Date.now(), request });
+  },
 };
 
 module.exports = {
@@ -41,7 +48,10 @@ module.exports = {
   getAllScheduledNotificationsAsync: async () => [...system.pending.values()],
   cancelScheduledNotificationAsync: async (identifier) => void system.pending.delete(identifier),
   cancelAllScheduledNotificationsAsync: async () => system.pending.clear(),
-  addNotificationReceivedListener: () => ({ remove() {} }),
+  addNotificationReceivedListener(listener) {
+    system.receivedListeners.add(listener);
+    return { remove: () => system.receivedListeners.delete(listener) };
+  },
   addNotificationResponseReceivedListener(listener) {
     system.tapListeners.add(listener);
     return { remove: () => system.tapListeners.delete(listener) };

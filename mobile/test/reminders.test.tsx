@@ -196,6 +196,16 @@ test.each(["/settings", "/household"])("tapping a reminder opens Today from %s",
   expect(app.getPathname()).toBe("/today");
 });
 
+test("a reminder that goes off while the app is open shows in it, until it is switched off", async () => {
+  await launchReminding();
+  const toast = /^Today's garbage\sPlastic・Cans$/;
+  expect(screen.queryByText(toast)).toBeNull();
+  await act(async () => system.deliver("2027-01-06"));
+  expect(screen.getByText(toast)).toBeOnTheScreen();
+  await flip("Daily reminder", false);
+  expect(system.receivedListeners.size).toBe(0);
+});
+
 test("only Android offers Alarms & reminders", async () => {
   await launchReminding();
   const isAndroid = Platform.OS === "android";
