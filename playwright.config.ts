@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
-import { chromiumLaunchOptions } from "./scripts/chromium";
+import { findChromium } from "./scripts/chromium";
 
 // Each test starts its own backend, which serves the export in dist/web. Run `npm run build` first.
 export default defineConfig({
@@ -14,7 +14,7 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   reporter: "list",
   use: {
-    launchOptions: chromiumLaunchOptions(),
+    launchOptions: { executablePath: findChromium() },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: "en-US",

@@ -23,7 +23,7 @@ export default defineConfig({
       {
         test: {
           name: "backend",
-          include: ["backend/**/*.test.ts"],
+          include: ["backend/**/*.test.ts", "scripts/*.test.ts"],
           isolate: false,
           env: { TZ: "America/Los_Angeles" },
           testTimeout: 60_000,

@@ -2,7 +2,7 @@
 import { chromium } from "@playwright/test";
 
 import { PALETTES } from "../mobile/src/components/ui/palettes";
-import { chromiumLaunchOptions } from "./chromium";
+import { findChromium } from "./chromium";
 
 const { accent, canvas, types } = PALETTES.light;
 
@@ -27,7 +27,7 @@ const ICONS = [
   { file: "notification", size: 96, art: MONO, margin: -10 },
 ];
 
-const browser = await chromium.launch(chromiumLaunchOptions());
+const browser = await chromium.launch({ executablePath: findChromium() });
 for (const { file, size, art, margin, ground = "none" } of ICONS) {
   const page = await browser.newPage({ viewport: { width: size, height: size } });
   const box = [-margin, -margin, 100 + 2 * margin, 100 + 2 * margin].join(" ");

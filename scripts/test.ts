@@ -1,12 +1,8 @@
 // Every check. With "static", only those that run no tests.
-import { spawn } from "node:child_process";
-import { once } from "node:events";
+import { EXPORT_NATIVE } from "./run";
+import { type Lane, runStages } from "./steps";
 
-import { EXPORT_NATIVE, EXPO_ENV } from "./run";
-
-type Step = { name: string; command: string; cwd?: string; env?: Record<string, string> };
-
-const STATIC: Step[] = [
+const STATIC: Lane = [
   { name: "Format", command: "oxfmt --check" },
   { name: "ESLint", command: "eslint --max-warnings 0" },
   { name: "Types", command: "tsc && tsc --project mobile" },
@@ -14,63 +10,41 @@ const STATIC: Step[] = [
   { name: "Generated API types", command: "tsx scripts/api-types.ts --check" },
 ];
 
-const UNIT_TESTS: Step[] = [
-  { name: "Engine, backend and app logic", command: "vitest run --reporter=dot" },
+const UNIT_TESTS: Lane = [
+  {
+    name: "Engine, backend and app logic",
+    command: "vitest run --reporter=dot",
+    report: (file) => ({ args: `--reporter=json --outputFile.json="${file}"` }),
+  },
   // The phone is abroad, so that the household's zone is never right by luck.
   {
     name: "Screens on iOS and Android",
     command: "jest",
+    report: (file) => ({ args: `--json --outputFile="${file}"` }),
     cwd: "mobile",
     env: { TZ: "America/Los_Angeles" },
   },
 ];
 
-const BUILDS: Step[] = [
+const BUILDS: Lane = [
+  { name: "Browser", command: "tsx scripts/install-browser.ts" },
   { name: "Web export and command", command: "tsx scripts/build.ts" },
   { name: "iOS and Android bundles", command: EXPORT_NATIVE, cwd: "mobile" },
 ];
 
-const ON_THE_BUILD: Step[] = [
+const ON_THE_BUILD: Lane = [
   { name: "Packed command", command: "tsx scripts/check-package.ts" },
-  { name: "Browser journeys", command: "playwright test" },
+  {
+    name: "Browser journeys",
+    command: "playwright test",
+    report: (file) => ({
+      args: "--reporter=list,json",
+      env: { PLAYWRIGHT_JSON_OUTPUT_FILE: file },
+    }),
+  },
 ];
 
-/** Holds a step's output until it ends, so that steps that run side by side stay readable. */
-async function passes({ name, command, cwd, env }: Step): Promise<boolean> {
-  console.log(`-- ${name}...`);
-  const started = performance.now();
-  const child = spawn(command, {
-    shell: true,
-    cwd,
-    env: { ...process.env, ...EXPO_ENV, ...env },
-    stdio: ["ignore", "pipe", "pipe"],
-  });
-  const output: Buffer[] = [];
-  for (const stream of [child.stdout, child.stderr])
-    stream.on("data", (chunk: Buffer) => output.push(chunk));
-  const [code] = await once(child, "close");
-  const seconds = Math.round((performance.now() - started) / 1000);
-  console.log(
-    `${Buffer.concat(output)}== ${name}: ${code === 0 ? "passed" : "FAILED"} in ${seconds} s\n`,
-  );
-  return code === 0;
-}
-
-/** Runs the lanes side by side, each step by step. After a failure, no further step starts. */
-async function runLanes(...lanes: Step[][]): Promise<void> {
-  await Promise.all(
-    lanes.map(async (steps) => {
-      for (const step of steps) {
-        if (!process.exitCode && !(await passes(step))) process.exitCode = 1;
-      }
-    }),
-  );
-}
-
-if (process.argv.includes("static")) {
-  await runLanes(STATIC);
-} else {
-  await runLanes([...STATIC, ...UNIT_TESTS], BUILDS);
-  await runLanes(ON_THE_BUILD);
-}
-console.log(process.exitCode ? "A check FAILED: see above." : "All checks passed.");
+const passed = process.argv.includes("static")
+  ? await runStages([STATIC])
+  : await runStages([[...STATIC, ...UNIT_TESTS], BUILDS], [ON_THE_BUILD]);
+process.exitCode = passed ? 0 : 1;
