@@ -45,7 +45,9 @@ export async function startBackend(options: Partial<ServerOptions> = {}) {
     },
     /** Every row of every table. */
     async dump() {
-      const tables = await db.introspection.getTables();
+      const { rows: tables } = await sql<{ name: string }>`
+        select name from sqlite_schema
+        where type = 'table' and name not like 'sqlite%' and name not like 'kysely%'`.execute(db);
       const rowsOf = async (name: string) => [
         name,
         (await sql`select * from ${sql.table(name)}`.execute(db)).rows,
