@@ -256,8 +256,11 @@ test("a refresh never touches an open form", async ({ town, owner, page }) => {
   await owner.put({ name: "Theirs" }, "t");
   await town.passTimeUntil(japan("2027-01-06 06:02"));
   await expect(page.getByText("Theirs").first()).toBeAttached();
-  await save(page);
-  await expect.poll(owner.types).toMatchObject([{ name: "Mine", rules: nth(3, 2) }]);
+  await expect(page.getByLabel("Name")).toHaveValue("Mine");
+  await expect(toggle(page, "2nd Wednesday")).toBeChecked();
+  await button(page, "Save").click();
+  await answer(page, "Replace");
+  await expect.poll(owner.types).toMatchObject([{ name: "Mine", rules: weekly(1, 4) }]);
 });
 
 test.describe("in Japanese", () => {

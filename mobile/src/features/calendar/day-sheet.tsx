@@ -31,7 +31,10 @@ function TypeEntry({
   const isSkipped = reason !== undefined;
   const detail = reason ? t.cancelled[reason] : type.note;
   return (
-    <AppPressable onPress={() => router.replace(`/schedule/${type.id}`)} style={styles.entry}>
+    <AppPressable
+      onPress={() => router.replace(`/schedule/${type.id}?from=calendar`)}
+      style={styles.entry}
+    >
       <TypeMark mark={type.mark} size={20} faded={isSkipped} />
       <View style={styles.text}>
         <AppText

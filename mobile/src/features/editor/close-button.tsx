@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { IconOnlyButton } from "@/components/ui/icon-only-button";
 import { useMessages } from "@/lib/messages";
 
-/** Back to Today, the calendar or the list. The tabs are always behind the editor. */
+/** Back to the screen that opened it. The tabs are always behind the editor. */
 export const closeEditor = (): void => router.back();
 
 export function CloseButton(): ReactNode {

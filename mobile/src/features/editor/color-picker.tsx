@@ -4,6 +4,7 @@ import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { TypeMark } from "@/components/type-mark";
 import { AppPressable } from "@/components/ui/app-pressable";
+import { FieldNote } from "@/components/ui/fields/field-note";
 import { Section } from "@/components/ui/panel";
 import { RADIUS, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
@@ -14,9 +15,11 @@ const ONE_ROW_FROM = 375;
 
 export function ColorPicker({
   value,
+  isInvalid,
   onChange,
 }: {
   value: string;
+  isInvalid: boolean;
   onChange: (color: string) => void;
 }): ReactNode {
   const [t, { accent, surface }] = [useMessages(), usePalette()];
@@ -41,6 +44,7 @@ export function ColorPicker({
           </AppPressable>
         ))}
       </View>
+      {isInvalid && <FieldNote kind="error">{t.editor.colorUnknown}</FieldNote>}
     </Section>
   );
 }

@@ -1,93 +1,72 @@
+// The form's input, and the fields that it stands for.
+import { changedKeys, mergeFields } from "@garbage/protocol";
 import {
   type GarbageTypeFields,
+  type HouseholdBreaks,
   type IsoDate,
-  type NthPair,
-  type Rule,
-  TYPE_COLORS,
-  weekdayOf,
-  isIsoDate,
+  LIMITS,
+  type Schedule,
+  withoutPast,
 } from "@garbage/recurrence";
 
-/** One card's input. It holds the values of all four patterns, so switching loses none. */
-export type RuleDraft = {
-  /** Tells cards apart when one is removed. */
-  key: number;
-  kind: Rule["kind"];
-  weekdays: number[];
-  monthDays: number[];
-  nthPairs: NthPair[];
-  biweeklyDay: number | undefined;
-  anchorDate: IsoDate;
-};
+import { calendarStart } from "@/lib/dates/calendar-range";
+import type { UnfinishedType } from "@/lib/store/unsaved-type";
 
-export type Draft = {
-  name: string;
-  color: string;
-  note: string;
-  skipHolidays: boolean;
-  rules: RuleDraft[];
-};
+import { type RuleDraft, blankCard, cardOf, ruleInputOf } from "./rule-draft";
 
-export function blankRule(others: RuleDraft[]): RuleDraft {
-  const key = Math.max(0, ...others.map((rule) => rule.key + 1));
-  return {
-    key,
-    kind: "weekly",
-    weekdays: [],
-    monthDays: [],
-    nthPairs: [],
-    biweeklyDay: undefined,
-    anchorDate: "",
-  };
+export type Draft = Required<
+  Omit<GarbageTypeFields & Schedule, "rules" | keyof HouseholdBreaks>
+> & { rules: RuleDraft[] };
+
+export function draftOf({
+  note = "",
+  addedDates = [],
+  skippedDates = [],
+  rules = [],
+  ...rest
+}: UnfinishedType & { color: string }): Draft {
+  const cards = rules.length + addedDates.length > 0 ? rules.map(cardOf) : [blankCard()];
+  return { name: "", skipHolidays: false, ...rest, note, addedDates, skippedDates, rules: cards };
 }
 
-/** Starts on the first colour that no type has, or else on the least used. */
-export function blankDraft(types: readonly { color: string }[]): Draft {
-  const uses = (color: string): number => types.filter((type) => type.color === color).length;
-  const color = TYPE_COLORS.reduce<string>(
-    (best, next) => (uses(next) < uses(best) ? next : best),
-    TYPE_COLORS[0],
-  );
-  return { name: "", color, note: "", skipHolidays: false, rules: [blankRule([])] };
+/** The same days under a name, colour and note of its own. */
+export function duplicateOf(fields: GarbageTypeFields, color: string): Draft {
+  return draftOf({ ...fields, name: "", note: "", color });
 }
 
-export function draftOf({ name, color, note = "", skipHolidays, rules }: GarbageTypeFields): Draft {
-  const cards = rules.map((rule, key) => ({
-    ...blankRule([]),
-    ...(rule.kind === "biweekly"
-      ? { kind: rule.kind, biweeklyDay: rule.weekdays[0], anchorDate: rule.anchorDate }
-      : rule),
-    key,
-  }));
-  return { name, color, note, skipHolidays, rules: cards };
-}
-
-/** Until a weekday is chosen, it follows the start date. A weekday never sets or moves the date. */
-export function biweeklyWeekdays({ biweeklyDay, anchorDate }: RuleDraft): number[] {
-  if (biweeklyDay !== undefined) return [biweeklyDay];
-  return isIsoDate(anchorDate) ? [weekdayOf(anchorDate)] : [];
-}
-
-/** The chosen pattern's values alone, for the schema to judge. */
-export function ruleInputOf(rule: RuleDraft): object {
-  const { kind, weekdays, monthDays, nthPairs, anchorDate } = rule;
-  const values = {
-    weekly: { weekdays },
-    monthlyDate: { monthDays },
-    nthWeekday: { nthPairs },
-    biweekly: { weekdays: biweeklyWeekdays(rule), anchorDate },
-  };
-  return { kind, ...values[kind] };
-}
-
-export function inputOf(draft: Draft): object {
+/** For the schema to judge. */
+export function inputOf(draft: Draft): GarbageTypeFields {
   return { ...draft, rules: draft.rules.map(ruleInputOf) };
 }
 
-/** Adds the value or takes it out. The result is in a fixed order, so undoing a tap is no change. */
-export function toggled<T>(values: T[], value: T, rank: (value: T) => number): T[] {
-  const others = values.filter((other) => rank(other) !== rank(value));
-  return others.length < values.length
-    ? others
-    : [...others, value].sort((a, b) => rank(a) - rank(b));
+export const touchedKeys = (before: Draft, after: Draft): string[] =>
+  changedKeys(inputOf(before), inputOf(after));
+
+/**
+ * `base` with what the user touched taken from `valid`. The schema also tidies what they left alone,
+ * and saving that would overwrite another member's change to it.
+ */
+export function editedFields(
+  base: GarbageTypeFields,
+  draft: Draft,
+  valid: GarbageTypeFields,
+): GarbageTypeFields {
+  return mergeFields(base, valid, touchedKeys(draftOf(base), draft));
+}
+
+export function isWithinLimits({ rules, addedDates }: Draft): boolean {
+  return rules.length <= LIMITS.rulesPerType && addedDates.length <= LIMITS.datesPerList;
+}
+
+/** A draft that is past a limit loses what ended before the calendar begins. Any other stays whole. */
+export function withRoomMade(draft: Draft, today: IsoDate): Draft {
+  if (isWithinLimits(draft)) return draft;
+  const rules = draft.rules.map((card) => ({ ...ruleInputOf(card), card }));
+  const kept = withoutPast({ ...draft, rules }, calendarStart(today));
+  return { ...kept, rules: kept.rules.map(({ card }) => card) };
+}
+
+export function hasRoomForRule(draft: Draft, today: IsoDate): boolean {
+  const { rules } = withRoomMade({ ...draft, rules: [...draft.rules, blankCard()] }, today);
+  return rules.length <= LIMITS.rulesPerType;
 }

@@ -1,109 +1,123 @@
-import { type FieldError, LIMITS } from "@garbage/recurrence";
-import { type ReactNode, useRef } from "react";
+import { type Handled, LIMITS } from "@garbage/recurrence";
+import { router } from "expo-router";
+import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, type TextInput, View } from "react-native";
 
 import { ActionButton } from "@/components/ui/action-button";
+import { ErrorViews } from "@/components/ui/fields/field-note";
 import { SwitchRow } from "@/components/ui/fields/switch-row";
 import { TextBox } from "@/components/ui/fields/text-box";
+import { showFailure } from "@/components/use-action";
 import { Page } from "@/components/ui/page";
 import { RowPanel } from "@/components/ui/panel";
 import { SPACE } from "@/components/ui/theme";
 import { useToday } from "@/lib/dates/clock";
 import { useMessages } from "@/lib/messages";
+import { breaksOf } from "@/lib/store/selectors";
+import { useDevice, useTypes } from "@/lib/store/store";
 
 import { CloseButton } from "./close-button";
 import { ColorPicker } from "./color-picker";
-import { blankRule } from "./draft";
+import { CommonNames } from "./common-names";
+import { DaysFields } from "./days-fields";
+import type { Draft } from "./draft";
+import { isTaken } from "./names";
+import { scheduleOf } from "./preview";
 import { PreviewBar } from "./preview-bar";
-import { RuleCard } from "./rule-card";
-import { type Opened, useEditor } from "./use-editor";
+import { type Subject, useEditor } from "./use-editor";
 import { useFieldScroll } from "./use-field-scroll";
 
-export function EditorForm({ opened }: { opened: Opened }): ReactNode {
-  const [t, today] = [useMessages(), useToday()];
-  const { scrollRef, formRef, place, scrollTo } = useFieldScroll();
-  const nameRef = useRef<TextInput>(null);
+/** A type's new field needs a control in this form. */
+type ShownDraft = Handled<
+  Draft,
+  "name" | "color" | "note" | "skipHolidays" | "rules" | "addedDates" | "skippedDates"
+>;
 
-  function moveTo({ path }: FieldError): void {
-    scrollTo(path.split(".").slice(0, 2).join("."));
-    if (path === "name") nameRef.current?.focus();
-  }
-  const { draft, change, errorAt, save, isSaving, remove } = useEditor(opened, moveTo);
-  const { rules } = draft;
+export function EditorForm({ title, subject }: { title: string; subject: Subject }): ReactNode {
+  const [t, today, types] = [useMessages(), useToday(), useTypes() ?? []];
+  const householdBreaks = useDevice(breaksOf);
+  const { scrollRef, contentRef, errorViews, place, scrollToCard, scrollToError } =
+    useFieldScroll();
+  const nameRef = useRef<TextInput>(null);
+  const { change, errorAt, save, isSaving, remove, ...editor } = useEditor(subject, (paths) => {
+    scrollToError();
+    if (paths.includes("name")) nameRef.current?.focus();
+  });
+  const draft: ShownDraft = editor.draft;
+  const schedule = scheduleOf(draft, subject.breaks ?? householdBreaks);
+  const isStored = subject.breaks === undefined;
+  // The types as the form found them: a save puts this very one among them while it is still open.
+  const [taken] = useState(() =>
+    isStored ? types.filter(({ id }) => id !== subject.typeId).map(({ name }) => name) : [],
+  );
 
   function textError(path: string, limit: number): string | undefined {
     const code = errorAt(path);
     return code && t.textError(code, limit);
   }
 
-  function addRule(): void {
-    change({ rules: [...rules, blankRule(rules)] });
-    scrollTo(`rules.${rules.length}`);
+  function duplicate(): void {
+    if (types.length >= LIMITS.typesPerHousehold) showFailure(t.failure.byCode.type_limit);
+    else router.replace({ pathname: "/schedule/new", params: { like: subject.typeId } });
   }
 
   return (
     <Page
-      title={opened.typeId ? t.editor.editTitle : t.editor.newTitle}
+      title={title}
       leading={<CloseButton />}
       trailing={
-        <ActionButton label={t.common.save} busy={isSaving} onPress={save} style={styles.save} />
+        <ActionButton
+          label={isStored ? t.common.save : t.editor.done}
+          busy={isSaving}
+          onPress={save}
+          style={styles.save}
+        />
       }
-      footer={<PreviewBar rules={rules} skipHolidays={draft.skipHolidays} today={today} />}
+      footer={<PreviewBar draft={draft} schedule={schedule} today={today} />}
       scrollRef={scrollRef}
     >
-      <View ref={formRef} collapsable={false} style={styles.form}>
-        <View ref={place("name")} collapsable={false}>
-          <TextBox
-            ref={nameRef}
-            label={t.editor.name}
-            placeholder={t.editor.namePlaceholder}
-            returnKeyType="done"
-            limit={LIMITS.typeName}
-            value={draft.name}
-            error={textError("name", LIMITS.typeName)}
-            onChangeText={(name) => change({ name })}
-          />
-        </View>
-        <ColorPicker value={draft.color} onChange={(color) => change({ color })} />
-        {rules.map((rule, index) => (
-          <View key={rule.key} ref={place(`rules.${index}`)} collapsable={false}>
-            <RuleCard
-              rule={rule}
-              position={index + 1}
-              today={today}
-              lacksDays={["weekdays", "monthDays", "nthPairs"].some((field) =>
-                errorAt(`rules.${index}.${field}`),
-              )}
-              anchorError={errorAt(`rules.${index}.anchorDate`)}
-              onChange={(next) =>
-                change({ rules: rules.map((other) => (other === rule ? next : other)) })
-              }
-              onRemove={
-                rules.length > 1
-                  ? () => change({ rules: rules.filter((other) => other !== rule) })
-                  : undefined
-              }
+      <ErrorViews value={errorViews}>
+        <View ref={contentRef} collapsable={false} style={styles.form}>
+          <View style={styles.name}>
+            <TextBox
+              ref={nameRef}
+              label={t.editor.name}
+              placeholder={t.editor.namePlaceholder}
+              returnKeyType="done"
+              limit={LIMITS.typeName}
+              value={draft.name}
+              error={textError("name", LIMITS.typeName)}
+              help={isTaken(draft.name, taken) ? t.editor.nameTaken : undefined}
+              onChangeText={(name) => change({ name })}
             />
+            {draft.name === "" && (
+              <CommonNames taken={taken} onChoose={(name) => change({ name })} />
+            )}
           </View>
-        ))}
-        {rules.length < LIMITS.rulesPerType && (
-          <ActionButton
-            kind="quiet"
-            icon="add"
-            label={t.editor.addRule}
-            onPress={addRule}
-            style={styles.addRule}
+          <ColorPicker
+            value={draft.color}
+            isInvalid={errorAt("color") !== undefined}
+            onChange={(color) => change({ color })}
           />
-        )}
-        <RowPanel>
-          <SwitchRow
-            label={t.editor.skipHolidays}
-            detail={draft.skipHolidays ? t.editor.hintSkip : undefined}
-            value={draft.skipHolidays}
-            onChange={(skipHolidays) => change({ skipHolidays })}
+          <DaysFields
+            draft={draft}
+            schedule={schedule}
+            today={today}
+            errorAt={errorAt}
+            onChange={change}
+            place={place}
+            scrollToCard={scrollToCard}
           />
-        </RowPanel>
-        <View ref={place("note")} collapsable={false}>
+          {draft.rules.length > 0 && (
+            <RowPanel>
+              <SwitchRow
+                label={t.editor.skipHolidays}
+                detail={draft.skipHolidays ? t.editor.hintSkip : undefined}
+                value={draft.skipHolidays}
+                onChange={(skipHolidays) => change({ skipHolidays })}
+              />
+            </RowPanel>
+          )}
           <TextBox
             multiline
             label={t.editor.note}
@@ -113,15 +127,20 @@ export function EditorForm({ opened }: { opened: Opened }): ReactNode {
             error={textError("note", LIMITS.note)}
             onChangeText={(note) => change({ note })}
           />
+          {subject.remove && (
+            <View>
+              <ActionButton kind="quiet" label={t.editor.duplicate} onPress={duplicate} />
+              <ActionButton kind="danger" label={t.editor.deleteType} onPress={remove} />
+            </View>
+          )}
         </View>
-        {opened.base && <ActionButton kind="danger" label={t.editor.deleteType} onPress={remove} />}
-      </View>
+      </ErrorViews>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   form: { gap: SPACE.lg },
+  name: { gap: 2 },
   save: { marginRight: SPACE.md, minHeight: 44 },
-  addRule: { marginVertical: -SPACE.md },
 });

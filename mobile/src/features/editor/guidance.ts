@@ -1,8 +1,15 @@
-// What a rule card tells its user: the error at its start date, the dates to offer, and its one hint.
+// What a rule card tells its user: the error at a date, the dates to offer, and its one hint.
 import {
   type FieldErrorCode,
   type IsoDate,
+  LAST_WEEK,
   LIMITS,
+  type Rule,
+  dateIn,
+  isIsoDate,
+  monthAt,
+  monthIndexOf,
+  nextOccurrences,
   plusDays,
   weekdayOf,
   weekdayOnOrAfter,
@@ -11,43 +18,86 @@ import {
 
 import type { Messages } from "@/lib/messages/en";
 
-import type { RuleDraft } from "./draft";
+import type { RuleDraft } from "./rule-draft";
+
+/** For any date of a rule. `blank` is what to say while there is none. */
+export function dateErrorText(code: FieldErrorCode, blank: string, t: Messages): string {
+  const texts: Partial<Record<FieldErrorCode, string>> = {
+    required: blank,
+    end_before_start: t.editor.endBeforeStart,
+    anchor_after_end: t.editor.startAfterEnd,
+    never_in_period: t.editor.neverInPeriod,
+  };
+  return texts[code] ?? t.editor.dateOutOfRange;
+}
 
 export function anchorErrorText(
-  rule: RuleDraft,
+  card: RuleDraft,
   code: FieldErrorCode,
   today: IsoDate,
   t: Messages,
 ): string {
-  if (code === "required") return t.editor.startRequired;
-  if (code !== "anchor_weekday") return t.editor.startOutOfRange;
-  const date =
-    yearOf(rule.anchorDate) === yearOf(today)
-      ? t.date.monthDay(rule.anchorDate)
-      : t.date.monthDayYear(rule.anchorDate);
-  return t.editor.startWrongDay(date, weekdayOf(rule.anchorDate), rule.biweeklyDay ?? 0);
+  if (code !== "anchor_weekday") return dateErrorText(code, t.editor.startRequired, t);
+  const { anchorDate, weekdays } = card.patterns.biweekly;
+  const say = yearOf(anchorDate) === yearOf(today) ? t.date.monthDay : t.date.monthDayYear;
+  return t.editor.startWrongDay(say(anchorDate), weekdayOf(anchorDate), weekdays[0] ?? 0);
 }
 
-/** With no date yet, the weekday's next two: one for each phase. With a wrong one, its two neighbours. */
+const latestOf = (dates: IsoDate[]): IsoDate => dates.reduce((a, b) => (a > b ? a : b));
+
+/**
+ * One date for each phase of the cycle, which the user can find on the leaflet: around a wrong start
+ * date that is still to come, or else the first ones from today or from when the rule begins.
+ */
 export function anchorOffers(
-  rule: RuleDraft,
+  { patterns, limits: { from = "" } }: RuleDraft,
   code: FieldErrorCode | undefined,
   today: IsoDate,
 ): IsoDate[] {
-  const { biweeklyDay, anchorDate } = rule;
-  if (biweeklyDay === undefined || (anchorDate !== "" && code !== "anchor_weekday")) return [];
-  const first = weekdayOnOrAfter(anchorDate === "" ? today : plusDays(anchorDate, -7), biweeklyDay);
-  return [first, plusDays(first, 7)].filter(
-    (date) => date >= LIMITS.earliestAnchor && date <= LIMITS.latestAnchor,
+  const {
+    weekdays: [weekday],
+    anchorDate,
+    everyWeeks = 2,
+  } = patterns.biweekly;
+  if (weekday === undefined || (anchorDate !== "" && code !== "anchor_weekday")) return [];
+  const starts = [today, from, anchorDate && plusDays(anchorDate, -7)].filter(isIsoDate);
+  const first = weekdayOnOrAfter(latestOf(starts), weekday);
+  return Array.from({ length: everyWeeks }, (_, week) => plusDays(first, 7 * week)).filter(
+    (date) => date <= LIMITS.latestAnchor,
   );
 }
 
-export function hintFor({ kind, monthDays, nthPairs }: RuleDraft, t: Messages): string | undefined {
-  if (kind === "biweekly") return t.editor.hintBiweekly;
-  if (kind === "monthlyDate")
-    return monthDays.some((day) => day > 28) ? t.editor.hintLateDay : undefined;
-  if (kind !== "nthWeekday") return undefined;
-  if (nthPairs.some(({ n }) => n === 5)) return t.editor.hintFifth;
-  const [pair] = nthPairs;
-  return pair && t.editor.hintNth(pair.n, pair.weekday);
+/** The days from which a rule can give way to another, so that both keep a part of its period. */
+export function changeSpan(rule: Rule): { from: IsoDate; to: IsoDate } | undefined {
+  const schedule = { rules: [rule], skipHolidays: false };
+  const [first] = nextOccurrences(schedule, LIMITS.earliestAnchor, 1, new Set());
+  const to = rule.until ?? LIMITS.latestAnchor;
+  return first && first < to ? { from: plusDays(first, 1), to } : undefined;
+}
+
+/** When towns change their days: on the first of next month, and with the fiscal year on 1 April. */
+export function changeOffers(today: IsoDate): IsoDate[] {
+  const coming = Array.from({ length: 12 }, (_, ahead) =>
+    dateIn(monthAt(monthIndexOf(today) + 1 + ahead), 1),
+  );
+  return coming.filter((date, ahead) => ahead === 0 || date.endsWith("-04-01"));
+}
+
+export function hintFor({ kind, patterns }: RuleDraft, t: Messages): string | undefined {
+  switch (kind) {
+    case "weekly":
+      return undefined;
+    case "monthlyDate":
+      return patterns[kind].monthDays.some((day) => day > 28) ? t.editor.hintLateDay : undefined;
+    case "nthWeekday": {
+      const { nthPairs } = patterns[kind];
+      if (nthPairs.some(({ n }) => n === 5)) return t.editor.hintFifth;
+      const pair = nthPairs.find(({ n }) => n !== LAST_WEEK);
+      return pair && t.editor.hintNth(pair.n, pair.weekday);
+    }
+    case "biweekly":
+      return (patterns[kind].everyWeeks ?? 2) === 2 ? t.editor.hintBiweekly : undefined;
+    default:
+      return kind satisfies never;
+  }
 }

@@ -1,4 +1,4 @@
-import type { NthPair } from "@garbage/recurrence";
+import { LAST_WEEK, type NthPair } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -6,10 +6,14 @@ import { AppText, toneOfDay } from "@/components/ui/app-text";
 import { useMessages } from "@/lib/messages";
 
 import { CHOICE_GAP, Choice, ChoiceRow } from "./choice";
-import { toggled } from "./draft";
+import { toggled } from "./rule-draft";
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const WEEKS = [1, 2, 3, 4, 5];
+const HALF_YEARS = [
+  [1, 2, 3, 4, 5, 6],
+  [7, 8, 9, 10, 11, 12],
+];
 
 type GridProps<T> = { values: T[]; onChange: (values: T[]) => void };
 
@@ -59,11 +63,17 @@ export function MonthDayGrid({ values, onChange }: GridProps<number>): ReactNode
   );
 }
 
-export function NthWeekdayGrid({ values, onChange }: GridProps<NthPair>): ReactNode {
+/** The order that the schema stores: the last week comes after the 5th. */
+const rankOfPair = ({ n, weekday }: NthPair): number => (n === LAST_WEEK ? 6 : n) * 7 + weekday;
+
+type NthProps = GridProps<NthPair> & { offersLast: boolean };
+
+export function NthWeekdayGrid({ values, offersLast, onChange }: NthProps): ReactNode {
   const t = useMessages();
+  const hasLast = offersLast || values.some(({ n }) => n === LAST_WEEK);
   return (
     <View style={styles.grid}>
-      {WEEKS.map((n) => (
+      {(hasLast ? [...WEEKS, LAST_WEEK] : WEEKS).map((n) => (
         <ChoiceRow key={n}>
           <AppText
             aria-hidden
@@ -81,9 +91,28 @@ export function NthWeekdayGrid({ values, onChange }: GridProps<NthPair>): ReactN
               spoken={t.editor.nthPair(n, weekday)}
               tone={toneOfDay(weekday)}
               isOn={values.some((pair) => pair.n === n && pair.weekday === weekday)}
-              onPress={() =>
-                onChange(toggled(values, { n, weekday }, (pair) => pair.n * 7 + pair.weekday))
-              }
+              onPress={() => onChange(toggled(values, { n, weekday }, rankOfPair))}
+            />
+          ))}
+        </ChoiceRow>
+      ))}
+    </View>
+  );
+}
+
+export function MonthChoices({ values, onChange }: GridProps<number>): ReactNode {
+  const t = useMessages();
+  return (
+    <View style={styles.grid}>
+      {HALF_YEARS.map((months) => (
+        <ChoiceRow key={months[0]}>
+          {months.map((month) => (
+            <Choice
+              key={month}
+              text={t.editor.monthShort(month)}
+              spoken={t.editor.month(month)}
+              isOn={values.includes(month)}
+              onPress={() => onChange(toggled(values, month, Number))}
             />
           ))}
         </ChoiceRow>
@@ -95,5 +124,5 @@ export function NthWeekdayGrid({ values, onChange }: GridProps<NthPair>): ReactN
 const styles = StyleSheet.create({
   grid: { gap: CHOICE_GAP },
   blank: { flex: 1 },
-  week: { width: 26, alignSelf: "center", fontWeight: "700" },
+  week: { width: 28, alignSelf: "center", fontWeight: "700" },
 });

@@ -7,7 +7,13 @@ import { AppText } from "@/components/ui/app-text";
 import { RADIUS, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 
-const KINDS: Rule["kind"][] = ["weekly", "monthlyDate", "nthWeekday", "biweekly"];
+/** Keyed by kind, so that a new kind has to be given its place. */
+const KINDS = Object.values({
+  weekly: "weekly",
+  monthlyDate: "monthlyDate",
+  nthWeekday: "nthWeekday",
+  biweekly: "biweekly",
+} satisfies { [Kind in Rule["kind"]]: Kind });
 
 type Props = { value: Rule["kind"]; onChange: (kind: Rule["kind"]) => void };
 

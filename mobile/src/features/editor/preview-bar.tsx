@@ -1,4 +1,11 @@
-import { type IsoDate, weekdayOf, yearOf } from "@garbage/recurrence";
+import {
+  type Cancellation,
+  type IsoDate,
+  type Schedule,
+  needsYearEndCheck,
+  weekdayOf,
+  yearOf,
+} from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
@@ -6,21 +13,26 @@ import { AppText, toneOfDay } from "@/components/ui/app-text";
 import { HAIRLINE, SPACE, usePalette } from "@/components/ui/theme";
 import { useHolidayBook, useHolidayYears } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
-import { holidayName, nearDay, shortDate } from "@/lib/messages/wording";
+import { endText, holidayName, nearDay, shortDate } from "@/lib/messages/wording";
 
-import type { RuleDraft } from "./draft";
+import type { Draft } from "./draft";
 import { previewOf } from "./preview";
+
+/** Ties a tile to the note about the year-end break. */
+const CHECK_MARK = "*";
 
 function DateTile({
   date,
   today,
   isHoliday,
+  needsCheck,
 }: {
   date: IsoDate;
   today: IsoDate;
   isHoliday: boolean;
+  needsCheck: boolean;
 }): ReactNode {
-  const [t, { well, accentWash }] = [useMessages(), usePalette()];
+  const [t, { well, accentWash, cautionWash }] = [useMessages(), usePalette()];
   const weekday = weekdayOf(date);
   const near = nearDay(date, today, t);
   const year = yearOf(date) === yearOf(today) ? undefined : t.date.year(date);
@@ -28,13 +40,22 @@ function DateTile({
     <View
       accessible
       role="listitem"
-      aria-label={[shortDate(date, today, t), near].filter(Boolean).join(t.common.listSeparator)}
-      style={[styles.tile, { backgroundColor: near ? accentWash : well }]}
+      aria-label={[shortDate(date, today, t), near, needsCheck && t.checkYearEnd]
+        .filter(Boolean)
+        .join(t.common.listSeparator)}
+      style={[
+        styles.tile,
+        { backgroundColor: near ? accentWash : well },
+        needsCheck && { backgroundColor: cautionWash },
+      ]}
     >
       <AppText size="tiny" tone={toneOfDay(weekday, isHoliday, "muted")}>
         {t.date.weekdayShort(weekday)}
       </AppText>
-      <AppText size="label">{t.date.tile(date)}</AppText>
+      <AppText size="label">
+        {t.date.tile(date)}
+        {needsCheck && CHECK_MARK}
+      </AppText>
       {year !== undefined && (
         <AppText size="tiny" tone="muted" style={styles.caption}>
           {year}
@@ -49,27 +70,57 @@ function DateTile({
   );
 }
 
-type Props = { rules: RuleDraft[]; skipHolidays: boolean; today: IsoDate };
+function CancelledLine({ date, reason, today }: Cancellation & { today: IsoDate }): ReactNode {
+  const [t, holidays] = [useMessages(), useHolidayBook()];
+  const holiday = reason === "holiday" ? holidays.byDate.get(date) : undefined;
+  const [day, why] = [
+    shortDate(date, today, t),
+    holiday ? holidayName(holiday, t) : t.cancelled[reason],
+  ];
+  return (
+    <View
+      accessible
+      role="note"
+      aria-label={(holiday ? t.editor.previewSkipped : t.editor.previewCancelled)(day, why)}
+      style={styles.skipped}
+    >
+      <AppText size="tiny" tone="muted" style={styles.struck}>
+        {day}
+      </AppText>
+      <AppText size="tiny" tone={holiday ? "holiday" : "muted"}>
+        {why}
+      </AppText>
+    </View>
+  );
+}
+
+/** A long break takes away many dates, and the bar has room for few. */
+const MOST_CANCELLED = 3;
+
+type Props = { draft: Draft; schedule: Schedule; today: IsoDate };
 
 /** Stays in view below the form, so that each tap can be checked against the town's leaflet. */
-export function PreviewBar({ rules, skipHolidays, today }: Props): ReactNode {
+export function PreviewBar({ draft, schedule, today }: Props): ReactNode {
   const [t, { surface, line }, holidays] = [useMessages(), usePalette(), useHolidayBook()];
-  const { dates, skipped, holidayYears, isPartial, hasWrongStart } = previewOf(
-    rules,
-    skipHolidays,
+  const { dates, cancelled, end, holidayYears, isPartial, hasWrongStart } = previewOf(
+    draft,
+    schedule,
     today,
     holidays,
   );
   useHolidayYears(holidayYears);
   const missingYears = holidayYears.filter((year) => !holidays.years.has(year));
+  const needsCheck = (date: IsoDate): boolean => needsYearEndCheck(schedule, date);
+  const prompt = draft.rules.length > 0 ? t.editor.previewEmpty : t.editor.previewNoDates;
   const notes = [
     // On a small phone, the error at the date field can be out of view.
     hasWrongStart && t.editor.previewWrongStart,
-    dates.length === 0 && !hasWrongStart && t.editor.previewEmpty,
+    dates.some(needsCheck) && `${CHECK_MARK} ${t.checkYearEnd}`,
+    end ? endText(end, today, t) : dates.length === 0 && !hasWrongStart && prompt,
     isPartial && t.editor.previewPartial,
     missingYears.length > 0 &&
       t.editor.previewNoHolidays(missingYears.join(t.common.listSeparator)),
-  ].filter((note) => note !== false);
+  ].filter((note) => typeof note === "string");
 
   return (
     <ScrollView
@@ -85,29 +136,24 @@ export function PreviewBar({ rules, skipHolidays, today }: Props): ReactNode {
       {dates.length > 0 && (
         <View role="list" style={styles.tiles}>
           {dates.map((date, index) => (
-            <DateTile key={index} date={date} today={today} isHoliday={holidays.dates.has(date)} />
+            <DateTile
+              key={index}
+              needsCheck={needsCheck(date)}
+              date={date}
+              today={today}
+              isHoliday={holidays.dates.has(date)}
+            />
           ))}
         </View>
       )}
-      {skipped.map((holiday) => (
-        <View
-          key={holiday.date}
-          accessible
-          role="note"
-          aria-label={t.editor.previewSkipped(
-            shortDate(holiday.date, today, t),
-            holidayName(holiday, t),
-          )}
-          style={styles.skipped}
-        >
-          <AppText size="tiny" tone="muted" style={styles.struck}>
-            {shortDate(holiday.date, today, t)}
-          </AppText>
-          <AppText size="tiny" tone="holiday">
-            {holidayName(holiday, t)}
-          </AppText>
-        </View>
+      {cancelled.slice(0, MOST_CANCELLED).map((one) => (
+        <CancelledLine key={one.date} {...one} today={today} />
       ))}
+      {cancelled.length > MOST_CANCELLED && (
+        <AppText size="tiny" tone="muted">
+          {t.editor.previewMoreCancelled(cancelled.length - MOST_CANCELLED)}
+        </AppText>
+      )}
       {notes.map((note) => (
         <AppText key={note} size="small" tone="muted">
           {note}

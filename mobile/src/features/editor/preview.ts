@@ -1,24 +1,32 @@
 import {
+  type Cancellation,
+  type HouseholdBreaks,
   type IsoDate,
+  type LastOccurrence,
   type Schedule,
+  cancellationsBetween,
   fieldErrorsOf,
+  lastOccurrence,
   nextOccurrences,
+  plusDays,
   ruleSchema,
-  skippedBetween,
-  yearOf,
 } from "@garbage/recurrence";
 
-import type { HolidayBook } from "@/lib/dates/holiday-book";
-import type { Holiday } from "@/lib/storage/records";
+import { type HolidayBook, decidingHolidayYears } from "@/lib/dates/holiday-book";
 
-import { type RuleDraft, ruleInputOf } from "./draft";
+import type { Draft } from "./draft";
+import { finishedRuleOf, ruleInputOf } from "./rule-draft";
 
 const PREVIEW_LENGTH = 5;
+/** How far past a schedule's last date the preview looks for dates that were taken away. */
+const LOOKAHEAD_DAYS = 366;
 
 export type Preview = {
   dates: IsoDate[];
-  /** Holidays that took away a date before the last one shown. */
-  skipped: Holiday[];
+  /** Dates that a rule names among these, but that are not due. */
+  cancelled: Cancellation[];
+  /** Absent until there is a finished rule or a date. */
+  end: LastOccurrence | undefined;
   /** The years whose holidays decide these dates. */
   holidayYears: number[];
   /** Some rule is not finished, and so is not in the dates. */
@@ -26,25 +34,34 @@ export type Preview = {
   hasWrongStart: boolean;
 };
 
+/** What the form says so far, as the household would get it. */
+export function scheduleOf(draft: Draft, breaks: HouseholdBreaks): Schedule {
+  return {
+    ...draft,
+    ...breaks,
+    rules: draft.rules.flatMap((card) => finishedRuleOf(card) ?? []),
+  };
+}
+
 export function previewOf(
-  cards: RuleDraft[],
-  skipHolidays: boolean,
+  draft: Draft,
+  schedule: Schedule,
   today: IsoDate,
   holidays: HolidayBook,
 ): Preview {
-  const results = cards.map((card) => ruleSchema.safeParse(ruleInputOf(card)));
-  const rules = results.flatMap(({ data }) => data ?? []);
-  const schedule: Schedule = { rules, skipHolidays };
-  const dates =
-    rules.length > 0 ? nextOccurrences(schedule, today, PREVIEW_LENGTH, holidays.dates) : [];
-  const skipped = skippedBetween(schedule, today, dates.at(-1) ?? today, holidays.dates);
+  const isEmpty = schedule.rules.length + draft.addedDates.length === 0;
+  const dates = nextOccurrences(schedule, today, PREVIEW_LENGTH, holidays.dates);
+  const last = dates[PREVIEW_LENGTH - 1] ?? plusDays(dates.at(-1) ?? today, LOOKAHEAD_DAYS);
+  const isPartial = schedule.rules.length < draft.rules.length;
   return {
     dates,
-    skipped: skipped.flatMap((date) => holidays.byDate.get(date) ?? []),
-    holidayYears: skipHolidays ? [...new Set(dates.map(yearOf))] : [],
-    isPartial: rules.length > 0 && rules.length < cards.length,
-    hasWrongStart: results
-      .flatMap(({ error }) => fieldErrorsOf(error))
+    cancelled: cancellationsBetween(schedule, today, last, holidays.dates),
+    // An unfinished rule may well go on.
+    end: isEmpty || isPartial ? undefined : lastOccurrence(schedule, holidays.dates),
+    holidayYears: decidingHolidayYears(schedule, dates),
+    isPartial: isPartial && !isEmpty,
+    hasWrongStart: draft.rules
+      .flatMap((card) => fieldErrorsOf(ruleSchema.safeParse(ruleInputOf(card)).error))
       .some(({ code }) => code === "anchor_weekday"),
   };
 }

@@ -1,53 +1,90 @@
-import { type FieldErrorCode, type IsoDate, ruleSchema, summarize } from "@garbage/recurrence";
-import type { ReactNode } from "react";
+import {
+  type Handled,
+  type IsoDate,
+  type Rule,
+  type Schedule,
+  isIsoDate,
+  nextOccurrences,
+  summarize,
+} from "@garbage/recurrence";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { FieldNote } from "@/components/ui/fields/field-note";
-import { IconOnlyButton } from "@/components/ui/icon-only-button";
+import { Icon } from "@/components/ui/icon";
 import { Panel } from "@/components/ui/panel";
 import { SPACE } from "@/components/ui/theme";
+import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
+import { shortDate } from "@/lib/messages/wording";
 
-import { type RuleDraft, biweeklyWeekdays, ruleInputOf, toggled } from "./draft";
+import { CARD, CardHeading } from "./card-heading";
 import { hintFor } from "./guidance";
 import { MonthDayGrid, NthWeekdayGrid, WeekdayChoices } from "./pattern-grids";
 import { PatternSwitch } from "./pattern-switch";
+import {
+  type Patterns,
+  biweeklyWeekdays,
+  finishedRuleOf,
+  toggled,
+  withPattern,
+} from "./rule-draft";
+import { type CardProps, RuleOptions } from "./rule-options";
 import { StartDate } from "./start-date";
 
-type Props = {
-  rule: RuleDraft;
+type Props = CardProps & {
   position: number;
-  today: IsoDate;
-  /** Save was tried while no day was chosen. */
-  lacksDays: boolean;
-  anchorError: FieldErrorCode | undefined;
-  onChange: (rule: RuleDraft) => void;
-  /** Absent on a type's only rule. */
+  /** The whole form's, for the dates that it takes away. */
+  schedule: Schedule;
+  /** Absent while the type has nothing else. */
   onRemove: (() => void) | undefined;
 };
 
-function PatternFields({ rule, today, anchorError, onChange }: Props): ReactNode {
-  switch (rule.kind) {
+/** The field of each pattern that holds its days. */
+const DAYS_FIELD: { [Kind in Rule["kind"]]: keyof Patterns[Kind] } = {
+  weekly: "weekdays",
+  monthlyDate: "monthDays",
+  nthWeekday: "nthPairs",
+  biweekly: "weekdays",
+};
+
+/** A pattern's new field needs a control here or under More. */
+type ShownPatterns = {
+  weekly: Handled<Patterns["weekly"], "weekdays">;
+  monthlyDate: Handled<Patterns["monthlyDate"], "monthDays">;
+  nthWeekday: Handled<Patterns["nthWeekday"], "nthPairs">;
+  biweekly: Handled<Patterns["biweekly"], "weekdays" | "anchorDate" | "everyWeeks">;
+};
+
+function PatternFields(props: CardProps & { isUnfolded: boolean }): ReactNode {
+  const { card, today, errorAt, isUnfolded, onChange } = props;
+  const { kind } = card;
+  const { weekly, monthlyDate, nthWeekday, biweekly }: ShownPatterns = card.patterns;
+  switch (kind) {
     case "weekly":
       return (
         <WeekdayChoices
-          chosen={rule.weekdays}
-          onPress={(day) => onChange({ ...rule, weekdays: toggled(rule.weekdays, day, Number) })}
+          chosen={weekly.weekdays}
+          onPress={(day) =>
+            onChange(withPattern(card, kind, { weekdays: toggled(weekly.weekdays, day, Number) }))
+          }
         />
       );
     case "monthlyDate":
       return (
         <MonthDayGrid
-          values={rule.monthDays}
-          onChange={(monthDays) => onChange({ ...rule, monthDays })}
+          values={monthlyDate.monthDays}
+          onChange={(monthDays) => onChange(withPattern(card, kind, { monthDays }))}
         />
       );
     case "nthWeekday":
       return (
         <NthWeekdayGrid
-          values={rule.nthPairs}
-          onChange={(nthPairs) => onChange({ ...rule, nthPairs })}
+          values={nthWeekday.nthPairs}
+          offersLast={isUnfolded}
+          onChange={(nthPairs) => onChange(withPattern(card, kind, { nthPairs }))}
         />
       );
     case "biweekly":
@@ -55,57 +92,107 @@ function PatternFields({ rule, today, anchorError, onChange }: Props): ReactNode
         <>
           <WeekdayChoices
             single
-            chosen={biweeklyWeekdays(rule)}
-            onPress={(biweeklyDay) => onChange({ ...rule, biweeklyDay })}
+            chosen={biweeklyWeekdays(biweekly)}
+            onPress={(day) => onChange(withPattern(card, kind, { weekdays: [day] }))}
           />
           <StartDate
-            rule={rule}
-            error={anchorError}
+            card={card}
+            error={errorAt("anchorDate")}
             today={today}
-            onChange={(anchorDate) => onChange({ ...rule, anchorDate })}
+            onChange={(anchorDate) => onChange(withPattern(card, kind, { anchorDate }))}
           />
         </>
       );
+    default:
+      return kind satisfies never;
   }
 }
 
-export function RuleCard(props: Props): ReactNode {
-  const { rule, position, lacksDays, onChange, onRemove } = props;
+/** A rule that begins later lies beyond the preview, so its card shows how it starts. */
+function FirstDate({
+  rule,
+  schedule,
+  today,
+}: {
+  rule: Rule;
+  schedule: Schedule;
+  today: IsoDate;
+}): ReactNode {
+  const [t, holidays] = [useMessages(), useHolidayBook()];
+  if (!rule.from || rule.from <= today) return null;
+  const alone = { ...schedule, rules: [rule], addedDates: [] };
+  const [first] = nextOccurrences(alone, rule.from, 1, holidays.dates);
+  return (
+    first && <FieldNote kind="hint">{t.editor.firstDate(shortDate(first, today, t))}</FieldNote>
+  );
+}
+
+export function RuleCard({ position, schedule, onRemove, ...props }: Props): ReactNode {
+  const { card, today, errorAt, onChange, onSplit } = props;
   const t = useMessages();
-  const finished = ruleSchema.safeParse(ruleInputOf(rule)).data;
-  const hint = hintFor(rule, t);
+  const [wantsMore, setWantsMore] = useState(false);
+  const hasHiddenError = Object.keys(card.limits).some(errorAt);
+  // An error unfolds the card for good, so that mending it does not fold the field away.
+  if (hasHiddenError && !wantsMore) setWantsMore(true);
+  const finished = finishedRuleOf(card);
+  const hint = hintFor(card, t);
+  const summary = finished ? summarize([finished], t.language) : undefined;
+
+  function split(date: IsoDate): void {
+    setWantsMore(false);
+    onSplit?.(date);
+  }
+
   // The summary and the hint stand below the grid, which therefore stays put from tap to tap.
   return (
-    <Panel role="group" aria-label={t.editor.rule(position)} style={styles.card}>
+    <Panel role="group" aria-label={t.editor.rule(position)} style={CARD}>
       {onRemove && (
-        <View style={styles.heading}>
-          <AppText size="label" tone="muted">
-            {t.editor.rule(position)}
-          </AppText>
-          <IconOnlyButton
-            icon="close"
-            tone="muted"
-            label={t.editor.removeRule(position)}
-            onPress={onRemove}
-          />
-        </View>
+        <CardHeading
+          title={t.editor.rule(position)}
+          detail={
+            card.limits.from && isIsoDate(card.limits.from)
+              ? t.editor.fromDay(shortDate(card.limits.from, today, t))
+              : undefined
+          }
+          closeLabel={t.editor.removeRule(position)}
+          onClose={onRemove}
+        />
       )}
-      <PatternSwitch value={rule.kind} onChange={(kind) => onChange({ ...rule, kind })} />
-      <PatternFields {...props} />
-      {lacksDays && <FieldNote kind="error">{t.editor.prompts[rule.kind]}</FieldNote>}
-      {finished && <AppText size="strong">{summarize([finished], t.language)}</AppText>}
+      <PatternSwitch value={card.kind} onChange={(kind) => onChange({ ...card, kind })} />
+      <PatternFields {...props} isUnfolded={wantsMore} />
+      {errorAt(DAYS_FIELD[card.kind]) && (
+        <FieldNote kind="error">{t.editor.prompts[card.kind]}</FieldNote>
+      )}
+      <View style={styles.foot}>
+        <AppText size="strong" style={styles.summary}>
+          {summary}
+        </AppText>
+        <AppPressable
+          aria-expanded={wantsMore}
+          onPress={() => setWantsMore(!wantsMore)}
+          style={styles.more}
+        >
+          <AppText size="label" tone="accent">
+            {t.editor.more}
+          </AppText>
+          <Icon name={wantsMore ? "collapse" : "expand"} size={18} tone="accent" />
+        </AppPressable>
+      </View>
+      {finished && <FirstDate rule={finished} schedule={schedule} today={today} />}
       {hint !== undefined && <FieldNote kind="hint">{hint}</FieldNote>}
+      {wantsMore && <RuleOptions {...props} onSplit={onSplit && split} />}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACE.md - 2 },
-  heading: {
+  foot: { flexDirection: "row", alignItems: "center", marginVertical: -SPACE.sm - 2 },
+  summary: { flex: 1, paddingVertical: SPACE.sm + 2 },
+  more: {
+    minHeight: 44,
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "space-between",
-    margin: -SPACE.md + 2,
-    marginLeft: 2,
+    gap: 2,
+    paddingLeft: SPACE.md,
   },
 });

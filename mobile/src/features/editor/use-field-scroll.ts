@@ -1,36 +1,31 @@
-import { type RefObject, useRef } from "react";
-import type { View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { useRef, useState } from "react";
+import { type View, useWindowDimensions } from "react-native";
 
-import type { PageScroll } from "@/components/ui/page";
-import { SPACE } from "@/components/ui/theme";
+import { type ScrollToView, useScrollToView } from "@/components/ui/use-scroll-to-view";
 
-type FieldScroll = {
-  scrollRef: RefObject<PageScroll | null>;
-  /** For the view that holds all fields. */
-  formRef: RefObject<View | null>;
-  /** A ref for the view of the field with this name. */
+/** Of the window's height. It shows the field above an error, and keeps the error off the preview. */
+const ROOM_ABOVE_ERROR = 0.3;
+
+type FieldScroll = Omit<ScrollToView, "scrollToFirst"> & {
+  /** For `ErrorViews`. */
+  errorViews: Set<View>;
+  /** A ref for the view of the card with this name. */
   place: (name: string) => (view: View | null) => void;
-  scrollTo: (name: string) => void;
+  scrollToCard: (name: string) => void;
+  scrollToError: () => void;
 };
 
 export function useFieldScroll(): FieldScroll {
-  const scrollRef = useRef<PageScroll>(null);
-  const formRef = useRef<View>(null);
-  const views = useRef(new Map<string, View | null>());
-  const animated = !useReducedMotion();
+  const { scrollRef, contentRef, scrollToFirst } = useScrollToView();
+  const cards = useRef(new Map<string, View | null>());
+  const [errorViews] = useState(() => new Set<View>());
+  const { height } = useWindowDimensions();
   return {
     scrollRef,
-    formRef,
-    place: (name) => (view) => void views.current.set(name, view),
-    scrollTo(name) {
-      // On the next frame, when new errors or a new card have taken their room.
-      requestAnimationFrame(() => {
-        if (!formRef.current) return;
-        views.current.get(name)?.measureLayout(formRef.current, (_x, y) => {
-          scrollRef.current?.scrollTo({ y: Math.max(0, y - SPACE.xs), animated });
-        });
-      });
-    },
+    contentRef,
+    errorViews,
+    place: (name) => (view) => void cards.current.set(name, view),
+    scrollToCard: (name) => scrollToFirst(() => [cards.current.get(name)]),
+    scrollToError: () => scrollToFirst(() => [...errorViews], height * ROOM_ABOVE_ERROR),
   };
 }

@@ -1,4 +1,4 @@
-import { router, useNavigation } from "expo-router";
+import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect } from "react";
 
@@ -10,8 +10,8 @@ import { closeEditor } from "./close-button";
 
 type FormState = { isChanged: boolean; isSaving: boolean; isDone: boolean };
 
-/** Asks before any way out of a changed form, and goes to the list once the form is done. */
-export function useLeaveGuard({ isChanged, isSaving, isDone }: FormState): void {
+/** Asks before any way out of a changed form, and leaves once the form is done. */
+export function useLeaveGuard({ isChanged, isSaving, isDone }: FormState, leave: () => void): void {
   const t = useMessages();
   const navigation = useNavigation();
   const isGuarded = isChanged && !isDone;
@@ -25,6 +25,6 @@ export function useLeaveGuard({ isChanged, isSaving, isDone }: FormState): void 
       navigation.dispatch(data.action);
   });
   useEffect(() => {
-    if (isDone) router.dismissTo("/schedules");
-  }, [isDone]);
+    if (isDone) leave();
+  }, [isDone, leave]);
 }

@@ -37,6 +37,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="day/[date]" options={SHEET_ROUTE} />
           <Stack.Screen name="schedule/new" options={{ presentation: "modal" }} />
           <Stack.Screen name="schedule/[id]" options={{ presentation: "modal" }} />
+          <Stack.Screen name="schedule/unsaved" options={{ presentation: "modal" }} />
           <Stack.Screen name="household" />
         </Stack.Protected>
         <Stack.Protected guard={owner}>

@@ -1,4 +1,4 @@
-import { type IsoDate, type MonthIndex, monthAt, monthIndexOf } from "@garbage/recurrence";
+import { type IsoDate, type MonthIndex, dateIn, monthAt, monthIndexOf } from "@garbage/recurrence";
 
 const MONTHS_BACK = 12;
 const MONTHS_AHEAD = 24;
@@ -14,4 +14,9 @@ export function calendarYears(today: IsoDate): number[] {
   const { first, last } = calendarRange(today);
   const [from, to] = [Number(monthAt(first).year), Number(monthAt(last).year)];
   return Array.from({ length: to - from + 1 }, (_, offset) => from + offset);
+}
+
+/** The earliest day that the calendar can show. */
+export function calendarStart(today: IsoDate): IsoDate {
+  return dateIn(monthAt(calendarRange(today).first), 1);
 }

@@ -1,4 +1,4 @@
-import type { IsoDate } from "@garbage/recurrence";
+import { type IsoDate, type Schedule, yearOf } from "@garbage/recurrence";
 import { createSelector } from "reselect";
 
 import type { Holiday } from "../storage/records";
@@ -9,6 +9,14 @@ export type HolidayBook = {
   byDate: ReadonlyMap<IsoDate, Holiday>;
   years: ReadonlySet<number>;
 };
+
+/** The years whose holidays could take away one of a schedule's dates. */
+export function decidingHolidayYears(schedule: Schedule, dates: IsoDate[]): number[] {
+  const atRisk = dates.filter(
+    (date) => schedule.skipHolidays && !schedule.addedDates?.includes(date),
+  );
+  return [...new Set(atRisk.map(yearOf))];
+}
 
 export const holidayBookOf: (state: DeviceState) => HolidayBook = createSelector(
   [(state: DeviceState) => state.holidaysByYear],

@@ -2,6 +2,7 @@
 import {
   type Break,
   type IsoDate,
+  type LastOccurrence,
   isIsoDate,
   daysFrom,
   fieldErrorsOf,
@@ -26,6 +27,12 @@ export function nearDay(date: IsoDate, today: IsoDate, t: Messages): string | un
 /** With its weekday, and its year when that is not this one. */
 export function shortDate(date: IsoDate, today: IsoDate, t: Messages): string {
   return yearOf(date) === yearOf(today) ? t.date.short(date) : t.date.shortWithYear(date);
+}
+
+/** Undefined for a schedule that goes on. */
+export function endText(end: LastOccurrence, today: IsoDate, t: Messages): string | undefined {
+  if (end.kind !== "ends") return end.kind === "never" ? t.schedules.noDates : undefined;
+  return (end.date < today ? t.schedules.ended : t.schedules.ends)(shortDate(end.date, today, t));
 }
 
 /** A break that comes once has its year. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, createContext, use, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../app-text";
@@ -8,13 +8,24 @@ import { useAnnouncement } from "../use-announcement";
 
 type Props = { kind: "error" | "hint"; children: string };
 
+/** A form that provides this learns where its errors stand, and can scroll to the first. */
+export const ErrorViews = createContext<Set<View> | undefined>(undefined);
+
 /** One line that stands at a field: what is wrong, or what is easy to get wrong. */
 export function FieldNote({ kind, children }: Props): ReactNode {
   const isError = kind === "error";
   const tone = isError ? "error" : "muted";
   useAnnouncement(isError ? children : undefined);
+  const errorViews = use(ErrorViews);
+  const ref = useRef<View>(null);
+  useEffect(() => {
+    const view = ref.current;
+    if (!isError || !view) return;
+    errorViews?.add(view);
+    return () => void errorViews?.delete(view);
+  }, [isError, errorViews]);
   return (
-    <View role={isError ? "alert" : undefined} style={styles.note}>
+    <View ref={ref} collapsable={false} role={isError ? "alert" : undefined} style={styles.note}>
       <View style={styles.icon}>
         <Icon name={kind} size={16} tone={tone} />
       </View>

@@ -2,6 +2,11 @@ export const schedules = {
   add: "Add garbage type",
   next: (date: string, near?: string): string =>
     near ? `Next: ${near} (${date})` : `Next: ${date}`,
+  ends: (date: string): string => `Last date: ${date}`,
+  ended: (date: string): string => `Ended on ${date}`,
+  noDates: "No date is left to collect it on",
+  mayBeHoliday: (year: number): string => `May be a holiday: those of ${year} are unavailable`,
+  saved: (name: string): string => `Saved ${name}`,
   skipsHolidays: "Not on holidays",
   limitTitle: "No room for another type",
   deleteNamed: (name: string): string => `Delete ${name}`,

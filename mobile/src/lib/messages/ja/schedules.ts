@@ -3,6 +3,11 @@ import type { Messages } from "../en";
 export const schedules: Messages["schedules"] = {
   add: "ごみの種類を追加",
   next: (date, near) => `次回：${near ? `${near} ` : ""}${date}`,
+  ends: (date) => `最終回：${date}`,
+  ended: (date) => `${date}で終了しました`,
+  noDates: "収集される日がありません",
+  mayBeHoliday: (year) => `${year}年の祝日が未取得のため、休みの可能性があります`,
+  saved: (name) => `${name}を保存しました`,
   skipsHolidays: "祝日は休み",
   limitTitle: "これ以上追加できません",
   deleteNamed: (name) => `${name}を削除`,

@@ -1,0 +1,1 @@
+export { UnsavedTypeScreen as default } from "@/features/editor/editor-screen";

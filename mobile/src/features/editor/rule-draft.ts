@@ -1,0 +1,98 @@
+// One rule card's input, and the rule that it stands for.
+import { changedKeys } from "@garbage/protocol";
+import {
+  type IsoDate,
+  type Limits,
+  type Rule,
+  isIsoDate,
+  plusDays,
+  ruleSchema,
+  weekdayOf,
+} from "@garbage/recurrence";
+
+import type { Unfinished, UnfinishedRule } from "@/lib/store/unsaved-type";
+
+export type Patterns = {
+  [Kind in Rule["kind"]]: Unfinished<Omit<Extract<Rule, { kind: Kind }>, "kind" | keyof Limits>>;
+};
+
+export type RuleDraft = {
+  /** Never used twice, so a new card inherits nothing from one that was removed. */
+  key: number;
+  kind: Rule["kind"];
+  /** The values of every pattern, so that switching loses none. */
+  patterns: Patterns;
+  /** A limit that is switched on but still blank is there, and empty. */
+  limits: Limits;
+};
+
+const BLANK_PATTERNS: Patterns = {
+  weekly: { weekdays: [] },
+  monthlyDate: { monthDays: [] },
+  nthWeekday: { nthPairs: [] },
+  biweekly: { weekdays: [], anchorDate: "" },
+};
+
+let cardsMade = 0;
+
+export function cardOf({ kind, months, from, until, ...values }: UnfinishedRule): RuleDraft {
+  const given = Object.entries(values).filter(([, value]) => value !== undefined);
+  const pattern = { ...BLANK_PATTERNS[kind], ...Object.fromEntries(given) };
+  return {
+    key: (cardsMade += 1),
+    kind,
+    patterns: { ...BLANK_PATTERNS, [kind]: pattern },
+    limits: { months, from, until },
+  };
+}
+
+export const blankCard = (): RuleDraft => cardOf({ kind: "weekly" });
+
+export function withPattern<Kind extends Rule["kind"]>(
+  card: RuleDraft,
+  kind: Kind,
+  values: Partial<Patterns[Kind]>,
+): RuleDraft {
+  return { ...card, patterns: { ...card.patterns, [kind]: { ...card.patterns[kind], ...values } } };
+}
+
+export function withLimits(card: RuleDraft, limits: Limits): RuleDraft {
+  return { ...card, limits: { ...card.limits, ...limits } };
+}
+
+/** Until a weekday is chosen, it follows the start date. A weekday never sets or moves the date. */
+export function biweeklyWeekdays({ weekdays, anchorDate }: Patterns["biweekly"]): number[] {
+  return weekdays.length === 0 && isIsoDate(anchorDate) ? [weekdayOf(anchorDate)] : weekdays;
+}
+
+/** The chosen pattern and the limits, for the schema to judge. */
+export function ruleInputOf({ kind, patterns, limits }: RuleDraft): Rule {
+  const biweekly = { ...patterns.biweekly, weekdays: biweeklyWeekdays(patterns.biweekly) };
+  return { kind, ...{ ...patterns, biweekly }[kind], ...limits } as Rule;
+}
+
+export function finishedRuleOf(card: RuleDraft): Rule | undefined {
+  return ruleSchema.safeParse(ruleInputOf(card)).data;
+}
+
+/** Nothing has been entered in the chosen pattern. */
+export function isBlank({ kind, patterns }: RuleDraft): boolean {
+  return changedKeys(BLANK_PATTERNS[kind], patterns[kind]).length === 0;
+}
+
+/** The card ended on the day before `date`, and one that takes over from it with its days blank. */
+export function splitOn(card: RuleDraft, date: IsoDate): [RuleDraft, RuleDraft] {
+  const next = cardOf({ kind: card.kind, ...card.limits, from: date });
+  return [
+    withLimits(card, { until: plusDays(date, -1) }),
+    withPattern(next, "biweekly", { everyWeeks: card.patterns.biweekly.everyWeeks }),
+  ];
+}
+
+/** Adds the value or takes it out. The result is in a fixed order, so undoing a tap is no change. */
+export function toggled<T>(values: T[], value: T, rank: (value: T) => number): T[] {
+  const others = values.filter((other) => rank(other) !== rank(value));
+  return others.length < values.length
+    ? others
+    : [...others, value].sort((a, b) => rank(a) - rank(b));
+}
