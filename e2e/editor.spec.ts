@@ -5,6 +5,7 @@ import { addTypes, biweekly, monthly, nth, sameDayTypes, weekly } from "./suppor
 import {
   answer,
   button,
+  card,
   dayCell,
   expectDots,
   expectPreview,
@@ -17,8 +18,6 @@ import {
   text,
   toggle,
 } from "./support/screens";
-
-const card = (page, position) => page.getByRole("group", { name: `Rule ${position}` });
 
 test("one to four rule cards keep every pattern's input, and save only the chosen one's", async ({
   town,

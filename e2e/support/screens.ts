@@ -7,6 +7,7 @@ export const toggle = (scope, name) => scope.getByRole("checkbox", { name, exact
 export const option = (scope, name) => scope.getByRole("radio", { name, exact: true });
 export const text = (scope, words) => scope.getByText(words).filter({ visible: true });
 export const listRow = (page, name) => page.getByRole("button", { name: new RegExp(`^${name} `) });
+export const card = (page, position) => page.getByRole("group", { name: `Rule ${position}` });
 export const chips = (page, day) => page.getByRole("region", { name: day }).getByRole("listitem");
 export const answer = (page, name) => button(page.getByRole("dialog"), name).click();
 

@@ -5,7 +5,7 @@ import { useId } from "react";
 import { useMessages } from "@/lib/messages";
 import { failureText } from "@/lib/messages/wording";
 
-import { showToast } from "./ui/overlays/toast";
+import { hideToast, showToast } from "./ui/overlays/toast";
 
 /** How every failed action is told: a toast to read, and a buzz for whoever has looked away. */
 export function showFailure(text: string): void {
@@ -21,6 +21,8 @@ export function useAction<Args extends unknown[]>(
   const { mutate, isPending } = useMutation({
     mutationKey,
     mutationFn: (args: Args) => action(...args),
+    // What an earlier try was told is no longer true.
+    onMutate: hideToast,
     onError: (error) => showFailure(failureText(error, t)),
   });
   // `isPending` would let a second tap through before the next render.

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 
 import { AppPressable } from "./app-pressable";
 import { type Tone, AppText } from "./app-text";
@@ -12,23 +12,42 @@ type Props = {
   tone?: Tone;
   /** Makes the whole row a button. */
   onPress?: () => void;
+  /** For a row whose control is reached by itself: a tap on the text works it too. */
+  onLabelPress?: () => void;
   /** The row leads to another screen. */
   leadsOn?: boolean;
   /** A control at the row's end. */
   children?: ReactNode;
 };
 
-export function Row({ label, detail, tone, onPress, leadsOn, children }: Props): ReactNode {
+export function Row({
+  label,
+  detail,
+  tone,
+  onPress,
+  onLabelPress,
+  leadsOn,
+  children,
+}: Props): ReactNode {
+  const text = (
+    <View style={styles.text}>
+      <AppText tone={tone}>{label}</AppText>
+      {detail !== undefined && (
+        <AppText size="small" tone="muted">
+          {detail}
+        </AppText>
+      )}
+    </View>
+  );
   const content = (
     <>
-      <View style={styles.text}>
-        <AppText tone={tone}>{label}</AppText>
-        {detail !== undefined && (
-          <AppText size="small" tone="muted">
-            {detail}
-          </AppText>
-        )}
-      </View>
+      {onLabelPress ? (
+        <Pressable accessible={false} tabIndex={-1} onPress={onLabelPress} style={styles.label}>
+          {text}
+        </Pressable>
+      ) : (
+        text
+      )}
       {children}
       {leadsOn && <Icon name="next" size={20} tone="muted" />}
     </>
@@ -49,6 +68,17 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.xs,
+  },
+  // Reaches over the row's padding and gap.
+  label: {
+    flex: 1,
+    alignSelf: "stretch",
+    flexDirection: "row",
+    alignItems: "center",
+    marginLeft: -SPACE.lg,
+    paddingLeft: SPACE.lg,
+    marginRight: -SPACE.md,
+    paddingRight: SPACE.md,
   },
   text: { flex: 1, paddingVertical: SPACE.sm },
 });

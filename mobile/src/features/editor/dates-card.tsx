@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { toneOfDay } from "@/components/ui/app-text";
 import { type DayLook, MonthPicker } from "@/components/ui/month-picker";
 import { Panel } from "@/components/ui/panel";
+import { SPACE } from "@/components/ui/theme";
 import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
 import { holidayName } from "@/lib/messages/wording";
@@ -42,7 +43,7 @@ export function DatesCard({ dates, today, onChange, onClose, children }: Props):
   }
 
   return (
-    <Panel style={CARD}>
+    <Panel style={[CARD, { gap: SPACE.xs }]}>
       <CardHeading
         title={t.editor.pickedDates}
         detail={t.editor.dateCount(dates.length)}

@@ -18,6 +18,7 @@ import { type Draft, hasRoomForRule, touchedKeys, withRoomMade } from "./draft";
 import { RuleCard } from "./rule-card";
 import { type RuleDraft, blankCard, isBlank, splitOn } from "./rule-draft";
 import type { ErrorAt } from "./use-editor";
+import type { Places } from "./use-field-scroll";
 
 type Props = {
   draft: Draft;
@@ -25,8 +26,7 @@ type Props = {
   today: IsoDate;
   errorAt: ErrorAt;
   onChange: (changes: Partial<Draft>) => void;
-  place: (name: string) => (view: View | null) => void;
-  scrollToCard: (name: string) => void;
+  places: Places;
 };
 
 function listErrorText(list: DateList, { draft, errorAt }: Props, t: Messages): string | undefined {
@@ -37,7 +37,8 @@ function listErrorText(list: DateList, { draft, errorAt }: Props, t: Messages): 
 }
 
 export function DaysFields(props: Props): ReactNode {
-  const { draft, schedule, today, errorAt, onChange, place, scrollToCard } = props;
+  const { draft, schedule, today, errorAt, onChange, places } = props;
+  const { place, scrollTo } = places;
   const t = useMessages();
   const { rules, addedDates } = draft;
   const [isPicking, setPicking] = useState(false);
@@ -65,20 +66,20 @@ export function DaysFields(props: Props): ReactNode {
   function addRule(): void {
     const card = blankCard();
     grow({ rules: [...rules, card] });
-    scrollToCard(String(card.key));
+    scrollTo(String(card.key));
   }
 
   function split(card: RuleDraft, date: IsoDate): void {
     const [before, after] = splitOn(card, date);
     grow(replacing(card, before, after));
-    scrollToCard(String(after.key));
+    scrollTo(String(after.key));
   }
 
   /** The grid takes the place of a card that holds nothing. */
   function pickDates(card: RuleDraft): void {
     if (isBlank(card)) onChange(replacing(card));
     setPicking(true);
-    scrollToCard("dates");
+    scrollTo("dates");
   }
 
   const note = (text: string | undefined | false): ReactNode =>
@@ -93,6 +94,7 @@ export function DaysFields(props: Props): ReactNode {
         <View key={card.key} ref={place(String(card.key))} collapsable={false}>
           <RuleCard
             card={card}
+            places={places}
             position={index + 1}
             schedule={schedule}
             today={today}

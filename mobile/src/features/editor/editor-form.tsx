@@ -36,8 +36,7 @@ type ShownDraft = Handled<
 export function EditorForm({ title, subject }: { title: string; subject: Subject }): ReactNode {
   const [t, today, types] = [useMessages(), useToday(), useTypes() ?? []];
   const householdBreaks = useDevice(breaksOf);
-  const { scrollRef, contentRef, errorViews, place, scrollToCard, scrollToError } =
-    useFieldScroll();
+  const { scrollRef, contentRef, errorViews, places, scrollToError } = useFieldScroll();
   const nameRef = useRef<TextInput>(null);
   const { change, errorAt, save, isSaving, remove, ...editor } = useEditor(subject, (paths) => {
     scrollToError();
@@ -105,8 +104,7 @@ export function EditorForm({ title, subject }: { title: string; subject: Subject
             today={today}
             errorAt={errorAt}
             onChange={change}
-            place={place}
-            scrollToCard={scrollToCard}
+            places={places}
           />
           {draft.rules.length > 0 && (
             <RowPanel>

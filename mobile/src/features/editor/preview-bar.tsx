@@ -116,7 +116,7 @@ export function PreviewBar({ draft, schedule, today }: Props): ReactNode {
     // On a small phone, the error at the date field can be out of view.
     hasWrongStart && t.editor.previewWrongStart,
     dates.some(needsCheck) && `${CHECK_MARK} ${t.checkYearEnd}`,
-    end ? endText(end, today, t) : dates.length === 0 && !hasWrongStart && prompt,
+    end ? endText(end, today, t) : dates.length === 0 && !hasWrongStart && !isPartial && prompt,
     isPartial && t.editor.previewPartial,
     missingYears.length > 0 &&
       t.editor.previewNoHolidays(missingYears.join(t.common.listSeparator)),

@@ -1,5 +1,4 @@
 import {
-  type Handled,
   type IsoDate,
   type Rule,
   type Schedule,
@@ -22,20 +21,15 @@ import { shortDate } from "@/lib/messages/wording";
 
 import { CARD, CardHeading } from "./card-heading";
 import { hintFor } from "./guidance";
-import { MonthDayGrid, NthWeekdayGrid, WeekdayChoices } from "./pattern-grids";
+import { PatternFields } from "./pattern-fields";
 import { PatternSwitch } from "./pattern-switch";
-import {
-  type Patterns,
-  biweeklyWeekdays,
-  finishedRuleOf,
-  toggled,
-  withPattern,
-} from "./rule-draft";
+import { type Patterns, finishedRuleOf } from "./rule-draft";
 import { type CardProps, RuleOptions } from "./rule-options";
-import { StartDate } from "./start-date";
+import type { Places } from "./use-field-scroll";
 
 type Props = CardProps & {
   position: number;
+  places: Places;
   /** The whole form's, for the dates that it takes away. */
   schedule: Schedule;
   /** Absent while the type has nothing else. */
@@ -49,64 +43,6 @@ const DAYS_FIELD: { [Kind in Rule["kind"]]: keyof Patterns[Kind] } = {
   nthWeekday: "nthPairs",
   biweekly: "weekdays",
 };
-
-/** A pattern's new field needs a control here or under More. */
-type ShownPatterns = {
-  weekly: Handled<Patterns["weekly"], "weekdays">;
-  monthlyDate: Handled<Patterns["monthlyDate"], "monthDays">;
-  nthWeekday: Handled<Patterns["nthWeekday"], "nthPairs">;
-  biweekly: Handled<Patterns["biweekly"], "weekdays" | "anchorDate" | "everyWeeks">;
-};
-
-function PatternFields(props: CardProps & { isUnfolded: boolean }): ReactNode {
-  const { card, today, errorAt, isUnfolded, onChange } = props;
-  const { kind } = card;
-  const { weekly, monthlyDate, nthWeekday, biweekly }: ShownPatterns = card.patterns;
-  switch (kind) {
-    case "weekly":
-      return (
-        <WeekdayChoices
-          chosen={weekly.weekdays}
-          onPress={(day) =>
-            onChange(withPattern(card, kind, { weekdays: toggled(weekly.weekdays, day, Number) }))
-          }
-        />
-      );
-    case "monthlyDate":
-      return (
-        <MonthDayGrid
-          values={monthlyDate.monthDays}
-          onChange={(monthDays) => onChange(withPattern(card, kind, { monthDays }))}
-        />
-      );
-    case "nthWeekday":
-      return (
-        <NthWeekdayGrid
-          values={nthWeekday.nthPairs}
-          offersLast={isUnfolded}
-          onChange={(nthPairs) => onChange(withPattern(card, kind, { nthPairs }))}
-        />
-      );
-    case "biweekly":
-      return (
-        <>
-          <WeekdayChoices
-            single
-            chosen={biweeklyWeekdays(biweekly)}
-            onPress={(day) => onChange(withPattern(card, kind, { weekdays: [day] }))}
-          />
-          <StartDate
-            card={card}
-            error={errorAt("anchorDate")}
-            today={today}
-            onChange={(anchorDate) => onChange(withPattern(card, kind, { anchorDate }))}
-          />
-        </>
-      );
-    default:
-      return kind satisfies never;
-  }
-}
 
 /** A rule that begins later lies beyond the preview, so its card shows how it starts. */
 function FirstDate({
@@ -127,7 +63,7 @@ function FirstDate({
   );
 }
 
-export function RuleCard({ position, schedule, onRemove, ...props }: Props): ReactNode {
+export function RuleCard({ position, places, schedule, onRemove, ...props }: Props): ReactNode {
   const { card, today, errorAt, onChange, onSplit } = props;
   const t = useMessages();
   const [wantsMore, setWantsMore] = useState(false);
@@ -137,6 +73,12 @@ export function RuleCard({ position, schedule, onRemove, ...props }: Props): Rea
   const finished = finishedRuleOf(card);
   const hint = hintFor(card, t);
   const summary = finished ? summarize([finished], t.language) : undefined;
+
+  const footName = `${card.key} more`;
+  function toggleMore(): void {
+    setWantsMore(!wantsMore);
+    if (!wantsMore) places.scrollNear(footName);
+  }
 
   function split(date: IsoDate): void {
     setWantsMore(false);
@@ -163,15 +105,11 @@ export function RuleCard({ position, schedule, onRemove, ...props }: Props): Rea
       {errorAt(DAYS_FIELD[card.kind]) && (
         <FieldNote kind="error">{t.editor.prompts[card.kind]}</FieldNote>
       )}
-      <View style={styles.foot}>
+      <View ref={places.place(footName)} collapsable={false} style={styles.foot}>
         <AppText size="strong" style={styles.summary}>
           {summary}
         </AppText>
-        <AppPressable
-          aria-expanded={wantsMore}
-          onPress={() => setWantsMore(!wantsMore)}
-          style={styles.more}
-        >
+        <AppPressable aria-expanded={wantsMore} onPress={toggleMore} style={styles.more}>
           <AppText size="label" tone="accent">
             {t.editor.more}
           </AppText>

@@ -47,7 +47,7 @@ export function storedSubject({ draft: opened, typeId, base, returnsTo }: Opened
       return false;
     }
     await dropRefusedEdit(id);
-    if (returnsTo === "/schedules") useJustSaved.setState({ typeId: id });
+    if (!base) useJustSaved.setState({ typeId: id });
     return true;
   }
 

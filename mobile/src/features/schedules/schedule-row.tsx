@@ -1,4 +1,4 @@
-import { type Holidays, type IsoDate, nextOccurrences, summarize } from "@garbage/recurrence";
+import { type IsoDate, summarizeSchedule } from "@garbage/recurrence";
 import { router } from "expo-router";
 import { type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
@@ -11,24 +11,25 @@ import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { SwipeArea } from "@/components/ui/swipe-area";
 import { SPACE, usePalette } from "@/components/ui/theme";
+import { useAnnouncement } from "@/components/ui/use-announcement";
 import { useAction } from "@/components/use-action";
 import { useMessages } from "@/lib/messages";
-import { nearDay, shortDate } from "@/lib/messages/wording";
 import { type GarbageType, fieldsOfType } from "@/lib/store/garbage-type";
 
-type Props = { type: GarbageType; today: IsoDate; holidays: Holidays };
+import { NextDate } from "./next-date";
 
-export function ScheduleRow({ type, today, holidays }: Props): ReactNode {
+type Props = { type: GarbageType; today: IsoDate; isNew: boolean };
+
+export function ScheduleRow({ type, today, isNew }: Props): ReactNode {
   const [t, palette] = [useMessages(), usePalette()];
   const swipeable = useRef<SwipeableMethods>(null);
   const [remove] = useAction(() =>
     confirmAndDelete(type.id, fieldsOfType(type), t).finally(() => swipeable.current?.close()),
   );
-  const [next] = nextOccurrences(type, today, 1, holidays);
-  const near = next && nearDay(next, today, t);
+  useAnnouncement(isNew ? t.schedules.saved(type.name) : undefined);
   const summary = [
-    summarize(type.rules, t.language),
-    ...(type.skipHolidays ? [t.schedules.skipsHolidays] : []),
+    summarizeSchedule(type, t.language, today),
+    ...(type.skipHolidays && type.rules.length > 0 ? [t.schedules.skipsHolidays] : []),
   ];
 
   // A screen reader reaches this button in a browser, and the row's "delete" action on a phone.
@@ -50,7 +51,7 @@ export function ScheduleRow({ type, today, holidays }: Props): ReactNode {
         overshootRight={false}
         renderRightActions={deleteButton}
         onSwipeableWillOpen={() => remove()}
-        childrenContainerStyle={{ backgroundColor: palette.surface }}
+        childrenContainerStyle={{ backgroundColor: isNew ? palette.accentWash : palette.surface }}
       >
         <AppPressable
           accessibilityActions={[{ name: "delete", label: t.common.delete }]}
@@ -64,11 +65,7 @@ export function ScheduleRow({ type, today, holidays }: Props): ReactNode {
           <View style={styles.text}>
             <AppText size="strong">{type.name}</AppText>
             <AppText size="small">{summary.join(" · ")}</AppText>
-            {next !== undefined && (
-              <AppText size={near ? "label" : "small"} tone={near ? "accent" : "muted"}>
-                {t.schedules.next(shortDate(next, today, t), near)}
-              </AppText>
-            )}
+            <NextDate type={type} today={today} />
           </View>
           <Icon name="next" size={20} tone="muted" />
         </AppPressable>

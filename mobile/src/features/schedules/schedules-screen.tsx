@@ -1,7 +1,7 @@
 import { LIMITS } from "@garbage/recurrence";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { FirstTypePrompt } from "@/components/first-type-prompt";
 import { NotLoaded } from "@/components/not-loaded";
@@ -12,15 +12,15 @@ import { Icon } from "@/components/ui/icon";
 import { showDialog } from "@/components/ui/overlays/dialog";
 import { RowPanel } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
-import { usePalette } from "@/components/ui/theme";
+import { SPACE, usePalette } from "@/components/ui/theme";
 import { useToday } from "@/lib/dates/clock";
-import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
 import { unreadableTypesOf } from "@/lib/store/selectors";
 import { useDevice, useTypes } from "@/lib/store/store";
 import { useRefreshOnFocus } from "@/lib/sync/refresh";
 
 import { ScheduleRow } from "./schedule-row";
+import { useNewRow } from "./use-new-row";
 
 function AddButton({ isFull }: { isFull: boolean }): ReactNode {
   const [t, { accent }] = [useMessages(), usePalette()];
@@ -42,33 +42,40 @@ function AddButton({ isFull }: { isFull: boolean }): ReactNode {
 }
 
 export function SchedulesScreen(): ReactNode {
-  const [t, types, today, holidays] = [useMessages(), useTypes(), useToday(), useHolidayBook()];
+  const [t, types, today] = [useMessages(), useTypes(), useToday()];
   useRefreshOnFocus();
+  const { newId, rowRef, scrollRef, contentRef } = useNewRow();
   const unreadable = useDevice(unreadableTypesOf);
   const count = (types?.length ?? 0) + unreadable.length;
   const hasTypes = types !== null && count > 0;
   return (
     <SyncedPage
       title={t.tabs.schedules}
+      scrollRef={scrollRef}
       floating={hasTypes && <AddButton isFull={count >= LIMITS.typesPerHousehold} />}
     >
-      <SyncNotices />
-      {types === null && <NotLoaded />}
-      {types !== null && !hasTypes && <FirstTypePrompt />}
-      {hasTypes && (
-        <RowPanel>
-          {types.map((type) => (
-            <ScheduleRow key={type.id} type={type} today={today} holidays={holidays.dates} />
-          ))}
-          {unreadable.map(({ id, name }) => (
-            <Row key={id} label={name} detail={t.sync.updateApp} tone="muted" />
-          ))}
-        </RowPanel>
-      )}
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        <SyncNotices />
+        {types === null && <NotLoaded />}
+        {types !== null && !hasTypes && <FirstTypePrompt />}
+        {hasTypes && (
+          <RowPanel>
+            {types.map((type) => (
+              <View key={type.id} ref={type.id === newId ? rowRef : undefined} collapsable={false}>
+                <ScheduleRow type={type} today={today} isNew={type.id === newId} />
+              </View>
+            ))}
+            {unreadable.map(({ id, name }) => (
+              <Row key={id} label={name} detail={t.sync.updateApp} tone="muted" />
+            ))}
+          </RowPanel>
+        )}
+      </View>
     </SyncedPage>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACE.lg },
   add: { width: 56, height: 56, alignItems: "center", justifyContent: "center", borderRadius: 16 },
 });

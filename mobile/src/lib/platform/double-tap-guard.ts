@@ -1,4 +1,4 @@
-/** A phone's screen transition absorbs the second half of a double tap. */
+/** On a phone each `AppPressable` does this, with `isStrayTap`. */
 export function guardDoubleTaps(): () => void {
   return () => {};
 }

@@ -1,4 +1,4 @@
 import { create } from "zustand";
 
-/** The type that the editor has just saved, until the list has pointed it out. */
+/** The new type that the editor has just saved, until the list has pointed it out. */
 export const useJustSaved = create<{ typeId?: string }>(() => ({}));

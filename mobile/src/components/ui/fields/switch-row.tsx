@@ -20,7 +20,12 @@ const THUMB_COLORS = { thumbColor: THUMB, activeThumbColor: THUMB };
 export function SwitchRow({ label, detail, value, onChange, disabled }: Props): ReactNode {
   const { switchOn, outline } = usePalette();
   return (
-    <Row label={label} detail={detail} tone={disabled ? "muted" : "ink"}>
+    <Row
+      label={label}
+      detail={detail}
+      tone={disabled ? "muted" : "ink"}
+      onLabelPress={disabled ? undefined : () => onChange(!value)}
+    >
       <Switch
         style={SWITCH_SIZE}
         {...THUMB_COLORS}

@@ -5,7 +5,8 @@ export const schedules = {
   ends: (date: string): string => `Last date: ${date}`,
   ended: (date: string): string => `Ended on ${date}`,
   noDates: "No date is left to collect it on",
-  mayBeHoliday: (year: number): string => `May be a holiday: those of ${year} are unavailable`,
+  mayBeHoliday: (year: number): string =>
+    `Holidays for ${year} are unavailable, so this may be one`,
   saved: (name: string): string => `Saved ${name}`,
   skipsHolidays: "Not on holidays",
   limitTitle: "No room for another type",

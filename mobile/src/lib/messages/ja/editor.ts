@@ -70,7 +70,7 @@ export const editor: Messages["editor"] = {
   more: "詳細",
   cycle: "間隔",
   everyWeeks: (weeks) => `${weeks}週ごと`,
-  limits: { months: "特定の月だけ", from: "ある日から", until: "ある日まで" },
+  limits: { months: "特定の月だけ", from: "指定した日から", until: "指定した日まで" },
   limitDates: { from: "最初の日", until: "最後の日" },
   limitRequired: "日付を選ぶか、オフにしてください",
   month,

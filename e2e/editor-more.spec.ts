@@ -1,0 +1,271 @@
+// What towns publish around the four patterns, entered as their residents would.
+import AxeBuilder from "@axe-core/playwright";
+import { plusDays } from "@garbage/recurrence";
+
+import { expect, test } from "./support/fixtures";
+import { biweekly, monthly, nth, weekly } from "./support/schedules";
+import {
+  answer,
+  button,
+  card,
+  expectPreview,
+  listRow,
+  openNewType,
+  openType,
+  option,
+  save,
+  tab,
+  text,
+  toggle,
+} from "./support/screens";
+
+const preview = (page) => page.getByRole("region", { name: "Next 5 dates" });
+const limit = (scope, name) => scope.getByRole("switch", { name });
+
+async function expectNoSeriousFinding(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
+  expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+}
+
+test("a season, a last weekday, a longer cycle and a period are all under More", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await town.open(page, owner);
+  await openNewType(page);
+  await expect(toggle(page, "Monday")).toBeInViewport({ ratio: 1 });
+  await button(page, "Call it Burnable 燃やすごみ").click();
+  await expect(page.getByRole("group", { name: "Common types" })).toBeHidden();
+
+  await option(page, "Nth weekday").click();
+  await expect(toggle(page, "Last Friday")).toBeHidden();
+  await expect(limit(page, "Only in certain months")).toBeHidden();
+  await button(page, "More").click();
+  await expect(limit(page, "Only in certain months")).toBeInViewport();
+  await toggle(page, "Last Friday").click();
+  await limit(page, "Only in certain months").click();
+  for (const month of ["April", "May", "June"]) await toggle(page, month).click();
+  await expect(card(page, 1)).toContainText("Last Fri, Apr–Jun");
+  await expectNoSeriousFinding(page);
+
+  await button(page, "Add another rule").click();
+  await option(card(page, 2), "Biweekly").click();
+  await option(card(page, 2), "Tuesday").click();
+  await button(card(page, 2), "More").click();
+  await option(page, "Every 3 weeks").click();
+  await button(page, "Start on Tue, Jan 26").click();
+  await limit(card(page, 2), "Until a date").click();
+  await page.getByLabel("Last day").fill("2027-03-01");
+  await expectPreview(page, [
+    "Tue, Jan 26",
+    "Tue, Feb 16",
+    "Fri, Apr 30",
+    "Fri, May 28",
+    "Fri, Jun 25",
+  ]);
+  await save(page);
+  await expect(listRow(page, "Burnable")).toContainText(
+    "Last Fri, Apr–Jun; Every 3 weeks on Tue, until Mar 1",
+  );
+  await expect.poll(owner.types).toMatchObject([
+    {
+      name: "Burnable 燃やすごみ",
+      rules: [
+        { ...nth(5, -1)[0], months: [4, 5, 6] },
+        { ...biweekly(2, "2027-01-26")[0], everyWeeks: 3, until: "2027-03-01" },
+      ],
+    },
+  ]);
+});
+
+test("limits that leave no date are errors, also when More was folded", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await owner.put({ rules: monthly(31) });
+  await town.open(page, owner);
+  await openType(page, "Burnable");
+  await button(page, "More").click();
+  await limit(page, "Only in certain months").click();
+  await button(page, "More").click();
+  await button(page, "Save").click();
+  await expect(text(page, "Choose at least one month")).toBeInViewport();
+  await toggle(page, "June").click();
+  await expect(page.getByRole("alert")).toContainText("These months never have that day");
+  await limit(page, "Only in certain months").click();
+
+  await limit(page, "From a date").click();
+  await page.getByLabel("First day").fill("2027-04-01");
+  await limit(page, "Until a date").click();
+  await button(page, "Save").click();
+  await expect(page.getByRole("alert")).toContainText("Choose a date, or switch this off");
+  await page.getByLabel("Last day").fill("2027-03-31");
+  await expect(page.getByRole("alert")).toContainText("The last day is before the first");
+  await page.getByLabel("Last day").fill("2027-05-30");
+  await expect(page.getByRole("alert")).toContainText("The rule has no date in this period");
+  await page.getByLabel("Last day").fill("2027-08-01");
+  await expectPreview(page, ["Mon, May 31", "Sat, Jul 31"]);
+  await expect(preview(page)).toContainText("Last date: Sat, Jul 31");
+});
+
+test("new days from 1 April take five taps, and alter no day before it", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await owner.put({ rules: weekly(1, 4) });
+  await town.open(page, owner);
+  await openType(page, "Burnable");
+  await button(page, "More").click();
+  await button(page, "New days from Apr 1").click();
+  await toggle(card(page, 2), "Tuesday").click();
+  await toggle(card(page, 2), "Friday").click();
+  await expect(text(page, "First collection: Fri, Apr 2")).toBeInViewport();
+  await save(page);
+  await expect
+    .poll(async () => (await owner.types())[0].rules)
+    .toEqual([
+      { ...weekly(1, 4)[0], until: "2027-03-31" },
+      { ...weekly(2, 5)[0], from: "2027-04-01" },
+    ]);
+
+  await listRow(page, "Burnable").click();
+  await button(card(page, 1), "More").click();
+  await expect(button(page, "New days from Apr 1")).toBeHidden();
+  await button(page, "Other").click();
+  await page.getByTestId("pick-2027-01-12").click();
+  await toggle(card(page, 2), "Saturday").click();
+  await expectPreview(page, [
+    "Thu, Jan 7, Tomorrow",
+    "Mon, Jan 11",
+    "Sat, Jan 16",
+    "Sat, Jan 23",
+    "Sat, Jan 30",
+  ]);
+});
+
+test("a year of 24 listed dates is tapped in a month grid, and can be duplicated", async ({
+  town,
+  owner,
+  page,
+}) => {
+  const dates = Array.from({ length: 24 }, (_, turn) => plusDays("2027-01-08", turn * 15));
+  await town.open(page, owner);
+  await openNewType(page, "Glass");
+  await button(page, "More").click();
+  await button(page, "No fixed pattern? Pick dates").click();
+  await button(page, "Save").click();
+  await expect(page.getByRole("alert")).toContainText("Pick at least one date");
+  for (const [index, date] of dates.entries()) {
+    if (index > 0 && date.slice(0, 7) !== dates[index - 1].slice(0, 7))
+      await button(page, "Next month").click();
+    await page.getByTestId(`pick-${date}`).click();
+  }
+  await expect(preview(page)).toContainText("Last date: Sun, Dec 19");
+  await expectNoSeriousFinding(page);
+  await save(page);
+  await expect(listRow(page, "Glass")).toContainText("24 dates");
+
+  await listRow(page, "Glass").click();
+  await page.getByLabel("Note").fill("Rinse");
+  await button(page, "Duplicate").click();
+  await answer(page, "Discard");
+  await expect(page.getByRole("heading", { name: "New type" })).toBeVisible();
+  await page.getByLabel("Name").fill("ＧＬＡＳＳ");
+  await expect(text(page, "Another type already has this name")).toBeVisible();
+  await page.getByLabel("Name").fill("Cans");
+  await expect(text(page, "Another type already has this name")).toBeHidden();
+  await save(page);
+  await expect.poll(owner.types).toMatchObject([
+    { name: "Glass", rules: [], addedDates: dates },
+    { name: "Cans", rules: [], addedDates: dates },
+  ]);
+});
+
+test("the preview says why dates are missing, and each change can be undone", async ({
+  town,
+  owner,
+  page,
+}) => {
+  const breaks = [{ from: "2027-01-14", to: "2027-01-15" }];
+  const updatedAt = new Date(town.now()).toISOString();
+  await owner.call("PUT", `/households/${owner.householdId}/breaks`, { breaks, updatedAt });
+  await owner.put(
+    { skipHolidays: true, addedDates: ["2027-01-09"], skippedDates: ["2027-01-07"] },
+    "t",
+  );
+  await town.open(page, owner);
+  await openType(page, "Burnable");
+  await expectPreview(page, [
+    "Sat, Jan 9",
+    "Mon, Jan 18",
+    "Thu, Jan 21",
+    "Mon, Jan 25",
+    "Thu, Jan 28",
+  ]);
+  await expect(preview(page).getByRole("note")).toHaveText([
+    /Jan 7.*Not collected/,
+    /Jan 11.*Coming of Age Day/,
+    /Jan 14.*during the break/,
+  ]);
+
+  await button(page, "Undo Sat, Jan 9: Added").click();
+  await button(page, "More").click();
+  await button(page, "No fixed pattern? Pick dates").click();
+  await page.getByTestId("pick-2027-01-07").click();
+  await button(page, "Save").click();
+  await expect(text(page, "Jan 7, 2027 is both added and not collected")).toBeInViewport();
+  await expectNoSeriousFinding(page);
+  await button(page, "Undo Thu, Jan 7: Not collected").click();
+  await save(page);
+  await expect
+    .poll(owner.types)
+    .toMatchObject([{ rules: weekly(1, 4), addedDates: ["2027-01-07"] }]);
+  expect((await owner.types())[0].skippedDates ?? []).toEqual([]);
+});
+
+test("a full type shows its changes a few at a time, and makes room from its past", async ({
+  town,
+  owner,
+  page,
+}) => {
+  const addedDates = Array.from({ length: 400 }, (_, turn) => plusDays("2025-12-31", turn * 3));
+  await owner.put({ addedDates });
+  await town.open(page, owner);
+  await openType(page, "Burnable");
+  await expect(page.getByRole("button", { name: /^Undo/ })).toHaveCount(4);
+  await button(page, "Show more (396)").click();
+  await expect(page.getByRole("button", { name: /^Undo/ })).toHaveCount(24);
+
+  await button(page, "More").click();
+  await button(page, "No fixed pattern? Pick dates").click();
+  await page.getByTestId("pick-2027-01-08").click();
+  await expect(text(page, "what ended before Jan 1, 2026 was taken out")).toBeVisible();
+  await page.getByTestId("pick-2027-01-09").click();
+  await expect(text(page, "A list can hold 400 dates")).toBeVisible();
+  await page.getByTestId("pick-2027-01-09").click();
+  await save(page);
+  await expect
+    .poll(async () => (await owner.types())[0].addedDates)
+    .toEqual([...addedDates.slice(1), "2027-01-08"].sort());
+});
+
+test("a date at the year end is marked until the household has answered", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await owner.put({ rules: [{ ...monthly(28, 30)[0], from: "2027-12-29", until: "2028-01-29" }] });
+  await town.open(page, owner);
+  await tab(page, "Schedules");
+  await expect(listRow(page, "Burnable")).toContainText(
+    /Next: Thu, Dec 30.*Check the year-end break/,
+  );
+  await listRow(page, "Burnable").click();
+  await expectPreview(page, ["Thu, Dec 30, Check the year-end break", "Fri, Jan 28, 2028"]);
+  await expect(preview(page)).toContainText("* Check the year-end break");
+});

@@ -1,0 +1,26 @@
+// The first half of a double tap can take its control away, and leave another under the finger.
+
+/** About what both systems count as a double tap. */
+const DOUBLE_TAP_MS = 350;
+/** Points. A quick tap on the next cell of a grid lands farther away than this. */
+const SAME_SPOT = 12;
+
+type Spot = { pageX: number; pageY: number };
+
+/** A tap in the system's own dialog has no control or spot that the app knows. */
+let last: { time: number; control?: string; spot?: Spot } | undefined;
+
+export function noteSystemTap(): void {
+  last = { time: Date.now() };
+}
+
+/** Whether this tap is the second half of a double tap that began on something else. */
+export function isStrayTap(control: string, spot: Spot | undefined): boolean {
+  // A keyboard or a screen reader presses without pointing.
+  if (spot?.pageX === undefined) return false;
+  const [{ pageX, pageY }, first, time] = [spot, last, Date.now()];
+  last = { time, control, spot: { pageX, pageY } };
+  if (!first || first.control === control || Math.abs(time - first.time) > DOUBLE_TAP_MS)
+    return false;
+  return !first.spot || Math.hypot(pageX - first.spot.pageX, pageY - first.spot.pageY) <= SAME_SPOT;
+}

@@ -1,0 +1,45 @@
+import {
+  type IsoDate,
+  lastOccurrence,
+  needsYearEndCheck,
+  nextOccurrences,
+} from "@garbage/recurrence";
+import type { ReactNode } from "react";
+
+import { AppText } from "@/components/ui/app-text";
+import { FieldNote } from "@/components/ui/fields/field-note";
+import { decidingHolidayYears } from "@/lib/dates/holiday-book";
+import { useHolidayBook, useHolidayYears } from "@/lib/dates/holidays";
+import { useMessages } from "@/lib/messages";
+import { endText, nearDay, shortDate } from "@/lib/messages/wording";
+import type { GarbageType } from "@/lib/store/garbage-type";
+
+/** A type's next date with any reason to doubt it, or else that it has ended. */
+export function NextDate({ type, today }: { type: GarbageType; today: IsoDate }): ReactNode {
+  const [t, holidays] = [useMessages(), useHolidayBook()];
+  const dates = nextOccurrences(type, today, 1, holidays.dates);
+  const years = decidingHolidayYears(type, dates);
+  useHolidayYears(years);
+  const [next] = dates;
+  if (!next) {
+    return (
+      <AppText size="label" tone="muted">
+        {endText(lastOccurrence(type, holidays.dates), today, t)}
+      </AppText>
+    );
+  }
+
+  const near = nearDay(next, today, t);
+  const missingYear = years.find((year) => !holidays.years.has(year));
+  return (
+    <>
+      <AppText size={near ? "label" : "small"} tone={near ? "accent" : "muted"}>
+        {t.schedules.next(shortDate(next, today, t), near)}
+      </AppText>
+      {needsYearEndCheck(type, next) && <FieldNote kind="hint">{t.checkYearEnd}</FieldNote>}
+      {missingYear !== undefined && (
+        <FieldNote kind="hint">{t.schedules.mayBeHoliday(missingYear)}</FieldNote>
+      )}
+    </>
+  );
+}
