@@ -47,7 +47,8 @@ export async function startBackend(options: Partial<ServerOptions> = {}) {
     async dump() {
       const { rows: tables } = await sql<{ name: string }>`
         select name from sqlite_schema
-        where type = 'table' and name not like 'sqlite%' and name not like 'kysely%'`.execute(db);
+        where type = 'table' and name not like 'sqlite%' and name not like 'kysely%'
+        order by name`.execute(db);
       const rowsOf = async (name: string) => [
         name,
         (await sql`select * from ${sql.table(name)}`.execute(db)).rows,
