@@ -1,11 +1,10 @@
-import AxeBuilder from "@axe-core/playwright";
-
 import { expect, test } from "./support/fixtures";
 import { addTypes, sampleTown } from "./support/schedules";
 import {
   answer,
   button,
   dayCell,
+  expectAccessible,
   listRow,
   openNewType,
   option,
@@ -24,16 +23,7 @@ for (const colorScheme of ["light", "dark"]) {
     test.slow();
     async function check(screen, landmark) {
       await expect(landmark).toBeVisible();
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-      const serious = violations.filter(
-        ({ impact }) => impact === "serious" || impact === "critical",
-      );
-      expect
-        .soft(
-          serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-          screen,
-        )
-        .toEqual([]);
+      await expectAccessible(page, screen);
     }
     await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
     await addTypes(owner, sampleTown("en"));

@@ -5,6 +5,8 @@ import {
   button,
   chips,
   cutOff,
+  dayCell,
+  expectAccessible,
   expectDots,
   listRow,
   openNewType,
@@ -91,4 +93,67 @@ test("signing out with unsent edits asks first", async ({ town, owner, page }) =
   await button(page, "Sign in").click();
   await expect(page.getByRole("alert")).toHaveText("Sign-in failed, try again");
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("Glass");
+});
+
+test("the banner shows when the network goes, and moves and covers nothing", async ({
+  town,
+  owner,
+  page,
+  context,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await owner.put({ rules: weekly(3) });
+  await town.open(page, owner);
+  const banner = text(page, "You are offline");
+  const title = page.getByRole("heading", { level: 1 });
+  for (const [name, content] of [
+    ["Today", chips(page, "Today")],
+    ["Calendar", dayCell(page, "2027-01-20")],
+    ["Schedules", listRow(page, "Burnable")],
+    ["Settings", button(page, "Sign out")],
+  ]) {
+    await tab(page, name);
+    await expect(banner).toBeHidden();
+    const places = () => Promise.all([title.boundingBox(), content.boundingBox()]);
+    const before = await places();
+    await context.setOffline(true);
+    await expect(banner).toBeVisible();
+    expect(await places()).toEqual(before);
+    const { y, height } = await banner.boundingBox();
+    expect(y + height).toBeLessThanOrEqual(before[0].y);
+    await context.setOffline(false);
+  }
+});
+
+test("notices about edits are in view in a scrolled list, and take one line on Today", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const names = ["Cans", "Glass", "Paper"];
+  await addTypes(owner, sameDayTypes(10, weekly(1)));
+  for (const name of names) await owner.put({ name, rules: weekly(3) }, name);
+  await town.open(page, owner);
+  await expect(chips(page, "Today")).toHaveCount(3);
+  await cutOff(page);
+  for (const name of names) {
+    await openType(page, name);
+    await page.getByLabel("Name").fill(`My ${name}`);
+    await save(page);
+  }
+  await town.passTimeUntil(japan("2027-01-06 06:05"));
+  for (const name of names) await owner.put({ name: `Our ${name}`, rules: weekly(3) }, name);
+  await reconnect(page);
+  await expect(button(page, "3 changes to review")).toBeInViewport();
+  await expect(listRow(page, "Type 1")).not.toBeInViewport();
+  await expect(text(page, "Your change to “My Cans”")).toBeInViewport({ ratio: 1 });
+
+  await tab(page, "Today");
+  await expect(text(page, "Nothing to put out tomorrow")).toBeInViewport({ ratio: 1 });
+  await button(page, "3 changes to review").click();
+  await expectAccessible(page);
+  await button(page, "Apply again").last().click();
+  await expect(button(page, "2 changes to review")).toBeVisible();
+  await expect(chips(page, "Today")).toHaveText(["Our Cans", "Our Glass", "My Paper"]);
 });

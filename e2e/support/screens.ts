@@ -1,4 +1,6 @@
 // How a person gets about the app, and what they see there.
+import AxeBuilder from "@axe-core/playwright";
+
 import { expect } from "./fixtures";
 
 export const button = (scope, name) => scope.getByRole("button", { name, exact: true });
@@ -66,6 +68,17 @@ export async function swipe(page, target, distance: number, midway = async () =>
     await send("touchMove", [{ ...from, x: from.x + (distance * step) / 10 }]);
   await midway();
   await send("touchEnd", []);
+}
+
+export async function expectAccessible(page, screen = undefined) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
+  expect
+    .soft(
+      serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+      screen,
+    )
+    .toEqual([]);
 }
 
 export const cutOff = (page) => page.route("**/api/**", (route) => route.abort());

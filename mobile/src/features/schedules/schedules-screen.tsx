@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { BreaksRow } from "@/components/breaks-row";
 import { FirstTypePrompt } from "@/components/first-type-prompt";
 import { NotLoaded } from "@/components/not-loaded";
 import { SyncNotices } from "@/components/sync-notices";
@@ -71,6 +72,7 @@ export function SchedulesScreen(): ReactNode {
           </RowPanel>
         )}
       </View>
+      {hasTypes && <BreaksRow />}
     </SyncedPage>
   );
 }

@@ -5,10 +5,9 @@ import { SwitchRow } from "@/components/ui/fields/switch-row";
 import { TimeField } from "@/components/ui/fields/time-field";
 import { Notice } from "@/components/ui/notice";
 import { showDialog } from "@/components/ui/overlays/dialog";
-import { showToast } from "@/components/ui/overlays/toast";
 import { RowPanel, Section } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
-import { useAction } from "@/components/use-action";
+import { showFailure, useAction } from "@/components/use-action";
 import { ZoneNote } from "@/components/zone-note";
 import { useMessages } from "@/lib/messages";
 import { failureText } from "@/lib/messages/wording";
@@ -33,7 +32,7 @@ export function ReminderSection(): ReactNode {
     const base = reminderOf(device.state);
     submit(device, [
       { kind: "reminder", id: device.userId, base, fields: { ...base, ...changes } },
-    ]).catch((error: unknown) => showToast(failureText(error, t)));
+    ]).catch((error: unknown) => showFailure(failureText(error, t)));
   }
 
   const [switchOn] = useAction(async () => {

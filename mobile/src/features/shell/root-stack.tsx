@@ -38,6 +38,8 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="schedule/new" options={{ presentation: "modal" }} />
           <Stack.Screen name="schedule/[id]" options={{ presentation: "modal" }} />
           <Stack.Screen name="schedule/unsaved" options={{ presentation: "modal" }} />
+          <Stack.Screen name="breaks/index" />
+          <Stack.Screen name="breaks/edit" options={{ presentation: "modal" }} />
           <Stack.Screen name="household" />
         </Stack.Protected>
         <Stack.Protected guard={owner}>

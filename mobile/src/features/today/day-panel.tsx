@@ -1,75 +1,109 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
-import { FieldNote } from "@/components/ui/fields/field-note";
+import { Icon } from "@/components/ui/icon";
 import { Panel } from "@/components/ui/panel";
-import { SPACE } from "@/components/ui/theme";
-import type { DayAgenda } from "@/lib/dates/day-agenda";
+import { RADIUS, SPACE, usePalette } from "@/components/ui/theme";
+import { wholeWords } from "@/components/ui/whole-words";
+import { fittedSize } from "@/components/ui/words";
 import { useMessages } from "@/lib/messages";
+import { holidayName } from "@/lib/messages/wording";
+import { unreadableTypesOf } from "@/lib/store/selectors";
+import { useDevice } from "@/lib/store/store";
 
-import { TypeChip } from "./type-chip";
+import { type ChipSize, lineHeightOf } from "./chip-layout";
+import type { Day } from "./outlook";
+import { Region } from "./region";
+import { TypeChips } from "./type-chips";
 
-type Props = {
-  title: string;
-  detail?: string;
-  agenda: DayAgenda;
-  nothing: string;
-  prominent?: boolean;
-};
+type Props = { day: Day; isToday?: boolean; size: ChipSize; width: number };
 
-/** Past this many, large chips would push tomorrow off a small screen. */
-const MOST_LARGE_CHIPS = 4;
-
-export function DayPanel({
-  title,
-  detail,
-  agenda: { due, cancelled },
-  nothing,
-  prominent,
-}: Props): ReactNode {
-  const t = useMessages();
-  const large = prominent === true && due.length <= MOST_LARGE_CHIPS;
+/** While some type's dates cannot be read, no day is known to be empty. */
+function NothingDue({ day, isToday, size, width }: Props): ReactNode {
+  const { today: t } = useMessages();
+  const isKnown = useDevice(unreadableTypesOf).length === 0;
+  const nothing = isToday ? t.nothingToday : t.nothingTomorrow;
+  const text = isKnown ? nothing : t.unknown;
+  const font = fittedSize(text, width - SPACE.lg * 2, Math.min(22, size.font[0]), 14);
   return (
-    <Panel role="region" aria-label={title}>
-      <View style={styles.heading}>
-        <AppText role="heading" aria-level={2} size="strong" tone={prominent ? "accent" : "ink"}>
-          {title}
+    <Panel style={[styles.nothing, { paddingVertical: size.padding[0] + SPACE.xs }]}>
+      <AppText
+        size={isToday ? "title" : "body"}
+        style={{ fontSize: font, lineHeight: lineHeightOf(font) }}
+        {...wholeWords(text)}
+      />
+      {isKnown && day.nextCollection !== undefined && (
+        <AppText size="small" tone="muted">
+          {day.nextCollection}
         </AppText>
-        {detail !== undefined && (
-          <AppText size="small" tone="muted" style={styles.detail}>
-            {detail}
-          </AppText>
-        )}
-      </View>
-      {due.length === 0 ? (
-        <AppText
-          size={prominent ? "title" : "body"}
-          tone="muted"
-          style={prominent && styles.nothing}
-        >
-          {nothing}
-        </AppText>
-      ) : (
-        <View role="list" style={[styles.chips, !large && styles.wrapped]}>
-          {due.map((type) => (
-            <TypeChip key={type.id} type={type} large={large} />
-          ))}
-        </View>
       )}
-      {cancelled.map(({ type, reason }) => (
-        <FieldNote key={type.id} kind="hint">
-          {t.conflicts.line(t.cancelled[reason], type.name)}
-        </FieldNote>
-      ))}
     </Panel>
   );
 }
 
+function YearEndLink({ text }: { text: string }): ReactNode {
+  const { cautionWash } = usePalette();
+  return (
+    <AppPressable
+      onPress={() => router.navigate("/breaks")}
+      style={[styles.link, { backgroundColor: cautionWash }]}
+    >
+      <AppText size="label" style={styles.shrinks}>
+        {text}
+      </AppText>
+      <Icon name="next" size={20} tone="muted" />
+    </AppPressable>
+  );
+}
+
+export function DayPanel(props: Props): ReactNode {
+  const { day, isToday, size, width } = props;
+  const t = useMessages();
+  const detail = (
+    <>
+      {!isToday && (
+        <AppText size="small" tone="muted">
+          {t.date.short(day.date)}
+        </AppText>
+      )}
+      {day.holiday && (
+        <AppText size="label" tone="holiday" style={styles.shrinks}>
+          {holidayName(day.holiday, t)}
+        </AppText>
+      )}
+    </>
+  );
+  return (
+    <Region
+      title={isToday ? t.date.today : t.date.tomorrow}
+      tone={isToday ? "accent" : "ink"}
+      detail={detail}
+    >
+      {day.due.length === 0 ? (
+        <NothingDue {...props} />
+      ) : (
+        <TypeChips types={day.due} size={size} width={width} />
+      )}
+      {day.yearEndCheck !== undefined && <YearEndLink text={day.yearEndCheck} />}
+      {day.remarks.map((remark) => (
+        <AppText key={remark} size="small" tone="muted" {...wholeWords(remark)} />
+      ))}
+    </Region>
+  );
+}
+
 const styles = StyleSheet.create({
-  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.sm },
-  detail: { flexShrink: 1 },
-  nothing: { fontSize: 18, paddingVertical: SPACE.lg },
-  chips: { gap: SPACE.sm },
-  wrapped: { flexDirection: "row", flexWrap: "wrap" },
+  nothing: { gap: 2 },
+  shrinks: { flexShrink: 1 },
+  link: {
+    minHeight: 44,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS,
+  },
 });

@@ -1,56 +1,76 @@
-import { plusDays, yearOf } from "@garbage/recurrence";
+import { todayIn } from "@garbage/recurrence";
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { EditNoticeTray, FOLDED_TRAY_HEIGHT } from "@/components/edit-notice-tray";
 import { FirstTypePrompt } from "@/components/first-type-prompt";
-import { MissingHolidaysNote } from "@/components/missing-holidays-note";
 import { NotLoaded } from "@/components/not-loaded";
 import { SyncNotices } from "@/components/sync-notices";
 import { SyncedPage } from "@/components/synced-page";
 import { AppText } from "@/components/ui/app-text";
+import { COLUMN, SPACE } from "@/components/ui/theme";
+import { fittedSize } from "@/components/ui/words";
 import { ZoneNote } from "@/components/zone-note";
-import { useToday } from "@/lib/dates/clock";
-import { agendaOn } from "@/lib/dates/day-agenda";
-import { useHolidayBook } from "@/lib/dates/holidays";
+import { useMinute, useToday } from "@/lib/dates/clock";
+import { clockErrorOf } from "@/lib/dates/wrong-clock";
 import { useMessages } from "@/lib/messages";
-import { holidayName } from "@/lib/messages/wording";
-import { useTypes } from "@/lib/store/store";
+import { isQueued, timeZoneOf, unreadableTypesOf } from "@/lib/store/selectors";
+import { useDevice, useTypes } from "@/lib/store/store";
 import { useRefreshOnFocus } from "@/lib/sync/refresh";
 
-import { DayPanel } from "./day-panel";
+import type { Room } from "./chip-layout";
+import { ClockNotice } from "./clock-notice";
+import { Days } from "./days";
+
+/** About what the banner, the title and the tallest tab bar take, and the clock's notice. */
+const [BARS, CLOCK_NOTICE] = [140, 96];
+
+function useRoom(taken: number): Room {
+  const [{ width, height, fontScale }, { top, bottom }] = [
+    useWindowDimensions(),
+    useSafeAreaInsets(),
+  ];
+  const hasTray = useDevice(({ outbox }) => !outbox.every(isQueued));
+  return {
+    width: (Math.min(width, COLUMN.maxWidth) - SPACE.lg * 2) / fontScale,
+    height: (height - top - bottom - BARS - (hasTray ? FOLDED_TRAY_HEIGHT : 0)) / fontScale - taken,
+  };
+}
 
 export function TodayScreen(): ReactNode {
-  const [t, types, today, holidays] = [useMessages(), useTypes(), useToday(), useHolidayBook()];
+  const [t, types, today, now] = [useMessages(), useTypes(), useToday(), useMinute()];
   useRefreshOnFocus();
-  const tomorrow = plusDays(today, 1);
-  const [now, next] = [
-    agendaOn(today, types ?? [], holidays),
-    agendaOn(tomorrow, types ?? [], holidays),
-  ];
-  return (
-    <SyncedPage title={t.date.long(today)}>
-      {now.holiday && (
-        <AppText size="strong" tone="holiday" style={{ marginTop: -12 }}>
-          {holidayName(now.holiday, t)}
-        </AppText>
-      )}
+  const hasUnreadable = useDevice(unreadableTypesOf).length > 0;
+  const clockError = useDevice((state) => clockErrorOf(state, now));
+  // On the wrong day, all that follows is wrong, so the notice has to come first.
+  const isWrongDay = todayIn(useDevice(timeZoneOf), new Date(now + clockError)) !== today;
+  const room = useRoom(isWrongDay ? CLOCK_NOTICE : 0);
+  const title = t.date.long(today);
+  const notices = (
+    <>
+      {!isWrongDay && <ClockNotice error={clockError} />}
       <SyncNotices />
-      {types === null && <NotLoaded />}
-      {types?.length === 0 && <FirstTypePrompt />}
-      {types !== null && types.length > 0 && (
+    </>
+  );
+  return (
+    <SyncedPage
+      title={
+        <AppText size="display" style={{ fontSize: fittedSize(title, room.width, 26, 18) }}>
+          {title}
+        </AppText>
+      }
+      footer={<EditNoticeTray startsFolded />}
+    >
+      {isWrongDay && <ClockNotice error={clockError} />}
+      {types !== null && (types.length > 0 || hasUnreadable) ? (
+        <Days types={types} today={today} room={room}>
+          {notices}
+        </Days>
+      ) : (
         <>
-          <DayPanel prominent title={t.date.today} agenda={now} nothing={t.today.nothingToday} />
-          <DayPanel
-            title={t.date.tomorrow}
-            detail={[
-              t.date.short(tomorrow),
-              ...(next.holiday ? [holidayName(next.holiday, t)] : []),
-            ].join(" · ")}
-            agenda={next}
-            nothing={t.today.nothingTomorrow}
-          />
-          {types.some(({ skipHolidays }) => skipHolidays) && (
-            <MissingHolidaysNote year={yearOf(tomorrow)} />
-          )}
+          {notices}
+          {types === null ? <NotLoaded /> : <FirstTypePrompt />}
         </>
       )}
       <ZoneNote />

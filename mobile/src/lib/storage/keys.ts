@@ -6,6 +6,7 @@ import {
   type DayCache,
   type Edit,
   type Holiday,
+  type Prompts,
   type Removal,
   type Session,
   type Snapshot,
@@ -13,6 +14,7 @@ import {
   dayCacheRecord,
   editRecord,
   holidaysRecord,
+  promptsRecord,
   removalRecord,
   sessionRecord,
   snapshotRecord,
@@ -43,6 +45,8 @@ export const STORAGE_KEYS = {
     entry(`${userFolder(userId)}removal`, removalRecord),
   snapshot: (userId: string, householdId: string): StorageKey<Snapshot> =>
     entry(`${householdFolder(userId, householdId)}types`, snapshotRecord),
+  prompts: (userId: string, householdId: string): StorageKey<Prompts> =>
+    entry(`${householdFolder(userId, householdId)}prompts`, promptsRecord),
   edit: (userId: string, edit: Edit): StorageKey<Edit> =>
     entry(outboxFolder(userId) + editKey(edit), editRecord),
 };

@@ -125,6 +125,13 @@ export type Edit<K extends RecordKind = RecordKind> = Omit<
 export const removalRecord = z.object({ householdName: z.string(), unsentEdits: z.number() });
 export type Removal = z.output<typeof removalRecord>;
 
+/** Today's questions that this device has put off, or has asked already. */
+export const promptsRecord = z.object({
+  yearEndFrom: z.string().optional(),
+  endingsSeen: z.array(z.string()).optional(),
+});
+export type Prompts = z.output<typeof promptsRecord>;
+
 /** Never empty: a year that is unavailable has no record. */
 export const holidaysRecord = z
   .array(z.object({ date: z.string(), name: z.string(), nameEn: z.string() }))

@@ -1,5 +1,6 @@
 import type { Language } from "@garbage/recurrence";
 
+import { breaks } from "./breaks";
 import { calendar } from "./calendar";
 import { cancelled, checkYearEnd, common, failure, recovery, tabs, textError } from "./common";
 import { conflicts } from "./conflicts";
@@ -32,6 +33,7 @@ export const en = {
   today,
   calendar,
   schedules,
+  breaks,
   editor,
   household,
   reminder,

@@ -1,4 +1,5 @@
 import type { Messages } from "../en";
+import { breaks } from "./breaks";
 import { calendar } from "./calendar";
 import { cancelled, checkYearEnd, common, failure, recovery, tabs, textError } from "./common";
 import { conflicts } from "./conflicts";
@@ -31,6 +32,7 @@ export const ja: Messages = {
   today,
   calendar,
   schedules,
+  breaks,
   editor,
   household,
   reminder,

@@ -3,6 +3,35 @@ import type { Messages } from "../en";
 export const today: Messages["today"] = {
   nothingToday: "今日出せるごみはありません",
   nothingTomorrow: "明日出せるごみはありません",
+  unknown: "地域の収集カレンダーで確認",
+  nextCollection: (when) => `次の収集：${when}`,
+  added: "臨時収集",
+  notes: "メモ",
+  comingUp: "この先の予定",
+  inDays: (days) => `${days}日後`,
   addFirst: "ごみの種類を登録しましょう",
   addFirstHelp: "地域の収集カレンダーをご用意ください。",
+  yearEnd: {
+    title: "年末年始の収集は休みですか？",
+    body: (days) => `毎年${days}は収集なし`,
+    help: "日付は地域の案内でご確認ください。",
+    change: "変更",
+    goesOn: "年末年始も収集あり",
+    later: "あとで",
+    saved: "保存しました。「収集日」の「収集の休み」で変更できます。",
+    answered: "ほかの端末で回答済みです。「収集日」の「収集の休み」をご覧ください。",
+  },
+  leaflet: {
+    title: "新しい収集カレンダーの時期です",
+    lastDate: (date, names) => `${date}が最終日：${names}`,
+    enter: "新しい日程を入力",
+    dismiss: "閉じる",
+  },
+  clock: {
+    days: (amount) => `${amount}日`,
+    hours: (amount) => `${amount}時間`,
+    minutes: (amount) => `${amount}分`,
+    wrong: (by, isBehind) =>
+      `この端末の時計が約${by}${isBehind ? "遅れて" : "進んで"}います。日付と通知がずれるため、端末の設定で直してください。`,
+  },
 };

@@ -1,0 +1,1 @@
+export { BreakFormScreen as default } from "@/features/breaks/break-form-screen";

@@ -1,0 +1,48 @@
+// A break while it is being entered: two days on a calendar, and whether they come back each year.
+import {
+  type Break,
+  type IsoDate,
+  breakSchema,
+  daysFrom,
+  fieldErrorsOf,
+  isYearly,
+} from "@garbage/recurrence";
+
+import { datesOf } from "@/lib/dates/break-list";
+
+export type End = keyof Break;
+/** An end is empty until it is chosen. */
+export type BreakDraft = Record<End, IsoDate> & { yearly: boolean };
+export type BreakProblem = {
+  at: End;
+  code: "required" | "endBeforeStart" | "wholeYear" | "outOfRange";
+};
+
+export function draftOf(period: Break | undefined, today: IsoDate): BreakDraft {
+  if (!period) return { from: "", to: "", yearly: true };
+  return { ...datesOf(period, today), yearly: isYearly(period.from) };
+}
+
+export function breakOf({ from, to, yearly }: BreakDraft): Break {
+  const start = yearly ? "YYYY-".length : 0;
+  return { from: from.slice(start), to: to.slice(start) };
+}
+
+/** A first day that passes the last, or goes to another time of year, starts over as a one-day break. */
+export function withDay(draft: BreakDraft, end: End, date: IsoDate): BreakDraft {
+  if (end === "to") return { ...draft, to: date };
+  const startsOver = draft.to < date || (draft.from !== "" && daysFrom(date, draft.from) > 31);
+  return { ...draft, from: date, to: startsOver ? date : draft.to };
+}
+
+export const lengthOf = ({ from, to }: BreakDraft): number => daysFrom(from, to) + 1;
+
+/** Checked as full dates: without its years, 15 to 13 August would pass for a break of 364 days. */
+export function problemOf(draft: BreakDraft): BreakProblem | undefined {
+  const [error] = fieldErrorsOf(breakSchema.safeParse(draft).error);
+  if (!error)
+    return draft.yearly && lengthOf(draft) >= 365 ? { at: "to", code: "wholeYear" } : undefined;
+  const at = error.path === "from" ? "from" : "to";
+  if (error.code === "end_before_start") return { at, code: "endBeforeStart" };
+  return { at, code: draft[at] ? "outOfRange" : "required" };
+}

@@ -1,0 +1,90 @@
+// What Today has to say, worked out from the types. No React.
+import {
+  type IsoDate,
+  daysFrom,
+  needsYearEndCheck,
+  nextOccurrences,
+  plusDays,
+} from "@garbage/recurrence";
+
+import { type DayAgenda, agendaOn } from "@/lib/dates/day-agenda";
+import type { HolidayBook } from "@/lib/dates/holiday-book";
+import type { Messages } from "@/lib/messages/en";
+import { nearDay, shortDate } from "@/lib/messages/wording";
+import type { GarbageType } from "@/lib/store/garbage-type";
+
+export type Day = DayAgenda & {
+  date: IsoDate;
+  /** How the day differs from the usual: what is added, and what is missing and why. */
+  remarks: string[];
+  /** Set while something is due on a day that may lie in a year-end break. */
+  yearEndCheck: string | undefined;
+  /** For a day with nothing due. */
+  nextCollection: string | undefined;
+};
+
+export type NextDate = { type: GarbageType; date: IsoDate };
+export type Outlook = { today: Day; tomorrow: Day; comingUp: NextDate[] };
+
+/** A type without rules consists of listed dates, and none of those is a change. */
+export const isOneOff = ({ rules, addedDates = [] }: GarbageType, date: IsoDate): boolean =>
+  rules.length > 0 && addedDates.includes(date);
+
+export const namesOf = (types: { name: string }[], t: Messages): string =>
+  types.map(({ name }) => name).join(t.common.listSeparator);
+
+/** Soonest first, and in creation order within a day. A type that has ended is left out. */
+function nextDates(types: GarbageType[], from: IsoDate, holidays: HolidayBook): NextDate[] {
+  return types
+    .flatMap((type, order) =>
+      nextOccurrences(type, from, 1, holidays.dates).map((date) => ({ type, date, order })),
+    )
+    .sort((a, b) => daysFrom(b.date, a.date) || a.order - b.order);
+}
+
+function remarksOn(date: IsoDate, { due, cancelled }: DayAgenda, t: Messages): string[] {
+  const groups = Object.entries(t.cancelled).map(([key, label]) => ({
+    label,
+    types: cancelled.filter(({ reason }) => reason === key).map(({ type }) => type),
+  }));
+  return [{ label: t.today.added, types: due.filter((type) => isOneOff(type, date)) }, ...groups]
+    .filter(({ types }) => types.length > 0)
+    .map(({ label, types }) => t.conflicts.line(label, namesOf(types, t)));
+}
+
+function yearEndCheckOn(date: IsoDate, due: GarbageType[], t: Messages): string | undefined {
+  const unsure = due.filter((type) => needsYearEndCheck(type, date));
+  if (unsure.length === 0) return undefined;
+  return unsure.length === due.length
+    ? t.checkYearEnd
+    : t.conflicts.line(t.checkYearEnd, namesOf(unsure, t));
+}
+
+export function outlookOn(
+  today: IsoDate,
+  types: GarbageType[],
+  holidays: HolidayBook,
+  t: Messages,
+): Outlook {
+  function nextCollectionAfter(date: IsoDate): string | undefined {
+    const next = nextDates(types, date, holidays)[0]?.date;
+    if (!next) return undefined;
+    const when = nearDay(next, today, t) ?? shortDate(next, today, t);
+    return t.today.nextCollection(when);
+  }
+
+  function dayOf(date: IsoDate): Day {
+    const agenda = agendaOn(date, types, holidays);
+    return {
+      ...agenda,
+      date,
+      remarks: remarksOn(date, agenda, t),
+      yearEndCheck: yearEndCheckOn(date, agenda.due, t),
+      nextCollection: agenda.due.length === 0 ? nextCollectionAfter(date) : undefined,
+    };
+  }
+
+  const [now, next] = [dayOf(today), dayOf(plusDays(today, 1))];
+  const remaining = types.filter((type) => !now.due.includes(type) && !next.due.includes(type));
+  return { today: now, tomorrow: next, comingUp: nextDates(remaining, today, holidays) };
+}

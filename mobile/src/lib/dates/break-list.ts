@@ -1,0 +1,60 @@
+// A household's list of breaks: when each comes next, and what an edit makes of the list.
+import {
+  type Break,
+  type HouseholdBreaks,
+  type IsoDate,
+  comingNewYear,
+  isIsoDate,
+  isNewYearAnswered,
+  isYearly,
+  yearOf,
+} from "@garbage/recurrence";
+
+/** When most towns stop. It is offered, and never assumed. */
+export const USUAL_YEAR_END: Break = { from: "12-31", to: "01-03" };
+
+/** Without `old` it adds a break, and without `next` it deletes one. */
+export type BreakEdit = { old?: Break; next?: Break };
+
+export const sameBreak = (a: Break, b: Break | undefined): boolean =>
+  a.from === b?.from && a.to === b.to;
+
+/** The break in full dates. For a yearly one, its current or next turn. */
+export function datesOf(period: Break, today: IsoDate): Break {
+  if (!isYearly(period.from)) return period;
+  // One that names 29 February waits for a leap year.
+  for (let year = yearOf(today) - 1; ; year += 1) {
+    const from = `${year}-${period.from}`;
+    const to = `${period.from <= period.to ? year : year + 1}-${period.to}`;
+    if (to >= today && isIsoDate(from) && isIsoDate(to)) return { from, to };
+  }
+}
+
+export const isOver = (period: Break, today: IsoDate): boolean => datesOf(period, today).to < today;
+
+/** The next one first, and those that are over last. */
+export function inOrder(breaks: readonly Break[], today: IsoDate): Break[] {
+  const rank = (period: Break): string =>
+    `${isOver(period, today) ? 1 : 0} ${datesOf(period, today).from}`;
+  return [...breaks].sort((a, b) => (rank(a) < rank(b) ? -1 : 1));
+}
+
+export function coversNewYear(breaks: readonly Break[], today: IsoDate): boolean {
+  return isNewYearAnswered({ breaks: [...breaks] }, comingNewYear(today));
+}
+
+/** A break over New Year takes back "Collection goes on". No break is listed twice. */
+export function withEdit(
+  setting: HouseholdBreaks,
+  { old, next }: BreakEdit,
+  today: IsoDate,
+): HouseholdBreaks {
+  const edited = setting.breaks.flatMap((period) =>
+    sameBreak(period, old) ? (next ?? []) : period,
+  );
+  const all = next ? [...edited, next] : edited;
+  return {
+    breaks: all.filter((period, at) => all.findIndex((other) => sameBreak(period, other)) === at),
+    collectsAtNewYear: setting.collectsAtNewYear && !(next && coversNewYear([next], today)),
+  };
+}
