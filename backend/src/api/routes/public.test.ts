@@ -11,6 +11,19 @@ test("a year's holidays come ascending, with substitute and in-between days", as
   );
 });
 
+test.each([
+  ["2018-10-08", "Health and Sports Day"],
+  ["2020-07-24", "Sports Day"],
+  ["2027-10-11", "Sports Day"],
+  ["2027-11-03", "Culture Day"],
+  ["2027-03-22", "Substitute Holiday"],
+  ["2026-09-22", "Citizens' Holiday"],
+])("%s is %s in English", async (date, nameEn) => {
+  const { call } = await backendForTest();
+  const { body } = await call("GET", `/holidays?year=${date.slice(0, 4)}`);
+  expect(body.find((holiday) => holiday.date === date).nameEn).toBe(nameEn);
+});
+
 test("a year that is not bundled is not an empty year", async () => {
   const { call } = await backendForTest();
   expect((await call("GET", "/holidays?year=2051")).status).toBe(404);
