@@ -2,6 +2,7 @@ import { Tabs } from "expo-router/js-tabs";
 import { useNavigationState } from "expo-router/react-navigation";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
@@ -25,6 +26,8 @@ function WhileCurrent({
 /** In a browser, native tabs would float over the content. */
 export function TabBar(): ReactNode {
   const [t, { line }] = [useMessages(), usePalette()];
+  // The bar pads itself by the safe area, within the height that it is given.
+  const { bottom } = useSafeAreaInsets();
   const toneOf = (focused: boolean): "accent" | "muted" => (focused ? "accent" : "muted");
   return (
     <Tabs
@@ -34,7 +37,7 @@ export function TabBar(): ReactNode {
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: "below-icon",
-        tabBarStyle: { ...COLUMN, height: 58, borderTopColor: line },
+        tabBarStyle: { ...COLUMN, height: 58 + bottom, borderTopColor: line },
       }}
     >
       {TABS.map((name) => (
