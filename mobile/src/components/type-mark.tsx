@@ -1,67 +1,72 @@
-import { TYPE_COLORS } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 
-import type { Mark } from "@/lib/store/marks";
+import { type Mark, shapeOf } from "@/lib/store/marks";
 
-import type { Palette } from "./ui/palettes";
+import { type Palette, lineOf, presetOf } from "./ui/palettes";
 import { usePalette } from "./ui/theme";
-
-/** Each colour has a shape of its own, so that no one has to tell two dots apart by hue alone. */
-const SHAPES: ((size: number) => ViewStyle)[] = [
-  // Circle, square, leaf, diamond, dome, drop, lying pill, standing pill.
-  (size) => ({ borderRadius: size / 2 }),
-  (size) => ({ borderRadius: size / 6, transform: [{ scale: 0.92 }] }),
-  (size) => ({ borderTopLeftRadius: size * 0.65, borderBottomRightRadius: size * 0.65 }),
-  (size) => ({ borderRadius: size / 8, transform: [{ rotate: "45deg" }, { scale: 0.82 }] }),
-  (size) => ({
-    borderTopLeftRadius: size / 2,
-    borderTopRightRadius: size / 2,
-    transform: [{ scale: 0.95 }],
-  }),
-  (size) => ({
-    borderRadius: size / 2,
-    borderTopLeftRadius: 0,
-    transform: [{ translateY: size * 0.08 }, { rotate: "45deg" }, { scale: 0.88 }],
-  }),
-  (size) => ({ borderRadius: size / 2, height: size * 0.64, marginVertical: size * 0.18 }),
-  (size) => ({ borderRadius: size / 2, width: size * 0.64, marginHorizontal: size * 0.18 }),
-];
-
-const presetOf = (color: string): number => TYPE_COLORS.findIndex((preset) => preset === color);
 
 /** A stored colour as the current theme draws it. */
 export function paintOf(color: string, palette: Palette): string {
   return palette.types[presetOf(color)] ?? color;
 }
 
-const looks = new Map<string, ViewStyle>();
+type Look = { outline: ViewStyle; core: ViewStyle };
 
-/** Registered once per colour, size and theme, since a month draws hundreds of dots in a few looks. */
-function lookOf(color: string, size: number, palette: Palette): ViewStyle {
-  const key = `${color} ${size} ${palette.scheme}`;
-  const look =
-    looks.get(key) ??
-    StyleSheet.create({
-      dot: {
-        width: size,
-        height: size,
-        backgroundColor: paintOf(color, palette),
-        // The edge keeps the pale colours visible on a light ground.
-        borderWidth: palette.scheme === "light" ? 0.75 : 0,
-        borderColor: "#00000052",
-        ...SHAPES[presetOf(color)]?.(size),
-      },
-    }).dot;
+function drawMark(mark: Mark, size: number, palette: Palette): Look {
+  const { width, height, corners, turn } = shapeOf(mark);
+  const [topLeft, topRight, bottomRight, bottomLeft] = corners.map((part) => part * size);
+  const line = lineOf(mark.color, palette);
+  const fills = {
+    filled: {
+      backgroundColor: paintOf(mark.color, palette),
+      // The edge keeps the pale colours visible on a light ground.
+      borderWidth: palette.scheme === "light" ? 0.75 : 0,
+      borderColor: "#00000052",
+    },
+    hollow: { borderWidth: Math.max(1.5, size * 0.16), borderColor: line },
+    ringed: { borderWidth: Math.max(1, size * 0.1), borderColor: line },
+  };
+  const core = Math.min(width, height) * size * 0.42;
+  return StyleSheet.create({
+    outline: {
+      width: width * size,
+      height: height * size,
+      marginHorizontal: ((1 - width) * size) / 2,
+      marginVertical: ((1 - height) * size) / 2,
+      alignItems: "center",
+      justifyContent: "center",
+      borderTopLeftRadius: topLeft,
+      borderTopRightRadius: topRight,
+      borderBottomRightRadius: bottomRight,
+      borderBottomLeftRadius: bottomLeft,
+      ...(turn !== 0 && { transform: [{ rotate: `${turn}deg` }] }),
+      ...fills[mark.fill],
+    },
+    core: { width: core, height: core, borderRadius: core / 2, backgroundColor: line },
+  });
+}
+
+const looks = new Map<string, Look>();
+
+/** Registered once per mark, size and theme, since a month draws hundreds of dots in a few looks. */
+function lookOf(mark: Mark, size: number, palette: Palette): Look {
+  const key = `${mark.color} ${mark.shape} ${mark.fill} ${size} ${palette.scheme}`;
+  const look = looks.get(key) ?? drawMark(mark, size, palette);
   looks.set(key, look);
   return look;
 }
 
 type Props = { mark: Mark; size?: number; faded?: boolean };
 
-/** A garbage type's dot. */
-export function TypeMark({ mark: { color }, size = 16, faded }: Props): ReactNode {
-  return <View testID="dot" style={[lookOf(color, size, usePalette()), faded && styles.faded]} />;
+/** A garbage type's dot. Shape and fill tell it from the others, so no one has to go by hue. */
+export function TypeMark({ mark, size = 16, faded }: Props): ReactNode {
+  const { outline, core } = lookOf(mark, size, usePalette());
+  return (
+    <View testID="dot" style={[outline, faded && styles.faded]}>
+      {mark.fill === "ringed" && <View style={core} />}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({ faded: { opacity: 0.2 } });

@@ -29,6 +29,12 @@ describe.each(Object.entries(PALETTES))("the %s theme", (_, palette) => {
     },
   );
 
+  test("draws the line of a hollow mark at a contrast of 3", () => {
+    const contrasts = palette.typeLines.map((line) => wcagContrast(line, palette.canvas));
+    expect(contrasts).toHaveLength(8);
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(3);
+  });
+
   test("keeps every text colour at 4.5 on every ground", () => {
     for (const text of ["ink", "muted", "accent", "error", "holiday", "saturday"]) {
       for (const ground of [

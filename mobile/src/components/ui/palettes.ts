@@ -22,9 +22,31 @@ const light = {
   scrim: "#1514128C",
   /** How TYPE_COLORS are drawn, in their order. */
   types: TYPE_COLORS as readonly string[],
+  /** The same as thin lines, where the pale ones would vanish. */
+  typeLines: [
+    "#C82100",
+    "#1238B0",
+    "#3F9B70",
+    "#A78900",
+    "#A65D95",
+    "#1D94D3",
+    "#CE7700",
+    "#3A3A3A",
+  ],
 };
 
 export type Palette = typeof light;
+
+const DARK_TYPES = [
+  "#DC3030",
+  "#3691FF",
+  "#50A57F",
+  "#FFE64D",
+  "#B7609C",
+  "#7EE0FF",
+  "#F57C00",
+  "#E2DDD6",
+];
 
 const dark: Palette = {
   scheme: "dark",
@@ -46,7 +68,16 @@ const dark: Palette = {
   holidayWash: "#38201C",
   saturday: "#8FB8FF",
   scrim: "#000000B3",
-  types: ["#DC3030", "#3691FF", "#50A57F", "#FFE64D", "#B7609C", "#7EE0FF", "#F57C00", "#E2DDD6"],
+  types: DARK_TYPES,
+  typeLines: DARK_TYPES,
 };
 
 export const PALETTES = { light, dark };
+
+export const presetOf = (color: string): number =>
+  TYPE_COLORS.findIndex((preset) => preset === color);
+
+/** A stored colour as the theme draws a thin line in it. */
+export function lineOf(color: string, palette: Palette): string {
+  return palette.typeLines[presetOf(color)] ?? color;
+}
