@@ -1,12 +1,14 @@
 import { TYPE_COLORS } from "@garbage/recurrence";
 
+import { openCalendar } from "./support/calendar";
 import { expect, japan, test } from "./support/fixtures";
-import { addTypes, monthly, sameDayTypes, weekly } from "./support/schedules";
+import { monthly, sameDayTypes, weekly } from "./support/schedules";
 import {
   button,
   chips,
   dayCell,
   expectDots,
+  option,
   resume,
   shownMonth,
   swipe,
@@ -18,13 +20,6 @@ import {
 
 const title = (page) => page.getByRole("heading", { level: 1 });
 const leftEdge = async (page) => (await shownMonth(page).boundingBox()).x;
-
-async function openCalendar({ town, owner, page }, types = [{}]) {
-  await addTypes(owner, types);
-  await town.open(page, owner);
-  await tab(page, "Calendar");
-  await expect(shownMonth(page)).toBeVisible();
-}
 
 test("13 dots fit a day on the smallest phone, and +N stands for what does not", async ({
   town,
@@ -81,6 +76,74 @@ test("the legend tells two types of one colour apart", async ({ town, owner, pag
   await expect(dayCell(page, "2027-01-19").getByTestId("dot")).toHaveCSS("opacity", "0.2");
   await toggle(page, "Cans").click();
   await expect(highlighted).toHaveCount(0);
+});
+
+test("each of 24 types has a mark of its own, without its colour", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await openCalendar({ town, owner, page }, sameDayTypes(24, monthly(8)));
+  const looks = await page
+    .getByRole("group", { name: "Garbage types" })
+    .getByTestId("dot")
+    .evaluateAll((dots) =>
+      dots.map((dot) => {
+        const { width, height, borderRadius, transform, backgroundColor } = getComputedStyle(dot);
+        const isOpen = backgroundColor === "rgba(0, 0, 0, 0)";
+        return [width, height, borderRadius, transform, isOpen, dot.children.length].join();
+      }),
+    );
+  expect(new Set(looks).size).toBe(24);
+});
+
+test("on the smallest phone, what belongs together stays in view, and names stay apart", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.route("**/holidays?year=2027", (route) => route.abort());
+  await openCalendar({ town, owner, page }, [
+    { name: "燃やすごみ", rules: monthly(7, 31) },
+    { name: "燃やさないごみ", rules: monthly(7) },
+    ...sameDayTypes(11, monthly(19, 20)),
+  ]);
+  await toggle(page, "Type 11").click();
+  for (const part of [
+    dayCell(page, "2027-01-01"),
+    dayCell(page, "2027-01-31"),
+    toggle(page, "Type 11"),
+    text(page, "Holidays for 2027 are unavailable"),
+  ]) {
+    await expect(part).toBeInViewport({ ratio: 0.99 });
+  }
+  const left = await dayCell(page, "2027-01-19").getByTestId("dot").nth(3).boundingBox();
+  const right = await dayCell(page, "2027-01-20").getByTestId("dot").first().boundingBox();
+  expect(right.x - left.x - left.width).toBeGreaterThan(6);
+
+  await dayCell(page, "2027-01-20").click();
+  await button(page, "Add a type").hover();
+  await expect(page.getByRole("heading", { name: "Wednesday, January 20" })).toBeInViewport();
+  await expect(button(page, "Close")).toBeInViewport();
+  await button(page, "Close").click();
+
+  await option(page, "Names").click();
+  await page.reload();
+  const names = dayCell(page, "2027-01-07").getByTestId("name");
+  await expect(names).toHaveText(["燃やすごみ", "燃やさないごみ"]);
+  const isCut = (all) =>
+    all.flatMap((name) => [...name.children]).some((line) => line.scrollWidth > line.clientWidth);
+  expect(await names.evaluateAll(isCut)).toBe(false);
+});
+
+test("the tab bar keeps its labels above a bottom safe area", async ({ town, owner, page }) => {
+  const device = await page.context().newCDPSession(page);
+  await device.send("Emulation.setSafeAreaInsetsOverride", { insets: { bottom: 34 } });
+  await openCalendar({ town, owner, page });
+  const { y, height } = await page.getByRole("tab").getByText("Calendar").boundingBox();
+  expect(height).toBe(16);
+  expect(y + height).toBeLessThanOrEqual(844 - 34);
 });
 
 test("Sundays and holidays are red, Saturdays blue, and today says so", async ({

@@ -24,6 +24,7 @@ jest.mock("expo-haptics", () => ({
   selectionAsync: jest.fn(),
   notificationAsync: jest.fn(),
 }));
+jest.mock("expo-print", () => ({ printAsync: jest.fn(async () => {}) }));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-background-task", () => ({
   registerTaskAsync: jest.fn(async () => {}),

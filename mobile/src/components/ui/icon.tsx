@@ -19,6 +19,8 @@ export const ICONS = {
   add: { sf: "plus", md: "add" },
   close: { sf: "xmark", md: "close" },
   remove: { sf: "trash", md: "delete" },
+  more: { sf: "ellipsis", md: "more_horiz" },
+  print: { sf: "printer", md: "print" },
   hint: { sf: "info.circle", md: "info" },
   error: { sf: "exclamationmark.circle", md: "error" },
 } as const;

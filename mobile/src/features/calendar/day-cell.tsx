@@ -1,57 +1,65 @@
 import { type IsoDate, dayOf } from "@garbage/recurrence";
-import { type ReactNode, memo } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
-import { TypeMark } from "@/components/type-mark";
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText, toneOfDay } from "@/components/ui/app-text";
+import type { Palette } from "@/components/ui/palettes";
 import { usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 import { holidayName } from "@/lib/messages/wording";
-import type { Holiday } from "@/lib/storage/records";
-import type { GarbageType } from "@/lib/store/garbage-type";
 
-import { DOT_GAP, layOutDots } from "./dot-layout";
+import { DayDots, DayNames } from "./day-contents";
+import { type DayFacts, signsOf } from "./day-facts";
+import { CELL_BORDER, type GridLayout, NUMBER_SIZE } from "./grid-layout";
 import { HolidayCorner } from "./holiday-corner";
 
-export type CellSize = { width: number; height: number };
+type Ground = Partial<Record<"isHoliday" | "isBreak" | "needsCheck" | "isHighlighted", boolean>>;
+
+/** Later cues win. A break's dashed edge needs no colour, and shows on a holiday too. */
+export function groundOf(ground: Ground, palette: Palette): ViewStyle {
+  return {
+    ...(ground.needsCheck && { backgroundColor: palette.cautionWash }),
+    ...(ground.isBreak && {
+      backgroundColor: palette.well,
+      borderColor: palette.outline,
+      borderStyle: "dashed",
+    }),
+    ...(ground.isHighlighted && {
+      backgroundColor: palette.accentWash,
+      borderColor: palette.accent,
+    }),
+    ...(ground.isHoliday && { backgroundColor: palette.holidayWash }),
+  };
+}
 
 type Props = {
-  date: IsoDate;
+  day: DayFacts;
   weekday: number;
-  due: readonly GarbageType[];
-  holiday: Holiday | undefined;
   isToday: boolean;
   isSelected: boolean;
   highlightId: string | undefined;
-  size: CellSize;
+  layout: GridLayout;
+  height: number;
   onPress: (date: IsoDate) => void;
 };
 
-const NUMBER_SIZE = 28;
-const INSET = 1;
-/** Above the number, between it and the dots, and below the dots. */
-const SPACING = 2;
-
-/** A month can hold hundreds. Most keep their place and colour from one month to the next. */
-const Dot = memo(TypeMark);
-
 export function DayCell(props: Props): ReactNode {
-  const { date, due, holiday, isToday, isSelected, highlightId, size } = props;
+  const { day, isToday, isSelected, highlightId, layout, height } = props;
+  const { date, due, holiday, isBreak, needsCheck } = day;
   const [t, palette] = [useMessages(), usePalette()];
   const isHighlighted = due.some(({ id }) => id === highlightId);
-  const dotsWidth = size.width - 2 * INSET;
-  const { size: dotSize, shown } = layOutDots(
-    due.length,
-    dotsWidth,
-    size.height - NUMBER_SIZE - 3 * SPACING - 2 * INSET,
-  );
+  const isHoliday = holiday !== undefined;
+  const signs = signsOf(day);
 
   const spoken = [
     t.date.longWithYear(date),
     isToday && t.date.today,
     holiday && holidayName(holiday, t),
+    isBreak && t.calendar.break,
     ...(due.length > 0 ? due.map(({ name }) => name) : [t.calendar.nothing]),
+    day.isChanged && t.calendar.changed,
+    needsCheck && t.checkYearEnd,
     isHighlighted && t.calendar.highlighted,
   ];
   return (
@@ -59,16 +67,9 @@ export function DayCell(props: Props): ReactNode {
       testID={`day-${date}`}
       aria-label={spoken.filter(Boolean).join(t.common.listSeparator)}
       onPress={() => props.onPress(date)}
-      style={[
-        styles.cell,
-        holiday && { backgroundColor: palette.holidayWash },
-        isHighlighted && {
-          borderColor: palette.accent,
-          backgroundColor: holiday ? palette.holidayWash : palette.accentWash,
-        },
-      ]}
+      style={[styles.cell, groundOf({ isHoliday, isBreak, needsCheck, isHighlighted }, palette)]}
     >
-      {holiday && <HolidayCorner />}
+      {isHoliday && <HolidayCorner />}
       <View
         style={[
           styles.number,
@@ -78,25 +79,22 @@ export function DayCell(props: Props): ReactNode {
       >
         <AppText
           size={isToday || isHighlighted ? "label" : "small"}
-          tone={isSelected ? "onAccent" : toneOfDay(props.weekday, holiday !== undefined)}
+          tone={isSelected ? "onAccent" : toneOfDay(props.weekday, isHoliday)}
           maxFontSizeMultiplier={1.25}
         >
           {dayOf(date)}
         </AppText>
       </View>
-      <View style={styles.dots}>
-        {due.slice(0, shown).map(({ id, mark }, index) => (
-          <Dot
-            key={index}
-            mark={mark}
-            size={dotSize}
-            faded={highlightId !== undefined && id !== highlightId}
-          />
-        ))}
-        {shown < due.length && (
-          <AppText allowFontScaling={false} style={styles.more}>{`+${due.length - shown}`}</AppText>
-        )}
-      </View>
+      {signs !== "" && (
+        <AppText allowFontScaling={false} style={styles.signs}>
+          {[...signs].join("\n")}
+        </AppText>
+      )}
+      {layout.names ? (
+        <DayNames due={due} highlightId={highlightId} names={layout.names} />
+      ) : (
+        <DayDots due={due} highlightId={highlightId} width={layout.dayWidth} height={height} />
+      )}
     </AppPressable>
   );
 }
@@ -105,9 +103,8 @@ const styles = StyleSheet.create({
   cell: {
     flex: 1,
     alignItems: "center",
-    gap: SPACING,
-    paddingTop: SPACING,
-    borderWidth: INSET,
+    paddingTop: 1,
+    borderWidth: CELL_BORDER,
     borderColor: "transparent",
     borderRadius: 8,
     overflow: "hidden",
@@ -117,16 +114,18 @@ const styles = StyleSheet.create({
     height: NUMBER_SIZE,
     alignItems: "center",
     justifyContent: "center",
-    borderWidth: 2,
+    borderWidth: 1.5,
     borderColor: "transparent",
     borderRadius: NUMBER_SIZE / 2,
   },
-  dots: {
-    alignSelf: "stretch",
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "center",
-    gap: DOT_GAP,
+  // Just before the number, whatever the day's width.
+  signs: {
+    position: "absolute",
+    top: 3,
+    right: "50%",
+    marginRight: NUMBER_SIZE / 2,
+    fontSize: 14,
+    lineHeight: 14,
+    fontWeight: "700",
   },
-  more: { fontSize: 10, lineHeight: 10, fontWeight: "700", marginTop: -1 },
 });

@@ -1,97 +1,128 @@
-import { type Cancellation, isIsoDate, yearOf } from "@garbage/recurrence";
+import { type IsoDate, breakOn, isIsoDate, yearOf } from "@garbage/recurrence";
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { MissingHolidaysNote } from "@/components/missing-holidays-note";
 import { NotLoaded } from "@/components/not-loaded";
-import { TypeMark } from "@/components/type-mark";
-import { AppPressable } from "@/components/ui/app-pressable";
+import { ActionButton } from "@/components/ui/action-button";
 import { AppText } from "@/components/ui/app-text";
-import { Icon } from "@/components/ui/icon";
+import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/overlays/sheet";
 import { RowPanel } from "@/components/ui/panel";
-import { SPACE, TARGET } from "@/components/ui/theme";
+import { SPACE } from "@/components/ui/theme";
 import { useToday } from "@/lib/dates/clock";
 import { agendaOn } from "@/lib/dates/day-agenda";
 import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
-import { holidayName } from "@/lib/messages/wording";
+import { breakText, holidayName, shortDate } from "@/lib/messages/wording";
 import type { GarbageType } from "@/lib/store/garbage-type";
-import { useTypes } from "@/lib/store/store";
+import { breaksOf } from "@/lib/store/selectors";
+import { useDevice, useTypes } from "@/lib/store/store";
 
-function TypeEntry({
-  type,
-  reason,
-}: {
-  type: GarbageType;
-  reason?: Cancellation["reason"];
-}): ReactNode {
-  const t = useMessages();
-  const isSkipped = reason !== undefined;
-  const detail = reason ? t.cancelled[reason] : type.note;
+import { dayEntries } from "./day-entries";
+import { AddStep, MoveStep, ScopeStep, UndoStep } from "./day-steps";
+import { TypeEntry } from "./type-entry";
+import { type DayEdits, type Step, useDayEdits } from "./use-day-edits";
+
+type Props = { date: IsoDate; types: GarbageType[]; edits: DayEdits };
+
+function DayList({ date, types, edits }: Props): ReactNode {
+  const [t, holidays, { breaks }] = [useMessages(), useHolidayBook(), useDevice(breaksOf)];
+  const agenda = agendaOn(date, types, holidays);
+  const entries = dayEntries(date, types, agenda);
+  const period = breakOn(breaks, date);
+  const { lastMove } = edits;
   return (
-    <AppPressable
-      onPress={() => router.replace(`/schedule/${type.id}?from=calendar`)}
-      style={styles.entry}
-    >
-      <TypeMark mark={type.mark} size={20} faded={isSkipped} />
-      <View style={styles.text}>
-        <AppText
-          size="strong"
-          tone={isSkipped ? "muted" : "ink"}
-          style={isSkipped && styles.struck}
-        >
-          {type.name}
-        </AppText>
-        {detail !== undefined && (
-          <AppText size="small" tone="muted">
-            {detail}
-          </AppText>
-        )}
-      </View>
-      <Icon name="next" size={20} tone="muted" />
-    </AppPressable>
-  );
-}
-
-export function DaySheet(): ReactNode {
-  const [t, types, today, holidays] = [useMessages(), useTypes(), useToday(), useHolidayBook()];
-  const { date } = useLocalSearchParams<{ date: string }>();
-  if (!isIsoDate(date)) return <Redirect href="/calendar" />;
-
-  const { holiday, due, cancelled } = agendaOn(date, types ?? [], holidays);
-  const title = yearOf(date) === yearOf(today) ? t.date.long(date) : t.date.longWithYear(date);
-  return (
-    <Sheet title={title} onClose={() => router.dismissTo("/calendar")}>
-      {holiday && (
+    <>
+      {edits.wasInterrupted && <Notice text={t.calendar.interrupted} />}
+      {lastMove && (
+        <Notice
+          text={lastMove.text}
+          actions={[{ label: t.calendar.undoMove, onPress: lastMove.undo }]}
+        />
+      )}
+      {agenda.holiday && (
         <AppText size="strong" tone="holiday">
-          {holidayName(holiday, t)}
+          {holidayName(agenda.holiday, t)}
         </AppText>
       )}
-      {types === null && <NotLoaded />}
-      {types !== null && due.length === 0 && <AppText tone="muted">{t.calendar.nothing}</AppText>}
-      {due.length + cancelled.length > 0 && (
+      {period && <AppText size="strong">{t.calendar.breakOf(breakText(period, t))}</AppText>}
+      {agenda.due.length === 0 && <AppText tone="muted">{t.calendar.nothing}</AppText>}
+      {entries.length > 0 && (
         <RowPanel>
-          {[...due.map((type) => ({ type })), ...cancelled].map((entry) => (
-            <TypeEntry key={entry.type.id} {...entry} />
+          {entries.map((entry) => (
+            <TypeEntry key={entry.type.id} entry={entry} date={date} edits={edits} />
           ))}
         </RowPanel>
       )}
       <MissingHolidaysNote year={yearOf(date)} />
+      {agenda.due.length < types.length && (
+        <ActionButton
+          kind="quiet"
+          icon="add"
+          label={t.calendar.addType}
+          onPress={() => edits.ask({ kind: "add" })}
+          style={styles.add}
+        />
+      )}
+    </>
+  );
+}
+
+function Question({ step, date, types, edits }: Props & { step: Step }): ReactNode {
+  const [t, today, holidays] = [useMessages(), useToday(), useHolidayBook()];
+  const ask = (text: string, answers: ReactNode): ReactNode => (
+    <>
+      <AppText role="heading" aria-level={3} size="strong">
+        {text}
+      </AppText>
+      {answers}
+    </>
+  );
+  if (step.kind === "add") {
+    const { due } = agendaOn(date, types, holidays);
+    const others = types.filter((type) => !due.includes(type));
+    return ask(t.calendar.askAdd, <AddStep date={date} types={others} edits={edits} />);
+  }
+  const { name } = step.type;
+  const props = { date, type: step.type, edits };
+  switch (step.kind) {
+    case "move":
+      return ask(t.calendar.askMove(name), <MoveStep {...props} />);
+    case "scope":
+      return ask(
+        t.calendar.askScope(name, shortDate(step.to, today, t)),
+        <ScopeStep {...props} to={step.to} />,
+      );
+    case "undo":
+      return ask(t.calendar.askUndo(name), <UndoStep {...props} />);
+  }
+}
+
+function SheetOfDay({ date }: { date: IsoDate }): ReactNode {
+  const [t, types, today] = [useMessages(), useTypes(), useToday()];
+  const edits = useDayEdits(date, types ?? []);
+  const { step } = edits;
+  const stepBefore = step?.kind === "scope" ? { ...step, kind: "move" as const } : undefined;
+  return (
+    <Sheet
+      title={yearOf(date) === yearOf(today) ? t.date.long(date) : t.date.longWithYear(date)}
+      page={step?.kind}
+      ignoresTaps={edits.isSettling}
+      onBack={step && (() => edits.ask(stepBefore))}
+      onClose={() => router.dismissTo("/calendar")}
+    >
+      {types === null && <NotLoaded />}
+      {types && step && <Question step={step} date={date} types={types} edits={edits} />}
+      {types && !step && <DayList date={date} types={types} edits={edits} />}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  entry: {
-    minHeight: TARGET,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.md,
-    padding: SPACE.lg,
-    paddingRight: SPACE.md,
-  },
-  text: { flex: 1, gap: 2 },
-  struck: { textDecorationLine: "line-through" },
-});
+export function DaySheet(): ReactNode {
+  const { date } = useLocalSearchParams<{ date: string }>();
+  return isIsoDate(date) ? <SheetOfDay key={date} date={date} /> : <Redirect href="/calendar" />;
+}
+
+const styles = StyleSheet.create({ add: { alignSelf: "flex-start", paddingLeft: SPACE.xs } });

@@ -1,73 +1,90 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { TypeMark } from "@/components/type-mark";
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
-import { HAIRLINE, RADIUS, SPACE, usePalette } from "@/components/ui/theme";
+import { RADIUS, SPACE, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 import type { GarbageType } from "@/lib/store/garbage-type";
 
-import { HolidayCorner } from "./holiday-corner";
+import { textWidth } from "./name-lines";
+
+const [HEIGHT, GAP, PADDING, MARK, FONT] = [44, 6, 10, 13, 14];
+export const LEGEND_ROW = HEIGHT + GAP;
+
+export function legendRowsNeeded(types: GarbageType[], width: number, fontScale: number): number {
+  let [rows, left] = [0, 0];
+  for (const { name } of types) {
+    const entry = textWidth(name) * FONT * fontScale + MARK + GAP + 2 * (PADDING + 1);
+    if (entry > left) [rows, left] = [rows + 1, width];
+    left -= entry + GAP;
+  }
+  return rows;
+}
 
 type Props = {
   types: GarbageType[];
+  /** Where there is no room to wrap: this many rows, which scroll sideways. */
+  rows: number | undefined;
   highlightId: string | undefined;
   onHighlight: (id: string | undefined) => void;
 };
 
-export function Legend({ types, highlightId, onHighlight }: Props): ReactNode {
+export function Legend({ types, rows, highlightId, onHighlight }: Props): ReactNode {
   const [t, palette] = [useMessages(), usePalette()];
-  return (
-    <View role="group" aria-label={t.calendar.legend} style={styles.legend}>
-      {types.map(({ id, name, mark }) => {
-        const isOn = id === highlightId;
-        const colors = isOn
-          ? { backgroundColor: palette.accentWash, borderColor: palette.accent }
-          : { backgroundColor: palette.surface, borderColor: palette.line };
-        return (
-          <AppPressable
-            key={id}
-            role="checkbox"
-            aria-checked={isOn}
-            onPress={() => onHighlight(isOn ? undefined : id)}
-            style={[styles.entry, styles.toggle, colors]}
-          >
-            <TypeMark mark={mark} size={13} />
-            <AppText size="small" style={styles.name}>
-              {name}
-            </AppText>
-          </AppPressable>
-        );
-      })}
-      <View style={styles.entry}>
-        <View
-          style={[
-            styles.holiday,
-            { backgroundColor: palette.holidayWash, borderColor: palette.line },
-          ]}
-        >
-          <HolidayCorner />
-        </View>
-        <AppText size="small" tone="muted" style={styles.name}>
-          {t.calendar.holiday}
+  const entries = types.map(({ id, name, mark }) => {
+    const isOn = id === highlightId;
+    const colors = isOn
+      ? { backgroundColor: palette.accentWash, borderColor: palette.accent }
+      : { backgroundColor: palette.surface, borderColor: palette.line };
+    return (
+      <AppPressable
+        key={id}
+        role="checkbox"
+        aria-checked={isOn}
+        onPress={() => onHighlight(isOn ? undefined : id)}
+        style={[styles.entry, colors]}
+      >
+        <TypeMark mark={mark} size={MARK} />
+        <AppText size="small" style={styles.name}>
+          {name}
         </AppText>
-      </View>
+      </AppPressable>
+    );
+  });
+
+  return (
+    <View role="group" aria-label={t.calendar.legend}>
+      {rows === undefined ? (
+        <View style={[styles.row, styles.wrapped]}>{entries}</View>
+      ) : (
+        <ScrollView horizontal style={styles.toEdges} contentContainerStyle={styles.scrolled}>
+          {Array.from({ length: rows }, (_, row) => (
+            <View key={row} style={styles.row}>
+              {entries.filter((_entry, index) => index % rows === row)}
+            </View>
+          ))}
+        </ScrollView>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm - 2 },
+  row: { flexDirection: "row", gap: GAP },
+  wrapped: { flexWrap: "wrap" },
+  toEdges: { marginHorizontal: -SPACE.lg },
+  scrolled: { flexDirection: "column", gap: GAP, paddingHorizontal: SPACE.lg },
   entry: {
     maxWidth: "100%",
-    minHeight: 44,
+    minHeight: HEIGHT,
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACE.sm - 2,
-    paddingHorizontal: SPACE.md - 2,
+    gap: GAP,
+    paddingHorizontal: PADDING,
+    borderWidth: 1,
+    borderRadius: RADIUS,
   },
-  toggle: { borderWidth: 1, borderRadius: RADIUS },
   name: { flexShrink: 1 },
-  holiday: { width: 20, height: 20, borderWidth: HAIRLINE, borderRadius: 4, overflow: "hidden" },
 });

@@ -1,61 +1,40 @@
-import {
-  type IsoDate,
-  type MonthIndex,
-  dateIn,
-  dueBetween,
-  monthAt,
-  monthGrid,
-} from "@garbage/recurrence";
+import type { IsoDate, MonthIndex } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { HAIRLINE, usePalette } from "@/components/ui/theme";
-import type { HolidayBook } from "@/lib/dates/holiday-book";
-import type { GarbageType } from "@/lib/store/garbage-type";
 
-import { type CellSize, DayCell } from "./day-cell";
+import { DayCell } from "./day-cell";
+import { type CalendarData, weeksOf } from "./day-facts";
+import { type GridLayout, weekHeights } from "./grid-layout";
 
 type Props = {
   index: MonthIndex;
-  types: GarbageType[];
-  holidays: HolidayBook;
+  data: CalendarData;
   today: IsoDate;
   selected: IsoDate | undefined;
   highlightId: string | undefined;
-  cell: CellSize;
+  layout: GridLayout;
   onDayPress: (date: IsoDate) => void;
 };
 
-const NOTHING: readonly GarbageType[] = [];
-
-export function MonthPage({
-  index,
-  types,
-  holidays,
-  today,
-  selected,
-  highlightId,
-  cell,
-  onDayPress,
-}: Props): ReactNode {
+export function MonthPage(props: Props): ReactNode {
+  const { index, data, today, selected, highlightId, layout, onDayPress } = props;
   const { line } = usePalette();
-  const month = monthAt(index);
-  const agenda = dueBetween(types, dateIn(month, 1), dateIn(month, month.length), holidays.dates);
-  return monthGrid(index).map((week, row) => (
-    <View key={row} style={[styles.week, { height: cell.height + HAIRLINE, borderTopColor: line }]}>
-      {week.map((date, weekday) => (
-        <View key={weekday} style={{ width: cell.width }}>
-          {date && (
+  const weeks = weeksOf(index, data);
+  return weekHeights(weeks, layout).map((height, row) => (
+    <View key={row} style={[styles.week, { height, borderTopColor: line }]}>
+      {weeks[row]?.map((day, weekday) => (
+        <View key={weekday} style={styles.day}>
+          {day && (
             <DayCell
-              date={date}
+              day={day}
               weekday={weekday}
-              due={agenda.get(date) ?? NOTHING}
-              holiday={holidays.byDate.get(date)}
-              isToday={date === today}
-              isSelected={date === selected}
-
+              isToday={day.date === today}
+              isSelected={day.date === selected}
               highlightId={highlightId}
-              size={cell}
+              layout={layout}
+              height={height}
               onPress={onDayPress}
             />
           )}
@@ -65,4 +44,7 @@ export function MonthPage({
   ));
 }
 
-const styles = StyleSheet.create({ week: { flexDirection: "row", borderTopWidth: HAIRLINE } });
+const styles = StyleSheet.create({
+  week: { flexDirection: "row", borderTopWidth: HAIRLINE },
+  day: { flex: 1 },
+});

@@ -1,5 +1,5 @@
 import type { MonthIndex } from "@garbage/recurrence";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useDeferredValue, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -71,7 +71,10 @@ export function MonthPager({
 
   const strip = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * width }] }));
   // Three slots in a fixed order: a new month takes over the views of the one that left.
-  const months = [shown - 1, shown, shown + 1]
+  // The next neighbour is drawn after the turn has begun, since nobody can see it yet.
+  const middle = useDeferredValue(shown);
+  const months = [middle - 1, middle, middle + 1]
+    .map((index) => (index % 3 === shown % 3 ? shown : index))
     .filter((index) => index >= first && index <= last)
     .sort((a, b) => (a % 3) - (b % 3));
 

@@ -10,6 +10,12 @@ export function calendarRange(today: IsoDate): CalendarRange {
   return { first: current - MONTHS_BACK, current, last: current + MONTHS_AHEAD };
 }
 
+/** The first and the last day that the calendar shows. */
+export function calendarDays(today: IsoDate): { min: IsoDate; max: IsoDate } {
+  const end = monthAt(calendarRange(today).last);
+  return { min: calendarStart(today), max: dateIn(end, end.length) };
+}
+
 export function calendarYears(today: IsoDate): number[] {
   const { first, last } = calendarRange(today);
   const [from, to] = [Number(monthAt(first).year), Number(monthAt(last).year)];

@@ -3,7 +3,10 @@ import {
   type Break,
   type IsoDate,
   type LastOccurrence,
+  type MonthIndex,
+  dateIn,
   isIsoDate,
+  monthAt,
   daysFrom,
   fieldErrorsOf,
   wallClockIn,
@@ -33,6 +36,10 @@ export function shortDate(date: IsoDate, today: IsoDate, t: Messages): string {
 export function endText(end: LastOccurrence, today: IsoDate, t: Messages): string | undefined {
   if (end.kind !== "ends") return end.kind === "never" ? t.schedules.noDates : undefined;
   return (end.date < today ? t.schedules.ended : t.schedules.ends)(shortDate(end.date, today, t));
+}
+
+export function monthName(index: MonthIndex, t: Messages): string {
+  return t.date.monthTitle(dateIn(monthAt(index), 1), false).join("");
 }
 
 /** A break that comes once has its year. */

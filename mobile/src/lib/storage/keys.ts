@@ -36,6 +36,7 @@ export const STORAGE_KEYS = {
   session: entry<Session>("v1/session", sessionRecord),
   clockOffset: entry<number>("v1/clock-offset", z.number()),
   deviceId: entry<string>("v1/device-id", z.string()),
+  calendarView: entry("v1/calendar-view", z.enum(["dots", "names"])),
   dayCache: entry<DayCache>("v1/day-cache", dayCacheRecord),
   holidays: (year: number | ""): StorageKey<Holiday[]> =>
     entry(`v1/holidays/${year}`, holidaysRecord),

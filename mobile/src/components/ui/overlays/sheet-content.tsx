@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ComponentRef, type ReactNode, useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -6,37 +6,78 @@ import { useMessages } from "@/lib/messages";
 
 import { AppText } from "../app-text";
 import { IconOnlyButton } from "../icon-only-button";
-import { SPACE } from "../theme";
+import { SPACE, TARGET } from "../theme";
 
-export type SheetProps = { title: string; onClose: () => void; children: ReactNode };
+export type SheetProps = {
+  title: string;
+  onClose: () => void;
+  /** Shows a way back, for a sheet that has gone on to a second page. */
+  onBack?: () => void;
+  /** Names what the sheet shows. Each new page starts at its top. */
+  page?: string;
+  ignoresTaps?: boolean;
+  children: ReactNode;
+};
 
-/** One scroll view at the root, which is what a native sheet needs to size and drag it. */
-export function SheetContent({ title, onClose, children }: SheetProps): ReactNode {
+/** A header that stays, then one scroll view: the two children that a native sheet can size. */
+export function SheetContent(props: SheetProps & { overTitle?: ReactNode }): ReactNode {
+  const { title, onClose, onBack, page, ignoresTaps, overTitle, children } = props;
   const t = useMessages();
   const { bottom } = useSafeAreaInsets();
+  const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
+  useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [page]);
   return (
-    <ScrollView
-      nestedScrollEnabled
-      contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.xl }]}
-    >
-      <View style={styles.header}>
-        <AppText role="heading" aria-level={2} size="title" style={styles.title}>
+    <>
+      <View collapsable={false} style={[styles.header, !onBack && styles.indented]}>
+        {onBack && (
+          <IconOnlyButton icon="previous" tone="accent" label={t.common.back} onPress={onBack} />
+        )}
+        <AppText
+          role="heading"
+          aria-level={2}
+          size="title"
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <IconOnlyButton icon="close" tone="muted" label={t.common.close} onPress={onClose} />
+        {overTitle && <View style={styles.overTitle}>{overTitle}</View>}
       </View>
-      {children}
-    </ScrollView>
+      <ScrollView ref={scroll} nestedScrollEnabled>
+        <View
+          style={[
+            styles.content,
+            { paddingBottom: bottom + SPACE.lg },
+            ignoresTaps && styles.untappable,
+          ]}
+        >
+          {children}
+        </View>
+      </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: SPACE.lg, gap: SPACE.md },
   header: {
+    zIndex: 1,
     flexDirection: "row",
     alignItems: "center",
-    marginRight: -SPACE.md,
-    marginBottom: -SPACE.sm,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
   },
+  indented: { paddingLeft: SPACE.lg },
   title: { flex: 1 },
+  overTitle: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: TARGET - SPACE.md,
+    height: 2 * TARGET + SPACE.sm,
+    pointerEvents: "none",
+  },
+  content: { paddingHorizontal: SPACE.lg, gap: SPACE.md },
+  untappable: { pointerEvents: "none" },
 });

@@ -5,11 +5,14 @@ import Animated, { SlideInDown } from "react-native-reanimated";
 
 import { COLUMN, SPACE, usePalette } from "../theme";
 import { SheetContent, type SheetProps } from "./sheet-content";
+import { ToastSlot } from "./toast";
 
 export const SHEET_ROUTE: NativeStackNavigationOptions = {
   presentation: "transparentModal",
   contentStyle: { backgroundColor: "transparent" },
 };
+
+const TOAST_ROOM = 112;
 
 export function Sheet(props: SheetProps): ReactNode {
   const { scrim, canvas } = usePalette();
@@ -22,7 +25,13 @@ export function Sheet(props: SheetProps): ReactNode {
         >
           <SheetContent {...props} />
         </Animated.View>
-        <div onClick={props.onClose} style={{ flex: 1 }} />
+        <View style={[styles.above, COLUMN]}>
+          <ToastSlot />
+        </View>
+        <div
+          onClick={props.ignoresTaps ? undefined : props.onClose}
+          style={{ flex: 1, minHeight: TOAST_ROOM }}
+        />
       </View>
     </Modal>
   );
@@ -31,7 +40,10 @@ export function Sheet(props: SheetProps): ReactNode {
 const styles = StyleSheet.create({
   // Reversed, so that the sheet comes first for the keyboard and sits at the bottom.
   screen: { flex: 1, flexDirection: "column-reverse" },
+  // A toast stands on the sheet's upper edge, where it hides nothing that it is about.
+  above: { height: 0, marginBottom: -SPACE.sm },
   sheet: {
+    flexShrink: 1,
     minHeight: "35%",
     maxHeight: "85%",
     borderTopLeftRadius: SPACE.xl,

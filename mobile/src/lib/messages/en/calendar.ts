@@ -1,3 +1,5 @@
+import { type EditRefusal, LIMITS } from "@garbage/recurrence";
+
 export const calendar = {
   previous: "Previous month",
   next: "Next month",
@@ -8,4 +10,54 @@ export const calendar = {
   highlighted: "highlighted",
   noHolidays: (year: number): string =>
     `Holidays for ${year} are unavailable, so no day is treated as one.`,
+  break: "Collection break",
+  breakOf: (days: string): string => `Collection break: ${days}`,
+  changed: "One-off change",
+  view: "Show types as",
+  views: { dots: "Dots", names: "Names" },
+
+  changeDay: "Change this day",
+  skip: "Not collected",
+  move: "Move to another day",
+  addType: "Add a type",
+  askAdd: "What else is collected on this day?",
+  askMove: (name: string): string => `Move “${name}” to which day?`,
+  askScope: (name: string, day: string): string => `Move “${name}” to ${day}`,
+  alreadyDue: "Already collected",
+  onlyThis: "Only this one",
+  allLater: "This and all later ones",
+  added: "Added on this day",
+  moved: (name: string, day: string): string => `“${name}” moved to ${day}.`,
+  movedWithLater: (name: string, day: string): string =>
+    `“${name}” moved to ${day}, with all later ones.`,
+  cycleMovedTo: (day: string): string => `Moved to ${day}, with all later ones`,
+  cycleMovedFrom: (day: string): string => `Moved from ${day}, with all later ones`,
+  undo: "Undo",
+  undoMove: "Undo the move",
+  askUndo: (name: string): string => `Undo a change to “${name}”`,
+  maybeMoved: "If it was part of a move, undo both days.",
+  undoMoveTo: (day: string): string => `Undo the move to ${day}`,
+  undoMoveFrom: (day: string): string => `Undo the move from ${day}`,
+  backOn: (day: string, other: string): string => `Back to ${day}. Not collected on ${other}.`,
+  undoThisDay: "Undo this day only",
+  othersStay: "Every other day stays as it is.",
+  undoCycle: "Go back to the earlier cycle",
+  laterMovesToo: "The cycle was moved again later. That is undone too.",
+  interrupted: "That type has just been changed on another device. This is how the day stands now.",
+  refused: {
+    last_date: "This is the type’s only date. Give it another first, or delete the type.",
+    too_many_dates: `A type can have ${LIMITS.datesPerList} added and ${LIMITS.datesPerList} skipped dates. Remove some in its editor.`,
+    too_many_rules: `This needs another rule, and the type has ${LIMITS.rulesPerType} already. Remove one in its editor.`,
+    out_of_range: "Choose a day from 2000 to 2099.",
+    not_in_cycle: "This day is no longer one of the type’s cycle.",
+    too_early: "Choose a day after the cycle’s previous date.",
+  } satisfies Record<EditRefusal, string>,
+};
+
+export const print = {
+  title: "Print",
+  help: "One A4 page a month, with names, holidays, breaks and notes.",
+  year: "The next 12 months",
+  failed: "Could not open the print dialog. Try again.",
+  printedOn: (day: string): string => `As of ${day}`,
 };

@@ -1,7 +1,7 @@
 import type { Language } from "@garbage/recurrence";
 
 import { breaks } from "./breaks";
-import { calendar } from "./calendar";
+import { calendar, print } from "./calendar";
 import { cancelled, checkYearEnd, common, failure, recovery, tabs, textError } from "./common";
 import { conflicts } from "./conflicts";
 import { date } from "./date";
@@ -32,6 +32,7 @@ export const en = {
   setup,
   today,
   calendar,
+  print,
   schedules,
   breaks,
   editor,

@@ -1,3 +1,5 @@
+import { LIMITS } from "@garbage/recurrence";
+
 import type { Messages } from "../en";
 
 export const calendar: Messages["calendar"] = {
@@ -9,4 +11,53 @@ export const calendar: Messages["calendar"] = {
   nothing: "収集はありません",
   highlighted: "強調表示中",
   noHolidays: (shown) => `${shown}年の祝日を取得できないため、祝日なしとして表示しています。`,
+  break: "収集休み",
+  breakOf: (days) => `収集休み：${days}`,
+  changed: "臨時の変更",
+  view: "表示方法",
+  views: { dots: "マーク", names: "名前" },
+
+  changeDay: "この日の収集を変更",
+  skip: "収集なしにする",
+  move: "別の日に移す",
+  addType: "この日にごみを追加",
+  askAdd: "この日に追加するごみを選んでください",
+  askMove: (name) => `「${name}」をいつに移しますか？`,
+  askScope: (name, day) => `「${name}」を${day}に移す`,
+  alreadyDue: "すでに収集日",
+  onlyThis: "この回だけ",
+  allLater: "この回以降すべて",
+  added: "この日に追加",
+  moved: (name, day) => `「${name}」を${day}に移しました。`,
+  movedWithLater: (name, day) => `「${name}」を${day}に移し、以降の回もずらしました。`,
+  cycleMovedTo: (day) => `${day}に移動（以降の回も）`,
+  cycleMovedFrom: (day) => `${day}から移動（以降の回も）`,
+  undo: "元に戻す",
+  undoMove: "移動を取り消す",
+  askUndo: (name) => `「${name}」の変更を元に戻す`,
+  maybeMoved: "別の日に移した分なら、両方の日を元に戻してください。",
+  undoMoveTo: (day) => `${day}への移動を取り消す`,
+  undoMoveFrom: (day) => `${day}からの移動を取り消す`,
+  backOn: (day, other) => `${day}に戻し、${other}は収集なしにします。`,
+  undoThisDay: "この日だけ元に戻す",
+  othersStay: "ほかの日は変わりません。",
+  undoCycle: "元の周期に戻す",
+  laterMovesToo: "このあとにも周期をずらしています。その変更も元に戻ります。",
+  interrupted: "このごみは、ほかの端末で変更されました。最新の内容を表示しています。",
+  refused: {
+    last_date: "このごみの収集日はこの日だけです。先に別の日を追加するか、ごみを削除してください。",
+    too_many_dates: `追加する日と収集なしの日は、それぞれ${LIMITS.datesPerList}日までです。編集画面で減らしてください。`,
+    too_many_rules: `ルールがもう1つ必要ですが、すでに${LIMITS.rulesPerType}つあります。編集画面で減らしてください。`,
+    out_of_range: "2000年から2099年までの日を選んでください。",
+    not_in_cycle: "この日は、このごみの周期から外れています。",
+    too_early: "前回の収集日よりあとの日を選んでください。",
+  },
+};
+
+export const print: Messages["print"] = {
+  title: "印刷",
+  help: "A4用紙1枚に1か月分。ごみの名前、祝日、収集休み、メモが入ります。",
+  year: "今月から12か月分",
+  failed: "印刷画面を開けませんでした。もう一度お試しください。",
+  printedOn: (day) => `${day}時点`,
 };

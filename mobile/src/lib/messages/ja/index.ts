@@ -1,6 +1,6 @@
 import type { Messages } from "../en";
 import { breaks } from "./breaks";
-import { calendar } from "./calendar";
+import { calendar, print } from "./calendar";
 import { cancelled, checkYearEnd, common, failure, recovery, tabs, textError } from "./common";
 import { conflicts } from "./conflicts";
 import { date } from "./date";
@@ -31,6 +31,7 @@ export const ja: Messages = {
   setup,
   today,
   calendar,
+  print,
   schedules,
   breaks,
   editor,

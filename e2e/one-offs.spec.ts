@@ -1,0 +1,150 @@
+import AxeBuilder from "@axe-core/playwright";
+
+import { addBreak, openCalendar } from "./support/calendar";
+import { expect, test } from "./support/fixtures";
+import { biweekly, weekly } from "./support/schedules";
+import {
+  button,
+  cutOff,
+  dayCell,
+  expectDots,
+  reconnect,
+  resume,
+  text,
+  turnMonths,
+} from "./support/screens";
+
+const sheet = (page) => page.getByRole("dialog");
+const entry = (page, name) => sheet(page).getByRole("group", { name });
+const choose = (page, name) => sheet(page).getByRole("button", { name }).click();
+const close = (page) => button(page, "Close").click();
+
+async function change(page, date, name, action) {
+  await dayCell(page, date).click();
+  await button(entry(page, name), "Change this day").click();
+  await button(entry(page, name), action).click();
+}
+
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const serious = violations.filter(({ impact }) => ["serious", "critical"].includes(impact));
+  expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+}
+
+test("a day is skipped, moved and added offline, and each is undone where it shows", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await addBreak({ town, owner }, "12-31", "01-04");
+  await openCalendar({ town, owner, page }, [{ name: "Cans", rules: weekly(1) }]);
+  await expect(dayCell(page, "2027-01-04")).toHaveCSS("border-style", "dashed");
+  await cutOff(page);
+
+  await dayCell(page, "2027-01-18").click();
+  await button(page, "Change this day").click();
+  await button(page, "Not collected").dblclick();
+  await expect(entry(page, "Cans")).toContainText("Not collected");
+  await expect(text(sheet(page), "Saved on this device")).toBeInViewport({ ratio: 1 });
+  await close(page);
+
+  await change(page, "2027-01-25", "Cans", "Move to another day");
+  await expect(page.getByTestId("pick-2027-01-11")).toBeDisabled();
+  await expectAccessible(page);
+  await page.getByTestId("pick-2027-01-27").click();
+  await expect(sheet(page)).toContainText("“Cans” moved to Wed, Jan 27.");
+  await close(page);
+
+  await dayCell(page, "2027-01-04").click();
+  await expect(sheet(page)).toContainText(/Dec 31 – Jan 4.*Cans.*No collection during the break/);
+  await button(page, "Add a type").click();
+  await button(sheet(page), "Cans").click();
+  await expect(entry(page, "Cans")).toContainText("Added on this day");
+  await expectAccessible(page);
+  await close(page);
+
+  await expectDots(page, "2027-01", [4, 11, 27]);
+  await expect(page.getByRole("button", { name: /One-off change$/ })).toHaveCount(4);
+  await reconnect(page);
+  await resume(page);
+  await expect
+    .poll(owner.types)
+    .toMatchObject([
+      { addedDates: ["2027-01-04", "2027-01-27"], skippedDates: ["2027-01-18", "2027-01-25"] },
+    ]);
+
+  for (const [date, answer] of [
+    ["2027-01-27", "Undo the move from Mon, Jan 25"],
+    ["2027-01-18", "Undo this day only"],
+    ["2027-01-04", undefined],
+  ]) {
+    await dayCell(page, date).click();
+    await button(page, "Undo").click();
+    if (answer) await choose(page, answer);
+    await close(page);
+  }
+  await expectDots(page, "2027-01", [11, 18, 25]);
+  await expect(text(page, "One-off change")).toBeHidden();
+  await turnMonths(page, 1);
+  await expect(text(page, "Collection break")).toBeHidden();
+});
+
+test("a cycle slips a week at New Year, and goes back from its new day", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await addBreak({ town, owner }, "12-31", "01-03");
+  await openCalendar({ town, owner, page }, [
+    { name: "Paper", rules: biweekly(5, "2026-12-04") },
+    { name: "Cloth", rules: biweekly(2, "2027-01-12") },
+  ]);
+  await change(page, "2027-01-01", "Paper", "Move to another day");
+  await page.getByTestId("pick-2027-01-08").click();
+  await choose(page, "This and all later ones Jan 8, Jan 22, Feb 5");
+  await close(page);
+  await expectDots(page, "2027-01", [8, 12, 22, 26]);
+
+  // A cycle's first date leaves no earlier rule behind, so its way back is the sheet's message.
+  await change(page, "2027-01-12", "Cloth", "Move to another day");
+  await page.getByTestId("pick-2027-01-19").click();
+  await choose(page, "This and all later ones");
+  await button(page, "Undo the move").click();
+  await close(page);
+
+  await dayCell(page, "2027-01-08").click();
+  await expect(entry(page, "Paper")).toContainText("Moved from Fri, Jan 1, with all later ones");
+  await button(page, "Undo").click();
+  await choose(page, "Go back to the earlier cycle Jan 15, Jan 29, Feb 12");
+  await close(page);
+  await expectDots(page, "2027-01", [12, 15, 26, 29]);
+  await expect
+    .poll(async () => (await owner.types()).map(({ rules }) => rules))
+    .toEqual([biweekly(5, "2026-12-04"), biweekly(2, "2027-01-12")]);
+});
+
+test("the sheet words a refusal, stops a move that another member overtook, and asks about the year's end", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await openCalendar({ town, owner, page }, [
+    { name: "Cans", rules: weekly(4) },
+    { name: "Lamps", rules: [], addedDates: ["2027-01-20"] },
+  ]);
+  await change(page, "2027-01-20", "Lamps", "Not collected");
+  await expect(sheet(page).getByRole("alert")).toContainText("the type’s only date");
+  await close(page);
+
+  await change(page, "2027-01-14", "Cans", "Move to another day");
+  const [{ id }] = await owner.types();
+  await owner.put({ name: "Cans", rules: weekly(4), skippedDates: ["2027-01-14"] }, id);
+  await resume(page);
+  await expect(sheet(page)).toContainText(/changed on another device.*Cans.*Not collected/);
+  await close(page);
+
+  await turnMonths(page, -1);
+  await expect(dayCell(page, "2026-12-31")).toHaveAccessibleName(/Cans, Check the year-end break$/);
+  await dayCell(page, "2026-12-31").click();
+  await expect(entry(page, "Cans")).toContainText("Check the year-end break");
+});

@@ -1,0 +1,1 @@
+export { PrintSheet as default } from "@/features/calendar/print/print-sheet";

@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View, type ViewStyle } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { SPACE, usePalette } from "@/components/ui/theme";
+import { useMessages } from "@/lib/messages";
+
+import { groundOf } from "./day-cell";
+import { type Cues, SIGNS } from "./day-facts";
+import { HolidayCorner } from "./holiday-corner";
+
+type EntryProps = { label: string; ground?: ViewStyle; children?: ReactNode };
+
+function Entry({ label, ground, children }: EntryProps): ReactNode {
+  const { line } = usePalette();
+  return (
+    <View style={styles.entry}>
+      <View aria-hidden style={[styles.swatch, { borderColor: line }, ground]}>
+        {children}
+      </View>
+      <AppText size="tiny" tone="muted" style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const sign = (text: string): ReactNode => (
+  <AppText allowFontScaling={false} style={styles.sign}>
+    {text}
+  </AppText>
+);
+
+/** What the tints and signs in the shown month mean. */
+export function CueKey({ hasBreak, hasChange, hasCheck }: Cues): ReactNode {
+  const [t, palette] = [useMessages(), usePalette()];
+  return (
+    <View style={styles.key}>
+      <Entry label={t.calendar.holiday} ground={groundOf({ isHoliday: true }, palette)}>
+        <HolidayCorner />
+      </Entry>
+      {hasBreak && <Entry label={t.calendar.break} ground={groundOf({ isBreak: true }, palette)} />}
+      {hasChange && <Entry label={t.calendar.changed}>{sign(SIGNS.changed)}</Entry>}
+      {hasCheck && (
+        <Entry label={t.checkYearEnd} ground={groundOf({ needsCheck: true }, palette)}>
+          {sign(SIGNS.check)}
+        </Entry>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.md, rowGap: SPACE.xs },
+  entry: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: SPACE.xs + 2 },
+  swatch: { width: 18, height: 18, borderWidth: 1, borderRadius: 4, overflow: "hidden" },
+  sign: { fontSize: 13, lineHeight: 16, fontWeight: "700", textAlign: "center" },
+  label: { flexShrink: 1 },
+});

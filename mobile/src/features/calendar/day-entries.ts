@@ -1,0 +1,30 @@
+import { type Cancellation, type IsoDate, needsYearEndCheck } from "@garbage/recurrence";
+
+import type { DayAgenda } from "@/lib/dates/day-agenda";
+import type { GarbageType } from "@/lib/store/garbage-type";
+
+import { type OneOff, oneOffsOf } from "./one-offs";
+
+export type DayEntry = {
+  type: GarbageType;
+  isDue: boolean;
+  reason: Cancellation["reason"] | undefined;
+  oneOff: OneOff | undefined;
+  needsCheck: boolean;
+};
+
+/**
+ * Every type that the day sheet has something to say about. What a holiday or a break takes away
+ * comes last. A one-off change moves no row, so the next tap finds its row where it was.
+ */
+export function dayEntries(date: IsoDate, types: GarbageType[], agenda: DayAgenda): DayEntry[] {
+  const entries = types.flatMap((type): DayEntry[] => {
+    const isDue = agenda.due.includes(type);
+    const reason = agenda.cancelled.find((entry) => entry.type === type)?.reason;
+    const oneOff = oneOffsOf(type).get(date);
+    const needsCheck = isDue && needsYearEndCheck(type, date);
+    return isDue || reason || oneOff ? [{ type, isDue, reason, oneOff, needsCheck }] : [];
+  });
+  const rank = ({ isDue, oneOff }: DayEntry): number => (isDue || oneOff ? 0 : 1);
+  return entries.sort((a, b) => rank(a) - rank(b));
+}

@@ -1,0 +1,91 @@
+import { type IsoDate, type MonthIndex, monthAt } from "@garbage/recurrence";
+import { router, useIsFocused } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { MissingHolidaysNote } from "@/components/missing-holidays-note";
+import { SPACE } from "@/components/ui/theme";
+import { WeekdayHeader } from "@/components/ui/weekday-header";
+import { ZoneNote } from "@/components/zone-note";
+import type { CalendarRange } from "@/lib/dates/calendar-range";
+import { useToday } from "@/lib/dates/clock";
+
+import { CalendarTools } from "./calendar-tools";
+import { CueKey } from "./cue-key";
+import { type CalendarData, cuesIn, weeksOf } from "./day-facts";
+import { weekHeights } from "./grid-layout";
+import { Legend } from "./legend";
+import { MonthPage } from "./month-page";
+import { MonthPager } from "./month-pager";
+import { sum } from "./name-lines";
+import { useCalendarLayout } from "./use-calendar-layout";
+import { useCalendarView } from "./view-choice";
+
+type Props = {
+  data: CalendarData;
+  shown: MonthIndex;
+  range: CalendarRange;
+  onChange: (index: MonthIndex) => void;
+};
+
+/** The grid, and all that explains it. */
+export function MonthView({ data, shown, range, onChange }: Props): ReactNode {
+  const [today, isFocused] = [useToday(), useIsFocused()];
+  const [view, setView] = useCalendarView();
+  const { grid, legendRows } = useCalendarLayout(data.types, view === "names");
+  const [opened, setOpened] = useState<IsoDate>();
+  const [legendChoice, setLegendChoice] = useState<string>();
+  const highlightId = data.types.find(({ id }) => id === legendChoice)?.id;
+  const weeks = weeksOf(shown, data);
+  const { hasBreak, hasChange, hasCheck } = cuesIn(weeks);
+  const width = grid.dayWidth * 7;
+
+  function openDay(date: IsoDate): void {
+    setOpened(date);
+    router.navigate(`/day/${date}`);
+  }
+
+  function openPrint(): void {
+    setOpened(undefined);
+    router.navigate(`/print?month=${shown}`);
+  }
+
+  if (!view) return null;
+  return (
+    <View style={styles.view}>
+      <View style={[styles.grid, { width }]}>
+        <WeekdayHeader />
+        <MonthPager
+          shown={shown}
+          range={range}
+          width={width}
+          height={Math.round(sum(weekHeights(weeks, grid)))}
+          onChange={onChange}
+          renderMonth={(index) => (
+            <MonthPage
+              index={index}
+              data={data}
+              today={today}
+              selected={isFocused ? undefined : opened}
+              highlightId={highlightId}
+              layout={grid}
+              onDayPress={openDay}
+            />
+          )}
+        />
+      </View>
+      <Legend
+        types={data.types}
+        rows={legendRows}
+        highlightId={highlightId}
+        onHighlight={setLegendChoice}
+      />
+      <MissingHolidaysNote year={Number(monthAt(shown).year)} />
+      <CueKey hasBreak={hasBreak} hasChange={hasChange} hasCheck={hasCheck} />
+      <CalendarTools view={view} onView={setView} onPrint={openPrint} />
+      <ZoneNote />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ view: { gap: SPACE.sm }, grid: { alignSelf: "center" } });

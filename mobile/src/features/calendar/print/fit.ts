@@ -1,0 +1,115 @@
+// Chooses the largest text that keeps a month on one page. Lengths are in points.
+// It is worked out here because Android runs no script in a page that it prints.
+import { shareHeight } from "../grid-layout";
+import { breaksWord, cutTo, sum, textWidth, wrapName } from "../name-lines";
+
+/** A little less than A4 within margins of 10 mm. */
+export const PAGE = { width: 538, height: 770, title: 44, weekdays: 20, key: 26 };
+export const DAY = { head: 23, padding: 2 };
+/** In em. */
+export const TEXT = { line: 1.2, gap: 0.2, mark: 0.95, noteLine: 1.3, noteGap: 0.25 };
+
+const ROOM = PAGE.height - PAGE.title - PAGE.weekdays - PAGE.key;
+const DAY_WIDTH = PAGE.width / 7 - 2 * DAY.padding - 1;
+const [LARGEST, SMALLEST] = [12, 6];
+const SIZES = [LARGEST, 11, 10, 9, 8, 7, SMALLEST];
+/** A day that needs no more than this for the largest names never has to give way. */
+const LIGHT_DAY = 56;
+/** Notes get small before they take more than `easy`, and are never given less than `least`. */
+const NOTES_HEIGHT = { least: 110, easy: 150, most: 300 };
+
+/** Latin letters differ from one typeface to the next, and are wider in bold. */
+const slackOf = (text: string): number => (/[a-z]/i.test(text) ? 1.1 : 1);
+
+export type FittedNames = { size: number; lines: string[][]; height: number; isTidy: boolean };
+
+function namesAt(names: string[], size: number): FittedNames {
+  const widthFor = (name: string): number => (DAY_WIDTH / size - TEXT.mark) / slackOf(name);
+  const lines = names.map((name) => wrapName(name, widthFor(name)));
+  const height = (lines.flat().length * TEXT.line + names.length * TEXT.gap) * size;
+  // A size smaller is better than a name in pieces.
+  const isTidy =
+    !names.some((name) => breaksWord(name, widthFor(name))) &&
+    (size <= 9 || lines.every(({ length }) => length <= 2));
+  return { size, lines, height: DAY.head + height + DAY.padding, isTidy };
+}
+
+/** The names at each size, largest first. */
+const choicesFor = (names: string[]): FittedNames[] => SIZES.map((size) => namesAt(names, size));
+
+function heightAt(choices: FittedNames[], size: number): number {
+  const light = choices.find(({ isTidy, height }) => isTidy && height <= LIGHT_DAY);
+  return Math.max(light?.height ?? 0, choices.find((choice) => choice.size === size)?.height ?? 0);
+}
+
+function bestWithin(choices: FittedNames[], height: number): FittedNames | undefined {
+  const fitting = choices.filter((choice) => choice.height <= height);
+  return fitting.find(({ isTidy }) => isTidy) ?? fitting[0];
+}
+
+type Noted = { name: string; note?: string };
+
+/** `isRunOn`: the notes follow one another in one paragraph. */
+type FittedNotes = { size: number; height: number; isRunOn: boolean; types: Noted[] };
+
+/** A line of running text seldom ends flush. */
+const RAGGED = 1.04;
+
+const entryWidth = ({ name, note = "" }: Noted): number =>
+  textWidth(name + note) * slackOf(name + note) * RAGGED + TEXT.mark + 1.5;
+
+function notesAt(types: Noted[], size: number, isRunOn = false): FittedNotes {
+  const line = PAGE.width / size;
+  const noted = types.filter(({ note }) => note).map(entryWidth);
+  const paragraphs = isRunOn ? [sum(noted)] : noted;
+  let [lines, left] = [sum(paragraphs.map((width) => Math.ceil(width / line))), 0];
+  // Types without a note share lines.
+  for (const width of types.filter(({ note }) => !note).map(entryWidth)) {
+    if (width > left) [lines, left] = [lines + 1, line];
+    left -= width;
+  }
+  const height = (lines * TEXT.noteLine + (paragraphs.length + 1) * TEXT.noteGap) * size;
+  return { size, height, isRunOn, types };
+}
+
+/** Notes are whole unless there are more of them than the smallest text can hold. */
+function fitNotes(types: Noted[], room: number): FittedNotes {
+  const whole = types.map(({ name, note }) => ({ name, note: note?.replace(/\s+/g, " ") }));
+  const cut = (width: number): FittedNotes => {
+    const short = whole.map(({ name, note }) => ({
+      name,
+      note: note && textWidth(note) > width ? cutTo(note, width) : note,
+    }));
+    return notesAt(short, SMALLEST, true);
+  };
+  const fits = ({ size, height }: FittedNotes): boolean =>
+    height <= Math.min(room, size > 8 ? NOTES_HEIGHT.easy : NOTES_HEIGHT.most);
+  return (
+    [...SIZES.map((size) => notesAt(whole, size)), notesAt(whole, SMALLEST, true)].find(fits) ??
+    [150, 100, 60, 30].map(cut).find(fits) ??
+    cut(10)
+  );
+}
+
+export type FittedPage = {
+  notes: FittedNotes;
+  /** A day has no names when not even the smallest size fits. It then shows marks alone. */
+  weeks: { height: number; days: (FittedNames | undefined)[] }[];
+};
+
+/** `names` holds each day's, week by week. The names in the days come before the notes. */
+export function fitPage(names: string[][][], types: Noted[]): FittedPage {
+  const weeks = names.map((week) => week.map(choicesFor));
+  const needsAt = (size: number): number[] =>
+    weeks.map((week) => Math.max(...week.map((choices) => heightAt(choices, size))));
+  const notes = fitNotes(types, Math.max(NOTES_HEIGHT.least, ROOM - sum(needsAt(SMALLEST))));
+  const grid = ROOM - notes.height;
+  const size = SIZES.find((candidate) => sum(needsAt(candidate)) <= grid) ?? SMALLEST;
+  return {
+    notes,
+    weeks: shareHeight(needsAt(size), grid, DAY.head + DAY.padding).map((height, row) => ({
+      height,
+      days: (weeks[row] ?? []).map((choices) => bestWithin(choices, height)),
+    })),
+  };
+}

@@ -1,0 +1,144 @@
+import type { IsoDate } from "@garbage/recurrence";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { TypeMark } from "@/components/type-mark";
+import { ActionButton } from "@/components/ui/action-button";
+import { AppPressable } from "@/components/ui/app-pressable";
+import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
+import { SPACE, TARGET } from "@/components/ui/theme";
+import { useToday } from "@/lib/dates/clock";
+import { useHolidayBook } from "@/lib/dates/holidays";
+import { useMessages } from "@/lib/messages";
+import type { Messages } from "@/lib/messages/en";
+import { shortDate } from "@/lib/messages/wording";
+
+import type { DayEntry } from "./day-entries";
+import { SIGNS } from "./day-facts";
+import { type OneOff, otherHalvesOf, skipping, undoing } from "./one-offs";
+import type { DayEdits } from "./use-day-edits";
+
+function oneOffText(oneOff: OneOff, date: IsoDate, today: IsoDate, t: Messages): string {
+  if (oneOff.kind !== "cycle")
+    return oneOff.kind === "added" ? t.calendar.added : t.cancelled.skipped;
+  const { from, to } = oneOff.move;
+  return date === from
+    ? t.calendar.cycleMovedTo(shortDate(to, today, t))
+    : t.calendar.cycleMovedFrom(shortDate(from, today, t));
+}
+
+type Props = { entry: DayEntry; date: IsoDate; edits: DayEdits };
+
+/** A type in the day sheet. It opens the editor, and keeps the day's actions folded. */
+export function TypeEntry({ entry, date, edits }: Props): ReactNode {
+  const { type, isDue, reason, oneOff, needsCheck } = entry;
+  const [t, today, holidays] = [useMessages(), useToday(), useHolidayBook()];
+  const [isOpen, setOpen] = useState(false);
+  const canChange = isDue || !oneOff;
+  // An extra date is taken away by Undo, which also asks about the day that it may have come from.
+  const canSkip = isDue && oneOff?.kind !== "added";
+  const detail = isDue ? type.note : !oneOff && reason && t.cancelled[reason];
+
+  function skip(): void {
+    setOpen(false);
+    edits.apply(type, skipping(date, holidays.dates));
+  }
+
+  function undo(): void {
+    if (oneOff?.kind === "cycle" || otherHalvesOf(type, date).length > 0)
+      edits.ask({ kind: "undo", type });
+    else edits.apply(type, undoing(date));
+  }
+
+  return (
+    <View role="group" aria-label={type.name}>
+      <View style={styles.row}>
+        <AppPressable
+          onPress={() => router.replace(`/schedule/${type.id}?from=calendar`)}
+          style={styles.entry}
+        >
+          <View style={styles.mark}>
+            <TypeMark mark={type.mark} size={MARK} faded={!isDue} />
+          </View>
+          <View style={styles.text}>
+            <AppText size="strong" tone={isDue ? "ink" : "muted"} style={!isDue && styles.struck}>
+              {type.name}
+            </AppText>
+            {needsCheck && <AppText size="label">{`${SIGNS.check} ${t.checkYearEnd}`}</AppText>}
+            {detail ? (
+              <AppText size="small" tone="muted">
+                {detail}
+              </AppText>
+            ) : null}
+          </View>
+        </AppPressable>
+        {canChange && (
+          <AppPressable
+            aria-label={t.calendar.changeDay}
+            accessibilityHint={type.name}
+            aria-expanded={isOpen}
+            onPress={() => setOpen(!isOpen)}
+            style={styles.more}
+          >
+            <Icon name="more" tone={isOpen ? "accent" : "muted"} />
+          </AppPressable>
+        )}
+      </View>
+      {oneOff && (
+        <View style={styles.oneOff}>
+          <AppText size="small" style={styles.oneOffText}>
+            {`${SIGNS.changed} ${oneOffText(oneOff, date, today, t)}`}
+          </AppText>
+          <ActionButton kind="quiet" label={t.calendar.undo} onPress={undo} />
+        </View>
+      )}
+      {canChange && isOpen && (
+        <View style={styles.actions}>
+          {canSkip && (
+            <ActionButton
+              kind="secondary"
+              label={t.calendar.skip}
+              onPress={skip}
+              style={styles.action}
+            />
+          )}
+          <ActionButton
+            kind="secondary"
+            label={t.calendar.move}
+            onPress={() => edits.ask({ kind: "move", type })}
+            style={styles.action}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const MARK = 20;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "flex-start" },
+  entry: { flex: 1, flexDirection: "row", gap: SPACE.md, padding: SPACE.lg, paddingRight: 0 },
+  mark: { paddingTop: 1 },
+  text: { flex: 1, gap: 2 },
+  struck: { textDecorationLine: "line-through" },
+  more: { width: TARGET, height: TARGET + 6, alignItems: "center", justifyContent: "center" },
+  oneOff: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginTop: -SPACE.lg,
+    paddingBottom: SPACE.xs,
+    paddingLeft: SPACE.lg + MARK + SPACE.md,
+  },
+  oneOffText: { flex: 1, paddingVertical: SPACE.xs },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: SPACE.sm,
+    padding: SPACE.md,
+    paddingTop: 0,
+  },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.md },
+});
