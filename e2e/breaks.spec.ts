@@ -109,7 +109,7 @@ test("a member adds, edits and deletes breaks, offline and beside another member
   await expectAccessible(page);
   await pick(page, "2027-01-18");
   await button(page, "Save").click();
-  await expect(listRow(page, "Jan 14, 2027 – Jan 18, 2027")).toContainText("Once");
+  await expect(listRow(page, "Jan 14 – Jan 18")).toContainText("Once: 2027");
   await reconnect(page);
   const once = { from: "2027-01-14", to: "2027-01-18" };
   await expect.poll(stored(owner)).toMatchObject({ breaks: [yearEnd, once] });
@@ -120,7 +120,7 @@ test("a member adds, edits and deletes breaks, offline and beside another member
   const summer = { from: "08-13", to: "08-15" };
   await setBreaks(town, owner, [yearEnd, once, summer]);
   await button(page, "Save").click();
-  await listRow(page, "Jan 14, 2027").click();
+  await listRow(page, "Jan 14").click();
   await button(page, "Delete break").click();
   await answer(page, "Delete");
   await expect

@@ -60,8 +60,8 @@ export function ConnectionBanner(): ReactNode {
 const styles = StyleSheet.create({
   banner: {
     justifyContent: "center",
-    borderBottomLeftRadius: RADIUS,
-    borderBottomRightRadius: RADIUS,
+    marginHorizontal: SPACE.sm,
+    borderRadius: RADIUS,
   },
   text: { textAlign: "center" },
 });

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native"
 
 import { useMessages } from "@/lib/messages";
 import { editKey } from "@/lib/storage/keys";
+import type { Edit } from "@/lib/storage/records";
 import { isQueued } from "@/lib/store/selectors";
 import { useDevice } from "@/lib/store/store";
 
@@ -15,12 +16,11 @@ import { HAIRLINE, SPACE, usePalette } from "./ui/theme";
 export const FOLDED_TRAY_HEIGHT = 44;
 const SHARE_OF_WINDOW = 0.35;
 
-/** Edits that met others. It stands below the scrolling content, so it is always in view. */
-export function EditNoticeTray({ startsFolded = false }: { startsFolded?: boolean }): ReactNode {
+type Props = { startsFolded?: boolean };
+
+function Tray({ edits, startsFolded }: Props & { edits: Edit[] }): ReactNode {
   const [t, { surface, line }, { height }] = [useMessages(), usePalette(), useWindowDimensions()];
   const [isOpen, setOpen] = useState(!startsFolded);
-  const edits = useDevice((state) => state.outbox).filter((edit) => !isQueued(edit));
-  if (edits.length === 0) return null;
   return (
     <View style={{ backgroundColor: surface, borderColor: line, borderTopWidth: HAIRLINE }}>
       <AppPressable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.bar}>
@@ -42,6 +42,12 @@ export function EditNoticeTray({ startsFolded = false }: { startsFolded?: boolea
       )}
     </View>
   );
+}
+
+/** Edits that met others. It stands below the scrolling content, so it is always in view. */
+export function EditNoticeTray(props: Props): ReactNode {
+  const edits = useDevice((state) => state.outbox).filter((edit) => !isQueued(edit));
+  return edits.length > 0 && <Tray {...props} edits={edits} />;
 }
 
 const styles = StyleSheet.create({

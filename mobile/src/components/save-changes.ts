@@ -11,9 +11,9 @@ import { submit } from "@/lib/sync/edits";
 import { showDialog } from "./ui/overlays/dialog";
 import { showToast } from "./ui/overlays/toast";
 
-function confirmOverwrite(undo: Change, t: Messages): Promise<boolean> {
+function confirmOverwrite(change: Change, undo: Change, t: Messages): Promise<boolean> {
   const { ask, changedMeanwhile, deletedMeanwhile } = t.conflicts;
-  const intro = (undo.fields ? changedMeanwhile : deletedMeanwhile)(subjectOf(undo, t));
+  const intro = (undo.fields ? changedMeanwhile : deletedMeanwhile)(subjectOf(change, t));
   const body = [intro, ...describeChange(undo, t)].join("\n");
   return showDialog({ ...ask[effectOf(undo)], body, cancel: t.common.cancel });
 }
@@ -30,7 +30,7 @@ export async function saveChanges<K extends RecordKind>(
   const real = changes.filter((change) => keysOf(change).length > 0);
   for (const change of real) {
     const undo = overwrittenBy(change, shownOf(state, change));
-    if (undo && !(await confirmOverwrite(undo, t))) return false;
+    if (undo && !(await confirmOverwrite(change, undo, t))) return false;
   }
   const delivery = await submit(
     device,

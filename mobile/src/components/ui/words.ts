@@ -13,7 +13,7 @@ const WORD_END = new RegExp(
     "[^\\s](?=[(（「])",
     `(?:${KANJI}{2}|${KANJI}${HIRAGANA}+)(?=${KATAKANA}{2})(?!ー)`,
     `${KATAKANA}[製用]?(?=${KANJI}{2})`,
-    `[のなとやを](?=${KANJI})`,
+    `[のなとやを](?=${KANJI})(?!他)`,
     `${JAPANESE_LETTER}{2}(?=ごみ)`,
     "は(?=ありません)",
   ].join("|"),

@@ -8,7 +8,7 @@ import {
   isYearly,
 } from "@garbage/recurrence";
 
-import { datesOf } from "@/lib/dates/break-list";
+import { datesOf, withoutYears } from "@/lib/dates/break-list";
 
 export type End = keyof Break;
 /** An end is empty until it is chosen. */
@@ -24,8 +24,7 @@ export function draftOf(period: Break | undefined, today: IsoDate): BreakDraft {
 }
 
 export function breakOf({ from, to, yearly }: BreakDraft): Break {
-  const start = yearly ? "YYYY-".length : 0;
-  return { from: from.slice(start), to: to.slice(start) };
+  return yearly ? withoutYears({ from, to }) : { from, to };
 }
 
 /** A first day that passes the last, or goes to another time of year, starts over as a one-day break. */

@@ -12,7 +12,7 @@ import { SwitchRow } from "@/components/ui/fields/switch-row";
 import { RowPanel } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
 import { useAction } from "@/components/use-action";
-import { coversNewYear, inOrder, isOver } from "@/lib/dates/break-list";
+import { coversNewYear, inOrder, isOver, withoutYears } from "@/lib/dates/break-list";
 import { useToday } from "@/lib/dates/clock";
 import { useMessages } from "@/lib/messages";
 import { breakText } from "@/lib/messages/wording";
@@ -31,7 +31,9 @@ export function BreaksScreen(): ReactNode {
 
   function kindOf(period: Break): string {
     if (isYearly(period.from)) return t.breaks.yearly;
-    return isOver(period, today) ? t.breaks.over : t.breaks.once;
+    const [first, last] = [t.date.year(period.from), t.date.year(period.to)];
+    const years = first === last ? first : t.date.range(first, last);
+    return t.conflicts.line(isOver(period, today) ? t.breaks.over : t.breaks.once, years);
   }
 
   return (
@@ -45,7 +47,7 @@ export function BreaksScreen(): ReactNode {
             <Row
               key={at}
               leadsOn
-              label={breakText(period, t)}
+              label={breakText(withoutYears(period), t)}
               detail={kindOf(period)}
               tone={isOver(period, today) ? "muted" : "ink"}
               onPress={() => router.navigate({ pathname: "/breaks/edit", params: period })}

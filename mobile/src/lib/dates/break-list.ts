@@ -19,6 +19,10 @@ export type BreakEdit = { old?: Break; next?: Break };
 export const sameBreak = (a: Break, b: Break | undefined): boolean =>
   a.from === b?.from && a.to === b.to;
 
+export function withoutYears({ from, to }: Break): Break {
+  return { from: from.slice(-"MM-DD".length), to: to.slice(-"MM-DD".length) };
+}
+
 /** The break in full dates. For a yearly one, its current or next turn. */
 export function datesOf(period: Break, today: IsoDate): Break {
   if (!isYearly(period.from)) return period;

@@ -19,7 +19,7 @@ export const breaks: Messages["breaks"] = {
   inBreak: "休みの期間",
   length: (days) => `${days}日間`,
   goesOnHelp: "年末年始の休みがない地域向け",
-  goesOnDespiteBreak: "登録済みの年末年始の休みが優先されます",
+  goesOnDespiteBreak: "登録済みの休みが優先されます",
   required: "カレンダーで日付を選んでください",
   endBeforeStart: "終了日が開始日より前です",
   wholeYear: "毎年の休みは1年未満にしてください",
