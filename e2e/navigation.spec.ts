@@ -93,6 +93,9 @@ test("a screen opened by its address closes to where it belongs", async ({ town,
     await button(page, exit).click();
     await expect(page).toHaveURL(destination);
   }
+  // After a reload nothing is waiting for an unsaved type.
+  await town.visit(page, "/schedule/unsaved");
+  await expect(page).toHaveURL(/\/schedules$/);
 });
 
 test("two tabs share their unsent edits and their session", async ({

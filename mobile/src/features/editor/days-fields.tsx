@@ -16,7 +16,7 @@ import { type DateList, changesOf, contradictions } from "./date-changes";
 import { DatesCard } from "./dates-card";
 import { type Draft, hasRoomForRule, touchedKeys, withRoomMade } from "./draft";
 import { RuleCard } from "./rule-card";
-import { type RuleDraft, blankCard, isBlank, splitOn } from "./rule-draft";
+import { type RuleDraft, blankCard, isBlank, splitOn, withoutCard } from "./rule-draft";
 import type { ErrorAt } from "./use-editor";
 import type { Places } from "./use-field-scroll";
 
@@ -75,7 +75,7 @@ export function DaysFields(props: Props): ReactNode {
     scrollTo(String(after.key));
   }
 
-  /** The grid takes the place of a card that holds nothing. */
+  /** The grid takes the place of a card that holds nothing. A rule that ended for it stays ended. */
   function pickDates(card: RuleDraft): void {
     if (isBlank(card)) onChange(replacing(card));
     setPicking(true);
@@ -104,7 +104,7 @@ export function DaysFields(props: Props): ReactNode {
             onPickDates={() => pickDates(card)}
             onRemove={
               rules.length > 1 || isPicking || addedDates.length > 0
-                ? () => onChange(replacing(card))
+                ? () => onChange({ rules: withoutCard(rules, card) })
                 : undefined
             }
           />

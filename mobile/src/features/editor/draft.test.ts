@@ -16,7 +16,9 @@ import {
   cardOf,
   ruleInputOf,
   splitOn,
+  withLimits,
   withPattern,
+  withoutCard,
 } from "./rule-draft";
 
 const TODAY = "2027-01-06";
@@ -131,6 +133,14 @@ test("new days from a date alter no day before it, and keep the rule's limits", 
   expect(
     occurrencesBetween({ rules, skipHolidays: false }, "2027-03-20", "2028-12-31", new Set()),
   ).toEqual(["2027-03-24", "2027-03-31", "2027-04-01", "2027-04-08"]);
+});
+
+test("removing the new days takes the change back, unless the old end was set by hand since", () => {
+  const old = weekly(3, { until: "2028-01-01" });
+  const [before, after] = splitOn(cardOf(old), "2027-04-01");
+  expect(withoutCard([before, after], after).map(ruleInputOf)).toEqual([old]);
+  const byHand = withLimits(before, { until: "2027-02-28" });
+  expect(withoutCard([byHand, after], after)).toEqual([byHand]);
 });
 
 test("what is long past goes only when a limit is in the way", () => {

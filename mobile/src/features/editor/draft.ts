@@ -54,7 +54,7 @@ export function editedFields(
   return mergeFields(base, valid, touchedKeys(draftOf(base), draft));
 }
 
-export function isWithinLimits({ rules, addedDates }: Draft): boolean {
+function isWithinLimits({ rules, addedDates }: Draft): boolean {
   return rules.length <= LIMITS.rulesPerType && addedDates.length <= LIMITS.datesPerList;
 }
 

@@ -24,6 +24,8 @@ export type RuleDraft = {
   patterns: Patterns;
   /** A limit that is switched on but still blank is there, and empty. */
   limits: Limits;
+  /** Set by `splitOn`: the card that was ended for this one, and how. */
+  follows?: { key: number; until: IsoDate };
 };
 
 const BLANK_PATTERNS: Patterns = {
@@ -82,11 +84,24 @@ export function isBlank({ kind, patterns }: RuleDraft): boolean {
 
 /** The card ended on the day before `date`, and one that takes over from it with its days blank. */
 export function splitOn(card: RuleDraft, date: IsoDate): [RuleDraft, RuleDraft] {
-  const next = cardOf({ kind: card.kind, ...card.limits, from: date });
+  const until = plusDays(date, -1);
+  const next = {
+    ...cardOf({ kind: card.kind, ...card.limits, from: date }),
+    follows: { key: card.key, until },
+  };
   return [
-    withLimits(card, { until: plusDays(date, -1) }),
+    withLimits(card, { until }),
     withPattern(next, "biweekly", { everyWeeks: card.patterns.biweekly.everyWeeks }),
   ];
+}
+
+/** Removing the card that `splitOn` made takes the change back: the old days go on as they did. */
+export function withoutCard(cards: RuleDraft[], { key, follows, limits }: RuleDraft): RuleDraft[] {
+  const wasEnded = (card: RuleDraft): boolean =>
+    card.key === follows?.key && card.limits.until === follows.until;
+  return cards
+    .filter((card) => card.key !== key)
+    .map((card) => (wasEnded(card) ? withLimits(card, { until: limits.until }) : card));
 }
 
 /** Adds the value or takes it out. The result is in a fixed order, so undoing a tap is no change. */
