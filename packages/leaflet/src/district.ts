@@ -7,40 +7,24 @@ import {
   breakSchema,
   daysFrom,
   garbageTypeSchema,
-  monthNumberOf,
   occurrencesBetween,
   ruleSchema,
-  yearOf,
 } from "@garbage/recurrence";
 
 import type { Entry, Sheet } from "./entry";
-import { wholeMonth, yearFrom } from "./grammar/date-context";
-import type { District, LeafletContext, ProblemCode, Span } from "./leaflet";
-import { groupBy, unique } from "./lists";
+import { yearFrom } from "./grammar/date-context";
+import type { District, LeafletContext, ProblemCode } from "./leaflet";
+import { groupBy, sorted, unique } from "./lists";
 import { nameAndNote, shortName } from "./names";
 import { fromDates } from "./patterns/from-dates";
 import { problemAt } from "./problem";
 import { datesOfRules, mergeRules, weekdaysOfRule } from "./rules";
+import { spanOf } from "./span";
 
 /** A list that covers less may be a season, so its pattern ends with it. */
 const NEARLY_A_YEAR = 300;
 
-const sorted = (dates: IsoDate[]): IsoDate[] => unique(dates).sort();
 const isList = ({ rules }: Entry): boolean => rules.length === 0;
-
-function spanOf({ entries, period, dating }: Sheet): Span | undefined {
-  if (dating === "exact") return undefined;
-  const dates = sorted(entries.filter(isList).flatMap((entry) => entry.dates));
-  const [first, last] = [dates[0], dates.at(-1)];
-  if (!first || !last) return period;
-  if (dating === "calendar") return { from: first, to: last };
-  const monthOf = (date: IsoDate): Span | null => wholeMonth(yearOf(date), monthNumberOf(date));
-  // A list that starts late in a month, as on 31 March, says nothing of the weeks before.
-  const from = first.slice(8) > "21" ? first : (monthOf(first)?.from ?? first);
-  const to = last.slice(8) < "08" && last.slice(5, 7) !== "03" ? last : (monthOf(last)?.to ?? last);
-  const ends = sorted([from, to, ...(period ? [period.from, period.to] : [])]);
-  return { from: ends[0] as IsoDate, to: ends.at(-1) as IsoDate };
-}
 
 /** The entry as it was written. A day that is both listed and off is off. */
 function writtenSchedule(entry: Entry, sheet: Sheet): Schedule {

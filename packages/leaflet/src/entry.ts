@@ -44,8 +44,12 @@ export function emptyEntry(name: string, source: Source): Entry {
   return { name, source, rules: [], dates: [], daysOff: [], notes: [] };
 }
 
-export function breakOf({ from, to, yearly }: DaysOff): Break {
-  return yearly ? { from: from.slice(5), to: to.slice(5) } : { from, to };
+export function addBreaks(sheet: Sheet, daysOff: DaysOff[], source: Source): void {
+  for (const { from, to, yearly } of daysOff) {
+    sheet.breaks.push(
+      yearly ? { from: from.slice(5), to: to.slice(5), source } : { from, to, source },
+    );
+  }
 }
 
 function footnoteNote(mark: string, name: string): string {

@@ -1,5 +1,7 @@
 export const unique = <T>(values: Iterable<T>): T[] => [...new Set(values)];
 
+export const sorted = (texts: Iterable<string>): string[] => unique(texts).sort();
+
 export const ascending = (values: Iterable<number>): number[] =>
   unique(values).sort((a, b) => a - b);
 

@@ -9,7 +9,7 @@ export const NAME_ENDING =
   /(?:ごみ|ゴミ|燃|資源|類|物|びん|ビン|瓶|缶|カン|ボトル|プラ|チック|包装|紙|布|金属|電池|[a-z])$/;
 
 export const TITLE =
-  /(?:収集|回収)(?:曜?日|予定|スケジュール)|カレンダー|日程|一覧|予定表|年度|ごみの日|出し方|分け方|お知らせ|schedule|calendar|collection days?|guide|\bfy ?\d/;
+  /(?:収集|回収)(?:曜?日|予定|スケジュール)|カレンダー|日程|一覧|予定表|年度|ごみの日|出し方|分け方|お知らせ|^.{1,6}[市村]$|schedule|calendar|collection days?|guide|\bfy ?\d/;
 
 /** A name for all garbage, and so for no type. */
 export const ALL_GARBAGE =
@@ -20,15 +20,17 @@ export const PLACE =
 
 /** Office hours and a page's date look like rules, and are none. */
 export const OFFICE =
-  /問い?合わ?せ|受付|窓口|開庁|閉庁|営業|休館|更新|発行|作成|掲載|公開|改[訂定]|現在|電話|搬入|\b(?:tel|fax|hours|open|office|contact|phone|updated|published|issued)\b/;
+  /問い?合わ?せ|受付|窓口|開庁|閉庁|営業|休館|更新|発行|作成|掲載|公開|改[訂定]|現在|電話|搬入|\b(?:tel|fax|hours|open|office|contact|phone|updated|published|issued|exported|created)\b/;
 
 /** Text with one of these may change the dates, so it cannot be put aside as a name or a note. */
 export const QUALIFIER =
-  /[翌隔曜]|[奇偶]数|除[くきい]|休|中止|変更|振り?替|場合|のみ|だけ|限[りる定]|以外の[日月]|ただし|但し|予約|申し?込|随時|未定|しません|ありません|次の|[春夏秋冬](?!物)|積雪|または|又は|\b(?:except|excluding|only|not?|unless|if|but|or|after|alternat\w*|other than|odd|even|some|most|sometimes|request|appointment|reservation|cancel\w*|\w*days?)\b/;
+  /[翌隔曜]|[奇偶]数|除[くきい]|休|中止|変更|振り?替|場合|のみ|だけ|限[りる定]|以外の[日月]|ただし|但し|随時|未定|しません|ありません|次の|[春夏秋冬](?!物)|積雪|または|又は|\b(?:except|excluding|only|not?|unless|if|but|or|after|alternat\w*|other than|odd|even|some|most|sometimes|cancel\w*|\w*days?)\b/;
+
+export const BY_REQUEST = /予約|申し?込|随時|\b(?:request|appointment|reservation|booking)\b/;
 
 /** Advice on how to put garbage out, which is safe to keep as a note. */
 export const ADVICE =
-  /袋|出[しす]|ください|下さい|集積|ステーション|戸別|ネット|コンテナ|かご|有料|無料|しばっ|縛っ|洗っ|など|雨天|\b(?:bags?|put|place|please|rinse|tie|bundle|station|nets?|free|morning)\b/;
+  /袋|出[しす]|ください|下さい|集積|ステーション|戸別|ネット|コンテナ|かご|有料|無料|しばっ|縛っ|洗っ|など|雨天|午[前後]|\b(?:bags?|put|place|please|rinse|tie|bundle|station|nets?|free|morning)\b/;
 
 export const SENTENCE = /。|ください|下さい|ます|です|ません|など$|\bplease\b|\w \w+ \w+\.$/;
 

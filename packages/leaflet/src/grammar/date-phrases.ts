@@ -1,9 +1,9 @@
-import { daysFrom, plusDays } from "@garbage/recurrence";
+import { daysFrom, monthNumberOf, plusDays, yearOf } from "@garbage/recurrence";
 
 import type { RuleLimits } from "../leaflet";
 import { type Clause, type LimitsClause, problem } from "./clause";
 import { wholeMonth } from "./date-context";
-import { type Days, readDays } from "./dates";
+import { type Days, readDays, spansNewYear } from "./dates";
 import { type Match, compilePhrases, has, monthsOf, repeats, weekdaysOf, weeksOf } from "./shape";
 import { isKind } from "./tokenize";
 
@@ -18,7 +18,8 @@ const withDays =
     return typeof days === "string" ? problem(days) : read(days, match);
   };
 
-function limited(limits: RuleLimits, { tokens, next }: Match): Clause[] {
+function limited(limits: RuleLimits, { tokens, after }: Match): Clause[] {
+  const next = after(tokens.at(-1));
   let side: LimitsClause["side"];
   if (next?.text === "の" || isKind(next, "colon")) side = "after";
   if (isKind(next, "topic")) side = "instead";
@@ -39,10 +40,20 @@ function months(match: Match): Clause[] {
   if (first && last && spans.length === (isRange ? 2 : 1) && !has(match.tokens, "number")) {
     return limited({ from: first.from, until: last.to }, match);
   }
-  const isOpenEnded = has(match.tokens, "since", "until") && all.length === 1;
-  return isOpenEnded || spans.some(Boolean)
-    ? problem("ambiguous")
-    : limited({ months: all }, match);
+  return spans.some(Boolean) ? problem("ambiguous") : limited({ months: all }, match);
+}
+
+/** Without a year, "from October" could be last October as well as next. */
+function openEnded(match: Match): Clause[] {
+  const [year = 0, month = 0] = match.tokens.find(({ kind }) => kind === "month")?.values ?? [];
+  const start = match.context.period?.from;
+  const inPeriod = start ? yearOf(start) + (month < monthNumberOf(start) ? 1 : 0) : 0;
+  const days = wholeMonth(year || inPeriod, month);
+  if (!days) return problem("ambiguous");
+  return limited(
+    has(match.tokens, "from", "since") ? { from: days.from } : { until: days.to },
+    match,
+  );
 }
 
 function monthsOff({ tokens }: Match): Clause[] {
@@ -52,20 +63,11 @@ function monthsOff({ tokens }: Match): Clause[] {
   return repeats(all) || hasYear ? problem("ambiguous") : [{ is: "monthsOff", months: all }];
 }
 
-const spansNewYear = ({ from, to }: Days): boolean =>
-  from.slice(0, 4) !== to.slice(0, 4) || from.endsWith("01-01");
-
 const daysOff = withDays((days, { tokens }) => {
-  if (
-    days.some((one, at) =>
-      days
-        .slice(Math.max(0, at - 1), at)
-        .some((before) => before.from < one.from && one.to < before.to),
-    )
-  ) {
-    // (4/1~11/30、8/11を除く): the first is the period, or both are off.
+  // In (4/1~11/30、8/11を除く) the first is the period, or both are off.
+  const [first, second] = days;
+  if (first && second && first.from < second.from && second.to < first.to)
     return problem("ambiguous");
-  }
   const isNamed = has(tokens, "newYear");
   const holiday = tokens.find((token) => token.kind === "holiday");
   const off = days.map((one) => {
@@ -80,9 +82,11 @@ const daysOff = withDays((days, { tokens }) => {
   return clauses;
 });
 
-/** 年末年始 12/31~1/3 needs no word for "off". */
+/** 年末年始 12/31~1/3 needs no word for "off", unless it is 年末年始の収集. */
 const newYearRange = withDays(([days], match) =>
-  days && spansNewYear(days) ? daysOff(match) : problem("ambiguous"),
+  days && spansNewYear(days) && !isKind(match.after(match.tokens[0]), "label")
+    ? daysOff(match)
+    : problem("ambiguous"),
 );
 
 const betweenCollections = withDays(([last, first]) => {
@@ -127,6 +131,8 @@ const SEASON_MONTHS = "season? MONTHS season?";
 
 // prettier-ignore
 export const DATE_PHRASES = compilePhrases([
+  // 10月から, until September
+  { shape: "month (from | until) (?! number | month) | (since | till) month (?! TO)", read: openEnded },
   // 4月~11月, 偶数月, and the 5374.jp form :4 6 8
   { shape: `yearly? ${SEASON_MONTHS} | colon number (comma? number)*`, read: months },
   // 4月1日~11月30日
@@ -135,18 +141,18 @@ export const DATE_PHRASES = compilePhrases([
   { shape: "DATE (from | tilde) | since DATE", read: withDays(([days], match) => limited({ from: days?.from }, match)) },
   { shape: "DATE until | (till | tilde) DATE until?", read: withDays(([days], match) => limited({ until: days?.from }, match)) },
   // 基準日 4月6日
-  { shape: "anchor (colon | topic)? DATE", read: withDays(([days]) => [{ is: "limits", limits: {}, anchor: days?.from, side: "before" }]) },
+  { shape: "anchor (colon | topic)? DATE | DATE anchor (?! (colon | topic)? DATE)", read: withDays(([days]) => [{ is: "limits", limits: {}, anchor: days?.from, side: "before" }]) },
   // 6/9、10/13, 臨時収集 12月30日
-  { shape: "(extra (colon | topic)?)? DATE_LIST | DATE_LIST topic? (extra | also)", read: dateList },
+  { shape: "extra (colon | topic)? DATE_LIST | DATE_LIST (topic? (extra (?! colon? DATE) | also))?", read: dateList },
   // 1月1日は1月4日に振替
   { shape: "DATE (topic | colon) comma? DATE moved | DATE moved till DATE", read: moved },
 
   // 祝日・年末年始を除く, 年末年始(12/31~1/3)は休み, no collection from Dec 31 to Jan 3
-  { shape: "((holiday | newYear) (SEP | topic | colon | comma)*)+ (yearly? DAYS)? (and? (holiday | newYear))* topic? comma? newYear? off", read: daysOff },
+  { shape: "FEASTS (yearly? DAYS (and? (holiday | newYear))* topic? comma? newYear?)? off", read: daysOff },
   { shape: "yearly? DAYS (and holiday | and? newYear)* topic? comma? newYear? off", read: daysOff },
   { shape: "newYear? except colon? (WEEKDAY comma? (?= DATE))? (DAY_OFF (SEP | colon)?)* DAY_OFF yearly?", read: daysOff },
-  { shape: "newYear off topic? yearly? DAYS", read: daysOff },
-  { shape: "(holiday | newYear | DAYS) (newYear | colon | dash | comma)* except (?! colon? (DAY_OFF | WEEK | WEEKDAY | MONTHS))", read: daysOff },
+  { shape: "newYear? off topic? yearly? DAYS", read: daysOff },
+  { shape: "(FEASTS DAYS? | DAYS) newYear? (colon | dash | comma)? except (?! colon? (DAY_OFF | WEEK | WEEKDAY | MONTHS))", read: daysOff },
   { shape: "newYear (colon | topic)? RANGE", read: newYearRange },
   // 年末は12月30日まで、年始は1月4日から
   { shape: "newYear topic? DATE until comma? newYear topic? DATE from", read: betweenCollections },
@@ -157,5 +163,5 @@ export const DATE_PHRASES = compilePhrases([
   // 第5週を除く
   { shape: `(${WEEKS_OFF}) topic? off | except (${WEEKS_OFF})`, read: weekdaysOff },
   // 祝日も収集
-  { shape: "holiday topic? also | also holiday | holiday colon also", read: () => [{ is: "holidays", skip: false }] },
+  { shape: "holiday (topic | colon)? (also | collected) | also holiday", read: () => [{ is: "holidays", skip: false }] },
 ]);

@@ -11,6 +11,9 @@ type WrittenRange = { first: Written; last?: Written };
 /** One day or a range. It is `dated` when a year or a weekday ties it to one year. */
 export type Days = Span & { dated: boolean };
 
+export const spansNewYear = ({ from, to }: Span): boolean =>
+  yearOf(from) !== yearOf(to) || from.endsWith("01-01");
+
 const DATE_KINDS = ["date", "yearLast", "stamp", "day", "number", "th"] as const;
 
 function writtenDate(token: Token, { dayFirst }: DateContext): Written | ProblemCode {

@@ -10,7 +10,7 @@ export const CORE_KINDS = [
 /** Kinds that join those, or that mean nothing for the dates. */
 export const OTHER_KINDS = [
   ...["from", "until", "tilde", "dash", "and", "comma", "semi", "colon", "topic", "aside"],
-  ...["open", "close", "stop", "label", "filler", "footnote", "time", "word"],
+  ...["open", "close", "stop", "label", "collected", "filler", "footnote", "time", "word"],
 ] as const;
 export type Kind = (typeof CORE_KINDS)[number] | (typeof OTHER_KINDS)[number];
 
@@ -72,6 +72,7 @@ const ROWS: Row[] = [
   ["frequency", `毎?週に? ?${SMALL} ?[回度](?!目)|${COUNT_EN} (?:(?:a|per) week|weekly)`, (text) => [countIn(text), 7]],
   ["frequency", `毎?月に? ?${SMALL} ?[回度](?!目)|${COUNT_EN} (?:(?:a|per) month|monthly)`, (text) => [countIn(text), 30]],
   ["frequency", `年に? ?${SMALL} ?[回度](?!目)|${COUNT_EN} (?:a|per) year`, (text) => [countIn(text), 365]],
+  ["filler", "翌年|翌(?=\\d+月)|(?<=[\\d日] ?\\(.?)・?祝日?(?=\\))|(?:の|に[当あ]たる|と重なる)(?:場合|とき|日)(?=[はもで])"],
   ["shifted", "翌[日週月]?|前日|前週|月末|末日|繰り?[上下]げ|(?:next|following|previous|last) (?:\\w+ )?day|day (?:after|before)"],
   ["vague", `[奇偶]数[週日]|[a-d]週|${SMALL} ?週間?(?:おき|置き)|平日|休日|不定期|交互|[上中下]旬|every second(?= \\w+day(?! of))|bi-?monthly|(?:odd|even) weeks?`],
 
@@ -89,31 +90,33 @@ const ROWS: Row[] = [
 
   ["daily", "毎日(?!曜)|every ?day|daily", [0, 1, 2, 3, 4, 5, 6]],
   ["daily", "(?:every )?weekdays?", [1, 2, 3, 4, 5]],
+  ["daily", "(?:every )?weekends?(?! (?:and|or|&) (?:\\w+ )?holidays)", [6, 0]],
   ["monthly", "(?:毎 ?|各|その)月(?! ?曜)|月の(?=第|\\d|最)|(?:of|in) (?:the|each|every) month|(?:every|each) month|monthly"],
   ["yearly", "毎年|every year|each year|annually"],
   ["every", "毎 ?週|毎|(?:every|each)(?: week)?|weekly"],
   ["week", "週目?|weeks?"],
   ["holiday", "土(?:曜日?)?[・、]?日(?:曜日?)?[・、]?祝祭?日?|weekends (?:and|or|&) (?:public |national )?holidays", [0, 6]],
   ["holiday", "日(?:曜日?)?[・、]?祝祭?日?", [0]],
-  ["newYear", "年末[・、]?年始(?:期間)?|年末|年始|お?正月|お盆(?:期間)?|(?:year[- ]end(?: (?:and|&) |/))?new[- ]year(?:'?s)?(?: (?:holidays?|break|period))?|year[- ]end(?: holidays?)?"],
+  ["newYear", "年末[・、]?年始(?:期間)?|年末|年始|お?正月(?:三が日)?|三が日|お盆(?:期間)?|(?:year[- ]end(?: (?:and|&) |/))?new[- ]year(?:'?s)?(?: (?:holidays?|break|period))?|year[- ]end(?: holidays?)?"],
   ["holiday", "(?:国民の)?祝(?:祭|・?休)?日?(?:[・、や]?(?:振替休日|休日|祭日))?|振替休日|(?:(?:public|national) )?holidays?"],
   ["season", "[春夏秋冬](?:期間|季間|[期季場])|winter|summer|spring|autumn"],
-  ["weekday", `[${LETTERS}](?: 曜 日| ?曜(?:日(?!曜))?)`, weekdayIn],
+  ["weekday", `[${LETTERS}](?: 曜 日|(?: ?曜|よう)(?:日(?!曜)|び)?)`, weekdayIn],
   ["weekday", WEEKDAY_EN, (text) => [among("sun mon tue wed thu fri sat", text)]],
   ["short", `[${LETTERS}][1-5](?![\\d/回時]|[月日](?![1-5](?!\\d)))`, (text) => [...weekdayIn(text), ...numbersIn(text)]],
   ["letter", `[${LETTERS}]`, weekdayIn],
 
   ["except", `(?:全品目の|${COLLECT}の?)?(?:${OFF}) ?:|except(?: for)?|excluding|but not|not(?: collected)?(?= on| in| from| during)|(?:there (?:is|will be) )?no (?:garbage )?(?:collections?|pick-?ups?|service)|closed|suspended`],
   ["off", `(?:${OFF})${POLITE}|excluded`],
-  ["also", `(?:で?も|に(?:関係なく|かかわらず|関わらず))(?:(?:通常|平常)(?:どおり|通り)に?)?(?:${COLLECT}|実施|あり)?|(?:通常|平常)(?:どおり|通り)|を?含(?:む|みます)|including|included|even on|as usual`],
+  ["also", `(?:で?も|に(?:関係なく|かかわらず|関わらず))(?:(?:通常|平常)(?:どおり|通り)に?)?(?:${COLLECT}|実施|あり)?|(?:通常|平常)(?:どおり|通り)に?(?:${COLLECT})?|を?含(?:む|みます)|including|included|even on|as usual`],
   ["extra", `(?:追加|臨時|特別)${COLLECT}?日?|also|plus|extra`],
   ["moved", "(?:振り?替え?|変更)|moved"],
   ["anchor", "基準日?|起点|初回|開始日|次回|counted from|next(?: on)?"],
   ["since", "from|starting(?: from)?|starts|beginning|since|between"],
   ["till", "until|till|through|thru|to"],
-  ["from", "から|より|以降|開始"],
+  ["from", "から|より|以降|開始|スタート"],
   ["until", "まで|迄"],
 
+  ["collected", `${COLLECT}を?(?:します|しています|行います|あり(?:ます)?)|(?<=祝日[ :は]?)${COLLECT}(?![^;)])`],
   ["label", `の?(?:${COLLECT}(?:曜日|日程|日)?|曜日)|の日(?![曜用])|(?:(?:is|are) )?collected|(?:collection|pick-?up)(?: days?| dates?)?`],
   ["filler", "のみ|だけ|限定|の間|の?期間|のため|通年|年間|原則|各|です|します|しています|いたします|行います|となります|になります|ただし|但し|なお|[のにを#\"]|only|on|in|of|the|is|are|during|for|all year(?: round)?|year[- ]round|days?"],
   ["footnote", "[*※] ?\\d{1,2}(?![\\d/月日~・,-])"],

@@ -1,8 +1,9 @@
-import { ADVICE, GARBAGE, QUALIFIER } from "../vocabulary";
+import type { ProblemCode } from "../leaflet";
 import { type Clause, problem } from "./clause";
 import type { DateContext } from "./date-context";
 import { DATE_PHRASES } from "./date-phrases";
 import { PATTERN_PHRASES } from "./pattern-phrases";
+import { withoutRemarks } from "./remarks";
 import { has, spell } from "./shape";
 import { type Token, fold, isCore, isKind, tokenize } from "./tokenize";
 
@@ -10,50 +11,9 @@ const PHRASES = [...PATTERN_PHRASES, ...DATE_PHRASES];
 
 export type Parsed = { clauses: Clause[]; remarks: string[]; footnotes: string[] };
 
-const isText = (token: Token): boolean => isKind(token, "word", "time");
-
-/** Whether words beside a rule can be kept as a note without changing its dates. */
-function isHarmless(remark: Token[], before: Token | undefined, after: Token | undefined): boolean {
-  if (isKind(before, "and") || has(remark, "and", "tilde") !== has(remark.slice(1), "and", "tilde"))
-    return false;
-  if (!has(remark, "word")) return true;
-  const text = remark.map((token) => (token.glued ? "" : " ") + token.text).join("");
-  const isEnclosed = isKind(before, "open") && isKind(after, "close");
-  const endsRule = after === undefined || isKind(after, "close", "stop", "open");
-  const isKnown = ADVICE.test(text) || GARBAGE.test(text) || has(remark, "time");
-  const isAttached = remark[0]?.glued && isKind(remark[0], "word") && before && isCore(before);
-  return (
-    endsRule &&
-    !isAttached &&
-    !QUALIFIER.test(text) &&
-    (isKnown || (isEnclosed && !/^.$|[\d日月火水木金土]/.test(text)))
-  );
-}
-
-/** Takes times and advice out of the tokens. Other words stay, and no phrase will match them. */
-function withoutRemarks(tokens: Token[], text: string, remarks: string[]): Token[] {
-  const kept: Token[] = [];
-  for (let at = 0; at < tokens.length;) {
-    const token = tokens[at] as Token;
-    if (!isText(token)) {
-      kept.push(token);
-      at += 1;
-      continue;
-    }
-    let end = at;
-    const endsRemark = (next: Token): boolean =>
-      isCore(next) || isKind(next, "open", "close", "stop");
-    while (end < tokens.length && !endsRemark(tokens[end] as Token)) end += 1;
-    const remark = tokens.slice(at, end);
-    if (!isHarmless(remark, tokens[at - 1], tokens[end])) return [...kept, ...remark];
-    remarks.push(text.slice(token.start, remark.at(-1)?.end).replace(/[、, ]+$/, ""));
-    at = end;
-  }
-  return kept;
-}
-
 const LISTED = [
   ["weekday", "letter"],
+  ["ordinal", "last"],
   ["month", "parity"],
   ["date", "yearLast"],
 ] as const;
@@ -84,7 +44,10 @@ export function parse(text: string, context: DateContext): Parsed {
   const all = tokenize(text);
   const remarks: string[] = [];
   const footnotes = all.filter((token) => token.kind === "footnote").map((token) => token.text);
-  const following = new Map(all.map((token, at) => [token, all[at + 1]]));
+  const following = new Map<Token | undefined, Token | undefined>(
+    all.map((token, at) => [token, all[at + 1]]),
+  );
+  const after = (token: Token | undefined): Token | undefined => following.get(token);
   const tokens = significant(withoutRemarks(all, text, remarks));
   const spelled = spell(tokens);
   const clauses: Clause[] = [];
@@ -99,9 +62,7 @@ export function parse(text: string, context: DateContext): Parsed {
       }
     }
     if (length > 0 && best) {
-      const matched = tokens.slice(at, at + length);
-      const next = following.get(matched.at(-1) as Token);
-      clauses.push(...best.read({ tokens: matched, next, context }));
+      clauses.push(...best.read({ tokens: tokens.slice(at, at + length), after, context }));
     } else if (token.kind === "semi") clauses.push({ is: "end" });
     else if (!isLink(token, tokens[at + 1])) {
       clauses.push(...problem(reasonFor(all, text)));
@@ -114,12 +75,13 @@ export function parse(text: string, context: DateContext): Parsed {
 
 /** What may stand between two phrases. A line that ends in "and" has lost something. */
 function isLink(token: Token, next: Token | undefined): boolean {
-  if (isKind(token, "comma", "colon", "topic", "aside")) return true;
+  if (isKind(token, "comma", "colon", "topic", "aside", "collected")) return true;
   if (token.kind === "dash") return !token.glued;
   return isKind(token, "and", "extra") && next !== undefined;
 }
 
-function reasonFor(tokens: Token[], text: string): "unsupported" | "ambiguous" | "unreadable" {
+function reasonFor(tokens: Token[], text: string): ProblemCode {
+  if (!tokens.some(isCore) && !/[\d日月火水木金土]/.test(fold(text))) return "no_rule";
   if (has(tokens, "shifted") || /振り?替/.test(fold(text))) return "unsupported";
   return has(tokens, "vague", "season") ? "ambiguous" : "unreadable";
 }

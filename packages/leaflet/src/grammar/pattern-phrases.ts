@@ -8,7 +8,9 @@ import { isKind } from "./tokenize";
 
 function weekly({ tokens }: Match): Clause[] {
   const weekdays = weekdaysOf(tokens);
-  if (repeats(weekdays)) return problem("ambiguous");
+  // Text recognition reads the dot of 月・木 as a hyphen.
+  const isHyphenated = /[^ -~]/.test(tokens.at(-1)?.text ?? "") && has(tokens, "dash");
+  if (repeats(weekdays) || (isHyphenated && weekdays.length < 5)) return problem("ambiguous");
   const bare = !has(tokens, "every", "daily");
   return [{ is: "pattern", rule: { kind: "weekly", weekdays }, bare }];
 }
@@ -37,7 +39,7 @@ function nth({ tokens }: Match): Clause[] {
 
 function isLooselyListed(weekdays: Match["tokens"]): boolean {
   const isWhole = isKind(weekdays[0], "weekday") && weekdays.length > 1;
-  return isWhole && (!has(weekdays, "and") || has(weekdays, "every"));
+  return isWhole && !has(weekdays, "and");
 }
 
 function shortNth({ tokens }: Match): Clause[] {

@@ -5,30 +5,33 @@ import { type Token, isKind } from "./tokenize";
 
 export type Match = {
   tokens: Token[];
-  /** The token that follows in the text, even one that shapes ignore. */
-  next?: Token;
+  /** The token that follows one in the text, even if shapes ignore it. */
+  after: (token: Token | undefined) => Token | undefined;
   context: DateContext;
 };
 
 /** `shape` is a regular expression whose letters are token kinds, and the names in `PARTS`. */
 type Phrase<Shape> = { shape: Shape; read: (match: Match) => Clause[] };
 
+// A list must match in one way only, or a shape that fails after it takes exponential time.
 const PARTS: Record<string, string> = {
   SEP: "and | comma | comma and",
   TO: "tilde | dash | till",
   WEEKDAY: "weekday | letter",
-  WEEKDAYS: "WEEKDAY ((SEP | TO)? WEEKDAY | (and every) WEEKDAY | from WEEKDAY until?)*",
+  WEEKDAYS: "WEEKDAY ((SEP | TO)? WEEKDAY | from WEEKDAY until?)*",
   WEEK: "ordinal | circled | th | last | number",
   WEEKS: "WEEK ((SEP | tilde | semi)? WEEK)*",
   MONTH_DAY: "day | number | th",
   MONTH_DAYS: "(MONTH_DAY SEP?)* (day | th)",
-  MONTHS: "parity | since? ((number | month) (SEP | TO | from | and)?)* month until?",
+  MONTHS: "parity | since? ((number | month) (SEP | TO | from)?)* month until?",
   FULL_DATE: "date | yearLast | stamp",
-  DATE: "(FULL_DATE | month colon? MONTH_DAY) WEEKDAY?",
-  LATER_DATE: "WEEKDAY? comma? DATE | MONTH_DAY WEEKDAY?",
+  DATE: "(FULL_DATE | month colon? MONTH_DAY) ITS_WEEKDAY",
+  ITS_WEEKDAY: "WEEKDAY | (?! WEEKDAY)",
+  LATER_DATE: "(WEEKDAY comma?)? DATE | MONTH_DAY ITS_WEEKDAY",
   RANGE: "since? DATE (TO | from) LATER_DATE until?",
   DATE_LIST: "DATE (SEP? LATER_DATE)*",
   DAYS: "since? DATE ((SEP | TO | from)? LATER_DATE)* until?",
+  FEASTS: "((holiday | newYear) (and | comma | topic | colon)*)+",
   DAY_OFF: "holiday | newYear | yearly? DAYS",
 };
 

@@ -93,6 +93,13 @@ function absorbAfterWords(tokens: Token[]): void {
     const [first] = run;
     const next = tokens[end];
     at = end - 1;
+    // 枝、木 水曜
+    const [item, then] = [tokens[end + 1], tokens[end + 2]];
+    const isListed =
+      next?.text === "、" &&
+      item?.text === "木" &&
+      (then?.glued === false || isKind(then, "colon"));
+    if (isListed) item.kind = "vague";
     if (!first) continue;
 
     const isIndex = run.length === 1 && isKind(first, "number", "circled");
@@ -105,10 +112,20 @@ function absorbAfterWords(tokens: Token[]): void {
   }
 }
 
+/** The "and" of "between April and June" ends a range. */
+function markBetween(tokens: Token[]): void {
+  let isBetween = false;
+  for (const token of tokens) {
+    if (isBetween && token.text === "and") token.kind = "till";
+    isBetween = token.text === "between" || (isBetween && token.text !== "and");
+  }
+}
+
 /** Takes one tidy line. */
 export function tokenize(text: string): Token[] {
   const tokens = scan(fold(text));
   absorbBeforeWords(tokens);
   absorbAfterWords(tokens);
+  markBetween(tokens);
   return tokens;
 }

@@ -1,4 +1,4 @@
-import { type Sheet, addReading, breakOf, emptySheet } from "../entry";
+import { type Sheet, addBreaks, addReading, emptySheet } from "../entry";
 import { yearFrom } from "../grammar/date-context";
 import { readRule } from "../grammar/read-rule";
 import { LEAFLET_LIMITS } from "../leaflet";
@@ -51,7 +51,7 @@ export function readShared(lines: Source[], today: string): Sheet {
         period: leapYear,
       });
       if (problem) sheet.problems.push(problemAt(source, problem));
-      else sheet.breaks.push(...daysOff.map((own) => ({ ...breakOf(own), source })));
+      else addBreaks(sheet, daysOff, source);
     } else if (text && !isTitle(text)) sheet.problems.push(problemAt(source, "other_text"));
   }
   for (const { source, name, rule, notes } of blocks) {

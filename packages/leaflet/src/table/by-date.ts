@@ -3,7 +3,7 @@ import { readRule } from "../grammar/read-rule";
 import { fold } from "../grammar/tokenize";
 import { namesIn } from "../names";
 import { problemAt } from "../problem";
-import { NO_COLLECTION } from "../vocabulary";
+import { GARBAGE, NO_COLLECTION } from "../vocabulary";
 import { NOTE_HEADING, OTHER_HEADING, TYPE_HEADING } from "./headings";
 import { type Table, sharedBy, sharedSheet } from "./table";
 
@@ -28,12 +28,8 @@ export function readByDate(table: Table): Sheet[] {
     } else {
       for (const [column, cell] of row.cells.entries()) {
         const heading = headings[column] ?? "";
-        if (
-          !cell ||
-          column < dateColumn ||
-          ruleColumns.includes(column) ||
-          OTHER_HEADING.test(heading)
-        )
+        const isIndex = column < dateColumn && !GARBAGE.test(fold(cell));
+        if (!cell || isIndex || ruleColumns.includes(column) || OTHER_HEADING.test(heading))
           continue;
         const source = { line: row.line, text: `${written} ${cell}` };
         if (NOTE_HEADING.test(heading)) {

@@ -66,12 +66,14 @@ export function readByDistrict(table: Table): Sheet[] {
   const unnamed = { name: "", rule: "" };
   const sheets = body.flatMap((row) => {
     const sheet = emptySheet(districtNameOf(row, table), "list", context.period);
-    const hasExtraCell = row.cells.length > (header?.written.length ?? 0);
+    const hasExtraCell = header !== undefined && row.cells.length > header.written.length;
     if (row.hasOpenQuote || hasExtraCell)
       return [{ ...sheet, problems: [problemAt(row, "uneven_row")] }];
     for (const [column, cell] of row.cells.entries()) {
       if (!cell) continue;
-      const type = types.get(column) ?? (column >= headings.length ? unnamed : undefined);
+      const type =
+        types.get(column) ??
+        (column >= headings.length && (header || isRuleCell(cell)) ? unnamed : undefined);
       const source = { line: row.line, text: type?.name ? `${type.name}: ${cell}` : cell };
       if (type && cell.length > LEAFLET_LIMITS.lineLength)
         sheet.problems.push(problemAt(source, "unreadable"));

@@ -33,7 +33,7 @@ function lineOf(row: Row, table: Table, ignored: (column: number) => boolean): L
       !cell ||
       isElsewhere ||
       ignored(column) ||
-      (column < nameColumn && !isRule && !isRuleHeading(heading))
+      (column < nameColumn && !isRule && !isRuleHeading(heading) && !NOTE_HEADING.test(heading))
     )
       continue;
     const opening = openingOf(cell);
@@ -83,9 +83,15 @@ export function readByType(table: Table): Sheet[] {
 
   const linesOf = (rows: Row[]): Line[] => rows.map((row) => lineOf(row, table, () => false));
   if (districtColumns.length === 0) {
-    return read(
-      "",
-      [...strays.map(asLine), ...linesOf(body)].sort((a, b) => a.line - b.line),
+    // A line between two rows may speak of the row above it.
+    const isTitle = ({ line }: Row): boolean => line < (header?.line ?? 0);
+    const lines = [...strays.filter((row) => !isTitle(row)).map(asLine), ...linesOf(body)];
+    return sharedBy(
+      read(
+        "",
+        lines.sort((a, b) => a.line - b.line),
+      ),
+      sharedSheet({ ...table, strays: strays.filter(isTitle) }),
     );
   }
   // A merged cell names its district in the first of its rows only.

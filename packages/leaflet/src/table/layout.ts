@@ -167,10 +167,17 @@ export function layoutOf(sample: Row[]): Layout | undefined {
   const nameColumn =
     textColumns.find((column) => TYPE_HEADING.test(heading(column))) ??
     textColumns.find((column) => shareOf(cellsIn(body, column), isGarbage) >= 0.5);
+  const hasColumnEach =
+    header &&
+    textColumns.length > 1 &&
+    textColumns.every(
+      (column) =>
+        !TYPE_HEADING.test(heading(column)) && shareOf(cellsIn(body, column), isGarbage) >= 0.5,
+    );
   if (
     isDiary &&
     districtColumns.length === 0 &&
-    (nameColumn ?? textColumns[0] ?? Infinity) > dateColumn
+    (hasColumnEach || (nameColumn ?? textColumns[0] ?? Infinity) > dateColumn)
   ) {
     return {
       ...layout,
@@ -181,7 +188,6 @@ export function layoutOf(sample: Row[]): Layout | undefined {
   }
   const areRules = ruleColumns.every((column) => isRuleHeading(heading(column)));
   if (
-    header &&
     nameColumn === undefined &&
     !areRules &&
     (districtColumns.length > 0 || ruleColumns.length > 1)

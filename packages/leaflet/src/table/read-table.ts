@@ -46,7 +46,9 @@ function spacedTable(text: string): { layout: Layout; rows: Row[] } | undefined 
 }
 
 /** Undefined if the text is no table. */
-export function readTable(text: string, dates: DateContext): Sheet[] | undefined {
+export function readTable(whole: string, dates: DateContext): Sheet[] | undefined {
+  // Excel's hint, which the grammar would take for September.
+  const text = whole.replace(/^"?sep=.*/i, "");
   const delimited = bestLayout(text);
   const found = delimited
     ? { layout: delimited, rows: rowsOf(text, delimited.delimiter) }

@@ -1,5 +1,6 @@
 import { type Sheet, emptySheet, withShared } from "../entry";
 import type { DateContext } from "../grammar/date-context";
+import type { Problem } from "../leaflet";
 import { problemAt } from "../problem";
 import { readLines } from "../text/read-text";
 import type { Layout } from "./layout";
@@ -19,9 +20,12 @@ export function sharedSheet({ strays, context, firstBodyLine }: Table): Sheet {
   const sheets = readLines(strays.map(asLine), context, firstBodyLine);
   const [shared = emptySheet("", "list")] = sheets;
   const lost = sheets.flatMap(({ entries }) =>
-    entries.map(({ source }) => problemAt(source, "other_text")),
+    entries.map(({ source }) => problemAt(source, "ambiguous")),
   );
-  return { ...shared, name: "", entries: [], problems: [...shared.problems, ...lost] };
+  const isTitle = ({ line, code }: Problem): boolean =>
+    line < firstBodyLine && code === "other_text";
+  const problems = [...shared.problems.filter((problem) => !isTitle(problem)), ...lost];
+  return { ...shared, name: "", entries: [], problems };
 }
 
 export const sharedBy = (sheets: Sheet[], shared: Sheet): Sheet[] =>

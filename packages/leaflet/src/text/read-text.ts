@@ -1,103 +1,107 @@
-import { daysFrom } from "@garbage/recurrence";
-
 import {
   type Entry,
   type Sheet,
+  addBreaks,
   addReading,
-  breakOf,
   emptySheet,
   joinEntries,
   withShared,
 } from "../entry";
 import { clausesOf } from "../grammar/clause";
 import type { DateContext } from "../grammar/date-context";
-import { readRule } from "../grammar/read-rule";
-import { fold } from "../grammar/tokenize";
+import { type Reading, readRule } from "../grammar/read-rule";
+import { fold, tokenize } from "../grammar/tokenize";
 import { LEAFLET_LIMITS } from "../leaflet";
 import { groupBy } from "../lists";
 import { namesIn } from "../names";
 import { problemAt } from "../problem";
-import { GARBAGE } from "../vocabulary";
-import { type Block, LONGEST_BREAK, type Part, partsOf } from "./blocks";
-import { type Line, itemsOf } from "./items";
+import { type Block, areShort, isScrambled } from "./block";
+import { type Line, type RuleItem, hasClause, itemsOf } from "./items";
+import { type Section, outlineOf } from "./outline";
 import { withRulesAbove } from "./reorder";
 
-/** Text recognition reads a table by columns, or by rows without its lines. Either parts names from rules. */
-function isScrambled({ name, lines, isStacked, nameAbove }: Block): boolean {
-  const rules = lines.filter(({ says, isOpen }) => says === "days" && !isOpen);
-  const names = fold(name)
-    .split(" ")
-    .filter((word) => /[^ -~]/.test(word) && GARBAGE.test(word));
-  const isApart =
-    nameAbove || lines.some(({ source }) => source.text.startsWith(`${lines[0]?.rule} `));
-  return (
-    (isStacked && rules.length > 1) ||
-    (isApart &&
-      names.length > 1 &&
-      rules.some(({ rule }) => /[曜日月火水木金土] .*[月火水木金土]/.test(rule)))
-  );
+function readUnder(
+  heading: string,
+  isOnlyHeading: boolean,
+  rule: string,
+  context: DateContext,
+): Reading {
+  const alone = readRule(rule, context);
+  // Under 4月, a line may give its whole date as well as its day alone.
+  if (!heading || (!alone.problem && alone.rules.length === 0)) return alone;
+  const reading = readRule(`${heading} ${rule}`, context);
+  // One 令和9年4月 above rules is when the leaflet came out.
+  const [month, ...rest] = tokenize(heading);
+  const isIssueDate =
+    isOnlyHeading && month?.kind === "month" && month.values[0] !== 0 && rest.length === 0;
+  return isIssueDate && reading.rules.length > 0 ? alone : reading;
 }
 
-function addBlock(sheet: Sheet, block: Block): Entry[] {
-  const { name, heading, lines, context, nameAbove } = block;
+function addBlock(sheet: Sheet, block: Block, isOnlyHeading: boolean): Entry[] {
+  const { name, lines, nameAbove } = block;
   const rule = lines.map((line) => line.rule).join(" ");
-  const text = [...(nameAbove ? [block.source] : []), ...lines.map(({ source }) => source)]
-    .map((source) => source.text.trim())
-    .join(" ");
-  const source = { line: block.source.line, text };
+  const sources = [...(nameAbove ? [block.source] : []), ...lines.map((line) => line.source)];
+  const source = {
+    line: block.source.line,
+    text: sources.map(({ text }) => text.trim()).join(" "),
+  };
   if (rule.length > LEAFLET_LIMITS.lineLength) {
     sheet.problems.push(problemAt(source, "unreadable"));
     return [];
   }
-  // Under 4月, a line may give its day alone or its whole date.
-  const alone = readRule(rule, context);
-  const isDated = !alone.problem && alone.rules.length === 0;
-  const reading = heading && !isDated ? readRule(`${heading} ${rule}`, context) : alone;
+  const reading = readUnder(block.heading, isOnlyHeading, rule, block.context);
   if (isScrambled(block)) reading.problem = "ambiguous";
   reading.remarks.push(...block.notes);
 
-  const isOneDay = !reading.problem && reading.rules.length === 0 && reading.dates.length === 1;
-  const isDiary = isOneDay && !nameAbove && !fold(source.text).startsWith(fold(name));
-  const names = isDiary ? namesIn(name, /^[ -~]*$/.test(name) ? "," : "、, ") : [name];
-  return (names.length > 0 ? names : [""]).flatMap(
+  const { problem, rules, dates, daysOff } = reading;
+  const isOneDay = !problem && rules.length === 0 && dates.length + daysOff.length === 1;
+  if (isOneDay && !name && daysOff.length > 0) {
+    addBreaks(sheet, daysOff, source);
+    return [];
+  }
+  // 4月6日 びん、缶 is a day with its types, as in a calendar.
+  const isDiary =
+    isOneDay &&
+    !nameAbove &&
+    !fold(source.text.slice(0, 100))
+      .trim()
+      .startsWith(fold(name.slice(0, 20)));
+  const names = isDiary ? namesIn(name, /^[ -~]*$/.test(name) ? "," : "、, ") : [];
+  return (names.length > 0 ? names : [name]).flatMap(
     (own) => addReading(sheet, own, source, reading) ?? [],
   );
 }
 
-function addNotice(
-  sheet: Sheet,
-  { rule, context, source, clauses }: Part["notices"][number],
-): void {
+function addNotice(sheet: Sheet, { rule, context, source, clauses }: RuleItem): void {
   const reading = readRule(rule, context);
   const [closed, ...more] = clausesOf(clauses, "weekdaysOff");
-  const isForAll =
-    clauses.every(({ is }) =>
-      ["daysOff", "holidays", "newYearOff", "weekdaysOff", "end"].includes(is),
-    ) &&
-    reading.daysOff.every(({ from, to }) => daysFrom(from, to) < LONGEST_BREAK) &&
-    !closed?.weeks.length &&
-    more.length === 0;
-  const problem =
-    reading.problem ?? (clauses.length === 0 ? "other_text" : isForAll ? undefined : "ambiguous");
-  if (problem) {
-    sheet.problems.push(problemAt(source, problem));
-    return;
+  const mayBeForOneType =
+    hasClause(clauses, "limits", "monthsOff", "dates") ||
+    !areShort(reading.daysOff) ||
+    Boolean(closed?.weeks.length) ||
+    more.length > 0;
+  if (clauses.length === 0 || reading.problem === "no_rule")
+    sheet.problems.push(problemAt(source, "other_text"));
+  else if (reading.problem || mayBeForOneType)
+    sheet.problems.push(problemAt(source, reading.problem ?? "ambiguous"));
+  else {
+    if (reading.newYearOff) sheet.problems.push(problemAt(source, "break_without_dates"));
+    if (closed) sheet.closed = { weekdays: closed.weekdays, source };
+    addBreaks(sheet, reading.daysOff, source);
+    sheet.skipHolidays ??= reading.skipHolidays;
   }
-  if (reading.newYearOff) sheet.problems.push(problemAt(source, "break_without_dates"));
-  for (const days of reading.daysOff) sheet.breaks.push({ ...breakOf(days), source });
-  if (closed) sheet.closed = { weekdays: closed.weekdays, source };
-  sheet.skipHolidays ??= reading.skipHolidays;
 }
 
-function sheetOf({ name, blocks, notices, problems }: Part, context: DateContext): Sheet {
+function sheetOf({ name, blocks, notices, problems }: Section, context: DateContext): Sheet {
   const sheet = {
     ...emptySheet(name, "list", blocks[0]?.context.period ?? context.period),
     problems,
   };
   for (const notice of notices) addNotice(sheet, notice);
+  const isOnlyHeading = blocks.every(({ heading }) => heading === blocks[0]?.heading);
   const sections = new Map<string, number>();
   const entries = blocks.flatMap((block) =>
-    addBlock(sheet, block).filter((entry) => {
+    addBlock(sheet, block, isOnlyHeading).filter((entry) => {
       // The unread line between the two may have named another district.
       const section = sections.get(entry.name) ?? block.section;
       sections.set(entry.name, section);
@@ -118,13 +122,13 @@ export function readLines(lines: Line[], context: DateContext, firstBodyLine = I
       context,
     ),
   );
-  const [shared, ...named] = partsOf(items, firstBodyLine).map((part) =>
-    sheetOf(part, context),
-  ) as [Sheet, ...Sheet[]];
-  if (named.length === 0) return [shared];
-  // Types above the first district's heading are every district's, or nobody's.
-  const unplaced = shared.entries.length > 0 ? [shared] : [];
-  return [...unplaced, ...named.map((sheet) => withShared(sheet, shared))];
+  const outline = outlineOf(items, firstBodyLine);
+  const shared = sheetOf(outline.shared, context);
+  const districts = outline.districts.map((section) =>
+    withShared(sheetOf(section, context), shared),
+  );
+  // Types above the first district's heading may be every district's or nobody's, so they stand alone.
+  return districts.length === 0 || shared.entries.length > 0 ? [shared, ...districts] : districts;
 }
 
 export const linesOf = (text: string): Line[] =>

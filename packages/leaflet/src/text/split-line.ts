@@ -1,7 +1,7 @@
 import { has } from "../grammar/shape";
 import { type Token, fold, isCore, isKind, tokenize } from "../grammar/tokenize";
 import { bareName } from "../names";
-import { ADVICE, GARBAGE, NAME_ENDING, QUALIFIER, SENTENCE } from "../vocabulary";
+import { ADVICE, BY_REQUEST, GARBAGE, NAME_ENDING, QUALIFIER, SENTENCE } from "../vocabulary";
 
 /** A name and its rule, as written. Either may be empty. */
 export type Piece = { name: string; rule: string };
@@ -95,14 +95,19 @@ function ruleFirst(line: Line): Piece[] {
   const isName = (start: number, end: number): boolean => {
     const name = fold(nameAt(line, start, end));
     const isAdvice = ADVICE.test(name) && !GARBAGE.test(name);
-    return !isAdvice && !SENTENCE.test(name) && !QUALIFIER.test(name.replace(/\(.*/, ""));
+    const outside = name.replace(/\(.*/, "");
+    return !isAdvice && ![SENTENCE, QUALIFIER, BY_REQUEST].some((words) => words.test(outside));
   };
   const pieces: Piece[] = [];
   for (let at = 0; at < tokens.length;) {
     const start = nextName(line, at, isName);
     const [rule, last] = [ruleAt(line, at, start), pieces.at(-1)];
     const end = Math.max(start + 1, ruleStart(line, start));
-    if (start === tokens.length && last) last.rule += ` ${rule}`;
+    const isTail = start === tokens.length && last !== undefined;
+    // In 第2資源 水曜 the first run was part of the name, or the last run has lost its own.
+    if (isTail && has(tokens.slice(at, at + 1), "weekday", "letter", "short"))
+      return [{ name: "", rule: line.text }];
+    if (isTail) last.rule += ` ${rule}`;
     else pieces.push({ name: nameAt(line, start, Math.min(end, tokens.length)), rule });
     at = end;
   }
@@ -127,6 +132,7 @@ export function isDoubtfulName(name: string): boolean {
   return (
     /[()]|[・&+と]$|^[・&+]| and$/.test(outside) ||
     QUALIFIER.test(outside) ||
+    BY_REQUEST.test(outside) ||
     SENTENCE.test(outside) ||
     (afterColon !== undefined && !GARBAGE.test(afterColon)) ||
     (chunks.length > 1 && chunks.some(isDebris))

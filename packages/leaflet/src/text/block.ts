@@ -1,0 +1,71 @@
+import { daysFrom } from "@garbage/recurrence";
+
+import { clausesOf } from "../grammar/clause";
+import type { DateContext } from "../grammar/date-context";
+import { type Days, spansNewYear } from "../grammar/dates";
+import { has } from "../grammar/shape";
+import { fold, tokenize } from "../grammar/tokenize";
+import type { Source } from "../problem";
+import { GARBAGE } from "../vocabulary";
+import { type RuleItem, hasClause } from "./items";
+
+/** A type's name with the lines of its rule. */
+export type Block = {
+  name: string;
+  source: Source;
+  context: DateContext;
+  /** The months or period of the heading that it stands under. */
+  heading: string;
+  lines: RuleItem[];
+  notes: string[];
+  hasDays: boolean;
+  nameAbove: boolean;
+  /** Other types' names stand just above its own. */
+  isStacked: boolean;
+  /** Counts the unread lines before it that could be headings. */
+  section: number;
+};
+
+const LONGEST_BREAK = 21;
+
+/** Longer days off are a season, which only some types have. */
+export const areShort = (days: Days[]): boolean =>
+  days.every(({ from, to }) => daysFrom(from, to) < LONGEST_BREAK);
+
+export const isBracketed = ({ rule }: RuleItem): boolean => /^[(（]/.test(rule);
+
+export function isNewYear({ clauses, rule }: RuleItem): boolean {
+  const days = clausesOf(clauses, "daysOff").flatMap((clause) => clause.days);
+  const isNamed = has(tokenize(rule), "newYear");
+  return areShort(days) && (isNamed || days.some((own) => own.from < own.to && spansNewYear(own)));
+}
+
+/** Whether a line of days goes on from the block above. If not, it has lost its own name. */
+export function takesDays(block: Block, item: RuleItem): boolean {
+  const last = block.lines.at(-1);
+  if (!last || !block.hasDays || block.nameAbove || last.isOpen || isBracketed(item)) return true;
+  if (hasClause(last.clauses, "limits") && hasClause(item.clauses, "limits")) return true;
+  return hasClause(last.clauses, "dates") && !hasClause(item.clauses, "pattern");
+}
+
+/** Whether the way that a line without days is set ties it to the block above. */
+export function isTiedTo(block: Block, item: RuleItem): boolean {
+  const last = block.lines.at(-1);
+  if (isBracketed(item) || last?.isOpen || !block.hasDays) return true;
+  const isAdjacent =
+    last?.source.line === item.source.line - 1 && !/^\s*[※*＊]/.test(item.source.text);
+  const isLabelled = item.says === "exceptions" && /^[^:]{1,12}:/.test(fold(item.rule));
+  return isAdjacent && (block.nameAbove || item.says === "limits" || isLabelled);
+}
+
+/** Text recognition reads a table by columns, or by rows without its lines. Either parts names from rules. */
+export function isScrambled({ name, source, lines, nameAbove, isStacked }: Block): boolean {
+  const rules = lines.filter(({ says, isOpen }) => says === "days" && !isOpen);
+  const names = fold(name)
+    .split(" ")
+    .filter((word) => /[^ -~]/.test(word) && GARBAGE.test(word));
+  const isRow = ({ rule }: RuleItem): boolean =>
+    /[曜日月火水木金土] .*[月火水木金土]/.test(rule.slice(0, 200));
+  const standsApart = nameAbove || source.text.startsWith(lines[0]?.rule ?? "");
+  return (isStacked && rules.length > 1) || (standsApart && names.length > 1 && rules.some(isRow));
+}

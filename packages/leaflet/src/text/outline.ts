@@ -1,0 +1,144 @@
+import { fold } from "../grammar/tokenize";
+import type { Problem } from "../leaflet";
+import { shortName } from "../names";
+import { problemAt } from "../problem";
+import { GARBAGE } from "../vocabulary";
+import { type Block, isBracketed, isNewYear, isTiedTo, takesDays } from "./block";
+import type { Item, NameItem, RuleItem } from "./items";
+
+/** A district's lines. `notices` are those that speak of all its types. */
+export type Section = { name: string; blocks: Block[]; notices: RuleItem[]; problems: Problem[] };
+
+const HEADING = /^\s*[【■◆●▼<＜[]/;
+
+const emptySection = (name: string): Section => ({ name, blocks: [], notices: [], problems: [] });
+const isGarbage = ({ name }: NameItem): boolean => GARBAGE.test(fold(name));
+
+/** Takes a text's items in order, and groups them into types and districts. */
+class Outline {
+  /** For all districts. It has the types too, if the text names no district. */
+  readonly shared = emptySection("");
+  readonly districts: Section[] = [];
+  private section = this.shared;
+  private block?: Block;
+  private readonly blocksByName = new Map<string, Block>();
+  /** Names that wait for a rule. */
+  private names: NameItem[] = [];
+  private heading = "";
+  private unreadNames = 0;
+  private typesHaveOwnExceptions = false;
+
+  constructor(private readonly firstBodyLine: number) {}
+
+  /** `isClosing` is for the lines below the last one that names days. */
+  add(item: Item, isClosing: boolean): void {
+    const { problems, notices } = isClosing ? this.shared : this.section;
+    if (item.is === "rule") {
+      if (!this.addRule(item, isClosing)) notices.push(item);
+    } else if (item.is === "name") {
+      this.names.push(item);
+      this.block = undefined;
+    } else if (item.is === "note" && this.block) this.block.notes.push(item.note);
+    else if (item.is === "place" && !isClosing) this.openDistrict(item.name);
+    else {
+      if (item.is !== "advice") this.dropNames();
+      problems.push(problemAt(item.source, item.is === "problem" ? item.code : "other_text"));
+    }
+  }
+
+  dropNames(): void {
+    const isOpening = this.districts.length === 0 && this.shared.blocks.length === 0;
+    for (const item of this.names) {
+      const { name, source, mayBeTitle } = item;
+      if (mayBeTitle || (isOpening && source.line < this.firstBodyLine && !isGarbage(item)))
+        continue;
+      const draft = { name: shortName(name), rules: [], skipHolidays: false };
+      this.section.problems.push(
+        isGarbage(item)
+          ? { ...problemAt(source, "no_rule"), draft }
+          : problemAt(source, "other_text"),
+      );
+    }
+    if (this.names.length > 0) this.unreadNames += 1;
+    this.names = [];
+  }
+
+  private openDistrict(name: string): void {
+    this.dropNames();
+    this.blocksByName.clear();
+    this.block = undefined;
+    if (this.section !== this.shared && this.section.blocks.length === 0)
+      this.section.name += ` ${name}`;
+    else this.districts.push((this.section = emptySection(name)));
+  }
+
+  /** False if the line is for all types. */
+  private addRule(item: RuleItem, isClosing: boolean): boolean {
+    const { block, names } = this;
+    if (item.name) {
+      const earlier = item.says === "exceptions" ? this.blocksByName.get(item.name) : undefined;
+      return earlier ? this.append(earlier, item) : this.openBlock(item);
+    }
+    if (item.says === "days") {
+      if (names.length > 0) return this.openBlock(item, names.pop());
+      return block && takesDays(block, item) ? this.append(block, item) : this.openBlock(item);
+    }
+    if (isNewYear(item) && (isClosing || !block || !isBracketed(item))) return false;
+    const isHeading =
+      this.heading !== "" || HEADING.test(item.source.text) || (!block && !names.some(isGarbage));
+    if (item.says === "limits" && isHeading) {
+      this.dropNames();
+      [this.heading, this.block] = [item.rule, undefined];
+      return true;
+    }
+    if (names.at(-1)?.mayBeTitle === false) return this.openBlock(item, names.pop());
+    // Between two types a line is about the one above. Below the last it is about all, as a rule.
+    const isAmongTypes = item.says !== "nothing" && (!isClosing || this.typesHaveOwnExceptions);
+    if (!block || !(isAmongTypes || isTiedTo(block, item))) return false;
+    this.typesHaveOwnExceptions ||= item.says === "exceptions";
+    return this.append(block, item);
+  }
+
+  private openBlock(item: RuleItem, above?: NameItem): true {
+    const nameAbove = above !== undefined;
+    const isStacked = nameAbove && this.names.some((name) => !name.mayBeTitle && isGarbage(name));
+    this.dropNames();
+    const { name, source } = above ?? item;
+    const { heading, unreadNames: section } = this;
+    this.block = {
+      name,
+      source,
+      context: item.context,
+      heading,
+      lines: [],
+      notes: [],
+      hasDays: false,
+      nameAbove,
+      isStacked,
+      section,
+    };
+    this.section.blocks.push(this.block);
+    this.blocksByName.set(name, this.block);
+    return this.append(this.block, item);
+  }
+
+  private append(block: Block, item: RuleItem): true {
+    block.lines.push(item);
+    block.notes.push(...item.notes);
+    block.hasDays ||= item.says === "days";
+    return true;
+  }
+}
+
+export function outlineOf(
+  items: Item[],
+  firstBodyLine: number,
+): { shared: Section; districts: Section[] } {
+  const outline = new Outline(firstBodyLine);
+  const lastDays = items
+    .map((item) => item.is === "rule" && item.says === "days")
+    .lastIndexOf(true);
+  for (const [at, item] of items.entries()) outline.add(item, at > lastDays);
+  outline.dropNames();
+  return outline;
+}
