@@ -4,11 +4,13 @@ import {
   type Schedule,
   nextOccurrences,
   occurrencesBetween,
+  ruleSchema,
 } from "@garbage/recurrence";
 
 import type { RuleLimits, Span, UnfinishedRule } from "./leaflet";
 import { ascending, groupBy, range } from "./lists";
 
+export const ALL_MONTHS = range(1, 12);
 export const NO_HOLIDAYS: ReadonlySet<IsoDate> = new Set();
 
 const scheduleOf = (rules: Rule[]): Schedule => ({ rules, skipHolidays: false });
@@ -41,14 +43,24 @@ function atomsOf(rule: Rule): Rule[] {
   return [rule];
 }
 
-function joined(a: Rule, b: Rule): Rule {
-  if (a.kind === "weekly" && b.kind === a.kind)
-    return { ...a, weekdays: [...a.weekdays, ...b.weekdays] };
-  if (a.kind === "nthWeekday" && b.kind === a.kind)
-    return { ...a, nthPairs: [...a.nthPairs, ...b.nthPairs] };
-  if (a.kind === "monthlyDate" && b.kind === a.kind)
-    return { ...a, monthDays: [...a.monthDays, ...b.monthDays] };
-  return a;
+/** Takes rules of one kind with the same limits. */
+function joined(alike: Rule[]): Rule {
+  const first = alike[0] as Rule;
+  if (first.kind === "biweekly") return first;
+  if (first.kind === "weekly")
+    return { ...first, weekdays: ascending(alike.flatMap(weekdaysOfRule)) };
+  if (first.kind === "monthlyDate") {
+    return {
+      ...first,
+      monthDays: ascending(
+        alike.flatMap((rule) => (rule.kind === first.kind ? rule.monthDays : [])),
+      ),
+    };
+  }
+  return {
+    ...first,
+    nthPairs: alike.flatMap((rule) => (rule.kind === first.kind ? rule.nthPairs : [])),
+  };
 }
 
 const periodOf = ({ from, until }: RuleLimits): string => `${from} ${until}`;
@@ -64,22 +76,23 @@ const joinAlike = (rules: Rule[]): Rule[] =>
   [
     ...groupBy(rules, (rule) => {
       const kind = rule.kind === "biweekly" ? patternKey(rule) : rule.kind;
-      return `${kind} ${periodOf(rule)} ${ascending(rule.months ?? range(1, 12))}`;
+      return `${kind} ${periodOf(rule)} ${ascending(rule.months ?? ALL_MONTHS)}`;
     }).values(),
-  ].map((alike) => alike.reduce(joined));
+  ].map(joined);
 
 /** The same dates in as few rules as joining by months, or by days, gives. */
 export function mergeRules(rules: Rule[]): Rule[] {
-  if (rules.length < 2) return rules;
+  const byMonths = joinAlike(rules);
+  if (byMonths.length < 2) return byMonths;
   const atoms = groupBy(rules.flatMap(atomsOf), (atom) => `${patternKey(atom)} ${periodOf(atom)}`);
-  const byDay = joinAlike(
+  const byDays = joinAlike(
     [...atoms.values()].map((same) => ({
       ...(same[0] as Rule),
-      months: ascending(same.flatMap(({ months }) => months ?? range(1, 12))),
+      months: ascending(same.flatMap(({ months }) => months ?? ALL_MONTHS)),
     })),
   );
-  // Repeats are what could make joining slow, and there are none without them.
-  const count = [...atoms.values()].reduce((sum, same) => sum + same.length, 0);
-  const asWritten = count <= atoms.size * 12 ? joinAlike(rules) : byDay;
-  return asWritten.length <= byDay.length ? asWritten : byDay;
+  // Parted from its neighbours, a day such as 31 June would be a rule with no dates.
+  const isBetter =
+    byDays.length < byMonths.length && byDays.every((rule) => ruleSchema.safeParse(rule).success);
+  return isBetter ? byDays : byMonths;
 }

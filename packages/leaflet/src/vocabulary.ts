@@ -16,7 +16,7 @@ export const ALL_GARBAGE =
   /^(?:(?:家庭|すべての|全ての)?(?:ごみ|ゴミ)|ごみ[・と]資源物?|資源[・と]ごみ|全品目|すべて|全て|all(?: types)?|garbage|trash|waste)$/;
 
 export const PLACE =
-  /(?:地区|地域|区域|コース|ブロック|エリア|丁目|[町区])\d*(?: ?\(.*\))?$|^(?:地区|地域|コース)[ :]?\w|^(?:district|area|zone|route)\b|\b(?:district|area|zone|chome)$/;
+  /(?:地区|地域|区域|コース|ブロック|エリア|丁目|[町区])\d*(?: ?\([^()]*\))?$|^(?:地区|地域|コース)[ :]?\w|^(?:district|area|zone|route)\b|\b(?:district|area|zone|chome)$/;
 
 /** Office hours and a page's date look like rules, and are none. */
 export const OFFICE =

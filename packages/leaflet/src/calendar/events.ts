@@ -60,7 +60,13 @@ function eventOf(properties: Property[], line: number): CalendarEvent {
   if (!begins || all("exrule").length > 0 || all("recurrence-id")[0]?.[1].range) {
     throw new RangeError("The event has no start, or changes a whole range of its series");
   }
-  dayInJapan(begins);
+  const repeats = all("rrule").map(([, , , data]) => ICAL.Recur.fromData(data as object));
+  if (
+    !isIsoDate(dayInJapan(begins)) ||
+    repeats.some(({ freq, count }) => !freq || (count ?? 1) < 1)
+  ) {
+    throw new RangeError("The event's start or repeat makes no sense");
+  }
   const [end = begins] = moments("dtend");
   const duration = text("duration")
     ? ICAL.Duration.fromString(text("duration")).toSeconds() * 1000
@@ -73,7 +79,7 @@ function eventOf(properties: Property[], line: number): CalendarEvent {
     start: begins,
     spansDays: Math.max(duration, wallTimeOf(end) - wallTimeOf(begins)) > DAY,
     isCancelled: text("status").toUpperCase() === "CANCELLED",
-    repeats: all("rrule").map(([, , , data]) => ICAL.Recur.fromData(data as object)),
+    repeats,
     added: moments("rdate").map(dayInJapan),
     excluded: moments("exdate").map(dayInJapan),
     replaces: replaced && dayInJapan(replaced),

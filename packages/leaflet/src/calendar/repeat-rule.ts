@@ -10,6 +10,7 @@ import {
 import ICAL from "ical.js";
 
 import { range } from "../lists";
+import { ALL_MONTHS } from "../rules";
 
 export type Repeat = InstanceType<typeof ICAL.Recur>;
 
@@ -84,7 +85,7 @@ function monthlyRules(repeat: Repeat, start: IsoDate): Rule[] | undefined {
 /** The engine's rules for a repeat that starts on `start`, with no start or end. Undefined if it has none. */
 export function rulesOf(repeat: Repeat, start: IsoDate): Rule[] | undefined {
   const { freq, interval, parts } = repeat;
-  let months = parts.BYMONTH ?? range(1, 12);
+  let months = parts.BYMONTH ?? ALL_MONTHS;
   if (freq === "MONTHLY") {
     if (12 % interval !== 0) return undefined;
     months = months.filter((month) => (month - monthNumberOf(start)) % interval === 0);

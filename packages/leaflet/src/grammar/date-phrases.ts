@@ -10,6 +10,7 @@ import { isKind } from "./tokenize";
 /** A shorter period beside a rule is more likely days off than the rule's whole life. */
 const SHORTEST_PERIOD = 21;
 const LONGEST_NEW_YEAR = 31;
+const LONGEST_DAYS_OFF = 366;
 
 const withDays =
   (read: (days: Days[], match: Match) => Clause[]) =>
@@ -68,11 +69,12 @@ const daysOff = withDays((days, { tokens }) => {
   const [first, second] = days;
   if (first && second && first.from < second.from && second.to < first.to)
     return problem("ambiguous");
-  const isNamed = has(tokens, "newYear");
+  if (days.some(({ from, to }) => daysFrom(from, to) > LONGEST_DAYS_OFF)) return problem("unsupported");
+  const [isNamed, saysYearly] = [has(tokens, "newYear"), has(tokens, "yearly")];
   const holiday = tokens.find((token) => token.kind === "holiday");
   const off = days.map((one) => {
     const comesBack = isNamed || (one.from < one.to && spansNewYear(one));
-    return { ...one, yearly: has(tokens, "yearly") || (comesBack && !one.dated) };
+    return { ...one, yearly: saysYearly || (comesBack && !one.dated) };
   });
   const clauses: Clause[] = [{ is: "daysOff", days: off }];
   if (isNamed && days.length === 0) clauses.push({ is: "newYearOff" });
@@ -145,7 +147,7 @@ export const DATE_PHRASES = compilePhrases([
   // 6/9、10/13, 臨時収集 12月30日
   { shape: "extra (colon | topic)? DATE_LIST | DATE_LIST (topic? (extra (?! colon? DATE) | also))?", read: dateList },
   // 1月1日は1月4日に振替
-  { shape: "DATE (topic | colon) comma? DATE moved | DATE moved till DATE", read: moved },
+  { shape: "DATE (topic | colon) comma? DATE moved | DATE moved DATE", read: moved },
 
   // 祝日・年末年始を除く, 年末年始(12/31~1/3)は休み, no collection from Dec 31 to Jan 3
   { shape: "FEASTS (yearly? DAYS (and? (holiday | newYear))* topic? comma? newYear?)? off", read: daysOff },

@@ -105,11 +105,11 @@ const ROWS: Row[] = [
   ["short", `[${LETTERS}][1-5](?![\\d/回時]|[月日](?![1-5](?!\\d)))`, (text) => [...weekdayIn(text), ...numbersIn(text)]],
   ["letter", `[${LETTERS}]`, weekdayIn],
 
-  ["except", `(?:全品目の|${COLLECT}の?)?(?:${OFF}) ?:|except(?: for)?|excluding|but not|not(?: collected)?(?= on| in| from| during)|(?:there (?:is|will be) )?no (?:garbage )?(?:collections?|pick-?ups?|service)|closed|suspended`],
+  ["except", `(?:全品目の|${COLLECT}の?)?(?:${OFF}) ?:|except(?: for)?|excluding|but not|not(?: collected)?(?= on| in| from| during)|(?:there (?:is|will be) )?no (?:garbage )?(?:collections?|pick-?ups?|service)(?: for any type)?|closed|suspended`],
   ["off", `(?:${OFF})${POLITE}|excluded`],
   ["also", `(?:で?も|に(?:関係なく|かかわらず|関わらず))(?:(?:通常|平常)(?:どおり|通り)に?)?(?:${COLLECT}|実施|あり)?|(?:通常|平常)(?:どおり|通り)に?(?:${COLLECT})?|を?含(?:む|みます)|including|included|even on|as usual`],
   ["extra", `(?:追加|臨時|特別)${COLLECT}?日?|also|plus|extra`],
-  ["moved", "(?:振り?替え?|変更)|moved"],
+  ["moved", "(?:振り?替え?|変更)|moved to"],
   ["anchor", "基準日?|起点|初回|開始日|次回|counted from|next(?: on)?"],
   ["since", "from|starting(?: from)?|starts|beginning|since|between"],
   ["till", "until|till|through|thru|to"],

@@ -2,7 +2,7 @@ import { type IsoDate, type Rule, occursOn } from "@garbage/recurrence";
 
 import type { ProblemCode, UnfinishedRule } from "../leaflet";
 import { range, unique } from "../lists";
-import { NO_HOLIDAYS } from "../rules";
+import { ALL_MONTHS, NO_HOLIDAYS } from "../rules";
 import {
   type Clause,
   type DaysOff,
@@ -13,7 +13,7 @@ import {
 } from "./clause";
 import type { DateContext } from "./date-context";
 import { parse } from "./parse";
-import { ALL_MONTHS, scopePatterns, startCycle } from "./scope";
+import { scopePatterns, startCycle } from "./scope";
 
 /** All that a piece of text says about one type's days. With a `problem` it is only a draft. */
 export type Reading = {

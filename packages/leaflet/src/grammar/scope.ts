@@ -1,11 +1,8 @@
 import { weekdayOf } from "@garbage/recurrence";
 
 import type { ProblemCode } from "../leaflet";
-import { range } from "../lists";
-import { weekdaysOfRule } from "../rules";
+import { ALL_MONTHS, weekdaysOfRule } from "../rules";
 import { type Clause, type LimitsClause, type PatternClause, isFinished } from "./clause";
-
-export const ALL_MONTHS = range(1, 12);
 
 type Run = { patterns: PatternClause[]; limits: LimitsClause[] };
 

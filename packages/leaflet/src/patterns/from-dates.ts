@@ -54,7 +54,8 @@ function findBreaks(days: Day[], lists: IsoDate[][], schedules: (Schedule | unde
   return stretches.flatMap((stretch) => {
     const stopped = stretch.filter((date) => missed.has(date));
     if (stopped.length === 0) return [];
-    const isNewYear = stopped.some((date) => YEAR_END.test(date));
+    const isNewYear =
+      stretch.some((date) => date.endsWith("01-01")) && stopped.some((date) => YEAR_END.test(date));
     const types = missedByType.filter((dates) => stopped.some((date) => dates.has(date)));
     const off = stretch.filter(
       (date) => missed.has(date) || (isNewYear && /-(?:12-31|01-0[1-3])$/.test(date)),

@@ -1,5 +1,6 @@
-import { type Sheet, addBreaks, addReading, emptySheet } from "../entry";
-import { yearFrom } from "../grammar/date-context";
+import type { Break } from "@garbage/recurrence";
+
+import { type Sheet, addReading, emptySheet } from "../entry";
 import { readRule } from "../grammar/read-rule";
 import { LEAFLET_LIMITS } from "../leaflet";
 import { tidy } from "../names";
@@ -20,6 +21,18 @@ function after(label: "note" | "breaks" | "added" | "skipped", text: string): st
     text.startsWith(own),
   );
   return start === undefined ? undefined : text.slice(start.length).trim();
+}
+
+/** Each end is read by itself, and in a leap year, because either may be 29 February. */
+function breakIn(text: string): Break | undefined {
+  const ends = text.split(/[〜–]/).map((end) => {
+    const { daysOff, problem } = readRule(tidy(`except ${end}`), { today: "2024-01-01" });
+    return problem || daysOff.length !== 1
+      ? undefined
+      : daysOff[0]?.from.slice(daysOff[0].dated ? 0 : 5);
+  });
+  const [from, to] = [ends[0], ends.at(-1)];
+  return from && to && ends.length <= 2 ? { from, to } : undefined;
 }
 
 type Block = { source: Source; name: string; rule: string[]; notes: string[] };
@@ -44,14 +57,9 @@ export function readShared(lines: Source[], today: string): Sheet {
     } else if (block && note !== undefined) block.notes.push(unquoted(note));
     else if (block && isDetail) block.rule.push(text);
     else if (days !== undefined) {
-      // A yearly break may start or end on 29 February.
-      const leapYear = yearFrom("2024-01-01");
-      const { daysOff, problem } = readRule(tidy(`${WORDING.en.skipped} ${days}`), {
-        today,
-        period: leapYear,
-      });
-      if (problem) sheet.problems.push(problemAt(source, problem));
-      else addBreaks(sheet, daysOff, source);
+      const period = breakIn(days);
+      if (period) sheet.breaks.push({ ...period, source });
+      else sheet.problems.push(problemAt(source, "unreadable"));
     } else if (text && !isTitle(text)) sheet.problems.push(problemAt(source, "other_text"));
   }
   for (const { source, name, rule, notes } of blocks) {

@@ -9,6 +9,7 @@ import {
 } from "@garbage/recurrence";
 
 import type { LeafletType } from "../leaflet";
+import { ascending, groupBy } from "../lists";
 import { BULLET, WORDING, quoted } from "./wording";
 
 function ruleText({ from, until, ...pattern }: Rule, language: Language): string {
@@ -24,6 +25,14 @@ function ruleText({ from, until, ...pattern }: Rule, language: Language): string
   );
 }
 
+/** 1st Mon and 2nd Tue are said apart, so each needs the rule's limits after it. */
+function spokenParts(rule: Rule): Rule[] {
+  if (rule.kind !== "nthWeekday") return [rule];
+  const byWeekday = groupBy(rule.nthPairs, ({ weekday }) => weekday);
+  const byWeeks = groupBy(byWeekday.values(), (pairs) => ascending(pairs.map(({ n }) => n)).join());
+  return [...byWeeks.values()].map((pairs) => ({ ...rule, nthPairs: pairs.flat() }));
+}
+
 function typeLines(type: LeafletType, language: Language): string[] {
   const { name, note, rules, skipHolidays, addedDates = [], skippedDates = [] } = type;
   const words = WORDING[language];
@@ -31,7 +40,10 @@ function typeLines(type: LeafletType, language: Language): string[] {
     dates.map((date) => PHRASES[language].date(date, true)).join(words.comma);
   const days =
     rules.length > 0
-      ? rules.map((rule) => ruleText(rule, language)).join(words.rules)
+      ? rules
+          .flatMap(spokenParts)
+          .map((rule) => ruleText(rule, language))
+          .join(words.rules)
       : list(addedDates);
   const details = [
     ...(skipHolidays ? [words.skipsHolidays] : []),

@@ -21,7 +21,7 @@ export function readByDate(table: Table): Sheet[] {
     const written = ruleColumns.map((column) => row.cells[column] ?? "").join(" ");
     const { dates, rules, problem } = readRule(written.slice(0, 200), context);
     const [date] = dates;
-    if (row.hasOpenQuote || (header && row.cells.length > header.written.length)) {
+    if (row.isUneven) {
       shared.problems.push(problemAt(row, "uneven_row"));
     } else if (problem || !date || dates.length > 1 || rules.length > 0) {
       shared.problems.push(problemAt(row, problem ?? "unreadable"));

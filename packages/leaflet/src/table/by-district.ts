@@ -7,8 +7,7 @@ import { LEAFLET_LIMITS } from "../leaflet";
 import { bareName } from "../names";
 import { problemAt } from "../problem";
 import { splitLine } from "../text/split-line";
-import { NOTE_HEADING, namesType } from "./headings";
-import { isRuleCell } from "./rows";
+import { NOTE_HEADING } from "./headings";
 import { type Table, districtNameOf, sharedBy, sharedSheet } from "./table";
 
 /** The part of a heading that limits its cells: 資源(第2・4), 枝葉(4月~11月). */
@@ -41,19 +40,13 @@ function readCell(cell: string, headingRule: string, context: DateContext): Read
 export function readByDistrict(table: Table): Sheet[] {
   const { body, header, headings, context } = table;
   const types = new Map(
-    table.ruleColumns
-      .filter(
-        (column) =>
-          namesType(headings[column] ?? "") ||
-          body.some(({ cells }) => isRuleCell(cells[column] ?? "")),
-      )
-      .map((column) => {
-        const heading = header?.cells[column] ?? "";
-        return [
-          column,
-          { name: bareName(heading).replace(/(?<=.)の?収集曜?日$/, ""), rule: ruleIn(heading) },
-        ];
-      }),
+    table.ruleColumns.map((column) => {
+      const heading = header?.cells[column] ?? "";
+      return [
+        column,
+        { name: bareName(heading).replace(/(?<=.)の?収集曜?日$/, ""), rule: ruleIn(heading) },
+      ];
+    }),
   );
   // Most districts share their days with others, and most types with the type beside them.
   const readings = new Map<string, Reading>();
@@ -66,14 +59,10 @@ export function readByDistrict(table: Table): Sheet[] {
   const unnamed = { name: "", rule: "" };
   const sheets = body.flatMap((row) => {
     const sheet = emptySheet(districtNameOf(row, table), "list", context.period);
-    const hasExtraCell = header !== undefined && row.cells.length > header.written.length;
-    if (row.hasOpenQuote || hasExtraCell)
-      return [{ ...sheet, problems: [problemAt(row, "uneven_row")] }];
+    if (row.isUneven) return [{ ...sheet, problems: [problemAt(row, "uneven_row")] }];
     for (const [column, cell] of row.cells.entries()) {
       if (!cell) continue;
-      const type =
-        types.get(column) ??
-        (column >= headings.length && (header || isRuleCell(cell)) ? unnamed : undefined);
+      const type = types.get(column) ?? (column >= headings.length && header ? unnamed : undefined);
       const source = { line: row.line, text: type?.name ? `${type.name}: ${cell}` : cell };
       if (type && cell.length > LEAFLET_LIMITS.lineLength)
         sheet.problems.push(problemAt(source, "unreadable"));

@@ -16,13 +16,13 @@ const isRulePart = (heading: string): boolean =>
 
 /** The row as a name and a rule, without the columns in `ignored`. */
 function lineOf(row: Row, table: Table, ignored: (column: number) => boolean): Line {
-  const { header, headings, nameColumn, ruleColumns, districtColumns } = table;
+  const { header, headings, nameColumn = 0, ruleColumns, districtColumns } = table;
   const name = row.cells[nameColumn] ?? "";
   const isText =
     !header &&
     (openingOf(name).some(isCore) ||
       row.cells.slice(0, nameColumn).some((cell) => /\D/.test(cell)));
-  if (isText || row.hasOpenQuote || row.cells.length === 1) return asLine(row);
+  if (isText || row.isUneven || row.cells.length === 1) return asLine(row);
   const [parts, notes]: [string[], string[]] = [[], []];
   for (const [column, cell] of row.cells.entries()) {
     const heading = headings[column] ?? "";
@@ -58,10 +58,10 @@ function lineOf(row: Row, table: Table, ignored: (column: number) => boolean): L
 
 /** A row per type. Districts, if there are any, have a column that names them or a column each. */
 export function readByType(table: Table): Sheet[] {
-  const { body, strays, header, headings, ruleColumns, districtColumns, context, firstBodyLine } =
+  const { body, strays, header, headings, ruleColumns, districtColumns, context } =
     table;
   const read = (name: string, lines: Line[]): Sheet[] =>
-    readLines(lines, context, firstBodyLine).map((sheet) => ({
+    readLines(lines, context).map((sheet) => ({
       ...sheet,
       name: sheet.name || name,
     }));

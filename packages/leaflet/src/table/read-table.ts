@@ -6,7 +6,7 @@ import { readByType } from "./by-type";
 import { readByWeek } from "./by-week";
 import { DISTRICT_HEADING } from "./headings";
 import { type Layout, layoutOf } from "./layout";
-import { type Row, filledCells, isRuleCell, rowsOf } from "./rows";
+import { type Row, filledCells, isDateCell, rowsOf } from "./rows";
 import type { Table } from "./table";
 
 const DELIMITERS = ["\t", ",", ";", "|", "，"];
@@ -40,9 +40,20 @@ function spacedTable(text: string): { layout: Layout; rows: Row[] } | undefined 
     return undefined;
   const rows = rowsOf(spaced, " ").map((row) => ({
     ...row,
-    hasOpenQuote: row.written.length !== layout.headings.length,
+    isUneven: row.written.length > 1 && row.written.length !== layout.headings.length,
   }));
   return { layout, rows };
+}
+
+/** A row with one cell is a line of text, unless it is a district or a date with nothing in it. */
+function isStray(row: Row, { rowIs, firstBodyLine }: Layout): boolean {
+  const [cell = "", ...more] = filledCells(row);
+  if (row.line < firstBodyLine) return true;
+  if (more.length > 0 || row.isUneven) return false;
+  if (rowIs === "date") return !isDateCell(cell);
+  const isNotice =
+    /[休※]|除く|収集|collection/i.test(cell) && (rowIs === "type" || row.cells.length === 1);
+  return isNotice || row.written.length === 1;
 }
 
 /** Undefined if the text is no table. */
@@ -55,28 +66,23 @@ export function readTable(whole: string, dates: DateContext): Sheet[] | undefine
     : spacedTable(text);
   if (!found) return undefined;
   const { layout } = found;
-  const header = layout.header?.cells.join();
-  const rows = found.rows.filter(
-    ({ cells }) => cells.length !== layout.header?.cells.length || cells.join() !== header,
-  );
-  // A row with one cell is a line of text, unless it is a district or a date with nothing in it.
-  const isStray = (row: Row): boolean => {
-    if (row.line < layout.firstBodyLine) return true;
-    if (filledCells(row).length > 1 || row.hasOpenQuote) return false;
-    if (layout.rowIs === "date")
-      return !isRuleCell(filledCells(row)[0] ?? "") || row.written.length === 1;
-    return layout.rowIs === "type" || row.cells.length === 1
-      ? row.written.length === 1 || /[休※]|除く|収集|collection/i.test(row.text)
-      : false;
-  };
-  const titles = rows.filter(({ line }) => line < layout.firstBodyLine);
+  const { header, rowIs, firstBodyLine } = layout;
+  // Beside a type's name, more cells are more of its rule. Elsewhere they have pushed the others aside.
+  const width = header && rowIs !== "type" ? header.written.length : Infinity;
+  const rows = found.rows
+    .filter(
+      ({ cells }) =>
+        cells.length !== header?.cells.length ||
+        cells.some((cell, at) => cell !== header.cells[at]),
+    )
+    .map((row) => ({ ...row, isUneven: row.isUneven || row.cells.length > width }));
+  const titles = rows.filter(({ line }) => line < firstBodyLine);
   const period =
-    titles.map(({ text: title }) => periodIn(title.slice(0, 200))).find(Boolean) ?? dates.period;
-  const table = {
+    titles.map((title) => periodIn(title.text.slice(0, 200))).find(Boolean) ?? dates.period;
+  return READERS[rowIs]({
     ...layout,
-    body: rows.filter((row) => !isStray(row)),
-    strays: rows.filter(isStray),
+    body: rows.filter((row) => !isStray(row, layout)),
+    strays: rows.filter((row) => isStray(row, layout)),
     context: { ...dates, period },
-  };
-  return READERS[layout.rowIs](table);
+  });
 }

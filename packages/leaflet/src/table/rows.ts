@@ -6,8 +6,13 @@ import { tidy } from "../names";
 import type { Source } from "../problem";
 import { BLANK } from "../vocabulary";
 
-/** Cells are tidy, and none is empty at the end. `text` is the row as written. */
-export type Row = Source & { cells: string[]; written: string[]; hasOpenQuote: boolean };
+/** Cells are tidy, and none is empty at the end. The columns of an uneven row cannot be trusted. */
+export type Row = Source & { cells: string[]; written: string[]; isUneven: boolean };
+
+function cellOf(written: string): string {
+  const cell = written && tidy(written);
+  return cell && cell.length < 20 && BLANK.test(fold(cell)) ? "" : cell;
+}
 
 /** Leaves out rows with nothing in them. `limit` counts those too. */
 export function rowsOf(text: string, delimiter: string, limit = 0): Row[] {
@@ -18,12 +23,10 @@ export function rowsOf(text: string, delimiter: string, limit = 0): Row[] {
     const whole = written.join(delimiter);
     const line = next;
     next += whole.split("\n").length;
-    const cells = written
-      .map(tidy)
-      .map((cell) => (cell.length < 20 && BLANK.test(fold(cell)) ? "" : cell));
+    const cells = written.map(cellOf);
     while (cells.at(-1) === "") cells.pop();
     return cells.length > 0
-      ? [{ line, text: whole, cells, written, hasOpenQuote: damaged.has(at) }]
+      ? [{ line, text: whole, cells, written, isUneven: damaged.has(at) }]
       : [];
   });
 }

@@ -1,6 +1,7 @@
 import { type Sheet, emptySheet, withShared } from "../entry";
 import type { DateContext } from "../grammar/date-context";
 import type { Problem } from "../leaflet";
+import { unique } from "../lists";
 import { problemAt } from "../problem";
 import { readLines } from "../text/read-text";
 import type { Layout } from "./layout";
@@ -17,14 +18,17 @@ export const districtNameOf = ({ cells }: Row, { districtColumns }: Table): stri
 
 /** What the lines around the grid say, for all districts. A type among them belongs to none. */
 export function sharedSheet({ strays, context, firstBodyLine }: Table): Sheet {
-  const sheets = readLines(strays.map(asLine), context, firstBodyLine);
+  const sheets = readLines(strays.map(asLine), context);
   const [shared = emptySheet("", "list")] = sheets;
   const lost = sheets.flatMap(({ entries }) =>
     entries.map(({ source }) => problemAt(source, "ambiguous")),
   );
   const isTitle = ({ line, code }: Problem): boolean =>
     line < firstBodyLine && code === "other_text";
-  const problems = [...shared.problems.filter((problem) => !isTitle(problem)), ...lost];
+  const problems = [
+    ...unique(sheets.flatMap((sheet) => sheet.problems)).filter((problem) => !isTitle(problem)),
+    ...lost,
+  ];
   return { ...shared, name: "", entries: [], problems };
 }
 

@@ -34,7 +34,9 @@ export const areShort = (days: Days[]): boolean =>
 
 export const isBracketed = ({ rule }: RuleItem): boolean => /^[(（]/.test(rule);
 
-export function isNewYear({ clauses, rule }: RuleItem): boolean {
+/** The New Year is for all types wherever it stands, as is a line that says so. */
+export function isForAllTypes({ clauses, rule }: RuleItem): boolean {
+  if (/全品目|for any type/.test(rule)) return true;
   const days = clausesOf(clauses, "daysOff").flatMap((clause) => clause.days);
   const isNamed = has(tokenize(rule), "newYear");
   return areShort(days) && (isNamed || days.some((own) => own.from < own.to && spansNewYear(own)));
@@ -44,6 +46,8 @@ export function isNewYear({ clauses, rule }: RuleItem): boolean {
 export function takesDays(block: Block, item: RuleItem): boolean {
   const last = block.lines.at(-1);
   if (!last || !block.hasDays || block.nameAbove || last.isOpen || isBracketed(item)) return true;
+  // 可燃ごみ(週2回) has its days below it.
+  if (!hasClause(block.lines[0]?.clauses ?? [], "pattern", "dates")) return true;
   if (hasClause(last.clauses, "limits") && hasClause(item.clauses, "limits")) return true;
   return hasClause(last.clauses, "dates") && !hasClause(item.clauses, "pattern");
 }

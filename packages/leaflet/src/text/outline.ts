@@ -3,12 +3,14 @@ import type { Problem } from "../leaflet";
 import { shortName } from "../names";
 import { problemAt } from "../problem";
 import { GARBAGE } from "../vocabulary";
-import { type Block, isBracketed, isNewYear, isTiedTo, takesDays } from "./block";
+import { type Block, isBracketed, isForAllTypes, isTiedTo, takesDays } from "./block";
 import type { Item, NameItem, RuleItem } from "./items";
 
 /** A district's lines. `notices` are those that speak of all its types. */
 export type Section = { name: string; blocks: Block[]; notices: RuleItem[]; problems: Problem[] };
 
+/** So many lines above the first type may be a title, whatever they say. */
+const TITLE_LINES = 3;
 const HEADING = /^\s*[【■◆●▼<＜[]/;
 
 const emptySection = (name: string): Section => ({ name, blocks: [], notices: [], problems: [] });
@@ -28,8 +30,6 @@ class Outline {
   private unreadNames = 0;
   private typesHaveOwnExceptions = false;
 
-  constructor(private readonly firstBodyLine: number) {}
-
   /** `isClosing` is for the lines below the last one that names days. */
   add(item: Item, isClosing: boolean): void {
     const { problems, notices } = isClosing ? this.shared : this.section;
@@ -46,12 +46,12 @@ class Outline {
     }
   }
 
-  dropNames(): void {
-    const isOpening = this.districts.length === 0 && this.shared.blocks.length === 0;
+  /** Reports the names that got no rule. */
+  dropNames(atEnd = false): void {
+    const isOpening = !atEnd && this.districts.length === 0 && this.shared.blocks.length === 0;
     for (const item of this.names) {
       const { name, source, mayBeTitle } = item;
-      if (mayBeTitle || (isOpening && source.line < this.firstBodyLine && !isGarbage(item)))
-        continue;
+      if (mayBeTitle || (isOpening && this.names.length <= TITLE_LINES && !isGarbage(item))) continue;
       const draft = { name: shortName(name), rules: [], skipHolidays: false };
       this.section.problems.push(
         isGarbage(item)
@@ -83,7 +83,7 @@ class Outline {
       if (names.length > 0) return this.openBlock(item, names.pop());
       return block && takesDays(block, item) ? this.append(block, item) : this.openBlock(item);
     }
-    if (isNewYear(item) && (isClosing || !block || !isBracketed(item))) return false;
+    if (isForAllTypes(item) && (isClosing || !block || !isBracketed(item))) return false;
     const isHeading =
       this.heading !== "" || HEADING.test(item.source.text) || (!block && !names.some(isGarbage));
     if (item.says === "limits" && isHeading) {
@@ -132,13 +132,12 @@ class Outline {
 
 export function outlineOf(
   items: Item[],
-  firstBodyLine: number,
 ): { shared: Section; districts: Section[] } {
-  const outline = new Outline(firstBodyLine);
+  const outline = new Outline();
   const lastDays = items
     .map((item) => item.is === "rule" && item.says === "days")
     .lastIndexOf(true);
   for (const [at, item] of items.entries()) outline.add(item, at > lastDays);
-  outline.dropNames();
+  outline.dropNames(true);
   return outline;
 }

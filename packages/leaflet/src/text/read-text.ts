@@ -50,7 +50,7 @@ function addBlock(sheet: Sheet, block: Block, isOnlyHeading: boolean): Entry[] {
     return [];
   }
   const reading = readUnder(block.heading, isOnlyHeading, rule, block.context);
-  if (isScrambled(block)) reading.problem = "ambiguous";
+  if (reading.rules.length > 0 && isScrambled(block)) reading.problem = "ambiguous";
   reading.remarks.push(...block.notes);
 
   const { problem, rules, dates, daysOff } = reading;
@@ -114,15 +114,14 @@ function sheetOf({ name, blocks, notices, problems }: Section, context: DateCont
   return { ...sheet, entries: [...alike.values()].map(joinEntries) };
 }
 
-/** Lines above `firstBodyLine` that come before any type and say nothing are taken for titles. */
-export function readLines(lines: Line[], context: DateContext, firstBodyLine = Infinity): Sheet[] {
+export function readLines(lines: Line[], context: DateContext): Sheet[] {
   const items = withRulesAbove(
     itemsOf(
       lines.filter(({ text }) => text.trim()),
       context,
     ),
   );
-  const outline = outlineOf(items, firstBodyLine);
+  const outline = outlineOf(items);
   const shared = sheetOf(outline.shared, context);
   const districts = outline.districts.map((section) =>
     withShared(sheetOf(section, context), shared),

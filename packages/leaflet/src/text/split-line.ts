@@ -83,7 +83,9 @@ function nameFirst(line: Line): Piece[] {
   for (let at = 0; at < tokens.length;) {
     const start = ruleStart(line, at);
     const end = nextName(line, start, startsEntry);
-    pieces.push({ name: nameAt(line, at, start), rule: ruleAt(line, start, end) });
+    // By itself, the 木火曜 of 草木火曜 would read as two weekdays.
+    const from = isKind(tokens[start], "vague") ? at : start;
+    pieces.push({ name: nameAt(line, at, start), rule: ruleAt(line, from, end) });
     at = Math.max(end, at + 1);
   }
   return pieces;

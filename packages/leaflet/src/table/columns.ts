@@ -1,0 +1,43 @@
+import { has } from "../grammar/shape";
+import { fold } from "../grammar/tokenize";
+import { range } from "../lists";
+import { GARBAGE } from "../vocabulary";
+import { DISTRICT_HEADING, NOTE_HEADING, OTHER_HEADING, SUBDISTRICT_HEADING } from "./headings";
+import { type Row, openingOf } from "./rows";
+
+/** `heading` is folded, and `cells` are the filled ones of the first rows. */
+export type Column = { at: number; heading: string; cells: string[] };
+
+export const widthOf = (rows: Row[]): number =>
+  Math.max(0, ...rows.map(({ cells }) => cells.length));
+
+export function columnsOf(header: Row | undefined, body: Row[]): Column[] {
+  return range(0, widthOf(header ? [header, ...body] : body) - 1).map((at) => ({
+    at,
+    heading: fold(header?.cells[at] ?? ""),
+    cells: body.map(({ cells }) => cells[at] ?? "").filter(Boolean),
+  }));
+}
+
+export const placesOf = (columns: Column[]): number[] => columns.map(({ at }) => at);
+
+export const mostly = ({ cells }: Column, test: (cell: string) => boolean): boolean =>
+  cells.length > 0 && cells.filter(test).length * 2 >= cells.length;
+
+export const isGarbageCell = (cell: string): boolean => GARBAGE.test(fold(cell.slice(0, 60)));
+
+export const holdsWords = ({ cells }: Column): boolean =>
+  cells.some((cell) => has(openingOf(cell), "word"));
+
+/** Its heading says that it holds neither types nor rules. */
+export const isAside = ({ heading }: Column): boolean =>
+  [OTHER_HEADING, NOTE_HEADING, DISTRICT_HEADING, SUBDISTRICT_HEADING].some((words) =>
+    words.test(heading),
+  );
+
+export function districtColumnsOf(columns: Column[]): Column[] {
+  const first = columns.find(({ heading }) => DISTRICT_HEADING.test(heading));
+  return first
+    ? [first, ...columns.filter(({ heading }) => SUBDISTRICT_HEADING.test(heading))]
+    : [];
+}
