@@ -110,22 +110,19 @@ describe("any input gives types that can be saved, and problems on its own lines
     ["a name and a rule", some(WORDS.slice(17), 6).map((words) => `資源 ${words.join(" ")}`), 300],
     ["a calendar", fc.array(event, { maxLength: 3 }).map((events) => calendar(...events)), 100],
     ["bytes", fc.uint8Array({ maxLength: 60 }), 100],
-  ])(
-    "%s",
-    (_, inputs, numRuns) => {
-      fc.assert(
-        fc.property(fc.noBias(inputs), (input) => {
-          const districts = readAll(input);
-          const lines = typeof input === "string" ? input.split("\n").length : input.length + 1;
-          expect(districts.length).toBeGreaterThan(0);
-          expect(
-            districts
-              .flatMap(({ problems }) => problems)
-              .filter(({ line }) => !(line >= 1 && line <= lines)),
-          ).toEqual([]);
-        }),
-        { seed: SEED, numRuns },
-      );
-    }
-  );
+  ])("%s", (_, inputs, numRuns) => {
+    fc.assert(
+      fc.property(fc.noBias(inputs), (input) => {
+        const districts = readAll(input);
+        const lines = typeof input === "string" ? input.split("\n").length : input.length + 1;
+        expect(districts.length).toBeGreaterThan(0);
+        expect(
+          districts
+            .flatMap(({ problems }) => problems)
+            .filter(({ line }) => !(line >= 1 && line <= lines)),
+        ).toEqual([]);
+      }),
+      { seed: SEED, numRuns },
+    );
+  });
 });

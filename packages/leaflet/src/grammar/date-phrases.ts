@@ -69,7 +69,8 @@ const daysOff = withDays((days, { tokens }) => {
   const [first, second] = days;
   if (first && second && first.from < second.from && second.to < first.to)
     return problem("ambiguous");
-  if (days.some(({ from, to }) => daysFrom(from, to) > LONGEST_DAYS_OFF)) return problem("unsupported");
+  if (days.some(({ from, to }) => daysFrom(from, to) > LONGEST_DAYS_OFF))
+    return problem("unsupported");
   const [isNamed, saysYearly] = [has(tokens, "newYear"), has(tokens, "yearly")];
   const holiday = tokens.find((token) => token.kind === "holiday");
   const off = days.map((one) => {

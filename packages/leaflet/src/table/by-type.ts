@@ -58,8 +58,7 @@ function lineOf(row: Row, table: Table, ignored: (column: number) => boolean): L
 
 /** A row per type. Districts, if there are any, have a column that names them or a column each. */
 export function readByType(table: Table): Sheet[] {
-  const { body, strays, header, headings, ruleColumns, districtColumns, context } =
-    table;
+  const { body, strays, header, headings, ruleColumns, districtColumns, context } = table;
   const read = (name: string, lines: Line[]): Sheet[] =>
     readLines(lines, context).map((sheet) => ({
       ...sheet,

@@ -51,7 +51,8 @@ class Outline {
     const isOpening = !atEnd && this.districts.length === 0 && this.shared.blocks.length === 0;
     for (const item of this.names) {
       const { name, source, mayBeTitle } = item;
-      if (mayBeTitle || (isOpening && this.names.length <= TITLE_LINES && !isGarbage(item))) continue;
+      if (mayBeTitle || (isOpening && this.names.length <= TITLE_LINES && !isGarbage(item)))
+        continue;
       const draft = { name: shortName(name), rules: [], skipHolidays: false };
       this.section.problems.push(
         isGarbage(item)
@@ -130,9 +131,7 @@ class Outline {
   }
 }
 
-export function outlineOf(
-  items: Item[],
-): { shared: Section; districts: Section[] } {
+export function outlineOf(items: Item[]): { shared: Section; districts: Section[] } {
   const outline = new Outline();
   const lastDays = items
     .map((item) => item.is === "rule" && item.says === "days")

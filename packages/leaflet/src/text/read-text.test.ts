@@ -99,7 +99,8 @@ describe("lines that would give wrong dates", () => {
     ["a name that ends in a weekday", "草木火曜", {}, ["ambiguous"]],
     ["a name that lists a weekday", "枝、木 水曜", {}, ["ambiguous"]],
     ["nothing but words", "こんにちは", {}, ["other_text"]],
-    ["an unknown heading",
+    [
+      "an unknown heading",
       "北\n可燃 月\n南\n可燃 火",
       { 可燃: [weekly(MON)] },
       ["other_text", "repeated_name"],
