@@ -28,3 +28,15 @@ export function changesOf(
     ...rest.filter(({ date }) => date < today).reverse(),
   ];
 }
+
+/** With no rule to bring it back, a date that the day sheet took out is listed again. */
+export function withoutChange(
+  draft: Pick<Draft, DateList | "rules">,
+  { list, date }: DateChange,
+): Partial<Draft> {
+  const isRelisted = list === "skippedDates" && draft.rules.length === 0;
+  return {
+    [list]: draft[list].filter((other) => other !== date),
+    ...(isRelisted && { addedDates: [...new Set([...draft.addedDates, date])].sort() }),
+  };
+}

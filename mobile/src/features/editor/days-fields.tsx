@@ -12,7 +12,7 @@ import { useMessages } from "@/lib/messages";
 import type { Messages } from "@/lib/messages/en";
 
 import { ChangeList } from "./change-list";
-import { type DateList, changesOf, contradictions } from "./date-changes";
+import { type DateList, changesOf, contradictions, withoutChange } from "./date-changes";
 import { DatesCard } from "./dates-card";
 import { type Draft, hasRoomForRule, touchedKeys, withRoomMade } from "./draft";
 import { RuleCard } from "./rule-card";
@@ -136,9 +136,7 @@ export function DaysFields(props: Props): ReactNode {
         <ChangeList
           changes={changes}
           today={today}
-          onUndo={({ list, date }) =>
-            onChange({ [list]: draft[list].filter((other) => other !== date) })
-          }
+          onUndo={(change) => onChange(withoutChange(draft, change))}
         >
           {!isPicking && addedError}
           {note(listErrorText("skippedDates", props, t))}
