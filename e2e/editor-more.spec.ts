@@ -267,5 +267,5 @@ test("a date at the year end is marked until the household has answered", async 
   );
   await listRow(page, "Burnable").click();
   await expectPreview(page, ["Thu, Dec 30, Check the year-end break", "Fri, Jan 28, 2028"]);
-  await expect(preview(page)).toContainText("* Check the year-end break");
+  await expect(preview(page)).toContainText("? Check the year-end break");
 });

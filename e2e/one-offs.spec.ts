@@ -8,8 +8,10 @@ import {
   cutOff,
   dayCell,
   expectDots,
+  option,
   reconnect,
   resume,
+  tab,
   text,
   turnMonths,
 } from "./support/screens";
@@ -87,6 +89,11 @@ test("a day is skipped, moved and added offline, and each is undone where it sho
   await expect(text(page, "One-off change")).toBeHidden();
   await turnMonths(page, 1);
   await expect(text(page, "Collection break")).toBeHidden();
+  await option(page, "Names").click();
+  await expectAccessible(page);
+  await button(page, "Print").click();
+  await expect(sheet(page)).toContainText("February 2027");
+  await expectAccessible(page);
 });
 
 test("a cycle slips a week at New Year, and goes back from its new day", async ({
@@ -147,4 +154,14 @@ test("the sheet words a refusal, stops a move that another member overtook, and 
   await expect(dayCell(page, "2026-12-31")).toHaveAccessibleName(/Cans, Check the year-end break$/);
   await dayCell(page, "2026-12-31").click();
   await expect(entry(page, "Cans")).toContainText("Check the year-end break");
+  await button(page, "Enter the year-end break").click();
+  await expect(page).toHaveURL(/\/breaks$/);
+});
+
+test("the sheet closes to Today when Today opened it", async ({ town, owner, page }) => {
+  await openCalendar({ town, owner, page }, [{ name: "Cans", rules: weekly(1) }]);
+  await tab(page, "Today");
+  await page.getByRole("button", { name: /Cans/ }).click();
+  await close(page);
+  await expect(page).toHaveURL(/\/today$/);
 });

@@ -15,6 +15,8 @@ import { MonthControls } from "./month-controls";
 import { MonthView } from "./month-view";
 import { useCalendarData } from "./use-calendar-data";
 
+const [CONTROLS_WIDTH, TITLE_WIDTH] = [175, 150];
+
 export function CalendarScreen(): ReactNode {
   const [t, data, today] = [useMessages(), useCalendarData(), useToday()];
   const { width, fontScale } = useWindowDimensions();
@@ -26,6 +28,8 @@ export function CalendarScreen(): ReactNode {
   const shown = Math.min(range.last, Math.max(range.first, chosen ?? range.current));
   const first = dateIn(monthAt(shown), 1);
   const [yearBefore, month, yearAfter] = t.date.monthTitle(first, width / fontScale < 390);
+  // A title that wrapped in some months only would move the grid.
+  const titleScale = Math.min(1.4, Math.max(1, (width - CONTROLS_WIDTH) / TITLE_WIDTH));
 
   function show(index: MonthIndex): void {
     setChosen(index === range.current ? undefined : index);
@@ -40,11 +44,11 @@ export function CalendarScreen(): ReactNode {
   return (
     <SyncedPage
       title={
-        <>
+        <AppText size="display" maxFontSizeMultiplier={titleScale}>
           {muted(yearBefore)}
           {month}
           {muted(yearAfter)}
-        </>
+        </AppText>
       }
       trailing={<MonthControls shown={shown} range={range} onChange={show} />}
     >

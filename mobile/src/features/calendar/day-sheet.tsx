@@ -57,6 +57,13 @@ function DayList({ date, types, edits }: Props): ReactNode {
         </RowPanel>
       )}
       <MissingHolidaysNote year={yearOf(date)} />
+      {entries.some(({ needsCheck }) => needsCheck) && (
+        <ActionButton
+          kind="secondary"
+          label={t.calendar.enterBreak}
+          onPress={() => router.replace("/breaks")}
+        />
+      )}
       {agenda.due.length < types.length && (
         <ActionButton
           kind="quiet"
@@ -103,15 +110,15 @@ function Question({ step, date, types, edits }: Props & { step: Step }): ReactNo
 function SheetOfDay({ date }: { date: IsoDate }): ReactNode {
   const [t, types, today] = [useMessages(), useTypes(), useToday()];
   const edits = useDayEdits(date, types ?? []);
+  const { from } = useLocalSearchParams<{ from?: string }>();
   const { step } = edits;
   const stepBefore = step?.kind === "scope" ? { ...step, kind: "move" as const } : undefined;
   return (
     <Sheet
       title={yearOf(date) === yearOf(today) ? t.date.long(date) : t.date.longWithYear(date)}
       page={step?.kind}
-      ignoresTaps={edits.isSettling}
       onBack={step && (() => edits.ask(stepBefore))}
-      onClose={() => router.dismissTo("/calendar")}
+      onClose={() => router.dismissTo(from === "today" ? "/today" : "/calendar")}
     >
       {types === null && <NotLoaded />}
       {types && step && <Question step={step} date={date} types={types} edits={edits} />}

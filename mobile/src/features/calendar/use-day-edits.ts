@@ -1,5 +1,5 @@
 import type { EditResult, IsoDate } from "@garbage/recurrence";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import { saveChanges } from "@/components/save-changes";
 import { showFailure } from "@/components/use-action";
@@ -26,16 +26,12 @@ export type DayEdits = {
   step: Step | undefined;
   /** The type was changed elsewhere while a question about it was open. */
   wasInterrupted: boolean;
-  /** The sheet has only just changed, so a tap now is the second half of a double tap. */
-  isSettling: boolean;
   /** The last move made here, for as long as it stands. */
   lastMove: { text: string; undo: () => void } | undefined;
-  ask: (step?: Step) => void;
+  ask: (step: Step | undefined) => void;
   preview: (type: GarbageType, edit: ScheduleEdit) => EditResult<GarbageType>;
   apply: (type: GarbageType, edit: ScheduleEdit, receiptText?: string) => void;
 };
-
-const DOUBLE_TAP_MS = 300;
 
 function changeOf(before: GarbageType, after: GarbageType | undefined): Change<"type"> {
   const fields = after ? fieldsOfType(after) : null;
@@ -44,22 +40,16 @@ function changeOf(before: GarbageType, after: GarbageType | undefined): Change<"
 
 export function useDayEdits(date: IsoDate, types: GarbageType[]): DayEdits {
   const [t, today] = [useMessages(), useToday()];
-  const [view, setView] = useState<{ step?: Step }>();
-  const [settledView, setSettledView] = useState(view);
+  const [step, ask] = useState<Step>();
   const [receipt, setReceipt] = useState<Receipt>();
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledView(view), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [view]);
 
   const current = (id: string): GarbageType | undefined => types.find((type) => type.id === id);
-  const ask = (step?: Step): void => setView({ step });
   const preview: DayEdits["preview"] = (type, edit) =>
     withRoom(edit, current(type.id) ?? type, calendarStart(today));
 
   // Not through `useAction`, which would drop the next change while this one waits for the server.
   function save(change: Change<"type">, text?: string): void {
-    ask();
+    ask(undefined);
     setReceipt(text ? { text, change } : undefined);
     saveChanges([change], t).catch((error: unknown) => showFailure(failureText(error, t)));
   }
@@ -80,12 +70,10 @@ export function useDayEdits(date: IsoDate, types: GarbageType[]): DayEdits {
     return type !== undefined && keysOf(rebase(change, fieldsOfType(type))).length === 0;
   }
 
-  const step = view?.step;
   const wasInterrupted = step !== undefined && step.kind !== "add" && isOutdated(step.type);
   return {
     step: wasInterrupted ? undefined : step,
     wasInterrupted,
-    isSettling: view !== settledView,
     lastMove:
       receipt && stands(receipt)
         ? { text: receipt.text, undo: () => save(inverseOf(receipt.change)) }

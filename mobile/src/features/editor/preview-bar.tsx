@@ -19,7 +19,7 @@ import type { Draft } from "./draft";
 import { previewOf } from "./preview";
 
 /** Ties a tile to the note about the year-end break. */
-const CHECK_MARK = "*";
+const CHECK_MARK = "?";
 
 function DateTile({
   date,

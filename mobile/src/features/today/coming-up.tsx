@@ -26,7 +26,7 @@ function NextDateRow({ type, date, today }: NextDate & { today: IsoDate }): Reac
   return (
     <AppPressable
       aria-label={[day, distance, type.name, remark].filter(Boolean).join(t.common.listSeparator)}
-      onPress={() => router.navigate(`/day/${date}`)}
+      onPress={() => router.navigate(`/day/${date}?from=today`)}
       style={styles.row}
     >
       <TypeMark mark={type.mark} />

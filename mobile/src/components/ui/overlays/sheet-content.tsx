@@ -15,17 +15,18 @@ export type SheetProps = {
   onBack?: () => void;
   /** Names what the sheet shows. Each new page starts at its top. */
   page?: string;
-  ignoresTaps?: boolean;
   children: ReactNode;
 };
 
 /** A header that stays, then one scroll view: the two children that a native sheet can size. */
 export function SheetContent(props: SheetProps & { overTitle?: ReactNode }): ReactNode {
-  const { title, onClose, onBack, page, ignoresTaps, overTitle, children } = props;
+  const { title, onClose, onBack, page, overTitle, children } = props;
   const t = useMessages();
   const { bottom } = useSafeAreaInsets();
   const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
-  useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [page]);
+  useEffect(() => {
+    scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [page]);
   return (
     <>
       <View collapsable={false} style={[styles.header, !onBack && styles.indented]}>
@@ -44,16 +45,12 @@ export function SheetContent(props: SheetProps & { overTitle?: ReactNode }): Rea
         <IconOnlyButton icon="close" tone="muted" label={t.common.close} onPress={onClose} />
         {overTitle && <View style={styles.overTitle}>{overTitle}</View>}
       </View>
-      <ScrollView ref={scroll} nestedScrollEnabled>
-        <View
-          style={[
-            styles.content,
-            { paddingBottom: bottom + SPACE.lg },
-            ignoresTaps && styles.untappable,
-          ]}
-        >
-          {children}
-        </View>
+      <ScrollView
+        ref={scroll}
+        nestedScrollEnabled
+        contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.lg }]}
+      >
+        {children}
       </ScrollView>
     </>
   );
@@ -75,9 +72,7 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     right: TARGET - SPACE.md,
-    height: 2 * TARGET + SPACE.sm,
     pointerEvents: "none",
   },
   content: { paddingHorizontal: SPACE.lg, gap: SPACE.md },
-  untappable: { pointerEvents: "none" },
 });

@@ -13,5 +13,5 @@ export const SHEET_ROUTE: NativeStackNavigationOptions = {
 
 /** A toast shows at the title, because a half-open sheet has its lower end below the screen. */
 export function Sheet(props: SheetProps): ReactNode {
-  return <SheetContent {...props} overTitle={<ToastSlot />} />;
+  return <SheetContent {...props} overTitle={<ToastSlot atTop />} />;
 }

@@ -28,10 +28,7 @@ export function Sheet(props: SheetProps): ReactNode {
         <View style={[styles.above, COLUMN]}>
           <ToastSlot />
         </View>
-        <div
-          onClick={props.ignoresTaps ? undefined : props.onClose}
-          style={{ flex: 1, minHeight: TOAST_ROOM }}
-        />
+        <div onClick={props.onClose} style={{ flex: 1, minHeight: TOAST_ROOM }} />
       </View>
     </Modal>
   );

@@ -23,7 +23,7 @@ export function showToast(text: string): void {
 }
 
 /** Each page has one, since a native modal would cover a single one at the root. */
-export function ToastSlot({ lift = 0 }: { lift?: number }): ReactNode {
+export function ToastSlot({ lift = 0, atTop }: { lift?: number; atTop?: boolean }): ReactNode {
   const palette = usePalette();
   const isFocused = useIsFocused();
   const text = useToast((toast) => (isFocused ? toast.text : undefined));
@@ -32,7 +32,11 @@ export function ToastSlot({ lift = 0 }: { lift?: number }): ReactNode {
   return (
     <View
       role="alert"
-      style={[styles.toast, { backgroundColor: palette.ink, bottom: SPACE.lg + lift }]}
+      style={[
+        styles.toast,
+        { backgroundColor: palette.ink },
+        atTop ? { top: SPACE.lg } : { bottom: SPACE.lg + lift },
+      ]}
     >
       <AppText size="small" tone="canvas">
         {text}

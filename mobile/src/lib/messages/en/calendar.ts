@@ -12,6 +12,7 @@ export const calendar = {
     `Holidays for ${year} are unavailable, so no day is treated as one.`,
   break: "Collection break",
   breakOf: (days: string): string => `Collection break: ${days}`,
+  enterBreak: "Enter the year-end break",
   changed: "One-off change",
   view: "Show types as",
   views: { dots: "Dots", names: "Names" },

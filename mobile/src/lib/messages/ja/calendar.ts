@@ -13,6 +13,7 @@ export const calendar: Messages["calendar"] = {
   noHolidays: (shown) => `${shown}年の祝日を取得できないため、祝日なしとして表示しています。`,
   break: "収集休み",
   breakOf: (days) => `収集休み：${days}`,
+  enterBreak: "年末年始の休みを設定",
   changed: "臨時の変更",
   view: "表示方法",
   views: { dots: "マーク", names: "名前" },
