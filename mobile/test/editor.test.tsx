@@ -65,15 +65,15 @@ test("the second half of a double tap works nothing that has come under the fing
   await press("Save");
   expect(typesOf(device.state)[0].rules).toEqual(weekly(2));
 
-  fireEvent(screen.getByRole("button", { name: /^Cans/ }), "accessibilityAction", {
+  fireEvent(screen.getByRole("button", { name: "Every Tue" }), "accessibilityAction", {
     nativeEvent: { actionName: "delete" },
   });
   await settle();
   await act(async () => Alert.alert.mock.lastCall[2][1].onPress());
-  tapAt(/^Paper/, 200, 300);
+  tapAt("Mon, Tue & Wed", 200, 300);
   await settle();
   expect(app.getPathname()).toBe("/schedules");
-  tapAt(/^Paper/, 200, 300);
+  tapAt("Mon, Tue & Wed", 200, 300);
   await settle();
   expect(app.getPathname()).toBe("/schedule/Paper");
 });
