@@ -14,6 +14,8 @@ const system = {
   permission: {},
   channel: null,
   grantsWhenAsked: true,
+  /** As Expo Go can on Android. */
+  rejectsChannels: false,
   tapListeners: new Set(),
   receivedListeners: new Set(),
   /** A pending request goes off while the app is open. */
@@ -31,10 +33,14 @@ module.exports = {
   AndroidImportance,
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async (_id, channel) => {
+    if (system.rejectsChannels) throw new Error("The call has been rejected");
     // Android keeps an existing channel as the user left it. iOS has no channels.
     if (Platform.OS === "android") system.channel ??= channel;
   }),
-  getNotificationChannelAsync: async () => system.channel,
+  async getNotificationChannelAsync() {
+    if (system.rejectsChannels) throw new Error("The call has been rejected");
+    return system.channel;
+  },
   getPermissionsAsync: async () => system.permission,
   requestPermissionsAsync: jest.fn(async () => {
     system.permission = { granted: system.grantsWhenAsked, canAskAgain: false };
@@ -45,7 +51,7 @@ module.exports = {
     system.pending.set(request.identifier, request);
     return request.identifier;
   },
-  getAllScheduledNotificationsAsync: async () => [...system.pending.values()],
+  getAllScheduledNotificationsAsync: jest.fn(async () => [...system.pending.values()]),
   cancelScheduledNotificationAsync: async (identifier) => void system.pending.delete(identifier),
   cancelAllScheduledNotificationsAsync: async () => system.pending.clear(),
   addNotificationReceivedListener(listener) {

@@ -1,17 +1,17 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { applicationId } from "expo-application";
 import IntentLauncher from "expo-intent-launcher/build/ExpoIntentLauncher";
 import { getLocales } from "expo-localization";
 import * as Notifications from "expo-notifications";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { defineTask } from "expo-task-manager";
-import { Linking, Platform } from "react-native";
+import { Alert, Linking, Platform } from "react-native";
 
-import { systemSettings } from "@/lib/reminders/system-settings";
 import { shownOf } from "@/lib/store/selectors";
 import { device } from "@/lib/store/store";
 import { submit } from "@/lib/sync/edits";
 
-import { ACCOUNT, japan, launch, press, resumeAt, settle, typeOf, weekly } from "./app";
+import { ACCOUNT, answer, japan, launch, press, resumeAt, settle, typeOf, weekly } from "./app";
 
 const { system } = Notifications;
 const types = [typeOf("Plastic", weekly(1, 3), { skipHolidays: true }), typeOf("Cans", weekly(3))];
@@ -29,16 +29,26 @@ async function flip(name, value) {
   await settle();
 }
 
-async function chooseTime(hours, minutes) {
-  if (Platform.OS === "android") await press(/^Reminder time/);
+async function edit(kind, id, changes) {
+  const base = shownOf(device.state, { kind, id });
+  await act(async () => void submit(device, [{ kind, id, base, fields: { ...base, ...changes } }]));
+  await settle();
+}
+
+async function chooseTime(hours, minutes, label = /^Reminder time/) {
+  if (Platform.OS === "android") await press(label);
   const picker =
     Platform.OS === "android"
       ? DateTimePickerAndroid.open.mock.lastCall[0]
-      : screen.UNSAFE_getByType("DateTimePicker").props;
+      : screen
+          .UNSAFE_getAllByType("DateTimePicker")
+          .find(({ props }) => label.test(props.accessibilityLabel)).props;
   expect(picker.minuteInterval).toBe(5);
   await act(async () => picker.onValueChange({}, new Date(2027, 0, 6, hours, minutes)));
   await settle();
 }
+
+afterEach(() => void (system.rejectsChannels = false));
 
 test("switching on makes the channel, asks, and schedules each due day at the household's 07:00", async () => {
   expect(new Date().getTimezoneOffset()).not.toBe(-540);
@@ -86,10 +96,7 @@ test("reminding on empty days fills all 60, which stays under iOS's 64", async (
 
 test("an offline edit changes the reminders at once", async () => {
   await launchReminding();
-  const base = shownOf(device.state, { kind: "type", id: "Cans" });
-  const fields = { ...base, name: "Tins", rules: weekly(4) };
-  await act(async () => void submit(device, [{ kind: "type", id: "Cans", base, fields }]));
-  await settle();
+  await edit("type", "Cans", { name: "Tins", rules: weekly(4) });
   expect(firstOf(2)).toEqual([
     [japan("2027-01-06 07:00"), "Plastic"],
     [japan("2027-01-07 07:00"), "Tins"],
@@ -168,7 +175,7 @@ test("a denied permission disables the toggle, until the user comes back having 
 
 test("a failed registration shows the banner", async () => {
   await launchReminding({ reminder: {}, permission: { granted: false, canAskAgain: true } });
-  Notifications.setNotificationChannelAsync.mockRejectedValueOnce(new Error("no channel"));
+  Notifications.requestPermissionsAsync.mockRejectedValueOnce(new Error("no activity"));
   await flip("Daily reminder", true);
   expect(screen.getByText(/Notifications are turned off/)).toBeOnTheScreen();
   expect(device.state.outbox).toEqual([]);
@@ -206,16 +213,134 @@ test("a reminder that goes off while the app is open shows in it, until it is sw
   expect(system.receivedListeners.size).toBe(0);
 });
 
-test("only Android offers Alarms & reminders", async () => {
-  await launchReminding();
+test("only Android leads to the app's Alarms & reminders, at the first switch and from a row", async () => {
+  await launchReminding({ reminder: {} });
   const isAndroid = Platform.OS === "android";
-  expect(screen.queryAllByRole("button", { name: /^Alarms & reminders/ })).toHaveLength(
-    isAndroid ? 1 : 0,
-  );
-  await systemSettings.openExactAlarms?.();
-  expect(IntentLauncher.startActivity.mock.calls.map(([action]) => action)).toEqual(
-    isAndroid ? ["android.settings.REQUEST_SCHEDULE_EXACT_ALARM"] : [],
-  );
+  Alert.alert.mockClear();
+  await flip("Evening before", true);
+  if (isAndroid) await answer("Open system settings");
+  await flip("Daily reminder", true);
+  expect(Alert.alert).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+
+  if (isAndroid) await press(/^Alarms & reminders/);
+  else expect(screen.queryByText("Alarms & reminders")).toBeNull();
+  expect(applicationId).toBeTruthy();
+  const ownPage = [
+    "android.settings.REQUEST_SCHEDULE_EXACT_ALARM",
+    { data: `package:${applicationId}` },
+  ];
+  expect(IntentLauncher.startActivity.mock.calls).toEqual(isAndroid ? [ownPage, ownPage] : []);
+});
+
+test("reminders switch on where the channel calls are rejected", async () => {
+  system.rejectsChannels = true;
+  await launchReminding({ reminder: {}, permission: { granted: false, canAskAgain: true } });
+  await flip("Daily reminder", true);
+  expect(screen.queryByText(/Notifications are turned off/)).toBeNull();
+  expect(firstOf(1)).toEqual([[japan("2027-01-06 07:00"), "Plastic・Cans"]]);
+});
+
+test("a launch and a resume each renew the reminders once", async () => {
+  const renewals = Notifications.getAllScheduledNotificationsAsync.mockClear();
+  await launchReminding();
+  expect(renewals).toHaveBeenCalledTimes(1);
+  await resumeAt("2027-01-06 06:05");
+  expect(renewals).toHaveBeenCalledTimes(2);
+});
+
+test("a late daily time points to the evening before, which is folded until it is on", async () => {
+  await launchReminding();
+  const hint = /switch on “Evening before”/;
+  expect(screen.queryByText(hint)).toBeNull();
+  expect(screen.queryByText("Evening time")).toBeNull();
+  await chooseTime(21, 0);
+  expect(screen.getByText(hint)).toBeOnTheScreen();
+
+  await flip("Evening before", true);
+  expect(screen.queryByText(hint)).toBeNull();
+  expect(screen.getByText(/Next reminder: Wed, Jan 6 21:00/)).toBeOnTheScreen();
+  await flip("Daily reminder", false);
+  expect(screen.getByText(/Next reminder: Tue, Jan 12 20:00/)).toBeOnTheScreen();
+  expect(pending()[0]).toMatchObject({
+    content: { title: "Tomorrow's garbage", body: "Plastic・Cans" },
+    trigger: { date: japan("2027-01-12 20:00") },
+  });
+});
+
+test("an evening that has had its reminder gets no second one, and the morning still comes", async () => {
+  await launchReminding({ reminder: { enabled: true, eveningEnabled: true } });
+  await resumeAt("2027-01-12 20:10");
+  // The system is still holding it back.
+  expect(firstOf(1)).toEqual([[japan("2027-01-12 20:00"), "Plastic・Cans"]]);
+  await act(async () => system.deliver("evening-2027-01-13"));
+  await chooseTime(21, 0, /^Evening time/);
+  expect(firstOf(2)).toEqual([
+    [japan("2027-01-13 07:00"), "Plastic・Cans"],
+    [japan("2027-01-17 21:00"), "Plastic"],
+  ]);
+});
+
+test("a day that was announced while the clock ran ahead is announced when it comes", async () => {
+  await launchReminding();
+  system.pending.delete("2027-01-13");
+  await resumeAt("2027-01-13 08:00");
+  await resumeAt("2027-01-12 08:00");
+  expect(firstOf(1)).toEqual([[japan("2027-01-13 07:00"), "Plastic・Cans"]]);
+});
+
+test("both reminders on every day stay under 64, and end by asking to open the app", async () => {
+  await launchReminding({
+    reminder: { enabled: true, eveningEnabled: true, remindWhenEmpty: true },
+  });
+  expect(firstOf(2)[1]).toEqual([japan("2027-01-06 20:00"), "Nothing to put out tomorrow"]);
+  await resumeAt("2027-01-06 20:10");
+  expect(pending()).toHaveLength(63);
+  expect(pending().at(-1)).toMatchObject({
+    content: { title: "Keep your reminders coming" },
+    trigger: { date: japan("2027-02-06 07:00") },
+  });
+});
+
+test("a break and a moved date, entered offline, change both reminders", async () => {
+  await launchReminding({ reminder: { enabled: true, eveningEnabled: true } });
+  await edit("breaks", "home", { breaks: [{ from: "2027-01-06", to: "2027-01-13" }] });
+  await edit("type", "Plastic", { skippedDates: ["2027-01-18"], addedDates: ["2027-01-08"] });
+  expect(firstOf(3)).toEqual([
+    [japan("2027-01-07 20:00"), "Plastic"],
+    [japan("2027-01-08 07:00"), "Plastic"],
+    [japan("2027-01-19 20:00"), "Plastic・Cans"],
+  ]);
+});
+
+test("the title asks to check the year-end break until the household has answered", async () => {
+  await launchReminding({ reminder: { enabled: true, eveningEnabled: true } });
+  await resumeAt("2027-12-27 06:00");
+  const titles = () =>
+    pending()
+      .filter(({ identifier }) => /12-2[79]$/.test(identifier))
+      .map(({ content }) => content.title);
+  expect(titles()).toEqual([
+    "Today's garbage",
+    "Tomorrow's garbage: check the year-end break",
+    "Today's garbage: check the year-end break",
+  ]);
+  await edit("breaks", "home", { collectsAtNewYear: true });
+  expect(titles()).toEqual(["Today's garbage", "Tomorrow's garbage", "Today's garbage"]);
+});
+
+test("a type that this release cannot read is never passed off as not due", async () => {
+  await launchReminding({ types: [...types, typeOf("Glass", [{ kind: "fullMoon" }])] });
+  expect(firstOf(2)).toEqual([
+    [japan("2027-01-06 07:00"), "Plastic・Cans\nUpdate the app to see the days for Glass."],
+    [japan("2027-01-07 07:00"), "Update the app to see the days for Glass."],
+  ]);
+});
+
+test("what the server sent to a browser does not stand for the phone's own reminder", async () => {
+  const announced = { daily: "2027-01-06", evening: null };
+  await launchReminding({ reminder: { enabled: true, announced } });
+  expect(screen.getByText(/Next reminder: Wed, Jan 6 07:00/)).toBeOnTheScreen();
+  expect(firstOf(1)).toEqual([[japan("2027-01-06 07:00"), "Plastic・Cans"]]);
 });
 
 test("reminders follow the device's language", async () => {

@@ -1,4 +1,4 @@
-import type { Reminder } from "@garbage/recurrence";
+import { REMINDER_EVENTS, type SentReminder } from "@garbage/protocol";
 import type { SSEStreamingApi } from "hono/streaming";
 
 import type { Caller } from "../services/callers";
@@ -10,7 +10,7 @@ const HEARTBEAT_MS = 25_000;
 
 type Listener = { token: string; sessionHash: string; stream: SSEStreamingApi };
 
-/** The transport to browsers that have the app open: one server-sent event stream per tab. */
+/** The transport to browsers that have the app open: one server-sent event stream per browser. */
 export class ReminderStreams implements ReminderTransport {
   private readonly byUser = new Map<string, Listener[]>();
 
@@ -35,7 +35,7 @@ export class ReminderStreams implements ReminderTransport {
     });
   }
 
-  /** Tabs of one browser share a token. Only the newest is told, so the device hears once. */
+  /** Tabs hand the stream over, and can overlap. Only the newest is told, so the device hears once. */
   private streamOf({ userId, token }: Device): SSEStreamingApi | undefined {
     return this.byUser.get(userId)?.findLast((listener) => listener.token === token)?.stream;
   }
@@ -44,11 +44,11 @@ export class ReminderStreams implements ReminderTransport {
     return this.streamOf(device) !== undefined;
   }
 
-  async send(device: Device, reminder: Reminder): Promise<void> {
+  async send(device: Device, reminder: SentReminder): Promise<void> {
     const stream = this.streamOf(device);
     if (!stream) throw new Error("The browser closed its stream");
     // Not awaited: a browser that has stopped reading must not hold up other users.
-    void stream.writeSSE({ event: "reminder", data: JSON.stringify(reminder) });
+    void stream.writeSSE({ event: REMINDER_EVENTS[reminder.kind], data: JSON.stringify(reminder) });
   }
 
   closeSession({ userId, sessionHash }: Caller): void {

@@ -25,5 +25,11 @@ export const userSchema = z
   .meta({ id: "User" });
 
 export const storedReminderSchema = reminderSettingSchema
-  .extend({ updatedAt: instantSchema, deviceTokens: z.array(z.string()) })
+  .extend({
+    updatedAt: instantSchema,
+    deviceTokens: z.array(z.string()),
+    announced: z
+      .object({ daily: z.string().nullable(), evening: z.string().nullable() })
+      .meta({ description: "The last date that the server announced in each kind of reminder" }),
+  })
   .meta({ id: "ReminderSetting" });

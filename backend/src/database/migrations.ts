@@ -1,6 +1,7 @@
 import { type Migration, sql } from "kysely";
 
 import { FAULTS } from "./migration-0003";
+import { EVENING_REMINDER } from "./migration-0004";
 
 function statements(script: string): Migration {
   return {
@@ -154,4 +155,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   `),
 
   "0003_faults": statements(FAULTS),
+  "0004_evening_reminder": statements(EVENING_REMINDER),
 };

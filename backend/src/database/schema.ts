@@ -1,3 +1,4 @@
+import type { ReminderKind } from "@garbage/protocol";
 import type { Generated, Kysely } from "kysely";
 
 /** Milliseconds since 1970. */
@@ -57,15 +58,20 @@ export type Tables = {
     remind_when_empty: Flag;
     /** When `enabled` or `time` last changed. An earlier reminder time was never asked for. */
     timed_at: Instant;
+    evening_enabled: Generated<Flag>;
+    evening_time: Generated<string>;
+    evening_timed_at: Generated<Instant>;
     /** When the dispatcher next looks at this user. Null while there is nothing to send. */
     next_at: Instant | null;
     /** When the dispatcher last set `next_at`. In the future only if the clock was put back. */
     served_at: Generated<Instant>;
   };
   device_tokens: { user_id: string; token: string; session_hash: string; created_at: Instant };
-  /** The ledger that makes a reminder once a day. */
+  /** The ledger that makes each reminder once a day. */
   reminder_sends: {
     user_id: string;
+    kind: ReminderKind;
+    /** The date that was announced. */
     date: string;
     /** The clock has since shown an earlier date, so this day may not have come yet. */
     doubted: Generated<Flag>;

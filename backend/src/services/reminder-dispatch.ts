@@ -1,22 +1,33 @@
 import { setImmediate as yieldToRequests } from "node:timers/promises";
 
-import { LOCAL_TOKEN_PREFIX } from "@garbage/protocol";
-import { type Reminder, instantIn, reminderOn, todayIn } from "@garbage/recurrence";
+import {
+  LOCAL_TOKEN_PREFIX,
+  type ReminderSlot,
+  type SentReminder,
+  slotsOn,
+} from "@garbage/protocol";
+import { reminderOn, todayIn } from "@garbage/recurrence";
 import type { Logger } from "pino";
 
 import { storageFaultOf } from "../database/storage-fault";
 import { type Context, inTransaction } from "./context";
 import { readSchedules } from "./garbage-types";
 import { HOLIDAY_DATES } from "./holidays";
-import { claimDay, doubtLaterDays, releaseDay } from "./reminder-ledger";
-import { type Recipient, deviceTokensOf, findRecipient, nextReminderAt } from "./reminder-settings";
+import { claimSlot, doubtLaterDays, releaseSlot } from "./reminder-ledger";
+import {
+  type Recipient,
+  TIMED_AT_COLUMNS,
+  deviceTokensOf,
+  findRecipient,
+  nextSlotAt,
+} from "./reminder-settings";
 
 export type Device = { userId: string; token: string };
 
 /** A way to bring a reminder to a device. */
 export type ReminderTransport = {
   reaches(device: Device): boolean;
-  send(device: Device, reminder: Reminder): Promise<void>;
+  send(device: Device, reminder: SentReminder): Promise<void>;
 };
 
 /** How late a reminder may still go out, after downtime or to a browser that was not open. */
@@ -61,7 +72,7 @@ export class ReminderDispatcher {
   /** Makes due at once the users whose times were worked out while the clock ran ahead. */
   private async followClockBack(): Promise<void> {
     const { db } = this.ctx;
-    for (const column of ["timed_at", "served_at"] as const) {
+    for (const column of [...Object.values(TIMED_AT_COLUMNS), "served_at"] as const) {
       const now = this.ctx.now();
       // Read first, so that an idle tick never needs the write lock.
       const ahead = db.selectFrom("reminder_settings").select("user_id").where(column, ">", now);
@@ -75,15 +86,14 @@ export class ReminderDispatcher {
     }
   }
 
-  /** Sends today's reminder if it is due and unsent, and tells when to look at the user again. */
+  /** Sends today's reminders that are due and unsent, and tells when to look at the user again. */
   private async visit(userId: string): Promise<Visit> {
     const servedAt = this.ctx.now();
     try {
       const recipient = await findRecipient(this.ctx, userId);
       if (!recipient) return { userId, servedAt, nextAt: null };
       await this.sendIfDue(recipient, servedAt);
-      const nextAt = nextReminderAt(recipient.timezone, recipient.time, servedAt);
-      return { userId, servedAt, nextAt };
+      return { userId, servedAt, nextAt: nextSlotAt(recipient, servedAt) };
     } catch (error) {
       // It would fail everyone alike. They all stay due for the next tick.
       if (storageFaultOf(error)) throw error;
@@ -93,10 +103,10 @@ export class ReminderDispatcher {
   }
 
   private async sendIfDue(recipient: Recipient, now: number): Promise<void> {
-    const { userId, timezone } = recipient;
+    const { user_id: userId, timezone, setting } = recipient;
     // Always today's: a late reminder for yesterday would name the wrong garbage.
-    const date = todayIn(timezone, new Date(now));
-    await doubtLaterDays(this.ctx, userId, date);
+    const today = todayIn(timezone, new Date(now));
+    await doubtLaterDays(this.ctx, userId, today);
 
     const devices = (await deviceTokensOf(this.ctx, userId))
       .map((token) => ({ userId, token }))
@@ -105,19 +115,30 @@ export class ReminderDispatcher {
       );
     if (devices.length === 0) return;
 
-    const dueAt = instantIn(timezone, date, recipient.time).getTime();
-    if (now < dueAt || now - dueAt > GRACE_MS || dueAt < recipient.timedAt) return;
+    for (const slot of slotsOn(setting, timezone, today)) {
+      const wasAskedFor = slot.at >= recipient[TIMED_AT_COLUMNS[slot.kind]];
+      if (wasAskedFor && slot.at <= now && now - slot.at <= GRACE_MS) {
+        await this.send(recipient, devices, slot, now);
+      }
+    }
+  }
 
-    const types = await readSchedules(this.ctx, recipient.householdId);
-    const remindWhenEmpty = recipient.remindWhenEmpty === 1;
-    const reminder = reminderOn(types, date, HOLIDAY_DATES, { remindWhenEmpty });
-    if (!reminder || !(await claimDay(this.ctx, userId, date, now - dueAt))) return;
+  private async send(
+    { user_id: userId, household_id: householdId, setting }: Recipient,
+    devices: Device[],
+    slot: ReminderSlot,
+    now: number,
+  ): Promise<void> {
+    const types = await readSchedules(this.ctx, householdId);
+    const reminder = reminderOn(types, slot.date, HOLIDAY_DATES, setting);
+    if (!reminder || !(await claimSlot(this.ctx, userId, slot, now))) return;
 
+    const sent = { ...reminder, kind: slot.kind };
     try {
-      await Promise.any(devices.map((device) => this.transport.send(device, reminder)));
+      await Promise.any(devices.map((device) => this.transport.send(device, sent)));
     } catch (error) {
-      // No device got it, so the day is free for the retry.
-      await releaseDay(this.ctx, userId, date);
+      // No device got it, so the slot is free for the retry.
+      await releaseSlot(this.ctx, userId, slot);
       throw error;
     }
   }

@@ -1,72 +1,102 @@
-// The days on which each user was reminded. It makes a reminder once a day, whatever the clock does.
+// The dates that each user was told of. It makes each reminder once a day, whatever the clock does.
+import {
+  type Announced,
+  NONE_ANNOUNCED,
+  REMINDER_KINDS,
+  type ReminderSlot,
+  announcedDate,
+} from "@garbage/protocol";
 import type { IsoDate } from "@garbage/recurrence";
+import type { Expression, ExpressionBuilder, SqlBool } from "kysely";
 
+import type { Tables } from "../database/schema";
 import { type Context, inTransaction } from "./context";
 
 /** Counted in entries and not by age, or a clock that jumps ahead would drop the true today. */
 const EARLIER_DAYS_KEPT = 7;
 const ON_TIME_MS = 60_000;
 
-/** Marks entries after `today`. Either the clock ran ahead when they were made, or it is behind now. */
+/** Marks entries made after `today`. Either the clock ran ahead then, or it is behind now. */
 export async function doubtLaterDays(
   { db }: Context,
   userId: string,
   today: IsoDate,
 ): Promise<void> {
-  const later = await db
-    .selectFrom("reminder_sends")
-    .select("date")
-    .where("user_id", "=", userId)
-    .where("date", ">", today)
-    .where("doubted", "=", 0)
-    .executeTakeFirst();
-  if (!later) return;
-  await db
-    .updateTable("reminder_sends")
-    .set({ doubted: 1 })
-    .where("user_id", "=", userId)
-    .where("date", ">", today)
-    .execute();
+  const isLater = (
+    eb: ExpressionBuilder<Tables, "reminder_sends">,
+  ): Expression<SqlBool> =>
+    eb
+      .and({ user_id: userId, doubted: 0 })
+      .and(
+        eb.or(
+          REMINDER_KINDS.map((kind) =>
+            eb("kind", "=", kind).and("date", ">", announcedDate(kind, today)),
+          ),
+        ),
+      );
+  if (await db.selectFrom("reminder_sends").select("date").where(isLater).executeTakeFirst()) {
+    await db.updateTable("reminder_sends").set({ doubted: 1 }).where(isLater).execute();
+  }
 }
 
 /**
- * Enters the day. False if it is there already, unless the entry is doubted and the reminder is on
+ * Enters the slot. False if it is there already, unless the entry is doubted and the reminder is on
  * time: a clock that had run ahead reaches the day again by ticking, while one that had fallen
  * behind jumps back to some moment after the true reminder.
  */
-export function claimDay(
+export function claimSlot(
   ctx: Context,
   userId: string,
-  date: IsoDate,
-  lateByMs: number,
+  { kind, date, at }: ReminderSlot,
+  now: number,
 ): Promise<boolean> {
+  const owner = { user_id: userId, kind };
   return inTransaction(ctx, async ({ db }) => {
-    const entries = db.deleteFrom("reminder_sends").where("user_id", "=", userId);
+    const entries = db.deleteFrom("reminder_sends").where((eb) => eb.and(owner));
     const oldestKept = db
       .selectFrom("reminder_sends")
       .select("date")
-      .where("user_id", "=", userId)
+      .where((eb) => eb.and(owner))
       .where("date", "<", date)
       .orderBy("date", "desc")
       .limit(1)
       .offset(EARLIER_DAYS_KEPT - 1);
     await entries.where("date", "<", oldestKept).execute();
-    if (lateByMs < ON_TIME_MS) {
+    if (now - at < ON_TIME_MS) {
       await entries.where("date", "=", date).where("doubted", "=", 1).execute();
     }
     const { numInsertedOrUpdatedRows } = await db
       .insertInto("reminder_sends")
-      .values({ user_id: userId, date })
+      .values({ ...owner, date })
       .onConflict((conflict) => conflict.doNothing())
       .executeTakeFirst();
     return numInsertedOrUpdatedRows === 1n;
   });
 }
 
-export async function releaseDay({ db }: Context, userId: string, date: IsoDate): Promise<void> {
+export async function releaseSlot(
+  { db }: Context,
+  userId: string,
+  { kind, date }: ReminderSlot,
+): Promise<void> {
   await db
     .deleteFrom("reminder_sends")
-    .where("user_id", "=", userId)
-    .where("date", "=", date)
+    .where((eb) => eb.and({ user_id: userId, kind, date }))
     .execute();
+}
+
+/** A doubted date is left out, since it can be announced again. */
+export async function readAnnounced({ db }: Context, userId: string): Promise<Announced> {
+  const entries = await db
+    .selectFrom("reminder_sends")
+    .select(["kind", "date"])
+    .where("user_id", "=", userId)
+    .where("doubted", "=", 0)
+    .orderBy("kind")
+    .orderBy("date")
+    .execute();
+  return {
+    ...NONE_ANNOUNCED,
+    ...Object.fromEntries(entries.map(({ kind, date }) => [kind, date])),
+  };
 }

@@ -1,21 +1,42 @@
-import { DEFAULT_REMINDER, type ReminderSetting } from "@garbage/protocol";
-import { instantIn, plusDays, todayIn } from "@garbage/recurrence";
+import {
+  type Announced,
+  DEFAULT_REMINDER,
+  REMINDER_KINDS,
+  type ReminderKind,
+  type ReminderSetting,
+  kindsOn,
+  reminderTime,
+  slotsAfter,
+} from "@garbage/protocol";
+import type { Selectable } from "kysely";
 
-import type { VersionColumns } from "../database/schema";
+import type { Tables, VersionColumns } from "../database/schema";
 import { type Caller, requireSession } from "./callers";
 import { type Context, inTransaction, toIso } from "./context";
 import { type Edit, NEVER_WRITTEN, type Outcome, applyEdit } from "./last-write-wins";
+import { readAnnounced } from "./reminder-ledger";
 
-export type StoredReminder = ReminderSetting & { updatedAt: string; deviceTokens: string[] };
+export type StoredReminder = ReminderSetting & {
+  updatedAt: string;
+  deviceTokens: string[];
+  announced: Announced;
+};
 
 /** Browsers that were cleared never sign out, so past this many the oldest token is dropped. */
 const MAX_DEVICES = 50;
 
-/** The first instant after `now` at which the household's clock shows `time`. */
-export function nextReminderAt(timeZone: string, time: string, now: number): number {
-  const today = todayIn(timeZone, new Date(now));
-  const todays = instantIn(timeZone, today, time).getTime();
-  return todays > now ? todays : instantIn(timeZone, plusDays(today, 1), time).getTime();
+export const TIMED_AT_COLUMNS = { daily: "timed_at", evening: "evening_timed_at" } as const;
+
+type SettingRow = Selectable<Tables["reminder_settings"]>;
+
+function settingOf(row: SettingRow): ReminderSetting {
+  return {
+    enabled: row.enabled === 1,
+    time: row.time,
+    remindWhenEmpty: row.remind_when_empty === 1,
+    eveningEnabled: row.evening_enabled === 1,
+    eveningTime: row.evening_time,
+  };
 }
 
 export async function deviceTokensOf({ db }: Context, userId: string): Promise<string[]> {
@@ -37,12 +58,7 @@ async function readVersion(
     .selectAll()
     .where("user_id", "=", userId)
     .executeTakeFirst();
-  if (!row) return { ...NEVER_WRITTEN, fields: DEFAULT_REMINDER };
-  const { enabled, time, remind_when_empty } = row;
-  return {
-    ...row,
-    fields: { enabled: enabled === 1, time, remindWhenEmpty: remind_when_empty === 1 },
-  };
+  return row ? { ...row, fields: settingOf(row) } : { ...NEVER_WRITTEN, fields: DEFAULT_REMINDER };
 }
 
 export async function getReminder(ctx: Context, userId: string): Promise<StoredReminder> {
@@ -51,39 +67,52 @@ export async function getReminder(ctx: Context, userId: string): Promise<StoredR
     ...fields,
     updatedAt: toIso(updated_at),
     deviceTokens: await deviceTokensOf(ctx, userId),
+    announced: await readAnnounced(ctx, userId),
   };
 }
 
-export type Recipient = {
-  userId: string;
-  householdId: string;
+export type Recipient = SettingRow & {
+  household_id: string;
   timezone: string;
-  time: string;
-  remindWhenEmpty: number;
-  timedAt: number;
+  setting: ReminderSetting;
 };
 
-/** Undefined unless the user has the reminder on and is in a household. */
-export function findRecipient({ db }: Context, userId: string): Promise<Recipient | undefined> {
-  return db
+/** Undefined unless the user has a reminder on and is in a household. */
+export async function findRecipient(
+  { db }: Context,
+  userId: string,
+): Promise<Recipient | undefined> {
+  const row = await db
     .selectFrom("reminder_settings as setting")
     .innerJoin("memberships", "memberships.user_id", "setting.user_id")
     .innerJoin("households", "households.id", "memberships.household_id")
-    .select(["setting.user_id as userId", "household_id as householdId", "timezone", "time"])
-    .select(["remind_when_empty as remindWhenEmpty", "timed_at as timedAt"])
+    .selectAll("setting")
+    .select(["household_id", "timezone"])
     .where("setting.user_id", "=", userId)
-    .where("enabled", "=", 1)
     .executeTakeFirst();
+  const setting = row && settingOf(row);
+  return setting && kindsOn(setting).length > 0 ? { ...row, setting } : undefined;
 }
 
-/** Call after the user's reminder time or household changes. */
-export async function rescheduleReminder(ctx: Context, userId: string): Promise<void> {
-  const { db, now } = ctx;
-  const active = await findRecipient(ctx, userId);
-  const next_at = active ? nextReminderAt(active.timezone, active.time, now()) : null;
-  await db
+export function nextSlotAt({ setting, timezone }: Recipient, now: number): number {
+  return slotsAfter(setting, timezone, now).next().value?.at ?? Infinity;
+}
+
+/** Call after the user's household changes, or the time of some `kinds` of reminder. */
+export async function rescheduleReminder(
+  ctx: Context,
+  userId: string,
+  kinds: readonly ReminderKind[] = REMINDER_KINDS,
+): Promise<void> {
+  const [recipient, now] = [await findRecipient(ctx, userId), ctx.now()];
+  // A visit that is owed still happens: the other reminder may be just due, or waiting for a retry.
+  const owedAt = Math.max(recipient?.next_at ?? Infinity, now + 1);
+  await ctx.db
     .updateTable("reminder_settings")
-    .set({ timed_at: now(), next_at })
+    .set({
+      ...Object.fromEntries(kinds.map((kind) => [TIMED_AT_COLUMNS[kind], now])),
+      next_at: recipient ? Math.min(owedAt, nextSlotAt(recipient, now)) : null,
+    })
     .where("user_id", "=", userId)
     .execute();
 }
@@ -108,39 +137,45 @@ async function addDevice(
   }
 }
 
+/** A field that the edit leaves out stays as stored: release 0.1.0 knows no evening reminder. */
 export function saveReminder(
   ctx: Context,
   caller: Caller,
-  edit: Edit<ReminderSetting>,
+  { fields, changed = Object.keys(fields), updatedAt }: Edit<Partial<ReminderSetting>>,
   deviceToken: string | null | undefined,
 ): Promise<Outcome<ReminderSetting> & StoredReminder> {
   const { userId } = caller;
   return inTransaction(ctx, async (tx) => {
     await requireSession(tx, caller);
     const current = await readVersion(tx, userId);
-    async function save(
-      { enabled, time, remindWhenEmpty }: ReminderSetting,
-      version: VersionColumns,
-    ): Promise<void> {
+    async function save(setting: ReminderSetting, version: VersionColumns): Promise<void> {
       const columns = {
         ...version,
-        enabled: enabled ? 1 : 0,
-        time,
-        remind_when_empty: remindWhenEmpty ? 1 : 0,
+        enabled: setting.enabled ? 1 : 0,
+        time: setting.time,
+        remind_when_empty: setting.remindWhenEmpty ? 1 : 0,
+        evening_enabled: setting.eveningEnabled ? 1 : 0,
+        evening_time: setting.eveningTime,
       } as const;
       await tx.db
         .insertInto("reminder_settings")
         .values({ user_id: userId, timed_at: tx.now(), ...columns })
         .onConflict((conflict) => conflict.column("user_id").doUpdateSet(columns))
         .execute();
-      if (current.fields.enabled !== enabled || current.fields.time !== time)
-        await rescheduleReminder(tx, userId);
+      const retimed = REMINDER_KINDS.filter(
+        (kind) => reminderTime(setting, kind) !== reminderTime(current.fields, kind),
+      );
+      if (retimed.length > 0) await rescheduleReminder(tx, userId, retimed);
     }
     const outcome = await applyEdit(
       tx,
       userId,
       { name: "reminder", householdId: null, current, save },
-      edit,
+      {
+        fields: { ...DEFAULT_REMINDER, ...fields },
+        changed: changed.filter((key) => key in fields),
+        updatedAt,
+      },
     );
     if (deviceToken) await addDevice(tx, caller, deviceToken);
     return { ...outcome, ...(await getReminder(tx, userId)) };

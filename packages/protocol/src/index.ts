@@ -8,3 +8,17 @@ export {
   type ReminderSetting,
   reminderSettingSchema,
 } from "./reminder";
+export {
+  type Announced,
+  NONE_ANNOUNCED,
+  REMINDER_EVENTS,
+  REMINDER_KINDS,
+  type ReminderKind,
+  type ReminderSlot,
+  type SentReminder,
+  announcedDate,
+  kindsOn,
+  reminderTime,
+  slotsAfter,
+  slotsOn,
+} from "./reminder-timing";

@@ -29,7 +29,7 @@ export function addReminderRoutes(
       request: {
         query: editQuery,
         body: body(
-          reminderSettingSchema.extend({
+          reminderSettingSchema.partial({ eveningEnabled: true, eveningTime: true }).extend({
             updatedAt: instantSchema.optional(),
             changed: changedSchema(reminderSettingSchema),
             deviceToken: opaqueSchema.nullish(),
@@ -64,7 +64,8 @@ export function addReminderRoutes(
       request: { query: z.object({ deviceToken: opaqueSchema }) },
       responses: {
         200: {
-          description: "`reminder` events, whose data is `{ date, garbageTypeIds, body }` as JSON",
+          description:
+            "`reminder` and `evening-reminder` events, whose data is `{ kind, date, garbageTypeIds, body, checkYearEnd? }` as JSON",
           content: { "text/event-stream": { schema: z.string() } },
         },
       },

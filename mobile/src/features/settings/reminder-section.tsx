@@ -1,10 +1,9 @@
 import type { ReminderSetting } from "@garbage/protocol";
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 
 import { SwitchRow } from "@/components/ui/fields/switch-row";
 import { TimeField } from "@/components/ui/fields/time-field";
 import { Notice } from "@/components/ui/notice";
-import { showDialog } from "@/components/ui/overlays/dialog";
 import { RowPanel, Section } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
 import { showFailure, useAction } from "@/components/use-action";
@@ -17,15 +16,21 @@ import { reminderOf } from "@/lib/store/selectors";
 import { device, useReminderSetting } from "@/lib/store/store";
 import { submit } from "@/lib/sync/edits";
 
+import { BlockedNotice, offerExactAlarms } from "./reminder-permission";
 import { ReminderStatus } from "./reminder-status";
+
+/** From here on, a reminder of the same day's garbage comes after the truck. */
+const NOON = "12:00";
+
+type SwitchField = "enabled" | "eveningEnabled";
 
 export function ReminderSection(): ReactNode {
   const t = useMessages();
   const setting = useReminderSetting();
   const { status } = useRegistration();
   // The setting is the account's. This device also needs its own permission.
-  const isOn = setting.enabled && status === "registered";
-  const { openNotifications, openExactAlarms } = systemSettings;
+  const isOn = (field: SwitchField): boolean => setting[field] && status === "registered";
+  const { openExactAlarms } = systemSettings;
 
   // Not through `useAction`: a second change must not wait for the first one's reply.
   function change(changes: Partial<ReminderSetting>): void {
@@ -35,35 +40,25 @@ export function ReminderSection(): ReactNode {
     ]).catch((error: unknown) => showFailure(failureText(error, t)));
   }
 
-  const [switchOn] = useAction(async () => {
-    if (await register()) change({ enabled: true });
+  const [open] = useAction((screen: () => Promise<unknown>) => screen());
+
+  const [switchOn] = useAction(async (field: SwitchField) => {
+    if (!(await register())) return;
+    change({ [field]: true });
+    open(() => offerExactAlarms(t));
   });
 
-  const [open] = useAction((screen: (() => Promise<unknown>) | null) =>
-    screen
-      ? screen()
-      : showDialog({
-          title: t.settings.reminder,
-          body: t.settings.browserSettings,
-          action: t.common.ok,
-        }),
-  );
+  const switchProps = (field: SwitchField): Omit<ComponentProps<typeof SwitchRow>, "label"> => ({
+    value: isOn(field),
+    disabled: status === "blocked",
+    onChange: (on) => (on ? switchOn(field) : change({ [field]: false })),
+  });
 
   return (
     <Section title={t.settings.reminder}>
-      {status === "blocked" && (
-        <Notice
-          text={t.settings.blocked}
-          actions={[{ label: t.settings.openSettings, onPress: () => open(openNotifications) }]}
-        />
-      )}
+      {status === "blocked" && <BlockedNotice />}
       <RowPanel>
-        <SwitchRow
-          label={t.settings.dailyReminder}
-          value={isOn}
-          disabled={status === "blocked"}
-          onChange={(on) => (on ? switchOn() : change({ enabled: false }))}
-        />
+        <SwitchRow label={t.settings.dailyReminder} {...switchProps("enabled")} />
         <Row label={t.settings.time}>
           <TimeField
             label={t.settings.time}
@@ -71,6 +66,16 @@ export function ReminderSection(): ReactNode {
             onChange={(time) => change({ time })}
           />
         </Row>
+        <SwitchRow label={t.settings.eveningReminder} {...switchProps("eveningEnabled")} />
+        {isOn("eveningEnabled") && (
+          <Row label={t.settings.eveningTime}>
+            <TimeField
+              label={t.settings.eveningTime}
+              value={setting.eveningTime}
+              onChange={(eveningTime) => change({ eveningTime })}
+            />
+          </Row>
+        )}
         <SwitchRow
           label={t.settings.remindWhenEmpty}
           value={setting.remindWhenEmpty}
@@ -85,7 +90,10 @@ export function ReminderSection(): ReactNode {
           />
         )}
       </RowPanel>
-      <ReminderStatus isOn={isOn} />
+      {setting.time >= NOON && status !== "blocked" && !isOn("eveningEnabled") && (
+        <Notice text={t.settings.lateDailyTime(setting.time)} />
+      )}
+      <ReminderStatus isOn={isOn("enabled") || isOn("eveningEnabled")} />
       <ZoneNote />
     </Section>
   );

@@ -4,19 +4,30 @@ import { AppText } from "@/components/ui/app-text";
 import { useMinute } from "@/lib/dates/clock";
 import { useMessages } from "@/lib/messages";
 import { dateAndTime } from "@/lib/messages/wording";
+import { announcedHere } from "@/lib/reminders/day-cache";
 import { planReminders } from "@/lib/reminders/plan";
+import { pushGateway } from "@/lib/reminders/push-gateway";
+import type { DeviceState } from "@/lib/store/device";
 import { timeZoneOf } from "@/lib/store/selectors";
 import { useDevice } from "@/lib/store/store";
+
+function nextReminderAt(state: DeviceState, now: number): number | undefined {
+  const announced = [announcedHere(state, now)];
+  // What the server has sent to one browser, it sends to no other that day.
+  if (pushGateway.sentByServer && state.account) announced.push(state.account.reminder.announced);
+  return planReminders(state, now, announced, 1).reminders[0]?.at;
+}
 
 /** A phone announces the schedule it last saw, so the last sync stands beside the next reminder. */
 export function ReminderStatus({ isOn }: { isOn: boolean }): ReactNode {
   const [t, now] = [useMessages(), useMinute()];
   const state = useDevice((whole) => whole);
   const at = (instant: number): string => dateAndTime(instant, timeZoneOf(state), t);
-  const [next] = planReminders(state, now).reminders;
+  const next = isOn ? nextReminderAt(state, now) : undefined;
   const lines = [
-    isOn && (next ? t.settings.nextReminder(at(next.at)) : t.settings.noNextReminder),
+    isOn && (next ? t.settings.nextReminder(at(next)) : t.settings.noNextReminder),
     state.snapshot && t.settings.lastSync(at(state.snapshot.syncedAt)),
+    isOn && pushGateway.sentByServer && t.settings.onlyWhileOpen,
   ];
   return (
     <AppText size="small" tone="muted">

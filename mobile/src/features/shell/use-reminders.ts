@@ -1,6 +1,8 @@
+import { kindsOn } from "@garbage/protocol";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useEffect } from "react";
+import { useShallow } from "zustand/react/shallow";
 
 import { showToast } from "@/components/ui/overlays/toast";
 import { useMessages } from "@/lib/messages";
@@ -10,11 +12,10 @@ import { sendDeviceToken } from "@/lib/reminders/device-token";
 import { reconcileReminders } from "@/lib/reminders/local-schedule";
 import { pushGateway } from "@/lib/reminders/push-gateway";
 import { checkRegistration, markBlocked, useRegistration } from "@/lib/reminders/registration";
-import { device, useDevice, useReminderSetting, useTypes } from "@/lib/store/store";
+import { reminderOf } from "@/lib/store/selectors";
+import { device, useDevice, useTypes } from "@/lib/store/store";
 
 const RETRY_MS = 5000;
-
-const reconcile = (): void => void reconcileReminders().catch(markBlocked);
 
 function openToday(): void {
   if (router.canDismiss()) router.dismissTo("/today");
@@ -23,12 +24,11 @@ function openToday(): void {
 
 /** Keeps this device's reminders in step with the schedule, the setting and the permission. */
 export function useReminders(): void {
-  const [t, types, setting] = [useMessages(), useTypes(), useReminderSetting()];
+  const [t, types, setting] = [useMessages(), useTypes(), useDevice(useShallow(reminderOf))];
   const holidays = useDevice((state) => state.holidaysByYear);
-  const token = useRegistration((registration) =>
-    registration.status === "registered" ? registration.token : undefined,
-  );
-  const isActive = setting.enabled && token !== undefined;
+  const registration = useRegistration();
+  const token = registration.status === "registered" ? registration.token : undefined;
+  const isActive = kindsOn(setting).length > 0 && token !== undefined;
   const serverLacksToken = useDevice(
     ({ account }) =>
       token !== undefined && account?.reminder.deviceTokens.includes(token) === false,
@@ -38,10 +38,13 @@ export function useReminders(): void {
     void checkRegistration();
     // Where the system allows no background work, opening the app still renews the reminders.
     registerBackgroundTask().catch(() => {});
-    return onForeground(() => void checkRegistration().then(reconcile));
+    return onForeground(() => void checkRegistration());
   }, []);
 
-  useEffect(reconcile, [types, setting, holidays, token, t]);
+  // The check at launch and at each resume renews the reminders too, by way of `registration`.
+  useEffect(() => {
+    if (registration.status !== "unknown") reconcileReminders().catch(markBlocked);
+  }, [types, setting, holidays, registration, t]);
 
   useQuery({
     queryKey: ["device-token", token],

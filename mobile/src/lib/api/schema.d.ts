@@ -832,6 +832,8 @@ export interface paths {
                         enabled: boolean;
                         time: string;
                         remindWhenEmpty: boolean;
+                        eveningEnabled?: boolean;
+                        eveningTime?: string;
                         /** Format: date-time */
                         updatedAt?: string;
                         /** @description What the author changed. Only that is written. Left out: everything */
@@ -851,14 +853,23 @@ export interface paths {
                             enabled: boolean;
                             time: string;
                             remindWhenEmpty: boolean;
+                            eveningEnabled: boolean;
+                            eveningTime: string;
                             /** Format: date-time */
                             updatedAt: string;
                             deviceTokens: string[];
+                            /** @description The last date that the server announced in each kind of reminder */
+                            announced: {
+                                daily: string | null;
+                                evening: string | null;
+                            };
                             applied: boolean;
                             previous?: {
                                 enabled: boolean;
                                 time: string;
                                 remindWhenEmpty: boolean;
+                                eveningEnabled: boolean;
+                                eveningTime: string;
                             };
                         };
                     };
@@ -900,7 +911,7 @@ export interface paths {
             };
             requestBody?: never;
             responses: {
-                /** @description `reminder` events, whose data is `{ date, garbageTypeIds, body }` as JSON */
+                /** @description `reminder` and `evening-reminder` events, whose data is `{ kind, date, garbageTypeIds, body, checkYearEnd? }` as JSON */
                 200: {
                     headers: {
                         [name: string]: unknown;
@@ -1217,9 +1228,16 @@ export interface components {
             enabled: boolean;
             time: string;
             remindWhenEmpty: boolean;
+            eveningEnabled: boolean;
+            eveningTime: string;
             /** Format: date-time */
             updatedAt: string;
             deviceTokens: string[];
+            /** @description The last date that the server announced in each kind of reminder */
+            announced: {
+                daily: string | null;
+                evening: string | null;
+            };
         };
         GarbageType: {
             name: string;

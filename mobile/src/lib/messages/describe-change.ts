@@ -30,6 +30,8 @@ const LINES: { [K in RecordKind]: (fields: FieldsOf[K], t: Messages) => Lines<Fi
   reminder: (setting, { settings }) => ({
     enabled: [settings.dailyReminder, setting.enabled],
     time: [settings.time, setting.time],
+    eveningEnabled: [settings.eveningReminder, setting.eveningEnabled],
+    eveningTime: [settings.eveningTime, setting.eveningTime],
     remindWhenEmpty: [settings.remindWhenEmpty, setting.remindWhenEmpty],
   }),
 };

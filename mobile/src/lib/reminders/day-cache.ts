@@ -1,17 +1,41 @@
-import type { IsoDate } from "@garbage/recurrence";
+import {
+  type Announced,
+  NONE_ANNOUNCED,
+  type ReminderKind,
+  announcedDate,
+} from "@garbage/protocol";
+import { type IsoDate, todayIn } from "@garbage/recurrence";
 
 import { STORAGE_KEYS } from "../storage/keys";
 import type { DayCache } from "../storage/records";
 import type { Device, DeviceState } from "../store/device";
+import { timeZoneOf } from "../store/selectors";
 
-export function keepDayCache(device: Device, record: Omit<DayCache, "computedAt">): Promise<void> {
-  const dayCache = { ...record, computedAt: device.connection.now() };
+export function keepDayCache(
+  device: Device,
+  userId: string,
+  { daily, evening }: Announced,
+  days: DayCache["days"],
+): Promise<void> {
+  const computedAt = device.connection.now();
+  const dayCache = { userId, remindedOn: daily, eveningRemindedOf: evening, days, computedAt };
   device.set({ dayCache });
   return device.storage.cache(STORAGE_KEYS.dayCache, dayCache);
 }
 
-/** The last day on which this user's reminder has gone off on this device. */
-export function remindedOnOf({ dayCache, session }: DeviceState, now: number): IsoDate | null {
-  if (!dayCache || (session && session.userId !== dayCache.userId)) return null;
-  return dayCache.days.filter(({ at }) => at <= now).at(-1)?.date ?? dayCache.remindedOn;
+/** What this user's reminders have announced on this device by `now`. */
+export function announcedHere(state: DeviceState, now: number): Announced {
+  const { dayCache, session } = state;
+  if (!dayCache || (session && session.userId !== dayCache.userId)) return NONE_ANNOUNCED;
+  const today = todayIn(timeZoneOf(state), new Date(now));
+  const last = (kind: ReminderKind, before: IsoDate | null): IsoDate | null => {
+    const date =
+      dayCache.days.findLast((day) => day.kind === kind && day.at <= now)?.date ?? before;
+    // A later one was announced while the clock ran ahead, and still needs its true reminder.
+    return date !== null && date <= announcedDate(kind, today) ? date : null;
+  };
+  return {
+    daily: last("daily", dayCache.remindedOn),
+    evening: last("evening", dayCache.eveningRemindedOf),
+  };
 }

@@ -1,9 +1,11 @@
+import { type ReminderKind, kindsOn } from "@garbage/protocol";
+import type { IsoDate } from "@garbage/recurrence";
 import * as Notifications from "expo-notifications";
 
 import { currentMessages } from "../messages";
-import type { DayCache } from "../storage/records";
+import { reminderOf, unreadableTypesOf } from "../store/selectors";
 import { device } from "../store/store";
-import { keepDayCache, remindedOnOf } from "./day-cache";
+import { announcedHere, keepDayCache } from "./day-cache";
 import { planReminders } from "./plan";
 import { CHANNEL_ID, pushGateway } from "./push-gateway";
 import type { ReceivedReminder } from "./push-gateway.types";
@@ -14,6 +16,10 @@ const MARGIN_MS = 5000;
 const LAST_CALL_ID = "open-the-app";
 
 type Request = { identifier: string; at: number; content: ReceivedReminder };
+
+function identifierOf(kind: ReminderKind, date: IsoDate): string {
+  return kind === "daily" ? date : `${kind}-${date}`;
+}
 
 /** A request replaces a pending one that has its identifier. */
 function schedule({ identifier, at, content }: Request): Promise<string> {
@@ -38,27 +44,35 @@ async function reconcileNow(): Promise<void> {
   if (!userId) return Notifications.cancelAllScheduledNotificationsAsync();
 
   const now = Date.now() + MARGIN_MS;
-  const remindedOn = remindedOnOf(state, now);
-  const { reminders, runsOutAt } = planReminders(state, now);
+  const announced = announcedHere(state, now);
+  const { reminders, runsOutAt } =
+    permission === "granted"
+      ? planReminders(state, now, [announced])
+      : { reminders: [], runsOutAt: null };
   const t = currentMessages();
-  const active = permission === "granted" && runsOutAt !== null;
-  const requests: Request[] = active
-    ? [
-        ...reminders.map((day) => ({
-          identifier: day.date,
-          at: day.at,
-          content: wordReminder(day, t),
-        })),
-        { identifier: LAST_CALL_ID, at: runsOutAt, content: t.reminder.lastCall },
-      ]
-    : [];
+  const requests: Request[] = reminders.map((reminder) => ({
+    identifier: identifierOf(reminder.kind, reminder.date),
+    at: reminder.at,
+    content: wordReminder(reminder, t, unreadableTypesOf(state)),
+  }));
+  const wanted = new Set<string>();
+  if (runsOutAt !== null) {
+    requests.push({ identifier: LAST_CALL_ID, at: runsOutAt, content: t.reminder.lastCall });
+    // Android can hold an alarm past its time. Cancelling that one would lose the day's reminder.
+    for (const kind of kindsOn(reminderOf(state))) {
+      const date = announced[kind];
+      if (date) wanted.add(identifierOf(kind, date));
+    }
+  }
+  for (const { identifier } of requests) wanted.add(identifier);
 
-  // Android can hold an alarm past its time. Cancelling that one would lose the day's reminder.
-  const wanted = new Set([...requests.map(({ identifier }) => identifier), active && remindedOn]);
-  const days: DayCache["days"] = active
-    ? reminders.map(({ date, garbageTypeIds, at }) => ({ date, garbageTypeIds, at }))
-    : [];
-  await keepDayCache(device, { userId, remindedOn, days });
+  const days = reminders.map(({ kind, date, garbageTypeIds, at }) => ({
+    kind,
+    date,
+    garbageTypeIds,
+    at,
+  }));
+  await keepDayCache(device, userId, announced, days);
   for (const { identifier } of pending) {
     if (!wanted.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
   }
@@ -66,9 +80,19 @@ async function reconcileNow(): Promise<void> {
 }
 
 let lastRun: Promise<void> = Promise.resolve();
+let isWaiting = false;
 
-/** Makes the phone's pending notifications match the device's state. Runs one at a time. */
+/**
+ * Makes the phone's pending notifications match the device's state. Runs one at a time, and all
+ * who ask while a run is waiting for its turn share that run.
+ */
 export function reconcileReminders(): Promise<void> {
-  lastRun = lastRun.then(reconcileNow, reconcileNow);
+  if (isWaiting) return lastRun;
+  isWaiting = true;
+  const run = (): Promise<void> => {
+    isWaiting = false;
+    return reconcileNow();
+  };
+  lastRun = lastRun.then(run, run);
   return lastRun;
 }

@@ -1,42 +1,48 @@
 import {
-  type IsoDate,
-  type Reminder,
-  instantIn,
-  plusDays,
-  reminderOn,
-  todayIn,
-} from "@garbage/recurrence";
+  type Announced,
+  type ReminderSlot,
+  type SentReminder,
+  announcedDate,
+  slotsAfter,
+} from "@garbage/protocol";
+import { plusDays, reminderOn, todayIn } from "@garbage/recurrence";
 
 import { holidayBookOf } from "../dates/holiday-book";
 import type { DeviceState } from "../store/device";
-import { reminderOf, timeZoneOf, typesOf } from "../store/selectors";
-import { remindedOnOf } from "./day-cache";
+import { reminderOf, timeZoneOf, typesOf, unreadableTypesOf } from "../store/selectors";
 
-/** iOS keeps 64 pending notifications: these days, and one that asks to open the app. */
 const WINDOW_DAYS = 60;
-
-type PlannedReminder = Reminder & { at: number };
+/** iOS keeps 64: these, one that asks to open the app, and one of each kind that is just going off. */
+const MOST_PENDING = 60;
 
 export type Plan = {
-  reminders: PlannedReminder[];
-  /** The reminder time on the first day past the window. Null when reminders are off. */
+  reminders: (SentReminder & ReminderSlot)[];
+  /** The first moment that the plan does not cover. Null when reminders are off. */
   runsOutAt: number | null;
 };
 
-/** The reminders that lie after `now`, without a second one for a day that has had its own. */
-export function planReminders(state: DeviceState, now: number): Plan {
-  const setting = reminderOf(state);
-  const types = typesOf(state);
-  if (!setting.enabled || !types) return { reminders: [], runsOutAt: null };
-
-  const remindedOn = remindedOnOf(state, now);
-  const timeZone = timeZoneOf(state);
-  const today = todayIn(timeZone, new Date(now));
+/** The first `limit` reminders after `now`, without those for a date that is `announced` already. */
+export function planReminders(
+  state: DeviceState,
+  now: number,
+  announced: Announced[],
+  limit = MOST_PENDING,
+): Plan {
+  const [setting, types, timeZone] = [reminderOf(state), typesOf(state), timeZoneOf(state)];
   const holidays = holidayBookOf(state).dates;
-  const timeOn = (date: IsoDate): number => instantIn(timeZone, date, setting.time).getTime();
-  const reminders = Array.from({ length: WINDOW_DAYS }, (_, offset) => plusDays(today, offset))
-    .flatMap((date) => reminderOn(types, date, holidays, setting) ?? [])
-    .map((reminder) => ({ ...reminder, at: timeOn(reminder.date) }))
-    .filter(({ date, at }) => at > now && date !== remindedOn);
-  return { reminders, runsOutAt: timeOn(plusDays(today, WINDOW_DAYS)) };
+  const end = plusDays(todayIn(timeZone, new Date(now)), WINDOW_DAYS);
+  // Silence says that nothing is due, and a type that this release cannot read may be.
+  const remindWhenEmpty = setting.remindWhenEmpty || unreadableTypesOf(state).length > 0;
+
+  const reminders: Plan["reminders"] = [];
+  if (!types) return { reminders, runsOutAt: null };
+  for (const slot of slotsAfter(setting, timeZone, now)) {
+    if (reminders.length === limit || slot.date >= announcedDate(slot.kind, end)) {
+      return { reminders, runsOutAt: slot.at };
+    }
+    if (announced.some((last) => last[slot.kind] === slot.date)) continue;
+    const reminder = reminderOn(types, slot.date, holidays, { remindWhenEmpty });
+    if (reminder) reminders.push({ ...reminder, ...slot });
+  }
+  return { reminders, runsOutAt: null };
 }

@@ -18,9 +18,9 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Null on iOS, and on an Android phone where the app has never asked for permission. */
+/** Null on iOS, before the app has ever asked for permission, and where Expo Go rejects the call. */
 const readChannel = (): Promise<Notifications.NotificationChannel | null> =>
-  Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  Notifications.getNotificationChannelAsync(CHANNEL_ID).catch(() => null);
 
 /**
  * Android says "denied, but ask again" both before the app has asked and after the user has
@@ -40,10 +40,11 @@ async function readPermission(): Promise<Permission> {
 export const pushGateway: PushGateway = {
   async register() {
     // Android shows its permission prompt only once a channel exists. On iOS this does nothing.
+    // Expo Go can reject it, and expo-notifications then shows reminders on a channel of its own.
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: currentMessages().settings.dailyReminder,
+      name: currentMessages().settings.reminder,
       importance: Notifications.AndroidImportance.HIGH,
-    });
+    }).catch(() => null);
     if ((await readPermission()) !== "granted") await Notifications.requestPermissionsAsync();
     return (await readPermission()) === "granted" ? LOCAL_TOKEN_PREFIX + (await deviceId()) : null;
   },
@@ -62,4 +63,6 @@ export const pushGateway: PushGateway = {
   },
 
   permission: readPermission,
+  sentByServer: false,
+  obstacle: null,
 };

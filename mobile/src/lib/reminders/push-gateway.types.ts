@@ -3,6 +3,9 @@ export type ReceivedReminder = { title: string; body: string };
 /** "askable": not granted, but the system will still show its prompt. */
 export type Permission = "granted" | "askable" | "denied";
 
+/** Why a browser cannot show reminders, whatever its settings. */
+export type Obstacle = "plainHttp" | "notOnHomeScreen" | "noNotifications";
+
 /** How a device gets its reminders. Phones and browsers each have one. */
 export type PushGateway = {
   /** Asks for permission if need be. Resolves to this device's token, or null when it is denied. */
@@ -13,4 +16,7 @@ export type PushGateway = {
   onOpen(handler: () => void): () => void;
   /** Never prompts. */
   permission(): Promise<Permission>;
+  /** The server sends each reminder once to all such devices, and only while the app is open. */
+  sentByServer: boolean;
+  obstacle: Obstacle | null;
 };

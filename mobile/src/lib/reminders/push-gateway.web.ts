@@ -1,25 +1,46 @@
 // A browser cannot schedule a notification, so the backend sends each one while the app is open.
-import type { Reminder } from "@garbage/recurrence";
+import { REMINDER_EVENTS, type SentReminder } from "@garbage/protocol";
 import { EventSource } from "eventsource";
 
 import { API_PATH } from "../api/request";
 import { currentMessages } from "../messages";
 import { device } from "../store/store";
-import { keepDayCache } from "./day-cache";
+import { announcedHere, keepDayCache } from "./day-cache";
 import { deviceId } from "./device-id";
-import type { PushGateway, ReceivedReminder } from "./push-gateway.types";
+import { inLeadingTab } from "./leading-tab";
+import type { Obstacle, PushGateway, ReceivedReminder } from "./push-gateway.types";
 import { wordReminder } from "./wording";
+
+const SHARED_BY_TABS = "reminders";
 
 const openHandlers = new Set<() => void>();
 
 const deviceToken = async (): Promise<string> => `web:${await deviceId()}`;
 
-function showNotification({ title, body }: ReceivedReminder): void {
-  new Notification(title, { body }).addEventListener("click", () => {
+function findObstacle(): Obstacle | null {
+  if (!window.isSecureContext) return "plainHttp";
+  if ("Notification" in window) return null;
+  // Only iOS has this flag. It is false in a tab, and true in an app on the home screen.
+  return "standalone" in navigator && !navigator.standalone ? "notOnHomeScreen" : "noNotifications";
+}
+
+/** Phones' browsers notify only through a service worker. Where none may run, the page does it. */
+async function showNotification({ title, body }: ReceivedReminder): Promise<void> {
+  const registration = await navigator.serviceWorker?.getRegistration();
+  const options = { body, icon: "/icon-192.png" };
+  if (registration?.active) return registration.showNotification(title, options);
+  new Notification(title, options).addEventListener("click", () => {
     window.focus();
-    for (const handler of openHandlers) handler();
+    tellOpened();
   });
 }
+
+function tellOpened(): void {
+  for (const handler of openHandlers) handler();
+}
+
+// The service worker's one message says that a notification was tapped.
+navigator.serviceWorker?.addEventListener("message", tellOpened);
 
 /** The built-in EventSource cannot send a bearer token. */
 async function openStream(): Promise<EventSource> {
@@ -40,18 +61,34 @@ export const pushGateway: PushGateway = {
     return (await Notification.requestPermission()) === "granted" ? deviceToken() : null;
   },
 
+  // A browser has six connections to a server for all its tabs, so one tab listens for them all.
   onReceive(handler) {
-    const opening = openStream().then((stream) => {
-      stream.addEventListener("reminder", ({ data }) => {
-        const sent = JSON.parse(data) as Reminder;
-        void keepDayCache(device, { userId: device.userId, remindedOn: sent.date, days: [] });
-        const reminder = wordReminder(sent, currentMessages());
-        handler(reminder);
-        showNotification(reminder);
-      });
-      return stream;
+    function hear(sent: SentReminder): ReceivedReminder {
+      const announced = { ...announcedHere(device.state, Date.now()), [sent.kind]: sent.date };
+      void keepDayCache(device, device.userId, announced, []);
+      const reminder = wordReminder(sent, currentMessages());
+      handler(reminder);
+      return reminder;
+    }
+
+    const otherTabs = new BroadcastChannel(SHARED_BY_TABS);
+    otherTabs.addEventListener("message", ({ data }) => hear(data));
+    const stopLeading = inLeadingTab(SHARED_BY_TABS, async (signal) => {
+      const stream = await openStream();
+      if (signal.aborted) return stream.close();
+      signal.addEventListener("abort", () => stream.close());
+      for (const event of Object.values(REMINDER_EVENTS)) {
+        stream.addEventListener(event, ({ data }) => {
+          const sent = JSON.parse(data) as SentReminder;
+          otherTabs.postMessage(sent);
+          void showNotification(hear(sent));
+        });
+      }
     });
-    return () => void opening.then((stream) => stream.close());
+    return () => {
+      stopLeading();
+      otherTabs.close();
+    };
   },
 
   onOpen(handler) {
@@ -60,6 +97,10 @@ export const pushGateway: PushGateway = {
   },
 
   async permission() {
+    if (pushGateway.obstacle) return "denied";
     return Notification.permission === "default" ? "askable" : Notification.permission;
   },
+
+  sentByServer: true,
+  obstacle: findObstacle(),
 };

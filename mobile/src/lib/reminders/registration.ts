@@ -3,14 +3,18 @@ import { create } from "zustand";
 import { pushGateway } from "./push-gateway";
 
 export type Registration =
+  /** The permission has not been read yet. */
+  | { status: "unknown" }
   | { status: "unasked" }
   | { status: "registered"; token: string }
   /** Permission is denied, or registering or scheduling failed. */
   | { status: "blocked" };
 
-export const useRegistration = create<Registration>(() => ({ status: "unasked" }));
+/** Each check leaves a new object, whether or not its outcome is new. */
+export const useRegistration = create<Registration>(() => ({ status: "unknown" }));
 
 export function markBlocked(): void {
+  if (useRegistration.getState().status === "blocked") return;
   useRegistration.setState({ status: "blocked" }, true);
 }
 

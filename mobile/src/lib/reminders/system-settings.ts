@@ -1,3 +1,4 @@
+import { applicationId } from "expo-application";
 import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
 import { Linking, Platform } from "react-native";
 
@@ -14,6 +15,10 @@ export const systemSettings: SystemSettings = {
   openNotifications: () => Linking.openSettings(),
   openExactAlarms:
     Platform.OS === "android" && Platform.Version >= ANDROID_12
-      ? () => startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM)
+      ? // Without the package, Android opens the list of all apps.
+        () =>
+          startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+            data: `package:${applicationId}`,
+          })
       : null,
 };

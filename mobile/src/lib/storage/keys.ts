@@ -37,6 +37,7 @@ export const STORAGE_KEYS = {
   clockOffset: entry<number>("v1/clock-offset", z.number()),
   deviceId: entry<string>("v1/device-id", z.string()),
   calendarView: entry("v1/calendar-view", z.enum(["dots", "names"])),
+  exactAlarmsOffered: entry<boolean>("v1/exact-alarms-offered", z.boolean()),
   dayCache: entry<DayCache>("v1/day-cache", dayCacheRecord),
   holidays: (year: number | ""): StorageKey<Holiday[]> =>
     entry(`v1/holidays/${year}`, holidaysRecord),

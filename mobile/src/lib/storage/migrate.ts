@@ -12,6 +12,12 @@ const v1TypeEdit = editRecord
   .pick({ updatedAt: true, status: true, refusalCode: true })
   .extend({ householdId: z.string(), typeId: z.string(), fields: sideRecord });
 
+const v1ReminderEdit = reminderFieldsRecord.pick({
+  enabled: true,
+  time: true,
+  remindWhenEmpty: true,
+});
+
 /** It started from what the device showed: the stored type, or the edit queued before it. */
 async function typeEditAt(storage: JsonStorage, key: string, userId: string): Promise<Edit | null> {
   const old = await storage.read({ key, schema: v1TypeEdit });
@@ -33,10 +39,11 @@ async function reminderEditAt(
   userId: string,
   now: number,
 ): Promise<Edit | null> {
-  const fields = await storage.read({ key, schema: reminderFieldsRecord });
+  const chosen = await storage.read({ key, schema: v1ReminderEdit });
   const account = await storage.read(STORAGE_KEYS.account(userId));
   const base = reminderFieldsRecord.parse(account?.reminder ?? DEFAULT_REMINDER);
-  if (!fields || changedKeys(base, fields).length === 0) return null;
+  const fields = { ...base, ...chosen };
+  if (changedKeys(base, fields).length === 0) return null;
   const updatedAt = new Date(now).toISOString();
   return {
     kind: "reminder",

@@ -1,5 +1,11 @@
 // The shapes that the device stores. Replies pass through them too, so that what is written can be read.
-import { NO_BREAKS, type ReminderSetting } from "@garbage/protocol";
+import {
+  DEFAULT_REMINDER,
+  NONE_ANNOUNCED,
+  NO_BREAKS,
+  REMINDER_KINDS,
+  type ReminderSetting,
+} from "@garbage/protocol";
 import type { GarbageTypeFields, HouseholdBreaks } from "@garbage/recurrence";
 import * as z from "zod";
 
@@ -16,15 +22,23 @@ const NEVER = new Date(0).toISOString();
 export const sessionRecord = z.object({ token: z.string(), userId: z.string() });
 export type Session = z.output<typeof sessionRecord>;
 
+const timeRecord = z.string().regex(/^\d\d:\d\d$/);
+
 export const reminderFieldsRecord = z.object({
   enabled: z.boolean(),
-  time: z.string().regex(/^\d\d:\d\d$/),
+  time: timeRecord,
   remindWhenEmpty: z.boolean(),
+  eveningEnabled: z.boolean().default(DEFAULT_REMINDER.eveningEnabled),
+  eveningTime: timeRecord.default(DEFAULT_REMINDER.eveningTime),
 }) satisfies z.ZodType<ReminderSetting>;
 
 export const reminderRecord = reminderFieldsRecord.extend({
   updatedAt: z.string().default(NEVER),
   deviceTokens: z.array(z.string()),
+  /** What the server has sent to the user's browsers. */
+  announced: z
+    .object({ daily: z.string().nullable(), evening: z.string().nullable() })
+    .default(NONE_ANNOUNCED),
 });
 
 export const breakFieldsRecord = z.object({
@@ -141,11 +155,17 @@ export type Holiday = z.output<typeof holidaysRecord>[number];
 /** The reminders handed to the system. It outlives a sign-out, so that no day gets a second one. */
 export const dayCacheRecord = z.object({
   userId: z.string(),
-  /** The last day whose reminder has gone off. */
+  /** The last dates that the daily and the evening reminder have announced. */
   remindedOn: z.string().nullable(),
+  eveningRemindedOf: z.string().nullable().default(null),
   computedAt: z.number(),
   days: z.array(
-    z.object({ date: z.string(), garbageTypeIds: z.array(z.string()), at: z.number() }),
+    z.object({
+      kind: z.enum(REMINDER_KINDS).default("daily"),
+      date: z.string(),
+      garbageTypeIds: z.array(z.string()),
+      at: z.number(),
+    }),
   ),
 });
 export type DayCache = z.output<typeof dayCacheRecord>;

@@ -32,11 +32,17 @@ test("what release 0.1.0 stored opens whole", async () => {
     "Cans queued",
     "reminder queued",
   ]);
-  expect(reminderOf(state)).toEqual({ enabled: true, time: "06:30", remindWhenEmpty: true });
+  expect(reminderOf(state)).toEqual({
+    enabled: true,
+    time: "06:30",
+    remindWhenEmpty: true,
+    eveningEnabled: false,
+    eveningTime: "20:00",
+  });
   expect(state.holidaysByYear[2027]).toHaveLength(17);
   expect(state).toMatchObject({
     clockOffset: 90_000,
-    dayCache: { remindedOn: "2027-01-04" },
+    dayCache: { remindedOn: "2027-01-04", days: [{ kind: "daily", date: "2027-01-07" }] },
     removal: { householdName: "Old home" },
   });
 });

@@ -134,8 +134,8 @@ test.each(["older", "newer"])(
     const tablet = await (await newPhone(backend)).signIn(member);
     tablet.network = NETWORK.down;
     const edits = [
-      () => tablet.setReminder({ remindWhenEmpty: true }),
-      () => mine.setReminder({ enabled: true, time: "21:35" }),
+      () => tablet.setReminder({ remindWhenEmpty: true, eveningEnabled: true }),
+      () => mine.setReminder({ enabled: true, time: "21:35", eveningTime: "19:00" }),
     ];
     for (const edit of age === "older" ? edits : edits.reverse()) await edit();
     await tablet.reconnect();
@@ -143,6 +143,8 @@ test.each(["older", "newer"])(
       enabled: true,
       time: "21:35",
       remindWhenEmpty: true,
+      eveningEnabled: true,
+      eveningTime: "19:00",
     });
   },
 );

@@ -212,10 +212,16 @@ test("a household whose creation reply was lost is found on the next try", async
 
 test("a reminder setting chosen offline applies at once and is sent later", async () => {
   const { member, mine } = await family();
-  const setting = { enabled: true, time: "06:30", remindWhenEmpty: false };
+  const setting = {
+    enabled: true,
+    time: "06:30",
+    remindWhenEmpty: false,
+    eveningEnabled: true,
+    eveningTime: "20:00",
+  };
   mine.network = NETWORK.down;
   await mine.setReminder({ enabled: true, time: "06:00" });
-  await mine.setReminder({ time: "06:30" });
+  await mine.setReminder({ time: "06:30", eveningEnabled: true });
   await mine.restart();
   expect(reminderOf(mine.device.state)).toEqual(setting);
   await mine.reconnect();

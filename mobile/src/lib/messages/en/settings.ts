@@ -2,13 +2,29 @@ export const settings = {
   reminder: "Reminder",
   dailyReminder: "Daily reminder",
   time: "Reminder time",
+  eveningReminder: "Evening before",
+  eveningTime: "Evening time",
+  lateDailyTime: (time: string): string =>
+    `At ${time} you would hear of that same day's garbage, after the truck. For the next day's, switch on “Evening before”.`,
   remindWhenEmpty: "Remind even when nothing is due",
   blocked: "Notifications are turned off for this app, so it cannot remind you.",
   openSettings: "Open system settings",
   browserSettings:
     "Allow notifications for this site in your browser's site settings, then come back.",
+  obstacles: {
+    plainHttp:
+      "Browsers allow reminders only over HTTPS. Ask whoever runs your server for an https:// address.",
+    notOnHomeScreen:
+      "On an iPhone or iPad, a browser tab cannot remind you. Tap Share, then Add to Home Screen. Open the app from there, and sign in with your account key.",
+    noNotifications: "This browser has no notifications. Use another browser, or the phone app.",
+  },
+  onlyWhileOpen: "In a browser, reminders come only while the app is open.",
   exactAlarms: "Alarms & reminders",
   exactAlarmsHelp: "Allow this, or Android may deliver the reminder up to an hour late.",
+  exactAlarmsTitle: "Get reminders on time",
+  exactAlarmsBody:
+    "Android may deliver a reminder up to an hour late, unless “Alarms & reminders” is allowed for this app.",
+  notNow: "Not now",
   nextReminder: (when: string): string => `Next reminder: ${when}`,
   noNextReminder: "Nothing is due in the next 60 days",
   lastSync: (when: string): string => `Last sync: ${when}`,

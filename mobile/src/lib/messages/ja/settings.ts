@@ -4,12 +4,29 @@ export const settings: Messages["settings"] = {
   reminder: "通知",
   dailyReminder: "毎日の通知",
   time: "通知する時刻",
+  eveningReminder: "前日の夜に通知",
+  eveningTime: "前日の通知時刻",
+  lateDailyTime: (time) =>
+    `${time}では、収集が終わったその日のごみをお知らせします。翌日のごみを知るには「前日の夜に通知」をオンにしてください。`,
   remindWhenEmpty: "収集がない日も通知",
   blocked: "このアプリの通知がオフになっているため、お知らせできません。",
   openSettings: "端末の設定を開く",
   browserSettings: "ブラウザのサイト設定で通知を許可してから、戻ってください。",
+  obstacles: {
+    plainHttp:
+      "ブラウザの通知はHTTPSでのみ使えます。サーバーの管理者に、https:// で始まるアドレスを確認してください。",
+    notOnHomeScreen:
+      "iPhoneやiPadでは、ブラウザのタブから通知できません。「共有」から「ホーム画面に追加」を選び、ホーム画面から開いて、アカウントキーでサインインしてください。",
+    noNotifications:
+      "このブラウザは通知に対応していません。別のブラウザか、スマートフォンのアプリをお使いください。",
+  },
+  onlyWhileOpen: "ブラウザでは、アプリを開いている間だけ通知が届きます。",
   exactAlarms: "アラームとリマインダー",
   exactAlarmsHelp: "許可しないと、通知が最大1時間遅れることがあります。",
+  exactAlarmsTitle: "通知を時刻どおりに受け取る",
+  exactAlarmsBody:
+    "このアプリに「アラームとリマインダー」を許可しないと、通知が最大1時間遅れることがあります。",
+  notNow: "あとで",
   nextReminder: (when) => `次の通知：${when}`,
   noNextReminder: "60日以内に収集はありません",
   lastSync: (when) => `最終同期：${when}`,
