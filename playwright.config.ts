@@ -19,6 +19,8 @@ export default defineConfig({
     hasTouch: true,
     locale: "en-US",
     timezoneId: "Asia/Tokyo",
+    // A worker would hide requests from `page.route`. Journeys that are about it allow it.
+    serviceWorkers: "block",
     actionTimeout: 15_000,
   },
 });

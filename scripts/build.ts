@@ -15,6 +15,7 @@ import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 import { build } from "esbuild";
 
 import { EXPO_ENV, run } from "./run";
+import { buildServiceWorker } from "./service-worker";
 
 const SHARED_SOURCES = [
   "package.json",
@@ -54,6 +55,8 @@ await buildIfStale(
   [
     "mobile/src",
     "mobile/assets",
+    "mobile/public",
+    "scripts/service-worker.ts",
     "mobile/index.ts",
     "mobile/app.json",
     "mobile/babel.config.js",
@@ -64,6 +67,7 @@ await buildIfStale(
       cwd: "mobile",
       env: EXPO_ENV,
     });
+    await buildServiceWorker(folder);
     for (const file of filesUnder(folder).filter((name) => /\.(js|css|ttf)$/.test(name))) {
       const bytes = readFileSync(file);
       writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));

@@ -1,4 +1,5 @@
-// Draws the app's icon, splash mark and notification icon into mobile/assets.
+// Draws the app's icon, splash mark and notification icon into mobile/assets, and the home
+// screen icons of the web app into mobile/public.
 import { chromium } from "@playwright/test";
 
 import { PALETTES } from "../mobile/src/components/ui/palettes";
@@ -20,11 +21,15 @@ const COLORED = `<g fill="${canvas}">${BAG}</g>${dots(types)}`;
 const MONO = `<mask id="m"><g fill="#fff">${BAG}</g>${dots(Array(4).fill("#000"))}</mask><rect width="100" height="100" fill="#fff" mask="url(#m)"/>`;
 
 const ICONS = [
-  { file: "icon", size: 1024, art: COLORED, margin: 4, ground: accent },
+  { file: "assets/icon", size: 1024, art: COLORED, margin: 4, ground: accent },
   // Android may crop an adaptive icon to the middle two thirds.
-  { file: "mark", size: 1024, art: COLORED, margin: 28 },
-  { file: "mark-mono", size: 1024, art: MONO, margin: 28 },
-  { file: "notification", size: 96, art: MONO, margin: -10 },
+  { file: "assets/mark", size: 1024, art: COLORED, margin: 28 },
+  { file: "assets/mark-mono", size: 1024, art: MONO, margin: 28 },
+  { file: "assets/notification", size: 96, art: MONO, margin: -10 },
+  { file: "public/apple-touch-icon", size: 180, art: COLORED, margin: 4, ground: accent },
+  { file: "public/icon-192", size: 192, art: COLORED, margin: 4, ground: accent },
+  // A launcher may crop this one to a circle of 80%.
+  { file: "public/icon-512", size: 512, art: COLORED, margin: 12, ground: accent },
 ];
 
 const browser = await chromium.launch({ executablePath: findChromium() });
@@ -34,6 +39,6 @@ for (const { file, size, art, margin, ground = "none" } of ICONS) {
   await page.setContent(
     `<body style="margin:0"><svg viewBox="${box}" style="display:block;background:${ground}">${art}</svg>`,
   );
-  await page.screenshot({ path: `mobile/assets/${file}.png`, omitBackground: ground === "none" });
+  await page.screenshot({ path: `mobile/${file}.png`, omitBackground: ground === "none" });
 }
 await browser.close();

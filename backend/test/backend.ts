@@ -28,6 +28,9 @@ export async function startBackend(options: Partial<ServerOptions> = {}) {
       ...options,
     });
   let server = await start(0);
+  async function startAgain() {
+    server = await start(Number(new URL(server.url).port));
+  }
 
   return {
     ...clientOf(() => server.url, now),
@@ -36,12 +39,14 @@ export async function startBackend(options: Partial<ServerOptions> = {}) {
     clock,
     logs,
     stop: () => server.stop(),
+    /** After `stop`, at the same address. */
+    start: startAgain,
     async restart(whileDown = () => {}) {
       await server.stop();
       whileDown();
       // Lets fetch notice that its pooled connections have closed.
       await sleep(50);
-      server = await start(Number(new URL(server.url).port));
+      await startAgain();
     },
     /** Every row of every table. */
     async dump() {

@@ -269,6 +269,7 @@ test("a late daily time points to the evening before, which is folded until it i
 
 test("an evening that has had its reminder gets no second one, and the morning still comes", async () => {
   await launchReminding({ reminder: { enabled: true, eveningEnabled: true } });
+  system.pending.delete("2027-01-06");
   await resumeAt("2027-01-12 20:10");
   // The system is still holding it back.
   expect(firstOf(1)).toEqual([[japan("2027-01-12 20:00"), "Plastic・Cans"]]);

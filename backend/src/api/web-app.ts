@@ -3,7 +3,7 @@ import { Hono } from "hono";
 import { secureHeaders } from "hono/secure-headers";
 
 /** Expo puts a content hash in every file name under these folders. */
-const HASHED = /^\/(_expo\/static|assets)\//;
+export const HASHED_FILE = /^\/(_expo\/static|assets)\//;
 
 /** Serves the app's web export. Any other page address gets index.html, for the app to route. */
 export function createWebApp(root: string): Hono {
@@ -28,8 +28,8 @@ export function createWebApp(root: string): Hono {
     )
     .use(async (c, next) => {
       await next();
-      const lasting = c.res.ok && HASHED.test(c.req.path);
+      const lasting = c.res.ok && HASHED_FILE.test(c.req.path);
       c.header("Cache-Control", lasting ? "public, max-age=31536000, immutable" : "no-cache");
     })
-    .get("*", files, (c, next) => (HASHED.test(c.req.path) ? next() : page(c, next)));
+    .get("*", files, (c, next) => (HASHED_FILE.test(c.req.path) ? next() : page(c, next)));
 }

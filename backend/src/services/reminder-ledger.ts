@@ -22,9 +22,7 @@ export async function doubtLaterDays(
   userId: string,
   today: IsoDate,
 ): Promise<void> {
-  const isLater = (
-    eb: ExpressionBuilder<Tables, "reminder_sends">,
-  ): Expression<SqlBool> =>
+  const isLater = (eb: ExpressionBuilder<Tables, "reminder_sends">): Expression<SqlBool> =>
     eb
       .and({ user_id: userId, doubted: 0 })
       .and(

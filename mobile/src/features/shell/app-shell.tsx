@@ -14,6 +14,7 @@ import { useHolidayYears } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
 import { useDocumentLanguage } from "@/lib/platform/document-language";
 import { guardDoubleTaps } from "@/lib/platform/double-tap-guard";
+import { prepareOfflineStart } from "@/lib/platform/offline-start";
 import { onWriteElsewhere } from "@/lib/storage/other-tabs";
 import { load, reread } from "@/lib/store/load";
 import { device, useDevice } from "@/lib/store/store";
@@ -31,6 +32,7 @@ function Upkeep(): null {
   useReminders();
   useEffect(() => onWriteElsewhere(() => void reread(device)), []);
   useEffect(() => guardDoubleTaps(), []);
+  useEffect(() => prepareOfflineStart(), []);
   return null;
 }
 
