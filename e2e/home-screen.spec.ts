@@ -58,7 +58,7 @@ test("the app installs, opens with no network, and takes a new release with its 
     expect((await fetch(backend.url + icon)).headers.get("content-type")).toBe("image/png");
   }
   const other = await context.newPage();
-  for (const path of ["/api/v1/health", "/feeds/secret.ics"]) {
+  for (const path of ["/api/v1/health", "/feeds/secret/garbage.ics"]) {
     expect((await other.goto(backend.url + path)).fromServiceWorker()).toBe(false);
   }
   await other.close();
