@@ -14,7 +14,7 @@ import {
 import type { Entry, Sheet } from "./entry";
 import { yearFrom } from "./grammar/date-context";
 import type { District, LeafletContext, ProblemCode } from "./leaflet";
-import { groupBy, sorted, unique } from "./lists";
+import { sorted, unique } from "./lists";
 import { nameAndNote, shortName } from "./names";
 import { fromDates } from "./patterns/from-dates";
 import { problemAt } from "./problem";
@@ -98,50 +98,51 @@ function addType(
   if (loss) district.problems.push(problemAt(entry.source, loss));
 }
 
+function addStatedBreaks(district: District, { breaks, closed, entries }: Sheet): void {
+  const distinct = new Map(breaks.map((period) => [`${period.from} ${period.to}`, period]));
+  for (const { source, ...period } of distinct.values()) {
+    const isValid = breakSchema.safeParse(period).success;
+    if (isValid && district.breaks.length < LIMITS.breaksPerHousehold) district.breaks.push(period);
+    else district.problems.push(problemAt(source, isValid ? "too_many_breaks" : "invalid_date"));
+  }
+  // No break can say "never on Sundays", which matters only if a rule may land on one.
+  const isOnClosedDay = (rule: Rule): boolean =>
+    rule.kind === "monthlyDate" ||
+    weekdaysOfRule(rule).some((day) => closed?.weekdays.includes(day));
+  if (closed && entries.some(({ rules }) => rules.some(isOnClosedDay))) {
+    district.problems.push(problemAt(closed.source, "unsupported"));
+  }
+}
+
 /** Turns what was read into types and breaks that can be saved. */
 export function districtOf(sheet: Sheet, context: LeafletContext): District {
-  const span = spanOf(sheet);
   const district: District = {
     name: sheet.name,
     types: [],
     breaks: [],
     problems: [...sheet.problems],
     continued: [],
-    ...(span && { span }),
   };
+  addStatedBreaks(district, sheet);
   const schedules = new Map(sheet.entries.map((entry) => [entry, writtenSchedule(entry, sheet)]));
-  const stated = [...groupBy(sheet.breaks, ({ from, to }) => `${from} ${to}`).values()].flatMap(
-    (same) => same.slice(0, 1),
-  );
-  for (const { source, ...period } of stated) {
-    if (!breakSchema.safeParse(period).success)
-      district.problems.push(problemAt(source, "invalid_date"));
-    else if (district.breaks.length < LIMITS.breaksPerHousehold) district.breaks.push(period);
-    else district.problems.push(problemAt(source, "too_many_breaks"));
-  }
 
-  const { closed } = sheet;
-  const isOnClosedDay = (rule: Rule): boolean =>
-    rule.kind === "monthlyDate" ||
-    weekdaysOfRule(rule).some((day) => closed?.weekdays.includes(day));
-  if (closed && sheet.entries.some(({ rules }) => rules.some(isOnClosedDay))) {
-    district.problems.push(problemAt(closed.source, "unsupported"));
-  }
+  const span = spanOf(sheet);
+  if (span) {
+    const lists = sheet.entries.filter(isList);
+    const areAllLists = lists.length === sheet.entries.length;
+    const isShort = daysFrom(span.from, span.to) < NEARLY_A_YEAR;
+    // A few dates beside rules do not say where the input ends.
+    if (areAllLists || !isShort) district.span = span;
 
-  const lists = sheet.entries.filter(isList);
-  if (span && lists.length > 0) {
     const dates = lists.map((entry) => schedules.get(entry)?.addedDates ?? []);
-    const areAllTypes =
-      lists.length === sheet.entries.length && sheet.problems.every(({ draft }) => !draft);
+    const areAllTypes = areAllLists && sheet.problems.every(({ draft }) => !draft);
     const found = fromDates(dates, span, district.breaks, areAllTypes, context);
-    const isSeason = sheet.dating === "list" && daysFrom(span.from, span.to) < NEARLY_A_YEAR;
+    const isSeason = isShort && (sheet.dating === "list" || !areAllLists);
+    const ended = (rule: Rule): Rule =>
+      isSeason ? { ...rule, until: rule.until ?? span.to } : rule;
     for (const [at, entry] of lists.entries()) {
       const schedule = found.schedules[at];
-      if (!schedule) continue;
-      const rules = schedule.rules.map((rule) =>
-        isSeason ? { ...rule, until: rule.until ?? span.to } : rule,
-      );
-      schedules.set(entry, { ...schedule, rules });
+      if (schedule) schedules.set(entry, { ...schedule, rules: schedule.rules.map(ended) });
     }
     district.breaks = found.breaks;
   }

@@ -6,7 +6,7 @@ import { unique } from "./lists";
 /** Half-width kana, and the look-alike radicals that text copied from a PDF has for kanji. */
 const ODD_FORMS = /[\uFF61-\uFF9F\u2F00-\u2FD5]+/g;
 const BULLET =
-  /^[\s\p{So}◇◆\p{Extended_Pictographic}\p{Emoji_Modifier}\uFE0F\u200D・•·*＊#>※|=_-]+/u;
+  /^[\s\p{So}〇\p{Extended_Pictographic}\p{Emoji_Modifier}\uFE0F\u200D・•·*＊#>※|=_-]+/u;
 const WRAPPED = /^[【[［<＜〈《「『"“]([^【[［<＜〈《「『"“]+)[】\]］>＞〉》」』"”]$/;
 
 /** At most `length` characters, the last of them an ellipsis if any were cut. */

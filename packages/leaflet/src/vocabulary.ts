@@ -13,7 +13,7 @@ export const TITLE =
 
 /** A name for all garbage, and so for no type. */
 export const ALL_GARBAGE =
-  /^(?:(?:家庭|すべての|全ての)?(?:ごみ|ゴミ)|ごみ[・と]資源物?|資源[・と]ごみ|全品目|すべて|全て|all(?: types)?|garbage|trash|waste)$/;
+  /^(?:(?:家庭|すべての|全ての)?(?:ごみ|ゴミ)(?:収集|回収)?|ごみ[・と]資源物?|資源[・と]ごみ|全品目|すべて|全て|all(?: types)?|garbage|trash|waste)$/;
 
 export const PLACE =
   /(?:地区|地域|区域|コース|ブロック|エリア|丁目|[町区])\d*(?: ?\([^()]*\))?$|^(?:地区|地域|コース)[ :]?\w|^(?:district|area|zone|route)\b|\b(?:district|area|zone|chome)$/;
@@ -30,9 +30,9 @@ export const BY_REQUEST = /予約|申し?込|随時|\b(?:request|appointment|res
 
 /** Advice on how to put garbage out, which is safe to keep as a note. */
 export const ADVICE =
-  /袋|出[しす]|ください|下さい|集積|ステーション|戸別|ネット|コンテナ|かご|有料|無料|しばっ|縛っ|洗っ|など|雨天|午[前後]|\b(?:bags?|put|place|please|rinse|tie|bundle|station|nets?|free|morning)\b/;
+  /袋|出[しす]|ください|下さい|集積|ステーション|戸別|ネット|コンテナ|かご|有料|無料|しばっ|縛っ|洗っ|など|雨天|午[前後]|\b(?:bags?|put|place|please|rinse|tie|bundle|station|nets?|free|mornings?)\b/;
 
-export const SENTENCE = /。|ください|下さい|ます|です|ません|など$|\bplease\b|\w \w+ \w+\.$/;
+export const SENTENCE = /。|ください|下さい|ます|です|ません|\bplease\b|\w \w+ \w+\.$/;
 
 /** A cell or title that says nothing is collected. */
 export const NO_COLLECTION =

@@ -1,6 +1,7 @@
 import { type IsoDate, instantIn, isIsoDate, plusDays, todayIn } from "@garbage/recurrence";
 import ICAL from "ical.js";
 
+import { LEAFLET_LIMITS } from "../leaflet";
 import type { Source } from "../problem";
 import type { Repeat } from "./repeat-rule";
 
@@ -100,7 +101,12 @@ export function eventsIn(text: string): { events: CalendarEvent[]; damaged: Sour
   const damaged: Source[] = [];
   for (const { line, lines } of blocks) {
     try {
-      const [, properties] = ICAL.parse(lines.join("\n")) as [string, Property[]];
+      const block = lines.join("\n");
+      // ical.js takes quadratic time over one line's parameters or values.
+      const unfolded = block.replace(/\n[ \t]/g, "").split("\n");
+      if (unfolded.some(({ length }) => length > LEAFLET_LIMITS.lineLength))
+        throw new RangeError("A line is too long");
+      const [, properties] = ICAL.parse(block) as [string, Property[]];
       events.push(eventOf(properties, line));
     } catch {
       damaged.push({

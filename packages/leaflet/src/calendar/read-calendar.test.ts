@@ -157,6 +157,12 @@ describe("what is no collection", () => {
     expect(district).toMatchObject({ types: [{ name: "缶" }], problems: [{ line: 8, code }] });
   });
 
+  it("reports an event with an endless line", () => {
+    expect(
+      codesOf(read(calendar(`${day(20270406)} X${";a=b".repeat(6000)}:c SUMMARY:缶`))),
+    ).toEqual(["broken_event"]);
+  });
+
   it("reports a file that was cut short", () => {
     const whole = calendar(`${day(20270406)} SUMMARY:缶`, `${day(20270407)} SUMMARY:紙`);
     expect(read(whole.slice(0, whole.lastIndexOf("END:VEVENT")))).toMatchObject({

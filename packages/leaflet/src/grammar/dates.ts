@@ -76,7 +76,7 @@ export function readDays(tokens: Token[], context: DateContext): Days[] | Proble
   // Once a list has named a year, the dates after it follow on from there.
   let lastWithYear: IsoDate | undefined;
   for (const { first, last = first } of ranges) {
-    const start = lastWithYear ?? context.period?.from ?? context.today;
+    const start = context.period?.from ?? lastWithYear ?? context.today;
     // A range that is under way today has begun in the past, so its end is placed first.
     const byStart = first === last || first.year > 0 || (start !== context.today && !last.year);
     const placed = dateOf(byStart ? first : last, start);

@@ -54,6 +54,7 @@ const ROWS: Row[] = [
   ["stamp", "20\\d{6}(?!\\d)", (text) => [text.slice(0, 4), text.slice(4, 6), text.slice(6)].map(Number)],
   ["date", `${YEAR} ?年 ?(?:\\(\\d{4}年?\\))?${SMALL} ?月 ?${SMALL} ?日`, (text) => yearFirst(text.replace(/\(.*\)/, ""))],
   ["date", `${YEAR}[-/.]\\d{1,2}[-/.]\\d{1,2}(?!\\d)(?:[t ]0?0:00(?::00(?:\\.0+)?)?(?:z|\\+09:?00)?)?`, (text) => yearFirst(text).slice(0, 3)],
+  ["date", `${YEAR} ?年 ?\\d{1,2}/\\d{1,2}(?!\\d)`, yearFirst],
   ["yearLast", "\\d{1,2}[-/.]\\d{1,2}[-/.]\\d{4}(?!\\d)", numbersIn],
   ["vague", "\\d+/\\d+/\\d+"],
   ["date", `${SMALL} ?月 ?${SMALL} ?日(?! ?曜)|\\d{1,2}/\\d{1,2}(?!\\d)`, noYear],

@@ -25,10 +25,10 @@ const DATES_PER_NAMED_DAY = 4;
 /** In exceptions. A plainer pattern wins unless the other saves more than this. */
 const PRICES = { namedDay: 0.2, holidays: 1.5, limit: 2.5, change: 4.5 };
 
-function isLong(dates: IsoDate[]): boolean {
+export function isLong(dates: IsoDate[]): boolean {
+  if (dates.length < LONG_LIST / 2) return false;
   const stretch = daysFrom(dates[0] as IsoDate, dates.at(-1) as IsoDate);
-  if (dates.length >= LONG_LIST) return stretch >= SHORTEST_STRETCH;
-  return dates.length >= LONG_LIST / 2 && stretch >= MOST_OF_A_YEAR;
+  return stretch >= (dates.length >= LONG_LIST ? SHORTEST_STRETCH : MOST_OF_A_YEAR);
 }
 
 function limited(found: Fit, limits: RuleLimits): Fit {
@@ -87,7 +87,7 @@ export function findPattern(
   days: Day[],
   holidays: Holidays,
 ): Pattern | undefined {
-  if (dates.length === 0 || !isLong(dates)) return undefined;
+  if (!isLong(dates)) return undefined;
   const due = new Set(dates);
   const trials: Trial[] = [];
   const add = (found: Fit, skipHolidays: boolean, price: number): void => {

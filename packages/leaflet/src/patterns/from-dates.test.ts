@@ -104,6 +104,14 @@ describe("dates in a cell", () => {
     });
   });
 
+  it("give the input a span only if they cover most of a year", () => {
+    expect(read(table(["2027-06-09", "2027-10-13"]))).not.toHaveProperty("span");
+    expect(read(table(["2027-04-14", "2028-03-08"]))).toMatchObject({
+      span: { from: "2027-04-01", to: "2028-03-31" },
+      continued: [0],
+    });
+  });
+
   it("end with the list, if that is one season", () => {
     const dates = datesOf({ rules: [weekly(FRI)] }, [], "2027-05-01", "2027-10-31");
     expect(datesOf(read(table(dates)).types[1], [], "2027-04-01", "2029-01-01")).toEqual(dates);

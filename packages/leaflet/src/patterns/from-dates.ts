@@ -11,7 +11,7 @@ import {
 import type { LeafletContext, Span } from "../leaflet";
 import { unique } from "../lists";
 import { startingOn } from "../rules";
-import { type Pattern, findPattern } from "./find-pattern";
+import { type Pattern, findPattern, isLong } from "./find-pattern";
 import { type Day, daysOf } from "./fit";
 
 const LONGEST_BREAK = 14;
@@ -85,7 +85,7 @@ export function fromDates(
   context: LeafletContext,
 ): { schedules: (Schedule | undefined)[]; breaks: Break[] } {
   const span = recentPart(wholeSpan, context.today);
-  if (!span) return { schedules: [], breaks: statedBreaks };
+  if (!span || !wholeLists.some(isLong)) return { schedules: [], breaks: statedBreaks };
   const days = daysOf(span);
   // Types that are collected together share one list.
   const keys = wholeLists.map((dates) => dates.filter((date) => date >= span.from).join());

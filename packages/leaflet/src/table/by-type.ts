@@ -5,6 +5,7 @@ import { groupBy } from "../lists";
 import { bareName } from "../names";
 import type { Line } from "../text/items";
 import { readLines } from "../text/read-text";
+import { isDoubtfulName } from "../text/split-line";
 import { QUALIFIER } from "../vocabulary";
 import { NOTE_HEADING, OTHER_HEADING, isRuleHeading } from "./headings";
 import { type Row, asLine, openingOf } from "./rows";
@@ -21,6 +22,7 @@ function lineOf(row: Row, table: Table, ignored: (column: number) => boolean): L
   const isText =
     !header &&
     (openingOf(name).some(isCore) ||
+      isDoubtfulName(name) ||
       row.cells.slice(0, nameColumn).some((cell) => /\D/.test(cell)));
   if (isText || row.isUneven || row.cells.length === 1) return asLine(row);
   const [parts, notes]: [string[], string[]] = [[], []];

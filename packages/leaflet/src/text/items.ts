@@ -86,7 +86,7 @@ function wordsPart(name: string, text: string): Part[] {
   if (mayBeTitle && !namesOneType) return [];
   if (isGarbage && BY_REQUEST.test(words)) return problem("no_rule");
   if (OFFICE.test(words)) return problem("other_text");
-  if (SENTENCE.test(fold(text)) || has(tokenize(text), "time")) {
+  if (SENTENCE.test(fold(text)) || text.endsWith("など") || has(tokenize(text), "time")) {
     return ADVICE.test(words) && !QUALIFIER.test(words)
       ? [{ is: "advice" }]
       : problem("other_text");

@@ -38,7 +38,7 @@ describe("names and rules", () => {
   });
 
   it.each(
-    "日用品・金属類|剪定枝・草木|木・枝|水銀製品|土砂|家電4品目|資源1|一般ごみ|燃やすもの|はがき|夏物衣料|プラ（汚れたものを除く）|びん 缶|Non-burnable|Second-hand clothes|Extra large items|Cans and bottles".split(
+    "日用品・金属類|剪定枝・草木|木・枝|水銀製品|土砂|家電4品目|資源1|一般ごみ|燃やすもの|はがき|資源回収|びん・缶など|夏物衣料|プラ（汚れたものを除く）|びん 缶|Non-burnable|Second-hand clothes|Extra large items|Cans and bottles".split(
       "|",
     ),
   )("keeps the name %s whole", (name) => {

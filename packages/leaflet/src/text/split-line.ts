@@ -27,6 +27,8 @@ function nameEnd({ tokens }: Line, from: number, to: number): number {
     const isOfName = glued && text.length === 1 && !NAME_ENDING.test(tokens[end - 2]?.text ?? "");
     if (kind === "word" || kind === "close" || text === '"' || (kind === "filler" && isOfName))
       break;
+    // 資源回収 is a name, while 資源の収集日 is a name and a label.
+    if (glued && /^[収回][集収]$/.test(text)) break;
     if (kind === "and" && text !== "/" && (glued || text !== "・")) break;
   }
   return end;
@@ -72,6 +74,24 @@ const nameAt = (line: Line, from: number, to: number): string =>
 const ruleAt = (line: Line, from: number, to: number): string =>
   textOf(line, from, to).replace(/ ?[/／]$/, "");
 
+/** In 資源 最縦金曜 the name's last word is the misread start of the rule. */
+function runsIntoRule(line: Line, from: number, start: number): boolean {
+  const gap = line.tokens.slice(nameEnd(line, from, start), start + 1);
+  const isParted = gap.some(
+    (token) => !token.glued || isKind(token, "colon", "open", "topic", "label"),
+  );
+  const [, ...later] = fold(nameAt(line, from, start))
+    .replace(/\([^()]*\)/g, "")
+    .trim()
+    .split(" ");
+  return (
+    start < line.tokens.length &&
+    !isParted &&
+    /[^ -~]/.test(later.at(-1) ?? "") &&
+    !GARBAGE.test(later.at(-1) ?? "")
+  );
+}
+
 /** 可燃 月・木 不燃 第2水 */
 function nameFirst(line: Line): Piece[] {
   const { tokens } = line;
@@ -84,7 +104,7 @@ function nameFirst(line: Line): Piece[] {
     const start = ruleStart(line, at);
     const end = nextName(line, start, startsEntry);
     // By itself, the 木火曜 of 草木火曜 would read as two weekdays.
-    const from = isKind(tokens[start], "vague") ? at : start;
+    const from = isKind(tokens[start], "vague") || runsIntoRule(line, at, start) ? at : start;
     pieces.push({ name: nameAt(line, at, start), rule: ruleAt(line, from, end) });
     at = Math.max(end, at + 1);
   }
@@ -130,9 +150,11 @@ export function isDoubtfulName(name: string): boolean {
   const [afterColon] = outside.split(":").slice(1);
   const chunks = outside.split(/[ ,、]+/);
   const isDebris = (chunk: string): boolean =>
-    /^[\d日月火水木金土]|^[^a-z&/+-]$/.test(chunk) && !GARBAGE.test(chunk);
+    /^[\d日月火水木金土]|[第①-⑤]|[^ -~]\d|[月火水木金土]$|^[^a-z&/+-]$/.test(chunk) &&
+    !GARBAGE.test(chunk);
   return (
-    /[()]|[・&+と]$|^[・&+]| and$/.test(outside) ||
+    /[()]|第.?$|[・&+と]$|^[・&+]| and$/.test(outside) ||
+    (/\([^ -~]\)$/.test(folded) && !GARBAGE.test(folded.slice(-3))) ||
     QUALIFIER.test(outside) ||
     BY_REQUEST.test(outside) ||
     SENTENCE.test(outside) ||
