@@ -24,7 +24,7 @@ export function tidy(text: string): string {
   return text
     .replace(/[\s\p{Cc}\p{Cs}\u200B\u2060]+/gu, (run) => (/\s/.test(run) ? " " : ""))
     .replace(ODD_FORMS, (run) => run.normalize("NFKC"))
-    .replace(/[ぁ-ヺ][\u3099\u309A]/g, (kana) => kana.normalize("NFC"))
+    .replace(/[A-Za-zぁ-ヺ]\p{M}{1,3}/gu, (letter) => letter.normalize("NFC"))
     .trim();
 }
 

@@ -8,9 +8,9 @@ import {
 import { readLeaflet } from "../src";
 
 export const SEED = 20270106;
-export const TODAY = "2027-04-01";
-export const YEAR_END = "2028-03-31";
-export const HOLIDAYS = new Set(
+const TODAY = "2027-04-01";
+const YEAR_END = "2028-03-31";
+const HOLIDAYS = new Set(
   "2027-04-29 2027-05-03 2027-05-04 2027-05-05 2027-07-19 2027-08-11 2027-09-20 2027-09-23 2027-10-11 2027-11-03 2027-11-23 2028-01-01 2028-01-10 2028-02-11 2028-02-23 2028-03-20".split(
     " ",
   ),

@@ -50,6 +50,10 @@ describe("names and rules", () => {
     expect(read("ﾍﾟｯﾄﾎﾞﾄﾙ 水").types[0].name).toBe("ペットボトル");
   });
 
+  it("joins a name's composed and decomposed spellings", () => {
+    expect(rulesByName(read("ごみ 月\nこ\u3099み 木"))).toEqual({ ごみ: [weekly(MON, THU)] });
+  });
+
   it("shortens a long name, and keeps it whole in the note", () => {
     const name = "容器包装プラスチック・ペットボトル・白色トレイ";
     expect(read(`${name} 水`).types[0]).toMatchObject({
