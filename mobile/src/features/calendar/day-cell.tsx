@@ -121,11 +121,11 @@ const styles = StyleSheet.create({
   // Just before the number, whatever the day's width.
   signs: {
     position: "absolute",
-    top: 3,
+    top: 1,
     right: "50%",
     marginRight: NUMBER_SIZE / 2,
-    fontSize: 14,
-    lineHeight: 14,
+    fontSize: 12,
+    lineHeight: 12,
     fontWeight: "700",
   },
 });

@@ -112,10 +112,11 @@ function SheetOfDay({ date }: { date: IsoDate }): ReactNode {
   const edits = useDayEdits(date, types ?? []);
   const { from } = useLocalSearchParams<{ from?: string }>();
   const { step } = edits;
+  const longDate = yearOf(date) === yearOf(today) ? t.date.long(date) : t.date.longWithYear(date);
   const stepBefore = step?.kind === "scope" ? { ...step, kind: "move" as const } : undefined;
   return (
     <Sheet
-      title={yearOf(date) === yearOf(today) ? t.date.long(date) : t.date.longWithYear(date)}
+      title={step ? shortDate(date, today, t) : longDate}
       page={step?.kind}
       onBack={step && (() => edits.ask(stepBefore))}
       onClose={() => router.dismissTo(from === "today" ? "/today" : "/calendar")}

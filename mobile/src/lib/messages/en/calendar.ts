@@ -51,7 +51,7 @@ export const calendar = {
     too_many_rules: `This needs another rule, and the type has ${LIMITS.rulesPerType} already. Remove one in its editor.`,
     out_of_range: "Choose a day from 2000 to 2099.",
     not_in_cycle: "This day is no longer one of the type’s cycle.",
-    too_early: "Choose a day after the cycle’s previous date.",
+    too_early: "That is a whole cycle or more earlier. Choose a later day.",
   } satisfies Record<EditRefusal, string>,
 };
 

@@ -51,7 +51,7 @@ export const calendar: Messages["calendar"] = {
     too_many_rules: `ルールがもう1つ必要ですが、すでに${LIMITS.rulesPerType}つあります。編集画面で減らしてください。`,
     out_of_range: "2000年から2099年までの日を選んでください。",
     not_in_cycle: "この日は、このごみの周期から外れています。",
-    too_early: "前回の収集日よりあとの日を選んでください。",
+    too_early: "1周期以上前には移せません。もっとあとの日を選んでください。",
   },
 };
 
