@@ -44,14 +44,25 @@ export type Reminder = {
   checkYearEnd?: true;
 };
 
-/** A day's reminder, or null when none is to be sent. Phone and backend both decide here. */
+type NamedSchedule = Schedule & { id: string; name: string };
+type ReminderOptions = { remindWhenEmpty: boolean };
+
+/** A day's reminder, or null when none is to be sent. */
 export function reminderOn(
-  types: readonly (Schedule & { id: string; name: string })[],
+  types: readonly NamedSchedule[],
   date: IsoDate,
   holidays: Holidays,
-  { remindWhenEmpty }: { remindWhenEmpty: boolean },
+  options: ReminderOptions,
 ): Reminder | null {
-  const due = dueOn(types, date, holidays);
+  return reminderAbout(dueOn(types, date, holidays), date, options);
+}
+
+/** The reminder about the types that are `due` on a date. Phone and backend both decide here. */
+export function reminderAbout(
+  due: readonly NamedSchedule[],
+  date: IsoDate,
+  { remindWhenEmpty }: ReminderOptions,
+): Reminder | null {
   if (due.length === 0 && !remindWhenEmpty) return null;
   return {
     date,

@@ -1,4 +1,11 @@
-export { type Reminder, distinctNames, dueBetween, dueOn, reminderOn } from "./agenda";
+export {
+  type Reminder,
+  distinctNames,
+  dueBetween,
+  dueOn,
+  reminderAbout,
+  reminderOn,
+} from "./agenda";
 export { breakOn, isYearly, withBreaks } from "./breaks";
 export {
   type EditRefusal,

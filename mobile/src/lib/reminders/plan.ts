@@ -5,21 +5,39 @@ import {
   announcedDate,
   slotsAfter,
 } from "@garbage/protocol";
-import { plusDays, reminderOn, todayIn } from "@garbage/recurrence";
+import { type IsoDate, dueBetween, plusDays, reminderAbout, todayIn } from "@garbage/recurrence";
 
 import { holidayBookOf } from "../dates/holiday-book";
 import type { DeviceState } from "../store/device";
+import type { GarbageType } from "../store/garbage-type";
 import { reminderOf, timeZoneOf, typesOf, unreadableTypesOf } from "../store/selectors";
 
 const WINDOW_DAYS = 60;
 /** iOS keeps 64: these, one that asks to open the app, and one of each kind that is just going off. */
 const MOST_PENDING = 60;
 
+const STRETCH_DAYS = 14;
+
 export type Plan = {
   reminders: (SentReminder & ReminderSlot)[];
   /** The first moment that the plan does not cover. Null when reminders are off. */
   runsOutAt: number | null;
 };
+
+/** Works out a stretch of days at a time: each question to the engine reads all listed dates. */
+function dueLookup(
+  types: GarbageType[],
+  holidays: ReadonlySet<IsoDate>,
+): (date: IsoDate) => GarbageType[] {
+  let known = { from: "", to: "", due: new Map<IsoDate, GarbageType[]>() };
+  return (date) => {
+    if (date < known.from || date > known.to) {
+      const [from, to] = [plusDays(date, -1), plusDays(date, STRETCH_DAYS)];
+      known = { from, to, due: dueBetween(types, from, to, holidays) };
+    }
+    return known.due.get(date) ?? [];
+  };
+}
 
 /** The first `limit` reminders after `now`, without those for a date that is `announced` already. */
 export function planReminders(
@@ -29,19 +47,19 @@ export function planReminders(
   limit = MOST_PENDING,
 ): Plan {
   const [setting, types, timeZone] = [reminderOf(state), typesOf(state), timeZoneOf(state)];
-  const holidays = holidayBookOf(state).dates;
   const end = plusDays(todayIn(timeZone, new Date(now)), WINDOW_DAYS);
   // Silence says that nothing is due, and a type that this release cannot read may be.
   const remindWhenEmpty = setting.remindWhenEmpty || unreadableTypesOf(state).length > 0;
 
   const reminders: Plan["reminders"] = [];
   if (!types) return { reminders, runsOutAt: null };
+  const dueOn = dueLookup(types, holidayBookOf(state).dates);
   for (const slot of slotsAfter(setting, timeZone, now)) {
     if (reminders.length === limit || slot.date >= announcedDate(slot.kind, end)) {
       return { reminders, runsOutAt: slot.at };
     }
     if (announced.some((last) => last[slot.kind] === slot.date)) continue;
-    const reminder = reminderOn(types, slot.date, holidays, { remindWhenEmpty });
+    const reminder = reminderAbout(dueOn(slot.date), slot.date, { remindWhenEmpty });
     if (reminder) reminders.push({ ...reminder, ...slot });
   }
   return { reminders, runsOutAt: null };

@@ -20,7 +20,7 @@ export const settings: Messages["settings"] = {
     noNotifications:
       "このブラウザは通知に対応していません。別のブラウザか、スマートフォンのアプリをお使いください。",
   },
-  onlyWhileOpen: "ブラウザでは、アプリを開いている間だけ通知が届きます。",
+  onlyWhileOpen: "ブラウザでは、開いている間だけ通知します。",
   exactAlarms: "アラームとリマインダー",
   exactAlarmsHelp: "許可しないと、通知が最大1時間遅れることがあります。",
   exactAlarmsTitle: "通知を時刻どおりに受け取る",
