@@ -1,12 +1,15 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 
-let stay: (() => void) | undefined;
+/** A guarded screen can open another. The last one is on top. */
+let guards: { href: string; stay: () => void }[] = [];
 
 // Added when the app loads, so that it runs before the router's listener.
 window.addEventListener("popstate", (event) => {
-  if (!stay) return;
+  const guard = guards.at(-1);
+  // A step that arrives at the guarded screen does not leave it.
+  if (!guard || guard.href === window.location.href) return;
   event.stopImmediatePropagation();
-  stay();
+  guard.stay();
 });
 
 /**
@@ -14,18 +17,20 @@ window.addEventListener("popstate", (event) => {
  * router's own guard, so that step is undone and handed to `onBack`.
  */
 export function useBrowserGuard(hasUnsavedInput: boolean, onBack: () => void): void {
+  const goBack = useEffectEvent(onBack);
   useEffect(() => {
     if (!hasUnsavedInput) return;
     const [{ state }, { href }] = [window.history, window.location];
-    stay = () => {
+    const stay = (): void => {
       window.history.pushState(state, "", href);
-      onBack();
+      goBack();
     };
+    guards.push({ href, stay });
     const warn = (event: BeforeUnloadEvent): void => event.preventDefault();
     window.addEventListener("beforeunload", warn);
     return () => {
-      stay = undefined;
+      guards = guards.filter((guard) => guard.stay !== stay);
       window.removeEventListener("beforeunload", warn);
     };
-  }, [hasUnsavedInput, onBack]);
+  }, [hasUnsavedInput]);
 }
