@@ -1,0 +1,11 @@
+const KATAKANA_TO_HIRAGANA = "ア".charCodeAt(0) - "あ".charCodeAt(0);
+
+/** A name without what two spellings of it differ in: width, case, kana and spaces. */
+export function foldName(name: string): string {
+  return name
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA))
+    .replace(/[·•]/g, "・")
+    .replace(/[\s\p{Default_Ignorable_Code_Point}]/gu, "");
+}

@@ -1,0 +1,164 @@
+import { TYPE_COLORS, plusDays } from "@garbage/recurrence";
+import { expect, test } from "vitest";
+
+import { collectionsOf, districtOf, householdOf, importInto } from "../../../../test/importing";
+import { effectOf } from "../../../lib/sync/changes";
+import { excessOf, isSameOutcome } from "./changes";
+
+const holidays = new Set<string>();
+const march = { today: "2027-03-10", holidays };
+const span = { from: "2027-04-01", to: "2028-03-31" };
+const weekly = (name, ...weekdays) => ({ name, rules: [{ kind: "weekly", weekdays }] });
+const days = (from, count) => Array.from({ length: count }, (_, at) => plusDays(from, at));
+const statuses = ({ types }) => types.map(({ fields, status }) => `${fields.name} ${status}`);
+const YEAR_END = { from: "12-29", to: "01-03" };
+
+test("names match across width, kana, case and spaces, and keep their colour and note", () => {
+  const household = householdOf([
+    { ...weekly("燃やすごみ", 1), note: "Drain" },
+    weekly("PET bottles", 2),
+    weekly("Glass", 3),
+  ]);
+  const district = districtOf([
+    { ...weekly("燃やす ｺﾞﾐ", 2), note: "The town's" },
+    weekly("ｐｅｔ　Bottles", 2),
+    weekly("Paper", 4),
+  ]);
+  const { plan, after } = importInto(household, district, march);
+  expect(statuses(plan)).toEqual(["燃やすごみ changed", "PET bottles unchanged", "Paper new"]);
+  expect(plan.absent).toMatchObject([{ own: { fields: { name: "Glass" } }, isChosen: false }]);
+  expect(after.types.map(({ fields }) => fields)).toMatchObject([
+    { ...weekly("燃やすごみ", 2), note: "Drain", color: TYPE_COLORS[7] },
+    weekly("PET bottles", 2),
+    weekly("Glass", 3),
+    { ...weekly("Paper", 4), color: TYPE_COLORS[0] },
+  ]);
+});
+
+test("of two types with one name, the one with the same days is the match", () => {
+  const household = householdOf([weekly("Paper", 1), weekly("Paper", 2)]);
+  const { plan } = importInto(household, districtOf([weekly("Paper", 2)]), march);
+  expect(plan.types).toMatchObject([{ status: "unchanged", own: { id: "own-1" } }]);
+});
+
+test("next year's leaflet ends a rule that changes, and leaves one that goes on in one piece", () => {
+  const household = householdOf([weekly("Cans", 1), weekly("Paper", 2)]);
+  const district = districtOf(
+    [weekly("Cans", 3), { ...weekly("Paper", 2), skippedDates: ["2027-05-04"] }],
+    { span },
+  );
+  expect(
+    importInto(household, district, march).after.types.map(({ fields }) => fields.rules),
+  ).toEqual([
+    [
+      { kind: "weekly", weekdays: [1], until: "2027-03-31" },
+      { kind: "weekly", weekdays: [3], from: "2027-04-01" },
+    ],
+    [{ kind: "weekly", weekdays: [2] }],
+  ]);
+});
+
+test("a short list does not put off the rules beside it", () => {
+  const listed = { name: "Batteries", rules: [], addedDates: ["2027-05-12", "2027-11-10"] };
+  const district = districtOf([weekly("Burnable", 4), listed], {
+    span: { from: "2027-05-01", to: "2027-11-30" },
+  });
+  const household = householdOf([{ ...listed, addedDates: ["2027-03-17"] }]);
+  const { after } = importInto(household, district, march);
+  expect(collectionsOf(after, "2027-03-10", "2027-03-17", holidays)).toEqual([
+    "2027-03-11 Burnable",
+    "2027-03-17 Batteries",
+  ]);
+});
+
+test("one-off changes that the leaflet would replace are named, and earlier ones stay", () => {
+  const household = householdOf([
+    {
+      ...weekly("Cans", 1),
+      skippedDates: ["2027-03-15", "2027-04-05"],
+      addedDates: ["2027-04-06"],
+    },
+  ]);
+  const { plan, after } = importInto(household, districtOf([weekly("Cans", 1)], { span }), march);
+  expect(plan.types[0].replacedOneOffs).toEqual(["2027-04-05", "2027-04-06"]);
+  expect(after.types[0].fields.skippedDates).toEqual(["2027-03-15"]);
+});
+
+test("a yearly break is dated only if it would take away an earlier day", () => {
+  const district = districtOf([weekly("Cans", 3)], { span, breaks: [YEAR_END] });
+  const breaksAfter = (household) => importInto(household, district, march).after.breaks.breaks;
+  expect(breaksAfter(householdOf())).toEqual([YEAR_END]);
+  expect(breaksAfter(householdOf([weekly("Cans", 3)]))).toEqual([
+    { from: "2027-12-29", to: "2028-01-03" },
+  ]);
+});
+
+test("the household's break gives way to a leaflet that tells its days off, and not to a silent one", () => {
+  const household = householdOf([weekly("Cans", 3)], [YEAR_END]);
+  const silent = districtOf([weekly("Cans", 3)], { span });
+  expect(importInto(household, silent, march).changes).toEqual([]);
+
+  // Neither another type's day off nor a summer break says anything about this type's New Year.
+  const mixed = districtOf(
+    [weekly("Cans", 3), { ...weekly("Paper", 2), skippedDates: ["2027-12-28"] }],
+    { span, breaks: [{ from: "08-13", to: "08-15" }] },
+  );
+  expect(importInto(household, mixed, march).plan.overruled).toEqual([]);
+
+  const exact = { ...silent, breaks: [{ from: "2027-12-31", to: "2028-01-03" }] };
+  const { plan, after } = importInto(household, exact, march);
+  expect(plan.overruled).toEqual(["2027-12-29"]);
+  expect(after.breaks.breaks).toContainEqual(YEAR_END);
+  expect(collectionsOf(after, "2027-12-29", "2028-01-03", holidays)).toEqual(["2027-12-29 Cans"]);
+});
+
+test("past 400 dates the days that have passed give way, and coming ones never do", () => {
+  const listed = (from, count) => ({ name: "Food", rules: [], addedDates: days(from, count) });
+  const household = householdOf([listed("2026-04-01", 365)]);
+  const district = districtOf([listed("2027-04-01", 366)], { span });
+  const { after } = importInto(household, district, march);
+  expect(after.types[0].fields.addedDates).toEqual(days("2027-03-10", 388));
+
+  const early = importInto(household, district, { today: "2027-01-06", holidays });
+  expect([statuses(early.plan), early.changes]).toEqual([["Food doesNotFit"], []]);
+});
+
+test("unreadable types count towards 30, get no double, and deletes come before creates", () => {
+  const household = {
+    ...householdOf(Array.from({ length: 29 }, (_, at) => weekly(`Type ${at}`, 1))),
+    unreadable: [{ name: "Lunar" }],
+  };
+  const district = districtOf([weekly("Cans", 2), weekly("Type 0", 2), weekly("Lunar", 3)]);
+  const { plan } = importInto(household, district, march);
+  expect([statuses(plan)[2], excessOf(plan).types]).toEqual(["Lunar unreadable", 1]);
+
+  const roomy = importInto(household, district, march, { toggled: new Set([plan.absent[0].key]) });
+  expect(excessOf(roomy.plan).types).toBe(0);
+  expect(roomy.changes.map(effectOf)).toEqual(["delete", "update", "create"]);
+});
+
+test("a 21st break is said, unless one is older than the calendar", () => {
+  const single = (date) => ({ from: date, to: date });
+  const district = districtOf([], { breaks: [YEAR_END] });
+  const excess = (first) =>
+    excessOf(importInto(householdOf([], days(first, 20).map(single)), district, march).plan).breaks;
+  expect([excess("2026-03-01"), excess("2026-02-28")]).toEqual([1, 0]);
+});
+
+test("a type renamed in the editor to the household's name joins that type", () => {
+  const household = householdOf([{ ...weekly("Burnable", 1), note: "Drain" }]);
+  const district = districtOf([weekly("燃やすごみ", 2)]);
+  const [{ key, fields }] = importInto(household, district, march).plan.types;
+  const entered = new Map([[key, { fields: { ...fields, name: "Burnable" } }]]);
+  expect(importInto(household, district, march, { entered }).after.types).toMatchObject([
+    { id: "own-0", fields: { ...weekly("Burnable", 2), note: "Drain" } },
+  ]);
+});
+
+test("a plan is overtaken by the same import elsewhere, and not by another member's note", () => {
+  const district = districtOf([weekly("Cans", 2), weekly("Paper", 3)]);
+  const { plan, after } = importInto(householdOf([weekly("Cans", 1)]), district, march);
+  const noted = householdOf([{ ...weekly("Cans", 1), note: "Rinse" }]);
+  expect(isSameOutcome(plan, importInto(noted, district, march).plan)).toBe(true);
+  expect(isSameOutcome(plan, importInto(after, district, march).plan)).toBe(false);
+});

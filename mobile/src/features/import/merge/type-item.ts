@@ -1,0 +1,50 @@
+import { changedKeys } from "@garbage/protocol";
+import {
+  type GarbageTypeFields,
+  type IsoDate,
+  type Schedule,
+  garbageTypeSchema,
+} from "@garbage/recurrence";
+
+import { type Setting, differenceFrom, isSameFrom } from "./compare";
+import type { Incoming, OwnType, TypeItem } from "./plan";
+import { takeOver } from "./take-over";
+
+const NO_DATES: Schedule = { rules: [], skipHolidays: false };
+
+/** A type that is only listed dates has no usual days for a date to differ from. */
+const oneOffsOf = ({ rules, addedDates = [], skippedDates = [] }: Schedule): IsoDate[] =>
+  rules.length > 0 ? [...addedDates, ...skippedDates].sort() : [];
+
+/** One of the leaflet's types, merged into the household's type of that name if there is one. */
+export function typeItemOf(
+  { key, entered, ...type }: Incoming,
+  own: OwnType | undefined,
+  color: string,
+  start: IsoDate | undefined,
+  setting: Setting,
+): Omit<TypeItem, "isChosen"> {
+  const old = own?.fields;
+  const next = { color, ...type, ...(old && { name: old.name, color, note: old.note }) };
+
+  function merged(): GarbageTypeFields | undefined {
+    // The editor showed the outcome, unless a new name has since paired it with another type.
+    if (entered && entered.own === own) return entered.fields;
+    if (old && isSameFrom(start ?? setting.today, old, next, setting)) return old;
+    return start
+      ? takeOver(old ?? NO_DATES, next, start, setting)
+      : garbageTypeSchema.safeParse(next).data;
+  }
+
+  const fields = merged();
+  const from = start && start > setting.today ? start : setting.today;
+  const item = { key, own, from, difference: { gained: [], lost: [] }, replacedOneOffs: [] };
+  if (!fields) return { ...item, fields: next, status: "doesNotFit" };
+  if (!old) return { ...item, fields, status: "new" };
+  if (changedKeys(old, fields).length === 0) return { ...item, fields, status: "unchanged" };
+
+  const difference = differenceFrom(from, old, fields, setting);
+  const turned = new Set([...difference.gained, ...difference.lost]);
+  const replacedOneOffs = oneOffsOf(old).filter((date) => turned.has(date));
+  return { ...item, fields, status: "changed", difference, replacedOneOffs };
+}
