@@ -4,6 +4,7 @@ import { refresh } from "@/lib/sync/refresh";
 
 import { ConnectionBanner } from "./connection-banner";
 import { EditNoticeTray } from "./edit-notice-tray";
+import { ImportUndoBar } from "./import-undo-bar";
 import { Page, type PageProps } from "./ui/page";
 
 /** A page of synced data: with the offline banner, pull to refresh, and edits that need an answer. */
@@ -11,7 +12,12 @@ export function SyncedPage(props: PageProps): ReactNode {
   return (
     <Page
       banner={<ConnectionBanner />}
-      footer={<EditNoticeTray />}
+      footer={
+        <>
+          <ImportUndoBar />
+          <EditNoticeTray />
+        </>
+      }
       onRefresh={refresh}
       {...props}
     />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { BreaksRow } from "@/components/breaks-row";
 import { FirstTypePrompt } from "@/components/first-type-prompt";
+import { LeafletActions } from "@/components/leaflet-actions";
 import { NotLoaded } from "@/components/not-loaded";
 import { SyncNotices } from "@/components/sync-notices";
 import { SyncedPage } from "@/components/synced-page";
@@ -73,6 +74,7 @@ export function SchedulesScreen(): ReactNode {
         )}
       </View>
       {hasTypes && <BreaksRow />}
+      {hasTypes && <LeafletActions />}
     </SyncedPage>
   );
 }

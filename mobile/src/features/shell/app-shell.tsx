@@ -11,6 +11,7 @@ import { DialogHost } from "@/components/ui/overlays/dialog";
 import { calendarYears } from "@/lib/dates/calendar-range";
 import { useToday } from "@/lib/dates/clock";
 import { useHolidayYears } from "@/lib/dates/holidays";
+import { usePreloadLeaflet } from "@/lib/leaflet/load-leaflet";
 import { useMessages } from "@/lib/messages";
 import { useDocumentLanguage } from "@/lib/platform/document-language";
 import { guardDoubleTaps } from "@/lib/platform/double-tap-guard";
@@ -30,6 +31,7 @@ function Upkeep(): null {
   useSyncLoop();
   useHolidayYears(calendarYears(useToday()));
   useReminders();
+  usePreloadLeaflet();
   useEffect(() => onWriteElsewhere(() => void reread(device)), []);
   useEffect(() => guardDoubleTaps(), []);
   useEffect(() => prepareOfflineStart(), []);

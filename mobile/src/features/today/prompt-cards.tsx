@@ -30,7 +30,7 @@ import { type Ending, asksYearEnd, endingsNear, endingsToAsk, returnAfterLater }
 import { usePrompts } from "./use-prompts";
 
 /** Where a new leaflet is entered. */
-const NEW_LEAFLET: Href = "/schedules";
+const NEW_LEAFLET: Href = "/import";
 
 function Question({
   title,

@@ -15,7 +15,7 @@ export type Household = {
 };
 
 /** A type that came back from the editor. */
-export type Entered = {
+type Entered = {
   fields: GarbageTypeFields;
   /** The household's type that the editor was opened on, as it then was. */
   own?: OwnType;

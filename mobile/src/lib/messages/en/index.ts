@@ -7,6 +7,7 @@ import { conflicts } from "./conflicts";
 import { date } from "./date";
 import { editor } from "./editor";
 import { household, setup } from "./household";
+import { leaflet } from "./leaflet";
 import { reminder } from "./reminder";
 import { schedules } from "./schedules";
 import { settings } from "./settings";
@@ -37,6 +38,7 @@ export const en = {
   breaks,
   editor,
   household,
+  leaflet,
   reminder,
   settings,
   voice,

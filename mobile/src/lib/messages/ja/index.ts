@@ -6,6 +6,7 @@ import { conflicts } from "./conflicts";
 import { date } from "./date";
 import { editor } from "./editor";
 import { household, setup } from "./household";
+import { leaflet } from "./leaflet";
 import { reminder } from "./reminder";
 import { schedules } from "./schedules";
 import { settings } from "./settings";
@@ -36,6 +37,7 @@ export const ja: Messages = {
   breaks,
   editor,
   household,
+  leaflet,
   reminder,
   settings,
   voice,

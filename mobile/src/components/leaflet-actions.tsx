@@ -1,0 +1,35 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { loadLeaflet } from "@/lib/leaflet/load-leaflet";
+import { useMessages } from "@/lib/messages";
+import type { Messages } from "@/lib/messages/en";
+import { shareText } from "@/lib/platform/share-text";
+import { breaksOf, typesOf } from "@/lib/store/selectors";
+import { device } from "@/lib/store/store";
+
+import { showToast } from "./ui/overlays/toast";
+import { RowPanel } from "./ui/panel";
+import { Row } from "./ui/row";
+import { showFailure, useAction } from "./use-action";
+
+async function shareSchedule(t: Messages): Promise<void> {
+  const leaflet = await loadLeaflet().catch(() => undefined);
+  if (!leaflet) return showFailure(t.leaflet.notLoaded);
+  const { state } = device;
+  const text = leaflet.writeLeaflet(typesOf(state) ?? [], breaksOf(state).breaks, t.language);
+  const outcome = await shareText(text).catch(() => showFailure(t.leaflet.notShared));
+  if (outcome === "copied") showToast(t.leaflet.copied);
+}
+
+/** The schedule's way in from a town's leaflet, and its way out to a neighbour. */
+export function LeafletActions(): ReactNode {
+  const t = useMessages();
+  const [share] = useAction(() => shareSchedule(t));
+  return (
+    <RowPanel>
+      <Row leadsOn label={t.leaflet.open} onPress={() => router.navigate("/import")} />
+      <Row label={t.leaflet.share} tone="accent" onPress={share} />
+    </RowPanel>
+  );
+}

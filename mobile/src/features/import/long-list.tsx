@@ -1,0 +1,27 @@
+import { type ReactNode, useState } from "react";
+
+import { ActionButton } from "@/components/ui/action-button";
+import { RowPanel } from "@/components/ui/panel";
+import { useMessages } from "@/lib/messages";
+
+const STEP = 100;
+
+type Props<T> = { items: T[]; first: number; row: (item: T) => ReactNode };
+
+/** A panel that draws its first rows and more on request, since a file can hold thousands. */
+export function LongList<T>({ items, first, row }: Props<T>): ReactNode {
+  const t = useMessages();
+  const [count, setCount] = useState(first);
+  return (
+    <RowPanel>
+      {items.slice(0, count).map(row)}
+      {items.length > count && (
+        <ActionButton
+          kind="quiet"
+          label={t.leaflet.review.more(items.length - count)}
+          onPress={() => setCount(count + STEP)}
+        />
+      )}
+    </RowPanel>
+  );
+}

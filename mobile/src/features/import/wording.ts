@@ -1,0 +1,50 @@
+import type { Span } from "@garbage/leaflet";
+// The review's sentences.
+import {
+  type IsoDate,
+  type Schedule,
+  nextOccurrences,
+  summarizeSchedule,
+  plusDays,
+} from "@garbage/recurrence";
+
+import type { Messages } from "@/lib/messages/en";
+import { shortDate } from "@/lib/messages/wording";
+
+import type { Plan } from "./merge/plan";
+
+export const MOST_DATES = 3;
+
+/** The first few. A date says its year only where that differs from the one before. */
+export function dateList(dates: IsoDate[], today: IsoDate, t: Messages): string {
+  const text = dates
+    .slice(0, MOST_DATES)
+    .map((date, at) => shortDate(date, dates[at - 1] ?? today, t))
+    .join(" · ");
+  return dates.length > MOST_DATES ? t.leaflet.review.andLater(text) : text;
+}
+
+/** The schedule as it stands on `from`. */
+export function summaryFrom(schedule: Schedule, from: IsoDate, t: Messages): string {
+  const skips = schedule.skipHolidays && schedule.rules.length > 0;
+  const summary = summarizeSchedule(schedule, t.language, from);
+  return skips ? `${summary} · ${t.schedules.skipsHolidays}` : summary;
+}
+
+/** Where the leaflet ends, and which patterns go on past that. */
+export function spanText({ to }: Span, plan: Plan, today: IsoDate, t: Messages): string {
+  const say = t.leaflet.review;
+  const kept = plan.types.filter(({ isChosen, status }) => isChosen || status === "unchanged");
+  const names = kept
+    .filter(({ fields }) => nextOccurrences(fields, plusDays(to, 1), 1, new Set()).length > 0)
+    .map(({ fields }) => fields.name);
+  const continued =
+    names.length === kept.length
+      ? say.allContinued
+      : say.continued(names.join(t.common.listSeparator));
+  return [
+    ...(plan.startsOn ? [say.starts(t.date.monthDayYear(plan.startsOn))] : []),
+    (to < today ? say.ended : say.ends)(t.date.monthDayYear(to)),
+    ...(names.length > 0 ? [continued] : []),
+  ].join(t.language === "ja" ? "" : " ");
+}

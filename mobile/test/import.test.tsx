@@ -1,0 +1,91 @@
+import { getStringAsync } from "expo-clipboard";
+import { getDocumentAsync } from "expo-document-picker";
+import { File } from "expo-file-system";
+import { router } from "expo-router";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import { Alert, Share } from "react-native";
+
+import { typesOf } from "@/lib/store/selectors";
+import { device } from "@/lib/store/store";
+
+import { answer, launch, press, settle, typeOf, weekly } from "./app";
+
+jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-file-system", () => ({ File: jest.fn(), FileMode: { ReadOnly: "r" } }));
+
+const names = () => typesOf(device.state).map(({ name }) => name);
+
+/** The system's tab bar keeps Today and Schedules mounted, and each has the button. */
+async function launchImport() {
+  const app = await launch();
+  fireEvent.press(screen.getAllByRole("button", { name: "Import from your town's leaflet" })[0]);
+  await settle();
+  return app;
+}
+
+/** The picker's next answer: a copy in the cache, with no size, as Android may give it. */
+function willPick(bytes) {
+  const handle = { readBytes: jest.fn((count) => bytes.slice(0, count)), close: jest.fn() };
+  const uri = "file:///cache/DocumentPicker/town.csv";
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri, name: "town.csv" }] });
+  File.mockImplementationOnce((path) => path === uri && { size: bytes.length, open: () => handle });
+  return handle;
+}
+
+test("a Shift_JIS file from the system's picker is saved offline, once, and undone", async () => {
+  const app = await launchImport();
+  // 地区,缶 / 北,月 / 南,火
+  const handle = willPick(
+    Uint8Array.from(Buffer.from("926e8be62c8aca0d0a966b2c8c8e0d0a93ec2c89ce0d0a", "hex")),
+  );
+  await press("Choose a file");
+  expect(handle.close).toHaveBeenCalledTimes(1);
+  await press(/^南/);
+  expect(names()).toEqual([]);
+
+  const save = screen.getByRole("button", { name: "Save" });
+  fireEvent.press(save);
+  fireEvent.press(save);
+  await settle();
+  expect(app.getPathname()).toBe("/calendar");
+  expect(typesOf(device.state)).toMatchObject([{ name: "缶", rules: weekly(2) }]);
+  fireEvent.press(screen.getAllByRole("button", { name: "Undo" })[0]);
+  await settle();
+  expect(names()).toEqual([]);
+});
+
+test("a cancelled picker says nothing, a failed one says so, and a large file is not read", async () => {
+  await launch({ path: "/import" });
+  getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  await press("Choose a file");
+  expect(screen.queryByText(/could not be opened/)).toBeNull();
+
+  getDocumentAsync.mockRejectedValueOnce(new Error("Failed to read the selected document."));
+  await press("Choose a file");
+  expect(screen.getByText(/could not be opened/)).toBeOnTheScreen();
+
+  const handle = willPick(new Uint8Array(3_000_000).fill(65));
+  await press("Choose a file");
+  expect(screen.getByText(/more than 2 MB/)).toBeOnTheScreen();
+  expect(handle.readBytes.mock.calls).toEqual([[2000]]);
+});
+
+test("a shared schedule is read from the clipboard, and Back asks before it loses a choice", async () => {
+  jest.spyOn(Share, "share").mockResolvedValue({ action: Share.sharedAction });
+  await launch({ path: "/schedules", types: [typeOf("Cans", weekly(4))] });
+  await press("Share schedule");
+  getStringAsync.mockResolvedValue(Share.share.mock.lastCall[0].message);
+  screen.unmount();
+
+  const app = await launchImport();
+  await press("Paste copied text");
+  expect(screen.getByRole("button", { name: /^Cans/ })).toHaveTextContent(/Next: Thu, Jan 7/);
+  await press("Import Cans", "checkbox");
+  Alert.alert.mockClear();
+  act(() => router.back());
+  await answer("Discard");
+  expect(screen.getByRole("heading", { name: "Import a leaflet" })).toBeOnTheScreen();
+  await press("Back");
+  expect([app.getPathname(), Alert.alert.mock.calls.length]).toEqual(["/today", 1]);
+});
