@@ -8,6 +8,7 @@ import { bareName } from "../names";
 import { problemAt } from "../problem";
 import { splitLine } from "../text/split-line";
 import { NOTE_HEADING } from "./headings";
+import { isRuleCell } from "./rows";
 import { type Table, districtNameOf, sharedBy, sharedSheet } from "./table";
 
 /** The part of a heading that limits its cells: 資源(第2・4), 枝葉(4月~11月). */
@@ -40,13 +41,15 @@ function readCell(cell: string, headingRule: string, context: DateContext): Read
 export function readByDistrict(table: Table): Sheet[] {
   const { body, header, headings, context } = table;
   const types = new Map(
-    table.ruleColumns.map((column) => {
-      const heading = header?.cells[column] ?? "";
-      return [
-        column,
-        { name: bareName(heading).replace(/(?<=.)の?収集曜?日$/, ""), rule: ruleIn(heading) },
-      ];
-    }),
+    table.ruleColumns
+      .filter((column) => column < headings.length)
+      .map((column) => {
+        const heading = header?.cells[column] ?? "";
+        return [
+          column,
+          { name: bareName(heading).replace(/(?<=.)の?収集曜?日$/, ""), rule: ruleIn(heading) },
+        ];
+      }),
   );
   // Most districts share their days with others, and most types with the type beside them.
   const readings = new Map<string, Reading>();
@@ -62,12 +65,13 @@ export function readByDistrict(table: Table): Sheet[] {
     if (row.isUneven) return [{ ...sheet, problems: [problemAt(row, "uneven_row")] }];
     for (const [column, cell] of row.cells.entries()) {
       if (!cell) continue;
-      const type = types.get(column) ?? (column >= headings.length && header ? unnamed : undefined);
+      const type =
+        types.get(column) ?? (column >= headings.length && isRuleCell(cell) ? unnamed : undefined);
       const source = { line: row.line, text: type?.name ? `${type.name}: ${cell}` : cell };
       if (type && cell.length > LEAFLET_LIMITS.lineLength)
         sheet.problems.push(problemAt(source, "unreadable"));
       else if (type) addReading(sheet, type.name, source, readingOf(cell, type.rule));
-      else if (NOTE_HEADING.test(headings[column] ?? ""))
+      else if ((header && column >= headings.length) || NOTE_HEADING.test(headings[column] ?? ""))
         sheet.problems.push(problemAt(source, "other_text"));
     }
     return sheet.entries.length + sheet.problems.length > 0 ? [sheet] : [];

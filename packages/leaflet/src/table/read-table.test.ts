@@ -198,6 +198,11 @@ describe("what cannot be read", () => {
     expect([district.types, codesOf(district)]).toEqual([[], codes]);
   });
 
+  it("keeps a row that has a remark past its last column", () => {
+    const district = read("地名,可燃,缶\n本町,月,水2,（見本）");
+    expect([district.types.length, codesOf(district)]).toEqual([2, ["other_text"]]);
+  });
+
   it("gives every district the lines around the grid", () => {
     const districts = readAll(
       "地名,可燃\n本町,月\n東町,火\n年末年始（12/31〜1/3）は休み,\n雪の日は遅れます",

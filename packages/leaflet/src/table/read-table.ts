@@ -1,12 +1,13 @@
 import type { Sheet } from "../entry";
 import { type DateContext, periodIn } from "../grammar/date-context";
+import { BY_REQUEST } from "../vocabulary";
 import { readByDate } from "./by-date";
 import { readByDistrict } from "./by-district";
 import { readByType } from "./by-type";
 import { readByWeek } from "./by-week";
 import { DISTRICT_HEADING } from "./headings";
 import { type Layout, layoutOf } from "./layout";
-import { type Row, filledCells, isDateCell, rowsOf } from "./rows";
+import { type Row, filledCells, isDateCell, isRuleCell, rowsOf } from "./rows";
 import type { Table } from "./table";
 
 const DELIMITERS = ["\t", ",", ";", "|", "，"];
@@ -56,6 +57,13 @@ function isStray(row: Row, { rowIs, firstBodyLine }: Layout): boolean {
   return isNotice || row.written.length === 1;
 }
 
+/** A stray delimiter pushes a row's last cell past the header. A remark out there has moved nothing. */
+function isShifted({ cells }: Row, { rowIs, header }: Layout): boolean {
+  // Beside a type's name, more cells are more of its rule.
+  const extra = header && rowIs !== "type" ? cells.slice(header.written.length) : [];
+  return extra.some((cell) => rowIs !== "district" || isRuleCell(cell) || BY_REQUEST.test(cell));
+}
+
 /** Undefined if the text is no table. */
 export function readTable(whole: string, dates: DateContext): Sheet[] | undefined {
   // Excel's hint, which the grammar would take for September.
@@ -67,15 +75,14 @@ export function readTable(whole: string, dates: DateContext): Sheet[] | undefine
   if (!found) return undefined;
   const { layout } = found;
   const { header, rowIs, firstBodyLine } = layout;
-  // Beside a type's name, more cells are more of its rule. Elsewhere they have pushed the others aside.
-  const width = header && rowIs !== "type" ? header.written.length : Infinity;
+
   const rows = found.rows
     .filter(
       ({ cells }) =>
         cells.length !== header?.cells.length ||
         cells.some((cell, at) => cell !== header.cells[at]),
     )
-    .map((row) => ({ ...row, isUneven: row.isUneven || row.cells.length > width }));
+    .map((row) => ({ ...row, isUneven: row.isUneven || isShifted(row, layout) }));
   const titles = rows.filter(({ line }) => line < firstBodyLine);
   const period =
     titles.map((title) => periodIn(title.text.slice(0, 200))).find(Boolean) ?? dates.period;
