@@ -64,18 +64,23 @@ function limitedFits(days: Day[], dates: IsoDate[], due: Set<IsoDate>): Fit[] {
 
 /** Fits for a type that changes its pattern, or its phase, at the start of a month. */
 function changingFits(days: Day[], due: Set<IsoDate>): Fit[] {
-  return days.flatMap(({ date, month }, at) => {
-    const isEdge = Math.min(at, days.length - at) < SHORTEST_STRETCH;
-    if (isEdge || month === days[at - 1]?.month) return [];
-    const [before, after] = [fit(days.slice(0, at), due), fit(days.slice(at), due)];
-    const rules = [
-      ...limited(before, { until: plusDays(date, -1) }).rules,
-      ...limited(after, { from: date }).rules,
-    ];
-    const isWhole = before.rules.length > 0 && after.rules.length > 0;
-    const exceptions = before.exceptions + after.exceptions;
-    return isWhole ? [{ rules, exceptions, size: before.size + after.size }] : [];
-  });
+  const fits: Fit[] = [];
+  for (let at = SHORTEST_STRETCH; at <= days.length - SHORTEST_STRETCH; at += 1) {
+    const { date, month } = days[at] as Day;
+    if (month === days[at - 1]?.month) continue;
+    const before = fit(days.slice(0, at), due);
+    const after = before.rules.length > 0 && fit(days.slice(at), due);
+    if (!after || after.rules.length === 0) continue;
+    fits.push({
+      rules: [
+        ...limited(before, { until: plusDays(date, -1) }).rules,
+        ...limited(after, { from: date }).rules,
+      ],
+      exceptions: before.exceptions + after.exceptions,
+      size: before.size + after.size,
+    });
+  }
+  return fits;
 }
 
 /**
