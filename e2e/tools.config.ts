@@ -5,7 +5,7 @@ import journeys from "../playwright.config";
 // Drives the app for `npm run screenshots` and `npm run bench`, which are not tests.
 export default defineConfig(journeys, {
   testDir: ".",
-  testMatch: ["screenshots.ts", "timings.ts"],
+  testMatch: ["screenshots.ts", "*timings.ts"],
   outputDir: "../test-results",
   workers: 1,
   timeout: 300_000,
