@@ -14,6 +14,9 @@ import { type Expansion, seriesOf } from "./series";
 
 export const isCalendar = (text: string): boolean => /^BEGIN:V(?:CALENDAR|EVENT) *$/im.test(text);
 
+/** The app's own calendar. Each title is one type's name as it was typed, whatever it looks like. */
+const OWN_CALENDAR = /^PRODID:-\/\/Garbage Day\/\//m;
+
 const isHeld = (date: IsoDate): boolean =>
   date >= LIMITS.earliestAnchor && date <= LIMITS.latestAnchor;
 
@@ -59,7 +62,9 @@ function joinEvents(same: Entry[]): Entry {
   );
   // What differs from day to day is not the type's note.
   const notes = unique(entry.notes);
-  return { ...entry, daysOff, notes: notes.length === 1 ? notes.filter(Boolean) : [] };
+  const shortest = notes.reduce((a, b) => (b.length < a.length ? b : a), notes[0] ?? "");
+  const isShared = shortest && notes.every((note) => `\n${note}`.endsWith(`\n${shortest}`));
+  return { ...entry, daysOff, notes: isShared ? [shortest] : [] };
 }
 
 export function readCalendar(text: string, today: IsoDate): Sheet | RefusalCode {
@@ -87,13 +92,15 @@ export function readCalendar(text: string, today: IsoDate): Sheet | RefusalCode 
     .reduce((a, b) => (b < a ? b : a), today);
   const expansion = { today, seen, spent: 0 };
 
+  const isOwn = OWN_CALENDAR.test(text);
   const entries: Entry[] = [];
   for (const event of events) {
     const parent = event.replaces ? series.get(event.uid) : undefined;
     if (event.isCancelled || parent?.isCancelled) continue;
     const title = event.title || (parent?.title ?? "");
-    const names = namesIn(title.slice(0, LEAFLET_LIMITS.lineLength));
-    if (event.spansDays || NO_COLLECTION.test(fold(title))) {
+    const line = title.slice(0, LEAFLET_LIMITS.lineLength);
+    const names = isOwn && line ? [line] : namesIn(line);
+    if (event.spansDays || (!isOwn && NO_COLLECTION.test(fold(title)))) {
       sheet.problems.push(problemAt(event.source, "notice"));
       continue;
     }
