@@ -13,6 +13,7 @@ export async function furnish(backend) {
   const stranger = await backend.newOwner();
   await owner.put({ updatedAt: new Date(START - 1).toISOString() }, "cans");
   const link = (await owner.call("POST", "/voice-links")).body;
+  const feed = (await owner.call("POST", "/me/calendar-feed")).body.path.replace("/api/v1", "");
   const house = `/households/${owner.householdId}`;
   const type = {
     householdId: owner.householdId,
@@ -66,6 +67,11 @@ export async function furnish(backend) {
       changed: ["name", "2027-02-02"],
     }),
     "DELETE /types/{id}": row([401, 403, 200, 200], `/types/cans?updatedAt=${updatedAt}`),
+    "GET /me/calendar-feed": row([401, 200, 200, 200]),
+    "POST /me/calendar-feed": row([401, 200, 200, 200]),
+    "DELETE /me/calendar-feed": row([401, 204, 204, 204]),
+    "GET /me/calendar.ics": row([401, 200, 200, 200]),
+    "GET /feeds/{secret}/garbage.ics": row([200, 200, 200, 200], feed),
     "GET /voice-links": row([401, 200, 403, 200]),
     "POST /voice-links": row([401, 200, 403, 200]),
     "DELETE /voice-links/{id}": row([401, 403, 403, 204], `/voice-links/${link.id}`),

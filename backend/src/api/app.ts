@@ -10,9 +10,10 @@ import type { Identify } from "../services/sessions";
 import { errorHandler, errorReply } from "./errors";
 import { type ApiEnv, type GuardOptions, createGuards } from "./guards";
 import { MAX_BODY_BYTES } from "./limits";
-import type { Api } from "./route-parts";
+import { type Api, BASE_PATH } from "./route-parts";
 import { addAccountRoutes } from "./routes/account";
 import { addBreakRoutes } from "./routes/breaks";
+import { addCalendarFeedRoutes } from "./routes/calendar-feeds";
 import { addTypeRoutes } from "./routes/garbage-types";
 import { addHealthRoute } from "./routes/health";
 import { addHouseholdRoutes } from "./routes/households";
@@ -20,8 +21,6 @@ import { addPublicRoutes } from "./routes/public";
 import { type ReminderDelivery, addReminderRoutes } from "./routes/reminders";
 import { addVoiceRoutes } from "./routes/voice";
 import { createWebApp } from "./web-app";
-
-const BASE_PATH = "/api/v1";
 
 type AppOptions = GuardOptions & {
   log: Logger;
@@ -73,6 +72,7 @@ function createApi(ctx: Context, options: AppOptions): Api {
   addTypeRoutes(api, ctx, guards);
   addBreakRoutes(api, ctx, guards);
   addReminderRoutes(api, ctx, guards, options.reminders);
+  addCalendarFeedRoutes(api, ctx, guards);
   addVoiceRoutes(api, ctx, guards);
 
   for (const scheme of ["session", "skillSecret"]) {

@@ -13,6 +13,8 @@ export const RATES = {
   anonymous: { count: 1200, seconds: 60 },
   /** Per user, or per assistant user on the voice routes. */
   signedIn: { count: 1200, seconds: 60 },
+  /** Calendars written per user, for their feed and for files apart. */
+  calendars: { count: 60, seconds: 600 },
   /** Wrong invite codes per user. */
   inviteGuesses: { count: 10, seconds: 600 },
   /** Wrong link codes per assistant user. */

@@ -4,6 +4,8 @@ import type { ZodType } from "zod";
 import type { ApiEnv } from "./guards";
 import { errorSchema } from "./schemas";
 
+export const BASE_PATH = "/api/v1";
+
 export type Api = OpenAPIHono<ApiEnv>;
 
 type Json<T> = { content: { "application/json": { schema: T } } };

@@ -31,7 +31,8 @@ async function settle(backend, tag) {
   const { linkCode } = (await owner.call("POST", "/voice-links")).body;
   const assistantUserId = `Speaker ${tag}`;
   await backend.call("POST", "/voice/link", SKILL_SECRET, { assistantUserId, linkCode });
-  return { owner, traces: [owner.id, tag] };
+  const feedSecret = (await owner.call("POST", "/me/calendar-feed")).body.path.split("/").at(-2);
+  return { owner, traces: [owner.id, tag, feedSecret] };
 }
 
 test("deleted accounts leave nothing readable in the files, as soon as they are answered", async () => {

@@ -85,6 +85,7 @@ export type Tables = {
     code_expires_at: Instant | null;
     linked_at: Instant | null;
   };
+  calendar_feeds: { user_id: string; secret: string };
   /** Deletions whose traces may still be in the files. */
   pending_erasures: { id: Generated<number>; log_emptied: Generated<Flag> };
   /** Always empty. The health check writes here. */

@@ -1,0 +1,239 @@
+import { readLeaflet } from "@garbage/leaflet";
+import { fromLocalDate, occurrencesBetween, plusDays } from "@garbage/recurrence";
+import { sql } from "kysely";
+import { parseICS } from "node-ical";
+import { expect, test } from "vitest";
+
+import { weekly } from "../../../test/client";
+import { backendForTest } from "../../../test/setup";
+import { HOLIDAY_DATES } from "../../services/holidays";
+
+const DAILY = weekly(0, 1, 2, 3, 4, 5, 6);
+const YEAR_END = [{ from: "12-31", to: "01-03" }];
+
+async function household(options = {}) {
+  const backend = await backendForTest(options);
+  const owner = await backend.newOwner({ name: "Surname" }, "Given name");
+  const get = (path, headers = {}) => fetch(backend.url + path, { headers });
+  return {
+    backend,
+    owner,
+    get,
+    read: async (path) => (await get(path)).text(),
+    link: async (person = owner) => (await person.call("POST", "/me/calendar-feed")).body.path,
+    file: (person = owner) =>
+      get("/api/v1/me/calendar.ics", { authorization: `Bearer ${person.token}` }),
+    setBreaks: (breaks, more = {}) =>
+      owner.call("PUT", `/households/${owner.householdId}/breaks`, {
+        breaks,
+        updatedAt: new Date((backend.clock.now += 1000)).toISOString(),
+        ...more,
+      }),
+  };
+}
+
+/** As a parser reads them that shares no code with the writer. */
+const eventsIn = (calendar) =>
+  Object.values(parseICS(calendar))
+    .filter(({ type }) => type === "VEVENT")
+    .map((event) => ({ ...event, date: fromLocalDate(event.start) }));
+
+const datesOf = (calendar, name) =>
+  eventsIn(calendar).flatMap(({ summary, date }) => (summary === name ? [date] : []));
+
+test("a link exists once asked for, shows on a second device, and is replaced or ended", async () => {
+  const { backend, owner, get, link } = await household();
+  const secondDevice = await backend.signUp("Unused", owner.key);
+  const shown = async () => (await secondDevice.call("GET", "/me/calendar-feed")).body.path;
+  const members = await link(await backend.newMember(owner));
+  expect(await shown()).toBeNull();
+
+  const first = await link();
+  expect([await shown(), (await get(first)).status]).toEqual([first, 200]);
+  const second = await link();
+  expect([await shown(), (await get(first)).status]).toEqual([second, 404]);
+  expect((await get(second)).status).toBe(200);
+
+  for (const _ of ["once", "again"]) {
+    expect((await owner.call("DELETE", "/me/calendar-feed")).status).toBe(204);
+  }
+  expect([await shown(), (await get(second)).status]).toEqual([null, 404]);
+  expect((await get(members)).status).toBe(200);
+});
+
+test("a link ends with the membership, however that ends, and outlasts a sign-out", async () => {
+  const { backend, owner, get, link, file } = await household();
+  const house = `/households/${owner.householdId}`;
+  const endings = [
+    (member) => member.call("DELETE", `${house}/members/${member.id}`),
+    (member) => owner.call("DELETE", `${house}/members/${member.id}`),
+    (member) => member.call("DELETE", "/me"),
+  ];
+  for (const end of endings) {
+    const member = await backend.newMember(owner);
+    const path = await link(member);
+    expect((await end(member)).status).toBe(204);
+    await member.call("POST", "/households/join", { code: await owner.invite() });
+    expect((await get(path)).status).toBe(404);
+  }
+
+  const member = await backend.newMember(owner);
+  const path = await link(member);
+  await member.call("DELETE", "/auth/session");
+  expect((await get(path)).status).toBe(200);
+  await owner.call("DELETE", house);
+  expect((await get(path)).status).toBe(404);
+  expect((await backend.dump()).calendar_feeds).toEqual([]);
+  expect((await owner.call("POST", "/me/calendar-feed")).body.code).toBe("not_member");
+  expect((await file()).status).toBe(403);
+});
+
+test("events follow holidays, breaks and one-off dates, and name nobody", async () => {
+  const { owner, get, link, setBreaks } = await household();
+  await owner.put({
+    note: "By 8:00",
+    skipHolidays: true,
+    addedDates: ["2027-01-12"],
+    skippedDates: ["2027-01-21"],
+  });
+  await setBreaks([...YEAR_END, { from: "2027-01-25", to: "2027-01-26" }]);
+  const response = await get(await link());
+  expect(response.headers.get("content-type")).toBe("text/calendar; charset=utf-8");
+  const calendar = Buffer.from(await response.arrayBuffer()).toString();
+  expect(calendar).toMatch(/^BEGIN:VCALENDAR\r\n/);
+
+  const events = eventsIn(calendar).filter(({ date }) => date > "2026-12-27" && date < "2027-02");
+  expect(events.map(({ date }) => date.slice(5)).join(" ")).toBe(
+    "12-28 01-04 01-07 01-12 01-14 01-18 01-28",
+  );
+  for (const { summary, description, status, datetype, date, end } of events) {
+    expect([summary, description, status]).toEqual(["Burnable", "By 8:00", undefined]);
+    expect([datetype, fromLocalDate(end)]).toEqual(["date", plusDays(date, 1)]);
+  }
+  for (const secret of ["Surname", "Given name", owner.id, owner.householdId]) {
+    expect(calendar).not.toContain(secret);
+  }
+});
+
+test("it covers whole months, 3 back and 13 ahead, and turns at the household's midnight", async () => {
+  const { backend, owner, read, link } = await household();
+  await owner.put({ rules: DAILY });
+  const path = await link();
+  async function spanAt(time) {
+    backend.clock.now = Date.parse(`${time}+09:00`);
+    const dates = datesOf(await read(path), "Burnable");
+    return [dates[0], dates.at(-1), dates.length];
+  }
+  expect(await spanAt("2027-01-31T23:59:59")).toEqual(["2026-10-01", "2028-02-29", 517]);
+  expect(await spanAt("2027-02-01T00:00:00")).toEqual(["2026-11-01", "2028-03-31", 517]);
+});
+
+test("a year-end date is tentative and says why, until the household has answered", async () => {
+  const { owner, read, link, setBreaks } = await household();
+  await owner.put({ note: "By 8:00", addedDates: ["2027-12-29"] });
+  const path = await link();
+  const unsure = async () => eventsIn(await read(path)).filter(({ status }) => status);
+  const warned = (date) => ({
+    date,
+    summary: "Burnable",
+    status: "TENTATIVE",
+    description: expect.stringMatching(/^年末年始.*year-end break\.\nBy 8:00$/),
+  });
+  expect(await unsure()).toMatchObject(["2026-12-31", "2027-12-30", "2028-01-03"].map(warned));
+  await setBreaks([{ from: "2026-12-31", to: "2027-01-03" }]);
+  expect(await unsure()).toMatchObject(["2027-12-30", "2028-01-03"].map(warned));
+  await setBreaks([], { collectsAtNewYear: true });
+  expect(await unsure()).toEqual([]);
+  expect(datesOf(await read(path), "Burnable")).toContain("2027-12-30");
+});
+
+test("bytes and ETag last until something changes, and UIDs beyond that", async () => {
+  const { backend, owner, get, read, link, file, setBreaks } = await household();
+  await owner.put({}, "one");
+  await owner.put({}, "twin");
+  const saved = await (await file()).text();
+  expect((await backend.dump()).calendar_feeds).toEqual([]);
+  const path = await link();
+  const tag = (await get(path)).headers.get("etag");
+
+  backend.clock.now += 20 * 24 * 3600_000;
+  await backend.restart();
+  expect(await read(path)).toBe(saved);
+  // A proxy that compresses makes the tag weak.
+  for (const known of [tag, `W/${tag}`, `"other", ${tag}`]) {
+    const reply = await get(path, { "if-none-match": known });
+    expect([reply.status, reply.headers.get("etag"), await reply.text()]).toEqual([304, tag, ""]);
+    expect(reply.headers.get("cache-control")).toBe("private, no-cache");
+  }
+
+  await owner.put({ name: "Renamed" }, "one");
+  const changed = await get(path, { "if-none-match": tag });
+  expect(changed.status).toBe(200);
+  const uids = (calendar) => eventsIn(calendar).map(({ uid }) => uid);
+  expect(uids(await changed.text())).toEqual(uids(saved));
+  expect(new Set(uids(saved)).size).toBe(saved.match(/BEGIN:VEVENT/g).length);
+
+  await setBreaks(YEAR_END);
+  const stamps = eventsIn(await read(path)).map(({ dtstamp }) => dtstamp.getTime());
+  expect(new Set(stamps)).toEqual(new Set([backend.clock.now]));
+});
+
+test("a feed that is read too often gets 429, which spares other feeds and the file", async () => {
+  const { backend, owner, get, link, file } = await household({
+    rates: { calendars: { count: 2, seconds: 600 } },
+  });
+  const path = await link();
+  const replies = [await get(path), await get(path), await get(path)];
+  expect(replies.map(({ status }) => status)).toEqual([200, 200, 429]);
+  expect(Number(replies[2].headers.get("retry-after"))).toBeGreaterThan(0);
+  expect((await get(await link(await backend.newMember(owner)))).status).toBe(200);
+  expect([await file(), await file(), await file()].map(({ status }) => status)).toEqual([
+    200, 200, 429,
+  ]);
+});
+
+test("the secret is in no log line and no error", async () => {
+  const { backend, get, link } = await household({
+    rates: { calendars: { count: 2, seconds: 600 } },
+  });
+  const path = await link();
+  const secret = path.split("/").at(-2);
+  const replies = [
+    await get(path),
+    await get(`${path}x`),
+    await get(path.replace(secret, `${secret}%00`)),
+  ];
+  replies.push(await fetch(backend.url + path, { method: "POST" }));
+  await sql`drop table household_breaks`.execute(backend.db);
+  replies.push(await get(path), await get(path));
+  expect(replies.map(({ status }) => status)).toEqual([200, 404, 404, 404, 500, 429]);
+  const said = [...backend.logs, ...(await Promise.all(replies.map((reply) => reply.text())))];
+  expect(said.join()).toContain("/feeds/:secret/");
+  expect(said.join()).not.toContain(secret);
+});
+
+test.each([[[]], [YEAR_END]])("the reader takes the file back, with breaks %j", async (breaks) => {
+  const { owner, file, setBreaks } = await household();
+  const types = [
+    { name: "燃やすごみ", note: "水を切る、8時まで;\n袋に入れる", skipHolidays: true },
+    { name: "びん、缶", rules: [{ kind: "nthWeekday", nthPairs: [{ n: -1, weekday: 3 }] }] },
+    { name: "🗑 A, B; C", rules: [{ kind: "biweekly", weekdays: [2], anchorDate: "2027-01-05" }] },
+    { name: "枝（雨天中止）", rules: [{ kind: "monthlyDate", monthDays: [31], months: [5, 7] }] },
+    { name: "Listed", note: "Book", rules: [], addedDates: ["2027-01-02", "2027-06-17"] },
+    { name: "Moved", rules: weekly(5), addedDates: ["2027-03-06"], skippedDates: ["2027-03-05"] },
+  ];
+  for (const type of types) expect((await owner.put(type)).status).toBe(200);
+  await setBreaks(breaks);
+
+  const bytes = new Uint8Array(await (await file()).arrayBuffer());
+  const [district] = readLeaflet(bytes, { today: "2027-01-06", holidays: HOLIDAY_DATES }).districts;
+  const meaning = (breaks) => (type) => ({
+    name: type.name,
+    note: type.note,
+    dates: occurrencesBetween({ ...type, breaks }, "2026-10-01", "2028-02-29", HOLIDAY_DATES),
+  });
+  expect(district.problems).toEqual([]);
+  expect(district.types.map(meaning(district.breaks))).toEqual(
+    (await owner.types()).map(meaning(breaks)),
+  );
+});
