@@ -11,6 +11,7 @@ import { isOwner } from "@/lib/store/selectors";
 import { useDevice } from "@/lib/store/store";
 
 import { AccountKey } from "./account-key";
+import { LanguageChoice } from "./language-choice";
 import { ReminderSection } from "./reminder-section";
 
 export function SettingsScreen(): ReactNode {
@@ -29,9 +30,11 @@ export function SettingsScreen(): ReactNode {
             detail={householdName}
             onPress={() => router.navigate("/household")}
           />
+          <Row leadsOn label={t.feed.title} onPress={() => router.navigate("/feed")} />
           {owner && <Row leadsOn label={t.voice.title} onPress={() => router.navigate("/voice")} />}
         </RowPanel>
       </Section>
+      <LanguageChoice />
       <Section title={t.settings.account}>
         <AccountKey />
         <AccountActions />

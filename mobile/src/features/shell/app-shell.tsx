@@ -12,7 +12,7 @@ import { calendarYears } from "@/lib/dates/calendar-range";
 import { useToday } from "@/lib/dates/clock";
 import { useHolidayYears } from "@/lib/dates/holidays";
 import { usePreloadLeaflet } from "@/lib/leaflet/load-leaflet";
-import { useMessages } from "@/lib/messages";
+import { loadLanguage, useMessages } from "@/lib/messages";
 import { useDocumentLanguage } from "@/lib/platform/document-language";
 import { guardDoubleTaps } from "@/lib/platform/double-tap-guard";
 import { prepareOfflineStart } from "@/lib/platform/offline-start";
@@ -33,6 +33,7 @@ function Upkeep(): null {
   useReminders();
   usePreloadLeaflet();
   useEffect(() => onWriteElsewhere(() => void reread(device)), []);
+  useEffect(() => onWriteElsewhere(() => void loadLanguage()), []);
   useEffect(() => guardDoubleTaps(), []);
   useEffect(() => prepareOfflineStart(), []);
   return null;
@@ -44,7 +45,10 @@ export function AppShell(): ReactNode {
   const [failure, setFailure] = useState<Error>();
   useDocumentLanguage(useMessages());
   useEffect(() => {
-    void load(device).catch(setFailure).finally(SplashScreen.hide);
+    void loadLanguage()
+      .then(() => load(device))
+      .catch(setFailure)
+      .finally(SplashScreen.hide);
   }, []);
   if (failure) throw failure;
   if (!loaded) return null;

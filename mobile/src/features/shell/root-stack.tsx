@@ -43,6 +43,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="breaks/edit" options={{ presentation: "modal" }} />
           <Stack.Screen name="household" />
           <Stack.Screen name="import" />
+          <Stack.Screen name="feed" />
         </Stack.Protected>
         <Stack.Protected guard={owner}>
           <Stack.Screen name="voice" />

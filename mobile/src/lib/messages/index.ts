@@ -1,19 +1,43 @@
+import type { Language } from "@garbage/recurrence";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getLocales } from "expo-localization";
 import { create } from "zustand";
 
 import { onForeground } from "../platform/foreground";
+import { JsonStorage } from "../storage/json-storage";
+import { STORAGE_KEYS } from "../storage/keys";
 import { type Messages, en } from "./en";
 import { ja } from "./ja";
 
-/** The first of the device's languages that the app speaks. */
+const storage = new JsonStorage(AsyncStorage);
+
+/** The language chosen in Settings, or null to follow the device. It belongs to no account. */
+export const useChosenLanguage = create<Language | null>(() => null);
+
+/** The chosen language, or else the first of the device's that the app speaks. */
 export function currentMessages(): Messages {
-  const language = getLocales().find(
-    ({ languageCode }) => languageCode === "ja" || languageCode === "en",
-  );
-  return language?.languageCode === "ja" ? ja : en;
+  const language =
+    useChosenLanguage.getState() ??
+    getLocales().find(({ languageCode }) => languageCode === "ja" || languageCode === "en")
+      ?.languageCode;
+  return language === "ja" ? ja : en;
 }
 
 export const useMessages = create<Messages>(currentMessages);
 
+const updateMessages = (): void => useMessages.setState(currentMessages(), true);
+
+useChosenLanguage.subscribe(updateMessages);
 // Android changes an app's language without restarting it.
-onForeground(() => useMessages.setState(currentMessages(), true));
+onForeground(updateMessages);
+
+/** Comes before anything is worded: the first screen, or a reminder planned in the background. */
+export async function loadLanguage(): Promise<void> {
+  useChosenLanguage.setState(await storage.read(STORAGE_KEYS.language), true);
+}
+
+export async function chooseLanguage(language: Language | null): Promise<void> {
+  if (language) await storage.write(STORAGE_KEYS.language, language);
+  else await storage.remove(STORAGE_KEYS.language);
+  useChosenLanguage.setState(language, true);
+}

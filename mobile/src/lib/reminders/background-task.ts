@@ -1,6 +1,7 @@
 import * as BackgroundTask from "expo-background-task";
 import * as TaskManager from "expo-task-manager";
 
+import { loadLanguage } from "../messages";
 import { load } from "../store/load";
 import { device } from "../store/store";
 import { pullHolidays } from "../sync/pull";
@@ -12,6 +13,7 @@ const INTERVAL_MINUTES = 6 * 60;
 
 // Picks up other members' edits and moves the window of reminders on while the app is closed.
 TaskManager.defineTask(TASK, async () => {
+  await loadLanguage();
   await load(device);
   const year = new Date().getFullYear();
   if (device.state.session) {

@@ -1,4 +1,5 @@
 // Where each record lives. A shape that old records do not fit needs a new version, and a migration.
+import type { Language } from "@garbage/recurrence";
 import * as z from "zod";
 
 import {
@@ -38,6 +39,7 @@ export const STORAGE_KEYS = {
   deviceId: entry<string>("v1/device-id", z.string()),
   calendarView: entry("v1/calendar-view", z.enum(["dots", "names"])),
   exactAlarmsOffered: entry<boolean>("v1/exact-alarms-offered", z.boolean()),
+  language: entry<Language>("v1/language", z.enum(["en", "ja"])),
   dayCache: entry<DayCache>("v1/day-cache", dayCacheRecord),
   holidays: (year: number | ""): StorageKey<Holiday[]> =>
     entry(`v1/holidays/${year}`, holidaysRecord),

@@ -6,7 +6,9 @@ import { cancelled, checkYearEnd, common, failure, recovery, tabs, textError } f
 import { conflicts } from "./conflicts";
 import { date } from "./date";
 import { editor } from "./editor";
+import { feed } from "./feed";
 import { household, setup } from "./household";
+import { languageChoice } from "./language-choice";
 import { leaflet } from "./leaflet";
 import { reminder } from "./reminder";
 import { schedules } from "./schedules";
@@ -42,6 +44,8 @@ export const en = {
   reminder,
   settings,
   voice,
+  feed,
+  languageChoice,
 };
 
 export type Messages = typeof en;

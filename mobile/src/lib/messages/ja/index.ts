@@ -5,7 +5,9 @@ import { cancelled, checkYearEnd, common, failure, recovery, tabs, textError } f
 import { conflicts } from "./conflicts";
 import { date } from "./date";
 import { editor } from "./editor";
+import { feed } from "./feed";
 import { household, setup } from "./household";
+import { languageChoice } from "./language-choice";
 import { leaflet } from "./leaflet";
 import { reminder } from "./reminder";
 import { schedules } from "./schedules";
@@ -41,4 +43,6 @@ export const ja: Messages = {
   reminder,
   settings,
   voice,
+  feed,
+  languageChoice,
 };

@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+
+import { ActionButton } from "@/components/ui/action-button";
+import { AppText } from "@/components/ui/app-text";
+import { Notice } from "@/components/ui/notice";
+import { showDialog } from "@/components/ui/overlays/dialog";
+import { showToast } from "@/components/ui/overlays/toast";
+import { Panel } from "@/components/ui/panel";
+import { Loading } from "@/components/ui/placeholder";
+import { useAction } from "@/components/use-action";
+import { useMessages } from "@/lib/messages";
+import { shareText } from "@/lib/platform/share-text";
+
+import { useFeedLink } from "./use-feed-link";
+
+export function FeedLink(): ReactNode {
+  const { feed: t, common } = useMessages();
+  const link = useFeedLink();
+  const { url } = link;
+
+  const [create, isCreating] = useAction(link.create);
+  const [share] = useAction(async (address: string) => {
+    if ((await shareText(address)) === "copied") showToast(t.copied);
+  });
+  const [replace, isReplacing] = useAction(async () => {
+    const question = { title: t.replaceTitle, body: t.replaceBody, action: t.replaceAction };
+    if (await showDialog({ ...question, cancel: common.cancel })) await link.replace();
+  });
+  const [end, isEnding] = useAction(async () => {
+    const question = { title: t.endTitle, body: t.endBody, action: t.endAction };
+    if (await showDialog({ ...question, cancel: common.cancel })) await link.end();
+  });
+
+  if (link.failed) {
+    return <Notice text={t.unknown} actions={[{ label: common.retry, onPress: link.reload }]} />;
+  }
+  if (url === undefined) return <Loading />;
+  if (url === null) {
+    return (
+      <Panel>
+        <AppText size="small" tone="muted">
+          {t.linkHelp}
+        </AppText>
+        <ActionButton label={t.create} busy={isCreating} onPress={create} />
+      </Panel>
+    );
+  }
+  return (
+    <Panel>
+      <AppText selectable testID="feed-link" size="label">
+        {url}
+      </AppText>
+      <AppText size="small" tone="muted">
+        {t.howTo}
+      </AppText>
+      <ActionButton label={t.share} onPress={() => share(url)} />
+      <ActionButton kind="quiet" label={t.replace} busy={isReplacing} onPress={replace} />
+      <ActionButton kind="danger" label={t.end} busy={isEnding} onPress={end} />
+    </Panel>
+  );
+}

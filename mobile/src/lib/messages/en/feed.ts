@@ -1,0 +1,23 @@
+export const feed = {
+  title: "Calendar feed",
+  link: "Link",
+  linkHelp: "Shows collection days in your calendar app or Home Assistant, and follows changes.",
+  create: "Create link",
+  howTo:
+    "Subscribe to this address in your calendar app. Anyone who has it can read your garbage types and notes.",
+  share: "Share link",
+  copied: "Link copied",
+  replace: "Replace link",
+  replaceTitle: "Replace this link?",
+  replaceBody: "Calendars that use it stop updating until you give them the new one.",
+  replaceAction: "Replace",
+  end: "End link",
+  endTitle: "End this link?",
+  endBody: "Calendars that use it stop updating. Remove it from them too.",
+  endAction: "End",
+  unknown: "Could not check your link. Connect and try again.",
+  file: "File",
+  fileHelp:
+    "For a calendar app that cannot reach your server. It holds the next 13 months, and does not follow later changes.",
+  save: "Save as a file",
+};

@@ -1,0 +1,25 @@
+import type { Messages } from "../en";
+
+export const feed: Messages["feed"] = {
+  title: "カレンダー連携",
+  link: "リンク",
+  linkHelp: "カレンダーアプリやHome Assistantに収集日を表示します。変更も反映されます。",
+  create: "リンクを作成",
+  howTo:
+    "このURLをカレンダーアプリに登録してください。URLを知っている人は誰でも、ごみの種類とメモを見られます。",
+  share: "リンクを共有",
+  copied: "リンクをコピーしました",
+  replace: "リンクを作り直す",
+  replaceTitle: "リンクを作り直しますか？",
+  replaceBody: "新しいリンクを登録するまで、カレンダーは更新されなくなります。",
+  replaceAction: "作り直す",
+  end: "リンクを無効にする",
+  endTitle: "リンクを無効にしますか？",
+  endBody: "登録したカレンダーは更新されなくなります。カレンダーアプリからも削除してください。",
+  endAction: "無効にする",
+  unknown: "リンクを確認できませんでした。接続してからお試しください。",
+  file: "ファイル",
+  fileHelp:
+    "カレンダーアプリからサーバーに接続できないときに使います。13か月先までの収集日が入り、その後の変更は反映されません。",
+  save: "ファイルに保存",
+};
