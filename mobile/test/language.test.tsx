@@ -4,7 +4,7 @@ import { system } from "expo-notifications";
 import { renderRouter, screen } from "expo-router/testing-library";
 import { defineTask } from "expo-task-manager";
 
-import { useChosenLanguage, useMessages } from "@/lib/messages";
+import { currentMessages, useChosenLanguage, useMessages } from "@/lib/messages";
 import { device } from "@/lib/store/store";
 
 import { launch, press, resumeAt, settle, typeOf, weekly } from "./app";
@@ -24,6 +24,7 @@ function quit() {
   screen.unmount();
   device.store.setState(device.store.getInitialState(), true);
   useChosenLanguage.setState(null, true);
+  useMessages.setState(currentMessages(), true);
   system.pending.clear();
 }
 

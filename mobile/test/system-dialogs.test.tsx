@@ -17,7 +17,8 @@ const picker = (mode) =>
 
 async function openCans(rules = weekly(4)) {
   const app = await launch({ path: "/schedules", types: [typeOf("Cans", rules)] });
-  await press(/^Cans/);
+  act(() => router.push("/schedule/Cans"));
+  await settle();
   return app;
 }
 

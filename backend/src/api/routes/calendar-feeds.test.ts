@@ -54,9 +54,8 @@ test("a link exists once asked for, shows on a second device, and is replaced or
   expect([await shown(), (await get(first)).status]).toEqual([second, 404]);
   expect((await get(second)).status).toBe(200);
 
-  for (const _ of ["once", "again"]) {
-    expect((await owner.call("DELETE", "/me/calendar-feed")).status).toBe(204);
-  }
+  const end = async () => (await owner.call("DELETE", "/me/calendar-feed")).status;
+  expect([await end(), await end()]).toEqual([204, 204]);
   expect([await shown(), (await get(second)).status]).toEqual([null, 404]);
   expect((await get(members)).status).toBe(200);
 });

@@ -27,17 +27,21 @@ export const useMessages = create<Messages>(currentMessages);
 
 const updateMessages = (): void => useMessages.setState(currentMessages(), true);
 
-useChosenLanguage.subscribe(updateMessages);
 // Android changes an app's language without restarting it.
 onForeground(updateMessages);
 
+function setLanguage(language: Language | null): void {
+  useChosenLanguage.setState(language, true);
+  updateMessages();
+}
+
 /** Comes before anything is worded: the first screen, or a reminder planned in the background. */
 export async function loadLanguage(): Promise<void> {
-  useChosenLanguage.setState(await storage.read(STORAGE_KEYS.language), true);
+  setLanguage(await storage.read(STORAGE_KEYS.language));
 }
 
 export async function chooseLanguage(language: Language | null): Promise<void> {
   if (language) await storage.write(STORAGE_KEYS.language, language);
   else await storage.remove(STORAGE_KEYS.language);
-  useChosenLanguage.setState(language, true);
+  setLanguage(language);
 }
