@@ -40,6 +40,7 @@ export async function furnish(backend) {
     }),
     "DELETE /auth/session": row([401, 204, 204, 204]),
     "GET /me": row([401, 200, 200, 200]),
+    "PATCH /me": row([401, 200, 200, 200], undefined, { displayName: "Renamed" }),
     "DELETE /me": row([401, 204, 204, 409]),
     "PUT /me/reminder": row([401, 200, 200, 200], undefined, reminder),
     "GET /me/reminder/stream": row([401, 200, 200, 200], "/me/reminder/stream?deviceToken=web:a"),
@@ -48,6 +49,12 @@ export async function furnish(backend) {
     "PATCH /households/{id}": row([401, 403, 403, 200], house, { name: "Renamed" }),
     "DELETE /households/{id}": row([401, 403, 403, 204], house),
     "POST /households/{id}/invites": row([401, 403, 403, 200], `${house}/invites`),
+    "GET /households/{id}/invites": row([401, 403, 403, 200], `${house}/invites`),
+    "POST /households/{id}/invites/withdraw": row(
+      [401, 403, 403, 204],
+      `${house}/invites/withdraw`,
+      { code: await owner.invite() },
+    ),
     "POST /households/{id}/transfer": row([401, 403, 403, 200], `${house}/transfer`, {
       userId: member.id,
     }),

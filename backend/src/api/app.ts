@@ -17,6 +17,7 @@ import { addCalendarFeedRoutes } from "./routes/calendar-feeds";
 import { addTypeRoutes } from "./routes/garbage-types";
 import { addHealthRoute } from "./routes/health";
 import { addHouseholdRoutes } from "./routes/households";
+import { addInviteRoutes } from "./routes/invites";
 import { addPublicRoutes } from "./routes/public";
 import { type ReminderDelivery, addReminderRoutes } from "./routes/reminders";
 import { addVoiceRoutes } from "./routes/voice";
@@ -69,6 +70,7 @@ function createApi(ctx: Context, options: AppOptions): Api {
   addPublicRoutes(api, guards);
   addAccountRoutes(api, ctx, guards, options.identify, options.reminders.streams);
   addHouseholdRoutes(api, ctx, guards);
+  addInviteRoutes(api, ctx, guards);
   addTypeRoutes(api, ctx, guards);
   addBreakRoutes(api, ctx, guards);
   addReminderRoutes(api, ctx, guards, options.reminders);

@@ -9,12 +9,15 @@ import { MAX_BODY_BYTES } from "./limits";
 
 const STATUS: Record<ServiceErrorCode, ContentfulStatusCode> = {
   unauthenticated: 401,
+  account_deleted: 401,
   unknown_key: 401,
   not_member: 403,
   not_owner: 403,
   not_found: 404,
   already_in_household: 409,
   owner_cannot_leave: 409,
+  not_confirmed: 409,
+  invite_used: 409,
   invalid: 422,
   code_not_valid: 422,
   type_limit: 422,

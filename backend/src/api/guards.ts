@@ -3,7 +3,7 @@ import { timingSafeEqual } from "node:crypto";
 import type { HttpBindings } from "@hono/node-server";
 import type { Context as HonoContext, MiddlewareHandler } from "hono";
 
-import { type Caller, findCaller } from "../services/callers";
+import { type Caller, endedWithAccount, findCaller } from "../services/callers";
 import type { Context } from "../services/context";
 import { RateLimiter } from "../services/rate-limiter";
 import { fingerprint } from "../services/secrets";
@@ -52,7 +52,8 @@ export function createGuards(ctx: Context, options: GuardOptions): Guards {
 
   async function turnAway(c: HonoContext<ApiEnv>): Promise<never> {
     await limiters.anonymous.consume(addressOf(c, options.trustedProxies));
-    throw new ServiceError("unauthenticated");
+    const isDeleted = await endedWithAccount(ctx, bearerOf(c));
+    throw new ServiceError(isDeleted ? "account_deleted" : "unauthenticated");
   }
 
   return {

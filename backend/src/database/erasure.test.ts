@@ -10,6 +10,7 @@ import { SKILL_SECRET } from "../../test/backend";
 import { serveFrom } from "../../test/command";
 import release from "../../test/fixtures/0.1.0.json";
 import { backendOnDisk, releasedFolder } from "../../test/setup";
+import { fingerprint } from "../services/secrets";
 
 /**
  * Those of `texts` that some file holds. Another process reads them, because closing a file
@@ -60,6 +61,26 @@ test("a deleted member's id goes from the invite they used and the types they wr
   expect(readableIn(folder, [member.id, "<member>", "Cans"])).toEqual(["Cans"]);
   const again = await (await backend.signUp()).call("POST", "/households/join", { code });
   expect(again.body.code).toBe("code_not_valid");
+});
+
+test("what tells a deleted account's devices so holds no trace of whose it was", async () => {
+  const { backend, folder } = await backendOnDisk();
+  const { owner, traces } = await settle(backend, "<owner>");
+  const [tablet, signedOut] = [
+    await backend.signUp("Unused", owner.key),
+    await backend.signUp("Unused", owner.key),
+  ];
+  await signedOut.call("DELETE", "/auth/session");
+  await owner.call("DELETE", `/me?household=${owner.householdId}`);
+  const answers = await Promise.all(
+    [owner, tablet, signedOut].map(({ call }) => call("GET", "/me")),
+  );
+  expect(answers.map(({ status, body }) => `${status} ${body.code}`)).toEqual([
+    "401 account_deleted",
+    "401 account_deleted",
+    "401 unauthenticated",
+  ]);
+  expect(readableIn(folder, [...traces, owner.householdId, fingerprint(owner.key)])).toEqual([]);
 });
 
 test("an erasure that a backup's read holds up is finished afterwards", async () => {

@@ -2,6 +2,7 @@ import { type Migration, sql } from "kysely";
 
 import { FAULTS } from "./migration-0003";
 import { EVENING_REMINDER } from "./migration-0004";
+import { ACCOUNTS } from "./migration-0005";
 import { CALENDAR_FEEDS } from "./migration-0006";
 
 function statements(script: string): Migration {
@@ -157,5 +158,6 @@ export const MIGRATIONS: Record<string, Migration> = {
 
   "0003_faults": statements(FAULTS),
   "0004_evening_reminder": statements(EVENING_REMINDER),
+  "0005_accounts": statements(ACCOUNTS),
   "0006_calendar_feeds": statements(CALENDAR_FEEDS),
 };

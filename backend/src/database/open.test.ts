@@ -1,5 +1,6 @@
 import { join } from "node:path";
 
+import Sqlite from "libsql";
 import { expect, test } from "vitest";
 
 import { SKILL_SECRET } from "../../test/backend";
@@ -28,6 +29,22 @@ test("a database of release 0.1.0 opens whole", async () => {
     day: "tomorrow",
   });
   expect(voice.body.speech).toContain("燃やすごみ");
+});
+
+test("a speaker that 0.1.0 left with a former owner outlasts that owner's leaving", async () => {
+  const file = releasedDatabase();
+  const old = new Sqlite(file);
+  old.exec(`
+    insert into users values ('former', 'subject', 'Former owner', 0);
+    insert into memberships select 'former', household_id, 'member', 0 from speaker_links limit 1;
+    update speaker_links set user_id = 'former';
+  `);
+  old.close();
+  const backend = await backendForTest({ db: await openDatabase(file) });
+  const owner = await backend.signUp("Unused", release.key);
+  const removal = await owner.call("DELETE", `/households/${owner.householdId}/members/former`);
+  expect(removal.status).toBe(204);
+  expect((await owner.call("GET", "/voice-links")).body).toMatchObject([{ status: "linked" }]);
 });
 
 test("a crash in the middle of a migration leaves the database as it was", async () => {

@@ -16,8 +16,17 @@ export type VersionColumns = {
 };
 
 export type Tables = {
-  users: { id: string; auth_subject: string; display_name: string; created_at: Instant };
+  users: {
+    id: string;
+    auth_subject: string;
+    display_name: string;
+    created_at: Instant;
+    /** How the user's last membership ended, as JSON. */
+    departure: string | null;
+  };
   sessions: { token_hash: string; user_id: string; created_at: Instant };
+  /** Sessions that ended with their account. A row tells nothing of whose it was. */
+  deleted_sessions: { token_hash: string };
   households: { id: string; name: string; timezone: string; created_at: Instant };
   memberships: { user_id: string; household_id: string; role: Role; joined_at: Instant };
   invites: {

@@ -1,34 +1,73 @@
 import { finishErasures, requestErasure } from "../database/erasure";
 import { membershipOf } from "./access";
+import type { Caller } from "./callers";
 import { type Context, inReadTransaction, inTransaction } from "./context";
+import { type Departure, lastDeparture } from "./departures";
 import { type Household, readHousehold } from "./households";
 import { type StoredReminder, getReminder } from "./reminder-settings";
 import { ServiceError } from "./service-error";
 import { type User, getUser } from "./users";
 
-export function getAccount(
-  ctx: Context,
-  userId: string,
-): Promise<{ user: User; household: Household | null; reminder: StoredReminder }> {
-  return inReadTransaction(ctx, async (tx) => {
-    const membership = await membershipOf(tx, userId);
-    return {
-      user: await getUser(tx, userId),
-      household: membership ? await readHousehold(tx, membership.householdId) : null,
-      reminder: await getReminder(tx, userId),
-    };
+type Account = {
+  user: User;
+  household: Household | null;
+  reminder: StoredReminder;
+  departure?: Departure;
+};
+
+async function readAccount(tx: Context, userId: string): Promise<Account> {
+  const membership = await membershipOf(tx, userId);
+  return {
+    user: await getUser(tx, userId),
+    household: membership ? await readHousehold(tx, membership.householdId) : null,
+    reminder: await getReminder(tx, userId),
+    departure: await lastDeparture(tx, userId),
+  };
+}
+
+export function getAccount(ctx: Context, userId: string): Promise<Account> {
+  return inReadTransaction(ctx, (tx) => readAccount(tx, userId));
+}
+
+export function renameUser(ctx: Context, userId: string, displayName: string): Promise<Account> {
+  return inTransaction(ctx, async (tx) => {
+    await tx.db
+      .updateTable("users")
+      .set({ display_name: displayName })
+      .where("id", "=", userId)
+      .execute();
+    return readAccount(tx, userId);
   });
 }
 
-/** Everything of the user's goes by cascade. So does the household of an owner who is alone. */
-export async function deleteAccount(ctx: Context, userId: string): Promise<void> {
+/**
+ * Everything of the user's goes by cascade. So does the household of an owner who is alone, unless
+ * `confirmed`, the household that the user agreed to lose, is given and is not that one.
+ */
+export async function deleteAccount(
+  ctx: Context,
+  { userId, sessionHash }: Caller,
+  confirmed: string | undefined,
+): Promise<void> {
   await inTransaction(ctx, async (tx) => {
     const membership = await membershipOf(tx, userId);
     if (membership?.role === "owner") {
       const { id, members } = await readHousehold(tx, membership.householdId);
       if (members.length > 1) throw new ServiceError("owner_cannot_leave");
+      if (confirmed !== undefined && confirmed !== id) throw new ServiceError("not_confirmed");
       await tx.db.deleteFrom("households").where("id", "=", id).execute();
     }
+    // A client that confirms also understands `account_deleted`, which it needs if this reply is lost.
+    const sessions = tx.db
+      .selectFrom("sessions")
+      .select("token_hash")
+      .where("user_id", "=", userId)
+      .$if(confirmed === undefined, (query) => query.where("token_hash", "!=", sessionHash));
+    await tx.db
+      .insertInto("deleted_sessions")
+      .columns(["token_hash"])
+      .expression(sessions)
+      .execute();
     await tx.db.deleteFrom("users").where("id", "=", userId).execute();
     await requestErasure(tx.db);
   });

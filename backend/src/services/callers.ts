@@ -18,6 +18,16 @@ export function findCaller(ctx: Context, token: string): Promise<Caller | undefi
   return callerOfSession(ctx, fingerprint(token));
 }
 
+/** Whether a token that opens no session was one of an account that has been deleted. */
+export async function endedWithAccount({ db }: Context, token: string): Promise<boolean> {
+  const row = await db
+    .selectFrom("deleted_sessions")
+    .select("token_hash")
+    .where("token_hash", "=", fingerprint(token))
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 /** For a write that refers to the session, which may have ended since its token was checked. */
 export async function requireSession(tx: Context, { sessionHash }: Caller): Promise<void> {
   if (!(await callerOfSession(tx, sessionHash))) throw new ServiceError("unauthenticated");

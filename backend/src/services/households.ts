@@ -6,6 +6,7 @@ import type { Role } from "../database/schema";
 import { membershipOf, requireMember, requireOwner } from "./access";
 import { breakSettingSchema, readBreaks } from "./breaks";
 import { type Context, inTransaction, toIso } from "./context";
+import { endMembership } from "./departures";
 import { rescheduleReminder } from "./reminder-settings";
 import { ServiceError } from "./service-error";
 import { getUser } from "./users";
@@ -114,6 +115,7 @@ async function requireListed(tx: Context, householdId: string, memberId: string)
   }
 }
 
+/** Speaker links and invites pass to the new owner, so that they outlast the old one's leaving. */
 export function transferOwnership(
   ctx: Context,
   userId: string,
@@ -126,11 +128,21 @@ export function transferOwnership(
     const memberships = tx.db.updateTable("memberships");
     await memberships.set({ role: "member" }).where("user_id", "=", userId).execute();
     await memberships.set({ role: "owner" }).where("user_id", "=", newOwnerId).execute();
+    await tx.db
+      .updateTable("speaker_links")
+      .set({ user_id: newOwnerId })
+      .where("household_id", "=", id)
+      .execute();
+    await tx.db
+      .updateTable("invites")
+      .set({ created_by: newOwnerId })
+      .where("household_id", "=", id)
+      .execute();
     return readHousehold(tx, id);
   });
 }
 
-/** Leaving, when `memberId` is the caller. The member's invites and speaker links go by cascade. */
+/** Leaving, when `memberId` is the caller. */
 export function removeMember(
   ctx: Context,
   userId: string,
@@ -145,16 +157,27 @@ export function removeMember(
       await requireOwner(tx, userId, id);
       await requireListed(tx, id, memberId);
       // The removed member may have seen a code that is still open.
-      await tx.db.deleteFrom("invites").where("household_id", "=", id).execute();
+      await tx.db
+        .deleteFrom("invites")
+        .where("household_id", "=", id)
+        .where("used_at", "is", null)
+        .execute();
     }
-    await tx.db.deleteFrom("memberships").where("user_id", "=", memberId).execute();
+    await endMembership(tx, memberId, memberId === userId ? "left" : "removed");
   });
 }
 
-/** Types, invites, memberships and speaker links go by cascade. */
+/** Types, invites and speaker links go by cascade. */
 export function deleteHousehold(ctx: Context, userId: string, id: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
     await requireOwner(tx, userId, id);
+    for (const member of (await readHousehold(tx, id)).members) {
+      await endMembership(
+        tx,
+        member.userId,
+        member.userId === userId ? "deletedByUser" : "deletedByOwner",
+      );
+    }
     await tx.db.deleteFrom("households").where("id", "=", id).execute();
   });
 }

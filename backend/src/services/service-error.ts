@@ -3,12 +3,15 @@ import type { ZodError } from "zod";
 
 const MESSAGES = {
   unauthenticated: "The bearer token is missing, wrong or revoked",
+  account_deleted: "The account of this token has been deleted",
   unknown_key: "No account has this key. Send a displayName to create one",
   not_member: "You are not a member of this household",
   not_owner: "Only the household's owner can do this",
   not_found: "There is nothing at this address",
   already_in_household: "Leave your household before creating or joining another",
   owner_cannot_leave: "Make another member the owner, or delete the household, first",
+  not_confirmed: "This would also delete a household that the request does not name",
+  invite_used: "Someone has already joined with this code",
   invalid: "The request is not valid",
   code_not_valid: "Code not valid",
   type_limit: `A household may have at most ${LIMITS.typesPerHousehold} garbage types`,

@@ -12,7 +12,9 @@ export type PendingLink = {
   linkCode: string;
   codeExpiresAt: string;
 };
-export type SpeakerLink = PendingLink | { id: string; status: "linked"; linkedAt: string };
+export type SpeakerLink =
+  | PendingLink
+  | { id: string; status: "linked"; linkedAt: string; assistantUserId: string };
 
 const CODE_VALID_FOR_MS = 10 * 60_000;
 
@@ -25,11 +27,19 @@ export async function listSpeakerLinks(ctx: Context, userId: string): Promise<Sp
     .where("household_id", "=", householdId)
     .orderBy("linked_at")
     .execute();
-  return rows.flatMap(({ id, link_code, code_expires_at, linked_at }): SpeakerLink[] => {
-    if (linked_at !== null) return [{ id, status: "linked", linkedAt: toIso(linked_at) }];
-    if (!link_code || !code_expires_at || code_expires_at <= ctx.now()) return [];
-    return [{ id, status: "pending", linkCode: link_code, codeExpiresAt: toIso(code_expires_at) }];
-  });
+  return rows.flatMap(
+    ({ id, link_code, code_expires_at, linked_at, assistant_user_id }): SpeakerLink[] => {
+      if (linked_at !== null && assistant_user_id !== null) {
+        return [
+          { id, status: "linked", linkedAt: toIso(linked_at), assistantUserId: assistant_user_id },
+        ];
+      }
+      if (!link_code || !code_expires_at || code_expires_at <= ctx.now()) return [];
+      return [
+        { id, status: "pending", linkCode: link_code, codeExpiresAt: toIso(code_expires_at) },
+      ];
+    },
+  );
 }
 
 /** A household has one open code at a time: a new one ends the last. */

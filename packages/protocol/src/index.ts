@@ -1,7 +1,15 @@
 export { NAME_LIMITS, accountKeySchema, displayNameSchema, householdNameSchema } from "./account";
+export { API_LEVEL } from "./api-level";
 export { NO_BREAKS } from "./breaks";
 export { tidyCode } from "./code";
 export { type FieldKey, changedKeys, mergeFields } from "./fields";
+export {
+  INVITE_ALPHABET,
+  INVITE_CODE_LENGTH,
+  type Invitation,
+  inviteLink,
+  readInvitation,
+} from "./invite";
 export {
   DEFAULT_REMINDER,
   LOCAL_TOKEN_PREFIX,

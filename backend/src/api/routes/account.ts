@@ -1,8 +1,9 @@
 import { displayNameSchema } from "@garbage/protocol";
 import { createRoute, z } from "@hono/zod-openapi";
 
-import { deleteAccount, getAccount } from "../../services/accounts";
+import { deleteAccount, getAccount, renameUser } from "../../services/accounts";
 import type { Context } from "../../services/context";
+import { departureSchema } from "../../services/departures";
 import { householdSchema } from "../../services/households";
 import { type Identify, signIn, signOut } from "../../services/sessions";
 import type { Guards } from "../guards";
@@ -15,6 +16,7 @@ const accountSchema = z
     user: userSchema,
     household: z.union([householdSchema, z.null()]),
     reminder: storedReminderSchema,
+    departure: departureSchema.optional(),
   })
   .meta({ id: "Account" });
 
@@ -73,15 +75,35 @@ export function addAccountRoutes(
   api.openapi(
     createRoute({
       ...signedIn,
+      method: "patch",
+      path: "/me",
+      summary: "Change the user's name",
+      request: { body: body(z.object({ displayName: displayNameSchema })) },
+      responses: replies(accountSchema),
+    }),
+    async (c) =>
+      c.json(await renameUser(ctx, c.get("caller").userId, c.req.valid("json").displayName), 200),
+  );
+
+  api.openapi(
+    createRoute({
+      ...signedIn,
       method: "delete",
       path: "/me",
       summary: "Delete the account, and the household of an owner who has no members",
+      request: {
+        query: z.object({
+          household: idSchema.optional().meta({
+            description:
+              'The household that the user agreed to delete, or "none". Any other is kept, with a 409',
+          }),
+        }),
+      },
       responses: EMPTY_REPLY,
     }),
     async (c) => {
-      const { userId } = c.get("caller");
-      await deleteAccount(ctx, userId);
-      streams.closeUser(userId);
+      await deleteAccount(ctx, c.get("caller"), c.req.valid("query").household);
+      streams.closeUser(c.get("caller").userId);
       return c.body(null, 204);
     },
   );

@@ -1,3 +1,4 @@
+import { API_LEVEL } from "@garbage/protocol";
 import { createRoute, z } from "@hono/zod-openapi";
 
 import type { Context } from "../../services/context";
@@ -18,12 +19,12 @@ export function addHealthRoute(api: Api, ctx: Context, { anyone }: Guards): void
       ...anyone,
       method: "get",
       path: "/health",
-      summary: "Succeeds while the database can be written",
-      responses: replies(z.object({ status: z.literal("ok") })),
+      summary: "Succeeds while the database can be written, and tells the API level",
+      responses: replies(z.object({ status: z.literal("ok"), apiLevel: z.int() })),
     }),
     async (c) => {
       await health.check();
-      return c.json({ status: "ok" } as const, 200);
+      return c.json({ status: "ok", apiLevel: API_LEVEL } as const, 200);
     },
   );
 }

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 
+import { SKILL_SECRET } from "../../../test/backend";
 import { backendForTest } from "../../../test/setup";
 
 const WEEK = 7 * 86_400_000;
@@ -115,4 +116,19 @@ test("deleting a household removes all that is in it, and no account", async () 
     ["sessions", 2],
     ["users", 2],
   ]);
+});
+
+test("speakers and open codes stay when the owner hands over and deletes their account", async () => {
+  const backend = await backendForTest();
+  const owner = await backend.newOwner();
+  const member = await backend.newMember(owner);
+  const code = await owner.invite();
+  const { linkCode } = (await owner.call("POST", "/voice-links")).body;
+  await backend.call("POST", "/voice/link", SKILL_SECRET, { assistantUserId: "kitchen", linkCode });
+  await owner.call("POST", `/households/${owner.householdId}/transfer`, { userId: member.id });
+  await owner.call("DELETE", "/me");
+  expect((await member.call("GET", "/voice-links")).body).toMatchObject([
+    { status: "linked", assistantUserId: "kitchen" },
+  ]);
+  expect((await join(await backend.signUp(), code)).status).toBe(200);
 });

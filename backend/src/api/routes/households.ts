@@ -10,10 +10,9 @@ import {
   renameHousehold,
   transferOwnership,
 } from "../../services/households";
-import { createInvite, joinHousehold } from "../../services/invites";
 import type { Guards } from "../guards";
 import { type Api, EMPTY_REPLY, body, replies } from "../route-parts";
-import { idParams, idSchema, instantSchema } from "../schemas";
+import { idParams, idSchema } from "../schemas";
 
 /** An IANA zone name in any case, stored in its canonical spelling. */
 const timezoneSchema = z.string().transform((name, { issues }) => {
@@ -26,7 +25,7 @@ const timezoneSchema = z.string().transform((name, { issues }) => {
   }
 });
 
-export function addHouseholdRoutes(api: Api, ctx: Context, { signedIn, limiters }: Guards): void {
+export function addHouseholdRoutes(api: Api, ctx: Context, { signedIn }: Guards): void {
   api.openapi(
     createRoute({
       ...signedIn,
@@ -40,22 +39,6 @@ export function addHouseholdRoutes(api: Api, ctx: Context, { signedIn, limiters 
     }),
     async (c) =>
       c.json(await createHousehold(ctx, c.get("caller").userId, c.req.valid("json")), 200),
-  );
-
-  api.openapi(
-    createRoute({
-      ...signedIn,
-      method: "post",
-      path: "/households/join",
-      summary: "Join by invite code",
-      request: { body: body(z.object({ code: z.string() })) },
-      responses: replies(householdSchema),
-    }),
-    async (c) => {
-      const { userId } = c.get("caller");
-      const join = () => joinHousehold(ctx, userId, c.req.valid("json").code);
-      return c.json(await limiters.inviteGuesses.guess(userId, join), 200);
-    },
   );
 
   api.openapi(
@@ -86,19 +69,6 @@ export function addHouseholdRoutes(api: Api, ctx: Context, { signedIn, limiters 
       await deleteHousehold(ctx, c.get("caller").userId, c.req.valid("param").id);
       return c.body(null, 204);
     },
-  );
-
-  api.openapi(
-    createRoute({
-      ...signedIn,
-      method: "post",
-      path: "/households/{id}/invites",
-      summary: "Create an invite code that works once, for 7 days (owner)",
-      request: { params: idParams },
-      responses: replies(z.object({ code: z.string(), expiresAt: instantSchema })),
-    }),
-    async (c) =>
-      c.json(await createInvite(ctx, c.get("caller").userId, c.req.valid("param").id), 200),
   );
 
   api.openapi(

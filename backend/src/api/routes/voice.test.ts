@@ -84,7 +84,7 @@ test("guesses are limited per assistant user and overall", async () => {
   expect(await attempt("d", linkCode)).toMatch(/Too many/);
 });
 
-test("unlinking ends a link, and so does its creator leaving", async () => {
+test("a link outlasts its creator's leaving, and ends with an unlink or with the household", async () => {
   const { backend, owner, newCode, ask } = await home();
   const link = await newCode();
   await ask("today", link.linkCode);
@@ -96,6 +96,8 @@ test("unlinking ends a link, and so does its creator leaving", async () => {
   await owner.call("POST", `/households/${owner.householdId}/transfer`, { userId: member.id });
   expect(await ask("today")).not.toMatch(LINK_PROMPT);
   await owner.call("DELETE", `/households/${owner.householdId}/members/${owner.id}`);
+  expect(await ask("today")).not.toMatch(LINK_PROMPT);
+  await member.call("DELETE", `/households/${owner.householdId}`);
   expect(await ask("today")).toMatch(LINK_PROMPT);
 });
 

@@ -22,7 +22,12 @@ const pendingLinkSchema = z.object({
 const speakerLinkSchema = z
   .discriminatedUnion("status", [
     pendingLinkSchema,
-    z.object({ id: idSchema, status: z.literal("linked"), linkedAt: instantSchema }),
+    z.object({
+      id: idSchema,
+      status: z.literal("linked"),
+      linkedAt: instantSchema,
+      assistantUserId: z.string(),
+    }),
   ])
   .meta({ id: "SpeakerLink" });
 

@@ -1,0 +1,22 @@
+import { expect, test } from "vitest";
+
+import { inviteLink, readInvitation } from ".";
+
+const code = "AB23CD45";
+const serverUrl = "https://home.example:8443/garbage";
+const link = inviteLink(serverUrl, code);
+
+test.each([
+  [" ａｂ２３-cd45\n", { code }],
+  [link, { code, serverUrl }],
+  [`Join “HAPPY234” with the code ${code}, or open ${link}.\nSent at 7`, { code, serverUrl }],
+  [`「http://a.b/join#22222222」に参加。招待コード：${code}${link}よろしく`, { code, serverUrl }],
+  // As release 0.1.0 shared it.
+  [`Join “HAPPY234” in Garbage Day with the invite code ${code}`, { code }],
+  [`ごみの日アプリで「わが家」に参加してください。招待コード：${code}`, { code }],
+  ["Saturday is the day", undefined],
+  [`${code}6`, undefined],
+  ["", undefined],
+])("%j is read as %j", (text, invitation) => {
+  expect(readInvitation(text)).toEqual(invitation);
+});
