@@ -28,12 +28,17 @@ test("the owner renames and removes; the removed member's app clears and says wh
   await page.getByLabel("Household name").fill("Upstairs");
   await button(page, "Rename").click();
   await expect(text(page, "Upstairs")).toBeVisible();
+  await owner.call("PATCH", `/households/${owner.householdId}`, { name: "Downstairs" });
+  await resume(page);
+  await expect(page.getByLabel("Household name")).toHaveValue("Downstairs");
   await button(page, "Remove").click();
   await answer(page, "Remove");
   await expect(page.getByRole("group", { name: "Member" })).toBeHidden();
 
   await resume(otherPage);
-  await expect(text(otherPage, "You are no longer in “Home”")).toBeVisible();
+  await expect(
+    text(otherPage, "You are no longer in “Home”. The owner removed you."),
+  ).toBeVisible();
   await expect(button(otherPage, "Join household")).toBeVisible();
   await expect
     .poll(() => otherPage.evaluate(() => JSON.stringify(localStorage)))
@@ -115,5 +120,5 @@ test("the account key signs in on another device, and deleting the account ends 
   await answer(page, "Delete");
   await expect(button(page, "Sign in")).toBeVisible();
   await resume(otherPage);
-  await expect(text(otherPage, "You have been signed out")).toBeVisible();
+  await expect(text(otherPage, "The account has been deleted")).toBeVisible();
 });

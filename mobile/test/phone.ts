@@ -26,9 +26,10 @@ export const NETWORK = {
   answers: (status, body) => async () => new Response(body, { status }),
 };
 
-export async function newPhone(backend, { skew = 0, items = new Map() } = {}) {
+export async function newPhone(backend, { skew = 0, items = new Map(), secrets = new Map() } = {}) {
   const phone = {
     items,
+    secrets,
     network: NETWORK.up,
     device: undefined,
     storage: {
@@ -41,6 +42,11 @@ export async function newPhone(backend, { skew = 0, items = new Map() } = {}) {
       await phone.device?.lastPush.catch(() => {});
       phone.device = new Device({
         storage: phone.storage,
+        secrets: {
+          read: async (name) => secrets.get(name) ?? null,
+          write: async (name, value) => void secrets.set(name, value),
+          remove: async (name) => void secrets.delete(name),
+        },
         serverUrl: backend.url,
         fetch: (request) => phone.network(request),
         now: () => backend.clock.now + skew,

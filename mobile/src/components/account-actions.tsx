@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
-import { deleteAccount, signOut } from "@/lib/account/sign-in";
+import { deleteAccount, signOut } from "@/lib/account/sign-out";
 import { useMessages } from "@/lib/messages";
-import { accountKey } from "@/lib/storage/account-key";
 import { isOwner, unsentCount } from "@/lib/store/selectors";
 import { device } from "@/lib/store/store";
+import { refreshBriefly } from "@/lib/sync/refresh";
 
 import { showDialog } from "./ui/overlays/dialog";
 import { hideToast } from "./ui/overlays/toast";
@@ -31,6 +31,8 @@ export function AccountActions(): ReactNode {
   });
 
   const [remove] = useAction(async () => {
+    await refreshBriefly();
+    if (!device.state.session) return;
     const owned = isOwner(device.state) ? device.state.account?.household : undefined;
     if (owned && owned.members.length > 1) {
       await showDialog({
@@ -45,8 +47,7 @@ export function AccountActions(): ReactNode {
       !(await showDialog({ title: t.settings.deleteTitle, body, action: t.common.delete, cancel }))
     )
       return;
-    await deleteAccount(device);
-    await accountKey.remove();
+    await deleteAccount(device, owned?.id);
   });
 
   return (

@@ -10,6 +10,7 @@ type Props = {
   label: string;
   action: string;
   kind?: "primary" | "secondary";
+  /** The stored value. The field follows it, except while it holds something that the user typed. */
   initial?: string;
   help?: string;
   limit?: number;
@@ -29,17 +30,20 @@ export const CODE_INPUT = {
 export function OneFieldForm({
   action,
   kind,
-  initial = "",
+  initial,
   input,
   onSubmit,
   ...field
 }: Props): ReactNode {
-  const [text, setText] = useState(initial);
+  const [typed, setTyped] = useState<string>();
+  const text = typed ?? initial ?? "";
   const [error, setError] = useState<string>();
   const [submit, busy] = useAction(async () => {
     // It would cover a toast.
     Keyboard.dismiss();
-    setError((await onSubmit(text)) ?? undefined);
+    const problem = (await onSubmit(text)) ?? undefined;
+    setError(problem);
+    if (!problem && initial !== undefined) setTyped((now) => (now === text ? undefined : now));
   });
   return (
     <View style={{ gap: SPACE.md }}>
@@ -51,7 +55,7 @@ export function OneFieldForm({
         returnKeyType="go"
         onSubmitEditing={() => submit()}
         onChangeText={(next) => {
-          setText(next);
+          setTyped(next === initial ? undefined : next);
           setError(undefined);
         }}
       />

@@ -13,10 +13,10 @@ function RemovalNotice(): ReactNode {
   const removal = useDevice((state) => state.removal);
   const [dismiss] = useAction(() => dismissRemoval(device));
   if (!removal) return null;
-  const { householdName, unsentEdits } = removal;
+  const { householdName, unsentEdits, reason } = removal;
   return (
     <Notice
-      text={`${t.removed(householdName)} ${unsentEdits > 0 ? t.removedEdits(unsentEdits) : ""}`.trim()}
+      text={`${(reason ? t.departed[reason] : t.removed)(householdName)} ${unsentEdits > 0 ? t.removedEdits(unsentEdits) : ""}`.trim()}
       actions={[{ label: common.ok, onPress: dismiss }]}
     />
   );

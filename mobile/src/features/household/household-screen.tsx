@@ -19,7 +19,7 @@ import { isOwner, unsentCount } from "@/lib/store/selectors";
 import { device, useDevice } from "@/lib/store/store";
 import { useRefreshOnFocus } from "@/lib/sync/refresh";
 
-import { Invite } from "./invite";
+import { Invites } from "./invite";
 import { MemberRow } from "./member-row";
 
 function RenameForm({ household }: { household: Household }): ReactNode {
@@ -84,8 +84,7 @@ export function HouseholdScreen(): ReactNode {
           ))}
         </RowPanel>
       </Section>
-      {/* A join uses a code up and a removal revokes it, so either takes it off the screen. */}
-      {owner && <Invite key={household.members.length} household={household} />}
+      {owner && <Invites household={household} />}
       {owner && <RenameForm household={household} />}
       <ExitButton household={household} owner={owner} />
     </SyncedPage>

@@ -1,41 +1,80 @@
-import { type ReactNode, useState } from "react";
+import { inviteLink } from "@garbage/protocol";
+import type { ReactNode } from "react";
 
 import { ActionButton } from "@/components/ui/action-button";
+import { AppText } from "@/components/ui/app-text";
 import { CodePanel } from "@/components/ui/code-panel";
+import { showDialog } from "@/components/ui/overlays/dialog";
 import { showToast } from "@/components/ui/overlays/toast";
 import { useAction } from "@/components/use-action";
-import { createInvite } from "@/lib/account/household";
 import { useMessages } from "@/lib/messages";
 import { dateAndTime } from "@/lib/messages/wording";
 import { shareText } from "@/lib/platform/share-text";
 import type { Household } from "@/lib/storage/records";
-import { device } from "@/lib/store/store";
+import { useServerUrl } from "@/lib/store/store";
 
-export function Invite({ household }: { household: Household }): ReactNode {
-  const t = useMessages();
-  const [invite, setInvite] = useState<{ code: string; expiresAt: string }>();
-  const [create, busy] = useAction(async () => setInvite(await createInvite(device, household.id)));
-  const [share] = useAction(async (code: string) => {
-    if ((await shareText(t.household.inviteText(household.name, code))) === "copied")
-      showToast(t.household.copied);
+import { type OpenInvite, useInvites } from "./use-invites";
+
+type Props = {
+  household: Household;
+  invite: OpenInvite;
+  onWithdraw: (code: string) => Promise<void>;
+};
+
+function InvitePanel({ household, invite: { code, expiresAt }, onWithdraw }: Props): ReactNode {
+  const [t, serverUrl] = [useMessages(), useServerUrl()];
+  const [share] = useAction(async () => {
+    const outcome = await shareText(
+      t.household.inviteText(household.name, code, inviteLink(serverUrl, code)),
+    );
+    if (outcome !== "shared")
+      showToast(outcome === "copied" ? t.household.copied : t.common.copyByHand);
   });
+  const [withdraw, busy] = useAction(async () => {
+    const question = {
+      title: t.household.withdrawTitle(code),
+      body: t.household.withdrawBody,
+      action: t.household.withdraw,
+      cancel: t.common.cancel,
+    };
+    if (await showDialog(question)) await onWithdraw(code);
+  });
+  return (
+    <CodePanel
+      code={code}
+      help={t.household.inviteHelp(dateAndTime(expiresAt, household.timezone, t))}
+    >
+      <ActionButton label={t.household.share} onPress={share} />
+      <ActionButton kind="danger" label={t.household.withdraw} busy={busy} onPress={withdraw} />
+    </CodePanel>
+  );
+}
 
+export function Invites({ household }: { household: Household }): ReactNode {
+  const t = useMessages();
+  const { invites, failed, create, withdraw } = useInvites(household);
+  const [add, busy] = useAction(create);
   return (
     <>
-      {invite && (
-        <CodePanel
-          code={invite.code}
-          help={t.household.inviteHelp(dateAndTime(invite.expiresAt, household.timezone, t))}
-        >
-          <ActionButton label={t.household.share} onPress={() => share(invite.code)} />
-        </CodePanel>
-      )}
+      {invites.map((invite) => (
+        <InvitePanel
+          key={invite.code}
+          household={household}
+          invite={invite}
+          onWithdraw={withdraw}
+        />
+      ))}
       <ActionButton
-        kind={invite ? "secondary" : "primary"}
+        kind={invites.length > 0 ? "secondary" : "primary"}
         label={t.household.invite}
         busy={busy}
-        onPress={create}
+        onPress={add}
       />
+      {failed && (
+        <AppText size="small" tone="muted">
+          {t.household.invitesUnknown}
+        </AppText>
+      )}
     </>
   );
 }

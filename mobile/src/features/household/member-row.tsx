@@ -1,3 +1,4 @@
+import { wallClockIn } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -7,18 +8,22 @@ import { Row } from "@/components/ui/row";
 import { SPACE } from "@/components/ui/theme";
 import { useAction } from "@/components/use-action";
 import { removeMember, transferOwnership } from "@/lib/account/household";
+import { namesakeNumber } from "@/lib/account/member-names";
 import { useMessages } from "@/lib/messages";
 import type { Household } from "@/lib/storage/records";
 import { device, useDevice } from "@/lib/store/store";
 
 type Props = { household: Household; member: Household["members"][number]; canManage: boolean };
 
-export function MemberRow({
-  household,
-  member: { userId, displayName, role },
-  canManage,
-}: Props): ReactNode {
-  const { household: t, common } = useMessages();
+export function MemberRow({ household, member, canManage }: Props): ReactNode {
+  const { household: t, common, date: dates } = useMessages();
+  const { userId, role } = member;
+  const number = namesakeNumber(household.members, member);
+  const displayName = number ? t.numbered(member.displayName, number) : member.displayName;
+  const { date, time } = wallClockIn(household.timezone, new Date(member.joinedAt));
+  const detail = number
+    ? t.roleSince(t.roles[role], `${dates.monthDayYear(date)} ${time}`)
+    : t.roles[role];
   const isSelf = useDevice(({ session }) => session?.userId === userId);
 
   const [promote, isPromoting] = useAction(async () => {
@@ -42,7 +47,7 @@ export function MemberRow({
 
   return (
     <View role="group" aria-label={displayName}>
-      <Row label={isSelf ? t.you(displayName) : displayName} detail={t.roles[role]} />
+      <Row label={isSelf ? t.you(displayName) : displayName} detail={detail} />
       {canManage && (
         <View style={styles.actions}>
           <ActionButton kind="quiet" label={t.makeOwner} busy={isPromoting} onPress={promote} />

@@ -9,18 +9,22 @@ import { Row } from "@/components/ui/row";
 import { useMessages } from "@/lib/messages";
 import { isOwner } from "@/lib/store/selectors";
 import { useDevice } from "@/lib/store/store";
+import { useRefreshOnFocus } from "@/lib/sync/refresh";
 
-import { AccountKey } from "./account-key";
+import { AccountKey, OwnerKeyOffer } from "./account-key";
 import { LanguageChoice } from "./language-choice";
 import { ReminderSection } from "./reminder-section";
+import { UserName } from "./user-name";
 
 export function SettingsScreen(): ReactNode {
   const t = useMessages();
   const householdName = useDevice((state) => state.account?.household?.name);
   const owner = useDevice(isOwner);
+  useRefreshOnFocus();
   return (
     <SyncedPage title={t.tabs.settings}>
       <SyncNotices />
+      <OwnerKeyOffer />
       <ReminderSection />
       <Section title={t.settings.sharing}>
         <RowPanel>
@@ -36,6 +40,7 @@ export function SettingsScreen(): ReactNode {
       </Section>
       <LanguageChoice />
       <Section title={t.settings.account}>
+        <UserName />
         <AccountKey />
         <AccountActions />
       </Section>

@@ -23,6 +23,7 @@ import { queryClient, useSyncLoop } from "@/lib/sync/refresh";
 
 import { RootStack } from "./root-stack";
 import { useReminders } from "./use-reminders";
+import { useRevocations } from "./use-revocations";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -32,6 +33,7 @@ function Upkeep(): null {
   useHolidayYears(calendarYears(useToday()));
   useReminders();
   usePreloadLeaflet();
+  useRevocations();
   useEffect(() => onWriteElsewhere(() => void reread(device)), []);
   useEffect(() => onWriteElsewhere(() => void loadLanguage()), []);
   useEffect(() => guardDoubleTaps(), []);

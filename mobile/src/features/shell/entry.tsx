@@ -1,6 +1,7 @@
 import { router, useFocusEffect } from "expo-router";
 import { type ReactNode, useCallback } from "react";
 
+import { AccountActions } from "@/components/account-actions";
 import { NotLoaded } from "@/components/not-loaded";
 import { Page } from "@/components/ui/page";
 import { useDevice } from "@/lib/store/store";
@@ -15,6 +16,7 @@ const FIRST_SCREEN = {
 
 export function Entry(): ReactNode {
   const stage = useDevice(stageOf);
+  const failed = useDevice((state) => state.offline || state.stale);
   // On a cold start the tabs are already behind this route. A plain redirect would add a second copy.
   useFocusEffect(
     useCallback(() => {
@@ -25,6 +27,7 @@ export function Entry(): ReactNode {
   return (
     <Page>
       <NotLoaded />
+      {failed && <AccountActions />}
     </Page>
   );
 }

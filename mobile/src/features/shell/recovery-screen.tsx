@@ -1,23 +1,57 @@
 import type { ErrorBoundaryProps } from "expo-router";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { ActionButton } from "@/components/ui/action-button";
 import { Placeholder } from "@/components/ui/placeholder";
-import { SPACE, usePalette } from "@/components/ui/theme";
+import { COLUMN, SPACE, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
+import { forgetStoredData } from "@/lib/store/recover";
+import { device, useDevice } from "@/lib/store/store";
+import { queryClient } from "@/lib/sync/refresh";
 
-/** Shown after a rendering error. The outbox lives outside React, so it is untouched. */
+/**
+ * Shown after a rendering error. The outbox lives outside React, so it is untouched. The app's
+ * dialogs went with the rest of it, so this screen asks its own questions.
+ */
 export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactNode {
-  const [t, { canvas }] = [useMessages(), usePalette()];
+  const [{ recovery: t, common }, { canvas }] = [useMessages(), usePalette()];
+  const [isAsking, setAsking] = useState(false);
+  const mayHaveEdits = useDevice(({ loaded, outbox }) => !loaded || outbox.length > 0);
+
+  function startAfresh(unsentEdits: "keep" | "discard"): void {
+    queryClient.clear();
+    void forgetStoredData(device, { unsentEdits }).then(retry, retry);
+  }
+
   return (
-    <View
+    <ScrollView
       role="main"
-      style={{ flex: 1, justifyContent: "center", padding: SPACE.xl, backgroundColor: canvas }}
+      style={{ backgroundColor: canvas }}
+      contentContainerStyle={styles.content}
     >
-      <Placeholder title={t.recovery.title} help={t.recovery.help}>
-        <ActionButton label={t.common.retry} onPress={retry} />
-      </Placeholder>
-    </View>
+      {isAsking ? (
+        <Placeholder title={t.reloadTitle} help={t.reloadHelp}>
+          <ActionButton label={t.reload} onPress={() => startAfresh("keep")} />
+          {mayHaveEdits && (
+            <ActionButton
+              kind="danger"
+              label={t.reloadAndDiscard}
+              onPress={() => startAfresh("discard")}
+            />
+          )}
+          <ActionButton kind="quiet" label={common.cancel} onPress={() => setAsking(false)} />
+        </Placeholder>
+      ) : (
+        <Placeholder title={t.title} help={t.help}>
+          <ActionButton label={common.retry} onPress={retry} />
+          <ActionButton kind="quiet" label={t.stillFailing} onPress={() => setAsking(true)} />
+        </Placeholder>
+      )}
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { ...COLUMN, flexGrow: 1, justifyContent: "center", padding: SPACE.xl },
+});

@@ -16,6 +16,16 @@ import { useDevice } from "@/lib/store/store";
 
 import { useSpeakerLinks } from "./use-speaker-links";
 
+const NAME_LENGTH = 16;
+
+/** What the assistant calls the speaker. Long ids tend to share their start, so the end is kept. */
+function shortName(assistantUserId: string): string {
+  const characters = [...assistantUserId];
+  return characters.length > NAME_LENGTH
+    ? `…${characters.slice(-NAME_LENGTH).join("")}`
+    : assistantUserId;
+}
+
 export function VoiceScreen(): ReactNode {
   const { voice: t, common, date } = useMessages();
   const timeZone = useDevice(timeZoneOf);
@@ -26,10 +36,10 @@ export function VoiceScreen(): ReactNode {
     wallClockIn(timeZone, new Date(instant));
 
   const [link, isLinking] = useAction(createCode);
-  const [confirmUnlink] = useAction(async (id: string) => {
+  const [confirmUnlink] = useAction(async (id: string, name: string) => {
     if (
       await showDialog({
-        title: t.unlinkTitle,
+        title: t.unlinkTitle(name),
         body: t.unlinkBody,
         action: t.unlink,
         cancel: common.cancel,
@@ -50,13 +60,19 @@ export function VoiceScreen(): ReactNode {
       <Section title={t.status}>
         <RowPanel>
           <Row label={status()} />
-          {linked.map(({ id, linkedAt }) => (
+          {linked.map(({ id, linkedAt, assistantUserId = "" }) => (
             <Row
               key={id}
-              label={t.speaker}
-              detail={t.linkedSince(date.monthDayYear(clockAt(linkedAt).date))}
+              label={t.speaker(shortName(assistantUserId))}
+              detail={t.linkedSince(
+                `${date.monthDayYear(clockAt(linkedAt).date)} ${clockAt(linkedAt).time}`,
+              )}
             >
-              <ActionButton kind="danger" label={t.unlink} onPress={() => confirmUnlink(id)} />
+              <ActionButton
+                kind="danger"
+                label={t.unlink}
+                onPress={() => confirmUnlink(id, shortName(assistantUserId))}
+              />
             </Row>
           ))}
         </RowPanel>

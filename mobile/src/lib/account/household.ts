@@ -57,10 +57,3 @@ export function removeMember(device: Device, household: Household, userId: strin
     data,
   }));
 }
-
-export function createInvite(
-  device: Device,
-  id: string,
-): Promise<{ code: string; expiresAt: string }> {
-  return device.call((api) => api.POST("/households/{id}/invites", { params: params(id) }));
-}

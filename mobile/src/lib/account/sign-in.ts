@@ -1,44 +1,80 @@
+import { displayNameSchema } from "@garbage/protocol";
+
 import { request } from "../api/request";
-import { STORAGE_KEYS, outboxFolder, userFolder } from "../storage/keys";
-import { accountRecord } from "../storage/records";
-import type { Device } from "../store/device";
+import { STORAGE_KEYS } from "../storage/keys";
+import { type Account, accountRecord } from "../storage/records";
+import type { Device, Server } from "../store/device";
 import { readUser } from "../store/load";
 import { adoptAccount } from "../sync/adopt";
+import { revokeToken } from "./sign-out";
 
-/** Whatever this same user left unsent on the device is taken up again. */
+/** One try at signing in. Its key goes to `server` alone, whichever is in use by then. */
+export type Attempt = { server: Server; signal?: AbortSignal };
+
+/**
+ * The key replaces the device's own only once it has opened an account. Whatever this same user
+ * left unsent on the device is taken up again.
+ */
 export async function signIn(
   device: Device,
   credential: string,
   displayName?: string,
+  { server, signal }: Attempt = { server: device.state.server },
 ): Promise<void> {
-  const { token, user } = await request(device.connection, undefined, (api) =>
+  const { connection, storage } = server;
+  const { token, user } = await request(connection, undefined, (api) =>
     api.POST("/auth/session", { body: { credential, displayName } }),
   );
-  const account = accountRecord.parse(
-    await request(device.connection, token, (api) => api.GET("/me")),
-  );
   const session = { token, userId: user.id };
-  await device.storage.write(STORAGE_KEYS.session, session);
-  device.set(await readUser(device, session));
+  function stopIfCancelled(): void {
+    if (signal?.aborted || device.state.server !== server) throw new Error("Sign-in was cancelled");
+  }
+
+  let account: Account;
+  try {
+    stopIfCancelled();
+    const isDraft = credential === (await server.draftKey.read());
+    // An earlier try, cancelled or unanswered, may have made the account under another name.
+    const newName =
+      isDraft &&
+      displayName !== undefined &&
+      displayNameSchema.parse(displayName) !== user.displayName;
+    account = accountRecord.parse(
+      await request(connection, token, (api) =>
+        newName ? api.PATCH("/me", { body: { displayName } }) : api.GET("/me"),
+      ),
+    );
+    const stored = await readUser(server, session);
+    stopIfCancelled();
+    await storage.remove(STORAGE_KEYS.lastSession);
+    await server.accountKey.write(credential);
+    if (isDraft) await server.draftKey.remove();
+    await storage.write(STORAGE_KEYS.session, session);
+    if (device.state.server !== server) return;
+    device.set(stored);
+  } catch (error) {
+    await revokeToken(device, { serverUrl: connection.serverUrl, token });
+    throw error;
+  }
   await adoptAccount(device, account);
 }
 
-async function forgetUser(device: Device): Promise<void> {
-  const { userId, storage } = device;
-  await device.endSession();
-  await storage.removeFolder(outboxFolder(userId));
-  await storage.removeFolder(userFolder(userId));
+/** The key is stored before it is sent, and used again by the next try, so no account is orphaned. */
+export async function signUp(
+  device: Device,
+  newKey: string,
+  displayName: string,
+  attempt: Attempt,
+): Promise<void> {
+  const { draftKey, accountKey } = attempt.server;
+  const draft = await draftKey.read();
+  // The two are alike if the app was closed in the middle of the last sign-up.
+  const key = draft && draft !== (await accountKey.read()) ? draft : newKey;
+  await draftKey.write(key);
+  await signIn(device, key, displayName, attempt);
 }
 
-/** Works offline: the device forgets the token at once, and the server is told if it answers. */
-export async function signOut(device: Device): Promise<void> {
-  request(device.connection, device.state.session?.token, (api) =>
-    api.DELETE("/auth/session"),
-  ).catch(() => {});
-  await forgetUser(device);
-}
-
-export async function deleteAccount(device: Device): Promise<void> {
-  await device.call((api) => api.DELETE("/me"));
-  await forgetUser(device);
+export async function renameUser(device: Device, displayName: string): Promise<void> {
+  const account = await device.write((api) => api.PATCH("/me", { body: { displayName } }));
+  await adoptAccount(device, accountRecord.parse(account));
 }

@@ -1,7 +1,7 @@
 import { useQueries } from "@tanstack/react-query";
 
 import { isApiError } from "../api/request";
-import { device, useDevice } from "../store/store";
+import { device, useDevice, useServerUrl } from "../store/store";
 import { pullHolidays } from "../sync/pull";
 import { type HolidayBook, holidayBookOf } from "./holiday-book";
 
@@ -14,9 +14,10 @@ export function useHolidayBook(): HolidayBook {
 
 /** Keeps these years cached. Nothing waits for it. */
 export function useHolidayYears(years: number[]): void {
+  const serverUrl = useServerUrl();
   useQueries({
     queries: years.map((year) => ({
-      queryKey: ["holidays", year],
+      queryKey: ["holidays", serverUrl, year],
       queryFn: () => pullHolidays(device, year).then(() => null),
       staleTime: DAY_MS,
       refetchInterval: ({ state }: { state: { error: unknown } }) =>

@@ -1,7 +1,7 @@
 import { Share } from "react-native";
 
 /** Opens the system share sheet. expo-sharing cannot: it shares only files. */
-export async function shareText(message: string): Promise<"shared" | "copied"> {
+export async function shareText(message: string): Promise<"shared" | "copied" | "failed"> {
   await Share.share({ message });
   return "shared";
 }

@@ -8,7 +8,9 @@ import {
   type Edit,
   type Holiday,
   type Prompts,
+  type LastSession,
   type Removal,
+  type Revocation,
   type Session,
   type Snapshot,
   accountRecord,
@@ -16,7 +18,9 @@ import {
   editRecord,
   holidaysRecord,
   promptsRecord,
+  lastSessionRecord,
   removalRecord,
+  revocationRecord,
   sessionRecord,
   snapshotRecord,
 } from "./records";
@@ -33,8 +37,22 @@ export const outboxFolder = (userId: string): string => `v2/outbox/${userId}/`;
 /** One key per edit, so that a damaged record or a second browser tab cannot take others with it. */
 export const editKey = ({ updatedAt, kind, id }: Edit): string => `${updatedAt}/${kind}/${id}`;
 
+/** In `device.sharedStorage`, whichever server is in use. */
+export const SHARED_KEYS = {
+  /** Absent while the built-in server is in use. */
+  chosenServer: entry<string>("v1/chosen-server", z.string()),
+  revocation: (token: string): StorageKey<Revocation> =>
+    entry(`v1/revocations/${token}`, revocationRecord),
+};
+
+/** In `device.storage`, which belongs to one server. */
 export const STORAGE_KEYS = {
   session: entry<Session>("v1/session", sessionRecord),
+  lastSession: entry<LastSession>("v1/last-session", lastSessionRecord),
+  /** The code of an invite link that was opened, until the user is in a household. */
+  inviteCode: entry<string>("v1/invite-code", z.string()),
+  /** The user who has seen or turned down a copy of this device's key. */
+  keySeenBy: entry<string>("v1/key-seen-by", z.string()),
   clockOffset: entry<number>("v1/clock-offset", z.number()),
   deviceId: entry<string>("v1/device-id", z.string()),
   calendarView: entry("v1/calendar-view", z.enum(["dots", "names"])),

@@ -22,6 +22,17 @@ const NEVER = new Date(0).toISOString();
 export const sessionRecord = z.object({ token: z.string(), userId: z.string() });
 export type Session = z.output<typeof sessionRecord>;
 
+/** What Sign-in says about the session before. "server": it no longer knew the token. */
+export const lastSessionRecord = z.object({
+  endedBy: z.enum(["user", "server", "deletion"]),
+  displayName: z.string().optional(),
+});
+export type LastSession = z.output<typeof lastSessionRecord>;
+
+/** A token that the device has given up, and that its server has yet to hear of. */
+export const revocationRecord = z.object({ serverUrl: z.string(), token: z.string() });
+export type Revocation = z.output<typeof revocationRecord>;
+
 const timeRecord = z.string().regex(/^\d\d:\d\d$/);
 
 export const reminderFieldsRecord = z.object({
@@ -66,11 +77,19 @@ const householdRecord = z.object({
 });
 export type Household = z.output<typeof householdRecord>;
 
+/** "unknown": the server has no record of it, or gives a reason that is newer than this release. */
+const departureReason = z
+  .enum(["left", "removed", "deletedByUser", "deletedByOwner", "unknown"])
+  .catch("unknown");
+
 export const accountRecord = z.object({
   user: z.object({ id: z.string(), displayName: z.string(), createdAt: z.string() }),
   household: householdRecord.nullable(),
   reminder: reminderRecord,
-}) satisfies z.ZodType<Wire["Account"]>;
+  departure: z
+    .object({ householdId: z.string(), joinedAt: z.string(), reason: departureReason })
+    .optional(),
+}) satisfies z.ZodType<Omit<Wire["Account"], "departure">>;
 export type Account = z.output<typeof accountRecord>;
 
 /** Kept whole, with whatever a newer server has added: a later release of the app can read that. */
@@ -136,7 +155,12 @@ export type Edit<K extends RecordKind = RecordKind> = Omit<
   Change<K>;
 
 /** Why the household has gone from this device, kept until the user has read it. */
-export const removalRecord = z.object({ householdName: z.string(), unsentEdits: z.number() });
+export const removalRecord = z.object({
+  householdName: z.string(),
+  unsentEdits: z.number(),
+  /** Release 0.1.0 stored none. */
+  reason: departureReason.optional(),
+});
 export type Removal = z.output<typeof removalRecord>;
 
 /** Today's questions that this device has put off, or has asked already. */

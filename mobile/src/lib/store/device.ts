@@ -3,16 +3,21 @@ import { type StoreApi, createStore } from "zustand/vanilla";
 import { type Call, type Connection, type Reachability, isApiError, request } from "../api/request";
 import { wasSetBack } from "../dates/wrong-clock";
 import { JsonStorage, type Storage } from "../storage/json-storage";
-import { STORAGE_KEYS } from "../storage/keys";
+import { STORAGE_KEYS, outboxFolder, userFolder } from "../storage/keys";
 import type {
   Account,
   DayCache,
   Edit,
   Holiday,
+  LastSession,
   Removal,
   Session,
   Snapshot,
 } from "../storage/records";
+import { type SecretStore, type ServerStorage, storageOfServer } from "../storage/server-storage";
+
+/** One server, and what the device keeps for it. Work that spans a wait holds on to its own. */
+export type Server = ServerStorage & { connection: Connection };
 
 export type UserState = {
   session: Session | null;
@@ -21,9 +26,12 @@ export type UserState = {
   /** Oldest first. */
   outbox: Edit[];
   removal: Removal | null;
+  lastSession: LastSession | null;
 };
 
 export type DeviceState = UserState & {
+  /** All the other state is this server's, and changes with it in one step. */
+  server: Server;
   /** Stored data has been read. */
   loaded: boolean;
   holidaysByYear: Record<number, Holiday[]>;
@@ -31,8 +39,7 @@ export type DeviceState = UserState & {
   offline: boolean;
   /** The last sync failed, so the schedule may be out of date. */
   stale: boolean;
-  /** The server ended the last session, rather than the user. */
-  wasTurnedAway: boolean;
+  inviteCode: string | null;
   clockOffset: number;
 };
 
@@ -42,6 +49,7 @@ export const SIGNED_OUT: UserState = {
   snapshot: null,
   outbox: [],
   removal: null,
+  lastSession: null,
 };
 
 /** The user signed out while a request was under way, so its reply is nobody's. */
@@ -53,41 +61,73 @@ class SessionEnded extends Error {}
  */
 const ANSWERS_TO_RECOVER = { unreachable: 2, slow: 4 };
 
-type Platform = Pick<Connection, "serverUrl" | "fetch" | "now"> & { storage: Storage };
+type Platform = Pick<Connection, "serverUrl" | "fetch" | "now"> & {
+  storage: Storage;
+  secrets: SecretStore;
+};
 
 /** One installation of the app: its state, its storage and its line to the backend. No React. */
 export class Device {
-  readonly store: StoreApi<DeviceState> = createStore(() => ({
-    ...SIGNED_OUT,
-    loaded: false,
-    holidaysByYear: {},
-    dayCache: null,
-    offline: false,
-    stale: false,
-    wasTurnedAway: false,
-    clockOffset: 0,
-  }));
-  readonly storage: JsonStorage;
-  readonly connection: Connection;
+  readonly store: StoreApi<DeviceState>;
+  /** For what belongs to the device rather than to a server. */
+  readonly sharedStorage: JsonStorage;
   /** Counts writes, this tab's and others'. A read that was under way during one may be out of date. */
   revision = 0;
   /** The last push in line. Pushes run one at a time, so edits arrive in order. */
   lastPush: Promise<void> = Promise.resolve();
   private answersNeeded = 0;
 
-  constructor({ storage, ...connection }: Platform) {
-    this.storage = new JsonStorage(storage);
-    this.connection = {
-      ...connection,
-      onReachable: (outcome) => this.noteReachability(outcome),
-      onClockOffset: (offset, margin) => {
-        const moved = Math.abs(offset - this.state.clockOffset) > Math.max(250, margin);
-        if (moved) this.keepClockOffset(offset);
+  constructor(private readonly platform: Platform) {
+    this.sharedStorage = new JsonStorage(platform.storage);
+    this.store = createStore<DeviceState>(() => ({
+      ...SIGNED_OUT,
+      server: this.serverAt(null),
+      loaded: false,
+      holidaysByYear: {},
+      dayCache: null,
+      offline: false,
+      stale: false,
+      inviteCode: null,
+      clockOffset: 0,
+    }));
+  }
+
+  /** Empty in a build that was made without one. */
+  get builtInUrl(): string {
+    return this.platform.serverUrl;
+  }
+
+  /** Null is the built-in server. It is not in use until it is in the state. */
+  serverAt(url: string | null): Server {
+    const { storage, secrets, fetch, now } = this.platform;
+    const server: Server = {
+      ...storageOfServer(url, storage, secrets),
+      connection: {
+        serverUrl: url ?? this.builtInUrl,
+        fetch,
+        now,
+        onReachable: (outcome) => {
+          if (this.state.server === server) this.noteReachability(outcome);
+        },
+        onClockOffset: (offset, margin) => {
+          const moved = Math.abs(offset - this.state.clockOffset) > Math.max(250, margin);
+          if (moved && this.state.server === server) this.keepClockOffset(offset);
+        },
       },
     };
+    return server;
+  }
+
+  get storage(): JsonStorage {
+    return this.state.server.storage;
+  }
+
+  get connection(): Connection {
+    return this.state.server.connection;
   }
 
   private noteReachability(outcome: Reachability): void {
+    if (!this.state.offline) this.answersNeeded = 0;
     this.answersNeeded =
       outcome === "answered"
         ? Math.max(0, this.answersNeeded - 1)
@@ -119,7 +159,7 @@ export class Device {
     return this.connection.now() + this.state.clockOffset;
   }
 
-  /** A signed-in request. A 401 ends the session, but leaves the user's stored data for their return. */
+  /** A signed-in request. A 401 ends the session. */
   async call<T>(call: Call<T>): Promise<T> {
     const { session } = this.state;
     if (!session) throw new SessionEnded();
@@ -131,7 +171,7 @@ export class Device {
     } catch (error) {
       if (this.state.session === session) {
         if (isApiError(error) && error.status === 401)
-          await this.endSession({ wasTurnedAway: true });
+          await this.endSession(error.code === "account_deleted" ? "deletion" : "server");
         throw error;
       }
     }
@@ -145,8 +185,21 @@ export class Device {
     return data;
   }
 
-  async endSession({ wasTurnedAway = false } = {}): Promise<void> {
-    this.set({ ...SIGNED_OUT, stale: false, wasTurnedAway });
-    await this.storage.remove(STORAGE_KEYS.session);
+  /** When the server has merely lost the session, the user's data stays stored for their return. */
+  async endSession(endedBy: LastSession["endedBy"]): Promise<void> {
+    const { userId, state } = this;
+    const { storage, accountKey } = state.server;
+    const displayName = endedBy === "deletion" ? undefined : state.account?.user.displayName;
+    const lastSession = { endedBy, displayName };
+    this.set({ ...SIGNED_OUT, stale: false, lastSession });
+    await Promise.all([
+      storage.remove(STORAGE_KEYS.session),
+      storage.cache(STORAGE_KEYS.lastSession, lastSession),
+    ]);
+    if (endedBy === "server") return;
+    await storage.removeFolder(outboxFolder(userId));
+    await storage.removeFolder(userFolder(userId));
+    if (endedBy === "deletion")
+      await Promise.all([accountKey.remove(), storage.remove(STORAGE_KEYS.keySeenBy)]);
   }
 }

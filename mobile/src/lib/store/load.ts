@@ -2,12 +2,12 @@
 import { yearOf } from "@garbage/recurrence";
 import { replaceEqualDeep } from "@tanstack/react-query";
 
-import { STORAGE_KEYS, outboxFolder } from "../storage/keys";
+import { SHARED_KEYS, STORAGE_KEYS, outboxFolder } from "../storage/keys";
 import { migrateStorage } from "../storage/migrate";
 import { type Session, editRecord, holidaysRecord } from "../storage/records";
-import { type Device, SIGNED_OUT, type UserState } from "./device";
+import { type Device, type DeviceState, SIGNED_OUT, type Server, type UserState } from "./device";
 
-export async function readUser({ storage }: Device, session: Session): Promise<UserState> {
+export async function readUser({ storage }: Server, session: Session): Promise<UserState> {
   const { userId } = session;
   const [account, removal, outbox] = await Promise.all([
     storage.read(STORAGE_KEYS.account(userId)),
@@ -18,33 +18,48 @@ export async function readUser({ storage }: Device, session: Session): Promise<U
     ? await storage.read(STORAGE_KEYS.snapshot(userId, account.household.id))
     : null;
 
-  return { session, account, snapshot, outbox, removal };
+  return { session, account, snapshot, outbox, removal, lastSession: null };
 }
 
-async function readStoredUser(device: Device): Promise<UserState> {
-  const session = await device.storage.read(STORAGE_KEYS.session);
-  return session ? readUser(device, session) : SIGNED_OUT;
+async function readStoredUser(server: Server): Promise<UserState> {
+  const session = await server.storage.read(STORAGE_KEYS.session);
+  if (session) return readUser(server, session);
+  return { ...SIGNED_OUT, lastSession: await server.storage.read(STORAGE_KEYS.lastSession) };
+}
+
+/** The whole state of a device that uses this server. */
+export async function readState(server: Server): Promise<DeviceState> {
+  const { storage, connection } = server;
+  const clockOffset = (await storage.read(STORAGE_KEYS.clockOffset)) ?? 0;
+  await migrateStorage(storage, connection.now() + clockOffset);
+  const [user, dayCache, inviteCode, years] = await Promise.all([
+    readStoredUser(server),
+    storage.read(STORAGE_KEYS.dayCache),
+    storage.read(STORAGE_KEYS.inviteCode),
+    storage.readFolder(STORAGE_KEYS.holidays("").key, holidaysRecord),
+  ]);
+  return {
+    ...user,
+    server,
+    loaded: true,
+    offline: false,
+    stale: false,
+    dayCache,
+    inviteCode,
+    clockOffset,
+    holidaysByYear: Object.fromEntries(years.map((days) => [yearOf(days[0]?.date ?? ""), days])),
+  };
+}
+
+export async function chosenServer(device: Device): Promise<Server> {
+  return device.serverAt(await device.sharedStorage.read(SHARED_KEYS.chosenServer));
 }
 
 /** Reads stored data. It never touches the network. */
 export async function load(device: Device): Promise<void> {
-  const { storage } = device;
-  const clockOffset = (await storage.read(STORAGE_KEYS.clockOffset)) ?? 0;
-  await migrateStorage(storage, device.connection.now() + clockOffset);
-  const [user, dayCache, years] = await Promise.all([
-    readStoredUser(device),
-    storage.read(STORAGE_KEYS.dayCache),
-    storage.readFolder(STORAGE_KEYS.holidays("").key, holidaysRecord),
-  ]);
+  const state = await readState(await chosenServer(device));
   // The background task and the first screen can both ask. The slower must not undo newer state.
-  if (device.state.loaded) return;
-  device.set({
-    ...user,
-    loaded: true,
-    dayCache,
-    clockOffset,
-    holidaysByYear: Object.fromEntries(years.map((days) => [yearOf(days[0]?.date ?? ""), days])),
-  });
+  if (!device.state.loaded) device.set(state);
 }
 
 function newer<T extends { updatedAt: string }>(stored: T, held: T | undefined): T {
@@ -82,7 +97,7 @@ function keepingNewer(stored: UserState, held: UserState): UserState {
 /** Takes up what another browser tab has stored: its sign-in or sign-out, and its edits. */
 export async function reread(device: Device): Promise<void> {
   const before = device.state.outbox;
-  const stored = await readStoredUser(device);
+  const stored = await readStoredUser(device.state.server);
   // An edit that was made here during the read is not in what was read.
   if (device.state.outbox !== before) return reread(device);
   device.store.setState((state) =>

@@ -3,12 +3,14 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useStore } from "zustand";
 
 import { SERVER_URL } from "../api/server-url";
+import { secretStore } from "../storage/secret-store";
 import { Device, type DeviceState } from "./device";
 import type { GarbageType } from "./garbage-type";
 import { reminderOf, typesOf } from "./selectors";
 
 export const device = new Device({
   storage: AsyncStorage,
+  secrets: secretStore,
   serverUrl: SERVER_URL ?? "",
   fetch: (request) => fetch(request),
   now: () => Date.now(),
@@ -25,4 +27,9 @@ export function useTypes(): GarbageType[] | null {
 
 export function useReminderSetting(): ReminderSetting {
   return useDevice(reminderOf);
+}
+
+/** Empty until a server is chosen, in a build that has none built in. */
+export function useServerUrl(): string {
+  return useDevice((state) => state.server.connection.serverUrl);
 }

@@ -1,13 +1,24 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 
 import { STORAGE_KEYS, householdFolder } from "../storage/keys";
-import type { Account, StoredType } from "../storage/records";
+import type { Account, Household, Removal, StoredType } from "../storage/records";
 import type { Device } from "../store/device";
 import { countRecords, isUnsent } from "../store/selectors";
 
+/** The server's record counts only if it is of the very membership that this device knew. */
+function reasonForLeaving(
+  { id, members }: Household,
+  { user, departure }: Account,
+): Removal["reason"] {
+  const { joinedAt } = members.find(({ userId }) => userId === user.id) ?? {};
+  return departure?.householdId === id && departure.joinedAt === joinedAt
+    ? departure.reason
+    : "unknown";
+}
+
 /**
  * Takes the server's word on the account. If that ends a membership, the household's data leaves
- * the device, and a notice says so unless the user asked for it.
+ * the device, and a notice says why unless the user asked for it here.
  */
 export async function adoptAccount(
   device: Device,
@@ -22,16 +33,23 @@ export async function adoptAccount(
   );
   const dropped = state.outbox.filter((edit) => !outbox.includes(edit));
   const unsentEdits = countRecords(dropped.filter(isUnsent));
-  const removal = hasLeft && !byChoice ? { householdName: before.name, unsentEdits } : null;
+  const removal =
+    hasLeft && !byChoice
+      ? { householdName: before.name, unsentEdits, reason: reasonForLeaving(before, account) }
+      : null;
+  const hasJoined = !before && account.household !== null;
 
   device.set({
     account: replaceEqualDeep(state.account, account),
     ...(dropped.length > 0 && { outbox }),
     ...(hasLeft && { snapshot: null, removal }),
+    ...(hasJoined && { removal: null, inviteCode: null }),
   });
   await Promise.all([
     removal && storage.cache(STORAGE_KEYS.removal(userId), removal),
     storage.cache(STORAGE_KEYS.account(userId), account),
+    hasJoined && storage.remove(STORAGE_KEYS.removal(userId)),
+    hasJoined && storage.remove(STORAGE_KEYS.inviteCode),
     hasLeft && storage.removeFolder(householdFolder(userId, before.id)),
     ...dropped.map((edit) => storage.remove(STORAGE_KEYS.edit(userId, edit))),
   ]);

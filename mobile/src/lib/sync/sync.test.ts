@@ -4,7 +4,8 @@ import { backendForTest } from "../../../../backend/test/setup";
 import { family } from "../../../test/family";
 import { NETWORK, newPhone } from "../../../test/phone";
 import { createHousehold } from "../account/household";
-import { signIn, signOut } from "../account/sign-in";
+import { signIn } from "../account/sign-in";
+import { signOut } from "../account/sign-out";
 import { reminderOf } from "../store/selectors";
 import { pull, pullHolidays } from "./pull";
 
@@ -119,7 +120,11 @@ test("after a 401, queued edits wait for the same user, unseen by any other", as
   await mine.save("paper", "Paper");
   await backend.call("DELETE", "/auth/session", mine.device.state.session.token);
   await expect(mine.reconnect()).rejects.toThrow();
-  expect(mine.device.state).toMatchObject({ session: null, snapshot: null, wasTurnedAway: true });
+  expect(mine.device.state).toMatchObject({
+    session: null,
+    snapshot: null,
+    lastSession: { endedBy: "server" },
+  });
 
   const stranger = await backend.newOwner();
   await mine.signIn(stranger);

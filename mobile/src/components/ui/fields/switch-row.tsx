@@ -27,7 +27,8 @@ export function SwitchRow({ label, detail, value, onChange, disabled }: Props): 
       onLabelPress={disabled ? undefined : () => onChange(!value)}
     >
       <Switch
-        style={SWITCH_SIZE}
+        // Its own disabled colours are too close to those of a switch that is off.
+        style={[SWITCH_SIZE, disabled && { opacity: 0.35 }]}
         {...THUMB_COLORS}
         // A native switch ignores aria-label.
         accessibilityLabel={label}

@@ -10,6 +10,7 @@ export const common = {
   ok: "OK",
   retry: "Try again",
   loading: "Loading",
+  copyByHand: "This browser did not allow copying. Select the code on the screen and copy it.",
   listSeparator: ", ",
 };
 
@@ -41,10 +42,13 @@ export const failure = {
   refused: "The server did not accept that. Try again.",
   byCode: {
     unauthenticated: "You have been signed out. Sign in again.",
+    account_deleted: "This account has been deleted.",
     not_member: "You are no longer a member of this household.",
     not_owner: "Only the owner can do that.",
     already_in_household: "You are already in a household.",
     owner_cannot_leave: "First make another member the owner, or delete the household.",
+    not_confirmed: "Nothing was deleted. You now own the household, so it would be deleted too.",
+    invite_used: "Someone has already joined with this code.",
     code_not_valid: "Code not valid",
     type_limit: `A household can have ${LIMITS.typesPerHousehold} garbage types. Delete one to add another.`,
     update_required: "Update the app to change it.",
@@ -55,6 +59,12 @@ export const failure = {
 export const recovery = {
   title: "Something went wrong",
   help: "Your schedule and any unsent changes are still saved on this device.",
+  stillFailing: "It keeps happening",
+  reloadTitle: "Reload from the server?",
+  reloadHelp:
+    "This device's copy of the schedule is cleared and fetched again, which needs a connection. You stay signed in and keep your account key. Unsent changes are kept unless you discard them.",
+  reload: "Reload",
+  reloadAndDiscard: "Discard unsent changes and reload",
   notFound: "This page does not exist",
   toToday: "Go to Today",
 };

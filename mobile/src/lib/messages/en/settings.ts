@@ -30,6 +30,11 @@ export const settings = {
   lastSync: (when: string): string => `Last sync: ${when}`,
   sharing: "Sharing",
   account: "Account",
+  changeName: "Change your name",
+  copyKey: "Copy key",
+  keyCopied: "Key copied. Paste it somewhere private.",
+  keyOffer:
+    "Keep a copy of your account key. If you lose this device without one, nobody can invite or remove members.",
   showKey: "Show account key",
   hideKey: "Hide account key",
   keyHelp:
@@ -39,7 +44,8 @@ export const settings = {
   signOutTitle: "Sign out before syncing?",
   deleteAccount: "Delete account",
   deleteTitle: "Delete your account?",
-  deleteBody: "Your membership, settings and speaker links are deleted. This cannot be undone.",
+  deleteBody:
+    "Your account, settings and membership are deleted. Garbage types stay with the household. This cannot be undone.",
   deleteWithHousehold: (household: string): string =>
     `Your account is deleted, and so is “${household}” with all its garbage types. This cannot be undone.`,
   ownerTitle: "Your household needs an owner",

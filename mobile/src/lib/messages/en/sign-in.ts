@@ -4,7 +4,20 @@ export const signIn = {
   button: "Sign in",
   noPassword: "No email or password. This device keeps a key to your account.",
   failed: "Sign-in failed, try again",
-  noServer: "This build has no server address. Build it with EXPO_PUBLIC_SERVER_URL set.",
+  opensAccount: (name?: string): string =>
+    name
+      ? `Sign in opens the account of ${name}.`
+      : "Sign in opens the account that was last used on this device.",
+  newAccount: "Make a new account",
+  replacesKey: (name?: string): string =>
+    `Another account replaces this device's key to ${name ? `the account of ${name}` : "its last account"}. Copy that key first.`,
+  endedBy: {
+    server:
+      "You have been signed out, perhaps because the server was restored from a backup. Sign in again. Unsent changes are still on this device.",
+    deletion: "The account has been deleted, and its data removed from this device.",
+  },
+  accountGone:
+    "The server has no account for this device's key. It was deleted, or the server was restored from an older backup. Enter your name to start a new one.",
   yourName: "Your name",
   yourNameHelp: "Your household will see this.",
   continue: "Continue",
@@ -17,4 +30,21 @@ export const signIn = {
   replaceKeyBody:
     "This device holds the key to another account. Without a copy of that key, you cannot open that account again.",
   replaceKey: "Replace",
+};
+
+export const server = {
+  choose: "Choose your family's server",
+  current: (name: string): string => `Server: ${name}`,
+  backTo: (name: string): string => `Go back to ${name}`,
+  address: "Server address",
+  addressHelp: "Ask whoever runs your family's server, or paste an invite.",
+  problems: {
+    malformed: "Enter an address such as garbage.example.com",
+    insecure:
+      "Plain HTTP would expose your account key. Use the server's https:// address, or ask whoever runs it to set up HTTPS.",
+    unreachable:
+      "The server did not answer. Check the address and your connection, and that the server is running with a valid HTTPS certificate.",
+    notOurs: "That address is not a Garbage Day server. Check it with whoever runs yours.",
+    tooOld: "That server is too old for this app. Ask whoever runs it to update it.",
+  },
 };

@@ -11,8 +11,17 @@ export const sync = {
   unreadable: (names: string): string => `Update the app to see the dates of: ${names}`,
   notLoaded: "Could not load your schedule",
   notLoadedHelp: "Connect to the internet once. After that it works offline.",
-  removed: (household: string): string =>
-    `You are no longer in “${household}”. The owner removed you or deleted the household.`,
+  removed: (household: string): string => `You are no longer in “${household}”.`,
+  departed: {
+    left: (household: string): string => `You left “${household}”.`,
+    deletedByUser: (household: string): string => `You deleted “${household}”.`,
+    removed: (household: string): string =>
+      `You are no longer in “${household}”. The owner removed you.`,
+    deletedByOwner: (household: string): string =>
+      `You are no longer in “${household}”. The owner deleted it.`,
+    unknown: (household: string): string =>
+      `You are no longer in “${household}”. The server has no record of why. It may have been restored from an older backup.`,
+  },
   removedEdits: (count: number): string => `${changes(count)} of yours could not be sent.`,
   unsent: (count: number): string => `${changes(count)} on this device will be lost.`,
 };

@@ -4,7 +4,7 @@ export const voice = {
   notLinked: "Not linked",
   waiting: "Waiting for the code",
   linked: "Linked",
-  speaker: "Speaker",
+  speaker: (name: string): string => `Speaker ${name}`,
   linkedSince: (date: string): string => `Since ${date}`,
   unknown: "Could not check. Connect and try again.",
   link: "Link",
@@ -13,7 +13,7 @@ export const voice = {
   codeHelp: (time: string): string =>
     `Enter this code in your assistant's app. It works once, until ${time}.`,
   unlink: "Unlink",
-  unlinkTitle: "Unlink this speaker?",
+  unlinkTitle: (name: string): string => `Unlink the speaker ${name}?`,
   unlinkBody: "It will stop answering until you link it again.",
   ask: "Then ask",
   phrases: ["what garbage is today", "what garbage is tomorrow"],

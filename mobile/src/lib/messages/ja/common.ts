@@ -12,6 +12,7 @@ export const common: Messages["common"] = {
   ok: "OK",
   retry: "再試行",
   loading: "読み込み中",
+  copyByHand: "このブラウザではコピーできませんでした。画面のコードを選択してコピーしてください。",
   listSeparator: "、",
 };
 
@@ -42,10 +43,14 @@ export const failure: Messages["failure"] = {
   refused: "サーバーが受け付けませんでした。もう一度お試しください。",
   byCode: {
     unauthenticated: "サインアウトされました。もう一度サインインしてください。",
+    account_deleted: "このアカウントは削除されました。",
     not_member: "この世帯のメンバーではなくなりました。",
     not_owner: "この操作ができるのはオーナーだけです。",
     already_in_household: "すでに世帯に参加しています。",
     owner_cannot_leave: "先に他のメンバーをオーナーにするか、世帯を削除してください。",
+    not_confirmed:
+      "削除していません。あなたが世帯のオーナーになったため、世帯も一緒に削除されることになります。",
+    invite_used: "このコードは、すでに参加に使われています。",
     code_not_valid: "コードが無効です",
     type_limit: `登録できるごみは${LIMITS.typesPerHousehold}種類までです。追加するには、どれかを削除してください。`,
     update_required: "変更するには、アプリを更新してください。",
@@ -56,6 +61,12 @@ export const failure: Messages["failure"] = {
 export const recovery: Messages["recovery"] = {
   title: "問題が発生しました",
   help: "収集日と未送信の変更は、この端末に保存されています。",
+  stillFailing: "直らないとき",
+  reloadTitle: "サーバーから読み込み直しますか？",
+  reloadHelp:
+    "この端末の収集日を消して、取得し直します。接続が必要です。サインイン状態とアカウントキーはそのままです。未送信の変更は、破棄を選ばない限り残ります。",
+  reload: "読み込み直す",
+  reloadAndDiscard: "未送信の変更を破棄して読み込み直す",
   notFound: "このページはありません",
   toToday: "今日の画面へ",
 };

@@ -6,13 +6,13 @@ import { conflicts } from "./conflicts";
 import { date } from "./date";
 import { editor } from "./editor";
 import { feed } from "./feed";
-import { household, setup } from "./household";
+import { household, join, setup } from "./household";
 import { languageChoice } from "./language-choice";
 import { leaflet } from "./leaflet";
 import { reminder } from "./reminder";
 import { schedules } from "./schedules";
 import { settings } from "./settings";
-import { signIn } from "./sign-in";
+import { server, signIn } from "./sign-in";
 import { sync } from "./sync";
 import { today } from "./today";
 import { voice } from "./voice";
@@ -31,6 +31,8 @@ export const ja: Messages = {
   conflicts,
   recovery,
   signIn,
+  server,
+  join,
   setup,
   today,
   calendar,

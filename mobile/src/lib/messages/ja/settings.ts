@@ -32,6 +32,11 @@ export const settings: Messages["settings"] = {
   lastSync: (when) => `最終同期：${when}`,
   sharing: "共有",
   account: "アカウント",
+  changeName: "自分の名前を変更",
+  copyKey: "キーをコピー",
+  keyCopied: "キーをコピーしました。人に見られない場所に貼り付けてください。",
+  keyOffer:
+    "アカウントキーを控えておきましょう。控えがないまま端末をなくすと、メンバーを招待したり外したりできなくなります。",
   showKey: "アカウントキーを表示",
   hideKey: "アカウントキーを隠す",
   keyHelp:
@@ -41,7 +46,8 @@ export const settings: Messages["settings"] = {
   signOutTitle: "同期せずにサインアウトしますか？",
   deleteAccount: "アカウントを削除",
   deleteTitle: "アカウントを削除しますか？",
-  deleteBody: "世帯への参加、設定、スピーカー連携が削除されます。元に戻せません。",
+  deleteBody:
+    "アカウント、設定、世帯への参加が削除されます。ごみの種類は世帯に残ります。元に戻せません。",
   deleteWithHousehold: (household) =>
     `アカウントと一緒に、「${household}」とすべてのごみの種類も削除されます。元に戻せません。`,
   ownerTitle: "世帯にはオーナーが必要です",

@@ -10,8 +10,15 @@ export const sync: Messages["sync"] = {
   unreadable: (names) => `次の収集日を表示するには、アプリを更新してください：${names}`,
   notLoaded: "収集日を読み込めませんでした",
   notLoadedHelp: "一度インターネットに接続してください。その後はオフラインでも使えます。",
-  removed: (household) =>
-    `「${household}」のメンバーではなくなりました。メンバーから削除されたか、世帯が削除されました。`,
+  removed: (household) => `「${household}」のメンバーではなくなりました。`,
+  departed: {
+    left: (household) => `「${household}」から抜けました。`,
+    deletedByUser: (household) => `「${household}」を削除しました。`,
+    removed: (household) => `オーナーの操作により、「${household}」のメンバーではなくなりました。`,
+    deletedByOwner: (household) => `オーナーが「${household}」を削除しました。`,
+    unknown: (household) =>
+      `「${household}」のメンバーではなくなりました。理由はサーバーに記録されていません。古いバックアップから復元された可能性があります。`,
+  },
   removedEdits: (count) => `${count}件の変更は送信できませんでした。`,
   unsent: (count) => `この端末にある未送信の変更${count}件が失われます。`,
 };

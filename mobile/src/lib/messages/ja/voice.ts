@@ -6,7 +6,7 @@ export const voice: Messages["voice"] = {
   notLinked: "未連携",
   waiting: "コードの入力待ち",
   linked: "連携済み",
-  speaker: "スピーカー",
+  speaker: (name) => `スピーカー ${name}`,
   linkedSince: (date) => `${date}から`,
   unknown: "確認できませんでした。接続してからお試しください。",
   link: "連携する",
@@ -15,7 +15,7 @@ export const voice: Messages["voice"] = {
   codeHelp: (time) =>
     `このコードをアシスタントのアプリに入力してください。${time}まで、1回だけ使えます。`,
   unlink: "連携を解除",
-  unlinkTitle: "連携を解除しますか？",
+  unlinkTitle: (name) => `スピーカー ${name} の連携を解除しますか？`,
   unlinkBody: "もう一度連携するまで、スピーカーは答えなくなります。",
   ask: "話しかけ方",
   phrases: ["今日のごみは何？", "明日のごみは何？"],

@@ -1,0 +1,81 @@
+import { readInvitation } from "@garbage/protocol";
+import { router, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+
+import { ActionButton } from "@/components/ui/action-button";
+import { Notice } from "@/components/ui/notice";
+import { Page } from "@/components/ui/page";
+import { Loading, Placeholder } from "@/components/ui/placeholder";
+import { useAction } from "@/components/use-action";
+import {
+  type ServerProblem,
+  checkServer,
+  holdInviteCode,
+  isSameServer,
+  serverName,
+  switchServer,
+  tidyAddress,
+} from "@/lib/account/server";
+import { CAN_CHOOSE_SERVER } from "@/lib/api/server-url";
+import { useMessages } from "@/lib/messages";
+import { device, useDevice, useServerUrl } from "@/lib/store/store";
+
+const moveOn = (): void => router.replace("/");
+
+/** Anyone can write a link, so its server hears nothing from this device until the user agrees. */
+function SwitchServer({ url }: { url: string }): ReactNode {
+  const [t, current] = [useMessages(), useServerUrl()];
+  const isSignedIn = useDevice((state) => state.session !== null);
+  const [problem, setProblem] = useState<ServerProblem>();
+  const isOpen = useRef(true);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => void (isOpen.current = false);
+  }, []);
+  const [agree, busy] = useAction(async () => {
+    const found = await checkServer(device, url);
+    setProblem(found.problem);
+    if (!found.problem && isOpen.current) await switchServer(device, found.url);
+  });
+  const leaving = isSignedIn ? ` ${t.join.leavingServer(serverName(current))}` : "";
+  return (
+    <Placeholder title={t.join.switchTitle(serverName(url))} help={t.join.switchHelp + leaving}>
+      {problem && <Notice kind="error" text={t.server.problems[problem]} />}
+      <ActionButton label={t.join.switch} busy={busy} onPress={agree} />
+      <ActionButton kind="quiet" label={t.common.cancel} onPress={moveOn} />
+    </Placeholder>
+  );
+}
+
+/** Hands the code to the Join form, which comes next or after sign-in. */
+function PassCodeOn({ code }: { code: string }): ReactNode {
+  useEffect(() => void holdInviteCode(device, code).then(moveOn), [code]);
+  return <Loading />;
+}
+
+/** Opened by `SERVER/join#CODE` in a browser, and by `garbageday://join?server=&code=` on a phone. */
+export function JoinScreen(): ReactNode {
+  const [t, current] = [useMessages(), useServerUrl()];
+  const params = useLocalSearchParams<{ "#"?: string; code?: string; server?: string }>();
+  const household = useDevice((state) => state.account?.household?.name);
+  const code = readInvitation(String(params["#"] ?? params.code))?.code;
+  const url = CAN_CHOOSE_SERVER && params.server ? tidyAddress(String(params.server)) : current;
+
+  function content(): ReactNode {
+    const carryOn = <ActionButton label={t.signIn.continue} onPress={moveOn} />;
+    if (!code || !url)
+      return (
+        <Placeholder title={t.join.broken} help={t.join.brokenHelp}>
+          {carryOn}
+        </Placeholder>
+      );
+    if (!isSameServer(url, current)) return <SwitchServer key={url} url={url} />;
+    if (household === undefined) return <PassCodeOn code={code} />;
+    return (
+      <Placeholder title={t.join.alreadyIn(household)} help={t.join.alreadyInHelp}>
+        {carryOn}
+      </Placeholder>
+    );
+  }
+  return <Page>{content()}</Page>;
+}

@@ -1,0 +1,16 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { sendRevocations } from "@/lib/account/sign-out";
+import { device } from "@/lib/store/store";
+
+const RETRY_MS = 30_000;
+
+/** Finishes a sign-out that was made offline: on launch, resume and reconnect, and meanwhile. */
+export function useRevocations(): void {
+  useQuery({
+    queryKey: ["revocations"],
+    queryFn: () => sendRevocations(device).then(() => null),
+    refetchInterval: RETRY_MS,
+    notifyOnChangeProps: [],
+  });
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { Linking, View } from "react-native";
+
+import { useAccountKey } from "@/components/key-copy";
+import { ActionButton } from "@/components/ui/action-button";
+import { AppText } from "@/components/ui/app-text";
+import { Notice } from "@/components/ui/notice";
+import { useAction } from "@/components/use-action";
+import { serverName } from "@/lib/account/server";
+import { CAN_CHOOSE_SERVER } from "@/lib/api/server-url";
+import { useMessages } from "@/lib/messages";
+import { useDevice, useServerUrl } from "@/lib/store/store";
+
+import { SmallLink } from "./small-link";
+import type { SignIn } from "./use-sign-in";
+
+/** A self-hosted address cannot open the app by itself, so the browser passes the invite on. */
+function InviteNotice(): ReactNode {
+  const [t, server] = [useMessages(), useServerUrl()];
+  const code = useDevice((state) => state.inviteCode);
+  if (!code) return null;
+  const inApp = `garbageday://join?${new URLSearchParams({ server, code }).toString()}`;
+  return (
+    <>
+      <Notice text={t.join.signInFirst(code, serverName(server))} />
+      {!CAN_CHOOSE_SERVER && (
+        <SmallLink label={t.join.openInApp} onPress={() => void Linking.openURL(inApp)} />
+      )}
+    </>
+  );
+}
+
+export function StartStep({ failed, goTo, withStoredKey }: SignIn): ReactNode {
+  const [t, server, key] = [useMessages(), useServerUrl(), useAccountKey()];
+  const last = useDevice((state) => state.lastSession);
+  const [start, busy] = useAction(withStoredKey);
+  return (
+    <>
+      {last && last.endedBy !== "user" && !failed && (
+        <Notice text={t.signIn.endedBy[last.endedBy]} />
+      )}
+      <InviteNotice />
+      <AppText size="small" tone="muted">
+        {key ? t.signIn.opensAccount(last?.displayName) : t.signIn.noPassword}
+      </AppText>
+      <ActionButton label={t.signIn.button} busy={busy} onPress={start} />
+      <View>
+        {key && <SmallLink label={t.signIn.newAccount} onPress={() => goTo("name")} />}
+        {server !== "" && <SmallLink label={t.signIn.haveKey} onPress={() => goTo("key")} />}
+        {CAN_CHOOSE_SERVER && (
+          <SmallLink
+            label={server ? t.server.current(serverName(server)) : t.server.choose}
+            onPress={() => goTo("server")}
+          />
+        )}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { expect, test } from "vitest";
+
+import { family } from "../../../test/family";
+import { NETWORK, newPhone } from "../../../test/phone";
+import { joinHousehold } from "./household";
+import { namesakeNumber } from "./member-names";
+
+const house = ({ householdId }) => `/households/${householdId}`;
+const remove = (actor, { id }) => actor.call("DELETE", `${house(actor)}/members/${id}`);
+
+test("a second tap on Join after a lost reply joins", async () => {
+  const { backend, owner } = await family();
+  const phone = await (await newPhone(backend)).signIn(await backend.signUp());
+  const code = await owner.invite();
+  phone.network = NETWORK.losesReplies;
+  await expect(joinHousehold(phone.device, code)).rejects.toThrow();
+  phone.network = NETWORK.up;
+  await joinHousehold(phone.device, code);
+  expect(phone.device.state.account.household.members).toHaveLength(3);
+});
+
+test.each([
+  ["left", "mine", ({ member }) => remove(member, member)],
+  ["removed", "mine", ({ owner, member }) => remove(owner, member)],
+  ["deletedByOwner", "mine", ({ owner }) => owner.call("DELETE", house(owner))],
+  ["deletedByUser", "theirs", ({ owner }) => owner.call("DELETE", house(owner))],
+])("another device learns the reason %s", async (reason, whose, act) => {
+  const all = await family();
+  await act(all);
+  await all[whose].sync();
+  await all[whose].restart();
+  expect(all[whose].device.state.removal).toEqual({
+    householdName: "Home",
+    unsentEdits: 0,
+    reason,
+  });
+});
+
+test("rejoining ends the notice, and a restore that undoes it is blamed on nobody", async () => {
+  const { backend, owner, member, mine } = await family();
+  await remove(owner, member);
+  await mine.sync();
+  backend.clock.now += 1000;
+  await member.call("POST", "/households/join", { code: await owner.invite() });
+  await mine.sync();
+  expect(mine.device.state.removal).toBeNull();
+  await mine.restart();
+  expect(mine.device.state.removal).toBeNull();
+
+  // What a backup from between the removal and the return holds.
+  await backend.db.deleteFrom("memberships").where("user_id", "=", member.id).execute();
+  await mine.sync();
+  expect(mine.device.state.removal.reason).toBe("unknown");
+});
+
+test("members of one name are numbered as they joined, whatever their place in the list", () => {
+  const members = [
+    { userId: "a", displayName: "山田 花子", joinedAt: "2027-03-01" },
+    { userId: "b", displayName: "山田花子", joinedAt: "2027-01-01" },
+    { userId: "c", displayName: "山田　花子", joinedAt: "2027-03-01" },
+    { userId: "d", displayName: "太郎", joinedAt: "2027-02-01" },
+  ];
+  expect(members.map((member) => namesakeNumber(members, member))).toEqual([2, 1, 3, undefined]);
+});

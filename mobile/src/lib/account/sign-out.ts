@@ -1,0 +1,53 @@
+import { isApiError, request } from "../api/request";
+import { SHARED_KEYS } from "../storage/keys";
+import { type Revocation, revocationRecord } from "../storage/records";
+import type { Device } from "../store/device";
+import { pull } from "../sync/pull";
+
+async function send(device: Device, { serverUrl, token }: Revocation): Promise<void> {
+  const { connection } = device.serverAt(serverUrl);
+  await request(connection, token, (api) => api.DELETE("/auth/session")).catch((error: unknown) => {
+    if (!isApiError(error) || error.status !== 401) throw error;
+  });
+  await device.sharedStorage.remove(SHARED_KEYS.revocation(token));
+}
+
+/** Tells each server of the tokens that were given up while it could not be reached. */
+export async function sendRevocations(device: Device): Promise<void> {
+  const pending = await device.sharedStorage.readFolder(
+    SHARED_KEYS.revocation("").key,
+    revocationRecord,
+  );
+  await Promise.allSettled(pending.map((revocation) => send(device, revocation)));
+}
+
+/** Does not wait for the server. If that cannot be reached, `sendRevocations` tells it later. */
+export async function revokeToken(device: Device, revocation: Revocation): Promise<void> {
+  await device.sharedStorage.cache(SHARED_KEYS.revocation(revocation.token), revocation);
+  send(device, revocation).catch(() => {});
+}
+
+/** Works offline. */
+export async function signOut(device: Device): Promise<void> {
+  const { session } = device.state;
+  if (!session) return;
+  const revocation = { serverUrl: device.connection.serverUrl, token: session.token };
+  await Promise.all([device.endSession("user"), revokeToken(device, revocation)]);
+}
+
+/** `householdId` is the household that the user agreed to lose. The server deletes no other. */
+export async function deleteAccount(
+  device: Device,
+  householdId: string | undefined,
+): Promise<void> {
+  const query = { household: householdId ?? "none" };
+  try {
+    await device.call((api) => api.DELETE("/me", { params: { query } }));
+    await device.endSession("deletion");
+  } catch (error) {
+    // An earlier try, whose reply was lost, or a sync that overtook this one.
+    if (device.state.lastSession?.endedBy === "deletion") return;
+    if (isApiError(error) && error.status === 409) await pull(device);
+    throw error;
+  }
+}

@@ -1,0 +1,51 @@
+// Each server has records and keys of its own, so that nothing of one is ever sent to another.
+import { JsonStorage, type Storage } from "./json-storage";
+
+export type SecretStore = {
+  read: (name: string) => Promise<string | null>;
+  write: (name: string, value: string) => Promise<void>;
+  remove: (name: string) => Promise<void>;
+};
+
+type Secret = {
+  read: () => Promise<string | null>;
+  write: (value: string) => Promise<void>;
+  remove: () => Promise<void>;
+};
+
+export type ServerStorage = {
+  storage: JsonStorage;
+  /** The only way into the account, so it outlives a sign-out. */
+  accountKey: Secret;
+  /** The key of an account that is being made. It replaces `accountKey` once that has worked. */
+  draftKey: Secret;
+};
+
+/** Null is the built-in server, whose names have no prefix, as in release 0.1.0. */
+export function storageOfServer(
+  url: string | null,
+  storage: Storage,
+  secrets: SecretStore,
+): ServerStorage {
+  // SecureStore allows only letters, digits and ".-_" in a name.
+  const prefix =
+    url === null ? "" : `server.${url.replace(/[^a-z\d]/gi, (c) => `_${c.charCodeAt(0)}_`)}.`;
+  const secret = (name: string): Secret => ({
+    read: () => secrets.read(prefix + name),
+    write: (value) => secrets.write(prefix + name, value),
+    remove: () => secrets.remove(prefix + name),
+  });
+  return {
+    accountKey: secret("account-key"),
+    draftKey: secret("draft-account-key"),
+    storage: new JsonStorage({
+      getItem: (key) => storage.getItem(prefix + key),
+      multiSet: (pairs) => storage.multiSet(pairs.map(([key, value]) => [prefix + key, value])),
+      multiRemove: (keys) => storage.multiRemove(keys.map((key) => prefix + key)),
+      getAllKeys: async () =>
+        (await storage.getAllKeys())
+          .filter((key) => key.startsWith(prefix))
+          .map((key) => key.slice(prefix.length)),
+    }),
+  };
+}

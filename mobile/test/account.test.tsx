@@ -1,0 +1,125 @@
+import { setStringAsync } from "expo-clipboard";
+import { router } from "expo-router";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import * as SecureStore from "expo-secure-store";
+import { Alert } from "react-native";
+
+import { STORAGE_KEYS } from "@/lib/storage/keys";
+import { device } from "@/lib/store/store";
+
+import { ACCOUNT, answer, launch, press, resumeAt, settle, typeOf, weekly } from "./app";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+
+const KEY = "ab12".repeat(8);
+const signingIn = {
+  "GET /health": { status: "ok", apiLevel: 2 },
+  "POST /auth/session": { token: "new", user: ACCOUNT.user },
+  "GET /me": { ...ACCOUNT, household: null },
+};
+const sentTo = (host) =>
+  fetch.mock.calls.map(([request]) => request).filter(({ url }) => new URL(url).host === host);
+
+async function enter(label, text, action = "Continue") {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await press(action);
+}
+
+beforeEach(() => SecureStore.setItemAsync("account-key", KEY));
+
+test("Sign-in checks another server's address, and goes back to the built-in one", async () => {
+  const replies = { "GET /health": { status: "ok" } };
+  await launch({ signedIn: false, replies });
+  await press("Server: http://backend.test");
+  await enter("Server address", "http://chosen.test");
+  expect(screen.getByText(/Plain HTTP/)).toBeOnTheScreen();
+  await enter("Server address", "chosen.test");
+  expect(screen.getByText(/too old/)).toBeOnTheScreen();
+  Object.assign(replies, signingIn);
+  await press("Continue");
+  expect(screen.getByText(/No email or password/)).toBeOnTheScreen();
+  expect(sentTo("chosen.test").some(({ url }) => url.includes("/holidays"))).toBe(true);
+
+  await press("Server: chosen.test");
+  await press("Go back to http://backend.test");
+  expect(screen.getByText(/Sign in opens the account that was last used/)).toBeOnTheScreen();
+});
+
+test("a link to another server asks first, and its code waits through sign-in", async () => {
+  const link = "/join?server=https%3A%2F%2Finvited.test&code=AB23CD45";
+  const replies = { "GET /health": signingIn["GET /health"] };
+  const app = await launch({ path: link, replies });
+  expect(screen.getByText("This invite is for invited.test")).toBeOnTheScreen();
+  await press("Cancel");
+  expect([app.getPathname(), sentTo("invited.test")]).toEqual(["/today", []]);
+
+  await act(async () => router.navigate(link));
+  await press("Use this server");
+  await settle();
+  expect(screen.getByText(/invite code AB23CD45 on invited.test/)).toBeOnTheScreen();
+  Object.assign(replies, signingIn);
+  await press("Sign in");
+  await enter("Your name", "Owner");
+  expect(screen.getByLabelText("Invite code")).toHaveDisplayValue("AB23CD45");
+  const sent = await Promise.all(
+    sentTo("invited.test").map(
+      async (request) => `${request.headers.get("authorization")} ${await request.text()}`,
+    ),
+  );
+  expect(sent.join()).toContain("credential");
+  expect(sent.join()).not.toMatch(new RegExp(`${KEY}|Bearer token`));
+  expect(await SecureStore.getItemAsync("account-key")).toBe(KEY);
+
+  await enter("Invite code", "Join us: https://third.test/join#22223333", "Join household");
+  expect(screen.getByText("This invite is for third.test")).toBeOnTheScreen();
+  await press("Cancel");
+  expect([app.getPathname(), sentTo("third.test"), router.canGoBack()]).toEqual([
+    "/onboarding/household",
+    [],
+    false,
+  ]);
+});
+
+test("an owner is offered their key once, and again before another account replaces it", async () => {
+  const replies = {};
+  await launch({ path: "/settings", replies });
+  await press("Copy key");
+  expect(setStringAsync).toHaveBeenLastCalledWith("AB12 ".repeat(8).trim());
+  expect(screen.queryByText(/Keep a copy of your account key/)).toBeNull();
+
+  await press("Sign out");
+  expect(screen.getByText("Sign in opens the account of Owner.")).toBeOnTheScreen();
+  await press("Make a new account");
+  expect(screen.getByRole("button", { name: "Copy key" })).toBeOnTheScreen();
+  Object.assign(replies, signingIn);
+  await enter("Your name", "Owner");
+  expect(Alert.alert.mock.lastCall[0]).toBe("Replace this device's key?");
+  await answer("Cancel");
+  expect(await SecureStore.getItemAsync("account-key")).toBe(KEY);
+  await press("Continue");
+  await answer("Replace");
+  expect(await SecureStore.getItemAsync("account-key")).not.toBe(KEY);
+});
+
+test("the recovery screen gets past stored data that breaks the app, and keeps the edit and the key", async () => {
+  const replies = {};
+  const types = [typeOf("Cans", weekly(4))];
+  await launch({ path: "/schedule/Cans", types, replies });
+  await enter("Name", "Tins", "Save");
+
+  const quiet = jest.spyOn(console, "error").mockImplementation(() => {});
+  const { account } = device.state;
+  const broken = { ...account, household: { ...account.household, timezone: "Nowhere/Land" } };
+  await device.storage.write(STORAGE_KEYS.account("me"), broken);
+  await act(async () => device.set({ account: broken }));
+  await resumeAt("2027-01-07 06:00");
+  await press("Try again");
+  await press("It keeps happening");
+  Object.assign(replies, { "GET /me": ACCOUNT, "GET /households/home/types": types });
+  await press("Reload");
+  await settle();
+  quiet.mockRestore();
+  expect(screen.getByLabelText("Today")).toHaveTextContent(/Tins/);
+  expect(device.state.outbox).toMatchObject([{ fields: { name: "Tins" }, status: "queued" }]);
+  expect(await SecureStore.getItemAsync("account-key")).toBe(KEY);
+});
