@@ -77,5 +77,5 @@ export function JoinScreen(): ReactNode {
       </Placeholder>
     );
   }
-  return <Page>{content()}</Page>;
+  return <Page title={t.join.title}>{content()}</Page>;
 }

@@ -16,13 +16,14 @@ import { useDevice } from "@/lib/store/store";
 
 import { useSpeakerLinks } from "./use-speaker-links";
 
-const NAME_LENGTH = 16;
+const LONGEST_NAME = 16;
+const KEPT_END = 6;
 
 /** What the assistant calls the speaker. Long ids tend to share their start, so the end is kept. */
 function shortName(assistantUserId: string): string {
   const characters = [...assistantUserId];
-  return characters.length > NAME_LENGTH
-    ? `…${characters.slice(-NAME_LENGTH).join("")}`
+  return characters.length > LONGEST_NAME
+    ? `…${characters.slice(-KEPT_END).join("")}`
     : assistantUserId;
 }
 

@@ -11,6 +11,7 @@ export const setup = {
 };
 
 export const join = {
+  title: "Invite",
   signInFirst: (code: string, server: string): string =>
     `Sign in to join with the invite code ${code} on ${server}.`,
   openInApp: "Have the phone app? Open the invite there",

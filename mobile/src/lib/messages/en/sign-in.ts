@@ -13,7 +13,7 @@ export const signIn = {
     `Another account replaces this device's key to ${name ? `the account of ${name}` : "its last account"}. Copy that key first.`,
   endedBy: {
     server:
-      "You have been signed out, perhaps because the server was restored from a backup. Sign in again. Unsent changes are still on this device.",
+      "You have been signed out, perhaps because the server was restored from a backup. Sign in again. Any unsent changes are still on this device.",
     deletion: "The account has been deleted, and its data removed from this device.",
   },
   accountGone:

@@ -13,6 +13,7 @@ export const setup: Messages["setup"] = {
 };
 
 export const join: Messages["join"] = {
+  title: "招待",
   signInFirst: (code, server) =>
     `サインインすると、招待コード ${code} で参加できます（${server}）。`,
   openInApp: "アプリをお持ちの方は、アプリで開く",
