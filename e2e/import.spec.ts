@@ -86,6 +86,14 @@ test("what cannot be read is explained, and an unfinished rule opens half filled
   const large = "x".repeat(3_000_000);
   await chooseFile(page, large);
   await expect(text(page, "more than 2 MB")).toBeVisible();
+  await chooseFile(
+    page,
+    Array.from(
+      { length: 101 },
+      (_, at) => `${String.fromCodePoint(0x9b00 + at)}ごみ 毎週月曜`,
+    ).join("\n"),
+  );
+  await expect(text(page, "more than 100 garbage types")).toBeVisible();
   await chooseFile(page, `%PDF-1.7 ${large}`);
   await expect(text(page, "A PDF cannot be read")).toBeVisible();
   await expectAccessible(page);

@@ -83,7 +83,10 @@ export function ImportScreen(): ReactNode {
     <SourceStep
       back={back}
       text={text.value}
-      onText={(value, isTyped) => setText({ value, isTyped })}
+      onText={(value, isTyped) => {
+        // The Paste button does not replace what the user has typed.
+        if (isTyped || !hasTyped) setText({ value, isTyped });
+      }}
       onRead={(read) => {
         setQuery("");
         setDistricts(read);

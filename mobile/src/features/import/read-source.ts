@@ -3,8 +3,12 @@ import type { District, LeafletContext, Problem, ProblemCode } from "@garbage/le
 import type { LeafletPackage } from "@/lib/leaflet/load-leaflet";
 import type { FileBytes } from "@/lib/platform/pick-file-bytes";
 
-export type Reading = { districts: District[] } | { refusal: ProblemCode | "nothing_found" };
+export type Reading =
+  | { districts: District[] }
+  | { refusal: ProblemCode | "nothing_found" | "too_many_types" };
 
+/** Up to here the user can choose among them. More are several districts read as one. */
+export const MOST_TYPES = 100;
 /** Enough to tell a PDF or a picture by. */
 const HEAD_BYTES = 2000;
 const WITH_ADVICE: ProblemCode[] = ["pdf", "picture", "workbook"];
@@ -28,5 +32,7 @@ export async function readSource(
   // Of a large photograph, its kind is the more useful thing to be told.
   if (isTooLarge) return { refusal: WITH_ADVICE.find((code) => code === refusal) ?? "too_large" };
   if (refusal) return { refusal };
+  if (districts.some(({ types }) => types.length > MOST_TYPES))
+    return { refusal: "too_many_types" };
   return districts.some(hasContent) ? { districts } : { refusal: "nothing_found" };
 }

@@ -1,4 +1,4 @@
-import { LIMITS, isYearly } from "@garbage/recurrence";
+import { isYearly } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 
 import { AppText } from "@/components/ui/app-text";
@@ -13,7 +13,6 @@ import { type Mark, withMarks } from "@/lib/store/marks";
 import { useTypes } from "@/lib/store/store";
 
 import { AbsentList } from "./absent-list";
-import { LongList } from "./long-list";
 import type { Plan, TypeItem } from "./merge/plan";
 import { ProblemList, UnusedLines } from "./problem-list";
 import { isAside } from "./read-source";
@@ -61,10 +60,8 @@ export function ReviewStep({ back, ...props }: ReviewProps & { back: ReactNode }
       <ProblemList problems={problems.filter((problem) => !isAside(problem))} onFinish={finish} />
       {plan.types.length > 0 && (
         <Section title={say.types}>
-          <LongList
-            items={plan.types}
-            first={2 * LIMITS.typesPerHousehold}
-            row={(item) => (
+          <RowPanel>
+            {plan.types.map((item) => (
               <TypeRow
                 key={item.key}
                 item={item}
@@ -74,8 +71,8 @@ export function ReviewStep({ back, ...props }: ReviewProps & { back: ReactNode }
                 onToggle={() => toggle(item.key)}
                 onOpen={() => edit(item)}
               />
-            )}
-          />
+            ))}
+          </RowPanel>
         </Section>
       )}
       {breaks.length > 0 && (

@@ -17,7 +17,7 @@ import { useMessages } from "@/lib/messages";
 import { pickFile } from "@/lib/platform/pick-file";
 import type { FileBytes } from "@/lib/platform/pick-file-bytes";
 
-import { readSource } from "./read-source";
+import { MOST_TYPES, readSource } from "./read-source";
 
 type Props = {
   back: ReactNode;
@@ -42,7 +42,8 @@ export function SourceStep({ back, text, onText, onRead }: Props): ReactNode {
     if (!leaflet) return setFailure(notLoaded);
     const reading = await readSource(source, leaflet, { today, holidays });
     if ("districts" in reading) return onRead(reading.districts);
-    setFailure(reading.refusal === "nothing_found" ? say.nothingFound : problems[reading.refusal]);
+    const own = { nothing_found: say.nothingFound, too_many_types: say.tooManyTypes(MOST_TYPES) };
+    setFailure({ ...problems, ...own }[reading.refusal]);
   }
 
   async function paste(): Promise<void> {

@@ -68,9 +68,13 @@ export function useReview({ district, choices, onChoose, onStage }: ReviewProps)
   async function enter(key: string, type: UnfinishedType, own?: OwnType): Promise<void> {
     const fields = saved ? undefined : await editUnsavedType(type, plan.breaks);
     if (!fields) return;
+    const looks = {
+      ...(fields.color !== type.color && { color: fields.color }),
+      ...(fields.note !== type.note && { note: fields.note }),
+    };
     onChoose(({ toggled, entered }) => ({
       toggled: new Set([...toggled].filter((other) => other !== key)),
-      entered: new Map(entered).set(key, { fields, own }),
+      entered: new Map(entered).set(key, { fields, own, looks }),
     }));
   }
 

@@ -155,6 +155,14 @@ test("a type renamed in the editor to the household's name joins that type", () 
   ]);
 });
 
+test("a note entered while finishing a line holds, though the household has that type", () => {
+  const household = householdOf([{ ...weekly("Glass", 1), note: "Old" }]);
+  const fields = { ...household.types[0].fields, ...weekly("Glass", 6), note: "New" };
+  const entered = new Map([["problem 0", { fields, looks: { note: "New" } }]]);
+  const { after } = importInto(household, districtOf([]), march, { entered });
+  expect(after.types).toEqual([{ id: "own-0", fields }]);
+});
+
 test("a plan is overtaken by the same import elsewhere, and not by another member's note", () => {
   const district = districtOf([weekly("Cans", 2), weekly("Paper", 3)]);
   const { plan, after } = importInto(householdOf([weekly("Cans", 1)]), district, march);

@@ -19,6 +19,8 @@ type Entered = {
   fields: GarbageTypeFields;
   /** The household's type that the editor was opened on, as it then was. */
   own?: OwnType;
+  /** What the user changed of these. It holds even if the name pairs the type with the household's. */
+  looks?: Partial<Pick<GarbageTypeFields, "color" | "note">>;
 };
 
 export type Choices = {

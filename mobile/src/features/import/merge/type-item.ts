@@ -25,12 +25,17 @@ export function typeItemOf(
   setting: Setting,
 ): Omit<TypeItem, "isChosen"> {
   const old = own?.fields;
-  const next = { color, ...type, ...(old && { name: old.name, color, note: old.note }) };
+  const next = {
+    color,
+    ...type,
+    ...(old && { name: old.name, color, note: old.note, ...entered?.looks }),
+  };
 
   function merged(): GarbageTypeFields | undefined {
     // The editor showed the outcome, unless a new name has since paired it with another type.
     if (entered && entered.own === own) return entered.fields;
-    if (old && isSameFrom(start ?? setting.today, old, next, setting)) return old;
+    if (old && isSameFrom(start ?? setting.today, old, next, setting))
+      return { ...old, ...entered?.looks };
     return start
       ? takeOver(old ?? NO_DATES, next, start, setting)
       : garbageTypeSchema.safeParse(next).data;

@@ -22,6 +22,8 @@ export const leaflet = {
     private: "It is read on this device. Nothing is saved until you have checked it.",
     noClipboard: "No copied text was found. Copy the schedule, or paste it into the box below.",
     fileFailed: "That file could not be opened. Save it on this device, and choose it again.",
+    tooManyTypes: (most: number): string =>
+      `That has more than ${most} garbage types. Copy only your district's part, and paste it.`,
     nothingFound:
       "No collection days were found. Copy the part that has each garbage type with its days.",
   },

@@ -22,6 +22,8 @@ export const leaflet: Messages["leaflet"] = {
     noClipboard:
       "コピーした文字が見つかりません。収集日をコピーするか、下の欄に貼り付けてください。",
     fileFailed: "ファイルを開けませんでした。この端末に保存してから、選び直してください。",
+    tooManyTypes: (most) =>
+      `ごみの種類が${most}を超えています。お住まいの地区の部分だけをコピーして、貼り付けてください。`,
     nothingFound: "収集日が見つかりません。ごみの種類と曜日が書かれた部分をコピーしてください。",
   },
   district: {
