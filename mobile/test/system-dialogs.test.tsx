@@ -1,5 +1,6 @@
-// What the system draws, and so no browser can show: pickers, alerts and the share sheet.
+// What the system draws, and so no browser can show: pickers, alerts, the share sheet, a banner.
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { setNotificationHandler } from "expo-notifications";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Alert, Platform, Share } from "react-native";
@@ -84,4 +85,13 @@ test("a share sheet that is closed says nothing, and one that fails says so", as
   share.mockRejectedValue(new Error("No activity"));
   await press("Share link");
   expect(screen.getByText(/try again/i)).toBeOnTheScreen();
+});
+
+test("the system is told to show a notification that arrives while the app is open", async () => {
+  await launch();
+  const [{ handleNotification }] = setNotificationHandler.mock.lastCall;
+  expect(await handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldShowList: true,
+  });
 });

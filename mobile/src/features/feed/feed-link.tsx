@@ -20,7 +20,8 @@ export function FeedLink(): ReactNode {
 
   const [create, isCreating] = useAction(link.create);
   const [share] = useAction(async (address: string) => {
-    if ((await shareText(address)) === "copied") showToast(t.copied);
+    const outcome = await shareText(address);
+    if (outcome !== "shared") showToast(outcome === "copied" ? t.copied : common.copyByHand);
   });
   const [replace, isReplacing] = useAction(async () => {
     const question = { title: t.replaceTitle, body: t.replaceBody, action: t.replaceAction };
