@@ -13,7 +13,7 @@ import { STORAGE_KEYS } from "@/lib/storage/keys";
 import { device } from "@/lib/store/store";
 
 /** "renew" asks for a name too, for a stored key that the server has no account for. */
-export type Step = "start" | "name" | "renew" | "key" | "server";
+type Step = "start" | "name" | "renew" | "key" | "server";
 
 export type SignIn = {
   step: Step;
