@@ -12,6 +12,7 @@ import {
   openNewType,
   openType,
   reconnect,
+  resume,
   save,
   tab,
   text,
@@ -156,4 +157,43 @@ test("notices about edits are in view in a scrolled list, and take one line on T
   await button(page, "Apply again").last().click();
   await expect(button(page, "2 changes to review")).toBeVisible();
   await expect(chips(page, "Today")).toHaveText(["Our Cans", "Our Glass", "My Paper"]);
+});
+
+test("a refresh that finds nothing new is one empty reply, and renders nothing", async ({
+  town,
+  owner,
+  page,
+}) => {
+  // React reports each render to whatever stands where its developer tools would.
+  await page.addInitScript(() => {
+    window.renders = 0;
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+      supportsFiber: true,
+      inject: () => 1,
+      onCommitFiberRoot: () => window.renders++,
+    };
+  });
+  const renders = () => page.evaluate(() => window.renders);
+  await owner.put();
+  await town.open(page, owner);
+  for (const name of ["Calendar", "Schedules", "Settings", "Today"]) await tab(page, name);
+  await page.waitForLoadState("networkidle");
+  // With timers run out and the clock held, only the refresh is left to cause a render.
+  await page.clock.runFor(5000);
+  await page.clock.setFixedTime(town.now());
+  async function refresh() {
+    const replied = page.waitForResponse("**/me");
+    await resume(page);
+    const response = await replied;
+    await page.clock.runFor(1000);
+    return response.status();
+  }
+  await refresh();
+
+  const [before, requests] = [await renders(), []];
+  page.on("request", (request) => request.url().includes("/api/") && requests.push(request));
+  expect([await refresh(), requests.length, await renders()]).toEqual([304, 1, before]);
+  await owner.put({ name: "Cans" });
+  await refresh();
+  await expect.poll(renders).toBeGreaterThan(before);
 });

@@ -3,8 +3,10 @@ import { membershipOf } from "./access";
 import type { Caller } from "./callers";
 import { type Context, inReadTransaction, inTransaction } from "./context";
 import { type Departure, lastDeparture } from "./departures";
+import { readTypesVersion } from "./garbage-types";
 import { type Household, readHousehold } from "./households";
 import { type StoredReminder, getReminder } from "./reminder-settings";
+import { fingerprint } from "./secrets";
 import { ServiceError } from "./service-error";
 import { type User, getUser } from "./users";
 
@@ -25,8 +27,16 @@ async function readAccount(tx: Context, userId: string): Promise<Account> {
   };
 }
 
-export function getAccount(ctx: Context, userId: string): Promise<Account> {
-  return inReadTransaction(ctx, (tx) => readAccount(tx, userId));
+/** `version` changes with the account or its household's types, which is all that a device syncs. */
+export function getAccount(
+  ctx: Context,
+  userId: string,
+): Promise<{ account: Account; version: string }> {
+  return inReadTransaction(ctx, async (tx) => {
+    const account = await readAccount(tx, userId);
+    const types = account.household && (await readTypesVersion(tx, account.household.id));
+    return { account, version: fingerprint(JSON.stringify([account, types])) };
+  });
 }
 
 export function renameUser(ctx: Context, userId: string, displayName: string): Promise<Account> {

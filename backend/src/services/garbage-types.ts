@@ -48,6 +48,17 @@ async function readTypes({ db }: Context, householdId: string): Promise<GarbageT
   return rows.flatMap((row) => typeOf(row) ?? []);
 }
 
+/** Differs after any write, since each raises its row's `updated_at` or adds a row. */
+export async function readTypesVersion({ db }: Context, householdId: string): Promise<number[]> {
+  const rows = await db
+    .selectFrom("garbage_types")
+    .select("updated_at")
+    .where("household_id", "=", householdId)
+    .orderBy("position")
+    .execute();
+  return rows.map(({ updated_at }) => updated_at);
+}
+
 /** In creation order. */
 export async function listTypes(
   ctx: Context,

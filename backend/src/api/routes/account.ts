@@ -1,5 +1,6 @@
 import { displayNameSchema } from "@garbage/protocol";
 import { createRoute, z } from "@hono/zod-openapi";
+import { etag } from "hono/etag";
 
 import { deleteAccount, getAccount, renameUser } from "../../services/accounts";
 import type { Context } from "../../services/context";
@@ -67,9 +68,16 @@ export function addAccountRoutes(
       method: "get",
       path: "/me",
       summary: "The user, their household with its members, and their reminder setting",
-      responses: replies(accountSchema),
+      middleware: [signedIn.middleware, etag()] as const,
+      responses: {
+        ...replies(accountSchema),
+        304: { description: "For If-None-Match: neither this nor any type has changed" },
+      },
     }),
-    async (c) => c.json(await getAccount(ctx, c.get("caller").userId), 200),
+    async (c) => {
+      const { account, version } = await getAccount(ctx, c.get("caller").userId);
+      return c.json(account, 200, { ETag: `"${version}"` });
+    },
   );
 
   api.openapi(

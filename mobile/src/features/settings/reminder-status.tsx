@@ -21,12 +21,13 @@ function nextReminderAt(state: DeviceState, now: number): number | undefined {
 /** A phone announces the schedule it last saw, so the last sync stands beside the next reminder. */
 export function ReminderStatus({ isOn }: { isOn: boolean }): ReactNode {
   const [t, now] = [useMessages(), useMinute()];
-  const state = useDevice((whole) => whole);
-  const at = (instant: number): string => dateAndTime(instant, timeZoneOf(state), t);
-  const next = isOn ? nextReminderAt(state, now) : undefined;
+  const timeZone = useDevice(timeZoneOf);
+  const at = (instant: number): string => dateAndTime(instant, timeZone, t);
+  const next = useDevice((state) => (isOn ? nextReminderAt(state, now) : undefined));
+  const lastSync = useDevice(({ snapshot }) => snapshot && at(snapshot.syncedAt));
   const lines = [
     isOn && (next ? t.settings.nextReminder(at(next)) : t.settings.noNextReminder),
-    state.snapshot && t.settings.lastSync(at(state.snapshot.syncedAt)),
+    lastSync && t.settings.lastSync(lastSync),
     isOn && pushGateway.sentByServer && t.settings.onlyWhileOpen,
   ];
   return (

@@ -4,6 +4,8 @@ import type { paths } from "./schema";
 
 export const API_PATH = "/api/v1";
 
+export const NOT_MODIFIED = 304;
+
 const SLOW_MS = 3000;
 const TIMEOUT_MS = 12_000;
 
@@ -80,7 +82,7 @@ export async function request<T>(
     if (serverTime && roundTrip >= 0 && roundTrip < TIMEOUT_MS) {
       connection.onClockOffset(Math.round(serverTime - sentAt - roundTrip / 2), roundTrip / 2);
     }
-    if (!response.ok) throw errorIn(response.status, error);
+    if (!response.ok && response.status !== NOT_MODIFIED) throw errorIn(response.status, error);
     report("answered");
     return data as T;
   } catch (error) {

@@ -206,6 +206,13 @@ export interface paths {
                         "application/json": components["schemas"]["Account"];
                     };
                 };
+                /** @description For If-None-Match: neither this nor any type has changed */
+                304: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
                 /** @description A refusal. `code` says why. */
                 default: {
                     headers: {

@@ -75,6 +75,8 @@ export class Device {
   revision = 0;
   /** The last push in line. Pushes run one at a time, so edits arrive in order. */
   lastPush: Promise<void> = Promise.resolve();
+  /** What the last complete pull left in the state, and the server's tag for it. */
+  lastPull?: { tag?: string; account: Account | null; types?: Snapshot["types"] };
   private answersNeeded = 0;
 
   constructor(private readonly platform: Platform) {

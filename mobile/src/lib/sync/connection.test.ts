@@ -38,7 +38,8 @@ test.each([
 });
 
 test("a line that drops one of a sync's two requests stays offline, until one whole sync", async () => {
-  const { mine } = await family();
+  const { mine, makeNews } = await family();
+  await makeNews();
   const changes = watchOffline(mine);
   mine.network = (request) => (request.url.endsWith("/types") ? NETWORK.down() : fetch(request));
   for (let round = 0; round < 3; round++) await expect(mine.sync()).rejects.toThrow();

@@ -1,21 +1,48 @@
-import { request } from "../api/request";
+import { NOT_MODIFIED, request } from "../api/request";
 import { STORAGE_KEYS } from "../storage/keys";
 import { accountRecord, holidaysRecord, storedTypeRecord } from "../storage/records";
 import type { Device } from "../store/device";
 import { adoptAccount, adoptTypes } from "./adopt";
 
-/** Fetches the account and the types. It starts over if one of this device's writes overtook it. */
+/** The last pull's tag, while the device holds just what that pull brought. */
+function tagOf({ lastPull, state }: Device): string | undefined {
+  const isHeld = lastPull?.account === state.account && lastPull?.types === state.snapshot?.types;
+  // Leaving "offline" takes a whole sync's answers.
+  return isHeld && !state.offline ? lastPull?.tag : undefined;
+}
+
+/**
+ * Fetches the account and the types, unless the server says that neither has changed. It starts
+ * over if one of this device's writes overtook it.
+ */
 export async function pull(device: Device): Promise<void> {
   const { revision } = device;
-  const account = accountRecord.parse(await device.call((api) => api.GET("/me")));
+  const headers = { "if-none-match": tagOf(device) };
+  const { data, response } = await device.call(async (api) => {
+    const reply = await api.GET("/me", { headers });
+    return { ...reply, data: reply };
+  });
   if (revision !== device.revision) return pull(device);
-  await adoptAccount(device, account);
-  if (!account.household) return;
+  if (response.status === NOT_MODIFIED) {
+    const { account, snapshot } = device.state;
+    if (account?.household && snapshot)
+      await adoptTypes(device, account.household.id, snapshot.types);
+    return;
+  }
 
-  const path = { id: account.household.id };
-  const types = await device.call((api) => api.GET("/households/{id}/types", { params: { path } }));
-  if (revision !== device.revision) return pull(device);
-  await adoptTypes(device, path.id, storedTypeRecord.array().parse(types));
+  await adoptAccount(device, accountRecord.parse(data));
+  const { account } = device.state;
+  if (account?.household) {
+    const path = { id: account.household.id };
+    const types = await device.call((api) =>
+      api.GET("/households/{id}/types", { params: { path } }),
+    );
+    if (revision !== device.revision) return pull(device);
+    await adoptTypes(device, path.id, storedTypeRecord.array().parse(types));
+  }
+  const tag = response.headers.get("etag") ?? undefined;
+  if (revision === device.revision)
+    device.lastPull = { tag, account, types: device.state.snapshot?.types };
 }
 
 /** If it fails, the year stays as it was: cached, or unavailable. */

@@ -177,7 +177,8 @@ test("an edit that storage refuses is not called saved", async () => {
 });
 
 test("a slow refresh does not undo a save that overtook it", async () => {
-  const { mine } = await family();
+  const { mine, makeNews } = await family();
+  await makeNews();
   mine.network = async (request) => {
     const response = await fetch(request);
     if (request.url.endsWith("/types")) {
@@ -191,7 +192,8 @@ test("a slow refresh does not undo a save that overtook it", async () => {
 });
 
 test("a reply that arrives after sign-out is stored nowhere", async () => {
-  const { mine } = await family();
+  const { mine, makeNews } = await family();
+  await makeNews();
   mine.network = async (request) => {
     const response = await fetch(request);
     if (request.url.endsWith("/types")) await signOut(mine.device);
@@ -253,8 +255,9 @@ test.each([
 ])(
   "a refresh that gets %i %s marks the schedule as stale, until one succeeds",
   async (status, body) => {
-    const { mine } = await family();
+    const { mine, makeNews } = await family();
     for (const path of ["/me", "/types"]) {
+      await makeNews();
       mine.network = (request) =>
         request.url.endsWith(path) ? NETWORK.answers(status, body)() : fetch(request);
       await expect(mine.sync()).rejects.toThrow();
