@@ -12,7 +12,6 @@ import {
   openNewType,
   openType,
   reconnect,
-  resume,
   save,
   tab,
   text,
@@ -183,8 +182,9 @@ test("a refresh that finds nothing new is one empty reply, and renders nothing",
   await page.clock.setFixedTime(town.now());
   async function refresh() {
     const replied = page.waitForResponse("**/me");
-    await resume(page);
+    await page.clock.fastForward(60_000);
     const response = await replied;
+    await response.finished();
     await page.clock.runFor(1000);
     return response.status();
   }

@@ -84,5 +84,11 @@ export async function expectAccessible(page, screen = undefined) {
 export const cutOff = (page) => page.route("**/api/**", (route) => route.abort());
 export const reconnect = (page) => page.unroute("**/api/**");
 
+/** The user leaves the app and comes back. */
 export const resume = (page) =>
-  page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  page.evaluate(() => {
+    for (const value of ["hidden", "visible"]) {
+      Object.defineProperty(document, "visibilityState", { value, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange"));
+    }
+  });

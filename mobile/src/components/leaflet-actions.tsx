@@ -5,7 +5,7 @@ import { loadLeaflet } from "@/lib/leaflet/load-leaflet";
 import { useMessages } from "@/lib/messages";
 import type { Messages } from "@/lib/messages/en";
 import { shareText } from "@/lib/platform/share-text";
-import { breaksOf, typesOf } from "@/lib/store/selectors";
+import { breaksOf, typesOf, unreadableTypesOf } from "@/lib/store/selectors";
 import { device } from "@/lib/store/store";
 
 import { showToast } from "./ui/overlays/toast";
@@ -17,8 +17,13 @@ async function shareSchedule(t: Messages): Promise<void> {
   const leaflet = await loadLeaflet().catch(() => undefined);
   if (!leaflet) return showFailure(t.leaflet.notLoaded);
   const { state } = device;
+  // A neighbour could not tell that a type was missing.
+  const unreadable = unreadableTypesOf(state).map(({ name }) => name);
+  if (unreadable.length > 0)
+    return showFailure(t.sync.unreadable(unreadable.join(t.common.listSeparator)));
   const text = leaflet.writeLeaflet(typesOf(state) ?? [], breaksOf(state).breaks, t.language);
-  const outcome = await shareText(text).catch(() => showFailure(t.leaflet.notShared));
+  const outcome = await shareText(text).catch(() => "failed");
+  if (outcome === "failed") showFailure(t.leaflet.notShared);
   if (outcome === "copied") showToast(t.leaflet.copied);
 }
 

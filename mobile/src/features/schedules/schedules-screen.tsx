@@ -80,6 +80,6 @@ export function SchedulesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACE.lg },
+  content: { gap: SPACE.lg },
   add: { width: 56, height: 56, alignItems: "center", justifyContent: "center", borderRadius: 16 },
 });
