@@ -63,10 +63,14 @@ await buildIfStale(
     "mobile/metro.config.js",
   ],
   async (folder) => {
+    console.log("  Bundling the app, which takes a minute or two the first time");
     await run(`expo export --platform web --output-dir ../${folder}`, {
       cwd: "mobile",
       env: EXPO_ENV,
+      // Its standard output lists every asset. Errors go to the other.
+      stdio: ["ignore", "ignore", "inherit"],
     });
+    console.log("  Compressing it");
     await buildServiceWorker(folder);
     for (const file of filesUnder(folder).filter((name) => /\.(js|css|ttf)$/.test(name))) {
       const bytes = readFileSync(file);

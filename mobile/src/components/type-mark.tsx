@@ -22,7 +22,7 @@ function drawMark(mark: Mark, size: number, palette: Palette): Look {
       backgroundColor: paintOf(mark.color, palette),
       // The edge keeps the pale colours visible on a light ground.
       borderWidth: palette.scheme === "light" ? 0.75 : 0,
-      borderColor: "#00000052",
+      borderColor: palette.markEdge,
     },
     hollow: { borderWidth: Math.max(1.5, size * 0.16), borderColor: line },
     ringed: { borderWidth: Math.max(1, size * 0.1), borderColor: line },

@@ -13,12 +13,10 @@ type Props = {
   disabled?: boolean;
 };
 
-const THUMB = "#FFFFFF";
-/** React Native for Web colours the thumb of a switch that is on by a prop of its own. */
-const THUMB_COLORS = { thumbColor: THUMB, activeThumbColor: THUMB };
-
 export function SwitchRow({ label, detail, value, onChange, disabled }: Props): ReactNode {
-  const { switchOn, outline } = usePalette();
+  const { switchOn, switchThumb, outline } = usePalette();
+  // React Native for Web colours the thumb of a switch that is on by a prop of its own.
+  const thumb = { thumbColor: switchThumb, activeThumbColor: switchThumb };
   return (
     <Row
       label={label}
@@ -29,7 +27,7 @@ export function SwitchRow({ label, detail, value, onChange, disabled }: Props): 
       <Switch
         // Its own disabled colours are too close to those of a switch that is off.
         style={[SWITCH_SIZE, disabled && { opacity: 0.35 }]}
-        {...THUMB_COLORS}
+        {...thumb}
         // A native switch ignores aria-label.
         accessibilityLabel={label}
         value={value}
