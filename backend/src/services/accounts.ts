@@ -3,7 +3,7 @@ import { membershipOf } from "./access";
 import type { Caller } from "./callers";
 import { type Context, inReadTransaction, inTransaction } from "./context";
 import { type Departure, lastDeparture } from "./departures";
-import { readTypesVersion } from "./garbage-types";
+import { readTypes } from "./garbage-types";
 import { type Household, readHousehold } from "./households";
 import { type StoredReminder, getReminder } from "./reminder-settings";
 import { fingerprint } from "./secrets";
@@ -34,7 +34,7 @@ export function getAccount(
 ): Promise<{ account: Account; version: string }> {
   return inReadTransaction(ctx, async (tx) => {
     const account = await readAccount(tx, userId);
-    const types = account.household && (await readTypesVersion(tx, account.household.id));
+    const types = account.household && (await readTypes(tx, account.household.id));
     return { account, version: fingerprint(JSON.stringify([account, types])) };
   });
 }

@@ -37,7 +37,8 @@ function findRow({ db }: Context, id: string): Promise<Row | undefined> {
   return db.selectFrom("garbage_types").selectAll().where("id", "=", id).executeTakeFirst();
 }
 
-async function readTypes({ db }: Context, householdId: string): Promise<GarbageType[]> {
+/** For use cases that have already checked access. */
+export async function readTypes({ db }: Context, householdId: string): Promise<GarbageType[]> {
   const rows = await db
     .selectFrom("garbage_types")
     .selectAll()
@@ -46,17 +47,6 @@ async function readTypes({ db }: Context, householdId: string): Promise<GarbageT
     .orderBy("position")
     .execute();
   return rows.flatMap((row) => typeOf(row) ?? []);
-}
-
-/** Differs after any write, since each raises its row's `updated_at` or adds a row. */
-export async function readTypesVersion({ db }: Context, householdId: string): Promise<number[]> {
-  const rows = await db
-    .selectFrom("garbage_types")
-    .select("updated_at")
-    .where("household_id", "=", householdId)
-    .orderBy("position")
-    .execute();
-  return rows.map(({ updated_at }) => updated_at);
 }
 
 /** In creation order. */
