@@ -2,7 +2,7 @@
 // no token, a stranger who owns another household, a member, and the owner.
 import { TYPE_COLORS } from "@garbage/recurrence";
 
-import { START } from "./backend";
+import { START, startBackend } from "./backend";
 import { weekly } from "./client";
 
 const updatedAt = new Date(START).toISOString();
@@ -97,4 +97,11 @@ export async function furnish(backend) {
     return { route, method, path: path ?? pattern, body, statuses };
   });
   return { requests, tokens: [undefined, stranger.token, member.token, owner.token] };
+}
+
+/** Each route's name and its place in `requests`, for a test per route. */
+export async function listRoutes() {
+  const backend = await startBackend();
+  const { requests } = await furnish(backend).finally(backend.stop);
+  return requests.map(({ route }, index) => [route, index]);
 }

@@ -1,7 +1,9 @@
 import { expect, test } from "vitest";
 
-import { furnish } from "../../test/route-table";
+import { furnish, listRoutes } from "../../test/route-table";
 import { backendForTest } from "../../test/setup";
+
+const ROUTES = await listRoutes();
 
 test("every route has a row in the access table", async () => {
   const backend = await backendForTest();
@@ -9,16 +11,13 @@ test("every route has a row in the access table", async () => {
   const documented = Object.entries(paths).flatMap(([path, methods]) =>
     Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`),
   );
-  expect((await furnish(backend)).requests.map(({ route }) => route).sort()).toEqual(
-    documented.sort(),
-  );
+  expect(ROUTES.map(([route]) => route).sort()).toEqual(documented.sort());
 });
 
 test.each(["no token", "a stranger", "a member", "the owner"].map((who, column) => [who, column]))(
   "every route answers %s as the table says, and a refusal changes nothing",
   async (_who, column) => {
-    const count = (await furnish(await backendForTest())).requests.length;
-    for (let index = 0; index < count; index++) {
+    for (const index of ROUTES.keys()) {
       const backend = await backendForTest();
       const { requests, tokens } = await furnish(backend);
       const { route, method, path, body, statuses } = requests[index];

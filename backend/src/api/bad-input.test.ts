@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { SKILL_SECRET } from "../../test/backend";
-import { furnish } from "../../test/route-table";
+import { furnish, listRoutes } from "../../test/route-table";
 import { backendForTest } from "../../test/setup";
 import { RATES } from "./limits";
 
@@ -62,9 +62,9 @@ function spoiledPath(path) {
   );
 }
 
-test("malformed input to any route gets no 5xx, and a refusal writes nothing", async () => {
-  const count = (await furnish(await backendForTest())).requests.length;
-  for (let index = 0; index < count; index++) {
+test.each(await listRoutes())(
+  "malformed input to %s gets no 5xx, and a refusal writes nothing",
+  async (_route, index) => {
     const backend = await backendForTest({ rates: UNLIMITED });
     const { requests, tokens } = await furnish(backend);
     const { route, method, path, body } = requests[index];
@@ -89,8 +89,8 @@ test("malformed input to any route gets no 5xx, and a refusal writes nothing", a
       },
     );
     await fc.assert(property, { seed: 20270106, numRuns: body ? 150 : 20 });
-  }
-});
+  },
+);
 
 test("a body that cannot be read is refused in JSON that says why", async () => {
   const backend = await backendForTest();
