@@ -14,9 +14,13 @@ function RemovalNotice(): ReactNode {
   const [dismiss] = useAction(() => dismissRemoval(device));
   if (!removal) return null;
   const { householdName, unsentEdits, reason } = removal;
+  const why =
+    householdName === undefined
+      ? t.removedFromLast
+      : (reason ? t.departed[reason] : t.removed)(householdName);
   return (
     <Notice
-      text={`${(reason ? t.departed[reason] : t.removed)(householdName)} ${unsentEdits > 0 ? t.removedEdits(unsentEdits) : ""}`.trim()}
+      text={`${why} ${unsentEdits > 0 ? t.removedEdits(unsentEdits) : ""}`.trim()}
       actions={[{ label: common.ok, onPress: dismiss }]}
     />
   );

@@ -57,7 +57,7 @@ function ExitButton({ household, owner }: { household: Household; owner: boolean
     if (!(await showDialog({ title, body, action, cancel: t.common.cancel }))) return;
     await (owner
       ? deleteHousehold(device, household.id)
-      : removeMember(device, household, device.userId));
+      : removeMember(device, household.id, device.userId));
   });
   return <ActionButton kind="danger" label={action} busy={busy} onPress={exit} />;
 }

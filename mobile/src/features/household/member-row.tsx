@@ -42,7 +42,7 @@ export function MemberRow({ household, member, canManage }: Props): ReactNode {
       action: t.remove,
       cancel: common.cancel,
     };
-    if (await showDialog(question)) await removeMember(device, household, userId);
+    if (await showDialog(question)) await removeMember(device, household.id, userId);
   });
 
   return (

@@ -1,8 +1,10 @@
 import { expect, test } from "vitest";
 
+import { START } from "../../../../backend/test/backend";
 import { family } from "../../../test/family";
 import { NETWORK, newPhone } from "../../../test/phone";
-import { joinHousehold } from "./household";
+import { forgetStoredData } from "../store/recover";
+import { joinHousehold, removeMember } from "./household";
 import { namesakeNumber } from "./member-names";
 
 const house = ({ householdId }) => `/households/${householdId}`;
@@ -51,6 +53,43 @@ test("rejoining ends the notice, and a restore that undoes it is blamed on nobod
   await backend.db.deleteFrom("memberships").where("user_id", "=", member.id).execute();
   await mine.sync();
   expect(mine.device.state.removal.reason).toBe("unknown");
+});
+
+test.each(["no household", "another"])(
+  "a reload from the server that finds the user in %s tells of the edits that are lost",
+  async (now) => {
+    const { owner, member, mine } = await family();
+    mine.network = NETWORK.down;
+    await mine.save("paper", "Paper");
+    await remove(owner, member);
+    if (now === "another") await member.call("POST", "/households", { name: "Flat" });
+    const reload = () =>
+      forgetStoredData(mine.device, { unsentEdits: "keep" }).then(() => mine.restart());
+    await reload();
+    await mine.reconnect();
+    expect([mine.outbox(), mine.device.state.removal]).toEqual([[], { unsentEdits: 1 }]);
+    // The server cannot supply the notice again.
+    await reload();
+    expect(mine.device.state.removal).toEqual({ unsentEdits: 1 });
+  },
+);
+
+test("removing a member keeps what a sync brought meanwhile", async () => {
+  const { owner, member, theirs } = await family();
+  const breaks = [{ from: "12-31", to: "01-03" }];
+  await member.call("PUT", `${house(member)}/breaks`, {
+    breaks,
+    updatedAt: new Date(START).toISOString(),
+  });
+  theirs.network = async (request) => {
+    await theirs.reconnect();
+    return fetch(request);
+  };
+  await removeMember(theirs.device, owner.householdId, member.id);
+  expect(theirs.device.state.account.household).toMatchObject({
+    members: [{ userId: owner.id }],
+    breakSetting: { breaks },
+  });
 });
 
 test("members of one name are numbered as they joined, whatever their place in the list", () => {

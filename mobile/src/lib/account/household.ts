@@ -48,12 +48,13 @@ export function deleteHousehold(device: Device, id: string): Promise<void> {
 }
 
 /** Leaves, when `userId` is the user's own. */
-export function removeMember(device: Device, household: Household, userId: string): Promise<void> {
-  const path = { id: household.id, userId };
-  const members = household.members.filter((member) => member.userId !== userId);
-  const data = userId === device.userId ? undefined : { ...household, members };
-  return change(device, async (api) => ({
-    ...(await api.DELETE("/households/{id}/members/{userId}", { params: { path } })),
-    data,
-  }));
+export function removeMember(device: Device, id: string, userId: string): Promise<void> {
+  return change(device, async (api) => {
+    const path = { id, userId };
+    const reply = await api.DELETE("/households/{id}/members/{userId}", { params: { path } });
+    const household = device.state.account?.household;
+    if (!household || userId === device.userId) return reply;
+    const members = household.members.filter((member) => member.userId !== userId);
+    return { ...reply, data: { ...household, members } };
+  });
 }

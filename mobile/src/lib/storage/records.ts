@@ -156,7 +156,8 @@ export type Edit<K extends RecordKind = RecordKind> = Omit<
 
 /** Why the household has gone from this device, kept until the user has read it. */
 export const removalRecord = z.object({
-  householdName: z.string(),
+  /** Absent if the device had cleared its copy of the account, and kept only its unsent edits. */
+  householdName: z.string().optional(),
   unsentEdits: z.number(),
   /** Release 0.1.0 stored none. */
   reason: departureReason.optional(),

@@ -33,22 +33,21 @@ export async function adoptAccount(
   );
   const dropped = state.outbox.filter((edit) => !outbox.includes(edit));
   const unsentEdits = countRecords(dropped.filter(isUnsent));
-  const removal =
-    hasLeft && !byChoice
-      ? { householdName: before.name, unsentEdits, reason: reasonForLeaving(before, account) }
-      : null;
+  const lost = hasLeft && { householdName: before.name, reason: reasonForLeaving(before, account) };
+  const removal = !byChoice && (lost || unsentEdits > 0) ? { ...lost, unsentEdits } : null;
   const hasJoined = !before && account.household !== null;
 
   device.set({
     account: replaceEqualDeep(state.account, account),
     ...(dropped.length > 0 && { outbox }),
-    ...(hasLeft && { snapshot: null, removal }),
-    ...(hasJoined && { removal: null, inviteCode: null }),
+    ...(hasLeft && { snapshot: null }),
+    ...((hasLeft || removal || hasJoined) && { removal }),
+    ...(hasJoined && { inviteCode: null }),
   });
   await Promise.all([
     removal && storage.cache(STORAGE_KEYS.removal(userId), removal),
     storage.cache(STORAGE_KEYS.account(userId), account),
-    hasJoined && storage.remove(STORAGE_KEYS.removal(userId)),
+    hasJoined && !removal && storage.remove(STORAGE_KEYS.removal(userId)),
     hasJoined && storage.remove(STORAGE_KEYS.inviteCode),
     hasLeft && storage.removeFolder(householdFolder(userId, before.id)),
     ...dropped.map((edit) => storage.remove(STORAGE_KEYS.edit(userId, edit))),

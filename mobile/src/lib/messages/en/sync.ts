@@ -12,6 +12,7 @@ export const sync = {
   notLoaded: "Could not load your schedule",
   notLoadedHelp: "Connect to the internet once. After that it works offline.",
   removed: (household: string): string => `You are no longer in “${household}”.`,
+  removedFromLast: "You are no longer in your last household.",
   departed: {
     left: (household: string): string => `You left “${household}”.`,
     deletedByUser: (household: string): string => `You deleted “${household}”.`,

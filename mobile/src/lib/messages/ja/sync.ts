@@ -11,6 +11,7 @@ export const sync: Messages["sync"] = {
   notLoaded: "収集日を読み込めませんでした",
   notLoadedHelp: "一度インターネットに接続してください。その後はオフラインでも使えます。",
   removed: (household) => `「${household}」のメンバーではなくなりました。`,
+  removedFromLast: "以前の世帯のメンバーではなくなりました。",
   departed: {
     left: (household) => `「${household}」から抜けました。`,
     deletedByUser: (household) => `「${household}」を削除しました。`,
