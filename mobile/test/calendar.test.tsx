@@ -1,7 +1,7 @@
 import { printAsync } from "expo-print";
 import { screen } from "expo-router/testing-library";
 
-import { STORAGE_KEYS } from "@/lib/storage/keys";
+import { SHARED_KEYS } from "@/lib/storage/keys";
 import { device } from "@/lib/store/store";
 
 import { launch, press, typeOf, weekly } from "./app";
@@ -11,7 +11,7 @@ const types = [typeOf("<Cans>", weekly(4), { note: "Rinse & crush" })];
 test("a date is moved from the sheet without a network, and the sheet says so", async () => {
   await launch({ path: "/calendar", types });
   await press("Names", "radio");
-  expect(await device.storage.read(STORAGE_KEYS.calendarView)).toBe("names");
+  expect(await device.sharedStorage.read(SHARED_KEYS.calendarView)).toBe("names");
   await press("Thursday, January 7, 2027, <Cans>");
   await press("Change this day");
   await press("Move to another day");

@@ -30,6 +30,8 @@ export async function newPhone(backend, { skew = 0, items = new Map(), secrets =
   const phone = {
     items,
     secrets,
+    /** The address that the app was built with. */
+    builtInUrl: backend.url,
     network: NETWORK.up,
     device: undefined,
     storage: {
@@ -47,7 +49,7 @@ export async function newPhone(backend, { skew = 0, items = new Map(), secrets =
           write: async (name, value) => void secrets.set(name, value),
           remove: async (name) => void secrets.delete(name),
         },
-        serverUrl: backend.url,
+        serverUrl: phone.builtInUrl,
         fetch: (request) => phone.network(request),
         now: () => backend.clock.now + skew,
       });
@@ -58,6 +60,7 @@ export async function newPhone(backend, { skew = 0, items = new Map(), secrets =
       await sync(phone.device);
       return phone;
     },
+    accountKeys: () => [...secrets].filter(([name]) => name !== "first-server"),
     shown: (id, kind = "type") => shownOf(phone.device.state, { kind, id }),
     /** Each edit happens a second after whatever came before. Null deletes. */
     edit(id, changes, { kind = "type", base = phone.shown(id, kind) } = {}) {

@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 
-import { STORAGE_KEYS } from "@/lib/storage/keys";
+import { SHARED_KEYS } from "@/lib/storage/keys";
 import { device } from "@/lib/store/store";
 
 export type CalendarView = "dots" | "names";
@@ -12,13 +12,13 @@ export function useCalendarView(): [CalendarView | undefined, (view: CalendarVie
   const queryClient = useQueryClient();
   const { data } = useQuery({
     queryKey,
-    queryFn: async () => (await device.storage.read(STORAGE_KEYS.calendarView)) ?? "dots",
+    queryFn: async () => (await device.sharedStorage.read(SHARED_KEYS.calendarView)) ?? "dots",
     networkMode: "always",
     staleTime: Infinity,
   });
   function choose(view: CalendarView): void {
     queryClient.setQueryData(queryKey, view);
-    void device.storage.cache(STORAGE_KEYS.calendarView, view);
+    void device.sharedStorage.cache(SHARED_KEYS.calendarView, view);
   }
   return [data, choose];
 }

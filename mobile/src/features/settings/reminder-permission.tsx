@@ -8,7 +8,7 @@ import { useMessages } from "@/lib/messages";
 import type { Messages } from "@/lib/messages/en";
 import { pushGateway } from "@/lib/reminders/push-gateway";
 import { systemSettings } from "@/lib/reminders/system-settings";
-import { STORAGE_KEYS } from "@/lib/storage/keys";
+import { SHARED_KEYS } from "@/lib/storage/keys";
 import { device } from "@/lib/store/store";
 
 export function BlockedNotice(): ReactNode {
@@ -30,8 +30,8 @@ export function BlockedNotice(): ReactNode {
 /** Asks once on each phone, since expo-notifications does not tell whether they are allowed. */
 export async function offerExactAlarms({ settings }: Messages): Promise<void> {
   const { openExactAlarms } = systemSettings;
-  if (!openExactAlarms || (await device.storage.read(STORAGE_KEYS.exactAlarmsOffered))) return;
-  await device.storage.cache(STORAGE_KEYS.exactAlarmsOffered, true);
+  if (!openExactAlarms || (await device.sharedStorage.read(SHARED_KEYS.exactAlarmsOffered))) return;
+  await device.sharedStorage.cache(SHARED_KEYS.exactAlarmsOffered, true);
   const accepted = await showDialog({
     title: settings.exactAlarmsTitle,
     body: settings.exactAlarmsBody,

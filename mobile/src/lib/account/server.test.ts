@@ -113,7 +113,7 @@ test("a switch in the middle of a sign-in or a push sends nothing to the new ser
   const phone = await newPhone(backend);
   phone.network = switchingAfterReply(phone);
   await expect(signIn(phone.device, owner.key)).rejects.toThrow();
-  expect([phone.device.state.session, phone.secrets.size]).toEqual([null, 0]);
+  expect([phone.device.state.session, phone.accountKeys()]).toEqual([null, []]);
 
   mine.network = NETWORK.down;
   await mine.save("paper", "Paper");
@@ -132,12 +132,68 @@ test("what 0.1.0 stored belongs to the built-in server", async () => {
   const secrets = new Map([["account-key", "a".repeat(32)]]);
   const phone = await newPhone(backend, { items: new Map(Object.entries(released)), secrets });
   const { session, outbox } = phone.device.state;
+  phone.builtInUrl = OTHER;
+  await phone.restart();
+  expect(phone.device.connection.serverUrl).toBe(backend.url);
   await switchServer(phone.device, OTHER);
   expect(phone.device.state).toMatchObject({ session: null, outbox: [], snapshot: null });
   await switchServer(phone.device, backend.url);
   expect(outbox).toHaveLength(5);
   expect(phone.device.state).toMatchObject({ session, outbox });
   expect(await phone.device.state.server.accountKey.read()).toBe("a".repeat(32));
+});
+
+test("a build with another built-in server stays with the account, and sends that server none of it", async () => {
+  const [{ backend, member, mine, onServer }, { other, heard, network }] = [
+    await family(),
+    await otherServer(),
+  ];
+  const { token } = mine.device.state.session;
+  mine.network = NETWORK.down;
+  await mine.save("paper", "Paper");
+  mine.builtInUrl = OTHER;
+  await mine.restart();
+  mine.network = network;
+  await mine.sync();
+  expect(await onServer()).toEqual(["Cans", "Paper"]);
+
+  await switchServer(mine.device, OTHER);
+  await mine.restart();
+  expect(mine.device.state.session).toBeNull();
+  expect(await mine.device.state.server.accountKey.read()).toBeNull();
+  await mine.signIn(await other.newOwner());
+  mine.builtInUrl = backend.url;
+  await mine.restart();
+  expect(mine.device.connection.serverUrl).toBe(OTHER);
+  await switchServer(mine.device, backend.url);
+  expect(await mine.device.state.server.accountKey.read()).toBe(member.key);
+  for (const secret of [member.key, token, "Paper"]) expect(heard.join()).not.toContain(secret);
+});
+
+test("a key that outlasts an uninstall, as on iOS, is not offered to another built-in server", async () => {
+  const { backend, member, mine } = await family();
+  mine.items.clear();
+  mine.builtInUrl = OTHER;
+  await mine.restart();
+  expect(mine.device.connection.serverUrl).toBe(OTHER);
+  expect(await mine.device.state.server.accountKey.read()).toBeNull();
+  await switchServer(mine.device, backend.url);
+  expect(await mine.device.state.server.accountKey.read()).toBe(member.key);
+});
+
+test.each([
+  ["another", "https://first.example"],
+  ["no", ""],
+])("a chosen server's account is still there when it replaces %s built-in one", async (_, url) => {
+  const backend = await backendForTest();
+  const phone = await newPhone({ ...backend, url });
+  await switchServer(phone.device, backend.url);
+  const owner = await backend.newOwner();
+  await phone.signIn(owner);
+  phone.builtInUrl = backend.url;
+  await phone.restart();
+  expect(phone.device.userId).toBe(owner.id);
+  expect(await phone.device.state.server.accountKey.read()).toBe(owner.key);
 });
 
 test("a link's code waits through a restart and sign-in, until the user is in a household", async () => {

@@ -59,12 +59,8 @@ export async function checkServer(
 /** The last server's key, session and unsent edits stay stored, and are taken up on return. */
 export async function switchServer(device: Device, url: string): Promise<void> {
   if (url === device.connection.serverUrl) return;
-  const chosen = url === device.builtInUrl ? null : url;
-  const state = await readState(device.serverAt(chosen));
-  const { sharedStorage } = device;
-  await (chosen
-    ? sharedStorage.write(SHARED_KEYS.chosenServer, chosen)
-    : sharedStorage.remove(SHARED_KEYS.chosenServer));
+  const state = await readState(device.serverAt(url));
+  await device.sharedStorage.write(SHARED_KEYS.chosenServer, url);
   device.set(state);
 }
 

@@ -43,7 +43,7 @@ test("another account takes the device's key only once it exists", async () => {
   expect(await keyOf(mine)).toBe(member.key);
   mine.network = NETWORK.up;
   await register(mine, "Guest", "b");
-  expect([...mine.secrets]).toEqual([["account-key", "a".repeat(32)]]);
+  expect(mine.accountKeys()).toEqual([["account-key", "a".repeat(32)]]);
   expect(mine.device.state).toMatchObject({
     account: { user: { displayName: "Guest" } },
     lastSession: null,
@@ -80,7 +80,7 @@ test("a deleted account leaves both its devices, also when the reply is lost", a
   for (const phone of [mine, tablet]) {
     await phone.restart();
     expect(phone.device.state.lastSession).toEqual({ endedBy: "deletion" });
-    expect(phone.secrets.size).toBe(0);
+    expect(phone.accountKeys()).toEqual([]);
     expect(JSON.stringify([...phone.items])).not.toMatch(
       new RegExp(`Cans|Paper|Member|${member.id}`),
     );

@@ -4,7 +4,7 @@ import { request } from "../api/request";
 import { STORAGE_KEYS } from "../storage/keys";
 import { type Account, accountRecord } from "../storage/records";
 import type { Device, Server } from "../store/device";
-import { readUser } from "../store/load";
+import { readUser, stayWith } from "../store/load";
 import { adoptAccount } from "../sync/adopt";
 import { revokeToken } from "./sign-out";
 
@@ -46,6 +46,7 @@ export async function signIn(
     );
     const stored = await readUser(server, session);
     stopIfCancelled();
+    await stayWith(device, server);
     await storage.remove(STORAGE_KEYS.lastSession);
     await server.accountKey.write(credential);
     if (isDraft) await server.draftKey.remove();

@@ -5,7 +5,7 @@ import { create } from "zustand";
 
 import { onForeground } from "../platform/foreground";
 import { JsonStorage } from "../storage/json-storage";
-import { STORAGE_KEYS } from "../storage/keys";
+import { SHARED_KEYS } from "../storage/keys";
 import { type Messages, en } from "./en";
 import { ja } from "./ja";
 
@@ -37,11 +37,11 @@ function setLanguage(language: Language | null): void {
 
 /** Comes before anything is worded: the first screen, or a reminder planned in the background. */
 export async function loadLanguage(): Promise<void> {
-  setLanguage(await storage.read(STORAGE_KEYS.language));
+  setLanguage(await storage.read(SHARED_KEYS.language));
 }
 
 export async function chooseLanguage(language: Language | null): Promise<void> {
-  if (language) await storage.write(STORAGE_KEYS.language, language);
-  else await storage.remove(STORAGE_KEYS.language);
+  if (language) await storage.write(SHARED_KEYS.language, language);
+  else await storage.remove(SHARED_KEYS.language);
   setLanguage(language);
 }

@@ -1,12 +1,12 @@
 import { randomId } from "../platform/random-id";
-import { STORAGE_KEYS } from "../storage/keys";
+import { SHARED_KEYS } from "../storage/keys";
 import { device } from "../store/store";
 
 let pending: Promise<string> | undefined;
 
 async function readOrCreate(): Promise<string> {
-  const id = (await device.storage.read(STORAGE_KEYS.deviceId)) ?? (await randomId());
-  await device.storage.cache(STORAGE_KEYS.deviceId, id);
+  const id = (await device.sharedStorage.read(SHARED_KEYS.deviceId)) ?? (await randomId());
+  await device.sharedStorage.cache(SHARED_KEYS.deviceId, id);
   return id;
 }
 

@@ -39,8 +39,13 @@ export const editKey = ({ updatedAt, kind, id }: Edit): string => `${updatedAt}/
 
 /** In `device.sharedStorage`, whichever server is in use. */
 export const SHARED_KEYS = {
-  /** Absent while the built-in server is in use. */
+  /** Absent until the user has chosen a server or signed in to one. */
   chosenServer: entry<string>("v1/chosen-server", z.string()),
+  firstServer: entry<string>("v1/first-server", z.string()),
+  deviceId: entry<string>("v1/device-id", z.string()),
+  calendarView: entry("v1/calendar-view", z.enum(["dots", "names"])),
+  exactAlarmsOffered: entry<boolean>("v1/exact-alarms-offered", z.boolean()),
+  language: entry<Language>("v1/language", z.enum(["en", "ja"])),
   revocation: (token: string): StorageKey<Revocation> =>
     entry(`v1/revocations/${token}`, revocationRecord),
 };
@@ -54,10 +59,6 @@ export const STORAGE_KEYS = {
   /** The user who has seen or turned down a copy of this device's key. */
   keySeenBy: entry<string>("v1/key-seen-by", z.string()),
   clockOffset: entry<number>("v1/clock-offset", z.number()),
-  deviceId: entry<string>("v1/device-id", z.string()),
-  calendarView: entry("v1/calendar-view", z.enum(["dots", "names"])),
-  exactAlarmsOffered: entry<boolean>("v1/exact-alarms-offered", z.boolean()),
-  language: entry<Language>("v1/language", z.enum(["en", "ja"])),
   dayCache: entry<DayCache>("v1/day-cache", dayCacheRecord),
   holidays: (year: number | ""): StorageKey<Holiday[]> =>
     entry(`v1/holidays/${year}`, holidaysRecord),

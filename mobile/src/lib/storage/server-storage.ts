@@ -1,5 +1,6 @@
 // Each server has records and keys of its own, so that nothing of one is ever sent to another.
 import { JsonStorage, type Storage } from "./json-storage";
+import { SHARED_KEYS } from "./keys";
 
 export type SecretStore = {
   read: (name: string) => Promise<string | null>;
@@ -21,7 +22,26 @@ export type ServerStorage = {
   draftKey: Secret;
 };
 
-/** Null is the built-in server, whose names have no prefix, as in release 0.1.0. */
+const FIRST_SERVER_SECRET = "first-server";
+
+/**
+ * The server that was built in at the first start. A later build may have another. It is kept with
+ * the keys too, since those outlast an uninstall on iOS, but cannot be read while a phone is locked.
+ */
+export async function firstServerOf(
+  shared: JsonStorage,
+  secrets: SecretStore,
+  builtInUrl: string,
+): Promise<string> {
+  const stored = await shared.read(SHARED_KEYS.firstServer);
+  if (stored !== null) return stored;
+  const url = (await secrets.read(FIRST_SERVER_SECRET).catch(() => null)) ?? builtInUrl;
+  await secrets.write(FIRST_SERVER_SECRET, url).catch(() => {});
+  await shared.cache(SHARED_KEYS.firstServer, url);
+  return url;
+}
+
+/** Null is the first server, whose names have no prefix, as in release 0.1.0. */
 export function storageOfServer(
   url: string | null,
   storage: Storage,

@@ -3,7 +3,7 @@ import { type StoreApi, createStore } from "zustand/vanilla";
 import { type Call, type Connection, type Reachability, isApiError, request } from "../api/request";
 import { wasSetBack } from "../dates/wrong-clock";
 import { JsonStorage, type Storage } from "../storage/json-storage";
-import { STORAGE_KEYS, outboxFolder, userFolder } from "../storage/keys";
+import { SHARED_KEYS, STORAGE_KEYS, outboxFolder, userFolder } from "../storage/keys";
 import type {
   Account,
   DayCache,
@@ -14,7 +14,12 @@ import type {
   Session,
   Snapshot,
 } from "../storage/records";
-import { type SecretStore, type ServerStorage, storageOfServer } from "../storage/server-storage";
+import {
+  type SecretStore,
+  type ServerStorage,
+  firstServerOf,
+  storageOfServer,
+} from "../storage/server-storage";
 
 /** One server, and what the device keeps for it. Work that spans a wait holds on to its own. */
 export type Server = ServerStorage & { connection: Connection };
@@ -78,12 +83,14 @@ export class Device {
   /** What the last complete pull left in the state, and the server's tag for it. */
   lastPull?: { tag?: string; account: Account | null; types?: Snapshot["types"] };
   private answersNeeded = 0;
+  private firstUrl: string;
 
   constructor(private readonly platform: Platform) {
     this.sharedStorage = new JsonStorage(platform.storage);
+    this.firstUrl = this.builtInUrl;
     this.store = createStore<DeviceState>(() => ({
       ...SIGNED_OUT,
-      server: this.serverAt(null),
+      server: this.serverAt(this.builtInUrl),
       loaded: false,
       holidaysByYear: {},
       dayCache: null,
@@ -99,13 +106,20 @@ export class Device {
     return this.platform.serverUrl;
   }
 
-  /** Null is the built-in server. It is not in use until it is in the state. */
-  serverAt(url: string | null): Server {
+  /** The server that the device starts with. */
+  async storedServer(): Promise<Server> {
+    const { sharedStorage, platform, builtInUrl } = this;
+    this.firstUrl = await firstServerOf(sharedStorage, platform.secrets, builtInUrl);
+    return this.serverAt((await sharedStorage.read(SHARED_KEYS.chosenServer)) ?? builtInUrl);
+  }
+
+  /** It is not in use until it is in the state. */
+  serverAt(url: string): Server {
     const { storage, secrets, fetch, now } = this.platform;
     const server: Server = {
-      ...storageOfServer(url, storage, secrets),
+      ...storageOfServer(url === this.firstUrl ? null : url, storage, secrets),
       connection: {
-        serverUrl: url ?? this.builtInUrl,
+        serverUrl: url,
         fetch,
         now,
         onReachable: (outcome) => {

@@ -51,15 +51,19 @@ export async function readState(server: Server): Promise<DeviceState> {
   };
 }
 
-export async function chosenServer(device: Device): Promise<Server> {
-  return device.serverAt(await device.sharedStorage.read(SHARED_KEYS.chosenServer));
+/** A device stays with the server of its account, whichever a later build has built in. */
+export function stayWith(device: Device, { connection }: Server): Promise<void> {
+  return device.sharedStorage.cache(SHARED_KEYS.chosenServer, connection.serverUrl);
 }
 
 /** Reads stored data. It never touches the network. */
 export async function load(device: Device): Promise<void> {
-  const state = await readState(await chosenServer(device));
+  const state = await readState(await device.storedServer());
   // The background task and the first screen can both ask. The slower must not undo newer state.
-  if (!device.state.loaded) device.set(state);
+  if (device.state.loaded) return;
+  device.set(state);
+  // Release 0.1.0 signed in without noting where.
+  if (state.session) await stayWith(device, state.server);
 }
 
 function newer<T extends { updatedAt: string }>(stored: T, held: T | undefined): T {

@@ -1,18 +1,17 @@
 // The recovery screen's ways out. Neither touches the account key or the session.
 import { STORAGE_KEYS, outboxFolder, userFolder } from "../storage/keys";
 import type { Device } from "./device";
-import { chosenServer } from "./load";
 
 /** What the server can supply again. Release 0.1.0 kept unsent edits in the user's folder too. */
 const FETCHED =
-  /^v1\/(holidays\/|(clock-offset|day-cache)$|users\/[^/]+\/(account|removal|households\/[^/]+\/types)$)/;
+  /^v1\/(holidays\/|(clock-offset|day-cache)$|users\/[^/]+\/(account|households\/[^/]+\/types)$)/;
 
 /** The next `load` starts afresh. It reads storage itself, since loading may be what failed. */
 export async function forgetStoredData(
   device: Device,
   { unsentEdits }: { unsentEdits: "keep" | "discard" },
 ): Promise<void> {
-  const { storage } = await chosenServer(device);
+  const { storage } = await device.storedServer();
   const session = await storage.read(STORAGE_KEYS.session);
   device.store.setState(device.store.getInitialState(), true);
   for (const key of await storage.keys()) if (FETCHED.test(key)) await storage.remove({ key });
