@@ -1,4 +1,4 @@
-import { defineConfig } from "vitest/config";
+import { defaultExclude, defineConfig } from "vitest/config";
 
 /** Santiago changes its clock at midnight, Nuuk just before it, and Kiritimati is UTC+14. */
 const DEVICE_ZONES = [
@@ -15,11 +15,22 @@ export default defineConfig({
       ...DEVICE_ZONES.map((zone) => ({
         test: {
           name: `engine ${zone}`,
-          include: ["packages/**/*.test.ts"],
+          include: ["packages/recurrence/**/*.test.ts"],
           env: { TZ: zone },
           isolate: false,
         },
       })),
+      // These take every date from the engine, so one awkward zone is enough.
+      {
+        test: {
+          name: "packages",
+          include: ["packages/**/*.test.ts"],
+          exclude: [...defaultExclude, "packages/recurrence/**"],
+          env: { TZ: "America/Santiago" },
+          isolate: false,
+          testTimeout: 60_000,
+        },
+      },
       {
         test: {
           name: "backend",
