@@ -20,7 +20,8 @@ export const districtOf = (types, more = {}) => ({
   types: types.map((type) => ({ skipHolidays: false, ...type })),
   breaks: [],
   problems: [],
-  continued: [],
+  isWholeYear: true,
+  listed: [],
   ...more,
 });
 

@@ -14,12 +14,12 @@ import {
 import type { Entry, Sheet } from "./entry";
 import { yearFrom } from "./grammar/date-context";
 import type { District, LeafletContext, ProblemCode } from "./leaflet";
-import { sorted, unique } from "./lists";
+import { range, sorted, unique } from "./lists";
 import { nameAndNote, shortName } from "./names";
 import { fromDates } from "./patterns/from-dates";
 import { problemAt } from "./problem";
 import { datesOfRules, mergeRules, weekdaysOfRule } from "./rules";
-import { spanOf } from "./span";
+import { opensAYear, spanOf } from "./span";
 
 /** A list that covers less may be a season, so its pattern ends with it. */
 const NEARLY_A_YEAR = 300;
@@ -90,10 +90,7 @@ function addType(
     return;
   }
   const { color: _color, ...type } = data;
-  const { span } = district;
-  if (span && type.rules.some(({ until }) => !until || until > span.to)) {
-    district.continued.push(district.types.length);
-  }
+  if (isList(entry)) district.listed.push(district.types.length);
   district.types.push(type);
   if (loss) district.problems.push(problemAt(entry.source, loss));
 }
@@ -106,22 +103,26 @@ function addStatedBreaks(district: District, { breaks, closed, entries }: Sheet)
     else district.problems.push(problemAt(source, isValid ? "too_many_breaks" : "invalid_date"));
   }
   // No break can say "never on Sundays", which matters only if a rule may land on one.
-  const isOnClosedDay = (rule: Rule): boolean =>
-    rule.kind === "monthlyDate" ||
-    weekdaysOfRule(rule).some((day) => closed?.weekdays.includes(day));
-  if (closed && entries.some(({ rules }) => rules.some(isOnClosedDay))) {
-    district.problems.push(problemAt(closed.source, "unsupported"));
+  const busy = new Set(
+    entries
+      .flatMap(({ rules }) => rules)
+      .flatMap((rule) => (rule.kind === "monthlyDate" ? range(0, 6) : weekdaysOfRule(rule))),
+  );
+  for (const { weekdays, source } of closed) {
+    if (weekdays.some((day) => busy.has(day)))
+      district.problems.push(problemAt(source, "unsupported"));
   }
 }
 
 /** Turns what was read into types and breaks that can be saved. */
-export function districtOf(sheet: Sheet, context: LeafletContext): District {
+function districtOf(sheet: Sheet, context: LeafletContext): District {
   const district: District = {
     name: sheet.name,
     types: [],
     breaks: [],
-    problems: [...sheet.problems],
-    continued: [],
+    problems: [],
+    isWholeYear: false,
+    listed: [],
   };
   addStatedBreaks(district, sheet);
   const schedules = new Map(sheet.entries.map((entry) => [entry, writtenSchedule(entry, sheet)]));
@@ -133,6 +134,7 @@ export function districtOf(sheet: Sheet, context: LeafletContext): District {
     const isShort = daysFrom(span.from, span.to) < NEARLY_A_YEAR;
     // A few dates beside rules do not say where the input ends.
     if (areAllLists || !isShort) district.span = span;
+    district.isWholeYear = !isShort && (sheet.period !== undefined || opensAYear(span));
 
     const dates = lists.map((entry) => schedules.get(entry)?.addedDates ?? []);
     const areAllTypes = areAllLists && sheet.problems.every(({ draft }) => !draft);
@@ -147,6 +149,23 @@ export function districtOf(sheet: Sheet, context: LeafletContext): District {
     district.breaks = found.breaks;
   }
   for (const [entry, schedule] of schedules) addType(district, entry, schedule, context);
-  district.problems.sort((a, b) => a.line - b.line);
   return district;
+}
+
+/** A town's many districts share a few routes, and each route is worked out once. */
+export function districtsOf(sheets: Sheet[], context: LeafletContext): District[] {
+  const routes = new Map<string, District>();
+  return sheets.map((sheet) => {
+    const { name, problems, entries, ...rest } = sheet;
+    const route = JSON.stringify([
+      rest,
+      entries.map(({ source: _source, ...entry }) => entry),
+      problems.some(({ draft }) => draft),
+    ]);
+    const district = routes.get(route) ?? districtOf(sheet, context);
+    // A problem names the line of its own district.
+    if (district.problems.length === 0) routes.set(route, district);
+    const all = [...problems, ...district.problems].sort((a, b) => a.line - b.line);
+    return { ...district, name, problems: all };
+  });
 }

@@ -26,7 +26,7 @@ export type Sheet = {
   /** For the types that do not say. */
   skipHolidays?: boolean;
   /** Weekdays that are said to have no collection at all. */
-  closed?: { weekdays: number[]; source: Source };
+  closed: { weekdays: number[]; source: Source }[];
   /** The year that the input names. */
   period?: Span;
   /**
@@ -37,7 +37,7 @@ export type Sheet = {
 };
 
 export function emptySheet(name: string, dating: Sheet["dating"], period?: Span): Sheet {
-  return { name, entries: [], breaks: [], problems: [], dating, period };
+  return { name, entries: [], breaks: [], problems: [], closed: [], dating, period };
 }
 
 export function emptyEntry(name: string, source: Source): Entry {
@@ -79,7 +79,7 @@ export function addReading(
     sheet.problems.push({ ...problemAt(source, code ?? "no_name"), draft });
     return undefined;
   }
-  if (reading.newYearOff) sheet.problems.push(problemAt(source, "break_without_dates"));
+  for (const caution of reading.cautions) sheet.problems.push(problemAt(source, caution));
   const notes = [...reading.remarks, ...reading.footnotes.map((mark) => footnoteNote(mark, name))];
   const entry = { name, source, rules, dates, daysOff, skipHolidays, notes };
   sheet.entries.push(entry);
@@ -94,7 +94,7 @@ export function withShared(sheet: Sheet, shared: Sheet): Sheet {
   return {
     ...sheet,
     skipHolidays: sheet.skipHolidays ?? shared.skipHolidays,
-    closed: sheet.closed ?? shared.closed,
+    closed: [...shared.closed.slice(0, SHARED_PROBLEMS), ...sheet.closed],
     period: sheet.period ?? shared.period,
     breaks: [...shared.breaks.slice(0, SHARED_PROBLEMS), ...sheet.breaks],
     problems: [

@@ -3,11 +3,17 @@ import type { Break, GarbageTypeFields, Holidays, IsoDate, Rule } from "@garbage
 export const LEAFLET_LIMITS = {
   /** Of the file, or of the text as UTF-8. */
   bytes: 2 * 1024 * 1024,
+  /** Of a text or a table, not counting empty ones. The largest towns have a few thousand. */
+  lines: 10_000,
+  /** Filled cells of a table. */
+  cells: 100_000,
+  /** Characters of text outside a table's grid. A leaflet has a few thousand. */
+  textLength: 200_000,
   /** Characters in one line or cell. A longer one is reported, not read. */
   lineLength: 20_000,
   /** Events with a repeat rule in one calendar. */
   repeatingEvents: 500,
-  /** Dates that one calendar's repeat rules may be expanded to. */
+  /** Events in one calendar, and dates that its repeat rules may be expanded to. */
   expandedDates: 20_000,
 } as const;
 
@@ -15,6 +21,8 @@ export const LEAFLET_LIMITS = {
 export const REFUSAL_CODES = [
   "empty",
   "too_large",
+  /** Past `lines`, `cells` or `textLength`. */
+  "too_long",
   "pdf",
   "picture",
   "workbook",
@@ -32,7 +40,7 @@ export type ProblemCode =
   | RefusalCode
   /** Looks like a rule, and cannot be read in full. */
   | "unreadable"
-  /** Has two meanings, such as 第2週の水曜, or months that may limit one rule or both. */
+  /** Has two meanings, such as 第2水曜、金曜, or months that may limit one rule or both. */
   | "ambiguous"
   /** Clear, but no rule can hold it, such as "the next day after a holiday". */
   | "unsupported"
@@ -66,6 +74,8 @@ export type ProblemCode =
   | "other_text"
   /** The New Year is said to be off, with no dates. The types are read. */
   | "break_without_dates"
+  /** 第2週の水曜. The type is read as the 2nd Wednesday, which is what towns nearly always mean. */
+  | "weeks_of_month"
   /** The type is read, as listed dates for 12 months, because its rules do not fit. */
   | "listed_for_a_year"
   /** The type is read, with only as many dates as a type can hold. */
@@ -113,8 +123,10 @@ export type District = {
   problems: Problem[];
   /** The days that the input speaks for: its first to its last date, or the year that it names. */
   span?: Span;
-  /** Indexes into `types` of those whose pattern goes on past the span. */
-  continued: number[];
+  /** The span is the year that the input is for, so it holds for types with rules too. */
+  isWholeYear: boolean;
+  /** Indexes into `types` of those that the input gives date by date, whatever pattern was found. */
+  listed: number[];
 };
 
 export type Leaflet = { districts: District[] };

@@ -2,11 +2,14 @@ import { LIMITS } from "@garbage/recurrence";
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 import { unique } from "./lists";
+import { NAME_ENDING } from "./vocabulary";
 
 /** Half-width kana, and the look-alike radicals that text copied from a PDF has for kanji. */
 const ODD_FORMS = /[\uFF61-\uFF9F\u2F00-\u2FD5]+/g;
 const BULLET =
   /^[\s\p{So}〇\p{Extended_Pictographic}\p{Emoji_Modifier}\uFE0F\u200D・•·*＊#>※|=_-]+/u;
+const NAME_LETTER = "(?:(?![日月火水木金土第毎隔])[ぁ-ヺー一-龠]|金(?= [属物]))";
+const SPACED_OUT = new RegExp(`^(?:${NAME_LETTER} ){1,19}${NAME_LETTER}(?![^ :：(（])`);
 const WRAPPED = /^[【[［<＜〈《「『"“]([^【[［<＜〈《「『"“]+)[】\]］>＞〉》」』"”]$/;
 
 /** At most `length` characters, the last of them an ellipsis if any were cut. */
@@ -27,6 +30,13 @@ export function tidy(text: string): string {
     .replace(/[A-Za-zぁ-ヺ]\p{M}{1,3}/gu, (letter) => letter.normalize("NFC"))
     .trim();
 }
+
+/** Leaflets space a short name out to fill its column: 古 紙. */
+export const closedUp = (text: string): string =>
+  text.replace(SPACED_OUT, (spaced) => {
+    const name = spaced.replaceAll(" ", "");
+    return NAME_ENDING.test(name) ? name : spaced;
+  });
 
 export const withoutBullet = (text: string): string => text.replace(BULLET, "");
 

@@ -15,6 +15,13 @@ describe("a refusal", () => {
     ["empty", calendar()],
     ["too_large", new Uint8Array(LEAFLET_LIMITS.bytes + 1).fill(65)],
     ["too_large", "あ".repeat(LEAFLET_LIMITS.bytes / 3 + 1)],
+    ["too_long", "缶 月\n".repeat(LEAFLET_LIMITS.lines + 1)],
+    ["too_long", `${"缶 月 ".repeat(1000)}\n`.repeat(LEAFLET_LIMITS.textLength / 4000 + 1)],
+    ["too_long", `地名,可燃\n${"本町,月\n".repeat(LEAFLET_LIMITS.lines)}`],
+    [
+      "too_long",
+      `地名${",可燃".repeat(19)}\n${`本町${",月".repeat(19)}\n`.repeat(LEAFLET_LIMITS.cells / 20)}`,
+    ],
     ["pdf", bytes("%PDF-1.7\n%\xE2\xE3")],
     ["picture", bytes("\x89PNG\r\n\x1A\n")],
     ["picture", bytes("\xFF\xD8\xFF\xE0".padEnd(LEAFLET_LIMITS.bytes + 1))],
@@ -30,10 +37,18 @@ describe("a refusal", () => {
       "calendar_too_large",
       calendar(...Array(LEAFLET_LIMITS.repeatingEvents + 1).fill(repeating("FREQ=WEEKLY"))),
     ],
+    ["calendar_too_large", "BEGIN:VEVENT\n".repeat(LEAFLET_LIMITS.expandedDates + 1)],
     ["calendar_too_large", calendar(...Array(110).fill(repeating("FREQ=DAILY;INTERVAL=100")))],
   ])("%s (%#)", (code, input) => {
     expect(readAll(input)).toEqual([
-      { name: "", types: [], breaks: [], continued: [], problems: [{ line: 1, text: "", code }] },
+      {
+        name: "",
+        types: [],
+        breaks: [],
+        isWholeYear: false,
+        listed: [],
+        problems: [{ line: 1, text: "", code }],
+      },
     ]);
   });
 

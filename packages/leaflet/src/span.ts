@@ -1,4 +1,4 @@
-import { type IsoDate, dayOf, monthNumberOf, yearOf } from "@garbage/recurrence";
+import { type IsoDate, dayOf, monthNumberOf, plusDays, yearOf } from "@garbage/recurrence";
 
 import type { Sheet } from "./entry";
 import { wholeMonth } from "./grammar/date-context";
@@ -18,6 +18,10 @@ function spanOfList(first: IsoDate, last: IsoDate): Span {
     to: dayOf(last) < 8 && monthNumberOf(last) !== 3 ? last : monthOf(last).to,
   };
 }
+
+/** Towns publish by the fiscal or the calendar year, and may start a few days early. */
+export const opensAYear = ({ from }: Span): boolean =>
+  [1, 4].includes(monthNumberOf(plusDays(from, 7)));
 
 /** The days for which a type's listed dates are all its dates. */
 export function spanOf({ entries, period, dating }: Sheet): Span | undefined {

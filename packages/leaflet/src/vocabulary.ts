@@ -8,6 +8,10 @@ export const GARBAGE =
 export const NAME_ENDING =
   /(?:ごみ|ゴミ|燃|資源|類|物|びん|ビン|瓶|缶|カン|ボトル|プラ|チック|包装|紙|布|金属|電池|[a-z])$/;
 
+/** A line break inside a name. */
+export const NAME_WRAP =
+  /(?<=[・製])\n(?=[^\d第毎])|\n(?=(?:ごみ|ゴミ|類|物|ボトル)(?![^\s(（:：]))/;
+
 export const TITLE =
   /(?:収集|回収)(?:曜?日|予定|スケジュール)|カレンダー|日程|一覧|予定表|年度|ごみの日|出し方|分け方|お知らせ|^.{1,6}[市村]$|schedule|calendar|collection days?|guide|\bfy ?\d/;
 
@@ -20,7 +24,7 @@ export const PLACE =
 
 /** Office hours and a page's date look like rules, and are none. */
 export const OFFICE =
-  /問い?合わ?せ|受付|窓口|開庁|閉庁|営業|休館|更新|発行|作成|掲載|公開|改[訂定]|現在|電話|搬入|\b(?:tel|fax|hours|open|office|contact|phone|updated|published|issued|exported|created)\b/;
+  /問い?合わ?せ|受付|窓口|開庁|閉庁|営業|休館|更新|発行|作成|掲載|公開|改[訂定]|現在|電話|搬入|持ち?込|\b(?:tel|fax|hours|open|office|contact|phone|updated|published|issued|exported|created)\b/;
 
 /** Text with one of these may change the dates, so it cannot be put aside as a name or a note. */
 export const QUALIFIER =

@@ -68,6 +68,8 @@ function joinEvents(same: Entry[]): Entry {
 }
 
 export function readCalendar(text: string, today: IsoDate): Sheet | RefusalCode {
+  const count = text.match(/^BEGIN:VEVENT/gim)?.length ?? 0;
+  if (count > LEAFLET_LIMITS.expandedDates) return "calendar_too_large";
   const { events, damaged } = eventsIn(text);
   const repeats = events.flatMap((event) => event.repeats);
   if (repeats.some(repeatsWithinADay)) return "unbounded_calendar";

@@ -13,6 +13,8 @@ export type PatternClause = {
   bare?: boolean;
   /** Says "every month" itself. */
   monthly?: boolean;
+  /** 第2週の水曜, and not 第2水曜. */
+  saysWeek?: boolean;
   /** A 5374.jp short form. */
   short?: boolean;
   /** The date that a cycle is counted from. */

@@ -23,7 +23,8 @@ function limited(limits: RuleLimits, { tokens, after }: Match): Clause[] {
   const next = after(tokens.at(-1));
   let side: LimitsClause["side"];
   if (next?.text === "の" || isKind(next, "colon")) side = "after";
-  if (isKind(next, "topic")) side = "instead";
+  const isOnlyThen = next?.text === "のみ" && isKind(after(next), "ordinal", "every", "last");
+  if (isKind(next, "topic") || isOnlyThen) side = "instead";
   if (isKind(next, "close") || isKind(tokens[0], "colon")) side = "before";
   return [{ is: "limits", limits, side }];
 }
@@ -72,16 +73,17 @@ const daysOff = withDays((days, { tokens }) => {
   if (days.some(({ from, to }) => daysFrom(from, to) > LONGEST_DAYS_OFF))
     return problem("unsupported");
   const [isNamed, saysYearly] = [has(tokens, "newYear"), has(tokens, "yearly")];
-  const holiday = tokens.find((token) => token.kind === "holiday");
+  const weekdays = tokens.flatMap((token) =>
+    isKind(token, "holiday", "newYear") ? token.values : [],
+  );
   const off = days.map((one) => {
     const comesBack = isNamed || (one.from < one.to && spansNewYear(one));
     return { ...one, yearly: saysYearly || (comesBack && !one.dated) };
   });
   const clauses: Clause[] = [{ is: "daysOff", days: off }];
   if (isNamed && days.length === 0) clauses.push({ is: "newYearOff" });
-  if (holiday) clauses.push({ is: "holidays", skip: true });
-  if (holiday?.values.length)
-    clauses.push({ is: "weekdaysOff", weeks: [], weekdays: holiday.values });
+  if (has(tokens, "holiday")) clauses.push({ is: "holidays", skip: true });
+  if (weekdays.length > 0) clauses.push({ is: "weekdaysOff", weeks: [], weekdays });
   return clauses;
 });
 
@@ -165,6 +167,8 @@ export const DATE_PHRASES = compilePhrases([
   { shape: "MONTHS SEP (?= holiday off)", read: (match) => (monthsOf(match.tokens).length < 6 ? problem("ambiguous") : months(match)) },
   // 第5週を除く
   { shape: `(${WEEKS_OFF}) topic? off | except (${WEEKS_OFF})`, read: weekdaysOff },
+  // 火曜日:なし, Tuesday: no collection
+  { shape: "WEEKDAYS (colon | comma | dash) (off | except) $", read: weekdaysOff },
   // 祝日も収集
   { shape: "holiday (topic | colon)? (also | collected) | also holiday", read: () => [{ is: "holidays", skip: false }] },
 ]);

@@ -25,7 +25,14 @@ const CLOCK = `(?:\\d{1,2}:[0-5]\\d(?::\\d\\d)?(?: ?[ap]\\.?m\\.?)?|\\d{1,2}(?:\
 const TIME = `(?:(?:収集日|当日)の?)?(?:早?朝|午前|午後|夜|am|pm)?の? ?${CLOCK}`;
 const POLITE = "(?:です|します|しています|となります|になります|とします|いたします)?";
 const COLLECT = "(?:収集|回収)";
-const OFF = `を?除(?:く日|く|き(?:ます)?|いて)|以外|除外日?|(?:${COLLECT}[をはが]?)?(?:お?休み(?:ます)?|休止(?:期間|日)?|休業|運休|中止|なし|無し|ありません)|${COLLECT}[をは]?(?:しません|しない|していません|行いません|いたしません)|休`;
+const OFF = `を?除(?:く日|く|き(?:ます)?|いて)|以外|除外日?|(?:${COLLECT}[をはが]?)?(?:お?休み(?:ます)?|休止(?:期間|日)?|休業|運休|中止|なし|無し|ありません)|${COLLECT}[をは]?(?:しない|(?:し|行い|いたし|(?:し|行っ)て(?:い|おり))ません)|休`;
+const AND = "(?:[・、,やと]|および|及び)?";
+const YEAR_END = "年末[・、]?年始(?:期間)?";
+/** Only before a holiday or the New Year, where it is one of the days off. */
+const SUNDAY = `日(?:曜日?)?${AND}`;
+const WEEKEND = `土(?:曜日?)?${AND}${SUNDAY}`;
+const HOLIDAY = "(?:国民の)?祝(?:祭|・?休(?![み止業]))?日?(?:[・、や]?(?:振替休日|休日|祭日))?";
+const OR_HOLIDAYS = ",? (?:and|or|&) (?:public |national )?holidays";
 const COUNT_EN = "(?:once|twice|(?:\\d|three|four|five|six) times)";
 
 /** The place of a word's first letters among `stems`. */
@@ -47,7 +54,7 @@ type Row = [kind: Kind, pattern: string, values?: number[] | ((text: string) => 
 /**
  * The words of the grammar, matched in folded text (see `fold`). The first row that matches wins, and
  * patterns have no capturing groups. Values are [year or 0, month, day] for a date, [year or 0, month]
- * for a month, and [times, per so many days] for a frequency.
+ * for a month, [times, per so many days] for a frequency, and for a holiday the weekdays named with it.
  */
 // prettier-ignore
 const ROWS: Row[] = [
@@ -96,17 +103,20 @@ const ROWS: Row[] = [
   ["yearly", "毎年|every year|each year|annually"],
   ["every", "毎 ?週|毎|(?:every|each)(?: week)?|weekly"],
   ["week", "週目?|weeks?"],
-  ["holiday", "土(?:曜日?)?[・、]?日(?:曜日?)?[・、]?祝祭?日?|weekends (?:and|or|&) (?:public |national )?holidays", [0, 6]],
-  ["holiday", "日(?:曜日?)?[・、]?祝祭?日?", [0]],
-  ["newYear", "年末[・、]?年始(?:期間)?|年末|年始|お?正月(?:三が日)?|三が日|お盆(?:期間)?|(?:year[- ]end(?: (?:and|&) |/))?new[- ]year(?:'?s)?(?: (?:holidays?|break|period))?|year[- ]end(?: holidays?)?"],
-  ["holiday", "(?:国民の)?祝(?:祭|・?休)?日?(?:[・、や]?(?:振替休日|休日|祭日))?|振替休日|(?:(?:public|national) )?holidays?"],
+  ["holiday", `${WEEKEND}${HOLIDAY}|(?:weekends|saturdays?, sundays?)${OR_HOLIDAYS}`, [0, 6]],
+  ["holiday", `${SUNDAY}${HOLIDAY}|sundays?${OR_HOLIDAYS}`, [0]],
+  ["newYear", WEEKEND + YEAR_END, [0, 6]],
+  ["newYear", SUNDAY + YEAR_END, [0]],
+  ["newYear", YEAR_END],
+  ["newYear", "年末|年始|お?正月(?:三が日)?|三が日|お盆(?:期間)?|(?:year[- ]end(?: (?:and|&) |/))?new[- ]year(?:'?s)?(?: (?:holidays?|break|period))?|year[- ]end(?: holidays?)?"],
+  ["holiday", `${HOLIDAY}|振替休日|(?:(?:public|national) )?holidays?`],
   ["season", "[春夏秋冬](?:期間|季間|[期季場])|winter|summer|spring|autumn"],
   ["weekday", `[${LETTERS}](?: 曜 日|(?: ?曜|よう)(?:日(?!曜)|び)?)`, weekdayIn],
   ["weekday", WEEKDAY_EN, (text) => [among("sun mon tue wed thu fri sat", text)]],
   ["short", `[${LETTERS}][1-5](?![\\d/回時]|[月日](?![1-5](?!\\d)))`, (text) => [...weekdayIn(text), ...numbersIn(text)]],
   ["letter", `[${LETTERS}]`, weekdayIn],
 
-  ["except", `(?:全品目の|${COLLECT}の?)?(?:${OFF}) ?:|except(?: for)?|excluding|but not|not(?: collected)?(?= on| in| from| during)|(?:there (?:is|will be) )?no (?:garbage )?(?:collections?|pick-?ups?|service)(?: for any type)?|closed|suspended`],
+  ["except", `(?:全品目の|${COLLECT}の?)?(?:${OFF}) ?:|except(?: for)?|excluding|but not|not(?: collected)?(?= on| in| from| during| between)|(?:there (?:is|will be) )?no (?:garbage )?(?:collections?|pick-?ups?|service)(?: for any type)?|closed|suspended`],
   ["off", `(?:${OFF})${POLITE}|excluded`],
   ["also", `(?:で?も|に(?:関係なく|かかわらず|関わらず))(?:(?:通常|平常)(?:どおり|通り)に?)?(?:${COLLECT}|実施|あり)?|(?:通常|平常)(?:どおり|通り)に?(?:${COLLECT})?|を?含(?:む|みます)|including|included|even on|as usual`],
   ["extra", `(?:追加|臨時|特別)${COLLECT}?日?|also|plus|extra`],
@@ -117,9 +127,9 @@ const ROWS: Row[] = [
   ["from", "から|より|以降|開始|スタート"],
   ["until", "まで|迄"],
 
-  ["collected", `${COLLECT}を?(?:します|しています|行います|あり(?:ます)?)|(?<=祝日[ :は]?)${COLLECT}(?![^;)])`],
+  ["collected", `${COLLECT}を?(?:します|行います|(?:し|行っ)て(?:い|おり)ます|あり(?:ます)?)|(?<=祝日[ :は]?)${COLLECT}(?![^;)])`],
   ["label", `の?(?:${COLLECT}(?:曜日|日程|日)?|曜日)|の日(?![曜用])|(?:(?:is|are) )?collected|(?:collection|pick-?up)(?: days?| dates?)?`],
-  ["filler", "のみ|だけ|限定|の間|の?期間|のため|通年|年間|原則|各|です|します|しています|いたします|行います|となります|になります|ただし|但し|なお|[のにを#\"]|only|on|in|of|the|is|are|during|for|all year(?: round)?|year[- ]round|days?"],
+  ["filler", "のみ|だけ|限定|の間|の?期間|のため|通年|年間|原則|各|です|します|しています|いたします|行います|行っています|となります|になります|ただし|但し|なお|[のにを#\"]|only|on|in|of|the|is|are|during|for|all year(?: round)?|year[- ]round|days?"],
   ["footnote", "[*※] ?\\d{1,2}(?![\\d/月日~・,-])"],
   ["colon", "[・.]{2,}|[…‥]+|[:=|→⇒]"],
   ["and", "および|及び|ならびに|並びに|[・/&+と]|and"],

@@ -6,7 +6,17 @@ import { readDays } from "./dates";
 import { type Match, compilePhrases, has, repeats, valuesOf, weekdaysOf, weeksOf } from "./shape";
 import { isKind } from "./tokenize";
 
-function weekly({ tokens }: Match): Clause[] {
+/** In 水・日曜、祝日を除く the Sunday may be a day of collection or a day off. */
+function runsIntoDaysOff({ tokens, after }: Match): boolean {
+  const next = after(tokens.at(-1));
+  const off = isKind(next, "and", "comma") ? after(next) : next;
+  if (!isKind(off, "holiday", "newYear") || !off?.values.length) return false;
+  return isKind(next, "and") || /[、,]/.test(off.text);
+}
+
+function weekly(match: Match): Clause[] {
+  const { tokens } = match;
+  if (runsIntoDaysOff(match)) return problem("ambiguous");
   const weekdays = weekdaysOf(tokens);
   // Text recognition reads the dot of 月・木 as a hyphen.
   const isHyphenated = /[^ -~]/.test(tokens.at(-1)?.text ?? "") && has(tokens, "dash");
@@ -15,24 +25,33 @@ function weekly({ tokens }: Match): Clause[] {
   return [{ is: "pattern", rule: { kind: "weekly", weekdays }, bare }];
 }
 
-function nth({ tokens }: Match): Clause[] {
+function nth(match: Match): Clause[] {
+  const { tokens } = match;
   const [weeks, weekdays] = [weeksOf(tokens), weekdaysOf(tokens)];
   if (weeks.some((n) => n !== LAST_WEEK && (n < 1 || n > 5))) return problem("unreadable");
   if (weeks.length === 0 || weekdays.length === 0) {
     return [{ is: "pattern", rule: { kind: "nthWeekday", weeks, weekdays } }];
   }
   const firstWeekday = tokens.findIndex((token) => isKind(token, "weekday", "letter"));
+  const isLoneNumber = weeks.length === 1 && isKind(tokens[0], "number");
   const isUnclear =
-    // The 2nd week's Wednesday is not always the 2nd Wednesday.
-    has(tokens, "week") ||
+    runsIntoDaysOff(match) ||
+    // 4週 水曜 and "every third week" may be cycles.
+    (has(tokens, "week") &&
+      (has(tokens, "every") || (isLoneNumber && tokens[1]?.text !== "週目"))) ||
     // In 資源 2 水曜 the number may belong to the name.
-    (weeks.length === 1 && isKind(tokens[0], "number") && !tokens[1]?.glued) ||
+    (isLoneNumber && !tokens[1]?.glued) ||
     // In 第2水曜、金曜 the Friday may be every Friday.
     (isKind(tokens.at(-1), "weekday") && isLooselyListed(tokens.slice(firstWeekday))) ||
     repeats(weeks) ||
     repeats(weekdays);
   return [
-    { is: "pattern", rule: nthRule(weeks, weekdays), monthly: has(tokens, "monthly") },
+    {
+      is: "pattern",
+      rule: nthRule(weeks, weekdays),
+      monthly: has(tokens, "monthly"),
+      saysWeek: has(tokens, "week"),
+    },
     ...(isUnclear ? problem("ambiguous") : []),
   ];
 }
@@ -77,7 +96,7 @@ function fortnightlyNth(match: Match): Clause[] {
   return isFortnightly && weeksOf(match.tokens).length > 1 ? nth(match) : problem("ambiguous");
 }
 
-const NTH = "WEEKS week? colon? WEEKDAYS";
+const NTH = "WEEKS (week SEP? WEEKS)* week? colon? WEEKDAYS";
 
 /** The longest match wins, and of two as long the first. */
 // prettier-ignore

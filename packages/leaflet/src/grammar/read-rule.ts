@@ -22,8 +22,8 @@ export type Reading = {
   daysOff: DaysOff[];
   /** Undefined where the text does not say. */
   skipHolidays?: boolean;
-  /** The New Year is off, on dates that are not given. */
-  newYearOff: boolean;
+  /** What the user has to be told although the rules are read. */
+  cautions: ProblemCode[];
   remarks: string[];
   footnotes: string[];
   problem?: ProblemCode;
@@ -145,6 +145,14 @@ function interpret(reading: Reading, clauses: Clause[]): ProblemCode | undefined
   return reconcile(reading, patterns, listed) ?? checkFrequency(reading, clauses);
 }
 
+const cautionsIn = (clauses: Clause[]): ProblemCode[] =>
+  unique(
+    clauses.flatMap((clause): ProblemCode[] => {
+      if (clause.is === "newYearOff") return ["break_without_dates"];
+      return clause.is === "pattern" && clause.saysWeek ? ["weeks_of_month"] : [];
+    }),
+  );
+
 /** Reads one tidy line that holds no name. */
 export function readRule(text: string, context: DateContext): Reading {
   const { clauses, remarks, footnotes } = parse(text, context);
@@ -153,7 +161,7 @@ export function readRule(text: string, context: DateContext): Reading {
     dates: [],
     daysOff: clausesOf(clauses, "daysOff").flatMap(({ days }) => days),
     skipHolidays: clausesOf(clauses, "holidays")[0]?.skip,
-    newYearOff: clausesOf(clauses, "newYearOff").length > 0,
+    cautions: cautionsIn(clauses),
     remarks,
     footnotes,
   };

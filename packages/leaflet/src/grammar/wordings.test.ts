@@ -25,7 +25,7 @@ const only = (rule, months) => ({ ...rule, months });
 /** A schedule or its rules, then the wordings that mean it, parted by "|". */
 // prettier-ignore
 const MEANINGS = [
-  [[weekly(MON, THU)], "毎週月・木曜日|月曜と木曜|(月)(木)|㈪㈭|月木|月/木|毎週月曜日・毎週木曜日|毎週 月 曜 日、木 曜 日|⽉･⽊|週2回 月・木|月・木（祝日も収集）|月・木（祝日は収集します）|月 木|Mon & Thu|every Monday and Thursday.|Mondays, Thursdays|twice a week (Mon./Thurs.)|Mon and Thu including holidays"],
+  [[weekly(MON, THU)], "毎週月・木曜日|月曜と木曜|(月)(木)|㈪㈭|月木|月/木|毎週月曜日・毎週木曜日|毎週 月 曜 日、木 曜 日|⽉･⽊|週2回 月・木|月・木（祝日も収集）|月・木（祝日は収集します）|月・木（祝日も収集を行っています）|月 木|Mon & Thu|every Monday and Thursday.|Mondays, Thursdays|twice a week (Mon./Thurs.)|Mon and Thu including holidays"],
   [[weekly(MON, TUE, WED, THU, FRI)], "月～金|月曜日から金曜日まで|月-金|毎日（土・日を除く）|Mon-Fri|Monday through Friday|weekdays"],
   [[weekly(MON, TUE, THU, FRI)], "月〜金（水を除く）|Mon-Fri except Wed"],
   [[nth([1, 3], WED)], "第1・3水曜|第１，第３　水|第一・第三水曜日|①③水曜|水曜日（第1・3）|1・3回目の水曜|毎月1回目と3回目の水曜日|第1水曜日、第3水曜日|第1.3(水)|1・3水|月2回（第1・3水曜日）|隔週 第1・3水曜|水1 水3|水1・3|1st & 3rd Wed|first and third Wednesday of each month|Wednesday (1st, 3rd)|twice a month, every 1st and 3rd Wednesday"],
@@ -41,11 +41,11 @@ const MEANINGS = [
   [[cycle(WED, "2027-04-14", 3)], "3週ごと 水曜 4/14より|every three weeks on Wed from Apr 14"],
   [[only(weekly(WED), APRIL_TO_NOVEMBER)], "4月～11月のみ 毎週水曜|水曜（4月から11月まで）|毎週水曜（冬期12月〜3月は休み）|水曜 ※12月～翌年3月は収集しません|水:4 5 6 7 8 9 10 11|Wednesdays, Apr–Nov only|Wed between April and November|Wed except December to March"],
   [[only(nth([3], FRI), EVEN)], "偶数月の第3金曜|第3金曜（2・4・6・8・10・12月）|隔月 第3金曜（奇数月を除く）|3rd Friday of even months"],
-  [[only(weekly(WED), APRIL_TO_NOVEMBER), only(nth([2], WED), WINTER)], "毎週水曜（4〜11月）、第2水曜（12〜3月）|4〜11月は毎週水曜、12〜3月は第2水曜|毎週水曜（12〜3月は第2水曜）|水:4 5 6 7 8 9 10 11 水2:12 1 2 3"],
+  [[only(weekly(WED), APRIL_TO_NOVEMBER), only(nth([2], WED), WINTER)], "毎週水曜（4〜11月）、第2水曜（12〜3月）|4〜11月は毎週水曜、12〜3月は第2水曜|毎週水曜（12〜3月は第2水曜）|毎週水曜（12〜3月のみ第2水曜）|水:4 5 6 7 8 9 10 11 水2:12 1 2 3"],
   [[only(nth([2], TUE), [4, 6]), only(nth([4], FRI), [4, 6]), nth([1], SAT)], "火2 金4:4 6; 土1|第2火・第4金（4・6月）、第1土"],
   [[{ ...weekly(WED), until: "2027-09-30" }, { ...weekly(THU), from: "2027-10-01" }], "水曜（9月30日まで）、木曜（10月1日から）|2027年9月まで水曜、2027年10月から木曜|Wed until Sep 30; Thu from Oct 1"],
   [[{ ...weekly(WED), from: "2027-04-15", until: "2027-11-20" }], "水曜（4/15〜11/20）|Wed from April 15 to November 20"],
-  [{ rules: [weekly(MON, THU)], skipHolidays: true }, "月・木 祝日を除く|祝日を除く月・木|月・木（祝祭日は収集しません）|月・木（祝日の場合は休み）|月・木（土日祝休み）|Mon & Thu (except public holidays)|Mon & Thu, no collection on holidays"],
+  [{ rules: [weekly(MON, THU)], skipHolidays: true }, "月・木 祝日を除く|祝日を除く月・木|月・木（祝祭日は収集しません）|月・木（祝日の場合は休み）|月・木（土日祝休み）|月・木、土日祝休み|月・木（祝日は収集しておりません）|Mon & Thu (except public holidays)|Mon & Thu, no collection on holidays"],
   [{ rules: [weekly(MON, THU)], skippedDates: ["2027-12-30", "2028-01-03"] }, "月・木（12/29〜1/3を除く）|月・木（12月30日、1月3日は休み）|Mon & Thu except Dec 29 - Jan 3"],
   [{ rules: [nth([1], WED)], skippedDates: ["2028-01-05"], addedDates: ["2028-01-12"] }, "第1水曜（1月5日は1月12日に振替）|1st Wed (Jan 5 moved to Jan 12)"],
   [{ rules: [weekly(MON)], addedDates: ["2027-12-29"] }, "月曜、臨時収集 12月29日|月曜（12月29日は臨時収集します）|月 20271229|Mon, also Dec 29"],
@@ -68,7 +68,7 @@ describe("a rule's wording", () => {
 // prettier-ignore
 const PROBLEMS = {
   unreadable: "月・本|第l・3水曜|弟2 水曜|最縦金曜|(目)(木)|目・木曜日|月 木躍日|月・|第6水曜|第13水曜|水6|水1:13|2027041|水曜または木曜|水曜（雨天中止）|水曜（北部）、木曜（南部）|5週に1回 水曜 4/7から|Mon and Thrusday|Thursday if dry|second to last Friday",
-  ambiguous: "第2週の水曜|第2水曜、金曜|月-木|2 水曜|毎週月曜、第2水曜（4〜11月）|水曜（冬期休み）|奇数週 水曜|水曜（4月中旬〜11月）|水曜（10月から）|水曜（12/29〜1/3、祝日を除く）|水曜（1月、祝日を除く）|月 木 日5:12|every second Wednesday",
+  ambiguous: "水 日曜、祝日を除く|第1水・日曜、祝日を除く|4週 水曜 4/14から|every third week on Wed|水・日曜、祝日を除く|水、日、祝日を除く|月・土・日、年末年始を除く|第2水曜、金曜|月-木|2 水曜|毎週月曜、第2水曜（4〜11月）|水曜（冬期休み）|奇数週 水曜|水曜（4月中旬〜11月）|水曜（10月から）|水曜（12/29〜1/3、祝日を除く）|水曜（1月、祝日を除く）|月 木 日5:12|every second Wednesday",
   unsupported: "月・木（祝日の場合は翌日）|第2水曜の翌日|毎月末日|毎月1日（日曜を除く）|last day of the month",
   contradiction: "週2回 月|月1回 第1・3水曜|毎月31日（6月）",
   wrong_weekday: "6月10日(水)|隔週水曜（4/8から）|隔火20270407|水曜 4/7、4/22",
@@ -87,6 +87,15 @@ describe.each(Object.entries(PROBLEMS))("%s", (code, wordings) => {
     expect(district.problems).toMatchObject([{ line: 2, text: `資源 ${wording}`, code }]);
   });
 });
+
+it.each(["第1・3週の水曜", "第1週・第3週 水曜日", "毎月1・3週目の水曜", "水曜（第1・3週）"])(
+  "%s is the Nth weekday, and says that it was taken so",
+  (wording) => {
+    const district = read(`資源 ${wording}`);
+    expect(district.types).toMatchObject([{ name: "資源", rules: [nth([1, 3], WED)] }]);
+    expect(codesOf(district)).toEqual(["weeks_of_month"]);
+  },
+);
 
 describe("an unfinished rule", () => {
   it.each([
@@ -113,7 +122,7 @@ describe("an unfinished rule", () => {
       "月2回 水曜",
       { rules: [], unfinishedRule: { kind: "nthWeekday", weeks: [], weekdays: [WED] } },
     ],
-    ["第2週の水曜", { rules: [nth([2], WED)] }],
+    ["第2水曜、金曜", { rules: [nth([2], WED, FRI)] }],
   ])("%s comes with what was read", (wording, draft) => {
     expect(read(`資源 ${wording}`).problems[0].draft).toMatchObject({ name: "資源", ...draft });
   });

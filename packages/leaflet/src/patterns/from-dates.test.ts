@@ -45,7 +45,12 @@ describe("a year of dates", () => {
   ])("gives back %j", (schedule) => {
     const district = readBeside(datesOf(schedule));
     expect(district.types[0]).toEqual({ name: "缶", skipHolidays: false, ...schedule });
-    expect(district).toMatchObject({ span: { from: "2027-04-01" }, continued: [0, 1], breaks: [] });
+    expect(district).toMatchObject({
+      span: { from: "2027-04-01" },
+      isWholeYear: true,
+      listed: [0, 1],
+      breaks: [],
+    });
   });
 
   it("follows a cycle that slips a week at the New Year", () => {
@@ -70,7 +75,7 @@ describe("a year of dates", () => {
   ])("leaves a %s list as it is", (_, dates) => {
     const district = readBeside(dates);
     expect(district.types[0]).toMatchObject({ rules: [], addedDates: dates });
-    expect(district.continued).toEqual([1]);
+    expect(district.types[1].rules).toEqual([weekly(MON, THU)]);
   });
 
   it("makes a break of days on which everything stops, for that year alone", () => {
@@ -108,7 +113,12 @@ describe("dates in a cell", () => {
     expect(read(table(["2027-06-09", "2027-10-13"]))).not.toHaveProperty("span");
     expect(read(table(["2027-04-14", "2028-03-08"]))).toMatchObject({
       span: { from: "2027-04-01", to: "2028-03-31" },
-      continued: [0],
+      isWholeYear: true,
+      listed: [1],
+    });
+    expect(read(table(["2027-06-09", "2028-04-12"]))).toMatchObject({
+      span: { from: "2027-06-01", to: "2028-04-30" },
+      isWholeYear: false,
     });
   });
 

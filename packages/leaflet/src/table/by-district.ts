@@ -8,7 +8,7 @@ import { bareName } from "../names";
 import { problemAt } from "../problem";
 import { splitLine } from "../text/split-line";
 import { NOTE_HEADING } from "./headings";
-import { isRuleCell } from "./rows";
+import { asWeeks, isRuleCell } from "./rows";
 import { type Table, districtNameOf, sharedBy, sharedSheet } from "./table";
 
 /** The part of a heading that limits its cells: 資源(第2・4), 枝葉(4月~11月). */
@@ -37,18 +37,42 @@ function readCell(cell: string, headingRule: string, context: DateContext): Read
   return joined.problem && alone.rules.every(({ kind }) => kind !== "weekly") ? alone : joined;
 }
 
+/** The end of a heading that says what its cells hold, and is no part of the type's name. */
+const LABEL = /(?<=.)[ _の]?[(（]?(収集日|(?:収集)?(?<![\d日月火水木金土毎隔])(?:週|曜日))[)）]?$/;
+const HOW_OFTEN = /(?<=.) ?[(（](?:毎週|[週月][\d１-４]回)[)）]$/;
+const nameIn = (heading: string): string =>
+  bareName(heading).replace(HOW_OFTEN, "").replace(LABEL, "");
+
+/** 資源(週) and 資源(曜日) side by side become one column, whose cells are whole rules. */
+function withJoinedHalves(table: Table): Table {
+  const headings = table.header?.cells ?? [];
+  const names = headings.map(nameIn);
+  const pairs = headings.flatMap((heading, weeks) => {
+    const days = [weeks + 1, weeks - 1].find((at) => names[at] === names[weeks]);
+    return LABEL.exec(heading)?.[1]?.endsWith("週") && days !== undefined ? [{ weeks, days }] : [];
+  });
+  const body = table.body.map((row) => {
+    const cells = [...row.cells];
+    for (const { weeks, days } of pairs) {
+      cells[days] = [cells[weeks] && asWeeks(cells[weeks]), cells[days]].filter(Boolean).join(" ");
+      cells[weeks] = "";
+    }
+    return { ...row, cells };
+  });
+  const ruleColumns = [...table.ruleColumns, ...pairs.map(({ days }) => days)];
+  return { ...table, body, ruleColumns };
+}
+
 /** A row per district, and a column per type. */
-export function readByDistrict(table: Table): Sheet[] {
+export function readByDistrict(written: Table): Sheet[] {
+  const table = withJoinedHalves(written);
   const { body, header, headings, context } = table;
   const types = new Map(
     table.ruleColumns
       .filter((column) => column < headings.length)
       .map((column) => {
         const heading = header?.cells[column] ?? "";
-        return [
-          column,
-          { name: bareName(heading).replace(/(?<=.)の?収集曜?日$/, ""), rule: ruleIn(heading) },
-        ];
+        return [column, { name: nameIn(heading), rule: ruleIn(heading) }];
       }),
   );
   // Most districts share their days with others, and most types with the type beside them.

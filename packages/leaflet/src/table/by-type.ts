@@ -6,9 +6,9 @@ import { bareName } from "../names";
 import type { Line } from "../text/items";
 import { readLines } from "../text/read-text";
 import { isDoubtfulName } from "../text/split-line";
-import { QUALIFIER } from "../vocabulary";
+import { NO_COLLECTION, QUALIFIER } from "../vocabulary";
 import { NOTE_HEADING, OTHER_HEADING, isRuleHeading } from "./headings";
-import { type Row, asLine, openingOf } from "./rows";
+import { type Row, asLine, asWeeks, filledCells, openingOf } from "./rows";
 import { type Table, districtNameOf, sharedBy, sharedSheet } from "./table";
 
 /** A heading such as 4月~11月 or 祝日 is part of what its cells say. */
@@ -25,6 +25,9 @@ function lineOf(row: Row, table: Table, ignored: (column: number) => boolean): L
       isDoubtfulName(name) ||
       row.cells.slice(0, nameColumn).some((cell) => /\D/.test(cell)));
   if (isText || row.isUneven || row.cells.length === 1) return asLine(row);
+  const isNameLast = ruleColumns.every((column) => column < nameColumn);
+  if (isNameLast && NO_COLLECTION.test(fold(name)))
+    return { line: row.line, text: filledCells(row).join(" ") };
   const [parts, notes]: [string[], string[]] = [[], []];
   for (const [column, cell] of row.cells.entries()) {
     const heading = headings[column] ?? "";
@@ -41,11 +44,7 @@ function lineOf(row: Row, table: Table, ignored: (column: number) => boolean): L
     const opening = openingOf(cell);
     const mayQualify = !heading || NOTE_HEADING.test(heading);
     if (isRulePart(heading)) parts.push(`; ${header?.cells[column]} ${cell};`);
-    else if (
-      /週|week/.test(heading) &&
-      opening.every((token) => isKind(token, "number", "and", "comma"))
-    )
-      parts.push(`第${cell}`);
+    else if (/週|week/.test(heading)) parts.push(asWeeks(cell));
     else if (isRule || isRuleHeading(heading) || !isKind(opening[0], "word")) parts.push(cell);
     else if (mayQualify && (opening.some(isCore) || QUALIFIER.test(fold(cell))))
       parts.push(`(${cell})`);
@@ -54,7 +53,7 @@ function lineOf(row: Row, table: Table, ignored: (column: number) => boolean): L
   return {
     line: row.line,
     text: row.text,
-    cells: { name: bareName(name), rule: parts.join(" "), notes },
+    cells: { name: bareName(name), rule: parts.join(" "), isNameLast, notes },
   };
 }
 

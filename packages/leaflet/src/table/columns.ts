@@ -1,6 +1,6 @@
 import { has } from "../grammar/shape";
 import { fold } from "../grammar/tokenize";
-import { range } from "../lists";
+import { range, unique } from "../lists";
 import { GARBAGE } from "../vocabulary";
 import { DISTRICT_HEADING, NOTE_HEADING, OTHER_HEADING, SUBDISTRICT_HEADING } from "./headings";
 import { type Row, openingOf } from "./rows";
@@ -21,8 +21,10 @@ export function columnsOf(header: Row | undefined, body: Row[]): Column[] {
 
 export const placesOf = (columns: Column[]): number[] => columns.map(({ at }) => at);
 
-export const mostly = ({ cells }: Column, test: (cell: string) => boolean): boolean =>
-  cells.length > 0 && cells.filter(test).length * 2 >= cells.length;
+export function mostly({ cells }: Column, test: (cell: string) => boolean): boolean {
+  const passing = new Set(unique(cells).filter(test));
+  return cells.length > 0 && cells.filter((cell) => passing.has(cell)).length * 2 >= cells.length;
+}
 
 export const isGarbageCell = (cell: string): boolean => GARBAGE.test(fold(cell.slice(0, 60)));
 

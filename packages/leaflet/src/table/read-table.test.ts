@@ -122,6 +122,10 @@ describe("other layouts", () => {
     "種類,本町,東町\n可燃,月・木,火・金\n資源,第2水,第1水",
     "地区,種類,収集日\n本町,可燃,月・木\n,資源,第2水\n東町,可燃,火・金\n,資源,第1水",
     "地区 可燃 資源\n本町 月・木 第2水\n東町 火・金 第1水",
+    "地区,可燃,資源,\n,曜日,週,曜日\n本町,月・木,2,水\n東町,火・金,1,水",
+    "地区,可燃（週2回）,資源\n,,月1回\n本町,月・木,第2水\n東町,火・金,第1水",
+    "地区,可　燃,資源（週）,資源（曜日）\n本町,月・木,第2,水\n東町,火・金,1,〃",
+    "地区,可燃_曜日,資源_曜日,資源_週\n本町,月・木,水,2\n東町,火・金,同上,1",
     "五十音,町名,可燃収集日,資源,URL,最終確認日\nほ,本町,月・木,第2水,/a.pdf,2021/02/08\nひ,東町,火・金,第1水,/b.pdf,2021/02/08",
   ])("%j", (text) => {
     const districts = readAll(text);
@@ -144,7 +148,16 @@ describe("other layouts", () => {
       "Cans: Mon, Tue, Thu\nToys: 1st, 3rd Wed",
       { Cans: [weekly(MON, TUE, THU)], Toys: [nth([1, 3], WED)] },
     ],
+    ['地区,"燃やす\nごみ"\n本町,月', { 燃やすごみ: [weekly(MON)] }],
     ["品目,週,曜日\n可燃,毎週,月\n缶,1・3,水", { 可燃: [weekly(MON)], 缶: [nth([1, 3], WED)] }],
+    [
+      "地区,可燃,資源\n,毎週,第2・4\n本町,月,水",
+      { 可燃: [weekly(MON)], "資源（第2・4）": [nth([2, 4], WED)] },
+    ],
+    [
+      "地区,資源,\n,びん,缶\n本町,月,水",
+      { "資源（びん）": [weekly(MON)], "資源（缶）": [weekly(WED)] },
+    ],
     ["地区,資源（第2・4）\n本町,水", { "資源（第2・4）": [nth([2, 4], WED)] }],
     [
       "種類,4〜5月,6月\n草,水,金",
@@ -170,6 +183,15 @@ describe("other layouts", () => {
   ])("%j", (text) => {
     expect(datesByName(read(text))).toEqual({ 可燃: ["2027-04-06"], 不燃: ["2027-04-07"] });
   });
+});
+
+it("carries a merged cell's town down to its blocks", () => {
+  const districts = readAll("町名,丁目,可燃\n本町,1丁目,月\n,2丁目,火\n東町,,水");
+  expect(districts.map(({ name }) => name)).toEqual(["本町 1丁目", "本町 2丁目", "東町"]);
+});
+
+it("takes 月日 for a heading, and not for Monday and Sunday", () => {
+  expect(read("月日,品目\n4月5日(月),可燃").problems).toEqual([]);
 });
 
 describe("what cannot be read", () => {
@@ -201,6 +223,12 @@ describe("what cannot be read", () => {
   it("keeps a row that has a remark past its last column", () => {
     const district = read("地名,可燃,缶\n本町,月,水2,（見本）");
     expect([district.types.length, codesOf(district)]).toEqual([2, ["other_text"]]);
+  });
+
+  it("does not take a line about a type below the grid for a type with no days", () => {
+    expect(codesOf(read("地名,可燃,缶\n本町,月,水\n※缶は祝日の収集はありません"))).toEqual([
+      "unreadable",
+    ]);
   });
 
   it("gives every district the lines around the grid", () => {

@@ -1,5 +1,7 @@
 import type { Sheet } from "../entry";
 import { type DateContext, periodIn } from "../grammar/date-context";
+import { LEAFLET_LIMITS } from "../leaflet";
+import { isTooLong } from "../text/read-text";
 import { BY_REQUEST } from "../vocabulary";
 import { readByDate } from "./by-date";
 import { readByDistrict } from "./by-district";
@@ -7,6 +9,7 @@ import { readByType } from "./by-type";
 import { readByWeek } from "./by-week";
 import { DISTRICT_HEADING } from "./headings";
 import { type Layout, layoutOf } from "./layout";
+import { withOneHeader, withTownsCarriedDown } from "./merged-cells";
 import { type Row, filledCells, isDateCell, isRuleCell, rowsOf } from "./rows";
 import type { Table } from "./table";
 
@@ -23,7 +26,7 @@ const READERS: Record<Layout["rowIs"], (table: Table) => Sheet[]> = {
 /** The delimiter whose layout has a header, and then the most cells that hold rules. */
 function bestLayout(text: string): (Layout & { delimiter: string }) | undefined {
   const found = DELIMITERS.filter((delimiter) => text.includes(delimiter)).flatMap((delimiter) => {
-    const sample = rowsOf(text, delimiter, SAMPLE_ROWS);
+    const sample = withOneHeader(rowsOf(text, delimiter, SAMPLE_ROWS));
     const layout = layoutOf(sample);
     const rows = sample.filter(({ cells }) => cells.length > 1).length;
     return layout
@@ -35,6 +38,7 @@ function bestLayout(text: string): (Layout & { delimiter: string }) | undefined 
 
 /** A table of districts that has lost its tabs. An empty cell would leave no trace, so no row may be short. */
 function spacedTable(text: string): { layout: Layout; rows: Row[] } | undefined {
+  if (text.length > LEAFLET_LIMITS.textLength) return undefined;
   const spaced = text.replace(/[ \u3000]+/g, " ").replace(/^ | $/gm, "");
   const layout = layoutOf(rowsOf(spaced, " ", SAMPLE_ROWS));
   if (layout?.rowIs !== "district" || !DISTRICT_HEADING.test(layout.headings[0] ?? ""))
@@ -65,15 +69,17 @@ function isShifted({ cells }: Row, { rowIs, header }: Layout): boolean {
 }
 
 /** Undefined if the text is no table. */
-export function readTable(whole: string, dates: DateContext): Sheet[] | undefined {
+export function readTable(whole: string, dates: DateContext): Sheet[] | "too_long" | undefined {
   // Excel's hint, which the grammar would take for September.
   const text = whole.replace(/^"?sep=.*/i, "");
   const delimited = bestLayout(text);
   const found = delimited
-    ? { layout: delimited, rows: rowsOf(text, delimited.delimiter) }
+    ? { layout: delimited, rows: withOneHeader(rowsOf(text, delimited.delimiter)) }
     : spacedTable(text);
   if (!found) return undefined;
   const { layout } = found;
+  const size = found.rows.reduce((sum, row) => sum + filledCells(row).length, 0);
+  if (size > LEAFLET_LIMITS.cells) return "too_long";
   const { header, rowIs, firstBodyLine } = layout;
 
   const rows = found.rows
@@ -86,10 +92,14 @@ export function readTable(whole: string, dates: DateContext): Sheet[] | undefine
   const titles = rows.filter(({ line }) => line < firstBodyLine);
   const period =
     titles.map((title) => periodIn(title.text.slice(0, 200))).find(Boolean) ?? dates.period;
+  const body = rows.filter((row) => !isStray(row, layout));
+  const strays = rows.filter((row) => isStray(row, layout));
+  // A type's row is read as a line of text.
+  if (isTooLong(rowIs === "type" ? rows : strays)) return "too_long";
   return READERS[rowIs]({
     ...layout,
-    body: rows.filter((row) => !isStray(row, layout)),
-    strays: rows.filter((row) => isStray(row, layout)),
+    body: withTownsCarriedDown(body, layout),
+    strays,
     context: { ...dates, period },
   });
 }

@@ -2,15 +2,17 @@ import Papa from "papaparse";
 
 import { has } from "../grammar/shape";
 import { type Token, fold, isKind, tokenize } from "../grammar/tokenize";
-import { tidy } from "../names";
+import { closedUp, tidy } from "../names";
 import type { Source } from "../problem";
-import { BLANK } from "../vocabulary";
+import { BLANK, NAME_WRAP } from "../vocabulary";
 
 /** Cells are tidy, and none is empty at the end. The columns of an uneven row cannot be trusted. */
 export type Row = Source & { cells: string[]; written: string[]; isUneven: boolean };
 
+const DITTO = /^\s*(?:〃|同上)\s*$/;
+
 function cellOf(written: string): string {
-  const cell = written && tidy(written);
+  const cell = written && closedUp(tidy(written.split(NAME_WRAP).join("")));
   return cell && cell.length < 20 && BLANK.test(fold(cell)) ? "" : cell;
 }
 
@@ -19,15 +21,17 @@ export function rowsOf(text: string, delimiter: string, limit = 0): Row[] {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: "\n", preview: limit });
   const damaged = new Set(errors.map(({ row }) => row));
   let next = 1;
-  return data.flatMap((written, at) => {
-    const whole = written.join(delimiter);
+  let above: string[] = [];
+  return data.flatMap((raw, at) => {
+    const whole = raw.join(delimiter);
     const line = next;
     next += whole.split("\n").length;
+    const written = raw.map((cell, column) => (DITTO.test(cell) && above[column]) || cell);
     const cells = written.map(cellOf);
     while (cells.at(-1) === "") cells.pop();
-    return cells.length > 0
-      ? [{ line, text: whole, cells, written, isUneven: damaged.has(at) }]
-      : [];
+    if (cells.length === 0) return [];
+    above = written;
+    return [{ line, text: whole, cells, written, isUneven: damaged.has(at) }];
   });
 }
 
@@ -46,6 +50,8 @@ export const openingOf = (cell: string): Token[] =>
   );
 
 export function isRuleCell(cell: string): boolean {
+  // The heading of a date's column, and not Monday and Sunday.
+  if (cell.startsWith("月日")) return false;
   const tokens = openingOf(cell);
   const firstWord = tokens.findIndex((token) => token.kind === "word");
   const head = firstWord < 0 ? tokens : tokens.slice(0, firstWord);
@@ -64,6 +70,10 @@ export function isRuleCell(cell: string): boolean {
     "stamp",
   );
 }
+
+/** Under the heading 週, "1・3" is 第1・3. */
+export const asWeeks = (cell: string): string =>
+  openingOf(cell).every((token) => isKind(token, "number", "and", "comma")) ? `第${cell}` : cell;
 
 export function isWeekdayCell(cell: string): boolean {
   const tokens = openingOf(cell);

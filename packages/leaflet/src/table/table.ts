@@ -1,9 +1,11 @@
 import { type Sheet, emptySheet, withShared } from "../entry";
 import type { DateContext } from "../grammar/date-context";
+import { fold } from "../grammar/tokenize";
 import type { Problem } from "../leaflet";
 import { unique } from "../lists";
 import { problemAt } from "../problem";
 import { readLines } from "../text/read-text";
+import { NO_COLLECTION } from "../vocabulary";
 import type { Layout } from "./layout";
 import { type Row, asLine } from "./rows";
 
@@ -15,6 +17,12 @@ export const districtNameOf = ({ cells }: Row, { districtColumns }: Table): stri
     .map((column) => cells[column])
     .filter(Boolean)
     .join(" ");
+
+/** "Cans are not collected on holidays" gives no days because the grid does, and is no type on request. */
+const aboutTheGrid = (problem: Problem): Problem =>
+  problem.code === "no_rule" && NO_COLLECTION.test(fold(problem.text))
+    ? problemAt(problem, "unreadable")
+    : problem;
 
 /** What the lines around the grid say, for all districts. A type among them belongs to none. */
 export function sharedSheet({ strays, context, firstBodyLine }: Table): Sheet {
@@ -29,7 +37,7 @@ export function sharedSheet({ strays, context, firstBodyLine }: Table): Sheet {
     ...unique(sheets.flatMap((sheet) => sheet.problems)).filter((problem) => !isTitle(problem)),
     ...lost,
   ];
-  return { ...shared, name: "", entries: [], problems };
+  return { ...shared, name: "", entries: [], problems: problems.map(aboutTheGrid) };
 }
 
 export const sharedBy = (sheets: Sheet[], shared: Sheet): Sheet[] =>

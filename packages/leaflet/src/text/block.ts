@@ -4,7 +4,7 @@ import { clausesOf } from "../grammar/clause";
 import type { DateContext } from "../grammar/date-context";
 import { type Days, spansNewYear } from "../grammar/dates";
 import { has } from "../grammar/shape";
-import { fold, tokenize } from "../grammar/tokenize";
+import { fold, isCore, isKind, tokenize } from "../grammar/tokenize";
 import type { Source } from "../problem";
 import { GARBAGE } from "../vocabulary";
 import { type RuleItem, hasClause } from "./items";
@@ -14,7 +14,7 @@ export type Block = {
   name: string;
   source: Source;
   context: DateContext;
-  /** The months or period of the heading that it stands under. */
+  /** The months, period or weeks of the heading that it stands under. */
   heading: string;
   lines: RuleItem[];
   notes: string[];
@@ -41,6 +41,24 @@ export function isForAllTypes({ clauses, rule }: RuleItem): boolean {
   const isNamed = has(tokenize(rule), "newYear");
   return areShort(days) && (isNamed || days.some((own) => own.from < own.to && spansNewYear(own)));
 }
+
+/** 第1・3, 隔週 or 月1回 by itself, which says how often and not on which weekday. */
+export function saysHowOften({ rule }: RuleItem): boolean {
+  const tokens = tokenize(rule).filter(isCore);
+  return (
+    tokens.length > 0 &&
+    tokens.every((token) =>
+      isKind(token, "every", "monthly", "ordinal", "week", "cycle", "frequency"),
+    )
+  );
+}
+
+/** 火曜日 収集なし, in a list that goes day by day. */
+export const isEmptyDay = (block: Block, item: RuleItem): boolean =>
+  block.lines[0]?.isNameLast === true &&
+  !isBracketed(item) &&
+  item.says === "exceptions" &&
+  item.clauses.every((clause) => clause.is === "weekdaysOff" && clause.weeks.length === 0);
 
 /** Whether a line of days goes on from the block above. If not, it has lost its own name. */
 export function takesDays(block: Block, item: RuleItem): boolean {

@@ -4,7 +4,7 @@ import { parse } from "../grammar/parse";
 import { has } from "../grammar/shape";
 import { fold, isKind, tokenize } from "../grammar/tokenize";
 import { LEAFLET_LIMITS, type ProblemCode } from "../leaflet";
-import { tidy, withoutBullet } from "../names";
+import { closedUp, tidy, withoutBullet } from "../names";
 import type { Source } from "../problem";
 import {
   ADVICE,
@@ -66,14 +66,15 @@ function gistOf(rule: string, clauses: Clause[]): RulePart["says"] {
   return hasClause(clauses, "limits") ? "limits" : "nothing";
 }
 
-function rulePart({ name, rule }: Piece, notes: string[], context: DateContext): RulePart {
+function rulePart(piece: Piece, notes: string[], context: DateContext): RulePart {
+  const { rule } = piece;
   const { clauses } = parse(rule, context);
   const says = gistOf(rule, clauses);
   const isOpen =
     clausesOf(clauses, "pattern").some((clause) => !isFinished(clause.rule) && !clause.anchor) ||
     (says === "days" && !hasClause(clauses, "pattern", "dates")) ||
     /[・、,&~]$|\band$/.test(fold(rule));
-  return { is: "rule", name, rule, notes, clauses, says, isOpen };
+  return { ...piece, is: "rule", notes, clauses, says, isOpen };
 }
 
 /** A line with no rule in it. */
@@ -117,7 +118,7 @@ function withoutListNumber(text: string): string {
 function partsOf({ text: written, cells }: Line, context: DateContext): Part[] {
   if (written.length > LEAFLET_LIMITS.lineLength) return problem("unreadable");
   if (cells) return [rulePart(cells, cells.notes, context)];
-  const text = withoutListNumber(withoutFiscalYear(withoutBullet(tidy(written))));
+  const text = closedUp(withoutListNumber(withoutFiscalYear(withoutBullet(tidy(written)))));
   if (NOTE_LABEL.test(text)) return [{ is: "note", note: text.replace(NOTE_LABEL, "") }];
   // A ruled line, or a label such as 収集日 between a name and its rule.
   if (!/[\p{L}\p{N}]/u.test(text) || /^(?:(?:収集|回収)?曜?日|days?) ?:?$/.test(fold(text)))

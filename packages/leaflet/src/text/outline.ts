@@ -3,7 +3,15 @@ import type { Problem } from "../leaflet";
 import { shortName } from "../names";
 import { problemAt } from "../problem";
 import { GARBAGE } from "../vocabulary";
-import { type Block, isBracketed, isForAllTypes, isTiedTo, takesDays } from "./block";
+import {
+  type Block,
+  isBracketed,
+  isEmptyDay,
+  isForAllTypes,
+  isTiedTo,
+  saysHowOften,
+  takesDays,
+} from "./block";
 import type { Item, NameItem, RuleItem } from "./items";
 
 /** A district's lines. `notices` are those that speak of all its types. */
@@ -31,10 +39,13 @@ class Outline {
   private typesHaveOwnExceptions = false;
 
   /** `isClosing` is for the lines below the last one that names days. */
-  add(item: Item, isClosing: boolean): void {
+  add(item: Item, next: Item | undefined, isClosing: boolean): void {
     const { problems, notices } = isClosing ? this.shared : this.section;
     if (item.is === "rule") {
-      if (!this.addRule(item, isClosing)) notices.push(item);
+      if (this.isHeading(item, next)) {
+        this.dropNames();
+        [this.heading, this.block] = [item.rule, undefined];
+      } else if (!this.addRule(item, isClosing)) notices.push(item);
     } else if (item.is === "name") {
       this.names.push(item);
       this.block = undefined;
@@ -73,6 +84,17 @@ class Outline {
     else this.districts.push((this.section = emptySection(name)));
   }
 
+  /** Whether the line gives its months or its weeks to the types below it. */
+  private isHeading(item: RuleItem, next: Item | undefined): boolean {
+    const hasName = this.names.some(isGarbage);
+    const standsAsOne =
+      this.heading !== "" || HEADING.test(item.source.text) || (!this.block && !hasName);
+    if (item.name || !standsAsOne) return false;
+    if (item.says === "limits") return !isForAllTypes(item);
+    const isAboveType = next?.is === "rule" && next.name !== "";
+    return isAboveType && !hasName && !isBracketed(item) && saysHowOften(item);
+  }
+
   /** False if the line is for all types. */
   private addRule(item: RuleItem, isClosing: boolean): boolean {
     const { block, names } = this;
@@ -85,13 +107,7 @@ class Outline {
       return block && takesDays(block, item) ? this.append(block, item) : this.openBlock(item);
     }
     if (isForAllTypes(item) && (isClosing || !block || !isBracketed(item))) return false;
-    const isHeading =
-      this.heading !== "" || HEADING.test(item.source.text) || (!block && !names.some(isGarbage));
-    if (item.says === "limits" && isHeading) {
-      this.dropNames();
-      [this.heading, this.block] = [item.rule, undefined];
-      return true;
-    }
+    if (block && isEmptyDay(block, item)) return false;
     if (names.at(-1)?.mayBeTitle === false) return this.openBlock(item, names.pop());
     // Between two types a line is about the one above. Below the last it is about all, as a rule.
     const isAmongTypes = item.says !== "nothing" && (!isClosing || this.typesHaveOwnExceptions);
@@ -136,7 +152,7 @@ export function outlineOf(items: Item[]): { shared: Section; districts: Section[
   const lastDays = items
     .map((item) => item.is === "rule" && item.says === "days")
     .lastIndexOf(true);
-  for (const [at, item] of items.entries()) outline.add(item, at > lastDays);
+  for (const [at, item] of items.entries()) outline.add(item, items[at + 1], at > lastDays);
   outline.dropNames(true);
   return outline;
 }

@@ -31,6 +31,10 @@ describe("names and rules", () => {
     "ごみの日\n月・木\n可燃ごみ\n第2水曜\n金属類",
     "可燃ごみ 月・\n木\n-----\n金属類 第2\n水曜",
     "可燃ごみ,月,木\n金属類,第2水",
+    "可燃\nごみ\n月・木\n金属\n類 第2水",
+    "可 燃 ご み　月・木\n金　属　類　第2水",
+    "月曜日 可燃ごみ\n火曜日 収集なし\n第2水曜 金属類\n木曜日 可燃ごみ\n金曜日：なし",
+    "曜日,種類\n月,可燃ごみ\n火,収集なし\n第2水,金属類\n木,可燃ごみ",
   ])("%j", (text) => {
     const district = read(text);
     expect(rulesByName(district)).toEqual(TWO_TYPES);
@@ -44,6 +48,23 @@ describe("names and rules", () => {
   )("keeps the name %s whole", (name) => {
     expect(rulesByName(read(`${name} 火曜`))).toEqual({ [name]: [weekly(TUE)] });
     expect(rulesByName(read(`火曜 ${name}`))).toEqual({ [name]: [weekly(TUE)] });
+  });
+
+  it("parts the names that a day lists, and not a name that stands before its days", () => {
+    const both = { 可燃: [weekly(MON, THU)], びん: [weekly(MON)] };
+    expect(rulesByName(read("月曜：可燃、びん\n木曜：可燃"))).toEqual(both);
+    expect(rulesByName(read("曜日\t種類\n月\t可燃、びん\n木\t可燃"))).toEqual(both);
+    expect(Object.keys(rulesByName(read("■びん、缶 6/9\n■紙、布 火")))).toEqual([
+      "びん、缶",
+      "紙、布",
+    ]);
+  });
+
+  it("joins a name that a narrow column has wrapped", () => {
+    expect(Object.keys(rulesByName(read("びん・\n缶\n火曜\nプラスチック製\n容器\n水曜")))).toEqual([
+      "びん・缶",
+      "プラスチック製容器",
+    ]);
   });
 
   it("widens half-width kana", () => {
@@ -84,6 +105,11 @@ describe("names and rules", () => {
     expect(district.problems).toMatchObject([{ line: 6, code: "wrong_weekday" }]);
   });
 
+  it("gives weekdays the weeks of their heading", () => {
+    const district = read("毎週\n可燃ごみ 月・木\n第2\n金属類 水曜");
+    expect([rulesByName(district), district.problems]).toEqual([TWO_TYPES, []]);
+  });
+
   it("limits rules to their heading's months, but not to the month of issue", () => {
     expect(read("【4月〜5月】\n草 水曜\n【6月】\n草 金曜").types[0].rules).toEqual([
       { ...weekly(WED), months: [4, 5] },
@@ -102,6 +128,10 @@ describe("lines that would give wrong dates", () => {
     ["a district for a name", "本町 月・木", {}, ["no_name"]],
     ["a name that ends in a weekday", "草木火曜", {}, ["ambiguous"]],
     ["a name that lists a weekday", "枝、木 水曜", {}, ["ambiguous"]],
+    ["a misread weekday after a short name", "缶 目 木", {}, ["unreadable"]],
+    ["the days of a drop-off", "粗大ごみの持ち込み 月～金", {}, ["other_text"]],
+    ["a heading that is half a rule", "隔週\n古紙 水曜", {}, ["needs_start_date"]],
+    ["a heading that is a count", "月1回の収集\n古紙 水曜", {}, ["needs_weeks"]],
     ["nothing but words", "こんにちは", {}, ["other_text"]],
     [
       "an unknown heading",
@@ -134,6 +164,11 @@ describe("lines about all types", () => {
     ["年末年始は12月31日から1月3日まで休みです", YEARLY],
     ["※年末年始（12/31～1/3）の収集はありません", YEARLY],
     ["年末年始 12/31-1/3", YEARLY],
+    ["※土曜・日曜・年末年始（12/31～1/3）は収集がありません", YEARLY],
+    ["日曜日と年末年始（12月31日～1月3日）は収集しません。", YEARLY],
+    ["収集休止日\n12月31日～1月3日", YEARLY],
+    ["【年末年始】\n12月31日～1月3日は収集しません", YEARLY],
+    ["Garbage is not collected between Dec. 31 and Jan. 3.", YEARLY],
     ["ごみの収集は12/31〜1/3までお休みします。", YEARLY],
     ["祝日も収集します。ただし、12月31日から1月3日までは収集しません。", YEARLY],
     ["No collection from December 31 to January 3.", YEARLY],
@@ -170,9 +205,21 @@ describe("lines about all types", () => {
     expect(skips("可燃\n月曜\n資源\n水曜\n祝日は休み")).toEqual([false, true]);
   });
 
+  it.each([
+    "土曜日、日曜日及び祝日は収集を行いません。",
+    "No collection on Saturdays, Sundays and national holidays.",
+    "祝日は休み\nWednesday: No collection",
+  ])("%j skips holidays", (line) => {
+    expect(read(`可燃 月\n${line}`)).toMatchObject({
+      types: [{ skipHolidays: true }],
+      problems: [],
+    });
+  });
+
   it("reports weekends off that a rule cannot keep to", () => {
     expect(codesOf(read("可燃 月\n土日祝は休み"))).toEqual([]);
     expect(codesOf(read("可燃 毎月1日\n土日祝は休み"))).toEqual(["unsupported"]);
+    expect(codesOf(read("可燃 土\n土曜は休み\n日曜は休み"))).not.toEqual([]);
   });
 });
 
@@ -185,10 +232,10 @@ it("parts districts at their headings", () => {
       district.name,
       rulesByName(district),
       district.breaks.length,
-      district.continued,
+      district.isWholeYear,
     ]),
   ).toEqual([
-    ["A地区", { 可燃: [weekly(MON, THU)] }, 1, [0]],
-    ["B地区", { 可燃: [weekly(TUE, FRI)] }, 1, [0]],
+    ["A地区", { 可燃: [weekly(MON, THU)] }, 1, true],
+    ["B地区", { 可燃: [weekly(TUE, FRI)] }, 1, true],
   ]);
 });

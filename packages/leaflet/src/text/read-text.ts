@@ -10,15 +10,16 @@ import {
 import { clausesOf } from "../grammar/clause";
 import type { DateContext } from "../grammar/date-context";
 import { type Reading, readRule } from "../grammar/read-rule";
-import { fold, tokenize } from "../grammar/tokenize";
+import { tokenize } from "../grammar/tokenize";
 import { LEAFLET_LIMITS } from "../leaflet";
 import { groupBy } from "../lists";
 import { namesIn } from "../names";
-import { problemAt } from "../problem";
+import { type Source, problemAt } from "../problem";
 import { type Block, areShort, isScrambled } from "./block";
 import { type Line, type RuleItem, hasClause, itemsOf } from "./items";
 import { type Section, outlineOf } from "./outline";
 import { withRulesAbove } from "./reorder";
+import { unwrapped } from "./unwrap";
 
 function readUnder(
   heading: string,
@@ -59,14 +60,9 @@ function addBlock(sheet: Sheet, block: Block, isOnlyHeading: boolean): Entry[] {
     addBreaks(sheet, daysOff, source);
     return [];
   }
-  // 4月6日 びん、缶 is a day with its types, as in a calendar.
-  const isDiary =
-    isOneDay &&
-    !nameAbove &&
-    !fold(source.text.slice(0, 100))
-      .trim()
-      .startsWith(fold(name.slice(0, 20)));
-  const names = isDiary ? namesIn(name, /^[ -~]*$/.test(name) ? "," : "、, ") : [];
+  // 月曜 びん、缶 and 4月6日 びん 缶 are a day with its types, as in a calendar.
+  const separators = isOneDay && /[^ -~]/.test(name) ? "、, " : "、,";
+  const names = lines[0]?.isNameLast ? namesIn(name, separators) : [];
   return (names.length > 0 ? names : [name]).flatMap(
     (own) => addReading(sheet, own, source, reading) ?? [],
   );
@@ -85,8 +81,8 @@ function addNotice(sheet: Sheet, { rule, context, source, clauses }: RuleItem): 
   else if (reading.problem || mayBeForOneType)
     sheet.problems.push(problemAt(source, reading.problem ?? "ambiguous"));
   else {
-    if (reading.newYearOff) sheet.problems.push(problemAt(source, "break_without_dates"));
-    if (closed) sheet.closed = { weekdays: closed.weekdays, source };
+    for (const caution of reading.cautions) sheet.problems.push(problemAt(source, caution));
+    if (closed) sheet.closed.push({ weekdays: closed.weekdays, source });
     addBreaks(sheet, reading.daysOff, source);
     sheet.skipHolidays ??= reading.skipHolidays;
   }
@@ -115,13 +111,7 @@ function sheetOf({ name, blocks, notices, problems }: Section, context: DateCont
 }
 
 export function readLines(lines: Line[], context: DateContext): Sheet[] {
-  const items = withRulesAbove(
-    itemsOf(
-      lines.filter(({ text }) => text.trim()),
-      context,
-    ),
-  );
-  const outline = outlineOf(items);
+  const outline = outlineOf(withRulesAbove(itemsOf(unwrapped(lines), context)));
   const shared = sheetOf(outline.shared, context);
   const districts = outline.districts.map((section) =>
     withShared(sheetOf(section, context), shared),
@@ -130,5 +120,15 @@ export function readLines(lines: Line[], context: DateContext): Sheet[] {
   return districts.length === 0 || shared.entries.length > 0 ? [shared, ...districts] : districts;
 }
 
-export const linesOf = (text: string): Line[] =>
-  text.split("\n").map((own, at) => ({ line: at + 1, text: own }));
+/** Those that hold more than blanks and the delimiters of an empty row. */
+export function linesOf(text: string): Line[] {
+  const lines: Line[] = [];
+  text.split("\n").forEach((own, at) => {
+    if (/[^\s,;]/.test(own)) lines.push({ line: at + 1, text: own });
+  });
+  return lines;
+}
+
+/** Text costs far more to read than a table's cells, which repeat. */
+export const isTooLong = (lines: Source[]): boolean =>
+  lines.reduce((sum, { text }) => sum + text.length, 0) > LEAFLET_LIMITS.textLength;

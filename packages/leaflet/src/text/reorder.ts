@@ -41,6 +41,7 @@ export function withRulesAbove(items: Item[]): Item[] {
       {
         ...above,
         name: item.name,
+        isNameLast: true,
         source: { line: item.source.line, text: `${above.rule} ${item.name}` },
       },
     ];

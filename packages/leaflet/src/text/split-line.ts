@@ -4,7 +4,7 @@ import { bareName } from "../names";
 import { ADVICE, BY_REQUEST, GARBAGE, NAME_ENDING, QUALIFIER, SENTENCE } from "../vocabulary";
 
 /** A name and its rule, as written. Either may be empty. */
-export type Piece = { name: string; rule: string };
+export type Piece = { name: string; rule: string; isNameLast?: boolean };
 
 type Line = { text: string; tokens: Token[] };
 
@@ -130,7 +130,12 @@ function ruleFirst(line: Line): Piece[] {
     if (isTail && has(tokens.slice(at, at + 1), "weekday", "letter", "short"))
       return [{ name: "", rule: line.text }];
     if (isTail) last.rule += ` ${rule}`;
-    else pieces.push({ name: nameAt(line, start, Math.min(end, tokens.length)), rule });
+    else
+      pieces.push({
+        name: nameAt(line, start, Math.min(end, tokens.length)),
+        rule,
+        isNameLast: true,
+      });
     at = end;
   }
   return pieces;

@@ -58,10 +58,12 @@ test("next year's leaflet ends a rule that changes, and leaves one that goes on 
   ]);
 });
 
-test("a short list does not put off the rules beside it", () => {
+test("a list that is not the town's year does not put off the rules beside it", () => {
   const listed = { name: "Batteries", rules: [], addedDates: ["2027-05-12", "2027-11-10"] };
   const district = districtOf([weekly("Burnable", 4), listed], {
-    span: { from: "2027-05-01", to: "2027-11-30" },
+    span: { from: "2027-05-01", to: "2028-03-31" },
+    isWholeYear: false,
+    listed: [1],
   });
   const household = householdOf([{ ...listed, addedDates: ["2027-03-17"] }]);
   const { after } = importInto(household, district, march);
@@ -104,6 +106,13 @@ test("the household's break gives way to a leaflet that tells its days off, and 
     { span, breaks: [{ from: "08-13", to: "08-15" }] },
   );
   expect(importInto(household, mixed, march).plan.overruled).toEqual([]);
+
+  // One day off in May does not either, unless it is a gap in a list of every date.
+  const inMay = districtOf([{ ...weekly("Cans", 3), skippedDates: ["2027-05-05"] }], { span });
+  expect(importInto(household, inMay, march).plan.overruled).toEqual([]);
+  expect(importInto(household, { ...inMay, listed: [0] }, march).plan.overruled).toEqual([
+    "2027-12-29",
+  ]);
 
   const exact = { ...silent, breaks: [{ from: "2027-12-31", to: "2028-01-03" }] };
   const { plan, after } = importInto(household, exact, march);

@@ -8,18 +8,24 @@ import { type Setting, isSameFrom } from "./compare";
 import { matchByName } from "./match";
 import { mergeBreaks } from "./merge-breaks";
 import type { AbsentItem, Choices, Household, Incoming, OwnType, Plan, TypeItem } from "./plan";
-import { datesInOwnBreaks, startOf, tellsDaysOff } from "./reach";
+import { datesInOwnBreaks, isDated, startOf, tellsDaysOff } from "./reach";
 import { takeOver } from "./take-over";
 import { typeItemOf } from "./type-item";
 
 const typeKey = (at: number): string => `type ${at}`;
 
 /** The leaflet's types as the user has left them, then those that they finished from a problem. */
-function incomingOf({ types }: District, { entered }: Choices): Incoming[] {
+function incomingOf({ types, listed }: District, { entered }: Choices): Incoming[] {
   const all = new Map<string, Incoming>(
-    types.map((type, at) => [typeKey(at), { ...type, key: typeKey(at) }]),
+    types.map((type, at) => [
+      typeKey(at),
+      { ...type, key: typeKey(at), isListed: listed.includes(at) },
+    ]),
   );
-  for (const [key, entry] of entered) all.set(key, { ...entry.fields, key, entered: entry });
+  for (const [key, entry] of entered) {
+    const isListed = all.get(key)?.isListed ?? false;
+    all.set(key, { ...entry.fields, key, isListed, entered: entry });
+  }
   return [...all.values()];
 }
 
@@ -46,15 +52,14 @@ export function planImport(
 ): Plan {
   const { span } = district;
   const { today } = context;
-  const isDated = district.types.every((type) => startOf(type, span, context));
-  const startsOn = span && isDated && span.from > today ? span.from : undefined;
+  const startsOn = span && isDated(district) && span.from > today ? span.from : undefined;
   const ownTypes = household.types.map(({ fields }) => fields);
   const { items: breakItems, result: breaks } = mergeBreaks(
     {
       own: household.breaks,
       ownTypes,
       stated: district.breaks,
-      span: isDated ? span : undefined,
+      span: isDated(district) ? span : undefined,
       toggled: choices.toggled,
     },
     context,
@@ -77,7 +82,7 @@ export function planImport(
   const matches = matchByName(
     household.types.filter(({ id }) => !taken.has(id)).map((own) => ({ own, ...own.fields })),
     loose,
-    (own, type) => isSameFrom(startOf(type, span, context) ?? today, own, type, setting),
+    (own, type) => isSameFrom(startOf(district, type) ?? today, own, type, setting),
   );
 
   const colored: { color: string }[] = [...ownTypes];
@@ -88,7 +93,7 @@ export function planImport(
     if (!own) colored.push({ color });
     // A household's first schedule has no earlier days to keep, unless the leaflet is yet to start.
     const start =
-      ownTypes.length > 0 || (span && span.from > today) ? startOf(type, span, context) : undefined;
+      ownTypes.length > 0 || (span && span.from > today) ? startOf(district, type) : undefined;
     const item = typeItemOf(type, own, color, start, setting);
     const status = !own && unreadable.has(foldName(type.name)) ? "unreadable" : item.status;
     const canChoose = status === "new" || status === "changed";

@@ -32,7 +32,7 @@ export type Choices = {
 
 export const NO_CHOICES: Choices = { toggled: new Set(), entered: new Map() };
 
-export type Incoming = LeafletType & { key: string; entered?: Entered };
+export type Incoming = LeafletType & { key: string; isListed: boolean; entered?: Entered };
 
 export type TypeItem = {
   key: string;

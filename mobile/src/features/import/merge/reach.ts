@@ -4,41 +4,37 @@ import {
   type IsoDate,
   type Schedule,
   comingNewYear,
-  daysFrom,
   isNewYearAnswered,
+  needsYearEndCheck,
   nextOccurrences,
   yearOf,
 } from "@garbage/recurrence";
 
 import { type Setting, datesOf, differenceOf } from "./compare";
+import type { Incoming } from "./plan";
 
-const NEARLY_A_YEAR = 300;
+/** Whether the span holds for every type. Some months' dates say nothing of the rules beside them. */
+export const isDated = ({ types, isWholeYear, listed }: District): boolean =>
+  isWholeYear || listed.length === types.length;
 
-/**
- * The first day on which the leaflet decides about this type. Undefined if it gives no such day: it
- * has no dates, or only those of a short list that stands beside this type's rules.
- */
-export function startOf(
-  type: Schedule,
-  span: Span | undefined,
-  { today, holidays }: Pick<Setting, "today" | "holidays">,
-): IsoDate | undefined {
-  const firstFrom = (date: IsoDate): IsoDate | undefined =>
-    nextOccurrences(type, date, 1, holidays)[0];
-  if (!span || !firstFrom(span.from)) return undefined;
-  const runsAlready = (firstFrom(today) ?? span.from) < span.from;
-  return runsAlready && daysFrom(span.from, span.to) < NEARLY_A_YEAR ? undefined : span.from;
+/** The first day on which the leaflet decides about this type, if it gives such a day. */
+export function startOf(district: District, type: Incoming): IsoDate | undefined {
+  const { span } = district;
+  if (!span || !(type.isListed || isDated(district))) return undefined;
+  return nextOccurrences(type, span.from, 1, new Set()).length > 0 ? span.from : undefined;
 }
 
 /**
  * Whether the leaflet says on which days this type is not collected: by a New Year break, or by
- * dates of its own. "Every Monday" alone is silent about the New Year. It does not say trucks come.
+ * dates of its own. "Every Monday except 3 May" is silent about the New Year, and so is a list
+ * that never misses a day. Neither says that trucks come.
  */
-export function tellsDaysOff({ breaks, problems }: District, type: Schedule, span: Span): boolean {
+export function tellsDaysOff({ breaks, problems }: District, type: Incoming, span: Span): boolean {
   if (problems.some(({ code }) => code === "break_without_dates")) return false;
   const newYears = [comingNewYear(span.from), yearOf(span.to)];
   return (
-    newYears.some((year) => isNewYearAnswered({ breaks }, year)) || !!type.skippedDates?.length
+    newYears.some((year) => isNewYearAnswered({ breaks }, year)) ||
+    (type.skippedDates ?? []).some((date) => type.isListed || needsYearEndCheck(type, date))
   );
 }
 

@@ -18,7 +18,7 @@ const oneOffsOf = ({ rules, addedDates = [], skippedDates = [] }: Schedule): Iso
 
 /** One of the leaflet's types, merged into the household's type of that name if there is one. */
 export function typeItemOf(
-  { key, entered, ...type }: Incoming,
+  { key, entered, isListed: _isListed, ...type }: Incoming,
   own: OwnType | undefined,
   color: string,
   start: IsoDate | undefined,

@@ -5,6 +5,8 @@ import { LIMITS } from "@garbage/recurrence";
 export const problems = {
   empty: "There is nothing in it. Copy the schedule again, or choose another file.",
   too_large: "That is more than 2 MB. Copy only your district's part, and paste it.",
+  too_long:
+    "That is more than 10,000 lines, 100,000 cells or 200,000 characters of text. Copy only your district's part, and paste it.",
   pdf: "A PDF cannot be read. Open it, select the schedule's text, copy it, and paste it here.",
   picture:
     "A picture cannot be read. Open it in Photos or Google Lens, touch and hold the text, copy it, and paste it here.",
@@ -33,6 +35,8 @@ export const problems = {
   notice: "An announcement, and no collection.",
   other_text: "It names no collection days.",
   break_without_dates: "The break has no dates. After saving, add it in Schedules, under Breaks.",
+  weeks_of_month:
+    "Read by counting weekdays, so week 2's Wednesday is the 2nd Wednesday. Check the next dates below against the leaflet.",
   listed_for_a_year: `This takes more than ${LIMITS.rulesPerType} rules, so its dates are listed for 12 months. Import it again next year.`,
   too_many_dates: `A type holds ${LIMITS.datesPerList} dates, so the later ones are left out. Import it again before they end.`,
   too_many_breaks: `A household holds ${LIMITS.breaksPerHousehold} breaks, so this one is left out. Add it once another is over.`,

@@ -5,6 +5,8 @@ import type { Messages } from "../en";
 export const problems: Messages["leaflet"]["problems"] = {
   empty: "中身がありません。収集日をコピーし直すか、別のファイルを選んでください。",
   too_large: "2MBを超えています。お住まいの地区の部分だけをコピーして、貼り付けてください。",
+  too_long:
+    "1万行、10万セル、または文章で20万字を超えています。お住まいの地区の部分だけをコピーして、貼り付けてください。",
   pdf: "PDFは読み取れません。PDFを開いて収集日の文字をコピーし、ここに貼り付けてください。",
   picture:
     "画像は読み取れません。「写真」やGoogleレンズで文字を長押ししてコピーし、ここに貼り付けてください。",
@@ -34,6 +36,8 @@ export const problems: Messages["leaflet"]["problems"] = {
   notice: "お知らせで、収集日ではありません。",
   other_text: "収集日は書かれていません。",
   break_without_dates: "休みの日付が書かれていません。保存後に「収集日」の画面で追加してください。",
+  weeks_of_month:
+    "「第2週の水曜」は「その月の2回目の水曜」として読み取りました。下の日付を案内と見比べてください。",
   listed_for_a_year: `ルールが${LIMITS.rulesPerType}つを超えるため、12か月分の日付にしました。来年また取り込んでください。`,
   too_many_dates: `日付は${LIMITS.datesPerList}件までのため、それより先は省きました。終わる前にまた取り込んでください。`,
   too_many_breaks: `休みは${LIMITS.breaksPerHousehold}件までのため、省きました。ほかの休みが終わったら追加してください。`,

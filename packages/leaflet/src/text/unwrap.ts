@@ -1,0 +1,36 @@
+import { fold, isCore, tokenize } from "../grammar/tokenize";
+import { bareName } from "../names";
+import { GARBAGE, NAME_WRAP } from "../vocabulary";
+import type { Line } from "./items";
+
+/** No name or heading is longer. */
+const SHORT = 30;
+const DAYS_OFF_HEADING =
+  /^(?:年末・?年始の?)?(?:(?:収集|回収)の?)?(?:休止(?:日|期間)|お?休み)$|^年末・?年始$/;
+
+/** What the two lines say as one, if the first means nothing without the second. */
+function joined(above: string, below: string): string | undefined {
+  if (above.length > SHORT) return undefined;
+  const name = bareName(above);
+  if (DAYS_OFF_HEADING.test(fold(name))) {
+    // Days off at another time of the year may be for one type or for all.
+    const [first] = tokenize(below.slice(0, SHORT));
+    const [, month, day] = first?.kind === "date" ? first.values : [];
+    return month === 12 || (month === 1 && day === 1) ? `${name}: ${below}` : undefined;
+  }
+  const isWrapped = NAME_WRAP.test(`${above}\n${below.slice(0, SHORT)}`) && GARBAGE.test(name);
+  return isWrapped && !tokenize(name).some(isCore) ? above + below : undefined;
+}
+
+/** Joins a name that a narrow column has wrapped, and a heading such as 年末年始 to its dates. */
+export function unwrapped(lines: Line[]): Line[] {
+  const whole: Line[] = [];
+  for (const line of lines) {
+    const above = whole.at(-1);
+    const text =
+      above && !above.cells && !line.cells && joined(above.text.trim(), line.text.trim());
+    if (text) whole[whole.length - 1] = { line: above.line, text };
+    else whole.push(line);
+  }
+  return whole;
+}
