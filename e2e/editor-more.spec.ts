@@ -1,5 +1,4 @@
 // What towns publish around the four patterns, entered as their residents would.
-import AxeBuilder from "@axe-core/playwright";
 import { plusDays } from "@garbage/recurrence";
 
 import { expect, test } from "./support/fixtures";
@@ -8,6 +7,7 @@ import {
   answer,
   button,
   card,
+  expectAccessible,
   expectPreview,
   listRow,
   openNewType,
@@ -21,12 +21,6 @@ import {
 
 const preview = (page) => page.getByRole("region", { name: "Next 5 dates" });
 const limit = (scope, name) => scope.getByRole("switch", { name });
-
-async function expectNoSeriousFinding(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
-  expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
-}
 
 test("a season, a last weekday, a longer cycle and a period are all under More", async ({
   town,
@@ -49,7 +43,7 @@ test("a season, a last weekday, a longer cycle and a period are all under More",
   await limit(page, "Only in certain months").click();
   for (const month of ["April", "May", "June"]) await toggle(page, month).click();
   await expect(card(page, 1)).toContainText("Last Fri, Apr–Jun");
-  await expectNoSeriousFinding(page);
+  await expectAccessible(page);
 
   await button(page, "Add another rule").click();
   await option(card(page, 2), "Biweekly").click();
@@ -166,7 +160,7 @@ test("a year of 24 listed dates is tapped in a month grid, and can be duplicated
     await page.getByTestId(`pick-${date}`).click();
   }
   await expect(preview(page)).toContainText("Last date: Sun, Dec 19");
-  await expectNoSeriousFinding(page);
+  await expectAccessible(page);
   await save(page);
   await expect(listRow(page, "Glass")).toContainText("24 dates");
 
@@ -219,7 +213,7 @@ test("the preview says why dates are missing, and each change can be undone", as
   await page.getByTestId("pick-2027-01-07").click();
   await button(page, "Save").click();
   await expect(text(page, "Jan 7, 2027 is both added and not collected")).toBeInViewport();
-  await expectNoSeriousFinding(page);
+  await expectAccessible(page);
   await button(page, "Undo Thu, Jan 7: Not collected").click();
   await save(page);
   await expect

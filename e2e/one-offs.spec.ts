@@ -1,5 +1,3 @@
-import AxeBuilder from "@axe-core/playwright";
-
 import { addBreak, openCalendar } from "./support/calendar";
 import { expect, test } from "./support/fixtures";
 import { biweekly, weekly } from "./support/schedules";
@@ -7,6 +5,7 @@ import {
   button,
   cutOff,
   dayCell,
+  expectAccessible,
   expectDots,
   option,
   reconnect,
@@ -25,12 +24,6 @@ async function change(page, date, name, action) {
   await dayCell(page, date).click();
   await button(entry(page, name), "Change this day").click();
   await button(entry(page, name), action).click();
-}
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const serious = violations.filter(({ impact }) => ["serious", "critical"].includes(impact));
-  expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 }
 
 test("a day is skipped, moved and added offline, and each is undone where it shows", async ({
@@ -61,7 +54,7 @@ test("a day is skipped, moved and added offline, and each is undone where it sho
   await expect(sheet(page)).toContainText(/Dec 31 – Jan 4.*Cans.*No collection during the break/);
   await button(page, "Add a type").click();
   await button(sheet(page), "Cans").click();
-  await expect(entry(page, "Cans")).toContainText("Added on this day");
+  await expect(entry(page, "Cans")).toContainText("One-off collection");
   await expectAccessible(page);
   await close(page);
 
@@ -120,7 +113,7 @@ test("a cycle slips a week at New Year, and goes back from its new day", async (
   await close(page);
 
   await dayCell(page, "2027-01-08").click();
-  await expect(entry(page, "Paper")).toContainText("Moved from Fri, Jan 1, with all later ones");
+  await expect(entry(page, "Paper")).toContainText("Cycle moved from Fri, Jan 1");
   await button(page, "Undo").click();
   await choose(page, "Go back to the earlier cycle Jan 15, Jan 29, Feb 12");
   await close(page);
@@ -158,10 +151,94 @@ test("the sheet words a refusal, stops a move that another member overtook, and 
   await expect(page).toHaveURL(/\/breaks$/);
 });
 
-test("the sheet closes to Today when Today opened it", async ({ town, owner, page }) => {
+test("a cycle that ends says how far a move reaches, and Today marks both days", async ({
+  town,
+  owner,
+  page,
+}) => {
+  const rules = [
+    { ...biweekly(3, "2026-12-09")[0], until: "2027-01-31" },
+    ...biweekly(5, "2027-02-05"),
+  ];
+  await openCalendar({ town, owner, page }, [{ name: "Paper", rules }]);
+  await change(page, "2027-01-06", "Paper", "Move to another day");
+  await page.getByTestId("pick-2027-01-13").click();
+  await choose(page, "This and later ones until Jan 31 Jan 13, Jan 27, Feb 5");
+  await expect(sheet(page)).toContainText("moved to Wed, Jan 13, with later ones until Jan 31.");
+  await close(page);
+
+  await tab(page, "Today");
+  await expect(page.getByRole("region", { name: "Today" })).toContainText(
+    "Cycle moved to Wed, Jan 13: Paper",
+  );
+  await expect(page.getByRole("region", { name: "Coming up" })).toContainText(
+    "Cycle moved from Wed, Jan 6",
+  );
+});
+
+test("a break that takes away a moved cycle's first day is named there", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await addBreak({ town, owner }, "01-13", "01-14");
+  const rules = [
+    { ...biweekly(3, "2026-12-09")[0], until: "2027-01-05" },
+    ...biweekly(3, "2027-01-13"),
+  ];
+  await openCalendar({ town, owner, page }, [{ name: "Paper", rules }]);
+  await dayCell(page, "2027-01-13").click();
+  await expect(entry(page, "Paper")).toContainText("No collection during the break");
+  await expect(button(page, "Change this day")).toBeVisible();
+});
+
+test("a listed type's added date can be undone, and its skipped one is not taken for a move", async ({
+  town,
+  owner,
+  page,
+}) => {
+  const addedDates = ["2027-01-08", "2027-01-20"];
+  await openCalendar({ town, owner, page }, [{ name: "Lamps", rules: [], addedDates }]);
+  await dayCell(page, "2027-01-14").click();
+  await button(page, "Add a type").click();
+  await button(sheet(page), "Lamps").click();
+  await expect(sheet(page)).toContainText("“Lamps” added on this day.");
+  await button(page, "Undo").click();
+  await expect(sheet(page)).toContainText("Nothing to put out");
+  await close(page);
+
+  await change(page, "2027-01-20", "Lamps", "Not collected");
+  await button(page, "Undo").click();
+  await sheet(page).getByRole("button", { name: /^Undo/ }).first().click();
+  await expect(entry(page, "Lamps")).not.toContainText("Not collected");
+  await close(page);
+  await expectDots(page, "2027-01", [8, 20]);
+});
+
+test("the sheet calls no day empty while a type cannot be read", async ({ town, owner, page }) => {
+  await openCalendar({ town, owner, page });
+  const document = JSON.stringify({ name: "Glass", rules: [{ kind: "lunar" }] });
+  await town.db.updateTable("garbage_types").set({ document }).execute();
+  await owner.put({ name: "Cans", rules: weekly(1) });
+  await resume(page);
+  await dayCell(page, "2027-01-14").click();
+  await expect(sheet(page)).toContainText("Update the app to see the dates of: Glass");
+  await expect(sheet(page)).not.toContainText("Nothing to put out");
+});
+
+test("the sheet and its editor return to Today when Today opened them", async ({
+  town,
+  owner,
+  page,
+}) => {
   await openCalendar({ town, owner, page }, [{ name: "Cans", rules: weekly(1) }]);
   await tab(page, "Today");
   await page.getByRole("button", { name: /Cans/ }).click();
   await close(page);
+  await expect(page).toHaveURL(/\/today$/);
+
+  await page.getByRole("button", { name: /Cans/ }).click();
+  await choose(page, "Cans");
+  await button(page, "Save").click();
   await expect(page).toHaveURL(/\/today$/);
 });

@@ -12,10 +12,10 @@ import { showDialog } from "./ui/overlays/dialog";
 import { showToast } from "./ui/overlays/toast";
 
 function confirmOverwrite(change: Change, undo: Change, t: Messages): Promise<boolean> {
-  const { ask, changedMeanwhile, deletedMeanwhile } = t.conflicts;
+  const { confirm, changedMeanwhile, deletedMeanwhile } = t.conflicts;
   const intro = (undo.fields ? changedMeanwhile : deletedMeanwhile)(subjectOf(change, t));
   const body = [intro, ...describeChange(undo, t)].join("\n");
-  return showDialog({ ...ask[effectOf(undo)], body, cancel: t.common.cancel });
+  return showDialog({ ...confirm[effectOf(undo)], body, cancel: t.common.cancel });
 }
 
 /**

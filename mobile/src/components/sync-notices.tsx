@@ -27,7 +27,7 @@ function RemovalNotice(): ReactNode {
 }
 
 /** Without it, a day on which only such a type is due would pass for an empty one. */
-function UnreadableNotice(): ReactNode {
+export function UnreadableNotice(): ReactNode {
   const t = useMessages();
   const names = useDevice(unreadableTypesOf).map(({ name }) => name);
   return (

@@ -14,7 +14,7 @@ import { isInRange } from "./validation/date";
 import { hasRuleOrDate } from "./validation/garbage-type";
 import { LIMITS } from "./validation/limits";
 
-export type EditRefusal =
+export type EditErrorCode =
   /** The type would have neither a rule nor an added date. */
   | "last_date"
   | "too_many_dates"
@@ -25,11 +25,11 @@ export type EditRefusal =
   /** The moved cycle would start on or before the old one's previous turn. */
   | "too_early";
 
-export type EditResult<T> = { ok: true; fields: T } | { ok: false; reason: EditRefusal };
+export type EditResult<T> = { ok: true; fields: T } | { ok: false; reason: EditErrorCode };
 
 type DateList = "addedDates" | "skippedDates";
 
-const refuse = (reason: EditRefusal): EditResult<never> => ({ ok: false, reason });
+const refuse = (reason: EditErrorCode): EditResult<never> => ({ ok: false, reason });
 
 function checked<T extends Schedule>(fields: T): EditResult<T> {
   const lists = [fields.addedDates ?? [], fields.skippedDates ?? []];
@@ -91,7 +91,8 @@ export function restoreDate<T extends Schedule>(fields: T, date: IsoDate): EditR
   return checked(unlisted(fields, date));
 }
 
-function cycleOn({ rules }: Schedule, date: IsoDate): BiweeklyRule | undefined {
+/** The biweekly rule that names a date, whether or not the date is due. */
+export function cycleOn({ rules }: Schedule, date: IsoDate): BiweeklyRule | undefined {
   return rules
     .filter((rule) => rule.kind === "biweekly")
     .find((rule) => firstDateOf(rule, date) === date);
@@ -110,23 +111,9 @@ function restartedOn(
   return restarted;
 }
 
-/** Why "this and all later ones" cannot be offered for a date, whichever day it would move to. */
-export function cycleMoveRefusal(
-  fields: Schedule,
-  from: IsoDate,
-): "not_in_cycle" | "too_many_rules" | undefined {
-  const cycle = cycleOn(fields, from);
-  if (!cycle) return "not_in_cycle";
-  const needsRule = hasDates(endedBefore(cycle, from));
-  return needsRule && fields.rules.length >= LIMITS.rulesPerType ? "too_many_rules" : undefined;
-}
-
-export function canMoveCycle(fields: Schedule, from: IsoDate): boolean {
-  return cycleMoveRefusal(fields, from) === undefined;
-}
-
 /**
- * Moves a biweekly date and all later ones: its rule ends the day before, and a copy starts on `to`.
+ * Moves a biweekly date and the later ones of its rule, which ends the day before. A copy starts on
+ * `to`, and keeps the rule's own end: a rule that takes over then has dates of its own.
  * Give the type with its breaks, and the holidays, so that `to` is added where they would drop it.
  */
 export function moveCycle<T extends Schedule>(

@@ -7,12 +7,12 @@ export {
   reminderOn,
 } from "./agenda";
 export { breakOn, isYearly, withBreaks } from "./breaks";
+export { cycleMovesOf, withLaterMoves, withoutCycleMove } from "./cycle-moves";
 export {
-  type EditRefusal,
+  type EditErrorCode,
   type EditResult,
   addDate,
-  canMoveCycle,
-  cycleMoveRefusal,
+  cycleOn,
   moveCycle,
   moveDate,
   restoreDate,
@@ -38,12 +38,14 @@ export {
   type Cancellation,
   type LastOccurrence,
   cancellationsBetween,
+  firstDateOf,
   lastOccurrence,
   nextOccurrences,
   occurrencesBetween,
   occursOn,
   skippedBetween,
 } from "./occurrences";
+export { type OneOff, isListed, oneOffsOf } from "./one-offs";
 export {
   type Break,
   type Handled,

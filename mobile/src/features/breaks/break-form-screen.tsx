@@ -1,4 +1,4 @@
-import { type Break, type IsoDate, dateIn, monthAt, plusDays } from "@garbage/recurrence";
+import type { Break, IsoDate } from "@garbage/recurrence";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -10,7 +10,7 @@ import { type DayLook, MonthPicker } from "@/components/ui/month-picker";
 import { Page } from "@/components/ui/page";
 import { Panel } from "@/components/ui/panel";
 import { SPACE } from "@/components/ui/theme";
-import { calendarRange } from "@/lib/dates/calendar-range";
+import { calendarDays } from "@/lib/dates/calendar-range";
 import { useToday } from "@/lib/dates/clock";
 import { useMessages } from "@/lib/messages";
 
@@ -29,13 +29,9 @@ export function BreakFormScreen(): ReactNode {
   // The end that the next tap on a day sets. Choosing one by hand also turns to its month.
   const [end, setEnd] = useState<End>("from");
   const [turns, setTurns] = useState(0);
-  const { first, last } = calendarRange(today);
+  const { min, max } = calendarDays(today);
   const chosen = [draft.from, draft.to].filter(Boolean);
-  const reach = [
-    dateIn(monthAt(first), 1),
-    plusDays(dateIn(monthAt(last + 1), 1), -1),
-    ...chosen,
-  ].sort();
+  const reach = [min, max, ...chosen].sort();
   const say = draft.yearly ? t.date.monthDay : t.date.monthDayYear;
 
   function pick(date: IsoDate): void {

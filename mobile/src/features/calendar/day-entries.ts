@@ -1,9 +1,13 @@
-import { type Cancellation, type IsoDate, needsYearEndCheck } from "@garbage/recurrence";
+import {
+  type Cancellation,
+  type IsoDate,
+  type OneOff,
+  needsYearEndCheck,
+  oneOffsOf,
+} from "@garbage/recurrence";
 
 import type { DayAgenda } from "@/lib/dates/day-agenda";
 import type { GarbageType } from "@/lib/store/garbage-type";
-
-import { type OneOff, oneOffsOf } from "./one-offs";
 
 export type DayEntry = {
   type: GarbageType;

@@ -9,13 +9,12 @@ import {
   monthAt,
   monthGrid,
   needsYearEndCheck,
+  oneOffsOf,
 } from "@garbage/recurrence";
 
 import type { HolidayBook } from "@/lib/dates/holiday-book";
 import type { Holiday } from "@/lib/storage/records";
 import type { GarbageType } from "@/lib/store/garbage-type";
-
-import { oneOffsOf } from "./one-offs";
 
 export const SIGNS = { changed: "*", check: "?" };
 

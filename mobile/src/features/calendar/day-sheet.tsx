@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { MissingHolidaysNote } from "@/components/missing-holidays-note";
 import { NotLoaded } from "@/components/not-loaded";
+import { UnreadableNotice } from "@/components/sync-notices";
 import { ActionButton } from "@/components/ui/action-button";
 import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
@@ -17,7 +18,7 @@ import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
 import { breakText, holidayName, shortDate } from "@/lib/messages/wording";
 import type { GarbageType } from "@/lib/store/garbage-type";
-import { breaksOf } from "@/lib/store/selectors";
+import { breaksOf, unreadableTypesOf } from "@/lib/store/selectors";
 import { useDevice, useTypes } from "@/lib/store/store";
 
 import { dayEntries } from "./day-entries";
@@ -27,19 +28,25 @@ import { type DayEdits, type Step, useDayEdits } from "./use-day-edits";
 
 type Props = { date: IsoDate; types: GarbageType[]; edits: DayEdits };
 
+/** The tab that the sheet was opened from, to which it and its editor return. */
+function useOrigin(): "today" | "calendar" {
+  return useLocalSearchParams<{ from?: string }>().from === "today" ? "today" : "calendar";
+}
+
 function DayList({ date, types, edits }: Props): ReactNode {
+  const [origin, isAllKnown] = [useOrigin(), useDevice(unreadableTypesOf).length === 0];
   const [t, holidays, { breaks }] = [useMessages(), useHolidayBook(), useDevice(breaksOf)];
   const agenda = agendaOn(date, types, holidays);
   const entries = dayEntries(date, types, agenda);
   const period = breakOn(breaks, date);
-  const { lastMove } = edits;
+  const { undoNotice } = edits;
   return (
     <>
       {edits.wasInterrupted && <Notice text={t.calendar.interrupted} />}
-      {lastMove && (
+      {undoNotice && (
         <Notice
-          text={lastMove.text}
-          actions={[{ label: t.calendar.undoMove, onPress: lastMove.undo }]}
+          text={undoNotice.text}
+          actions={[{ label: undoNotice.undoLabel, onPress: undoNotice.undo }]}
         />
       )}
       {agenda.holiday && (
@@ -48,11 +55,20 @@ function DayList({ date, types, edits }: Props): ReactNode {
         </AppText>
       )}
       {period && <AppText size="strong">{t.calendar.breakOf(breakText(period, t))}</AppText>}
-      {agenda.due.length === 0 && <AppText tone="muted">{t.calendar.nothing}</AppText>}
+      <UnreadableNotice />
+      {agenda.due.length === 0 && isAllKnown && (
+        <AppText tone="muted">{t.calendar.nothing}</AppText>
+      )}
       {entries.length > 0 && (
         <RowPanel>
           {entries.map((entry) => (
-            <TypeEntry key={entry.type.id} entry={entry} date={date} edits={edits} />
+            <TypeEntry
+              key={entry.type.id}
+              entry={entry}
+              date={date}
+              edits={edits}
+              onOpen={() => router.replace(`/schedule/${entry.type.id}?from=${origin}`)}
+            />
           ))}
         </RowPanel>
       )}
@@ -69,7 +85,7 @@ function DayList({ date, types, edits }: Props): ReactNode {
           kind="quiet"
           icon="add"
           label={t.calendar.addType}
-          onPress={() => edits.ask({ kind: "add" })}
+          onPress={() => edits.setStep({ kind: "add" })}
           style={styles.add}
         />
       )}
@@ -79,7 +95,7 @@ function DayList({ date, types, edits }: Props): ReactNode {
 
 function Question({ step, date, types, edits }: Props & { step: Step }): ReactNode {
   const [t, today, holidays] = [useMessages(), useToday(), useHolidayBook()];
-  const ask = (text: string, answers: ReactNode): ReactNode => (
+  const titled = (text: string, answers: ReactNode): ReactNode => (
     <>
       <AppText role="heading" aria-level={3} size="strong">
         {text}
@@ -90,27 +106,27 @@ function Question({ step, date, types, edits }: Props & { step: Step }): ReactNo
   if (step.kind === "add") {
     const { due } = agendaOn(date, types, holidays);
     const others = types.filter((type) => !due.includes(type));
-    return ask(t.calendar.askAdd, <AddStep date={date} types={others} edits={edits} />);
+    return titled(t.calendar.addTitle, <AddStep date={date} types={others} edits={edits} />);
   }
   const { name } = step.type;
   const props = { date, type: step.type, edits };
   switch (step.kind) {
     case "move":
-      return ask(t.calendar.askMove(name), <MoveStep {...props} />);
+      return titled(t.calendar.moveTitle(name), <MoveStep {...props} />);
     case "scope":
-      return ask(
-        t.calendar.askScope(name, shortDate(step.to, today, t)),
+      return titled(
+        t.calendar.scopeTitle(name, shortDate(step.to, today, t)),
         <ScopeStep {...props} to={step.to} />,
       );
     case "undo":
-      return ask(t.calendar.askUndo(name), <UndoStep {...props} />);
+      return titled(t.calendar.undoTitle(name), <UndoStep {...props} />);
   }
 }
 
 function SheetOfDay({ date }: { date: IsoDate }): ReactNode {
   const [t, types, today] = [useMessages(), useTypes(), useToday()];
   const edits = useDayEdits(date, types ?? []);
-  const { from } = useLocalSearchParams<{ from?: string }>();
+  const origin = useOrigin();
   const { step } = edits;
   const longDate = yearOf(date) === yearOf(today) ? t.date.long(date) : t.date.longWithYear(date);
   const stepBefore = step?.kind === "scope" ? { ...step, kind: "move" as const } : undefined;
@@ -118,8 +134,8 @@ function SheetOfDay({ date }: { date: IsoDate }): ReactNode {
     <Sheet
       title={step ? shortDate(date, today, t) : longDate}
       page={step?.kind}
-      onBack={step && (() => edits.ask(stepBefore))}
-      onClose={() => router.dismissTo(from === "today" ? "/today" : "/calendar")}
+      onBack={step && (() => edits.setStep(stepBefore))}
+      onClose={() => router.dismissTo(`/${origin}`)}
     >
       {types === null && <NotLoaded />}
       {types && step && <Question step={step} date={date} types={types} edits={edits} />}

@@ -2,11 +2,15 @@
 import {
   type IsoDate,
   type Schedule,
-  cycleMoveRefusal,
+  cycleOn,
+  isListed,
   moveCycle,
   nextOccurrences,
   occursOn,
+  oneOffsOf,
   weekdayOf,
+  withLaterMoves,
+  withoutCycleMove,
 } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 
@@ -19,11 +23,10 @@ import { calendarDays } from "@/lib/dates/calendar-range";
 import { useToday } from "@/lib/dates/clock";
 import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
-import { holidayName, shortDate } from "@/lib/messages/wording";
+import { monthAndDay, holidayName, shortDate } from "@/lib/messages/wording";
 import type { GarbageType } from "@/lib/store/garbage-type";
 
-import { withLaterMoves, withoutCycleMove } from "./cycle-moves";
-import { type ScheduleEdit, adding, moving, oneOffsOf, otherHalvesOf, undoing } from "./one-offs";
+import { type ScheduleEdit, adding, moving, otherHalvesOf, undoing } from "./one-offs";
 import type { DayEdits } from "./use-day-edits";
 
 type Props = { date: IsoDate; type: GarbageType; edits: DayEdits };
@@ -47,15 +50,18 @@ function useWording(): Wording {
 
 export function AddStep(props: Omit<Props, "type"> & { types: GarbageType[] }): ReactNode {
   const { date, types, edits } = props;
-  const holidays = useHolidayBook();
+  const [{ calendar }, holidays] = [useMessages(), useHolidayBook()];
+
+  function add(type: GarbageType): void {
+    // Among listed dates it is just one more, with nothing to mark it as a change.
+    const notice = { text: calendar.addedHere(type.name), undoLabel: calendar.undo };
+    edits.apply(type, adding(date, holidays.dates), isListed(type) ? notice : undefined);
+  }
+
   return (
     <RowPanel>
       {types.map((type) => (
-        <Row
-          key={type.id}
-          label={type.name}
-          onPress={() => edits.apply(type, adding(date, holidays.dates))}
-        >
+        <Row key={type.id} label={type.name} onPress={() => add(type)}>
           <TypeMark mark={type.mark} size={20} />
         </Row>
       ))}
@@ -65,7 +71,7 @@ export function AddStep(props: Omit<Props, "type"> & { types: GarbageType[] }): 
 
 export function MoveStep({ date, type, edits }: Props): ReactNode {
   const [t, today, holidays, { day }] = [useMessages(), useToday(), useHolidayBook(), useWording()];
-  const isCycle = cycleMoveRefusal(type, date) !== "not_in_cycle";
+  const isCycle = cycleOn(type, date) !== undefined;
 
   function lookOf(other: IsoDate): DayLook {
     const holiday = holidays.byDate.get(other);
@@ -79,8 +85,11 @@ export function MoveStep({ date, type, edits }: Props): ReactNode {
   }
 
   function choose(to: IsoDate): void {
-    if (isCycle) edits.ask({ kind: "scope", type, to });
-    else edits.apply(type, moving(date, to, holidays.dates), t.calendar.moved(type.name, day(to)));
+    if (isCycle) edits.setStep({ kind: "scope", type, to });
+    else {
+      const notice = { text: t.calendar.moved(type.name, day(to)), undoLabel: t.calendar.undoMove };
+      edits.apply(type, moving(date, to, holidays.dates), notice);
+    }
   }
 
   return (
@@ -97,10 +106,13 @@ export function MoveStep({ date, type, edits }: Props): ReactNode {
 }
 
 export function ScopeStep({ date, type, to, edits }: Props & { to: IsoDate }): ReactNode {
-  const [{ calendar }, holidays] = [useMessages(), useHolidayBook()];
-  const { day, datesFrom } = useWording();
+  const [t, today, holidays] = [useMessages(), useToday(), useHolidayBook()];
+  const [{ calendar }, { day, datesFrom }] = [t, useWording()];
+  // The move ends with the rule. Whatever takes over from it keeps its own dates.
+  const until = cycleOn(type, date)?.until;
+  const end = until && monthAndDay(until, today, t);
 
-  function choice(label: string, edit: ScheduleEdit, receipt: string): ReactNode {
+  function choice(label: string, edit: ScheduleEdit, text: string): ReactNode {
     const result = edits.preview(type, edit);
     if (!result.ok)
       return <Row label={label} tone="muted" detail={calendar.refused[result.reason]} />;
@@ -109,7 +121,7 @@ export function ScopeStep({ date, type, to, edits }: Props & { to: IsoDate }): R
         label={label}
         tone="accent"
         detail={datesFrom(result.fields, to < date ? to : date)}
-        onPress={() => edits.apply(type, edit, receipt)}
+        onPress={() => edits.apply(type, edit, { text, undoLabel: calendar.undoMove })}
       />
     );
   }
@@ -122,9 +134,11 @@ export function ScopeStep({ date, type, to, edits }: Props & { to: IsoDate }): R
         calendar.moved(type.name, day(to)),
       )}
       {choice(
-        calendar.allLater,
+        end ? calendar.laterUntil(end) : calendar.allLater,
         (schedule) => moveCycle(schedule, date, to, holidays.dates),
-        calendar.movedWithLater(type.name, day(to)),
+        end
+          ? calendar.movedUntil(type.name, day(to), end)
+          : calendar.movedWithLater(type.name, day(to)),
       )}
     </RowPanel>
   );
@@ -155,12 +169,22 @@ export function UndoStep({ date, type, edits }: Props): ReactNode {
   }
 
   const isSkipped = oneOff?.kind === "skipped";
+  const thisDayOnly = (
+    <Row
+      label={calendar.undoThisDay}
+      tone="accent"
+      detail={calendar.othersStay}
+      onPress={() => edits.apply(type, undoing(date))}
+    />
+  );
   return (
     <>
       <AppText size="small" tone="muted">
         {calendar.maybeMoved}
       </AppText>
       <RowPanel>
+        {/* Any listed date looks like half of a move, and undoing that would take a real one away. */}
+        {isListed(type) && thisDayOnly}
         {otherHalvesOf(type, date).map((other) => (
           <Row
             key={other}
@@ -174,12 +198,7 @@ export function UndoStep({ date, type, edits }: Props): ReactNode {
             onPress={() => edits.apply(type, undoing(date, other))}
           />
         ))}
-        <Row
-          label={calendar.undoThisDay}
-          tone="accent"
-          detail={calendar.othersStay}
-          onPress={() => edits.apply(type, undoing(date))}
-        />
+        {!isListed(type) && thisDayOnly}
       </RowPanel>
     </>
   );

@@ -1,9 +1,17 @@
-import { LIMITS, moveCycle, occurrencesBetween, plusDays } from "@garbage/recurrence";
+import {
+  LIMITS,
+  cycleMovesOf,
+  moveCycle,
+  occurrencesBetween,
+  oneOffsOf,
+  plusDays,
+  withLaterMoves,
+  withoutCycleMove,
+} from "@garbage/recurrence";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
-import { cycleMovesOf, withLaterMoves, withoutCycleMove } from "./cycle-moves";
-import { adding, moving, oneOffsOf, otherHalvesOf, skipping, undoing, withRoom } from "./one-offs";
+import { adding, moving, otherHalvesOf, skipping, undoing, withRoom } from "./one-offs";
 
 const holidays = new Set(["2027-01-11"]);
 const breaks = [{ from: "12-31", to: "01-03" }];

@@ -1,53 +1,24 @@
-// What the day sheet does to a type, and how it reads those changes back. No React and no I/O.
+// What the day sheet does to a type. No React and no I/O.
 import {
   type EditResult,
   type Holidays,
   type IsoDate,
   type Schedule,
   addDate,
-  cancellationsBetween,
   daysFrom,
+  isListed,
   moveDate,
   occursOn,
+  oneOffsOf,
   restoreDate,
   skipDate,
   withoutPast,
 } from "@garbage/recurrence";
 
-import { type CycleMove, cycleMovesOf } from "./cycle-moves";
-
-export type OneOff = { kind: "added" | "skipped" } | { kind: "cycle"; move: CycleMove };
-
 export type ScheduleEdit = <T extends Schedule>(schedule: T) => EditResult<T>;
-
-/** Its dates are the schedule itself, not changes to one. */
-const isListed = ({ rules }: Schedule): boolean => rules.length === 0;
 
 const andThen = <T>(result: EditResult<T>, next: (fields: T) => EditResult<T>): EditResult<T> =>
   result.ok ? next(result.fields) : result;
-
-/** Without the skips that a later change of the rules has left with nothing to skip. */
-function skipsOf(schedule: Schedule): IsoDate[] {
-  const dates = [...(schedule.skippedDates ?? [])].sort();
-  const [first, last] = [dates[0], dates.at(-1)];
-  if (isListed(schedule) || !first || !last) return dates;
-  return cancellationsBetween(schedule, first, last, new Set())
-    .filter(({ reason }) => reason === "skipped")
-    .map(({ date }) => date);
-}
-
-/** Each day on which the type departs from its pattern. */
-export function oneOffsOf(schedule: Schedule): Map<IsoDate, OneOff> {
-  const oneOffs = new Map<IsoDate, OneOff>();
-  const moves = cycleMovesOf(schedule);
-  const added = isListed(schedule) ? [] : (schedule.addedDates ?? []);
-  for (const move of moves) oneOffs.set(move.from, { kind: "cycle", move });
-  for (const date of added) oneOffs.set(date, { kind: "added" });
-  // A cycle that starts in a break has its first date added, as part of the move.
-  for (const move of moves) oneOffs.set(move.to, { kind: "cycle", move });
-  for (const date of skipsOf(schedule)) oneOffs.set(date, { kind: "skipped" });
-  return oneOffs;
-}
 
 /** A listed date that is taken out stays as a skip. Otherwise there would be nothing to undo. */
 function noteSkip<T extends Schedule>(schedule: T, date: IsoDate): EditResult<T> {
@@ -108,9 +79,11 @@ const MOST_HALVES = 3;
  * that may be the other half of the change on `date`, nearest first, for the user to choose from.
  */
 export function otherHalvesOf(schedule: Schedule, date: IsoDate): IsoDate[] {
-  const skips = skipsOf(schedule);
-  const starts = cycleMovesOf(schedule).map(({ to }) => to);
-  const added = (schedule.addedDates ?? []).filter((other) => !starts.includes(other));
+  const oneOffs = oneOffsOf(schedule);
+  const skips = (schedule.skippedDates ?? []).filter(
+    (other) => oneOffs.get(other)?.kind === "skipped",
+  );
+  const added = (schedule.addedDates ?? []).filter((other) => oneOffs.get(other)?.kind !== "cycle");
   const distance = (other: IsoDate): number => Math.abs(daysFrom(date, other));
   return (skips.includes(date) ? added : skips)
     .sort((a, b) => distance(a) - distance(b))

@@ -1,5 +1,4 @@
 import type { IsoDate } from "@garbage/recurrence";
-import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -12,34 +11,26 @@ import { SPACE, TARGET } from "@/components/ui/theme";
 import { useToday } from "@/lib/dates/clock";
 import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
-import type { Messages } from "@/lib/messages/en";
-import { shortDate } from "@/lib/messages/wording";
+import { oneOffText } from "@/lib/messages/wording";
 
 import type { DayEntry } from "./day-entries";
 import { SIGNS } from "./day-facts";
-import { type OneOff, otherHalvesOf, skipping, undoing } from "./one-offs";
+import { otherHalvesOf, skipping, undoing } from "./one-offs";
 import type { DayEdits } from "./use-day-edits";
 
-function oneOffText(oneOff: OneOff, date: IsoDate, today: IsoDate, t: Messages): string {
-  if (oneOff.kind !== "cycle")
-    return oneOff.kind === "added" ? t.calendar.added : t.cancelled.skipped;
-  const { from, to } = oneOff.move;
-  return date === from
-    ? t.calendar.cycleMovedTo(shortDate(to, today, t))
-    : t.calendar.cycleMovedFrom(shortDate(from, today, t));
-}
-
-type Props = { entry: DayEntry; date: IsoDate; edits: DayEdits };
+type Props = { entry: DayEntry; date: IsoDate; edits: DayEdits; onOpen: () => void };
 
 /** A type in the day sheet. It opens the editor, and keeps the day's actions folded. */
-export function TypeEntry({ entry, date, edits }: Props): ReactNode {
+export function TypeEntry({ entry, date, edits, onOpen }: Props): ReactNode {
   const { type, isDue, reason, oneOff, needsCheck } = entry;
   const [t, today, holidays] = [useMessages(), useToday(), useHolidayBook()];
   const [isOpen, setOpen] = useState(false);
-  const canChange = isDue || !oneOff;
+  // A skip is worded as a change. A break or holiday can also take away the day that a cycle moved to.
+  const cancelledBy = reason === "skipped" ? undefined : reason;
+  const canChange = isDue || cancelledBy !== undefined;
   // An extra date is taken away by Undo, which also asks about the day that it may have come from.
   const canSkip = isDue && oneOff?.kind !== "added";
-  const detail = isDue ? type.note : !oneOff && reason && t.cancelled[reason];
+  const detail = isDue ? type.note : cancelledBy && t.cancelled[cancelledBy];
 
   function skip(): void {
     setOpen(false);
@@ -48,17 +39,14 @@ export function TypeEntry({ entry, date, edits }: Props): ReactNode {
 
   function undo(): void {
     if (oneOff?.kind === "cycle" || otherHalvesOf(type, date).length > 0)
-      edits.ask({ kind: "undo", type });
+      edits.setStep({ kind: "undo", type });
     else edits.apply(type, undoing(date));
   }
 
   return (
     <View role="group" aria-label={type.name}>
       <View style={styles.row}>
-        <AppPressable
-          onPress={() => router.replace(`/schedule/${type.id}?from=calendar`)}
-          style={styles.entry}
-        >
+        <AppPressable onPress={onOpen} style={styles.entry}>
           <View style={styles.mark}>
             <TypeMark mark={type.mark} size={MARK} faded={!isDue} />
           </View>
@@ -107,7 +95,7 @@ export function TypeEntry({ entry, date, edits }: Props): ReactNode {
           <ActionButton
             kind="secondary"
             label={t.calendar.move}
-            onPress={() => edits.ask({ kind: "move", type })}
+            onPress={() => edits.setStep({ kind: "move", type })}
             style={styles.action}
           />
         </View>

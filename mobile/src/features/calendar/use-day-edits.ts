@@ -20,17 +20,20 @@ export type Step =
   | { kind: "scope"; type: GarbageType; to: IsoDate }
   | { kind: "undo"; type: GarbageType };
 
-type Receipt = { text: string; change: Change<"type"> };
+/** Offers to take back a change that leaves no Undo beside its type. */
+export type UndoNotice = { text: string; undoLabel: string };
+
+type LastChange = UndoNotice & { change: Change<"type"> };
 
 export type DayEdits = {
   step: Step | undefined;
   /** The type was changed elsewhere while a question about it was open. */
   wasInterrupted: boolean;
-  /** The last move made here, for as long as it stands. */
-  lastMove: { text: string; undo: () => void } | undefined;
-  ask: (step: Step | undefined) => void;
+  /** For as long as its change stands. */
+  undoNotice: (UndoNotice & { undo: () => void }) | undefined;
+  setStep: (step: Step | undefined) => void;
   preview: (type: GarbageType, edit: ScheduleEdit) => EditResult<GarbageType>;
-  apply: (type: GarbageType, edit: ScheduleEdit, receiptText?: string) => void;
+  apply: (type: GarbageType, edit: ScheduleEdit, notice?: UndoNotice) => void;
 };
 
 function changeOf(before: GarbageType, after: GarbageType | undefined): Change<"type"> {
@@ -40,23 +43,23 @@ function changeOf(before: GarbageType, after: GarbageType | undefined): Change<"
 
 export function useDayEdits(date: IsoDate, types: GarbageType[]): DayEdits {
   const [t, today] = [useMessages(), useToday()];
-  const [step, ask] = useState<Step>();
-  const [receipt, setReceipt] = useState<Receipt>();
+  const [step, setStep] = useState<Step>();
+  const [lastChange, setLastChange] = useState<LastChange>();
 
   const current = (id: string): GarbageType | undefined => types.find((type) => type.id === id);
   const preview: DayEdits["preview"] = (type, edit) =>
     withRoom(edit, current(type.id) ?? type, calendarStart(today));
 
   // Not through `useAction`, which would drop the next change while this one waits for the server.
-  function save(change: Change<"type">, text?: string): void {
-    ask(undefined);
-    setReceipt(text ? { text, change } : undefined);
+  function save(change: Change<"type">, notice?: UndoNotice): void {
+    setStep(undefined);
+    setLastChange(notice && { ...notice, change });
     saveChanges([change], t).catch((error: unknown) => showFailure(failureText(error, t)));
   }
 
-  function apply(type: GarbageType, edit: ScheduleEdit, text?: string): void {
+  function apply(type: GarbageType, edit: ScheduleEdit, notice?: UndoNotice): void {
     const result = preview(type, edit);
-    if (result.ok) save(changeOf(current(type.id) ?? type, result.fields), text);
+    if (result.ok) save(changeOf(current(type.id) ?? type, result.fields), notice);
     else showFailure(t.calendar.refused[result.reason]);
   }
 
@@ -65,7 +68,7 @@ export function useDayEdits(date: IsoDate, types: GarbageType[]): DayEdits {
     return keys.includes(date) || keys.includes("rules");
   }
 
-  function stands({ change }: Receipt): boolean {
+  function stands({ change }: LastChange): boolean {
     const type = current(change.id);
     return type !== undefined && keysOf(rebase(change, fieldsOfType(type))).length === 0;
   }
@@ -74,11 +77,11 @@ export function useDayEdits(date: IsoDate, types: GarbageType[]): DayEdits {
   return {
     step: wasInterrupted ? undefined : step,
     wasInterrupted,
-    lastMove:
-      receipt && stands(receipt)
-        ? { text: receipt.text, undo: () => save(inverseOf(receipt.change)) }
+    undoNotice:
+      lastChange && stands(lastChange)
+        ? { ...lastChange, undo: () => save(inverseOf(lastChange.change)) }
         : undefined,
-    ask,
+    setStep,
     preview,
     apply,
   };

@@ -67,7 +67,7 @@ export function EditTypeScreen(): ReactNode {
   const type = types?.find((other) => other.id === id);
   const shown = type ? fieldsOfType(type) : null;
   const { base, fields } = refused?.fields ? refused : { base: shown, fields: shown };
-  const returnsTo = from === "calendar" ? "/calendar" : "/schedules";
+  const returnsTo = from === "calendar" || from === "today" ? (`/${from}` as const) : "/schedules";
   return (
     <Editor
       key={id}

@@ -6,17 +6,17 @@ import {
   LIMITS,
   type Rule,
   dateIn,
+  firstDateOf,
   isIsoDate,
   monthAt,
   monthIndexOf,
-  nextOccurrences,
   plusDays,
   weekdayOf,
   weekdayOnOrAfter,
-  yearOf,
 } from "@garbage/recurrence";
 
 import type { Messages } from "@/lib/messages/en";
+import { monthAndDay } from "@/lib/messages/wording";
 
 import type { RuleDraft } from "./rule-draft";
 
@@ -39,8 +39,11 @@ export function anchorErrorText(
 ): string {
   if (code !== "anchor_weekday") return dateErrorText(code, t.editor.startRequired, t);
   const { anchorDate, weekdays } = card.patterns.biweekly;
-  const say = yearOf(anchorDate) === yearOf(today) ? t.date.monthDay : t.date.monthDayYear;
-  return t.editor.startWrongDay(say(anchorDate), weekdayOf(anchorDate), weekdays[0] ?? 0);
+  return t.editor.startWrongDay(
+    monthAndDay(anchorDate, today, t),
+    weekdayOf(anchorDate),
+    weekdays[0] ?? 0,
+  );
 }
 
 const latestOf = (dates: IsoDate[]): IsoDate => dates.reduce((a, b) => (a > b ? a : b));
@@ -69,8 +72,7 @@ export function anchorOffers(
 
 /** The days from which a rule can give way to another, so that both keep a part of its period. */
 export function changeSpan(rule: Rule): { from: IsoDate; to: IsoDate } | undefined {
-  const schedule = { rules: [rule], skipHolidays: false };
-  const [first] = nextOccurrences(schedule, LIMITS.earliestAnchor, 1, new Set());
+  const first = firstDateOf(rule, LIMITS.earliestAnchor);
   const to = rule.until ?? LIMITS.latestAnchor;
   return first && first < to ? { from: plusDays(first, 1), to } : undefined;
 }

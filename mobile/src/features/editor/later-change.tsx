@@ -1,4 +1,4 @@
-import { type IsoDate, LIMITS, type Rule, yearOf } from "@garbage/recurrence";
+import { type IsoDate, LIMITS, type Rule } from "@garbage/recurrence";
 import { type ReactNode, useState } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
@@ -7,6 +7,7 @@ import { AppText } from "@/components/ui/app-text";
 import { MonthPicker } from "@/components/ui/month-picker";
 import { SPACE } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
+import { monthAndDay } from "@/lib/messages/wording";
 
 import { DateOffers, OFFER } from "./date-offers";
 import { changeOffers, changeSpan } from "./guidance";
@@ -36,9 +37,7 @@ export function LaterChange({ rule, today, onSplit, style }: Props): ReactNode {
       {onSplit && (
         <DateOffers
           dates={changeOffers(today).filter((date) => date >= span.from && date <= span.to)}
-          labelOf={(date) =>
-            yearOf(date) === yearOf(today) ? t.date.monthDay(date) : t.date.monthDayYear(date)
-          }
+          labelOf={(date) => monthAndDay(date, today, t)}
           spokenOf={t.editor.changeOn}
           onChoose={onSplit}
         >

@@ -22,7 +22,7 @@ type Opened = {
   typeId?: string;
   /** The version that the edit starts from. Null if the type does not exist yet. */
   base: GarbageTypeFields | null;
-  returnsTo: "/schedules" | "/calendar";
+  returnsTo: "/schedules" | "/calendar" | "/today";
 };
 
 /** The form has taken the place of a refused draft, if there was one. */

@@ -11,7 +11,7 @@ import { SPACE, TARGET } from "@/components/ui/theme";
 import { wholeWords } from "@/components/ui/whole-words";
 import { useMessages } from "@/lib/messages";
 
-import { type NextDate, isOneOff } from "./outlook";
+import { type NextDate, changeText } from "./outlook";
 import { Region } from "./region";
 
 function NextDateRow({ type, date, today }: NextDate & { today: IsoDate }): ReactNode {
@@ -20,9 +20,7 @@ function NextDateRow({ type, date, today }: NextDate & { today: IsoDate }): Reac
   // Beside "in 4 days", a year would only take room from the name.
   const day = (days < 365 ? t.date.short : t.date.shortWithYear)(date);
   const distance = t.today.inDays(days);
-  const remark = needsYearEndCheck(type, date)
-    ? t.checkYearEnd
-    : isOneOff(type, date) && t.today.added;
+  const remark = needsYearEndCheck(type, date) ? t.checkYearEnd : changeText(type, date, today, t);
   return (
     <AppPressable
       aria-label={[day, distance, type.name, remark].filter(Boolean).join(t.common.listSeparator)}

@@ -1,7 +1,8 @@
-import { type IsoDate, yearOf } from "@garbage/recurrence";
+import type { IsoDate } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 
 import { MissingHolidaysNote } from "@/components/missing-holidays-note";
+import { decidingHolidayYears } from "@/lib/dates/holiday-book";
 import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
 import type { GarbageType } from "@/lib/store/garbage-type";
@@ -33,8 +34,8 @@ export function Days({ types, today, room, children }: Props): ReactNode {
     (type) => type.note && !shown.includes(type),
   );
   const yearsAtStake = new Set([
-    ...(types.some(({ skipHolidays }) => skipHolidays) ? [today, next.date] : []).map(yearOf),
-    ...comingUp.filter(({ type }) => type.skipHolidays).map(({ date }) => yearOf(date)),
+    ...types.flatMap((type) => decidingHolidayYears(type, [today, next.date])),
+    ...comingUp.flatMap(({ type, date }) => decidingHolidayYears(type, [date])),
   ]);
   return (
     <>

@@ -4,18 +4,19 @@ import {
   daysFrom,
   needsYearEndCheck,
   nextOccurrences,
+  oneOffsOf,
   plusDays,
 } from "@garbage/recurrence";
 
 import { type DayAgenda, agendaOn } from "@/lib/dates/day-agenda";
 import type { HolidayBook } from "@/lib/dates/holiday-book";
 import type { Messages } from "@/lib/messages/en";
-import { nearDay, shortDate } from "@/lib/messages/wording";
+import { nearDay, oneOffText, shortDate } from "@/lib/messages/wording";
 import type { GarbageType } from "@/lib/store/garbage-type";
 
 export type Day = DayAgenda & {
   date: IsoDate;
-  /** How the day differs from the usual: what is added, and what is missing and why. */
+  /** How the day differs from the usual: what is added or moved, and what is missing and why. */
   remarks: string[];
   /** Set while something is due on a day that may lie in a year-end break. */
   yearEndCheck: string | undefined;
@@ -25,10 +26,6 @@ export type Day = DayAgenda & {
 
 export type NextDate = { type: GarbageType; date: IsoDate };
 export type Outlook = { today: Day; tomorrow: Day; comingUp: NextDate[] };
-
-/** A type without rules consists of listed dates, and none of those is a change. */
-export const isOneOff = ({ rules, addedDates = [] }: GarbageType, date: IsoDate): boolean =>
-  rules.length > 0 && addedDates.includes(date);
 
 export const namesOf = (types: { name: string }[], t: Messages): string =>
   types.map(({ name }) => name).join(t.common.listSeparator);
@@ -42,14 +39,15 @@ function nextDates(types: GarbageType[], from: IsoDate, holidays: HolidayBook): 
     .sort((a, b) => daysFrom(b.date, a.date) || a.order - b.order);
 }
 
-function remarksOn(date: IsoDate, { due, cancelled }: DayAgenda, t: Messages): string[] {
-  const groups = Object.entries(t.cancelled).map(([key, label]) => ({
-    label,
-    types: cancelled.filter(({ reason }) => reason === key).map(({ type }) => type),
-  }));
-  return [{ label: t.today.added, types: due.filter((type) => isOneOff(type, date)) }, ...groups]
-    .filter(({ types }) => types.length > 0)
-    .map(({ label, types }) => t.conflicts.line(label, namesOf(types, t)));
+/** How the type departs from its pattern on a date, if it does. */
+export function changeText(
+  type: GarbageType,
+  date: IsoDate,
+  today: IsoDate,
+  t: Messages,
+): string | undefined {
+  const oneOff = oneOffsOf(type).get(date);
+  return oneOff && oneOffText(oneOff, date, today, t);
 }
 
 function yearEndCheckOn(date: IsoDate, due: GarbageType[], t: Messages): string | undefined {
@@ -73,12 +71,30 @@ export function outlookOn(
     return t.today.nextCollection(when);
   }
 
+  /** Types with the same remark share a line. */
+  function remarksOn(date: IsoDate, { cancelled }: DayAgenda): string[] {
+    const remarked = types.flatMap((type) => {
+      const reason = cancelled.find((entry) => entry.type === type)?.reason;
+      const label = reason ? t.cancelled[reason] : changeText(type, date, today, t);
+      return label ? [{ label, name: type.name }] : [];
+    });
+    return [...new Set(remarked.map(({ label }) => label))].map((label) =>
+      t.conflicts.line(
+        label,
+        namesOf(
+          remarked.filter((one) => one.label === label),
+          t,
+        ),
+      ),
+    );
+  }
+
   function dayOf(date: IsoDate): Day {
     const agenda = agendaOn(date, types, holidays);
     return {
       ...agenda,
       date,
-      remarks: remarksOn(date, agenda, t),
+      remarks: remarksOn(date, agenda),
       yearEndCheck: yearEndCheckOn(date, agenda.due, t),
       nextCollection: agenda.due.length === 0 ? nextCollectionAfter(date) : undefined,
     };

@@ -4,6 +4,7 @@ import {
   type IsoDate,
   type LastOccurrence,
   type MonthIndex,
+  type OneOff,
   dateIn,
   isIsoDate,
   monthAt,
@@ -32,10 +33,24 @@ export function shortDate(date: IsoDate, today: IsoDate, t: Messages): string {
   return yearOf(date) === yearOf(today) ? t.date.short(date) : t.date.shortWithYear(date);
 }
 
+/** Like `shortDate`, without the weekday. */
+export function monthAndDay(date: IsoDate, today: IsoDate, t: Messages): string {
+  return yearOf(date) === yearOf(today) ? t.date.monthDay(date) : t.date.monthDayYear(date);
+}
+
 /** Undefined for a schedule that goes on. */
 export function endText(end: LastOccurrence, today: IsoDate, t: Messages): string | undefined {
   if (end.kind !== "ends") return end.kind === "never" ? t.schedules.noDates : undefined;
   return (end.date < today ? t.schedules.ended : t.schedules.ends)(shortDate(end.date, today, t));
+}
+
+/** What was done to a type on `date`. */
+export function oneOffText(oneOff: OneOff, date: IsoDate, today: IsoDate, t: Messages): string {
+  if (oneOff.kind !== "cycle") return oneOff.kind === "added" ? t.today.added : t.cancelled.skipped;
+  const { from, to } = oneOff.move;
+  return date === from
+    ? t.calendar.cycleMovedTo(shortDate(to, today, t))
+    : t.calendar.cycleMovedFrom(shortDate(from, today, t));
 }
 
 export function monthName(index: MonthIndex, t: Messages): string {

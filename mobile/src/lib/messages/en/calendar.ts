@@ -1,4 +1,4 @@
-import { type EditRefusal, LIMITS } from "@garbage/recurrence";
+import { type EditErrorCode, LIMITS } from "@garbage/recurrence";
 
 export const calendar = {
   previous: "Previous month",
@@ -21,21 +21,24 @@ export const calendar = {
   skip: "Not collected",
   move: "Move to another day",
   addType: "Add a type",
-  askAdd: "What else is collected on this day?",
-  askMove: (name: string): string => `Move “${name}” to which day?`,
-  askScope: (name: string, day: string): string => `Move “${name}” to ${day}`,
+  addTitle: "What else is collected on this day?",
+  moveTitle: (name: string): string => `Move “${name}” to which day?`,
+  scopeTitle: (name: string, day: string): string => `Move “${name}” to ${day}`,
   alreadyDue: "Already collected",
   onlyThis: "Only this one",
   allLater: "This and all later ones",
-  added: "Added on this day",
+  laterUntil: (end: string): string => `This and later ones until ${end}`,
+  addedHere: (name: string): string => `“${name}” added on this day.`,
   moved: (name: string, day: string): string => `“${name}” moved to ${day}.`,
   movedWithLater: (name: string, day: string): string =>
     `“${name}” moved to ${day}, with all later ones.`,
-  cycleMovedTo: (day: string): string => `Moved to ${day}, with all later ones`,
-  cycleMovedFrom: (day: string): string => `Moved from ${day}, with all later ones`,
+  movedUntil: (name: string, day: string, end: string): string =>
+    `“${name}” moved to ${day}, with later ones until ${end}.`,
+  cycleMovedTo: (day: string): string => `Cycle moved to ${day}`,
+  cycleMovedFrom: (day: string): string => `Cycle moved from ${day}`,
   undo: "Undo",
   undoMove: "Undo the move",
-  askUndo: (name: string): string => `Undo a change to “${name}”`,
+  undoTitle: (name: string): string => `Undo a change to “${name}”`,
   maybeMoved: "If it was part of a move, undo both days.",
   undoMoveTo: (day: string): string => `Undo the move to ${day}`,
   undoMoveFrom: (day: string): string => `Undo the move from ${day}`,
@@ -52,7 +55,7 @@ export const calendar = {
     out_of_range: "Choose a day from 2000 to 2099.",
     not_in_cycle: "This day is no longer one of the type’s cycle.",
     too_early: "That is a whole cycle or more earlier. Choose a later day.",
-  } satisfies Record<EditRefusal, string>,
+  } satisfies Record<EditErrorCode, string>,
 };
 
 export const print = {

@@ -26,7 +26,7 @@ export const conflicts = {
   putBack: "Put it back",
   deleteAgain: "Delete it again",
   keepMine: "Keep mine",
-  ask: {
+  confirm: {
     create: { title: "Delete it anyway?", action: "Delete" },
     update: { title: "Replace the newer change?", action: "Replace" },
     delete: { title: "Bring it back?", action: "Bring it back" },

@@ -18,7 +18,7 @@ export const conflicts: Messages["conflicts"] = {
   putBack: "元に戻す",
   deleteAgain: "もう一度削除",
   keepMine: "このままにする",
-  ask: {
+  confirm: {
     create: { title: "それでも削除しますか？", action: "削除" },
     update: { title: "新しい変更を上書きしますか？", action: "上書き" },
     delete: { title: "復活させますか？", action: "復活させる" },

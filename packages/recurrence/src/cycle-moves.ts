@@ -1,12 +1,7 @@
-// "This and all later ones" is stored as a rule that ends and a copy that starts. This reads it back.
-import {
-  type IsoDate,
-  type Rule,
-  type Schedule,
-  daysFrom,
-  nextOccurrences,
-  plusDays,
-} from "@garbage/recurrence";
+// `moveCycle` leaves a rule that ends and a copy that starts. This reads the move back.
+import { type IsoDate, daysFrom, plusDays } from "./iso-date";
+import { firstDateOf } from "./occurrences";
+import { type Rule, type Schedule, cycleWeeksOf } from "./rule";
 
 /** `rule` is the index of the rule that ends. The next one starts on `to`. */
 export type CycleMove = { rule: number; from: IsoDate; to: IsoDate };
@@ -14,13 +9,13 @@ export type CycleMove = { rule: number; from: IsoDate; to: IsoDate };
 function moveBetween(ended?: Rule, started?: Rule): Omit<CycleMove, "rule"> | undefined {
   if (ended?.kind !== "biweekly" || started?.kind !== "biweekly") return undefined;
   const { until, ...endless } = ended;
-  const weeks = ended.everyWeeks ?? 2;
+  const weeks = cycleWeeksOf(ended);
   const isSameCycle =
-    weeks === (started.everyWeeks ?? 2) && String(ended.months) === String(started.months);
+    weeks === cycleWeeksOf(started) && String(ended.months) === String(started.months);
   if (!until || !isSameCycle) return undefined;
 
   const [cut, to] = [plusDays(until, 1), started.anchorDate];
-  const [from] = nextOccurrences({ rules: [endless], skipHolidays: false }, cut, 1, new Set());
+  const from = firstDateOf(endless, cut);
   if (!from || from === to || (started.from ?? to) > to) return undefined;
   const follows = (from === cut && to > from) || Math.abs(daysFrom(from, to)) < 7 * weeks;
   return follows ? { from, to } : undefined;
