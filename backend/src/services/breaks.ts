@@ -6,6 +6,7 @@ import type { VersionColumns } from "../database/schema";
 import { requireMember } from "./access";
 import { type Context, inTransaction, toIso } from "./context";
 import { type Edit, NEVER_WRITTEN, type Outcome, applyEdit } from "./last-write-wins";
+import { invalidRequest } from "./service-error";
 
 export const breakFieldsSchema = z.object({ breaks: breaksSchema, collectsAtNewYear: z.boolean() });
 export const breakSettingSchema = breakFieldsSchema
@@ -52,6 +53,9 @@ export function writeBreaks(
         householdId,
         current,
         save(fields, version) {
+          // Two valid edits can merge into too many breaks.
+          const { error } = breakFieldsSchema.safeParse(fields);
+          if (error) throw invalidRequest(error);
           const columns = { ...version, document: JSON.stringify(fields) };
           return tx.db
             .insertInto("household_breaks")

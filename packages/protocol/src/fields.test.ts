@@ -30,3 +30,17 @@ test("one-off dates merge date by date, and none ends up in both lists", () => {
     skippedDates: ["2027-03-09"],
   });
 });
+
+test("breaks merge by the month in which they end, and two answers for New Year meet", () => {
+  const setting = (...breaks) => ({ breaks: breaks.map(([from, to]) => ({ from, to })) });
+  const [summer, yearEnd] = [
+    ["2027-08-13", "2027-08-15"],
+    ["12-31", "01-03"],
+  ];
+  const removal = changedKeys(setting(summer), setting());
+  expect(mergeFields(setting(yearEnd, summer), setting(), removal)).toEqual(setting(yearEnd));
+  expect(mergeFields(setting(summer), setting(), removal)).toEqual(setting());
+  expect(changedKeys(setting(), setting(["2027-12-29", "2027-12-31"]))).toEqual(
+    changedKeys(setting(), setting(yearEnd)),
+  );
+});

@@ -2,7 +2,7 @@ export { NAME_LIMITS, accountKeySchema, displayNameSchema, householdNameSchema }
 export { API_LEVEL } from "./api-level";
 export { NO_BREAKS } from "./breaks";
 export { tidyCode } from "./code";
-export { type FieldKey, changedKeys, mergeFields } from "./fields";
+export { BREAK_KEYS, type FieldKey, changedKeys, mergeFields } from "./fields";
 export {
   INVITE_ALPHABET,
   INVITE_CODE_LENGTH,

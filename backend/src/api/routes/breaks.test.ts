@@ -41,6 +41,18 @@ test("a wrong break is named", async () => {
   expect([status, body.fields[0].path]).toEqual([422, "breaks.0.from"]);
 });
 
+test("two edits cannot merge into more than 20 breaks", async () => {
+  const { owner, member, put } = await family();
+  const august = Array.from({ length: 20 }, (_, day) => ({ from: "08-01", to: `08-${day + 10}` }));
+  await put(owner, { breaks: august, updatedAt: at(-5) });
+  const { status, body } = await put(member, {
+    breaks: YEAR_END,
+    changed: ["breaks.01"],
+    updatedAt: at(0),
+  });
+  expect([status, body.fields]).toEqual([422, [{ path: "breaks", code: "too_many" }]]);
+});
+
 test("the speaker keeps to a break", async () => {
   const { backend, owner, put } = await family();
   await owner.put();

@@ -1,5 +1,6 @@
 // A change in words, for notices and questions about edits that met another.
-import { TYPE_COLORS, isIsoDate, summarize } from "@garbage/recurrence";
+import { BREAK_KEYS } from "@garbage/protocol";
+import { type Rule, TYPE_COLORS, firstDateOf, isIsoDate, summarize } from "@garbage/recurrence";
 
 import type { Change, FieldsOf, RecordKind } from "../storage/records";
 import { isUnderstood } from "../storage/schedule-records";
@@ -12,11 +13,15 @@ type Lines<F> = Record<Exclude<keyof F, "addedDates" | "skippedDates">, Line>;
 
 const MOST_DATES = 6;
 
+/** Two versions of a cycle may differ in nothing but their weeks, which a summary leaves out. */
+const withFirstDate = (rule: Rule): Rule =>
+  rule.kind === "biweekly" ? { ...rule, from: firstDateOf(rule, rule.anchorDate) } : rule;
+
 const LINES: { [K in RecordKind]: (fields: FieldsOf[K], t: Messages) => Lines<FieldsOf[K]> } = {
   type: (type, { editor, conflicts: { labels }, language }) => ({
     name: [editor.name, type.name],
     color: [editor.color, editor.colors[TYPE_COLORS.findIndex((color) => color === type.color)]],
-    rules: [labels.rules, summarize(type.rules, language)],
+    rules: [labels.rules, summarize(type.rules.map(withFirstDate), language)],
     skipHolidays: [editor.skipHolidays, type.skipHolidays],
     note: [labels.note, type.note],
   }),
@@ -59,7 +64,7 @@ function dateLines(change: Change<"type">, t: Messages): Line[] {
 export function describeChange<K extends RecordKind>(change: Change<K>, t: Messages): string[] {
   if (!change.fields) return [];
   if (change.kind === "type" && !isUnderstood(change.fields as unknown)) return [t.sync.updateApp];
-  const keys = keysOf(change);
+  const keys = keysOf(change).map((key) => (BREAK_KEYS.includes(key) ? "breaks" : key));
   const fieldLines = Object.entries<Line>(LINES[change.kind](change.fields, t))
     .filter(([key]) => keys.includes(key))
     .map(([, line]) => line);

@@ -128,6 +128,35 @@ test("breaks made offline reach every type at once, sync, and meet other edits a
 });
 
 test.each(["older", "newer"])(
+  "a summer break that is %s leaves the other member's year-end break be",
+  async (age) => {
+    const { owner, mine, theirs } = await family();
+    const [yearEnd, summer] = [
+      { from: "12-29", to: "01-03" },
+      { from: "08-13", to: "08-15" },
+    ];
+    mine.network = NETWORK.down;
+    const edits = [
+      () => mine.edit(owner.householdId, { breaks: [summer] }, { kind: "breaks" }),
+      () => theirs.edit(owner.householdId, { breaks: [yearEnd] }, { kind: "breaks" }),
+    ];
+    for (const edit of age === "older" ? edits : edits.reverse()) await edit();
+    await mine.reconnect();
+    await theirs.sync();
+    for (const phone of [mine, theirs])
+      expect([typesOf(phone.device.state)[0].breaks, told(phone)]).toEqual([[yearEnd, summer], []]);
+  },
+);
+
+test("a replaced cycle is told by its first date, since only that may differ", async () => {
+  const { mine, theirs } = await family();
+  const cycle = (anchorDate) => ({ rules: [{ kind: "biweekly", weekdays: [2], anchorDate }] });
+  await theirs.edit("cans", cycle("2027-01-12"));
+  await mine.edit("cans", cycle("2027-01-05"));
+  expect(told(mine)).toEqual([["replaced", "Days: Every other Tue, from Jan 12, 2027"]]);
+});
+
+test.each(["older", "newer"])(
   "a second device's %s switch leaves the reminder on, at its time",
   async (age) => {
     const { backend, member, mine } = await family();
