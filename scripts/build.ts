@@ -72,12 +72,12 @@ await buildIfStale(
     });
     console.log("  Compressing it");
     await buildServiceWorker(folder);
-    for (const file of filesUnder(folder).filter((name) => /\.(js|css|ttf)$/.test(name))) {
+    for (const file of filesUnder(folder).filter((name) => /\.(js|css)$/.test(name))) {
       const bytes = readFileSync(file);
       writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
       writeFileSync(
         `${file}.br`,
-        brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+        brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 11 } }),
       );
     }
   },

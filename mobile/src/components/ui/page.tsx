@@ -1,12 +1,10 @@
 import { type ReactNode, type Ref, useState } from "react";
 import { RefreshControl, StyleSheet, View } from "react-native";
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from "react-native-keyboard-controller";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
 import { AppText } from "./app-text";
+import { KeyboardAwareScrollView } from "./keyboard";
 import { ToastSlot } from "./overlays/toast";
 import { COLUMN, SPACE, TARGET, usePalette } from "./theme";
 

@@ -1,6 +1,5 @@
 import { type RefObject, useEffect, useRef, useState } from "react";
-import type { View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { AccessibilityInfo, type View } from "react-native";
 
 import type { PageScroll } from "./page";
 
@@ -21,7 +20,6 @@ function topOf(view: View, content: View): Promise<number> {
 export function useScrollToView(): ScrollToView {
   const scrollRef = useRef<PageScroll>(null);
   const contentRef = useRef<View>(null);
-  const animated = !useReducedMotion();
   const [wanted, setWanted] = useState<{ find: Find; roomAbove: number }>();
 
   useEffect(() => {
@@ -32,10 +30,11 @@ export function useScrollToView(): ScrollToView {
       const tops = await Promise.all(views.map((view) => topOf(view, content)));
       if (tops.length === 0) return;
       const y = Math.max(0, Math.min(...tops) - wanted.roomAbove);
+      const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
       scrollRef.current?.scrollTo({ y, animated });
     });
     return () => cancelAnimationFrame(frame);
-  }, [wanted, animated]);
+  }, [wanted]);
 
   return {
     scrollRef,

@@ -4,9 +4,8 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useState } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 
+import { KeyboardProvider } from "@/components/ui/keyboard";
 import { DialogHost } from "@/components/ui/overlays/dialog";
 import { calendarYears } from "@/lib/dates/calendar-range";
 import { useToday } from "@/lib/dates/clock";
@@ -21,6 +20,7 @@ import { load, reread } from "@/lib/store/load";
 import { device, useDevice } from "@/lib/store/store";
 import { queryClient, useSyncLoop } from "@/lib/sync/refresh";
 
+import { GestureRoot } from "./gesture-root";
 import { RootStack } from "./root-stack";
 import { useReminders } from "./use-reminders";
 import { useRevocations } from "./use-revocations";
@@ -56,7 +56,7 @@ export function AppShell(): ReactNode {
   if (!loaded) return null;
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="auto" />
@@ -65,6 +65,6 @@ export function AppShell(): ReactNode {
           <DialogHost />
         </QueryClientProvider>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -2,7 +2,7 @@ import { NativeTabs } from "expo-router/unstable-native-tabs";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 
-import { ICONS } from "@/components/ui/icon";
+import { ICONS } from "@/components/ui/icon-names";
 import { usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 

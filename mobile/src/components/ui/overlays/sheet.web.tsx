@@ -1,7 +1,6 @@
 import type { NativeStackNavigationOptions } from "expo-router";
 import type { ReactNode } from "react";
 import { Modal, StyleSheet, View } from "react-native";
-import Animated, { SlideInDown } from "react-native-reanimated";
 
 import { COLUMN, SPACE, usePalette } from "../theme";
 import { SheetContent, type SheetProps } from "./sheet-content";
@@ -14,17 +13,19 @@ export const SHEET_ROUTE: NativeStackNavigationOptions = {
 
 const TOAST_ROOM = 112;
 
+function slideIn(sheet: View | null): void {
+  if (!(sheet instanceof HTMLElement) || matchMedia("(prefers-reduced-motion)").matches) return;
+  sheet.animate({ transform: ["translateY(100vh)", "none"] }, 200);
+}
+
 export function Sheet(props: SheetProps): ReactNode {
   const { scrim, canvas } = usePalette();
   return (
     <Modal transparent aria-label={props.title} onRequestClose={props.onClose}>
       <View style={[styles.screen, { backgroundColor: scrim }]}>
-        <Animated.View
-          entering={SlideInDown.duration(200)}
-          style={[styles.sheet, COLUMN, { backgroundColor: canvas }]}
-        >
+        <View ref={slideIn} style={[styles.sheet, COLUMN, { backgroundColor: canvas }]}>
           <SheetContent {...props} />
-        </Animated.View>
+        </View>
         <View style={[styles.above, COLUMN]}>
           <ToastSlot />
         </View>
