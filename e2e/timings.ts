@@ -1,11 +1,75 @@
-// The start to Today, for `npm run bench`.
+// A first visit's bytes and the start to Today, beside 0.1.0, for `npm run bench`.
+import { once } from "node:events";
+import { connect, createServer } from "node:net";
+import { resolve } from "node:path";
+
 import { fromLocalDate } from "@garbage/recurrence";
 
-import { startBackend } from "../backend/test/backend";
+import { RELEASES, againstBaseline } from "../scripts/bench/baseline";
 import { report } from "../scripts/bench/report";
 import { sampleSchedules } from "../scripts/bench/sample-types";
 import { test } from "./support/fixtures";
 import { inTurns, signedInPage } from "./support/timing";
+
+const CPU_SLOWDOWN = 4;
+/** Long enough for everything that the app fetches in the background. */
+const SETTLE_MS = 8000;
+
+const typesFor = (count) => sampleSchedules(count, fromLocalDate(new Date()), 1);
+
+/** Each release's own backend, serving its own web app. */
+const backends = [];
+test.beforeAll(async () => {
+  for (const root of Object.values(RELEASES)) {
+    const { startBackend } = await import(resolve(root, "backend/test/backend.ts"));
+    backends.push(await startBackend({ now: Date.now, webRoot: `${root}/dist/web` }));
+  }
+});
+test.afterAll(() => Promise.all(backends.splice(0).map((backend) => backend.stop())));
+
+/** Stands in front of a backend and counts all that it sends, headers included. */
+async function meterFor(backend) {
+  const { hostname, port } = new URL(backend.url);
+  const meter = { kB: 0 };
+  const relay = createServer((browserSide) => {
+    const serverSide = connect(Number(port), hostname).on("error", () => browserSide.destroy());
+    browserSide.on("error", () => serverSide.destroy());
+    serverSide.on("data", ({ length }) => (meter.kB += length / 1000));
+    browserSide.pipe(serverSide).pipe(browserSide);
+  });
+  await once(relay.listen(0, hostname).unref(), "listening");
+  return Object.assign(meter, { url: `http://${hostname}:${relay.address().port}` });
+}
+
+async function firstVisit(browser, backend, { settle = false, ...options }) {
+  const meter = await meterFor(backend);
+  const device = { newContext: () => browser.newContext(options) };
+  const page = await signedInPage(device, { ...backend, url: meter.url }, typesFor(13));
+  await page.evaluate(() => document.fonts.ready);
+  if (settle) await page.waitForTimeout(SETTLE_MS);
+  await page.context().close();
+  return meter.kB;
+}
+
+const VISITS = {
+  "up to Today with its icons": { serviceWorkers: "block" },
+  // A browser takes Brotli only from HTTPS or its own machine, and the same goes for service workers.
+  "the same, gzip only": {
+    serviceWorkers: "block",
+    extraHTTPHeaders: { "accept-encoding": "gzip" },
+  },
+  "with all that follows in the background": { settle: true },
+};
+
+test("a first visit", async ({ browser }) => {
+  const rows = {};
+  for (const [name, options] of Object.entries(VISITS)) {
+    const sizes = [];
+    for (const backend of backends) sizes.push(await firstVisit(browser, backend, options));
+    rows[name] = againstBaseline(...sizes);
+  }
+  report("A first visit: kB", rows);
+});
 
 function noteWhenTodayShows() {
   window.todayShown = new Promise((resolve) => {
@@ -17,32 +81,31 @@ function noteWhenTodayShows() {
   });
 }
 
-test("timings", async ({ browser }) => {
-  const backend = await startBackend({ now: Date.now, webRoot: "dist/web" });
-  const counts = [1, 13, 30];
-  const pages = [];
-  for (const count of counts) {
-    const types = sampleSchedules(count, fromLocalDate(new Date()), 1);
-    pages.push(await signedInPage(browser, backend, types));
-  }
+/** In a new tab, as when someone opens the app. A reload would keep the compiled code in memory. */
+async function timeStart({ context, url }) {
+  const page = await context.newPage();
+  await page.addInitScript(noteWhenTodayShows);
+  const devtools = await context.newCDPSession(page);
+  await devtools.send("Network.enable");
+  await devtools.send("Network.setBlockedURLs", { urls: ["*/api/*"] });
+  await devtools.send("Emulation.setCPUThrottlingRate", { rate: CPU_SLOWDOWN });
+  await page.goto(url);
+  const time = await page.evaluate(() => window.todayShown);
+  await page.close();
+  return time;
+}
 
-  for (const page of pages) {
-    await page.addInitScript(noteWhenTodayShows);
-    const network = await page.context().newCDPSession(page);
-    await network.send("Network.enable");
-    await network.send("Network.setBlockedURLs", { urls: ["*/api/*"] });
+test("the start to Today", async ({ browser }) => {
+  const rows = {};
+  for (const count of [4, 13, 30]) {
+    const devices = [];
+    for (const backend of backends) {
+      const page = await signedInPage(browser, backend, typesFor(count));
+      await page.waitForLoadState("networkidle");
+      devices.push({ context: page.context(), url: backend.url });
+      await page.close();
+    }
+    rows[`types: ${count}`] = againstBaseline(...(await inTurns(devices, 9, timeStart)));
   }
-  const starts = await inTurns(pages, 7, async (page) => {
-    await page.goto(backend.url);
-    return page.evaluate(() => window.todayShown);
-  });
-
-  const rows = counts.map((count, index) => [
-    `types: ${count}`,
-    {
-      "start to Today, offline": starts[index],
-    },
-  ]);
-  report("Browser: median milliseconds", Object.fromEntries(rows));
-  await backend.stop();
+  report(`Start to Today, CPU slowed ${CPU_SLOWDOWN} times: median milliseconds`, rows);
 });
