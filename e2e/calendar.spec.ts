@@ -2,7 +2,7 @@ import { TYPE_COLORS } from "@garbage/recurrence";
 
 import { openCalendar } from "./support/calendar";
 import { expect, japan, test } from "./support/fixtures";
-import { monthly, sameDayTypes, weekly } from "./support/schedules";
+import { addTypes, monthly, sameDayTypes, weekly } from "./support/schedules";
 import {
   button,
   chips,
@@ -291,4 +291,28 @@ test.describe("on a device in Los Angeles", () => {
     await tab(page, "Today");
     await expect(text(page, "National Foundation Day")).toBeVisible();
   });
+});
+
+test("the swipes come after Today, and the calendar and the list work without them", async ({
+  town,
+  owner,
+  page,
+  otherPage,
+}) => {
+  await addTypes(owner, [{ name: "Cans" }]);
+  const fetched = page.waitForEvent("requestfinished", (sent) => sent.url().includes("/gestures-"));
+  await town.open(page, owner);
+  await fetched;
+  await page.context().setOffline(true);
+  await tab(page, "Calendar");
+  await swipe(page, shownMonth(page), -220);
+  await expect(title(page)).toHaveText("February 2027");
+
+  await otherPage.route("**/gestures-*", (route) => route.abort());
+  await town.open(otherPage, owner);
+  await tab(otherPage, "Calendar");
+  await button(otherPage, "Next month").click();
+  await expect(otherPage.getByTestId("day-2027-02-03")).toBeVisible();
+  await tab(otherPage, "Schedules");
+  await expect(otherPage.getByRole("button", { name: /^Cans / })).toBeVisible();
 });

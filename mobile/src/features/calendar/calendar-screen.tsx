@@ -3,21 +3,26 @@ import { type ReactNode, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { NotLoaded } from "@/components/not-loaded";
+import { useSwipes } from "@/components/swipes";
 import { SyncNotices } from "@/components/sync-notices";
 import { SyncedPage } from "@/components/synced-page";
 import { AppText } from "@/components/ui/app-text";
 import { calendarRange } from "@/lib/dates/calendar-range";
 import { useToday } from "@/lib/dates/clock";
 import { useMessages } from "@/lib/messages";
+import { usePreload } from "@/lib/platform/preload";
 import { useRefreshOnFocus } from "@/lib/sync/refresh";
 
 import { MonthControls } from "./month-controls";
 import { MonthView } from "./month-view";
+import { loadPages } from "./print/load-pages";
 import { useCalendarData } from "./use-calendar-data";
 
 const [CONTROLS_WIDTH, TITLE_WIDTH] = [175, 150];
 
 export function CalendarScreen(): ReactNode {
+  useSwipes();
+  usePreload(loadPages);
   const [t, data, today] = [useMessages(), useCalendarData(), useToday()];
   const { width, fontScale } = useWindowDimensions();
   useRefreshOnFocus();

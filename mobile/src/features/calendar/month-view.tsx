@@ -4,6 +4,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { MissingHolidaysNote } from "@/components/missing-holidays-note";
+import { MonthPager } from "@/components/swipes";
 import { SPACE } from "@/components/ui/theme";
 import { WeekdayHeader } from "@/components/ui/weekday-header";
 import { ZoneNote } from "@/components/zone-note";
@@ -16,7 +17,6 @@ import { type CalendarData, cuesIn, weeksOf } from "./day-facts";
 import { weekHeights } from "./grid-layout";
 import { Legend } from "./legend";
 import { MonthPage } from "./month-page";
-import { MonthPager } from "./month-pager";
 import { sum } from "./name-lines";
 import { useCalendarLayout } from "./use-calendar-layout";
 import { useCalendarView } from "./view-choice";

@@ -2,9 +2,10 @@ import { type IsoDate, summarizeSchedule } from "@garbage/recurrence";
 import { router } from "expo-router";
 import { type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import type { SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { confirmAndDelete } from "@/components/delete-type";
+import { Swipeable } from "@/components/swipes";
 import { TypeMark } from "@/components/type-mark";
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";

@@ -7,6 +7,7 @@ import { BreaksRow } from "@/components/breaks-row";
 import { FirstTypePrompt } from "@/components/first-type-prompt";
 import { LeafletActions } from "@/components/leaflet-actions";
 import { NotLoaded } from "@/components/not-loaded";
+import { useSwipes } from "@/components/swipes";
 import { SyncNotices } from "@/components/sync-notices";
 import { SyncedPage } from "@/components/synced-page";
 import { AppPressable } from "@/components/ui/app-pressable";
@@ -44,6 +45,7 @@ function AddButton({ isFull }: { isFull: boolean }): ReactNode {
 }
 
 export function SchedulesScreen(): ReactNode {
+  useSwipes();
   const [t, types, today] = [useMessages(), useTypes(), useToday()];
   useRefreshOnFocus();
   const { newId, rowRef, scrollRef, contentRef } = useNewRow();

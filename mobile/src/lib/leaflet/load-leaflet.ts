@@ -5,5 +5,3 @@ export async function loadLeaflet(): Promise<LeafletPackage> {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   return require("@garbage/leaflet");
 }
-
-export function usePreloadLeaflet(): void {}
