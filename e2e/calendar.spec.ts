@@ -144,6 +144,10 @@ test("the tab bar keeps its labels above a bottom safe area", async ({ town, own
   const { y, height } = await page.getByRole("tab").getByText("Calendar").boundingBox();
   expect(height).toBe(16);
   expect(y + height).toBeLessThanOrEqual(844 - 34);
+  // The page leaves no room for the safe area a second time.
+  const content = await page.getByRole("main").locator("> div").boundingBox();
+  const tabs = await page.getByRole("tablist").boundingBox();
+  expect(Math.abs(tabs.y - content.y - content.height)).toBeLessThanOrEqual(1);
 });
 
 test("Sundays and holidays are red, Saturdays blue, and today says so", async ({

@@ -122,3 +122,10 @@ test("a clock that is a day out is pointed out, until it is corrected, offline t
     await expect(text(page, "This device's clock")).toBeHidden();
   }
 });
+
+test("a holiday's name is not cut off along its top", async ({ town, owner, page }) => {
+  await addTypes(owner, sampleTown("en"));
+  await town.passTimeUntil(japan("2027-01-11 06:00"));
+  await town.open(page, owner);
+  await expect(region(page, "Today").getByText("Coming of Age Day")).toBeInViewport({ ratio: 1 });
+});

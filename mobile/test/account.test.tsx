@@ -31,6 +31,9 @@ test("Sign-in checks another server's address, and goes back to the built-in one
   const replies = { "GET /health": { status: "ok" } };
   await launch({ signedIn: false, replies });
   await press("Server: http://backend.test");
+  // A server that has moved cannot be switched back to, so this is the last chance.
+  await press("Copy key");
+  expect(setStringAsync).toHaveBeenLastCalledWith("AB12 ".repeat(8).trim());
   await enter("Server address", "http://chosen.test");
   expect(screen.getByText(/Plain HTTP/)).toBeOnTheScreen();
   await enter("Server address", "chosen.test");
@@ -99,6 +102,33 @@ test("an owner is offered their key once, and again before another account repla
   await press("Continue");
   await answer("Replace");
   expect(await SecureStore.getItemAsync("account-key")).not.toBe(KEY);
+});
+
+test("a user who has no household is told of none when deleting the account", async () => {
+  await launch({ replies: signingIn });
+  await press("Delete account");
+  expect(Alert.alert.mock.lastCall[1]).toBe(
+    "Your account and settings are deleted. This cannot be undone.",
+  );
+});
+
+test("speakers are named so that they can be told apart", async () => {
+  const ids = ["living-room-speaker", "grandmas-room-speaker", `amzn1.ask.${"A".repeat(200)}4XQ7`];
+  const linked = { status: "linked", linkedAt: ACCOUNT.user.createdAt };
+  const links = ids.map((id) => ({ ...linked, id, assistantUserId: id }));
+  await launch({ path: "/voice", replies: { "GET /voice-links": links } });
+  expect(screen.getAllByText(/^Speaker /).map(({ props }) => props.children)).toEqual([
+    "Speaker living-room-speaker",
+    "Speaker grandmas-room-speaker",
+    "Speaker amzn1.as…AAAA4XQ7",
+  ]);
+});
+
+test("Settings does not take a schedule that has not loaded for one with nothing due", async () => {
+  await launch({ path: "/settings", reminder: { enabled: true } });
+  expect(screen.getByText(/Nothing is due in the next 60 days/)).toBeOnTheScreen();
+  await act(async () => device.set({ snapshot: null }));
+  expect(screen.queryByText(/Nothing is due/)).toBeNull();
 });
 
 test("the recovery screen gets past stored data that breaks the app, and keeps the edit and the key", async () => {

@@ -33,7 +33,8 @@ export function AccountActions(): ReactNode {
   const [remove] = useAction(async () => {
     await refreshBriefly();
     if (!device.state.session) return;
-    const owned = isOwner(device.state) ? device.state.account?.household : undefined;
+    const household = device.state.account?.household;
+    const owned = isOwner(device.state) ? household : undefined;
     if (owned && owned.members.length > 1) {
       await showDialog({
         title: t.settings.ownerTitle,
@@ -42,7 +43,8 @@ export function AccountActions(): ReactNode {
       });
       return;
     }
-    const body = owned ? t.settings.deleteWithHousehold(owned.name) : t.settings.deleteBody;
+    const unowned = household === null ? t.settings.deleteAlone : t.settings.deleteBody;
+    const body = owned ? t.settings.deleteWithHousehold(owned.name) : unowned;
     if (
       !(await showDialog({ title: t.settings.deleteTitle, body, action: t.common.delete, cancel }))
     )

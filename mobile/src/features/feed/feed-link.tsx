@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { ActionButton } from "@/components/ui/action-button";
 import { AppText } from "@/components/ui/app-text";
@@ -48,15 +49,17 @@ export function FeedLink(): ReactNode {
   }
   return (
     <Panel>
-      <AppText selectable testID="feed-link" size="label">
+      <AppText selectable testID="feed-link" size="small">
         {url}
       </AppText>
       <AppText size="small" tone="muted">
         {t.howTo}
       </AppText>
-      <ActionButton label={t.share} onPress={() => share(url)} />
-      <ActionButton kind="quiet" label={t.replace} busy={isReplacing} onPress={replace} />
-      <ActionButton kind="danger" label={t.end} busy={isEnding} onPress={end} />
+      <View>
+        <ActionButton label={t.share} onPress={() => share(url)} />
+        <ActionButton kind="quiet" label={t.replace} busy={isReplacing} onPress={replace} />
+        <ActionButton kind="danger" label={t.end} busy={isEnding} onPress={end} />
+      </View>
     </Panel>
   );
 }

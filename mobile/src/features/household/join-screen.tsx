@@ -1,10 +1,13 @@
 import { readInvitation } from "@garbage/protocol";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect, useRef, useState } from "react";
+import { View } from "react-native";
 
 import { ActionButton } from "@/components/ui/action-button";
+import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { Page } from "@/components/ui/page";
+import { Panel } from "@/components/ui/panel";
 import { Loading, Placeholder } from "@/components/ui/placeholder";
 import { useAction } from "@/components/use-action";
 import {
@@ -37,13 +40,23 @@ function SwitchServer({ url }: { url: string }): ReactNode {
     setProblem(found.problem);
     if (!found.problem && isOpen.current) await switchServer(device, found.url);
   });
-  const leaving = isSignedIn ? ` ${t.join.leavingServer(serverName(current))}` : "";
   return (
-    <Placeholder title={t.join.switchTitle(serverName(url))} help={t.join.switchHelp + leaving}>
+    <>
+      <Panel>
+        <AppText role="heading" aria-level={2} size="strong">
+          {t.join.switchTitle(serverName(url))}
+        </AppText>
+        <AppText size="small" tone="muted">
+          {t.join.switchHelp}
+        </AppText>
+        {isSignedIn && <Notice text={t.join.leavingServer(serverName(current))} />}
+      </Panel>
       {problem && <Notice kind="error" text={t.server.problems[problem]} />}
-      <ActionButton label={t.join.switch} busy={busy} onPress={agree} />
-      <ActionButton kind="quiet" label={t.common.cancel} onPress={moveOn} />
-    </Placeholder>
+      <View>
+        <ActionButton label={t.join.switch} busy={busy} onPress={agree} />
+        <ActionButton kind="quiet" label={t.common.cancel} onPress={moveOn} />
+      </View>
+    </>
   );
 }
 

@@ -32,7 +32,8 @@ export function OwnerKeyOffer(): ReactNode {
   return <KeyOffer accountKey={key} text={t.settings.keyOffer} onAnswered={markSeen} />;
 }
 
-export function AccountKey(): ReactNode {
+/** `children` are the rows above the key's own. */
+export function AccountKey({ children }: { children: ReactNode }): ReactNode {
   const [t, key] = [useMessages(), useAccountKey()];
   const [, markSeen] = useKeySeen();
   const [isShown, setShown] = useState(false);
@@ -46,6 +47,7 @@ export function AccountKey(): ReactNode {
   return (
     <>
       <RowPanel>
+        {children}
         <Row
           tone="accent"
           label={isShown ? t.settings.hideKey : t.settings.showKey}

@@ -26,7 +26,7 @@ export function ReminderStatus({ isOn }: { isOn: boolean }): ReactNode {
   const next = useDevice((state) => (isOn ? nextReminderAt(state, now) : undefined));
   const lastSync = useDevice(({ snapshot }) => snapshot && at(snapshot.syncedAt));
   const lines = [
-    isOn && (next ? t.settings.nextReminder(at(next)) : t.settings.noNextReminder),
+    isOn && lastSync && (next ? t.settings.nextReminder(at(next)) : t.settings.noNextReminder),
     lastSync && t.settings.lastSync(lastSync),
     isOn && pushGateway.sentByServer && t.settings.onlyWhileOpen,
   ];

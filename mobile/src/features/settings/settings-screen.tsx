@@ -40,8 +40,9 @@ export function SettingsScreen(): ReactNode {
       </Section>
       <LanguageChoice />
       <Section title={t.settings.account}>
-        <UserName />
-        <AccountKey />
+        <AccountKey>
+          <UserName />
+        </AccountKey>
         <AccountActions />
       </Section>
     </SyncedPage>

@@ -1,10 +1,11 @@
 import { NAME_LIMITS, displayNameSchema } from "@garbage/protocol";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 
 import { OneFieldForm } from "@/components/one-field-form";
 import { ActionButton } from "@/components/ui/action-button";
-import { Panel, RowPanel } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
+import { SPACE } from "@/components/ui/theme";
 import { renameUser } from "@/lib/account/sign-in";
 import { useMessages } from "@/lib/messages";
 import { textProblem } from "@/lib/messages/wording";
@@ -22,18 +23,16 @@ export function UserName(): ReactNode {
   }
   if (!isOpen) {
     return (
-      <RowPanel>
-        <Row
-          tone="accent"
-          label={t.settings.changeName}
-          detail={name}
-          onPress={() => setOpen(true)}
-        />
-      </RowPanel>
+      <Row
+        tone="accent"
+        label={t.settings.changeName}
+        detail={name}
+        onPress={() => setOpen(true)}
+      />
     );
   }
   return (
-    <Panel>
+    <View style={{ padding: SPACE.lg, gap: SPACE.sm }}>
       <OneFieldForm
         label={t.signIn.yourName}
         help={t.signIn.yourNameHelp}
@@ -44,6 +43,6 @@ export function UserName(): ReactNode {
         onSubmit={rename}
       />
       <ActionButton kind="quiet" label={t.common.cancel} onPress={() => setOpen(false)} />
-    </Panel>
+    </View>
   );
 }

@@ -36,6 +36,8 @@ export function TabBar(): ReactNode {
       )}
       screenOptions={{
         headerShown: false,
+        // In a browser each page pads itself by the safe area too, so that part goes under the bar.
+        sceneStyle: { marginBottom: -bottom },
         tabBarLabelPosition: "below-icon",
         tabBarStyle: { ...COLUMN, height: 58 + bottom, borderTopColor: line },
       }}

@@ -15,8 +15,10 @@ import type { SignIn } from "./use-sign-in";
 function ServerForm({ chooseServer }: SignIn): ReactNode {
   const [t, current, { builtInUrl }] = [useMessages(), useServerUrl(), device];
   const [chooseBuiltIn] = useAction(() => chooseServer(builtInUrl));
+  const key = useAccountKey();
   return (
     <>
+      {key && <KeyOffer accountKey={key} text={t.server.keyStays} />}
       <OneFieldForm
         label={t.server.address}
         help={t.server.addressHelp}

@@ -22,7 +22,7 @@ export function SignInScreen(): ReactNode {
         <AppText role="heading" size="display">
           {t.appName}
         </AppText>
-        <AppText tone="muted">{t.signIn.intro}</AppText>
+        {signIn.step === "start" && <AppText tone="muted">{t.signIn.intro}</AppText>}
       </View>
       {signIn.failed && <Notice kind="error" text={t.signIn.failed} />}
       <View style={styles.actions}>

@@ -16,14 +16,14 @@ import { useDevice } from "@/lib/store/store";
 
 import { useSpeakerLinks } from "./use-speaker-links";
 
-const LONGEST_NAME = 16;
-const KEPT_END = 6;
+const LONGEST_NAME = 32;
+const KEPT = 8;
 
-/** What the assistant calls the speaker. Long ids tend to share their start, so the end is kept. */
+/** What the assistant calls the speaker: whole if a person chose it, both ends of a vendor's id. */
 function shortName(assistantUserId: string): string {
   const characters = [...assistantUserId];
   return characters.length > LONGEST_NAME
-    ? `…${characters.slice(-KEPT_END).join("")}`
+    ? [...characters.slice(0, KEPT), "…", ...characters.slice(-KEPT)].join("")
     : assistantUserId;
 }
 

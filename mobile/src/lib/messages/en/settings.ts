@@ -46,6 +46,7 @@ export const settings = {
   deleteTitle: "Delete your account?",
   deleteBody:
     "Your account, settings and membership are deleted. Garbage types stay with the household. This cannot be undone.",
+  deleteAlone: "Your account and settings are deleted. This cannot be undone.",
   deleteWithHousehold: (household: string): string =>
     `Your account is deleted, and so is “${household}” with all its garbage types. This cannot be undone.`,
   ownerTitle: "Your household needs an owner",

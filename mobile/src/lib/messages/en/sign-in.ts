@@ -38,6 +38,7 @@ export const server = {
   backTo: (name: string): string => `Go back to ${name}`,
   address: "Server address",
   addressHelp: "Ask whoever runs your family's server, or paste an invite.",
+  keyStays: "Has your server only moved? Copy your key first, to sign in at its new address.",
   problems: {
     malformed: "Enter an address such as garbage.example.com",
     insecure:

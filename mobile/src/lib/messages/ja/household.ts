@@ -17,7 +17,7 @@ export const join: Messages["join"] = {
   signInFirst: (code, server) =>
     `サインインすると、招待コード ${code} で参加できます（${server}）。`,
   openInApp: "アプリをお持ちの方は、アプリで開く",
-  switchTitle: (server) => `${server} への招待です`,
+  switchTitle: (server) => `招待先：${server}`,
   switchHelp:
     "送り主を知っている場合だけ使ってください。アカウントはサーバーごとに別で、他のサーバーのデータは送られません。",
   leavingServer: (server) =>
@@ -41,7 +41,7 @@ export const household: Messages["household"] = {
   rename: "名前を変更",
   renamed: "名前を変更しました",
   invite: "招待コードを作成",
-  inviteHelp: (until) => `${until}まで、1回だけ使えます`,
+  inviteHelp: (until) => `${until}まで、1回のみ有効`,
   share: "コードを共有",
   copied: "コピーしました",
   inviteText: (household, code, link) =>

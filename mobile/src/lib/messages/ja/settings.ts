@@ -20,7 +20,7 @@ export const settings: Messages["settings"] = {
     noNotifications:
       "このブラウザは通知に対応していません。別のブラウザか、スマートフォンのアプリをお使いください。",
   },
-  onlyWhileOpen: "ブラウザでは、開いている間だけ通知します。",
+  onlyWhileOpen: "ブラウザの通知は、開いている間だけです。",
   exactAlarms: "アラームとリマインダー",
   exactAlarmsHelp: "許可しないと、通知が最大1時間遅れることがあります。",
   exactAlarmsTitle: "通知を時刻どおりに受け取る",
@@ -48,6 +48,7 @@ export const settings: Messages["settings"] = {
   deleteTitle: "アカウントを削除しますか？",
   deleteBody:
     "アカウント、設定、世帯への参加が削除されます。ごみの種類は世帯に残ります。元に戻せません。",
+  deleteAlone: "アカウントと設定が削除されます。元に戻せません。",
   deleteWithHousehold: (household) =>
     `アカウントと一緒に、「${household}」とすべてのごみの種類も削除されます。元に戻せません。`,
   ownerTitle: "世帯にはオーナーが必要です",

@@ -7,9 +7,7 @@ export const signIn: Messages["signIn"] = {
   noPassword: "メールもパスワードも不要です。アカウントキーをこの端末に保存します。",
   failed: "サインインできませんでした。もう一度お試しください",
   opensAccount: (name) =>
-    name
-      ? `${name}さんのアカウントでサインインします。`
-      : "この端末で前回使ったアカウントでサインインします。",
+    name ? `${name}さんのアカウントを開きます。` : "この端末で前回使ったアカウントを開きます。",
   newAccount: "新しいアカウントを作る",
   replacesKey: (name) =>
     `別のアカウントにすると、この端末にある${name ? `${name}さん` : "前回"}のアカウントのキーが置き換わります。先にコピーしてください。`,
@@ -40,6 +38,8 @@ export const server: Messages["server"] = {
   backTo: (name) => `${name} に戻す`,
   address: "サーバーのアドレス",
   addressHelp: "サーバーの管理者に聞くか、招待メッセージを貼り付けてください。",
+  keyStays:
+    "サーバーのアドレスが変わっただけなら、先にキーをコピーしてください。新しいアドレスでのサインインに使います。",
   problems: {
     malformed: "garbage.example.com のようなアドレスを入力してください",
     insecure:

@@ -14,7 +14,7 @@ export const voice: Messages["voice"] = {
   newCode: "新しいコードを作成",
   codeHelp: (time) =>
     `このコードをアシスタントのアプリに入力してください。${time}まで、1回だけ使えます。`,
-  unlink: "連携を解除",
+  unlink: "解除",
   unlinkTitle: (name) => `スピーカー ${name} の連携を解除しますか？`,
   unlinkBody: "もう一度連携するまで、スピーカーは答えなくなります。",
   ask: "話しかけ方",
