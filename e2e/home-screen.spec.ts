@@ -58,7 +58,7 @@ test("the app installs, opens with no network, and takes a new release with its 
     expect((await fetch(backend.url + icon)).headers.get("content-type")).toBe("image/png");
   }
   const other = await context.newPage();
-  for (const path of ["/api/v1/health", "/feeds/secret/garbage.ics"]) {
+  for (const path of ["/api/v1/health", "/api/v1/feeds/secret/garbage.ics"]) {
     expect((await other.goto(backend.url + path)).fromServiceWorker()).toBe(false);
   }
   await other.close();
@@ -72,6 +72,14 @@ test("the app installs, opens with no network, and takes a new release with its 
   });
   await open("/settings?from=home-screen");
   await expect(text(page, "Daily reminder")).toBeVisible();
+  await open("/join#AB23CD45");
+  await expect(text(page, "You are already in “Home”")).toBeVisible();
+  await page.addInitScript(() => {
+    window.print = () => (window.top.printed = document.body.textContent);
+  });
+  await open("/print");
+  await page.getByRole("button", { name: "The next 12 months" }).click();
+  await expect.poll(() => page.evaluate(() => window.printed)).toContain("Cans");
   const cached = await open("/schedule/cans");
   expect(cached.headers()["content-security-policy"]).toContain("default-src 'self'");
   await page.getByLabel("Name", { exact: true }).fill("Tins");

@@ -137,6 +137,20 @@ test("the background task brings in another member's edit", async () => {
   expect(firstOf(1)).toEqual([[japan("2027-01-08 07:00"), "Glass"]]);
 });
 
+test("a session that the server loses while the app is closed asks to open it, at the next reminder's time", async () => {
+  await launchReminding();
+  const [next] = pending();
+  screen.unmount();
+  fetch.mockImplementation(async () => new Response('{"code":"unauthenticated"}', { status: 401 }));
+  const [[, task]] = defineTask.mock.calls;
+  await task();
+  await task();
+  expect(device.state.session).toBeNull();
+  expect(pending()).toMatchObject([
+    { trigger: next.trigger, content: { title: "Keep your reminders coming" } },
+  ]);
+});
+
 test("signing out cancels them all", async () => {
   await launchReminding();
   expect(pending()).not.toEqual([]);

@@ -3,6 +3,7 @@ import type { IsoDate } from "@garbage/recurrence";
 import * as Notifications from "expo-notifications";
 
 import { currentMessages } from "../messages";
+import type { DeviceState } from "../store/device";
 import { reminderOf, unreadableTypesOf } from "../store/selectors";
 import { device } from "../store/store";
 import { announcedHere, keepDayCache } from "./day-cache";
@@ -34,6 +35,19 @@ function schedule({ identifier, at, content }: Request): Promise<string> {
   });
 }
 
+const lastCallAt = (at: number): Request => ({
+  identifier: LAST_CALL_ID,
+  at,
+  content: currentMessages().reminder.lastCall,
+});
+
+/** The user did not sign out, and may not know. Silence would pass for a day with nothing due. */
+async function askToReturn({ dayCache }: DeviceState, now: number): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  const next = dayCache?.days.find(({ at }) => at > now);
+  if (next) await schedule(lastCallAt(next.at));
+}
+
 async function reconcileNow(): Promise<void> {
   const [permission, pending] = await Promise.all([
     pushGateway.permission(),
@@ -44,6 +58,7 @@ async function reconcileNow(): Promise<void> {
   if (!userId) return Notifications.cancelAllScheduledNotificationsAsync();
 
   const now = Date.now() + MARGIN_MS;
+  if (state.lastSession?.endedBy === "server") return askToReturn(state, now);
   const announced = announcedHere(state, now);
   const { reminders, runsOutAt } =
     permission === "granted"
@@ -57,7 +72,7 @@ async function reconcileNow(): Promise<void> {
   }));
   const wanted = new Set<string>();
   if (runsOutAt !== null) {
-    requests.push({ identifier: LAST_CALL_ID, at: runsOutAt, content: t.reminder.lastCall });
+    requests.push(lastCallAt(runsOutAt));
     // Android can hold an alarm past its time. Cancelling that one would lose the day's reminder.
     for (const kind of kindsOn(reminderOf(state))) {
       const date = announced[kind];
