@@ -33,7 +33,7 @@ test("on plain HTTP an invite is copied, and its link joins through sign-in", as
 
   await page.evaluate(() => (document.execCommand = () => false));
   await button(page, "Share code").click();
-  await expect(text(page, "Select the code on the screen")).toBeVisible();
+  await expect(text(page, "Select the text on the screen")).toBeVisible();
 
   const addresses = [];
   otherPage.on("request", (request) => addresses.push(request.url().split("#")[0]));

@@ -5,12 +5,11 @@ import { ActionButton } from "@/components/ui/action-button";
 import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { showDialog } from "@/components/ui/overlays/dialog";
-import { showToast } from "@/components/ui/overlays/toast";
 import { Panel } from "@/components/ui/panel";
 import { Loading } from "@/components/ui/placeholder";
 import { useAction } from "@/components/use-action";
+import { useShareText } from "@/components/use-share-text";
 import { useMessages } from "@/lib/messages";
-import { shareText } from "@/lib/platform/share-text";
 
 import { useFeedLink } from "./use-feed-link";
 
@@ -20,10 +19,7 @@ export function FeedLink(): ReactNode {
   const { url } = link;
 
   const [create, isCreating] = useAction(link.create);
-  const [share] = useAction(async (address: string) => {
-    const outcome = await shareText(address);
-    if (outcome !== "shared") showToast(outcome === "copied" ? t.copied : common.copyByHand);
-  });
+  const share = useShareText(t.copied);
   const [replace, isReplacing] = useAction(async () => {
     const question = { title: t.replaceTitle, body: t.replaceBody, action: t.replaceAction };
     if (await showDialog({ ...question, cancel: common.cancel })) await link.replace();

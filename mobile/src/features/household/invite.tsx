@@ -5,11 +5,10 @@ import { ActionButton } from "@/components/ui/action-button";
 import { AppText } from "@/components/ui/app-text";
 import { CodePanel } from "@/components/ui/code-panel";
 import { showDialog } from "@/components/ui/overlays/dialog";
-import { showToast } from "@/components/ui/overlays/toast";
 import { useAction } from "@/components/use-action";
+import { useShareText } from "@/components/use-share-text";
 import { useMessages } from "@/lib/messages";
 import { dateAndTime } from "@/lib/messages/wording";
-import { shareText } from "@/lib/platform/share-text";
 import type { Household } from "@/lib/storage/records";
 import { useServerUrl } from "@/lib/store/store";
 
@@ -23,13 +22,8 @@ type Props = {
 
 function InvitePanel({ household, invite: { code, expiresAt }, onWithdraw }: Props): ReactNode {
   const [t, serverUrl] = [useMessages(), useServerUrl()];
-  const [share] = useAction(async () => {
-    const outcome = await shareText(
-      t.household.inviteText(household.name, code, inviteLink(serverUrl, code)),
-    );
-    if (outcome !== "shared")
-      showToast(outcome === "copied" ? t.household.copied : t.common.copyByHand);
-  });
+  const share = useShareText(t.household.copied);
+  const text = t.household.inviteText(household.name, code, inviteLink(serverUrl, code));
   const [withdraw, busy] = useAction(async () => {
     const question = {
       title: t.household.withdrawTitle(code),
@@ -44,7 +38,7 @@ function InvitePanel({ household, invite: { code, expiresAt }, onWithdraw }: Pro
       code={code}
       help={t.household.inviteHelp(dateAndTime(expiresAt, household.timezone, t))}
     >
-      <ActionButton label={t.household.share} onPress={share} />
+      <ActionButton label={t.household.share} onPress={() => share(text)} />
       <ActionButton kind="danger" label={t.household.withdraw} busy={busy} onPress={withdraw} />
     </CodePanel>
   );

@@ -1,4 +1,3 @@
-import { wallClockIn } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -10,19 +9,20 @@ import { useAction } from "@/components/use-action";
 import { removeMember, transferOwnership } from "@/lib/account/household";
 import { namesakeNumber } from "@/lib/account/member-names";
 import { useMessages } from "@/lib/messages";
+import { fullDateAndTime } from "@/lib/messages/wording";
 import type { Household } from "@/lib/storage/records";
 import { device, useDevice } from "@/lib/store/store";
 
 type Props = { household: Household; member: Household["members"][number]; canManage: boolean };
 
 export function MemberRow({ household, member, canManage }: Props): ReactNode {
-  const { household: t, common, date: dates } = useMessages();
+  const messages = useMessages();
+  const { household: t, common } = messages;
   const { userId, role } = member;
   const number = namesakeNumber(household.members, member);
   const displayName = number ? t.numbered(member.displayName, number) : member.displayName;
-  const { date, time } = wallClockIn(household.timezone, new Date(member.joinedAt));
   const detail = number
-    ? t.roleSince(t.roles[role], `${dates.monthDayYear(date)} ${time}`)
+    ? t.roleSince(t.roles[role], fullDateAndTime(member.joinedAt, household.timezone, messages))
     : t.roles[role];
   const isSelf = useDevice(({ session }) => session?.userId === userId);
 

@@ -11,6 +11,7 @@ import { Row } from "@/components/ui/row";
 import { useAction } from "@/components/use-action";
 import { ZoneNote } from "@/components/zone-note";
 import { useMessages } from "@/lib/messages";
+import { fullDateAndTime } from "@/lib/messages/wording";
 import { timeZoneOf } from "@/lib/store/selectors";
 import { useDevice } from "@/lib/store/store";
 
@@ -28,13 +29,13 @@ function shortName(assistantUserId: string): string {
 }
 
 export function VoiceScreen(): ReactNode {
-  const { voice: t, common, date } = useMessages();
+  const messages = useMessages();
+  const { voice: t, common } = messages;
   const timeZone = useDevice(timeZoneOf);
   const { links, failed, createCode, unlink } = useSpeakerLinks();
   const pending = links?.find((link) => link.status === "pending");
   const linked = links?.filter((link) => link.status === "linked") ?? [];
-  const clockAt = (instant: string): { date: string; time: string } =>
-    wallClockIn(timeZone, new Date(instant));
+  const timeAt = (instant: string): string => wallClockIn(timeZone, new Date(instant)).time;
 
   const [link, isLinking] = useAction(createCode);
   const [confirmUnlink] = useAction(async (id: string, name: string) => {
@@ -65,9 +66,7 @@ export function VoiceScreen(): ReactNode {
             <Row
               key={id}
               label={t.speaker(shortName(assistantUserId))}
-              detail={t.linkedSince(
-                `${date.monthDayYear(clockAt(linkedAt).date)} ${clockAt(linkedAt).time}`,
-              )}
+              detail={t.linkedSince(fullDateAndTime(linkedAt, timeZone, messages))}
             >
               <ActionButton
                 kind="danger"
@@ -79,7 +78,7 @@ export function VoiceScreen(): ReactNode {
         </RowPanel>
       </Section>
       {pending && (
-        <CodePanel code={pending.linkCode} help={t.codeHelp(clockAt(pending.codeExpiresAt).time)} />
+        <CodePanel code={pending.linkCode} help={t.codeHelp(timeAt(pending.codeExpiresAt))} />
       )}
       {pending && <ZoneNote />}
       <ActionButton

@@ -70,6 +70,12 @@ export function dateAndTime(instant: number | string, timeZone: string, t: Messa
   return `${t.date.short(date)} ${time}`;
 }
 
+/** For a moment that may be years ago. */
+export function fullDateAndTime(instant: string, timeZone: string, t: Messages): string {
+  const { date, time } = wallClockIn(timeZone, new Date(instant));
+  return `${t.date.monthDayYear(date)} ${time}`;
+}
+
 export function refusalText(code: string | undefined, t: Messages): string | undefined {
   return Object.entries(t.failure.byCode).find(([known]) => known === code)?.[1];
 }

@@ -10,7 +10,7 @@ export const common = {
   ok: "OK",
   retry: "Try again",
   loading: "Loading",
-  copyByHand: "This browser did not allow copying. Select the code on the screen and copy it.",
+  copyByHand: "This browser did not allow copying. Select the text on the screen and copy it.",
   listSeparator: ", ",
 };
 

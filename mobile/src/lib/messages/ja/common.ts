@@ -12,7 +12,7 @@ export const common: Messages["common"] = {
   ok: "OK",
   retry: "再試行",
   loading: "読み込み中",
-  copyByHand: "このブラウザではコピーできませんでした。画面のコードを選択してコピーしてください。",
+  copyByHand: "このブラウザではコピーできませんでした。画面の文字を選択してコピーしてください。",
   listSeparator: "、",
 };
 
