@@ -10,7 +10,7 @@ export const today: Messages["today"] = {
   comingUp: "この先の予定",
   inDays: (days) => `${days}日後`,
   addFirst: "ごみの種類を登録しましょう",
-  addFirstHelp: "地域の収集カレンダーをご用意ください。",
+  addFirstHelp: "地域の収集案内をご用意ください。",
   yearEnd: {
     title: "年末年始の収集は休みですか？",
     body: (days) => `毎年${days}は収集なし`,
