@@ -98,6 +98,14 @@ test.describe("on a small phone in Japanese", () => {
   });
 });
 
+test("at twice the size, a coming type's name keeps to one line", async ({ town, owner, page }) => {
+  await page.setViewportSize({ width: 195, height: 422 });
+  await owner.put({ name: "Cardboard", rules: weekly(1) });
+  await town.open(page, owner);
+  const { height } = await region(page, "Coming up").getByText("Cardboard").boundingBox();
+  expect(height).toBeLessThan(30);
+});
+
 test("a clock that is a day out is pointed out, until it is corrected, offline too", async ({
   town,
   owner,

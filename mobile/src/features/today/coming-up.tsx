@@ -14,7 +14,12 @@ import { useMessages } from "@/lib/messages";
 import { type NextDate, changeText } from "./outlook";
 import { Region } from "./region";
 
-function NextDateRow({ type, date, today }: NextDate & { today: IsoDate }): ReactNode {
+/** With less room, as under large text, a date beside a name would leave it a letter or two a line. */
+const SIDE_BY_SIDE_WIDTH = 240;
+
+type RowProps = NextDate & { today: IsoDate; isStacked: boolean };
+
+function NextDateRow({ type, date, today, isStacked }: RowProps): ReactNode {
   const t = useMessages();
   const days = daysFrom(today, date);
   // Beside "in 4 days", a year would only take room from the name.
@@ -28,28 +33,38 @@ function NextDateRow({ type, date, today }: NextDate & { today: IsoDate }): Reac
       style={styles.row}
     >
       <TypeMark mark={type.mark} />
-      <View style={styles.name}>
-        <AppText {...wholeWords(type.name)} />
-        {remark && <AppText size="tiny" tone="muted" {...wholeWords(remark)} />}
-      </View>
-      <View style={styles.when}>
-        <AppText size="label">{distance}</AppText>
-        <AppText size="tiny" tone="muted">
-          {day}
-        </AppText>
+      <View style={[styles.text, !isStacked && styles.sideBySide]}>
+        <View style={!isStacked && styles.name}>
+          <AppText {...wholeWords(type.name)} />
+          {remark && <AppText size="tiny" tone="muted" {...wholeWords(remark)} />}
+        </View>
+        <View style={!isStacked && styles.when}>
+          <AppText size="label">{distance}</AppText>
+          <AppText size="tiny" tone="muted">
+            {day}
+          </AppText>
+        </View>
       </View>
     </AppPressable>
   );
 }
 
-export function ComingUp({ dates, today }: { dates: NextDate[]; today: IsoDate }): ReactNode {
+type Props = { dates: NextDate[]; today: IsoDate; width: number };
+
+export function ComingUp({ dates, today, width }: Props): ReactNode {
   const t = useMessages();
   if (dates.length === 0) return null;
   return (
     <Region title={t.today.comingUp}>
       <RowPanel>
         {dates.map(({ type, date }) => (
-          <NextDateRow key={type.id} type={type} date={date} today={today} />
+          <NextDateRow
+            key={type.id}
+            type={type}
+            date={date}
+            today={today}
+            isStacked={width < SIDE_BY_SIDE_WIDTH}
+          />
         ))}
       </RowPanel>
     </Region>
@@ -65,6 +80,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
   },
+  text: { flex: 1 },
+  sideBySide: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
   name: { flex: 1 },
   when: { maxWidth: "50%", alignItems: "flex-end" },
 });

@@ -48,7 +48,7 @@ export function Days({ types, today, room, children }: Props): ReactNode {
         </Region>
       )}
       <PromptCards types={types} today={today} />
-      <ComingUp dates={comingUp} today={today} />
+      <ComingUp dates={comingUp} today={today} width={room.width} />
       {[...yearsAtStake].map((year) => (
         <MissingHolidaysNote key={year} year={year} />
       ))}

@@ -161,7 +161,7 @@ const styles = StyleSheet.create({
   text: { gap: 2, paddingBottom: SPACE.md },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
   last: { paddingBottom: SPACE.md },
-  half: { flexGrow: 1, flexBasis: "40%" },
+  half: { flexGrow: 1, minWidth: "45%" },
   grows: { flexGrow: 1 },
   links: {
     flexDirection: "row",
@@ -169,5 +169,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     marginHorizontal: -SPACE.sm,
   },
-  link: { paddingHorizontal: SPACE.sm },
+  link: { flexShrink: 1, paddingHorizontal: SPACE.sm },
 });
