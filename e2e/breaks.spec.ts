@@ -1,3 +1,4 @@
+import { setBreaks } from "./support/calendar";
 import { expect, japan, test } from "./support/fixtures";
 import { weekly } from "./support/schedules";
 import {
@@ -17,11 +18,6 @@ const card = (page) => page.getByRole("region", { name: "Does collection stop at
 const pick = (page, date) => page.getByTestId(`pick-${date}`).click();
 const stored = (person) => async () =>
   (await person.call("GET", "/me")).body.household.breakSetting;
-const setBreaks = (town, person, breaks) =>
-  person.call("PUT", `/households/${person.householdId}/breaks`, {
-    breaks,
-    updatedAt: new Date(town.now()).toISOString(),
-  });
 
 test("the card waits for 1 December after Later, and Save closes the year's end", async ({
   town,

@@ -1,6 +1,7 @@
 // What towns publish around the four patterns, entered as their residents would.
 import { plusDays } from "@garbage/recurrence";
 
+import { setBreaks } from "./support/calendar";
 import { expect, test } from "./support/fixtures";
 import { biweekly, monthly, nth, weekly } from "./support/schedules";
 import {
@@ -185,9 +186,7 @@ test("the preview says why dates are missing, and each change can be undone", as
   owner,
   page,
 }) => {
-  const breaks = [{ from: "2027-01-14", to: "2027-01-15" }];
-  const updatedAt = new Date(town.now()).toISOString();
-  await owner.call("PUT", `/households/${owner.householdId}/breaks`, { breaks, updatedAt });
+  await setBreaks(town, owner, [{ from: "2027-01-14", to: "2027-01-15" }]);
   await owner.put(
     { skipHolidays: true, addedDates: ["2027-01-09"], skippedDates: ["2027-01-07"] },
     "t",

@@ -1,4 +1,4 @@
-import { addBreak, openCalendar } from "./support/calendar";
+import { openCalendar, setBreaks } from "./support/calendar";
 import { expect, test } from "./support/fixtures";
 import { nth, sameDayTypes, weekly } from "./support/schedules";
 import { button } from "./support/screens";
@@ -15,7 +15,7 @@ test("13 types with the longest notes print whole, at one A4 page a month", asyn
   await page.addInitScript(() => {
     window.print = () => (window.top.printed = document.documentElement.outerHTML);
   });
-  await addBreak({ town, owner }, "12-31", "01-03");
+  await setBreaks(town, owner, [{ from: "12-31", to: "01-03" }]);
   await openCalendar({ town, owner, page }, [
     { name: "<b>Cans</b>", note: MARKUP, rules: weekly(1, 4) },
     ...sameDayTypes(12, nth(5, 2, 4)).map((type) => ({ ...type, note: NOTE })),

@@ -9,9 +9,9 @@ export async function openCalendar({ town, owner, page }, types = [{}]) {
   await expect(shownMonth(page)).toBeVisible();
 }
 
-export async function addBreak({ town, owner }, from: string, to: string) {
-  const { status } = await owner.call("PUT", `/households/${owner.householdId}/breaks`, {
-    breaks: [{ from, to }],
+export async function setBreaks(town, person, breaks) {
+  const { status } = await person.call("PUT", `/households/${person.householdId}/breaks`, {
+    breaks,
     updatedAt: new Date(town.now()).toISOString(),
   });
   expect(status).toBe(200);

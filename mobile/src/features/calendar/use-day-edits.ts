@@ -21,7 +21,7 @@ export type Step =
   | { kind: "undo"; type: GarbageType };
 
 /** Offers to take back a change that leaves no Undo beside its type. */
-export type UndoNotice = { text: string; undoLabel: string };
+type UndoNotice = { text: string; undoLabel: string };
 
 type LastChange = UndoNotice & { change: Change<"type"> };
 

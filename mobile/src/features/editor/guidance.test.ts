@@ -35,6 +35,7 @@ test("a rule gives way only after its first date, and not after its end", () => 
 
 test("a name is taken whatever its width, case and spaces", () => {
   expect(isTaken("ｐｅｔ　ﾎﾞﾄﾙ ", ["PETボトル"])).toBe(true);
+  expect(isTaken("ビン", ["びん"])).toBe(true);
   expect(isTaken("PET", ["PETボトル"])).toBe(false);
 });
 

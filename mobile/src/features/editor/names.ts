@@ -1,9 +1,8 @@
-/** Width, case and spaces aside, as a person would compare two names. */
-const plain = (name: string): string => name.normalize("NFKC").toLowerCase().replace(/\s/g, "");
+import { foldName } from "@/lib/store/fold-name";
 
 export function isTaken(name: string, taken: readonly string[]): boolean {
-  const wanted = plain(name);
-  return taken.some((other) => plain(other) === wanted);
+  const wanted = foldName(name);
+  return taken.some((other) => foldName(other) === wanted);
 }
 
 /** Each offer is a name's parts. One that the household has, whole or by a part, is left out. */

@@ -1,5 +1,5 @@
 // Finds a district by any usual spelling of an address.
-import { foldName } from "./fold-name";
+import { foldName } from "@/lib/store/fold-name";
 
 const KANJI_DIGITS = "一二三四五六七八九";
 const KANJI_NUMBER = /([一二三四五六七八九])?十([一二三四五六七八九])?|[一二三四五六七八九]/g;

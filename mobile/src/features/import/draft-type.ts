@@ -1,9 +1,9 @@
 import type { TypeDraft } from "@garbage/leaflet";
 
+import { foldName } from "@/lib/store/fold-name";
 import { leastUsedColor } from "@/lib/store/least-used-color";
 import type { UnfinishedRule, UnfinishedType } from "@/lib/store/unsaved-type";
 
-import { foldName } from "./fold-name";
 import type { Plan } from "./merge/plan";
 
 function unfinishedRules({ unfinishedRule: rule }: TypeDraft): UnfinishedRule[] {

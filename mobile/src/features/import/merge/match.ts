@@ -1,4 +1,4 @@
-import { foldName } from "../fold-name";
+import { foldName } from "@/lib/store/fold-name";
 
 type Named = { name: string };
 

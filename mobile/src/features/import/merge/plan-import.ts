@@ -1,9 +1,9 @@
 import type { District } from "@garbage/leaflet";
 import { type GarbageTypeFields, type IsoDate, nextOccurrences } from "@garbage/recurrence";
 
+import { foldName } from "@/lib/store/fold-name";
 import { leastUsedColor } from "@/lib/store/least-used-color";
 
-import { foldName } from "../fold-name";
 import { type Setting, isSameFrom } from "./compare";
 import { matchByName } from "./match";
 import { mergeBreaks } from "./merge-breaks";
