@@ -21,6 +21,8 @@ test.each([
     ["Burnable", "Bulky", "Non-burnable", "Recyclables"],
     ["Burnable", "Bulky", "Non-|burnable", "Recyc…"],
   ],
+  [["シュレッダー紙"], ["シュレッ|ダー紙"]],
+  [["ラミネート"], ["ラミ|ネート"]],
   [["プラスチック製容器包装"], ["プラス|チック…"]],
   [
     ["プラスチック製容器包装", "プラスチック製品"],

@@ -42,9 +42,22 @@ function fill(pieces: string[], width: number): string[] {
   return lines;
 }
 
+/** Small kana and the long vowel sign, with which no line may start. */
+const CLINGING = /^[ァィゥェォッャュョぁぃぅぇぉっゃゅょー]/;
+
+function syllablesOf(word: string, width: number): string[] {
+  const syllables: string[] = [];
+  for (const letter of splitGraphemes(word)) {
+    const last = syllables.at(-1);
+    const clings = last && CLINGING.test(letter) && textWidth(last + letter) <= width;
+    syllables.push(clings ? syllables.pop() + letter : letter);
+  }
+  return syllables;
+}
+
 /** In even parts, so that no character is left alone on a line. */
 function splitWord(word: string, width: number): string[] {
-  const letters = [...splitGraphemes(word)];
+  const letters = syllablesOf(word, width);
   const parts = fill(letters, width);
   const even = fill(letters, Math.min(width, Math.ceil(textWidth(word) / parts.length)));
   return even.length === parts.length ? even : parts;
