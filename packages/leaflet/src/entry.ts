@@ -52,6 +52,13 @@ export function addBreaks(sheet: Sheet, daysOff: DaysOff[], source: Source): voi
   }
 }
 
+/** A town words all its lines alike, so each caution is given once. */
+export function addCautions({ problems }: Sheet, { cautions }: Reading, source: Source): void {
+  for (const caution of cautions) {
+    if (!problems.some(({ code }) => code === caution)) problems.push(problemAt(source, caution));
+  }
+}
+
 function footnoteNote(mark: string, name: string): string {
   if (mark.startsWith("※")) return mark;
   return /[ぁ-ヺ一-龠]/.test(name)
@@ -79,7 +86,7 @@ export function addReading(
     sheet.problems.push({ ...problemAt(source, code ?? "no_name"), draft });
     return undefined;
   }
-  for (const caution of reading.cautions) sheet.problems.push(problemAt(source, caution));
+  addCautions(sheet, reading, source);
   const notes = [...reading.remarks, ...reading.footnotes.map((mark) => footnoteNote(mark, name))];
   const entry = { name, source, rules, dates, daysOff, skipHolidays, notes };
   sheet.entries.push(entry);

@@ -12,10 +12,12 @@ type Props<T> = { items: T[]; first: number; row: (item: T) => ReactNode };
 export function LongList<T>({ items, first, row }: Props<T>): ReactNode {
   const t = useMessages();
   const [count, setCount] = useState(first);
+  // The button would take the room of the one row that it hides.
+  const shown = items.length > count + 1 ? items.slice(0, count) : items;
   return (
     <RowPanel>
-      {items.slice(0, count).map(row)}
-      {items.length > count && (
+      {shown.map(row)}
+      {shown.length < items.length && (
         <ActionButton
           kind="quiet"
           label={t.leaflet.review.more(items.length - count)}

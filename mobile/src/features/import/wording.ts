@@ -1,5 +1,5 @@
-import type { Span } from "@garbage/leaflet";
 // The review's sentences.
+import type { Span } from "@garbage/leaflet";
 import {
   type IsoDate,
   type Schedule,

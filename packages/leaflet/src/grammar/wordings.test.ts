@@ -89,10 +89,10 @@ describe.each(Object.entries(PROBLEMS))("%s", (code, wordings) => {
 });
 
 it.each(["第1・3週の水曜", "第1週・第3週 水曜日", "毎月1・3週目の水曜", "水曜（第1・3週）"])(
-  "%s is the Nth weekday, and says that it was taken so",
+  "%s is the Nth weekday, and says so once",
   (wording) => {
-    const district = read(`資源 ${wording}`);
-    expect(district.types).toMatchObject([{ name: "資源", rules: [nth([1, 3], WED)] }]);
+    const district = read(`資源 ${wording}\n缶 ${wording}`);
+    expect(district.types).toMatchObject(Array(2).fill({ rules: [nth([1, 3], WED)] }));
     expect(codesOf(district)).toEqual(["weeks_of_month"]);
   },
 );

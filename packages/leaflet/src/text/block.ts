@@ -43,7 +43,7 @@ export function isForAllTypes({ clauses, rule }: RuleItem): boolean {
 }
 
 /** 第1・3, 隔週 or 月1回 by itself, which says how often and not on which weekday. */
-export function saysHowOften({ rule }: RuleItem): boolean {
+export function saysHowOften(rule: string): boolean {
   const tokens = tokenize(rule).filter(isCore);
   return (
     tokens.length > 0 &&

@@ -92,7 +92,10 @@ class Outline {
     if (item.name || !standsAsOne) return false;
     if (item.says === "limits") return !isForAllTypes(item);
     const isAboveType = next?.is === "rule" && next.name !== "";
-    return isAboveType && !hasName && !isBracketed(item) && saysHowOften(item);
+    const isUnderMonths = this.heading !== "" && !saysHowOften(this.heading);
+    return (
+      isAboveType && !hasName && !isUnderMonths && !isBracketed(item) && saysHowOften(item.rule)
+    );
   }
 
   /** False if the line is for all types. */

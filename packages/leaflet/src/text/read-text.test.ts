@@ -110,6 +110,12 @@ describe("names and rules", () => {
     expect([rulesByName(district), district.problems]).toEqual([TWO_TYPES, []]);
   });
 
+  it("does not let a stray week end a heading's months", () => {
+    const district = read("【4月〜5月】\n草 水曜\n第2\n枝 金曜");
+    expect(district.types.at(-1).rules).toEqual([{ ...weekly(FRI), months: [4, 5] }]);
+    expect(codesOf(district)).toEqual(["needs_weekday"]);
+  });
+
   it("limits rules to their heading's months, but not to the month of issue", () => {
     expect(read("【4月〜5月】\n草 水曜\n【6月】\n草 金曜").types[0].rules).toEqual([
       { ...weekly(WED), months: [4, 5] },

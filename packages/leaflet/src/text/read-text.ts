@@ -2,6 +2,7 @@ import {
   type Entry,
   type Sheet,
   addBreaks,
+  addCautions,
   addReading,
   emptySheet,
   joinEntries,
@@ -81,7 +82,7 @@ function addNotice(sheet: Sheet, { rule, context, source, clauses }: RuleItem): 
   else if (reading.problem || mayBeForOneType)
     sheet.problems.push(problemAt(source, reading.problem ?? "ambiguous"));
   else {
-    for (const caution of reading.cautions) sheet.problems.push(problemAt(source, caution));
+    addCautions(sheet, reading, source);
     if (closed) sheet.closed.push({ weekdays: closed.weekdays, source });
     addBreaks(sheet, reading.daysOff, source);
     sheet.skipHolidays ??= reading.skipHolidays;

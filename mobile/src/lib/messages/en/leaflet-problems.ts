@@ -36,7 +36,7 @@ export const problems = {
   other_text: "It names no collection days.",
   break_without_dates: "The break has no dates. After saving, add it in Schedules, under Breaks.",
   weeks_of_month:
-    "Read by counting weekdays, so week 2's Wednesday is the 2nd Wednesday. Check the next dates below against the leaflet.",
+    "Week 2's Wednesday is taken as the month's 2nd Wednesday, in every such line. Check the dates below.",
   listed_for_a_year: `This takes more than ${LIMITS.rulesPerType} rules, so its dates are listed for 12 months. Import it again next year.`,
   too_many_dates: `A type holds ${LIMITS.datesPerList} dates, so the later ones are left out. Import it again before they end.`,
   too_many_breaks: `A household holds ${LIMITS.breaksPerHousehold} breaks, so this one is left out. Add it once another is over.`,

@@ -37,7 +37,7 @@ export const problems: Messages["leaflet"]["problems"] = {
   other_text: "収集日は書かれていません。",
   break_without_dates: "休みの日付が書かれていません。保存後に「収集日」の画面で追加してください。",
   weeks_of_month:
-    "「第2週の水曜」は「その月の2回目の水曜」として読み取りました。下の日付を案内と見比べてください。",
+    "「第◯週」は、どの行も「その月の◯回目」として読み取りました。下の日付を確かめてください。",
   listed_for_a_year: `ルールが${LIMITS.rulesPerType}つを超えるため、12か月分の日付にしました。来年また取り込んでください。`,
   too_many_dates: `日付は${LIMITS.datesPerList}件までのため、それより先は省きました。終わる前にまた取り込んでください。`,
   too_many_breaks: `休みは${LIMITS.breaksPerHousehold}件までのため、省きました。ほかの休みが終わったら追加してください。`,
