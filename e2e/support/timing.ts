@@ -27,3 +27,48 @@ export async function inTurns(pages, rounds, time) {
   }
   return samples.map((times) => median(times.flat()));
 }
+
+/** Runs in the page. Milliseconds from a click to the end of the first frame with `result` in view. */
+async function clickToFrame(control, result) {
+  // A message posted during a frame arrives once it is drawn, before any task that the click queues.
+  const frameEnd = () =>
+    new Promise((resolve) => {
+      const { port1, port2 } = new MessageChannel();
+      port1.onmessage = () => resolve(performance.now());
+      port2.postMessage(null);
+    });
+  const isInView = () => {
+    const box = document.querySelector(result)?.getBoundingClientRect();
+    return box && box.left >= 0 && box.right <= innerWidth;
+  };
+  // Clicking at the start of a frame leaves no idle wait in the time.
+  await new Promise(requestAnimationFrame);
+  if (isInView()) throw new Error(`${result} was in view before the click`);
+  const [started, firstFrame] = [performance.now(), frameEnd()];
+  control.click();
+  let ended = await firstFrame;
+  while (!isInView()) ended = await new Promise(requestAnimationFrame).then(frameEnd);
+
+  await new Promise((resolve) => setTimeout(resolve, 50));
+  await new Promise((resolve) => requestIdleCallback(resolve));
+  return ended - started;
+}
+
+/**
+ * Times a click in milliseconds: `frame` until the selector `result` shows, and `thread` as the CPU
+ * time of the page's main thread until it is idle again, which includes work that was put off.
+ */
+export async function timeClick(locator, result: string) {
+  const control = await locator.elementHandle();
+  const session = await locator.page().context().newCDPSession(locator.page());
+  await session.send("Performance.enable", { timeDomain: "threadTicks" });
+  const busy = async () =>
+    (await session.send("Performance.getMetrics")).metrics.find(
+      ({ name }) => name === "TaskDuration",
+    ).value;
+  const before = await busy();
+  const frame = await control.evaluate(clickToFrame, result);
+  const thread = 1000 * ((await busy()) - before);
+  await session.detach();
+  return { frame, thread };
+}
