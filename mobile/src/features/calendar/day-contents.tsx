@@ -6,13 +6,19 @@ import { TypeMark, paintOf } from "@/components/type-mark";
 import { AppText } from "@/components/ui/app-text";
 import { usePalette } from "@/components/ui/theme";
 import type { GarbageType } from "@/lib/store/garbage-type";
+import type { Mark } from "@/lib/store/marks";
 
 import { DOT_GAP, DOT_MARGIN, NAME_GAP, type NameLayout, layOutDots } from "./grid-layout";
 
 type Props = { due: readonly GarbageType[]; highlightId: string | undefined };
 
-/** A month can hold hundreds. Most keep their place and colour from one month to the next. */
-const Dot = memo(TypeMark);
+type DotProps = Mark & { size: number; faded: boolean };
+
+// A month can hold hundreds of dots or names, and a turn or an edit leaves most as they are.
+// Each takes plain values, since every edit and sync makes the types' objects anew.
+const Dot = memo(function Dot({ size, faded, ...mark }: DotProps): ReactNode {
+  return <TypeMark mark={mark} size={size} faded={faded} />;
+});
 
 const isFaded = (id: string, highlightId: string | undefined): boolean =>
   highlightId !== undefined && id !== highlightId;
@@ -23,7 +29,7 @@ export function DayDots(props: Props & { width: number; height: number }): React
   return (
     <View style={styles.dots}>
       {due.slice(0, shown).map(({ id, mark }, index) => (
-        <Dot key={index} mark={mark} size={size} faded={isFaded(id, highlightId)} />
+        <Dot key={index} {...mark} size={size} faded={isFaded(id, highlightId)} />
       ))}
       {shown < due.length && (
         <AppText allowFontScaling={false} style={styles.more}>{`+${due.length - shown}`}</AppText>
@@ -35,31 +41,42 @@ export function DayDots(props: Props & { width: number; height: number }): React
 /** How much of a type's colour lies behind its name, as a hex alpha. */
 const WASH = "40";
 
-export function DayNames({ due, highlightId, names }: Props & { names: NameLayout }): ReactNode {
+type NameProps = Omit<NameLayout, "lines"> & { text: string; color: string; faded: boolean };
+
+const Name = memo(function Name(props: NameProps): ReactNode {
+  const { text, color, faded, fontSize, lineHeight } = props;
   const palette = usePalette();
-  const { fontSize, lineHeight, lines } = names;
-  return due.map(({ id, name, color }) => {
-    const faded = isFaded(id, highlightId);
-    return (
-      <View
-        key={id}
-        testID="name"
-        style={[styles.name, !faded && { backgroundColor: paintOf(color, palette) + WASH }]}
-      >
-        {lines.get(name)?.map((line, index) => (
-          <AppText
-            key={index}
-            tone={faded ? "muted" : "ink"}
-            allowFontScaling={false}
-            numberOfLines={1}
-            style={[styles.line, { fontSize, lineHeight }]}
-          >
-            {line}
-          </AppText>
-        ))}
-      </View>
-    );
-  });
+  return (
+    <View
+      testID="name"
+      style={[styles.name, !faded && { backgroundColor: paintOf(color, palette) + WASH }]}
+    >
+      {text.split("\n").map((line, index) => (
+        <AppText
+          key={index}
+          tone={faded ? "muted" : "ink"}
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[styles.line, { fontSize, lineHeight }]}
+        >
+          {line}
+        </AppText>
+      ))}
+    </View>
+  );
+});
+
+export function DayNames({ due, highlightId, names }: Props & { names: NameLayout }): ReactNode {
+  const { lines, ...font } = names;
+  return due.map(({ id, name, color }) => (
+    <Name
+      key={id}
+      text={lines.get(name)?.join("\n") ?? name}
+      color={color}
+      faded={isFaded(id, highlightId)}
+      {...font}
+    />
+  ));
 }
 
 const styles = StyleSheet.create({

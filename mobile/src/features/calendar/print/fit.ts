@@ -23,19 +23,36 @@ const slackOf = (text: string): number => (/[a-z]/i.test(text) ? 1.1 : 1);
 
 export type FittedNames = { size: number; lines: string[][]; height: number; isTidy: boolean };
 
-function namesAt(names: string[], size: number): FittedNames {
-  const widthFor = (name: string): number => (DAY_WIDTH / size - TEXT.mark) / slackOf(name);
-  const lines = names.map((name) => wrapName(name, widthFor(name)));
-  const height = (lines.flat().length * TEXT.line + names.length * TEXT.gap) * size;
+type Wrapped = { lines: string[]; isTidy: boolean };
+
+function wrapAt(name: string, size: number): Wrapped {
+  const width = (DAY_WIDTH / size - TEXT.mark) / slackOf(name);
+  const lines = wrapName(name, width);
   // A size smaller is better than a name in pieces.
-  const isTidy =
-    !names.some((name) => breaksWord(name, widthFor(name))) &&
-    (size <= 9 || lines.every(({ length }) => length <= 2));
+  return { lines, isTidy: !breaksWord(name, width) && (size <= 9 || lines.length <= 2) };
+}
+
+function namesAt(names: Wrapped[], size: number): FittedNames {
+  const lines = names.map((name) => name.lines);
+  const height = (lines.flat().length * TEXT.line + names.length * TEXT.gap) * size;
+  const isTidy = names.every((name) => name.isTidy);
   return { size, lines, height: DAY.head + height + DAY.padding, isTidy };
 }
 
-/** The names at each size, largest first. */
-const choicesFor = (names: string[]): FittedNames[] => SIZES.map((size) => namesAt(names, size));
+/** Gives a day's names at each size, largest first. A name is wrapped once, not on each of its days. */
+function choicesAmong(types: Noted[]): (names: string[]) => FittedNames[] {
+  const sizes = SIZES.map((size) => ({
+    size,
+    wrapped: new Map(types.map(({ name }) => [name, wrapAt(name, size)])),
+  }));
+  return (names) =>
+    sizes.map(({ size, wrapped }) =>
+      namesAt(
+        names.flatMap((name) => wrapped.get(name) ?? []),
+        size,
+      ),
+    );
+}
 
 function heightAt(choices: FittedNames[], size: number): number {
   const light = choices.find(({ isTidy, height }) => isTidy && height <= LIGHT_DAY);
@@ -55,16 +72,20 @@ type FittedNotes = { size: number; height: number; isRunOn: boolean; types: Note
 /** A line of running text seldom ends flush. */
 const RAGGED = 1.04;
 
-const entryWidth = ({ name, note = "" }: Noted): number =>
-  textWidth(name + note) * slackOf(name + note) * RAGGED + TEXT.mark + 1.5;
+type Entry = Noted & { width: number };
 
-function notesAt(types: Noted[], size: number, isRunOn = false): FittedNotes {
+function entryOf(name: string, note: string | undefined): Entry {
+  const text = name + (note ?? "");
+  return { name, note, width: textWidth(text) * slackOf(text) * RAGGED + TEXT.mark + 1.5 };
+}
+
+function notesAt(types: Entry[], size: number, isRunOn = false): FittedNotes {
   const line = PAGE.width / size;
-  const noted = types.filter(({ note }) => note).map(entryWidth);
+  const noted = types.filter(({ note }) => note).map(({ width }) => width);
   const paragraphs = isRunOn ? [sum(noted)] : noted;
   let [lines, left] = [sum(paragraphs.map((width) => Math.ceil(width / line))), 0];
   // Types without a note share lines.
-  for (const width of types.filter(({ note }) => !note).map(entryWidth)) {
+  for (const { width } of types.filter(({ note }) => !note)) {
     if (width > left) [lines, left] = [lines + 1, line];
     left -= width;
   }
@@ -74,12 +95,11 @@ function notesAt(types: Noted[], size: number, isRunOn = false): FittedNotes {
 
 /** Notes are whole unless there are more of them than the smallest text can hold. */
 function fitNotes(types: Noted[], room: number): FittedNotes {
-  const whole = types.map(({ name, note }) => ({ name, note: note?.replace(/\s+/g, " ") }));
+  const whole = types.map(({ name, note }) => entryOf(name, note?.replace(/\s+/g, " ")));
   const cut = (width: number): FittedNotes => {
-    const short = whole.map(({ name, note }) => ({
-      name,
-      note: note && textWidth(note) > width ? cutTo(note, width) : note,
-    }));
+    const short = whole.map(({ name, note }) =>
+      entryOf(name, note && textWidth(note) > width ? cutTo(note, width) : note),
+    );
     return notesAt(short, SMALLEST, true);
   };
   const fits = ({ size, height }: FittedNotes): boolean =>
@@ -99,6 +119,7 @@ export type FittedPage = {
 
 /** `names` holds each day's, week by week. The names in the days come before the notes. */
 export function fitPage(names: string[][][], types: Noted[]): FittedPage {
+  const choicesFor = choicesAmong(types);
   const weeks = names.map((week) => week.map(choicesFor));
   const needsAt = (size: number): number[] =>
     weeks.map((week) => Math.max(...week.map((choices) => heightAt(choices, size))));
