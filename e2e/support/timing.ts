@@ -4,9 +4,9 @@ import { expect } from "./fixtures";
 import { addTypes } from "./schedules";
 import { button } from "./screens";
 
-/** A device of its own, on the Today of a new household with these types. */
-export async function signedInPage(browser, backend, types) {
-  const owner = await backend.newOwner();
+/** A device of its own, on the Today of a household that is given these types. */
+export async function signedInPage(browser, backend, types, household = backend.newOwner()) {
+  const owner = await household;
   await addTypes(
     owner,
     types.map((type, index) => ({ name: `Type ${index}`, ...type })),
