@@ -6,19 +6,13 @@ import { TypeMark, paintOf } from "@/components/type-mark";
 import { AppText } from "@/components/ui/app-text";
 import { usePalette } from "@/components/ui/theme";
 import type { GarbageType } from "@/lib/store/garbage-type";
-import type { Mark } from "@/lib/store/marks";
 
 import { DOT_GAP, DOT_MARGIN, NAME_GAP, type NameLayout, layOutDots } from "./grid-layout";
 
 type Props = { due: readonly GarbageType[]; highlightId: string | undefined };
 
-type DotProps = Mark & { size: number; faded: boolean };
-
-// A month can hold hundreds of dots or names, and a turn or an edit leaves most as they are.
-// Each takes plain values, since every edit and sync makes the types' objects anew.
-const Dot = memo(function Dot({ size, faded, ...mark }: DotProps): ReactNode {
-  return <TypeMark mark={mark} size={size} faded={faded} />;
-});
+/** A month can hold hundreds. Most keep their place and colour from one month to the next. */
+const Dot = memo(TypeMark);
 
 const isFaded = (id: string, highlightId: string | undefined): boolean =>
   highlightId !== undefined && id !== highlightId;
@@ -29,7 +23,7 @@ export function DayDots(props: Props & { width: number; height: number }): React
   return (
     <View style={styles.dots}>
       {due.slice(0, shown).map(({ id, mark }, index) => (
-        <Dot key={index} {...mark} size={size} faded={isFaded(id, highlightId)} />
+        <Dot key={index} mark={mark} size={size} faded={isFaded(id, highlightId)} />
       ))}
       {shown < due.length && (
         <AppText allowFontScaling={false} style={styles.more}>{`+${due.length - shown}`}</AppText>
@@ -43,6 +37,7 @@ const WASH = "40";
 
 type NameProps = Omit<NameLayout, "lines"> & { text: string; color: string; faded: boolean };
 
+/** Like a dot, it is drawn only when it changes. It takes plain values, since an edit makes a new layout. */
 const Name = memo(function Name(props: NameProps): ReactNode {
   const { text, color, faded, fontSize, lineHeight } = props;
   const palette = usePalette();

@@ -1,5 +1,5 @@
 import { type IsoDate, todayIn } from "@garbage/recurrence";
-import { useSyncExternalStore } from "react";
+import { useMemo, useSyncExternalStore } from "react";
 
 import { onForeground } from "../platform/foreground";
 import { timeZoneOf } from "../store/selectors";
@@ -34,6 +34,7 @@ export function useMinute(): number {
 
 /** The household's date, whatever zone the device is in. */
 export function useToday(): IsoDate {
-  const timeZone = useDevice(timeZoneOf);
-  return todayIn(timeZone, new Date(useMinute()));
+  const [timeZone, minute] = [useDevice(timeZoneOf), useMinute()];
+  // Asking Intl about a zone is slow, and the compiler does not keep a string by itself.
+  return useMemo(() => todayIn(timeZone, new Date(minute)), [timeZone, minute]);
 }

@@ -1,6 +1,7 @@
 // What screens and reminders read: the server's last word, with this device's unsent edits on top.
 import { DEFAULT_REMINDER, NO_BREAKS, type ReminderSetting } from "@garbage/protocol";
 import { type GarbageTypeFields, type HouseholdBreaks, withBreaks } from "@garbage/recurrence";
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { createSelector } from "reselect";
 
 import {
@@ -85,10 +86,16 @@ const sortedTypesOf = createSelector([typeFieldsOf], (byId) => {
   };
 });
 
+/** What an edit or a reply leaves as it was stays the same object, and so is not drawn again. */
+let lastTypes: GarbageType[] | null = null;
+
 /** In creation order. Null until they have been fetched once: unknown is not the same as none. */
 export const typesOf: (state: DeviceState) => GarbageType[] | null = createSelector(
   [sortedTypesOf, breaksOf],
-  ({ known }, breaks) => (known ? withMarks(withBreaks(known, breaks)) : null),
+  ({ known }, breaks) => {
+    lastTypes = replaceEqualDeep(lastTypes, known ? withMarks(withBreaks(known, breaks)) : null);
+    return lastTypes;
+  },
 );
 
 /** Types that a newer server holds more of than this release understands. They get no dates. */
