@@ -30,7 +30,9 @@ async function timeImport(page, text) {
     button(page, "Paste copied text"),
     `[role=main]:has(${named("Back")}) [data-testid=dot]`,
   );
-  for (const _step of ["review", "source"]) await button(page, "Back").click();
+  await button(page, "Back").click();
+  await button(page, "Paste copied text").waitFor();
+  await button(page, "Back").click();
   return times;
 }
 

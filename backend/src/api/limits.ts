@@ -1,8 +1,8 @@
 import type { Rate } from "../services/rate-limiter";
 
 /**
- * The largest valid edit of a type is about 60 kB: 800 dates, 1,600 changed keys, and 2,200 code
- * points of text at 12 bytes each when escaped.
+ * The largest valid edit of a type is 62 kB: 4 full rules, 800 dates, 1,600 changed keys, and
+ * 2,200 code points of text at 12 bytes each when escaped.
  */
 export const MAX_BODY_BYTES = 64 * 1024;
 
