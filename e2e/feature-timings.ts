@@ -2,19 +2,22 @@
 import { readLeaflet, writeLeaflet } from "@garbage/leaflet";
 import { DEFAULT_REMINDER } from "@garbage/protocol";
 import { fromLocalDate } from "@garbage/recurrence";
+import { require } from "tsx/cjs/api";
 
 import { HOLIDAY_DATES } from "../backend/src/services/holidays";
 import { startBackend } from "../backend/test/backend";
-import { planReminders } from "../mobile/src/lib/reminders/plan";
 import { median, report } from "../scripts/bench/report";
 import { growthOf, sampleHouseholds, sampleTable } from "../scripts/bench/sample-households";
 import { SEED } from "../scripts/bench/sample-types";
 import { time } from "../scripts/bench/time";
-import { putBreaks } from "./support/calendar";
+import { setBreaks } from "./support/calendar";
 import { expect, test } from "./support/fixtures";
 import { addTypes } from "./support/schedules";
 import { button, dayCell, option, tab } from "./support/screens";
 import { signedInPage, timeClick } from "./support/timing";
+
+// The app is no ES module package, so Playwright cannot load it.
+const { planReminders } = require("../mobile/src/lib/reminders/plan.ts", import.meta.url);
 
 const TODAY = fromLocalDate(new Date());
 /** The smallest household has a type for each. */
@@ -80,7 +83,7 @@ test.beforeAll(async () => {
   backend = await startBackend({ now: Date.now, webRoot: "dist/web" });
   for (const { types, breaks } of sampleHouseholds(TODAY, SEED)) {
     const owner = await backend.newOwner();
-    await putBreaks(owner, breaks, Date.now());
+    await setBreaks(Date, owner, breaks);
     await addTypes(owner, types);
     const { path } = (await owner.call("POST", "/me/calendar-feed")).body;
     const feed = async () => (await fetch(backend.url + path)).text();
