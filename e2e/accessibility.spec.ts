@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures";
+import { clippedAtDoubleSize } from "./support/large-text";
 import { addTypes, sampleTown } from "./support/schedules";
 import {
   answer,
@@ -7,6 +8,7 @@ import {
   expectAccessible,
   listRow,
   openNewType,
+  openType,
   option,
   resume,
   tab,
@@ -73,3 +75,27 @@ for (const colorScheme of ["light", "dark"]) {
     await check("join or create", button(page, "Join household"));
   });
 }
+
+test("the calendar, a day's sheet and the editor stay whole at 200% text", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await addTypes(owner, sampleTown("en"));
+  await town.open(page, owner);
+  await tab(page, "Calendar");
+  await expect(dayCell(page, "2027-01-07")).toBeVisible();
+  expect(await clippedAtDoubleSize(page.getByRole("main"), 35)).toEqual([]);
+
+  await dayCell(page, "2027-01-07").click();
+  await button(page, "Change this day").first().click();
+  expect(await clippedAtDoubleSize(page.getByRole("dialog"), 6)).toEqual([]);
+  await button(page, "Close").click();
+
+  await openType(page, "Non-burnable");
+  await button(page, "More").click();
+  await page.getByRole("switch", { name: "Only in certain months" }).click();
+  await toggle(page, "January").click();
+  expect(await clippedAtDoubleSize(page.getByRole("main"), 60)).toEqual([]);
+});

@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures";
+import { clippedAtDoubleSize } from "./support/large-text";
 import { addTypes, biweekly, monthly, nth, sameDayTypes, weekly } from "./support/schedules";
 import { answer, button, listRow, swipe, tab } from "./support/screens";
 
@@ -54,24 +55,6 @@ test("long names, four rules and 30 types stay whole at 320 points and 200% text
   for (const screen of ["Today", "Schedules"]) {
     await tab(page, screen);
     await expect(page.getByText("Type 28").filter({ visible: true }).first()).toBeVisible();
-    const clipped = await page.getByRole("main").evaluate((main) => {
-      const texts = [...main.querySelectorAll("[dir=auto]:not([aria-hidden] *)")];
-      for (const element of texts) {
-        const { fontSize, lineHeight } = getComputedStyle(element);
-        Object.assign(element.style, {
-          fontSize: `calc(2 * ${fontSize})`,
-          lineHeight: `calc(2 * ${lineHeight})`,
-        });
-      }
-      const isClipped = (element) =>
-        element.getBoundingClientRect().right > 320 ||
-        element.scrollWidth > element.clientWidth + 1 ||
-        element.getBoundingClientRect().bottom >
-          element.parentElement.getBoundingClientRect().bottom + 1;
-      return texts.length < 30
-        ? ["too few texts"]
-        : texts.filter(isClipped).map(({ textContent }) => textContent);
-    });
-    expect(clipped).toEqual([]);
+    expect(await clippedAtDoubleSize(page.getByRole("main"), 30, { capped: false })).toEqual([]);
   }
 });

@@ -4,7 +4,6 @@ import { refresh } from "@/lib/sync/refresh";
 
 import { ConnectionBanner } from "./connection-banner";
 import { EditNoticeTray } from "./edit-notice-tray";
-import { ImportUndoBar } from "./import-undo-bar";
 import { Page, type PageProps } from "./ui/page";
 
 /** A page of synced data: with the offline banner, pull to refresh, and edits that need an answer. */
@@ -12,12 +11,7 @@ export function SyncedPage(props: PageProps): ReactNode {
   return (
     <Page
       banner={<ConnectionBanner />}
-      footer={
-        <>
-          <ImportUndoBar />
-          <EditNoticeTray />
-        </>
-      }
+      footer={<EditNoticeTray />}
       onRefresh={refresh}
       {...props}
     />

@@ -2,6 +2,8 @@ import { type MonthIndex, dateIn, monthAt } from "@garbage/recurrence";
 import { type ReactNode, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
+import { EditNoticeTray } from "@/components/edit-notice-tray";
+import { ImportUndoBar } from "@/components/import-undo-bar";
 import { NotLoaded } from "@/components/not-loaded";
 import { useSwipes } from "@/components/swipes";
 import { SyncNotices } from "@/components/sync-notices";
@@ -48,6 +50,12 @@ export function CalendarScreen(): ReactNode {
 
   return (
     <SyncedPage
+      footer={
+        <>
+          <ImportUndoBar />
+          <EditNoticeTray />
+        </>
+      }
       title={
         <AppText size="display" maxFontSizeMultiplier={titleScale}>
           {muted(yearBefore)}
