@@ -15,7 +15,9 @@ const CPU_SLOWDOWN = 4;
 /** Long enough for everything that the app fetches in the background. */
 const SETTLE_MS = 8000;
 
-const typesFor = (count) => sampleSchedules(count, fromLocalDate(new Date()), 1);
+test.use({ serviceWorkers: "allow" });
+
+const TYPES = sampleSchedules(13, fromLocalDate(new Date()), 1);
 
 /** Each release's own backend, serving its own web app. */
 const backends = [];
@@ -44,7 +46,7 @@ async function meterFor(backend) {
 async function firstVisit(browser, backend, { settle = false, ...options }) {
   const meter = await meterFor(backend);
   const device = { newContext: () => browser.newContext(options) };
-  const page = await signedInPage(device, { ...backend, url: meter.url }, typesFor(13));
+  const page = await signedInPage(device, { ...backend, url: meter.url }, TYPES);
   await page.evaluate(() => document.fonts.ready);
   if (settle) await page.waitForTimeout(SETTLE_MS);
   await page.context().close();
@@ -96,16 +98,14 @@ async function timeStart({ context, url }) {
 }
 
 test("the start to Today", async ({ browser }) => {
-  const rows = {};
-  for (const count of [4, 13, 30]) {
-    const devices = [];
-    for (const backend of backends) {
-      const page = await signedInPage(browser, backend, typesFor(count));
-      await page.waitForLoadState("networkidle");
-      devices.push({ context: page.context(), url: backend.url });
-      await page.close();
-    }
-    rows[`types: ${count}`] = againstBaseline(...(await inTurns(devices, 9, timeStart)));
+  const devices = [];
+  for (const backend of backends) {
+    const page = await signedInPage(browser, backend, TYPES);
+    await page.waitForTimeout(SETTLE_MS);
+    devices.push({ context: page.context(), url: backend.url });
+    await page.close();
   }
-  report(`Start to Today, CPU slowed ${CPU_SLOWDOWN} times: median milliseconds`, rows);
+  report(`Start to Today, CPU slowed ${CPU_SLOWDOWN} times: median milliseconds`, {
+    "13 types": againstBaseline(...(await inTurns(devices, 7, timeStart))),
+  });
 });

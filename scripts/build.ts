@@ -72,7 +72,7 @@ await buildIfStale(
     });
     console.log("  Compressing it");
     await buildServiceWorker(folder);
-    for (const file of filesUnder(folder).filter((name) => /\.(js|css)$/.test(name))) {
+    for (const file of filesUnder(folder).filter((name) => /\.(js|css|ico)$/.test(name))) {
       const bytes = readFileSync(file);
       writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
       writeFileSync(
