@@ -15,8 +15,6 @@ const CPU_SLOWDOWN = 4;
 /** Long enough for everything that the app fetches in the background. */
 const SETTLE_MS = 8000;
 
-test.use({ serviceWorkers: "allow" });
-
 const TYPES = sampleSchedules(13, fromLocalDate(new Date()), 1);
 
 /** Each release's own backend, serving its own web app. */
@@ -43,9 +41,11 @@ async function meterFor(backend) {
   return Object.assign(meter, { url: `http://${hostname}:${relay.address().port}` });
 }
 
+const withOptions = (browser, options) => ({ newContext: () => browser.newContext(options) });
+
 async function firstVisit(browser, backend, { settle = false, ...options }) {
   const meter = await meterFor(backend);
-  const device = { newContext: () => browser.newContext(options) };
+  const device = withOptions(browser, options);
   const page = await signedInPage(device, { ...backend, url: meter.url }, TYPES);
   await page.evaluate(() => document.fonts.ready);
   if (settle) await page.waitForTimeout(SETTLE_MS);
@@ -60,7 +60,7 @@ const VISITS = {
     serviceWorkers: "block",
     extraHTTPHeaders: { "accept-encoding": "gzip" },
   },
-  "with all that follows in the background": { settle: true },
+  "with all that follows in the background": { serviceWorkers: "allow", settle: true },
 };
 
 test("a first visit", async ({ browser }) => {
@@ -97,15 +97,19 @@ async function timeStart({ context, url }) {
   return time;
 }
 
-test("the start to Today", async ({ browser }) => {
-  const devices = [];
-  for (const backend of backends) {
-    const page = await signedInPage(browser, backend, TYPES);
-    await page.waitForTimeout(SETTLE_MS);
-    devices.push({ context: page.context(), url: backend.url });
-    await page.close();
-  }
-  report(`Start to Today, CPU slowed ${CPU_SLOWDOWN} times: median milliseconds`, {
-    "13 types": againstBaseline(...(await inTurns(devices, 7, timeStart))),
+const STARTS = { "with the service worker": "allow", "without it, as on plain HTTP": "block" };
+
+for (const [name, serviceWorkers] of Object.entries(STARTS)) {
+  test(`the start to Today, ${name}`, async ({ browser }) => {
+    const devices = [];
+    for (const backend of backends) {
+      const page = await signedInPage(withOptions(browser, { serviceWorkers }), backend, TYPES);
+      await page.waitForTimeout(SETTLE_MS);
+      devices.push({ context: page.context(), url: backend.url });
+      await page.close();
+    }
+    report(`Start to Today, CPU slowed ${CPU_SLOWDOWN} times: median milliseconds`, {
+      [name]: againstBaseline(...(await inTurns(devices, 7, timeStart))),
+    });
   });
-});
+}
