@@ -1,4 +1,4 @@
-/** Each icon's SF Symbols name and its Material Symbols name. Then run `npm run generate:glyphs`. */
+/** Each icon's SF Symbols name and its Material Symbols name. Then run `npm run generate:outlines`. */
 export const ICONS = {
   today: { sf: "sun.max", md: "wb_sunny" },
   calendar: { sf: "calendar", md: "calendar_month" },

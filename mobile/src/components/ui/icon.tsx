@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { Tone } from "./app-text";
-import { Glyph } from "./glyph";
+import { IconImage } from "./icon-image";
 import type { IconName } from "./icon-names";
 import { usePalette } from "./theme";
 
@@ -15,7 +15,7 @@ export function Icon({ name, size = 24, tone = "ink" }: Props): ReactNode {
   const color = usePalette((palette) => palette[tone]);
   return (
     <View aria-hidden>
-      <Glyph name={name} size={size} color={color} />
+      <IconImage name={name} size={size} color={color} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { TextProps } from "react-native";
 
-import { JAPANESE_LETTER, wordsOf } from "./words";
+import { JAPANESE_LETTER, wordsOf } from "./word-breaks";
 
 const WORD_JOINER = "\u2060";
 const INSIDE_A_WORD = new RegExp(`${JAPANESE_LETTER}(?=${JAPANESE_LETTER})`, "g");

@@ -1,7 +1,7 @@
 import { Fragment } from "react";
 import type { TextProps } from "react-native";
 
-import { wordsOf } from "./words";
+import { wordsOf } from "./word-breaks";
 
 /** Adds no character, so the text is found and copied as it was typed. */
 export function wholeWords(text: string): Pick<TextProps, "children"> {

@@ -1,6 +1,6 @@
 // Chooses the largest chips with which every name that is due fits on the screen. Heights are
 // estimated rather than measured, so that the first frame is already the final one.
-import { fittedSize, linesOf, widthOf, wordsOf } from "@/components/ui/words";
+import { fittedSize, linesOf, widthOf, wordsOf } from "@/components/ui/word-breaks";
 
 import type { Day } from "./outlook";
 

@@ -8,7 +8,7 @@ import { Icon } from "@/components/ui/icon";
 import { Panel } from "@/components/ui/panel";
 import { RADIUS, SPACE, usePalette } from "@/components/ui/theme";
 import { wholeWords } from "@/components/ui/whole-words";
-import { fittedSize } from "@/components/ui/words";
+import { fittedSize } from "@/components/ui/word-breaks";
 import { useMessages } from "@/lib/messages";
 import { holidayName } from "@/lib/messages/wording";
 import { unreadableTypesOf } from "@/lib/store/selectors";

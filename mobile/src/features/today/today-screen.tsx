@@ -10,7 +10,7 @@ import { SyncNotices } from "@/components/sync-notices";
 import { SyncedPage } from "@/components/synced-page";
 import { AppText } from "@/components/ui/app-text";
 import { COLUMN, SPACE } from "@/components/ui/theme";
-import { fittedSize } from "@/components/ui/words";
+import { fittedSize } from "@/components/ui/word-breaks";
 import { ZoneNote } from "@/components/zone-note";
 import { useMinute, useToday } from "@/lib/dates/clock";
 import { clockErrorOf } from "@/lib/dates/wrong-clock";

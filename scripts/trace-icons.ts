@@ -20,6 +20,6 @@ const outlines = Object.fromEntries(
   Object.entries(ICONS).map(([name, { md }]) => [name, outlineOf(md)]),
 );
 writeFileSync(
-  "mobile/src/components/ui/glyph-outlines.json",
+  "mobile/src/components/ui/icon-outlines.json",
   `${JSON.stringify({ viewBox: `0 ${-em} ${em} ${em}`, outlines }, null, 2)}\n`,
 );

@@ -4,9 +4,9 @@ import { Platform, useWindowDimensions } from "react-native";
 
 import { ICONS, type IconName } from "./icon-names";
 
-export type GlyphProps = { name: IconName; size: number; color: string };
+export type IconImageProps = { name: IconName; size: number; color: string };
 
-export function Glyph({ name, size, color }: GlyphProps): ReactNode {
+export function IconImage({ name, size, color }: IconImageProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const { sf, md } = ICONS[name];
   // Android draws a symbol as text, which would outgrow its box at large text sizes.

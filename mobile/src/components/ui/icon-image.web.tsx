@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
-import type { GlyphProps } from "./glyph";
-import { outlines, viewBox } from "./glyph-outlines.json";
+import type { IconImageProps } from "./icon-image";
+import { outlines, viewBox } from "./icon-outlines.json";
 
 /** Android's symbols as outlines, which spares a browser their font of a megabyte. */
-export function Glyph({ name, size, color }: GlyphProps): ReactNode {
+export function IconImage({ name, size, color }: IconImageProps): ReactNode {
   return (
     <svg width={size} height={size} viewBox={viewBox} fill="currentColor" style={{ color }}>
       <path d={outlines[name]} />

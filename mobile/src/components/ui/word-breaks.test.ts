@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { fittedSize, linesOf, wordsOf } from "./words";
+import { fittedSize, linesOf, wordsOf } from "./word-breaks";
 
 test.each([
   "容器包装|プラスチック",
