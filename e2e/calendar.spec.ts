@@ -312,11 +312,17 @@ test("the swipes come after Today, and the calendar and the list work without th
   await swipe(page, shownMonth(page), -220);
   await expect(title(page)).toHaveText("February 2027");
 
-  await otherPage.route("**/gestures-*", (route) => route.abort());
+  // The download hangs until it is let through.
+  const held = [];
+  await otherPage.route("**/gestures-*", (route) => void held.push(route));
   await town.open(otherPage, owner);
   await tab(otherPage, "Calendar");
   await button(otherPage, "Next month").click();
   await expect(otherPage.getByTestId("day-2027-02-03")).toBeVisible();
   await tab(otherPage, "Schedules");
   await expect(otherPage.getByRole("button", { name: /^Cans / })).toBeVisible();
+  await held[0].continue();
+  await tab(otherPage, "Calendar");
+  await swipe(otherPage, shownMonth(otherPage), -220);
+  await expect(otherPage.getByRole("heading", { name: "March 2027" })).toBeVisible();
 });

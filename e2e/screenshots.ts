@@ -1,4 +1,5 @@
 // The README's pictures, from the running app: npm run screenshots
+import { setBreaks } from "./support/calendar";
 import { expect, test } from "./support/fixtures";
 import { addTypes, sampleTown } from "./support/schedules";
 
@@ -17,10 +18,12 @@ for (const [language, colorScheme] of [
       }
       const types = sampleTown(language);
       await addTypes(owner, types);
+      await setBreaks(town, owner, [{ from: "12-31", to: "01-03" }]);
       await town.open(page, owner);
       await expect(page.getByText(types[1].note)).toBeVisible();
       await capture("today");
       await page.getByRole("tab").nth(1).click();
+      await expect(page.getByTestId("shown-month")).toBeVisible();
       await capture("calendar");
       await page.getByRole("tab").nth(2).click();
       await page.getByText(types.at(-1).name).filter({ visible: true }).click();

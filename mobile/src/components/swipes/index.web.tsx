@@ -7,13 +7,14 @@ import {
   use,
 } from "react";
 import { View } from "react-native";
+import { create } from "zustand";
 
 import type * as gestures from "./gestures";
 
 type PropsOf<Name extends keyof typeof gestures> = ComponentProps<(typeof gestures)[Name]>;
 type Swipes = { [Name in keyof typeof gestures]: FunctionComponent<PropsOf<Name>> };
 
-/** If the download fails, arrows still turn the month, and the editor still deletes a type. */
+/** Until the download is in, arrows still turn the month, and the editor still deletes a type. */
 const WITHOUT_SWIPES: Swipes = {
   MonthPager: ({ shown, height, renderMonth }) => (
     <View style={{ height }}>{renderMonth(shown)}</View>
@@ -23,18 +24,29 @@ const WITHOUT_SWIPES: Swipes = {
   ),
 };
 
-let loaded: Swipes | undefined;
-let awaited: Promise<Swipes> | undefined;
+/** Long enough for a stored copy, so that the screen is seldom drawn twice. */
+const WAIT_MS = 1000;
 
-export async function loadSwipes(): Promise<Swipes> {
-  return (loaded = await import("./gestures"));
+const useLoaded = create<{ swipes?: Swipes }>(() => ({}));
+let waiting: Promise<unknown> | undefined;
+
+export async function loadSwipes(): Promise<void> {
+  useLoaded.setState({ swipes: await import("./gestures") });
 }
 
-const swipesOrNone = (): Promise<Swipes> => (awaited ??= loadSwipes().catch(() => WITHOUT_SWIPES));
+function waitBriefly(): Promise<unknown> {
+  waiting ??= Promise.race([
+    loadSwipes().catch(() => {}),
+    new Promise((resolve) => setTimeout(resolve, WAIT_MS)),
+  ]);
+  return waiting;
+}
 
 export function useSwipes(): Swipes {
+  const { swipes } = useLoaded();
   // A render that has waited in `use` must call it again when it resumes.
-  return loaded && !awaited ? loaded : use(swipesOrNone());
+  if (!swipes || waiting) use(waitBriefly());
+  return swipes ?? WITHOUT_SWIPES;
 }
 
 export function MonthPager(props: PropsOf<"MonthPager">): ReactNode {
