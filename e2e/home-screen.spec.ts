@@ -33,6 +33,22 @@ const keptFiles = (page) =>
     return (await cache.keys()).map(({ url }) => new URL(url).pathname);
   });
 
+/**
+ * A new worker takes over once the old one has stopped. Chrome can put that off for five minutes
+ * while the app is in use, so the test stops it, as closing the browser would.
+ */
+async function stopperOfActiveWorker(devtools) {
+  const active = new Promise((resolve) =>
+    devtools.on("ServiceWorker.workerVersionUpdated", ({ versions }) => {
+      const version = versions.find(({ status }) => status === "activated");
+      if (version) resolve(version.versionId);
+    }),
+  );
+  await devtools.send("ServiceWorker.enable");
+  const versionId = await active;
+  return () => devtools.send("ServiceWorker.stopWorker", { versionId });
+}
+
 test("the app installs, opens with no network, and takes a new release with its outbox", async ({
   page,
   context,
@@ -88,13 +104,19 @@ test("the app installs, opens with no network, and takes a new release with its 
   await page.goto("about:blank");
 
   // The API stays out of reach, so that the edit is still unsent when the new release starts.
+  const stopOldWorker = await stopperOfActiveWorker(devtools);
   const oldBundle = await publishNextRelease(webRoot);
   await backend.start();
   await page.route("**/api/**", (route) => route.abort());
   await open("/schedules");
   await expect(page.locator("body")).toHaveAttribute("data-release", "next");
   await expect(listRow(page, "Tins")).toBeVisible();
-  await expect.poll(() => keptFiles(page), { timeout: 60_000 }).not.toContain(oldBundle);
+  const isWaiting = async () => (await navigator.serviceWorker.getRegistration()).waiting !== null;
+  async function filesOnceIdle() {
+    if (await page.evaluate(isWaiting)) await stopOldWorker();
+    return keptFiles(page);
+  }
+  await expect.poll(filesOnceIdle, { intervals: [2000], timeout: 60_000 }).not.toContain(oldBundle);
 
   await devtools.send("Network.clearBrowserCache");
   await backend.stop();
