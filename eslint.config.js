@@ -39,6 +39,7 @@ export default defineConfig([
   globalIgnores([
     "dist",
     ".cache",
+    "test-results",
     "**/.expo",
     "mobile/expo-env.d.ts",
     `${APP}/lib/api/schema.d.ts`,
