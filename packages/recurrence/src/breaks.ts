@@ -7,24 +7,20 @@ import type { Break, HouseholdBreaks } from "./rule";
 /** Tells a break's "MM-DD" from a full date. */
 export const isYearly = (end: string): boolean => end.length === "MM-DD".length;
 
-const NEW_YEARS_EVE = keyAt(11, 31);
-
-function mark(months: DaySet[], first: DayKey, last: DayKey): void {
-  for (let month = monthOfKey(first); month <= monthOfKey(last); month += 1) {
-    months[month] = (months[month] ?? 0) | daysWithin(month, first, last);
-  }
-}
-
 /** Reads the breaks once, and gives the days of any month that lie in one of them. */
 export function breakDaysOf(breaks: readonly Break[]): (month: MonthIndex) => DaySet {
-  const everyYear: DaySet[] = [];
+  const everyYear: (DaySet | undefined)[] = new Array(12);
   const once: { first: DayKey; last: DayKey }[] = [];
   for (const { from, to } of breaks) {
-    if (!isYearly(from)) once.push({ first: keyOf(from), last: keyOf(to) });
-    else if (from <= to) mark(everyYear, yearlyKeyOf(from), yearlyKeyOf(to));
-    else {
-      mark(everyYear, yearlyKeyOf(from), NEW_YEARS_EVE);
-      mark(everyYear, 0, yearlyKeyOf(to));
+    if (!isYearly(from)) {
+      once.push({ first: keyOf(from), last: keyOf(to) });
+      continue;
+    }
+    const first = yearlyKeyOf(from);
+    // One that spans New Year ends twelve months on.
+    const last = yearlyKeyOf(to) + (to < from ? keyAt(12, 0) : 0);
+    for (let month = monthOfKey(first); month <= monthOfKey(last); month += 1) {
+      everyYear[month % 12] = (everyYear[month % 12] ?? 0) | daysWithin(month, first, last);
     }
   }
   return (month) => {

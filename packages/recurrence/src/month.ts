@@ -21,9 +21,18 @@ export type Month = {
   readonly length: number;
 };
 
-const firstNoonOf = (index: MonthIndex): Date =>
-  new Date(Math.floor(index / 12), index % 12, 1, 12);
-const yearTextOf = (index: MonthIndex): string => String(Math.floor(index / 12)).padStart(4, "0");
+/** The calendar repeats every 400 years, weekdays included. */
+const CYCLE_MONTHS = 400 * 12;
+const CYCLE_FIRST_YEAR = 2000;
+const CYCLE_FIRST_WEEKDAY = getDay(new Date(CYCLE_FIRST_YEAR, 0, 1, 12));
+
+/** The days before each month of a cycle, then all its days. With these a search needs no `Date`. */
+const DAYS_BEFORE = [0];
+for (let month = 0, days = 0; month < CYCLE_MONTHS; month += 1) {
+  days += daysInMonth(CYCLE_FIRST_YEAR + Math.floor(month / 12), (month % 12) + 1);
+  DAYS_BEFORE.push(days);
+}
+const CYCLE_DAYS = DAYS_BEFORE[CYCLE_MONTHS] ?? 0;
 
 /** "-MM-DD", at month * 32 + day. */
 const DATE_ENDINGS = Array.from(
@@ -31,8 +40,9 @@ const DATE_ENDINGS = Array.from(
   (_, at) => `-${twoDigits(Math.floor(at / 32) + 1)}-${twoDigits(at % 32)}`,
 );
 
-export function lengthOf(index: MonthIndex): number {
-  return daysInMonth(Math.floor(index / 12), (index % 12) + 1);
+/** The days from the start of year 0 to the start of a month. */
+export function daysBefore(index: MonthIndex): number {
+  return Math.floor(index / CYCLE_MONTHS) * CYCLE_DAYS + (DAYS_BEFORE[index % CYCLE_MONTHS] ?? 0);
 }
 
 export function monthIndexOf(date: IsoDate): MonthIndex {
@@ -41,22 +51,14 @@ export function monthIndexOf(date: IsoDate): MonthIndex {
 }
 
 export function monthAt(index: MonthIndex): Month {
+  const year = Math.floor(index / 12);
+  const inCycle = index % CYCLE_MONTHS;
+  const start = DAYS_BEFORE[inCycle] ?? 0;
   return {
     index,
-    year: yearTextOf(index),
-    firstWeekday: getDay(firstNoonOf(index)),
-    length: lengthOf(index),
-  };
-}
-
-/** Equal to `monthAt(month.index + 1)`, without asking the calendar what the last month has told. */
-export function monthAfter(month: Month): Month {
-  const index = month.index + 1;
-  return {
-    index,
-    year: index % 12 === 0 ? yearTextOf(index) : month.year,
-    firstWeekday: (month.firstWeekday + month.length) % 7,
-    length: lengthOf(index),
+    year: year < 1000 ? `0${year}` : `${year}`,
+    firstWeekday: (CYCLE_FIRST_WEEKDAY + start) % 7,
+    length: (DAYS_BEFORE[inCycle + 1] ?? 0) - start,
   };
 }
 

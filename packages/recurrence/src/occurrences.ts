@@ -2,7 +2,7 @@ import { breakDaysOf, breakOn } from "./breaks";
 import { type DayKey, LAST_KEY, dayOfKey, daysWithin, keyAt, keyOf, monthOfKey } from "./day-key";
 import { type DaySet, earliestOf, only, span, withoutEarliest } from "./day-set";
 import { type IsoDate, assertIsoDate } from "./iso-date";
-import { dateIn, monthAfter, monthAt } from "./month";
+import { dateIn, monthAt } from "./month";
 import { patternOf } from "./patterns";
 import { reachOf } from "./reach";
 import type { Handled, Holidays, Rule, Schedule } from "./rule";
@@ -50,28 +50,28 @@ function collect(
 ): IsoDate[] {
   const dates: IsoDate[] = [];
   if (first > last) return dates;
-  const firstMonth = monthAt(monthOfKey(first));
-  const patterns = rules.map((rule) => patternOf(rule, firstMonth));
+  const patterns = rules.map(patternOf);
   const breakDays = breakDaysOf(breaks);
   const addedByMonth = daysByMonth(addedDates, first, last);
   const skippedByMonth = daysByMonth(skippedDates, first, last);
 
-  for (let month = firstMonth, elapsed = 0; ; month = monthAfter(month)) {
-    const at = month.index - firstMonth.index;
+  const firstIndex = monthOfKey(first);
+  const lastIndex = monthOfKey(last);
+  for (let index = firstIndex; index <= lastIndex && dates.length < limit; index += 1) {
+    const month = monthAt(index);
     let days = 0;
-    for (const pattern of patterns) days |= pattern(month, elapsed);
-    days &= span(1, month.length) & daysWithin(month.index, first, last);
-    days &= ~(breakDays(month.index) | (skippedByMonth[at] ?? 0));
-    const added = addedByMonth[at] ?? 0;
+    for (const pattern of patterns) days |= pattern(month);
+    days &= span(1, month.length) & daysWithin(index, first, last);
+    days &= ~(breakDays(index) | (skippedByMonth[index - firstIndex] ?? 0));
+    const added = addedByMonth[index - firstIndex] ?? 0;
 
     for (days |= added; days !== 0 && dates.length < limit; days = withoutEarliest(days)) {
       const day = earliestOf(days);
       const date = dateIn(month, day);
       if (!skipHolidays || (added & only(day)) !== 0 || !holidays.has(date)) dates.push(date);
     }
-    if (dates.length >= limit || month.index === monthOfKey(last)) return dates;
-    elapsed += month.length;
   }
+  return dates;
 }
 
 export function occursOn(schedule: Schedule, date: IsoDate, holidays: Holidays): boolean {

@@ -1,14 +1,18 @@
-import { type DayKey, FIRST_KEY, LAST_KEY, daysWithin, keyOf } from "./day-key";
+import {
+  type DayKey,
+  FIRST_KEY,
+  LAST_KEY,
+  dayOfKey,
+  daysWithin,
+  keyOf,
+  monthOfKey,
+} from "./day-key";
 import { type DaySet, everyStep, only, span, startingOn } from "./day-set";
-import { daysFrom } from "./iso-date";
-import { type Month, type MonthIndex, dateIn, lengthOf } from "./month";
+import { type Month, type MonthIndex, daysBefore, monthAt } from "./month";
 import { type Handled, LAST_WEEK, type Limits, type Rule, cycleWeeksOf } from "./rule";
 
-/**
- * A rule's days in a month that begins `elapsed` days after the first month of the search.
- * It may name days that the month lacks. The caller drops those, and never moves them.
- */
-export type Pattern = (month: Month, elapsed: number) => DaySet;
+/** A rule's days in a month. It may name days that the month lacks, which are dropped, never moved. */
+type Pattern = (month: Month) => DaySet;
 
 function firstDayOn(weekday: number, month: Month): number {
   return 1 + ((weekday - month.firstWeekday + 7) % 7);
@@ -26,11 +30,12 @@ const everyWeekOn = (weekday: number, month: Month): DaySet =>
   startingOn(EVERY_WEEK, firstDayOn(weekday, month));
 
 /** The four patterns. Every date that the product shows, sends or speaks comes from here. */
-function unlimitedPatternOf(rule: Rule, firstMonth: Month): Pattern {
+function unlimitedPatternOf(rule: Rule): Pattern {
   switch (rule.kind) {
-    case "weekly":
-      return (month) =>
-        rule.weekdays.reduce((days, weekday) => days | everyWeekOn(weekday, month), 0);
+    case "weekly": {
+      const { weekdays } = rule;
+      return (month) => weekdays.reduce((days, weekday) => days | everyWeekOn(weekday, month), 0);
+    }
     case "monthlyDate": {
       const days = daySetOf(rule.monthDays);
       return () => days;
@@ -44,10 +49,11 @@ function unlimitedPatternOf(rule: Rule, firstMonth: Month): Pattern {
     case "biweekly": {
       const weeks = cycleWeeksOf(rule);
       const cycle = everyStep(7 * weeks);
-      const anchorToFirstMonth = daysFrom(rule.anchorDate, dateIn(firstMonth, 1));
-      return (month, elapsed) => {
+      const anchor = keyOf(rule.anchorDate);
+      const anchorDay = daysBefore(monthOfKey(anchor)) + dayOfKey(anchor);
+      return (month) => {
         const firstDay = firstDayOn(rule.weekdays[0], month);
-        const weeksSinceAnchor = Math.floor((anchorToFirstMonth + elapsed + firstDay - 1) / 7);
+        const weeksSinceAnchor = Math.floor((daysBefore(month.index) + firstDay - anchorDay) / 7);
         const weeksToWait =
           weeksSinceAnchor < 0 ? -weeksSinceAnchor : (weeks - (weeksSinceAnchor % weeks)) % weeks;
         return startingOn(cycle, firstDay + 7 * weeksToWait);
@@ -58,7 +64,7 @@ function unlimitedPatternOf(rule: Rule, firstMonth: Month): Pattern {
 
 const daySetOf = (days: number[]): DaySet => days.reduce((set, day) => set | only(day), 0);
 
-const appliesIn = ({ months }: Limits, month: MonthIndex): boolean =>
+const isAmong = (months: Limits["months"], month: MonthIndex): boolean =>
   months?.includes((month % 12) + 1) ?? true;
 
 /** A rule has no date outside these two days. */
@@ -74,13 +80,12 @@ export function periodOf(rule: Handled<Rule, "kind" | "months" | "from" | "until
 }
 
 /** Limits only hide days, so they shift neither the biweekly phase nor the Nth count. */
-export function patternOf(rule: Rule, firstMonth: Month): Pattern {
-  const pattern = unlimitedPatternOf(rule, firstMonth);
+export function patternOf(rule: Rule): Pattern {
+  const pattern = unlimitedPatternOf(rule);
   const { first, last } = periodOf(rule);
-  return (month, elapsed) =>
-    appliesIn(rule, month.index)
-      ? pattern(month, elapsed) & daysWithin(month.index, first, last)
-      : 0;
+  const { months } = rule;
+  return (month) =>
+    isAmong(months, month.index) ? pattern(month) & daysWithin(month.index, first, last) : 0;
 }
 
 /** Over the years each day of the year falls on every weekday, and in every week of a cycle. */
@@ -98,7 +103,7 @@ function possibleDays(rule: Rule, monthLength: number): DaySet {
 
 /** The days that a rule names in some year's month of this name and length, its period aside. */
 export function possibleDaysIn(rule: Rule, month: MonthIndex): DaySet {
-  if (!appliesIn(rule, month)) return 0;
-  const length = lengthOf(month);
+  if (!isAmong(rule.months, month)) return 0;
+  const { length } = monthAt(month);
   return possibleDays(rule, length) & span(1, length);
 }
