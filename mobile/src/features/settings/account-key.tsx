@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import { useFocusEffect } from "expo-router";
 import { type ReactNode, useCallback, useState } from "react";
 
@@ -10,18 +9,13 @@ import { useMessages } from "@/lib/messages";
 import { STORAGE_KEYS } from "@/lib/storage/keys";
 import { isOwner } from "@/lib/store/selectors";
 import { device, useDevice } from "@/lib/store/store";
+import { useStored } from "@/lib/store/use-stored";
 
 /** Undefined until storage has been read. */
 function useKeySeen(): [isSeen: boolean | undefined, markSeen: () => void] {
   const userId = useDevice((state) => state.session?.userId ?? "");
-  const { data, refetch } = useQuery({
-    queryKey: ["key-seen", userId],
-    queryFn: async () => (await device.storage.read(STORAGE_KEYS.keySeenBy)) === userId,
-  });
-  return [
-    data,
-    () => void device.storage.cache(STORAGE_KEYS.keySeenBy, userId).then(() => refetch()),
-  ];
+  const [seenBy, keep] = useStored(device.storage, STORAGE_KEYS.keySeenBy);
+  return [seenBy === undefined ? undefined : seenBy === userId, () => keep(userId)];
 }
 
 /** Once, since a household whose owner has lost the key can never invite or remove anyone. */

@@ -1,0 +1,19 @@
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+
+import type { JsonStorage } from "../storage/json-storage";
+import type { StorageKey } from "../storage/keys";
+import { useServerUrl } from "./store";
+
+/** A small record of the device's own. Undefined until it has been read, and null if there is none. */
+export function useStored<T>(
+  storage: JsonStorage,
+  entry: StorageKey<T>,
+): [value: T | null | undefined, keep: (value: T) => void] {
+  const [queryClient, queryKey] = [useQueryClient(), ["stored", useServerUrl(), entry.key]];
+  const { data } = useQuery({ queryKey, queryFn: () => storage.read(entry), gcTime: 0 });
+  function keep(value: T): void {
+    queryClient.setQueryData(queryKey, value);
+    void storage.cache(entry, value);
+  }
+  return [data, keep];
+}
