@@ -9,6 +9,8 @@ import {
 import { View } from "react-native";
 import { create } from "zustand";
 
+import { waitAtMost } from "@/lib/platform/wait-at-most";
+
 import type * as gestures from "./gestures";
 
 type PropsOf<Name extends keyof typeof gestures> = ComponentProps<(typeof gestures)[Name]>;
@@ -35,10 +37,10 @@ export async function loadSwipes(): Promise<void> {
 }
 
 function waitBriefly(): Promise<unknown> {
-  waiting ??= Promise.race([
+  waiting ??= waitAtMost(
+    WAIT_MS,
     loadSwipes().catch(() => {}),
-    new Promise((resolve) => setTimeout(resolve, WAIT_MS)),
-  ]);
+  );
   return waiting;
 }
 

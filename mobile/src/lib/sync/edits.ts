@@ -1,5 +1,6 @@
 // What a person does to types, breaks and their reminder. All of it works offline.
 import { ApiError, isLasting } from "../api/request";
+import { waitAtMost } from "../platform/wait-at-most";
 import type { Change, Edit } from "../storage/records";
 import type { Device } from "../store/device";
 import { isQueued } from "../store/selectors";
@@ -18,10 +19,7 @@ async function pushBriefly(device: Device): Promise<void> {
     (error: unknown) => error,
   );
   if (device.state.offline) return;
-  const error = await Promise.race([
-    pushed,
-    new Promise((resolve) => setTimeout(resolve, ANSWER_WAIT_MS)),
-  ]);
+  const error = await waitAtMost(ANSWER_WAIT_MS, pushed);
   if (isLasting(error)) throw error;
 }
 

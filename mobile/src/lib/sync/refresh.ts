@@ -5,6 +5,7 @@ import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 import { AppState } from "react-native";
 
+import { waitAtMost } from "../platform/wait-at-most";
 import { isQueued } from "../store/selectors";
 import { device, useDevice } from "../store/store";
 import { sync } from "./sync";
@@ -51,7 +52,7 @@ export function refresh(): Promise<void> {
 /** Hears what others have changed, if that takes no more than a moment. */
 export async function refreshBriefly(): Promise<void> {
   if (device.state.offline) return;
-  await Promise.race([refresh(), new Promise((resolve) => setTimeout(resolve, BRIEF_MS))]);
+  await waitAtMost(BRIEF_MS, refresh());
 }
 
 /** Syncs on launch, resume and reconnect, every minute, and sooner while something is stuck. */
