@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { loadLeaflet } from "@/lib/leaflet/load-leaflet";
 import { useMessages } from "@/lib/messages";
 import type { Messages } from "@/lib/messages/en";
+import { namesOf } from "@/lib/messages/wording";
 import { shareText } from "@/lib/platform/share-text";
 import { breaksOf, typesOf, unreadableTypesOf } from "@/lib/store/selectors";
 import { device } from "@/lib/store/store";
@@ -18,9 +19,8 @@ async function shareSchedule(t: Messages): Promise<void> {
   if (!leaflet) return showFailure(t.leaflet.notLoaded);
   const { state } = device;
   // A neighbour could not tell that a type was missing.
-  const unreadable = unreadableTypesOf(state).map(({ name }) => name);
-  if (unreadable.length > 0)
-    return showFailure(t.sync.unreadable(unreadable.join(t.common.listSeparator)));
+  const unreadable = unreadableTypesOf(state);
+  if (unreadable.length > 0) return showFailure(t.sync.unreadable(namesOf(unreadable, t)));
   const text = leaflet.writeLeaflet(typesOf(state) ?? [], breaksOf(state).breaks, t.language);
   const outcome = await shareText(text).catch(() => "failed");
   if (outcome === "failed") showFailure(t.leaflet.notShared);

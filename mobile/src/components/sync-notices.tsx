@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useMessages } from "@/lib/messages";
+import { namesOf } from "@/lib/messages/wording";
 import { unreadableTypesOf } from "@/lib/store/selectors";
 import { device, useDevice } from "@/lib/store/store";
 import { dismissRemoval } from "@/lib/sync/adopt";
@@ -29,10 +30,8 @@ function RemovalNotice(): ReactNode {
 /** Without it, a day on which only such a type is due would pass for an empty one. */
 export function UnreadableNotice(): ReactNode {
   const t = useMessages();
-  const names = useDevice(unreadableTypesOf).map(({ name }) => name);
-  return (
-    names.length > 0 && <Notice text={t.sync.unreadable(names.join(t.common.listSeparator))} />
-  );
+  const types = useDevice(unreadableTypesOf);
+  return types.length > 0 && <Notice text={t.sync.unreadable(namesOf(types, t))} />;
 }
 
 /** What is missing from the screen, and why. */

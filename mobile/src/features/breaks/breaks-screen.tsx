@@ -33,7 +33,7 @@ export function BreaksScreen(): ReactNode {
     if (isYearly(period.from)) return t.breaks.yearly;
     const [first, last] = [t.date.year(period.from), t.date.year(period.to)];
     const years = first === last ? first : t.date.range(first, last);
-    return t.conflicts.line(isOver(period, today) ? t.breaks.over : t.breaks.once, years);
+    return t.common.labelled(isOver(period, today) ? t.breaks.over : t.breaks.once, years);
   }
 
   return (

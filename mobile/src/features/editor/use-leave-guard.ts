@@ -2,7 +2,7 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect } from "react";
 
-import { showDialog } from "@/components/ui/overlays/dialog";
+import { confirmDiscard } from "@/components/confirm-discard";
 import { useMessages } from "@/lib/messages";
 import { useBrowserGuard } from "@/lib/platform/browser-guard";
 
@@ -20,9 +20,7 @@ export function useLeaveGuard({ isChanged, isSaving, isDone }: FormState, leave:
   usePreventRemove(isGuarded, async ({ data }) => {
     // The save decides within a second whether the form closes.
     if (isSaving) return;
-    const { leaveTitle: title, leaveBody: body, keepEditing: cancel } = t.editor;
-    if (await showDialog({ title, body, cancel, action: t.common.discard }))
-      navigation.dispatch(data.action);
+    if (await confirmDiscard(t)) navigation.dispatch(data.action);
   });
   useEffect(() => {
     if (isDone) leave();

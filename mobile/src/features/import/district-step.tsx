@@ -36,7 +36,7 @@ export function DistrictStep({ back, districts, query, onQuery, onPick }: Props)
         key={at}
         leadsOn
         label={district.name || say.unnamed}
-        detail={type && t.conflicts.line(type.name, summarizeSchedule(type, t.language, today))}
+        detail={type && t.common.labelled(type.name, summarizeSchedule(type, t.language, today))}
         onPress={() => {
           Keyboard.dismiss();
           onPick(district);

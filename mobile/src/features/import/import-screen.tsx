@@ -3,9 +3,9 @@ import { router, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useEffect, useState } from "react";
 
+import { confirmDiscard } from "@/components/confirm-discard";
 import { NotLoaded } from "@/components/not-loaded";
 import { IconOnlyButton } from "@/components/ui/icon-only-button";
-import { showDialog } from "@/components/ui/overlays/dialog";
 import { Page } from "@/components/ui/page";
 import { useMessages } from "@/lib/messages";
 import { useBrowserGuard } from "@/lib/platform/browser-guard";
@@ -37,9 +37,8 @@ export function ImportScreen(): ReactNode {
   useBrowserGuard(isGuarded, goBack);
   usePreventRemove(isGuarded, async ({ data }) => {
     if (stage === "saving") return;
-    const { leaveTitle: title, leaveBody: body, keepEditing: cancel } = t.editor;
     const losesWork = !districts || choices.toggled.size + choices.entered.size > 0;
-    if (losesWork && !(await showDialog({ title, body, cancel, action: t.common.discard }))) return;
+    if (losesWork && !(await confirmDiscard(t))) return;
     setChoices(NO_CHOICES);
     if (picked) setPicked(undefined);
     else if (districts) setDistricts(undefined);

@@ -7,12 +7,12 @@ import { FieldNote } from "@/components/ui/fields/field-note";
 import { useToday } from "@/lib/dates/clock";
 import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
-import { endText } from "@/lib/messages/wording";
+import { endText, scheduleText } from "@/lib/messages/wording";
 import type { Mark } from "@/lib/store/marks";
 
 import type { TypeItem } from "./merge/plan";
 import { ReviewRow } from "./review-row";
-import { MOST_DATES, dateList, summaryFrom } from "./wording";
+import { MOST_DATES, dateList } from "./wording";
 
 type Props = {
   item: TypeItem;
@@ -53,8 +53,8 @@ export function TypeRow({ item, mark, breaks, showsStatus, onToggle, onOpen }: P
   const schedule = { ...fields, breaks };
   const list = (dates: string[]): string => dateList(dates, today, t);
   const next = nextOccurrences(schedule, from, MOST_DATES, holidays);
-  const summary = summaryFrom(fields, from, t);
-  const old = own && summaryFrom(own.fields, from, t);
+  const summary = scheduleText(fields, from, t);
+  const old = own && scheduleText(own.fields, from, t);
   const { gained, lost } = difference;
   // Single dates are worth listing only where the summary does not show the change.
   const changes =

@@ -1,12 +1,6 @@
 // The review's sentences.
 import type { Span } from "@garbage/leaflet";
-import {
-  type IsoDate,
-  type Schedule,
-  nextOccurrences,
-  summarizeSchedule,
-  plusDays,
-} from "@garbage/recurrence";
+import { type IsoDate, nextOccurrences, plusDays } from "@garbage/recurrence";
 
 import type { Messages } from "@/lib/messages/en";
 import { shortDate } from "@/lib/messages/wording";
@@ -22,13 +16,6 @@ export function dateList(dates: IsoDate[], today: IsoDate, t: Messages): string 
     .map((date, at) => shortDate(date, dates[at - 1] ?? today, t))
     .join(" · ");
   return dates.length > MOST_DATES ? t.leaflet.review.andLater(text) : text;
-}
-
-/** The schedule as it stands on `from`. */
-export function summaryFrom(schedule: Schedule, from: IsoDate, t: Messages): string {
-  const skips = schedule.skipHolidays && schedule.rules.length > 0;
-  const summary = summarizeSchedule(schedule, t.language, from);
-  return skips ? `${summary} · ${t.schedules.skipsHolidays}` : summary;
 }
 
 /** Where the leaflet ends, and which patterns go on past that. */

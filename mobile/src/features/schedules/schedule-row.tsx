@@ -1,4 +1,4 @@
-import { type IsoDate, summarizeSchedule } from "@garbage/recurrence";
+import { type IsoDate } from "@garbage/recurrence";
 import { router } from "expo-router";
 import { type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
@@ -15,6 +15,7 @@ import { SPACE, usePalette } from "@/components/ui/theme";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import { useAction } from "@/components/use-action";
 import { useMessages } from "@/lib/messages";
+import { scheduleText } from "@/lib/messages/wording";
 import { type GarbageType, fieldsOfType } from "@/lib/store/garbage-type";
 
 import { NextDate } from "./next-date";
@@ -28,11 +29,6 @@ export function ScheduleRow({ type, today, isNew }: Props): ReactNode {
     confirmAndDelete(type.id, fieldsOfType(type), t).finally(() => swipeable.current?.close()),
   );
   useAnnouncement(isNew ? t.schedules.saved(type.name) : undefined);
-  const summary = [
-    summarizeSchedule(type, t.language, today),
-    ...(type.skipHolidays && type.rules.length > 0 ? [t.schedules.skipsHolidays] : []),
-  ];
-
   // A screen reader reaches this button in a browser, and the row's "delete" action on a phone.
   const deleteButton = (): ReactNode => (
     <AppPressable
@@ -65,7 +61,7 @@ export function ScheduleRow({ type, today, isNew }: Props): ReactNode {
           <TypeMark mark={type.mark} size={20} />
           <View style={styles.text}>
             <AppText size="strong">{type.name}</AppText>
-            <AppText size="small">{summary.join(" · ")}</AppText>
+            <AppText size="small">{scheduleText(type, today, t)}</AppText>
             <NextDate type={type} today={today} />
           </View>
           <Icon name="next" size={20} tone="muted" />

@@ -11,7 +11,7 @@ import {
 import { type DayAgenda, agendaOn } from "@/lib/dates/day-agenda";
 import type { HolidayBook } from "@/lib/dates/holiday-book";
 import type { Messages } from "@/lib/messages/en";
-import { nearDay, oneOffText, shortDate } from "@/lib/messages/wording";
+import { namesOf, nearDay, oneOffText, shortDate } from "@/lib/messages/wording";
 import type { GarbageType } from "@/lib/store/garbage-type";
 
 export type Day = DayAgenda & {
@@ -26,9 +26,6 @@ export type Day = DayAgenda & {
 
 export type NextDate = { type: GarbageType; date: IsoDate };
 export type Outlook = { today: Day; tomorrow: Day; comingUp: NextDate[] };
-
-export const namesOf = (types: { name: string }[], t: Messages): string =>
-  types.map(({ name }) => name).join(t.common.listSeparator);
 
 /** Soonest first, and in creation order within a day. A type that has ended is left out. */
 function nextDates(types: GarbageType[], from: IsoDate, holidays: HolidayBook): NextDate[] {
@@ -55,7 +52,7 @@ function yearEndCheckOn(date: IsoDate, due: GarbageType[], t: Messages): string 
   if (unsure.length === 0) return undefined;
   return unsure.length === due.length
     ? t.checkYearEnd
-    : t.conflicts.line(t.checkYearEnd, namesOf(unsure, t));
+    : t.common.labelled(t.checkYearEnd, namesOf(unsure, t));
 }
 
 export function outlookOn(
@@ -79,7 +76,7 @@ export function outlookOn(
       return label ? [{ label, name: type.name }] : [];
     });
     return [...new Set(remarked.map(({ label }) => label))].map((label) =>
-      t.conflicts.line(
+      t.common.labelled(
         label,
         namesOf(
           remarked.filter((one) => one.label === label),

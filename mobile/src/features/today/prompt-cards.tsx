@@ -4,7 +4,7 @@ import {
   comingNewYear,
   isNewYearAnswered,
 } from "@garbage/recurrence";
-import { type Href, router } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -19,18 +19,14 @@ import { useAction } from "@/components/use-action";
 import { USUAL_YEAR_END, withEdit } from "@/lib/dates/break-list";
 import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
-import { breakText, shortDate } from "@/lib/messages/wording";
+import { breakText, namesOf, shortDate } from "@/lib/messages/wording";
 import type { GarbageType } from "@/lib/store/garbage-type";
 import { breaksOf } from "@/lib/store/selectors";
 import { device, useDevice } from "@/lib/store/store";
 import { refreshBriefly } from "@/lib/sync/refresh";
 
-import { namesOf } from "./outlook";
 import { type Ending, asksYearEnd, endingsNear, endingsToAsk, returnAfterLater } from "./prompts";
 import { usePrompts } from "./use-prompts";
-
-/** Where a new leaflet is entered. */
-const NEW_LEAFLET: Href = "/import";
 
 function Question({
   title,
@@ -115,7 +111,7 @@ function LeafletCard({
   });
   function enter(): void {
     onSeen();
-    router.navigate(NEW_LEAFLET);
+    router.navigate("/import");
   }
   return (
     <Question title={say.title} lines={lines}>

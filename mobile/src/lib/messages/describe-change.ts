@@ -68,10 +68,10 @@ export function describeChange<K extends RecordKind>(change: Change<K>, t: Messa
   const fieldLines = Object.entries<Line>(LINES[change.kind](change.fields, t))
     .filter(([key]) => keys.includes(key))
     .map(([, line]) => line);
-  const { line, on, off, none } = t.conflicts;
+  const { on, off, none } = t.conflicts;
   return [...fieldLines, ...(isKind(change, "type") ? dateLines(change, t) : [])].map(
     ([label, value]) =>
-      line(label, typeof value === "boolean" ? (value ? on : off) : value || none),
+      t.common.labelled(label, typeof value === "boolean" ? (value ? on : off) : value || none),
   );
 }
 

@@ -5,11 +5,13 @@ import {
   type LastOccurrence,
   type MonthIndex,
   type OneOff,
+  type Schedule,
   dateIn,
-  isIsoDate,
-  monthAt,
   daysFrom,
   fieldErrorsOf,
+  isIsoDate,
+  monthAt,
+  summarizeSchedule,
   wallClockIn,
   yearOf,
 } from "@garbage/recurrence";
@@ -18,6 +20,17 @@ import type * as z from "zod";
 import { isApiError } from "../api/request";
 import type { Holiday } from "../storage/records";
 import type { Messages } from "./en";
+
+export function namesOf(types: readonly { name: string }[], t: Messages): string {
+  return types.map(({ name }) => name).join(t.common.listSeparator);
+}
+
+/** The schedule as it stands on `from`. */
+export function scheduleText(schedule: Schedule, from: IsoDate, t: Messages): string {
+  const skips = schedule.skipHolidays && schedule.rules.length > 0;
+  const summary = summarizeSchedule(schedule, t.language, from);
+  return skips ? `${summary} · ${t.schedules.skipsHolidays}` : summary;
+}
 
 export function holidayName(holiday: Holiday, t: Messages): string {
   return t.language === "ja" ? holiday.name : holiday.nameEn;

@@ -12,6 +12,7 @@ export const common = {
   loading: "Loading",
   copyByHand: "This browser did not allow copying. Select the text on the screen and copy it.",
   listSeparator: ", ",
+  labelled: (label: string, value: string): string => `${label}: ${value}`,
 };
 
 /** Why a type that a rule names is not due. */

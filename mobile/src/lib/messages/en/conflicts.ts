@@ -34,7 +34,6 @@ export const conflicts = {
   changedMeanwhile: (what: string): string =>
     `Another member or device has changed ${what}. It is now:`,
   deletedMeanwhile: (what: string): string => `Another member or device has deleted ${what}.`,
-  line: (label: string, value: string): string => `${label}: ${value}`,
   labels: {
     note: "Note",
     rules: "Days",

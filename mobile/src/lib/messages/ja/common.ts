@@ -14,6 +14,7 @@ export const common: Messages["common"] = {
   loading: "読み込み中",
   copyByHand: "このブラウザではコピーできませんでした。画面の文字を選択してコピーしてください。",
   listSeparator: "、",
+  labelled: (label, value) => `${label}：${value}`,
 };
 
 export const cancelled: Messages["cancelled"] = {

@@ -25,7 +25,6 @@ export const conflicts: Messages["conflicts"] = {
   },
   changedMeanwhile: (what) => `他のメンバーか端末が${what}を変更しました。現在の内容：`,
   deletedMeanwhile: (what) => `他のメンバーか端末が${what}を削除しました。`,
-  line: (label, value) => `${label}：${value}`,
   labels: {
     note: "メモ",
     rules: "収集日",
