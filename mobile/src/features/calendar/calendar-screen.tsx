@@ -2,7 +2,6 @@ import { type MonthIndex, dateIn, monthAt } from "@garbage/recurrence";
 import { type ReactNode, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { EditNoticeTray } from "@/components/edit-notice-tray";
 import { ImportUndoBar } from "@/components/import-undo-bar";
 import { NotLoaded } from "@/components/not-loaded";
 import { useSwipes } from "@/components/swipes";
@@ -50,12 +49,7 @@ export function CalendarScreen(): ReactNode {
 
   return (
     <SyncedPage
-      footer={
-        <>
-          <ImportUndoBar />
-          <EditNoticeTray />
-        </>
-      }
+      footer={<ImportUndoBar />}
       title={
         <AppText size="display" maxFontSizeMultiplier={titleScale}>
           {muted(yearBefore)}

@@ -18,7 +18,7 @@ import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
 import { breakText, holidayName, shortDate } from "@/lib/messages/wording";
 import type { GarbageType } from "@/lib/store/garbage-type";
-import { breaksOf, unreadableTypesOf } from "@/lib/store/selectors";
+import { breaksOf, hasUnreadableTypes } from "@/lib/store/selectors";
 import { useDevice, useTypes } from "@/lib/store/store";
 
 import { dayEntries } from "./day-entries";
@@ -34,7 +34,7 @@ function useOrigin(): "today" | "calendar" {
 }
 
 function DayList({ date, types, edits }: Props): ReactNode {
-  const [origin, isAllKnown] = [useOrigin(), useDevice(unreadableTypesOf).length === 0];
+  const [origin, isAllKnown] = [useOrigin(), !useDevice(hasUnreadableTypes)];
   const [t, holidays, { breaks }] = [useMessages(), useHolidayBook(), useDevice(breaksOf)];
   const agenda = agendaOn(date, types, holidays);
   const entries = dayEntries(date, types, agenda);

@@ -8,14 +8,14 @@ import {
   nextOccurrences,
   occursOn,
   oneOffsOf,
-  weekdayOf,
   withLaterMoves,
   withoutCycleMove,
 } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 
+import { holidayLook } from "@/components/holiday-look";
 import { TypeMark } from "@/components/type-mark";
-import { AppText, toneOfDay } from "@/components/ui/app-text";
+import { AppText } from "@/components/ui/app-text";
 import { type DayLook, MonthPicker } from "@/components/ui/month-picker";
 import { RowPanel } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
@@ -23,7 +23,7 @@ import { calendarDays } from "@/lib/dates/calendar-range";
 import { useToday } from "@/lib/dates/clock";
 import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
-import { monthAndDay, holidayName, shortDate } from "@/lib/messages/wording";
+import { monthAndDay, shortDate } from "@/lib/messages/wording";
 import type { GarbageType } from "@/lib/store/garbage-type";
 
 import { type ScheduleEdit, adding, moving, otherHalvesOf, undoing } from "./one-offs";
@@ -74,13 +74,12 @@ export function MoveStep({ date, type, edits }: Props): ReactNode {
   const isCycle = cycleOn(type, date) !== undefined;
 
   function lookOf(other: IsoDate): DayLook {
-    const holiday = holidays.byDate.get(other);
     const isDue = occursOn(type, other, holidays.dates);
     return {
-      tone: toneOfDay(weekdayOf(other), holiday !== undefined),
+      ...holidayLook(other, holidays, t),
       // A whole cycle can slip onto its own next turn. One date would only vanish there.
       disabled: other === date || (isDue && !isCycle),
-      note: isDue ? t.calendar.alreadyDue : holiday && holidayName(holiday, t),
+      ...(isDue && { note: t.calendar.alreadyDue }),
     };
   }
 

@@ -1,14 +1,13 @@
-import { type IsoDate, LIMITS, weekdayOf } from "@garbage/recurrence";
+import { type IsoDate, LIMITS } from "@garbage/recurrence";
 import { selectionAsync } from "expo-haptics";
 import type { ReactNode } from "react";
 
-import { toneOfDay } from "@/components/ui/app-text";
-import { type DayLook, MonthPicker } from "@/components/ui/month-picker";
+import { holidayLook } from "@/components/holiday-look";
+import { MonthPicker } from "@/components/ui/month-picker";
 import { Panel } from "@/components/ui/panel";
 import { SPACE } from "@/components/ui/theme";
 import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
-import { holidayName } from "@/lib/messages/wording";
 
 import { CARD, CardHeading } from "./card-heading";
 import { toggled } from "./rule-draft";
@@ -28,14 +27,6 @@ const rankOfDate = (date: IsoDate): number => Number(date.replaceAll("-", ""));
 /** Dates that follow no pattern, tapped in a month grid. */
 export function DatesCard({ dates, today, onChange, onClose, children }: Props): ReactNode {
   const [t, holidays] = [useMessages(), useHolidayBook()];
-
-  function lookOf(date: IsoDate): DayLook {
-    const holiday = holidays.byDate.get(date);
-    return {
-      tone: toneOfDay(weekdayOf(date), holiday !== undefined),
-      note: holiday && holidayName(holiday, t),
-    };
-  }
 
   function toggle(date: IsoDate): void {
     void selectionAsync();
@@ -58,7 +49,7 @@ export function DatesCard({ dates, today, onChange, onClose, children }: Props):
         max={LIMITS.latestAnchor}
         opensAt={dates.find((date) => date >= today)}
         chosen={dates}
-        lookOf={lookOf}
+        lookOf={(date) => holidayLook(date, holidays, t)}
         onDayPress={toggle}
       />
       {children}

@@ -4,7 +4,6 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { BreaksRow } from "@/components/breaks-row";
-import { EditNoticeTray } from "@/components/edit-notice-tray";
 import { FirstTypePrompt } from "@/components/first-type-prompt";
 import { ImportUndoBar } from "@/components/import-undo-bar";
 import { LeafletActions } from "@/components/leaflet-actions";
@@ -56,12 +55,7 @@ export function SchedulesScreen(): ReactNode {
   const hasTypes = types !== null && count > 0;
   return (
     <SyncedPage
-      footer={
-        <>
-          <ImportUndoBar />
-          <EditNoticeTray />
-        </>
-      }
+      footer={<ImportUndoBar />}
       title={t.tabs.schedules}
       scrollRef={scrollRef}
       floating={hasTypes && <AddButton isFull={count >= LIMITS.typesPerHousehold} />}

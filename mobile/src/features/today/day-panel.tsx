@@ -11,7 +11,7 @@ import { wholeWords } from "@/components/ui/whole-words";
 import { fittedSize } from "@/components/ui/word-breaks";
 import { useMessages } from "@/lib/messages";
 import { holidayName } from "@/lib/messages/wording";
-import { unreadableTypesOf } from "@/lib/store/selectors";
+import { hasUnreadableTypes } from "@/lib/store/selectors";
 import { useDevice } from "@/lib/store/store";
 
 import { type ChipSize, lineHeightOf } from "./chip-layout";
@@ -21,10 +21,9 @@ import { TypeChips } from "./type-chips";
 
 type Props = { day: Day; isToday?: boolean; size: ChipSize; width: number };
 
-/** While some type's dates cannot be read, no day is known to be empty. */
 function NothingDue({ day, isToday, size, width }: Props): ReactNode {
   const { today: t } = useMessages();
-  const isKnown = useDevice(unreadableTypesOf).length === 0;
+  const isKnown = !useDevice(hasUnreadableTypes);
   const nothing = isToday ? t.nothingToday : t.nothingTomorrow;
   const text = isKnown ? nothing : t.unknown;
   const font = fittedSize(text, width - SPACE.lg * 2, Math.min(22, size.font[0]), 14);

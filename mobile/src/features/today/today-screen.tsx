@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { EditNoticeTray, FOLDED_TRAY_HEIGHT } from "@/components/edit-notice-tray";
+import { FOLDED_TRAY_HEIGHT } from "@/components/edit-notice-tray";
 import { FirstTypePrompt } from "@/components/first-type-prompt";
 import { NotLoaded } from "@/components/not-loaded";
 import { SyncNotices } from "@/components/sync-notices";
@@ -15,7 +15,7 @@ import { ZoneNote } from "@/components/zone-note";
 import { useMinute, useToday } from "@/lib/dates/clock";
 import { clockErrorOf } from "@/lib/dates/wrong-clock";
 import { useMessages } from "@/lib/messages";
-import { isQueued, timeZoneOf, unreadableTypesOf } from "@/lib/store/selectors";
+import { hasUnreadableTypes, isQueued, timeZoneOf } from "@/lib/store/selectors";
 import { useDevice, useTypes } from "@/lib/store/store";
 import { useRefreshOnFocus } from "@/lib/sync/refresh";
 
@@ -41,7 +41,7 @@ function useRoom(taken: number): Room {
 export function TodayScreen(): ReactNode {
   const [t, types, today, now] = [useMessages(), useTypes(), useToday(), useMinute()];
   useRefreshOnFocus();
-  const hasUnreadable = useDevice(unreadableTypesOf).length > 0;
+  const hasUnreadable = useDevice(hasUnreadableTypes);
   const clockError = useDevice((state) => clockErrorOf(state, now));
   // On the wrong day, all that follows is wrong, so the notice has to come first.
   const isWrongDay = todayIn(useDevice(timeZoneOf), new Date(now + clockError)) !== today;
@@ -60,7 +60,7 @@ export function TodayScreen(): ReactNode {
           {title}
         </AppText>
       }
-      footer={<EditNoticeTray startsFolded />}
+      foldsNotices
     >
       {isWrongDay && <ClockNotice error={clockError} />}
       {types !== null && (types.length > 0 || hasUnreadable) ? (

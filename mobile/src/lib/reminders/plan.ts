@@ -10,7 +10,7 @@ import { type IsoDate, dueBetween, plusDays, reminderAbout, todayIn } from "@gar
 import { holidayBookOf } from "../dates/holiday-book";
 import type { DeviceState } from "../store/device";
 import type { GarbageType } from "../store/garbage-type";
-import { reminderOf, timeZoneOf, typesOf, unreadableTypesOf } from "../store/selectors";
+import { hasUnreadableTypes, reminderOf, timeZoneOf, typesOf } from "../store/selectors";
 
 const WINDOW_DAYS = 60;
 /** iOS keeps 64: these, one that asks to open the app, and one of each kind that is just going off. */
@@ -49,7 +49,7 @@ export function planReminders(
   const [setting, types, timeZone] = [reminderOf(state), typesOf(state), timeZoneOf(state)];
   const end = plusDays(todayIn(timeZone, new Date(now)), WINDOW_DAYS);
   // Silence says that nothing is due, and a type that this release cannot read may be.
-  const remindWhenEmpty = setting.remindWhenEmpty || unreadableTypesOf(state).length > 0;
+  const remindWhenEmpty = setting.remindWhenEmpty || hasUnreadableTypes(state);
 
   const reminders: Plan["reminders"] = [];
   if (!types) return { reminders, runsOutAt: null };

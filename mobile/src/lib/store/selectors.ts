@@ -103,6 +103,10 @@ export function unreadableTypesOf(state: DeviceState): { id: string; name: strin
   return sortedTypesOf(state).unknown;
 }
 
+/** While there is one, no day is known to be empty. */
+export const hasUnreadableTypes = (state: DeviceState): boolean =>
+  unreadableTypesOf(state).length > 0;
+
 const SHOWN: { [K in RecordKind]: (state: DeviceState, id: string) => FieldsOf[K] | null } = {
   type: (state, id) => typeFieldsOf(state)?.get(id) ?? null,
   reminder: reminderOf,
