@@ -2,7 +2,7 @@ import {
   type IsoDate,
   type Rule,
   type Schedule,
-  nextOccurrences,
+  firstDateOf,
   occurrencesBetween,
   ruleSchema,
 } from "@garbage/recurrence";
@@ -19,12 +19,9 @@ const scheduleOf = (rules: Rule[]): Schedule => ({ rules, skipHolidays: false })
 export const datesOfRules = (rules: Rule[], { from, to }: Span): IsoDate[] =>
   occurrencesBetween(scheduleOf(rules), from, to, NO_HOLIDAYS);
 
-export const firstDates = (rule: Rule, from: IsoDate, count: number): IsoDate[] =>
-  nextOccurrences(scheduleOf([rule]), from, count, NO_HOLIDAYS);
-
 /** The rule with no date before `start`. A limit is set only if it takes away a date from `seen` on. */
 export function startingOn(rule: Rule, start: IsoDate, seen: IsoDate): Rule {
-  const [first] = firstDates(rule, seen, 1);
+  const first = firstDateOf(rule, seen);
   return first && first < start ? { ...rule, from: start } : rule;
 }
 

@@ -3,13 +3,14 @@ import {
   LIMITS,
   type Rule,
   daysFrom,
+  firstDateOf,
   nextOccurrences,
   plusDays,
 } from "@garbage/recurrence";
 
 import { yearFrom } from "../grammar/date-context";
 import { LEAFLET_LIMITS, type ProblemCode } from "../leaflet";
-import { NO_HOLIDAYS, datesOfRules, firstDates, startingOn } from "../rules";
+import { NO_HOLIDAYS, datesOfRules, startingOn } from "../rules";
 import { type CalendarEvent, dayInJapan, momentOf } from "./events";
 import { type Repeat, expansionOf, rulesOf } from "./repeat-rule";
 
@@ -64,7 +65,7 @@ function limited(rules: Rule[], repeat: Repeat, event: CalendarEvent, { seen }: 
   return {
     rules: rules
       .map((rule) => ({ ...rule, ...end }))
-      .filter((rule) => firstDates(rule, first, 1).length > 0)
+      .filter((rule) => firstDateOf(rule, first))
       .map((rule) => startingOn(rule, first, seen)),
     dates: [],
     // Calendars disagree on whether such a start is itself an occurrence.

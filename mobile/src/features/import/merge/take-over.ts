@@ -5,8 +5,8 @@ import {
   LIMITS,
   type Rule,
   type Schedule,
+  firstDateOf,
   garbageTypeSchema,
-  nextOccurrences,
   plusDays,
 } from "@garbage/recurrence";
 
@@ -16,11 +16,8 @@ import { type Setting, datesOf, differenceOf, isSameFrom } from "./compare";
 
 const alone = (rule: Rule): Schedule => ({ rules: [rule], skipHolidays: false });
 
-const firstDate = (rule: Rule, from: IsoDate): IsoDate | undefined =>
-  nextOccurrences(alone(rule), from, 1, new Set())[0];
-
 function hasDateIn(rule: Rule, from: IsoDate, before: IsoDate): boolean {
-  return (firstDate(rule, from) ?? before) < before;
+  return (firstDateOf(rule, from) ?? before) < before;
 }
 
 /** A rule that the new schedule repeats stays in one piece. Old rules without room are left out. */
@@ -33,7 +30,7 @@ function rulesAcross(
 ): Rule[] {
   const bare = { ...setting, breaks: [] };
   const going = next
-    .filter((rule) => firstDate(rule, start))
+    .filter((rule) => firstDateOf(rule, start))
     .map(
       (rule) =>
         old.find((other) => isSameFrom(start, alone(other), alone(rule), bare)) ??

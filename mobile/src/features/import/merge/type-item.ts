@@ -13,7 +13,7 @@ import { takeOver } from "./take-over";
 const NO_DATES: Schedule = { rules: [], skipHolidays: false };
 
 /** A type that is only listed dates has no usual days for a date to differ from. */
-const oneOffsOf = ({ rules, addedDates = [], skippedDates = [] }: Schedule): IsoDate[] =>
+const exceptionsOf = ({ rules, addedDates = [], skippedDates = [] }: Schedule): IsoDate[] =>
   rules.length > 0 ? [...addedDates, ...skippedDates].sort() : [];
 
 /** One of the leaflet's types, merged into the household's type of that name if there is one. */
@@ -50,6 +50,6 @@ export function typeItemOf(
 
   const difference = differenceFrom(from, old, fields, setting);
   const turned = new Set([...difference.gained, ...difference.lost]);
-  const replacedOneOffs = oneOffsOf(old).filter((date) => turned.has(date));
+  const replacedOneOffs = exceptionsOf(old).filter((date) => turned.has(date));
   return { ...item, fields, status: "changed", difference, replacedOneOffs };
 }
