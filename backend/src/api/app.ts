@@ -16,9 +16,9 @@ import { addBreakRoutes } from "./routes/breaks";
 import { addCalendarFeedRoutes } from "./routes/calendar-feeds";
 import { addTypeRoutes } from "./routes/garbage-types";
 import { addHealthRoute } from "./routes/health";
+import { addHolidayRoute } from "./routes/holidays";
 import { addHouseholdRoutes } from "./routes/households";
 import { addInviteRoutes } from "./routes/invites";
-import { addPublicRoutes } from "./routes/public";
 import { type ReminderDelivery, addReminderRoutes } from "./routes/reminders";
 import { addVoiceRoutes } from "./routes/voice";
 import { createWebApp } from "./web-app";
@@ -67,7 +67,7 @@ function createApi(ctx: Context, options: AppOptions): Api {
 
   const guards = createGuards(ctx, options);
   addHealthRoute(api, ctx, guards);
-  addPublicRoutes(api, guards);
+  addHolidayRoute(api, guards);
   addAccountRoutes(api, ctx, guards, options.identify, options.reminders.streams);
   addHouseholdRoutes(api, ctx, guards);
   addInviteRoutes(api, ctx, guards);

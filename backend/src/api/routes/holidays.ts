@@ -4,7 +4,7 @@ import { holidaySchema, holidaysOfYear } from "../../services/holidays";
 import type { Guards } from "../guards";
 import { type Api, replies } from "../route-parts";
 
-export function addPublicRoutes(api: Api, { anyone }: Guards): void {
+export function addHolidayRoute(api: Api, { anyone }: Guards): void {
   api.openapi(
     createRoute({
       ...anyone,
