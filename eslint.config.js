@@ -29,10 +29,12 @@ const zones = [
   })),
 ];
 
-const forbid = (files, group, message) => ({
+const forbid = (files, group, message, importNamePattern) => ({
   files,
   ignores: TESTS,
-  rules: { "no-restricted-imports": ["error", { patterns: [{ group, message }] }] },
+  rules: {
+    "no-restricted-imports": ["error", { patterns: [{ group, message, importNamePattern }] }],
+  },
 });
 
 export default defineConfig([
@@ -69,6 +71,12 @@ export default defineConfig([
     "The engine is pure: no I/O and no React.",
   ),
   forbid([`${API}/services/**`], ["hono", "hono/*", "@hono/*"], "Services know no HTTP."),
+  forbid(
+    [`${APP}/**`],
+    ["react-native-reanimated"],
+    "metro.config.js leaves the ready-made animations and transitions out of the bundle.",
+    "^[A-Z]\\w*(In|Out)([A-Z]\\w*)?$|Transition$|^Layout$",
+  ),
   { files: ["mobile/*.config.js"], languageOptions: { globals: globals.node } },
   { files: ["mobile/test/**"], languageOptions: { globals: globals.jest } },
 ]);
