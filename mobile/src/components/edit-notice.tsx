@@ -6,7 +6,7 @@ import { describeChange, subjectOf } from "@/lib/messages/describe-change";
 import { refusalText } from "@/lib/messages/wording";
 import type { Edit } from "@/lib/storage/records";
 import { device } from "@/lib/store/store";
-import { effectOf, inverseOf } from "@/lib/sync/changes";
+import { effectOf, inverseOf, keysOf } from "@/lib/sync/changes";
 import { dropEdit } from "@/lib/sync/outbox";
 
 import { saveChanges } from "./save-changes";
@@ -45,6 +45,17 @@ export function EditNotice({ edit }: { edit: Edit }): ReactNode {
           actions={[
             { label: say.keepMine, onPress: drop },
             { label: edit.fields ? say.putBack : say.deleteAgain, onPress: apply },
+          ]}
+        />
+      );
+    case "doubled":
+      return (
+        <Notice
+          text={say.doubled(subject)}
+          details={keysOf(edit).map(t.date.shortWithYear)}
+          actions={[
+            { label: say.keepBoth, onPress: drop },
+            { label: say.takeMineBack, onPress: apply },
           ]}
         />
       );

@@ -144,8 +144,9 @@ export const editRecord = z.object({
   /**
    * "lost": a newer write stands, and this change would apply the author's again.
    * "replaced": the author overwrote somebody's change unawares, and this would put it back.
+   * "doubled": somebody had moved the same date elsewhere, and this would take the author's day back.
    */
-  status: z.enum(["queued", "refused", "lost", "replaced"]),
+  status: z.enum(["queued", "refused", "lost", "replaced", "doubled"]),
   refusalCode: z.string().optional(),
 }) satisfies z.ZodType<Change>;
 export type Edit<K extends RecordKind = RecordKind> = Omit<

@@ -51,6 +51,26 @@ export function overwrittenBy<K extends RecordKind>(
   return keys.length > 0 ? { ...undo, fields: mergeFields(undo.base, found, keys) } : undefined;
 }
 
+/**
+ * Two moves of one date touch no field but that date, so both new days come to stand. If `found`
+ * holds such a rival, this is the change that takes the author's new day back.
+ */
+export function doubledBy(change: Change<"type">, found: Side<"type">): Change<"type"> | undefined {
+  const gained = (side: Side<"type">, list: "addedDates" | "skippedDates"): string[] => {
+    const seen = new Set(change.base?.[list]);
+    return (side?.[list] ?? []).filter((date) => !seen.has(date));
+  };
+  const differs = (side: Side<"type">, other: Side<"type">): string[] =>
+    gained(side, "addedDates").filter((date) => !other?.addedDates?.includes(date));
+  const theirSkips = new Set(gained(found, "skippedDates"));
+  const isSameDate = gained(change.fields, "skippedDates").some((date) => theirSkips.has(date));
+  const [own, rival] = [differs(change.fields, found), differs(found, change.fields)];
+  const standing = applyChange(found, change);
+  if (!isSameDate || own.length === 0 || rival.length === 0 || !standing || !found)
+    return undefined;
+  return { kind: "type", id: change.id, base: standing, fields: mergeFields(standing, found, own) };
+}
+
 /** Whether `later` says all that there is to say about what `change` touched. */
 export function supersedes(later: Change, change: Change): boolean {
   if (!sameRecord(later, change)) return false;

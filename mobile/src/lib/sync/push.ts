@@ -1,8 +1,16 @@
 import { type ApiError, isLasting } from "../api/request";
-import type { Edit, RecordKind } from "../storage/records";
+import type { Edit, FieldsOf, RecordKind } from "../storage/records";
 import type { Device } from "../store/device";
 import { isQueued } from "../store/selectors";
-import { keysOf, overwrittenBy, rebase, sameRecord, supersedes } from "./changes";
+import {
+  doubledBy,
+  isKind,
+  keysOf,
+  overwrittenBy,
+  rebase,
+  sameRecord,
+  supersedes,
+} from "./changes";
 import { dropEdit, keepEdits, sameEdit } from "./outbox";
 import { pull } from "./pull";
 import { RECORD_KINDS } from "./record-kinds";
@@ -26,7 +34,9 @@ async function deliver<K extends RecordKind>(
     );
     if (previous !== undefined) {
       const undo = overwrittenBy(edit, previous);
-      return undo && { ...edit, ...undo, status: "replaced" };
+      if (undo) return { ...edit, ...undo, status: "replaced" };
+      const takeBack = isKind(edit, "type") && doubledBy(edit, previous as FieldsOf["type"] | null);
+      return takeBack ? { ...edit, ...takeBack, status: "doubled" } : undefined;
     }
     const again = rebase(edit, current);
     return applied || keysOf(again).length === 0
@@ -49,7 +59,8 @@ async function pushEdit(device: Device, edit: Edit): Promise<void> {
   const next = outbox.find(
     (other) => isQueued(other) && sameRecord(other, edit) && other.updatedAt > edit.updatedAt,
   );
-  if (notice.status === "replaced" || !next || !supersedes(next, notice)) {
+  const wasWritten = notice.status === "replaced" || notice.status === "doubled";
+  if (wasWritten || !next || !supersedes(next, notice)) {
     return keepEdits(device, [notice]);
   }
   // The author has done it over. The next edit takes its place, and answers for both.

@@ -26,6 +26,10 @@ export const conflicts = {
   putBack: "Put it back",
   deleteAgain: "Delete it again",
   keepMine: "Keep mine",
+  doubled: (what: string): string =>
+    `You and another member or device moved one date of ${what} to different days, and both were saved. Yours was:`,
+  keepBoth: "Keep both",
+  takeMineBack: "Take mine back",
   confirm: {
     create: { title: "Delete it anyway?", action: "Delete" },
     update: { title: "Replace the newer change?", action: "Replace" },

@@ -18,6 +18,10 @@ export const conflicts: Messages["conflicts"] = {
   putBack: "元に戻す",
   deleteAgain: "もう一度削除",
   keepMine: "このままにする",
+  doubled: (what) =>
+    `${what}の同じ収集日を、他のメンバーか端末が別の日に振り替えていたため、両方の日が保存されました。あなたの振替先：`,
+  keepBoth: "両方残す",
+  takeMineBack: "自分の分を取り消す",
   confirm: {
     create: { title: "それでも削除しますか？", action: "削除" },
     update: { title: "新しい変更を上書きしますか？", action: "上書き" },
