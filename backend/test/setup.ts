@@ -21,10 +21,10 @@ export function scratchFolder() {
   return folder;
 }
 
-/** A data folder as release 0.1.0 left it. */
-export function releasedFolder() {
+/** A data folder as a release left it. */
+export function releasedFolder(version = "0.1.0") {
   const folder = scratchFolder();
-  copyFileSync("backend/test/fixtures/0.1.0.db", join(folder, "schedule.db"));
+  copyFileSync(`backend/test/fixtures/${version}.db`, join(folder, "schedule.db"));
   return folder;
 }
 

@@ -6,12 +6,13 @@ import { expect, test } from "vitest";
 import { SKILL_SECRET } from "../../test/backend";
 import { launch } from "../../test/command";
 import release from "../../test/fixtures/0.1.0.json";
+import secondRelease from "../../test/fixtures/0.2.0.json";
 import { backendForTest, releasedFolder } from "../../test/setup";
 import { openDatabase } from "./open";
 
-const releasedDatabase = () => join(releasedFolder(), "schedule.db");
+const releasedDatabase = (version) => join(releasedFolder(version), "schedule.db");
 
-// The fixture is never regenerated: each later release must open it as it is.
+// A fixture is never regenerated: each later release must open it as it is.
 test("a database of release 0.1.0 opens whole", async () => {
   const backend = await backendForTest({ db: await openDatabase(releasedDatabase()) });
   const { token, key, account, types, inviteCode, deletedTypeId } = release;
@@ -29,6 +30,34 @@ test("a database of release 0.1.0 opens whole", async () => {
     day: "tomorrow",
   });
   expect(voice.body.speech).toContain("燃やすごみ");
+});
+
+test("a database of release 0.2.0 opens whole", async () => {
+  const { now, token, key, account, types, inviteCode, feedPath, ...rest } = secondRelease;
+  const db = await openDatabase(releasedDatabase("0.2.0"));
+  const backend = await backendForTest({ db, now: () => Date.parse(now) });
+  const me = async (bearer) => (await backend.call("GET", "/me", bearer)).body;
+  expect(await me(token)).toMatchObject(account);
+  expect(await me(rest.formerMemberToken)).toMatchObject({ departure: { reason: "removed" } });
+  expect(await me(rest.deletedAccountToken)).toMatchObject({ code: "account_deleted" });
+  const owner = await backend.signUp("Unused", key);
+  expect(await owner.types()).toMatchObject(types);
+
+  // Each field has kept its own stamp: this is older than the name, and newer than the colour.
+  const updatedAt = "2027-01-05T21:30:00Z";
+  const applied = async (id, changed) => (await owner.put({ updatedAt, changed }, id)).body.applied;
+  expect(await applied("paper", ["name"])).toBe(false);
+  expect(await applied("paper", ["color"])).toBe(true);
+  const beforeDelete = { updatedAt: "2027-01-01T00:00:00Z" };
+  expect((await owner.put(beforeDelete, rest.deletedTypeId)).body.applied).toBe(false);
+
+  const feed = await (await fetch(backend.url + feedPath)).text();
+  expect(feed).toMatch(/DTSTART;VALUE=DATE:20270120\r\n.*\r\nSUMMARY:Batteries/);
+  const joiner = await backend.signUp();
+  expect((await joiner.call("POST", "/households/join", { code: inviteCode })).status).toBe(200);
+  const query = { assistantUserId: "kitchen", day: "today" };
+  const voice = await backend.call("POST", "/voice/query", SKILL_SECRET, query);
+  expect(voice.body.speech).toBe("Today's garbage is Cans.");
 });
 
 test("a speaker that 0.1.0 left with a former owner outlasts that owner's leaving", async () => {
