@@ -11,43 +11,44 @@ const DEVICE_ZONES = [
 
 export default defineConfig({
   test: {
+    // No test mocks a module, so the files of a project can share theirs.
+    isolate: false,
+    testTimeout: 60_000,
     projects: [
       ...DEVICE_ZONES.map((zone) => ({
+        extends: true,
         test: {
           name: `engine ${zone}`,
           include: ["packages/recurrence/**/*.test.ts"],
           env: { TZ: zone },
-          isolate: false,
         },
       })),
       // These take every date from the engine, so one awkward zone is enough.
       {
+        extends: true,
         test: {
           name: "packages",
           include: ["packages/**/*.test.ts"],
           exclude: [...defaultExclude, "packages/recurrence/**"],
           env: { TZ: "America/Santiago" },
-          isolate: false,
-          testTimeout: 60_000,
         },
       },
       {
+        extends: true,
         test: {
           name: "backend",
           include: ["backend/**/*.test.ts", "scripts/*.test.ts"],
-          isolate: false,
           env: { TZ: "America/Los_Angeles" },
-          testTimeout: 60_000,
         },
       },
       // The app's logic without React. Files that end in .test.tsx run under jest-expo.
       {
         resolve: { alias: { "@": new URL("mobile/src", import.meta.url).pathname } },
+        extends: true,
         test: {
           name: "app",
           include: ["mobile/**/*.test.ts"],
           env: { TZ: "America/Los_Angeles" },
-          testTimeout: 60_000,
         },
       },
     ],

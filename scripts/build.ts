@@ -12,8 +12,7 @@ import {
 import { join } from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 
-import { build } from "esbuild";
-
+import { buildCommand } from "./command-bundle";
 import { EXPO_ENV, run } from "./run";
 import { buildServiceWorker } from "./service-worker";
 
@@ -83,19 +82,4 @@ await buildIfStale(
   },
 );
 
-await buildIfStale("bin", ["backend/src"], async (outdir) => {
-  await build({
-    entryPoints: ["backend/src/main.ts"],
-    outdir,
-    bundle: true,
-    platform: "node",
-    target: "node20",
-    format: "esm",
-    // The one native module, and so the package's one dependency.
-    external: ["libsql"],
-    // Bundled CommonJS code still calls require for Node's own modules.
-    banner: {
-      js: 'import { createRequire } from "node:module"; const require = createRequire(import.meta.url);',
-    },
-  });
-});
+await buildIfStale("bin", ["backend/src", "scripts/command-bundle.ts"], buildCommand);

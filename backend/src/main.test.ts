@@ -3,11 +3,17 @@ import { join } from "node:path";
 
 import { expect, test } from "vitest";
 
+import manifest from "../../package.json";
 import { weekly } from "../test/client";
-import { expectRefusal, runCommand, serveFrom } from "../test/command";
+import { expectRefusal, launch, runCommand, serveFrom } from "../test/command";
 import { scratchFolder } from "../test/setup";
 import { MIGRATIONS } from "./database/migrations";
 import { openDatabase } from "./database/open";
+
+test("the command also runs from source, as the npm scripts start it", async () => {
+  const { ended } = launch("backend/src/main.ts", ["--version"], {});
+  expect(await ended).toMatchObject({ code: 0, stdout: `${manifest.version}\n` });
+});
 
 test("every acknowledged write outlives kill -9 under load", async () => {
   const folder = scratchFolder();

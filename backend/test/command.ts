@@ -4,7 +4,13 @@ import { once } from "node:events";
 
 import { expect, onTestFinished } from "vitest";
 
+import { buildCommand } from "../../scripts/command-bundle";
 import { clientOf } from "./client";
+
+// The bundle is what operators run, and it starts in a quarter of the time that the source takes.
+const BUNDLE_FOLDER = `.cache/command-${process.env.VITEST_POOL_ID}`;
+await buildCommand(BUNDLE_FOLDER);
+export const MAIN = `${BUNDLE_FOLDER}/main.js`;
 
 /** Past `maxFileBytes`, a write to any file fails, as on a full disk. */
 export function launch(
@@ -16,7 +22,8 @@ export function launch(
   const limit = maxFileBytes
     ? ["sh", "-c", `ulimit -f ${maxFileBytes / 512}; exec "$@"`, "sh"]
     : [];
-  const [command, ...words] = [...limit, process.execPath, "--import", "tsx", script, ...args];
+  const loader = script.endsWith(".ts") ? ["--import", "tsx"] : [];
+  const [command, ...words] = [...limit, process.execPath, ...loader, script, ...args];
   const child = spawn(command, words, {
     env: { ...process.env, PORT: "0", LOG_LEVEL: "error", ...env },
   });
@@ -29,8 +36,6 @@ export function launch(
     ended: once(child, "close").then(([code, signal]) => ({ code, signal, ...output })),
   };
 }
-
-export const MAIN = "backend/src/main.ts";
 
 export const runCommand = (args: string[], env = {}) => launch(MAIN, args, env).ended;
 
