@@ -2,6 +2,32 @@ import { defineConfig } from "@playwright/test";
 
 import { findChromium } from "./scripts/chromium";
 
+/** Every new window would load the address bar's pop-ups and a spare renderer: a second of CPU. */
+const UNUSED_BROWSER_PARTS = [
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "SpareRendererForSitePerProcess",
+];
+
+/** Chromium reads only the last --disable-features, so Playwright's own list is given again. */
+const DISABLED_BY_PLAYWRIGHT = [
+  "AimEnabled",
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+  "SuppressFullscreenFromUnfocusedView",
+  "TcpPortRandomizationWin",
+  "ThirdPartyStoragePartitioning",
+];
+
 // Each test starts its own backend, which serves the export in dist/web. Run `npm run build` first.
 export default defineConfig({
   testDir: "e2e",
@@ -14,7 +40,10 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   reporter: "list",
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [`--disable-features=${[...DISABLED_BY_PLAYWRIGHT, ...UNUSED_BROWSER_PARTS]}`],
+    },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: "en-US",

@@ -14,6 +14,19 @@ module.exports = {
     },
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test/native-mocks.js"],
+    transform: {
+      "/node_modules/(expo[^/]*|react-native-[^/]+)/.+\\.[jt]sx?$": [
+        "<rootDir>/test/library-transformer.js",
+        { platform },
+      ],
+      // The app, and React Native's Flow code, as Metro compiles them for Hermes.
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", engine: "hermes", platform } },
+      ],
+    },
     transformIgnorePatterns,
+    // Reading a global is slow in Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ["Array", "Error", "Math", "Object", "Reflect", "Symbol"],
   })),
 };

@@ -1,5 +1,6 @@
 // How a person gets about the app, and what they see there.
-import AxeBuilder from "@axe-core/playwright";
+import { readFileSync } from "node:fs";
+import { createRequire } from "node:module";
 
 import { expect } from "./fixtures";
 
@@ -70,8 +71,14 @@ export async function swipe(page, target, distance: number, midway = async () =>
   await send("touchEnd", []);
 }
 
+const AXE = readFileSync(createRequire(import.meta.url).resolve("axe-core/axe.min.js"), "utf8");
+
 export async function expectAccessible(page, screen = undefined) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
+  // Every rule runs. `resultTypes` only spares the description of each element that passes.
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ["violations"] })).violations,
+  );
   const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
   expect
     .soft(
