@@ -4,12 +4,6 @@ import { once } from "node:events";
 /** Keeps Expo's commands from reporting to Expo, or asking it anything. */
 export const EXPO_ENV = { EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1" };
 
-// Hermes' compiler ships for x64 Linux, but not for Arm Linux.
-const bytecode = process.platform === "linux" && process.arch !== "x64" ? "--no-bytecode" : "";
-
-/** Run in mobile/. Builds the iOS and Android bundles, which needs no native SDK. */
-export const EXPORT_NATIVE = `expo export --platform ios --platform android --output-dir ../dist/native ${bytecode}`;
-
 /** Runs a shell command with its output shown, and throws if it fails. */
 export async function run(command: string, options: SpawnOptions = {}): Promise<void> {
   const child = spawn(command, {

@@ -18,6 +18,9 @@ type Step = {
 /** Steps that run in order. */
 export type Lane = Step[];
 
+/** Compilers and renderers make much short-lived garbage. A larger nursery saves a tenth of their time. */
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ""}`;
+
 type Counts = { passed: number; failed: number };
 
 /** Vitest writes Jest's form. */
@@ -42,7 +45,7 @@ async function runStep({ name, command, report, cwd, env }: Step): Promise<Count
   const child = spawn(`${command} ${reporting?.args ?? ""}`, {
     shell: true,
     cwd,
-    env: { ...process.env, ...EXPO_ENV, ...env, ...reporting?.env },
+    env: { ...process.env, ...EXPO_ENV, NODE_OPTIONS, ...env, ...reporting?.env },
     stdio: ["ignore", "pipe", "pipe"],
   });
   const output: Buffer[] = [];

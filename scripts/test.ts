@@ -1,5 +1,4 @@
 // Every check. With "static", only those that run no tests.
-import { EXPORT_NATIVE } from "./run";
 import { type Lane, runStages } from "./steps";
 
 const STATIC: Lane = [
@@ -10,12 +9,15 @@ const STATIC: Lane = [
   { name: "Generated API types", command: "tsx scripts/api-types.ts --check" },
 ];
 
-const UNIT_TESTS: Lane = [
+const LOGIC: Lane = [
   {
     name: "Engine, backend and app logic",
     command: "vitest run --reporter=dot",
     report: (file) => ({ args: `--reporter=json --outputFile.json="${file}"` }),
   },
+];
+
+const SCREENS: Lane = [
   // The phone is abroad, so that the household's zone is never right by luck.
   {
     name: "Screens on iOS and Android",
@@ -29,11 +31,12 @@ const UNIT_TESTS: Lane = [
 const BUILDS: Lane = [
   { name: "Browser", command: "tsx scripts/install-browser.ts" },
   { name: "Web export and command", command: "tsx scripts/build.ts" },
-  { name: "iOS and Android bundles", command: EXPORT_NATIVE, cwd: "mobile" },
+  { name: "iOS and Android bundles", command: "tsx scripts/check-native.ts" },
 ];
 
-const ON_THE_BUILD: Lane = [
-  { name: "Packed command", command: "tsx scripts/check-package.ts" },
+const PACKAGE: Lane = [{ name: "Packed command", command: "tsx scripts/check-package.ts" }];
+
+const JOURNEYS: Lane = [
   {
     name: "Browser journeys",
     command: "playwright test",
@@ -44,7 +47,8 @@ const ON_THE_BUILD: Lane = [
   },
 ];
 
+// The first three lanes take about as long as each other. Journeys need the build, and a calm machine.
 const passed = process.argv.includes("static")
   ? await runStages([STATIC])
-  : await runStages([[...STATIC, ...UNIT_TESTS], BUILDS], [ON_THE_BUILD]);
+  : await runStages([[...STATIC, ...LOGIC], SCREENS, BUILDS], [PACKAGE, JOURNEYS]);
 process.exitCode = passed ? 0 : 1;
