@@ -11,6 +11,8 @@ import { clientOf } from "./client";
 export const SKILL_SECRET = "secret-of-the-test-skill";
 /** Wednesday 6 January 2027, 06:00 in Japan. */
 export const START = Date.parse("2027-01-06T06:00:00+09:00");
+/** The stamp of a write made `seconds` after START. */
+export const at = (seconds: number) => new Date(START + seconds * 1000).toISOString();
 
 export async function startBackend(options: Partial<ServerOptions> = {}) {
   const db = options.db ?? (await openDatabase(":memory:"));
@@ -32,8 +34,9 @@ export async function startBackend(options: Partial<ServerOptions> = {}) {
     server = await start(Number(new URL(server.url).port));
   }
 
+  const client = clientOf(() => server.url, now);
   return {
-    ...clientOf(() => server.url, now),
+    ...client,
     url: server.url,
     db,
     clock,
@@ -47,6 +50,12 @@ export async function startBackend(options: Partial<ServerOptions> = {}) {
       // Lets fetch notice that its pooled connections have closed.
       await sleep(50);
       await startAgain();
+    },
+    /** Links a speaker to the owner's household. Resolves to the code that it used. */
+    async linkSpeaker(owner, assistantUserId = "kitchen") {
+      const { linkCode } = (await owner.call("POST", "/voice-links")).body;
+      await client.call("POST", "/voice/link", SKILL_SECRET, { assistantUserId, linkCode });
+      return linkCode;
     },
     /** Every row of every table. */
     async dump() {

@@ -47,6 +47,13 @@ export function clientOf(serverUrl: () => string, now: () => number = Date.now) 
         fetch(`${serverUrl()}/api/v1/me/reminder/stream?deviceToken=${deviceToken}`, {
           headers: { authorization: `Bearer ${body.token}` },
         }),
+      setBreaks: (breaks: unknown[], more = {}) =>
+        person.call("PUT", `/households/${person.householdId}/breaks`, {
+          breaks,
+          updatedAt: new Date(now()).toISOString(),
+          ...more,
+        }),
+      join: (code: string) => person.call("POST", "/households/join", { code }),
       invite: async () =>
         (await person.call("POST", `/households/${person.householdId}/invites`)).body.code,
     };
@@ -63,9 +70,7 @@ export function clientOf(serverUrl: () => string, now: () => number = Date.now) 
 
   async function newMember(owner: Awaited<ReturnType<typeof signUp>>, displayName = "Member") {
     const member = await signUp(displayName);
-    member.householdId = (
-      await member.call("POST", "/households/join", { code: await owner.invite() })
-    ).body.id;
+    member.householdId = (await member.join(await owner.invite())).body.id;
     return member;
   }
 

@@ -15,6 +15,12 @@ export async function backendForTest(options = {}) {
   return backend;
 }
 
+export async function ownerAndMember() {
+  const backend = await backendForTest();
+  const owner = await backend.newOwner();
+  return { backend, owner, member: await backend.newMember(owner) };
+}
+
 export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), "garbage-test-"));
   onTestFinished(() => rmSync(folder, { recursive: true, force: true }));

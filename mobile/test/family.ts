@@ -1,11 +1,9 @@
-import { backendForTest } from "../../backend/test/setup";
+import { ownerAndMember } from "../../backend/test/setup";
 import { newPhone } from "./phone";
 
 /** Two members' phones, and one type, "Cans" on Mon & Thu, that both have seen. */
 export async function family({ skew = 0 } = {}) {
-  const backend = await backendForTest();
-  const owner = await backend.newOwner();
-  const member = await backend.newMember(owner);
+  const { backend, owner, member } = await ownerAndMember();
   await owner.put({ name: "Cans" }, "cans");
   const mine = await (await newPhone(backend, { skew })).signIn(member);
   const theirs = await (await newPhone(backend)).signIn(owner);

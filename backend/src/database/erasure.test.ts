@@ -6,7 +6,6 @@ import { sql } from "kysely";
 import Sqlite from "libsql";
 import { expect, test } from "vitest";
 
-import { SKILL_SECRET } from "../../test/backend";
 import { serveFrom } from "../../test/command";
 import release from "../../test/fixtures/0.1.0.json";
 import { backendOnDisk, releasedFolder } from "../../test/setup";
@@ -29,9 +28,7 @@ async function settle(backend, tag) {
   await owner.put({ updatedAt: "2099-01-01T00:00:00Z" });
   const setting = { enabled: true, time: "07:00", remindWhenEmpty: true };
   await owner.call("PUT", "/me/reminder", { ...setting, deviceToken: `web:${tag}` });
-  const { linkCode } = (await owner.call("POST", "/voice-links")).body;
-  const assistantUserId = `Speaker ${tag}`;
-  await backend.call("POST", "/voice/link", SKILL_SECRET, { assistantUserId, linkCode });
+  await backend.linkSpeaker(owner, `Speaker ${tag}`);
   const feedSecret = (await owner.call("POST", "/me/calendar-feed")).body.path.split("/").at(-2);
   return { owner, traces: [owner.id, tag, feedSecret] };
 }
@@ -55,11 +52,11 @@ test("a deleted member's id goes from the invite they used and the types they wr
   const owner = await backend.newOwner();
   const code = await owner.invite();
   const member = await backend.signUp("<member>");
-  member.householdId = (await member.call("POST", "/households/join", { code })).body.id;
+  member.householdId = (await member.join(code)).body.id;
   await member.put({ name: "Cans", updatedAt: "2099-01-01T00:00:00Z" });
   await member.call("DELETE", "/me");
   expect(readableIn(folder, [member.id, "<member>", "Cans"])).toEqual(["Cans"]);
-  const again = await (await backend.signUp()).call("POST", "/households/join", { code });
+  const again = await (await backend.signUp()).join(code);
   expect(again.body.code).toBe("code_not_valid");
 });
 

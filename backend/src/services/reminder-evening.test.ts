@@ -75,13 +75,10 @@ test("an evening chosen while the clock ran ahead holds once it is corrected", a
 });
 
 test("both follow breaks and one-off dates, and flag a year end that is unanswered", async () => {
-  const { backend, owner, tickAt } = await eveningTown();
+  const { owner, tickAt } = await eveningTown();
   const moved = { skippedDates: ["2027-01-12"], addedDates: ["2027-01-14"] };
   await owner.put({ name: "Glass", rules: weekly(2), ...moved });
-  await owner.call("PUT", `/households/${owner.householdId}/breaks`, {
-    breaks: [{ from: "2027-01-13", to: "2027-01-14" }],
-    updatedAt: new Date(backend.clock.now).toISOString(),
-  });
+  await owner.setBreaks([{ from: "2027-01-13", to: "2027-01-14" }]);
   const sent = [];
   for (const time of ["11 20:00", "12 07:00", "12 20:00", "13 07:00", "13 20:00", "14 07:00"]) {
     sent.push(...(await tickAt(japan(time))));

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { SKILL_SECRET } from "../../../test/backend";
-import { backendForTest } from "../../../test/setup";
+import { backendForTest, ownerAndMember } from "../../../test/setup";
 
 const signIn = (backend, body) => backend.call("POST", "/auth/session", undefined, body);
 
@@ -89,8 +89,7 @@ test("deleting the account of a sole owner leaves no row behind", async () => {
     remindWhenEmpty: true,
     deviceToken: "web:a",
   });
-  const { linkCode } = (await owner.call("POST", "/voice-links")).body;
-  await backend.call("POST", "/voice/link", SKILL_SECRET, { assistantUserId: "kitchen", linkCode });
+  await backend.linkSpeaker(owner);
 
   expect((await owner.call("DELETE", "/me")).status).toBe(204);
   expect(await backend.dump()).toEqual(empty);
@@ -98,9 +97,7 @@ test("deleting the account of a sole owner leaves no row behind", async () => {
 });
 
 test("an owner with members keeps the account; a member's types outlive theirs", async () => {
-  const backend = await backendForTest();
-  const owner = await backend.newOwner();
-  const member = await backend.newMember(owner);
+  const { owner, member } = await ownerAndMember();
   await member.put({ name: "Cans" });
   expect(await owner.call("DELETE", "/me")).toMatchObject({
     status: 409,
@@ -115,10 +112,9 @@ test("no key, token, code or user id is logged, and keys and tokens are stored o
   const backend = await backendForTest();
   const owner = await backend.newOwner();
   const code = await owner.invite();
-  await (await backend.signUp()).call("POST", "/households/join", { code });
+  await (await backend.signUp()).join(code);
   await owner.call("GET", `/nowhere/${code}?token=${owner.token}`);
-  const { linkCode } = (await owner.call("POST", "/voice-links")).body;
-  await backend.call("POST", "/voice/link", SKILL_SECRET, { assistantUserId: "kitchen", linkCode });
+  const linkCode = await backend.linkSpeaker(owner);
 
   const lines = backend.logs.map((line) => JSON.parse(line));
   expect(lines).toContainEqual(

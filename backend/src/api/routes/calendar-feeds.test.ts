@@ -23,12 +23,10 @@ async function household(options = {}) {
     link: async (person = owner) => (await person.call("POST", "/me/calendar-feed")).body.path,
     file: (person = owner) =>
       get("/api/v1/me/calendar.ics", { authorization: `Bearer ${person.token}` }),
-    setBreaks: (breaks, more = {}) =>
-      owner.call("PUT", `/households/${owner.householdId}/breaks`, {
-        breaks,
-        updatedAt: new Date((backend.clock.now += 1000)).toISOString(),
-        ...more,
-      }),
+    setBreaks(breaks, more = {}) {
+      backend.clock.now += 1000;
+      return owner.setBreaks(breaks, more);
+    },
   };
 }
 

@@ -1,21 +1,14 @@
 import { plusDays } from "@garbage/recurrence";
 import { expect, test } from "vitest";
 
-import { START } from "../../../test/backend";
+import { at } from "../../../test/backend";
 import { weekly } from "../../../test/client";
-import { backendForTest } from "../../../test/setup";
+import { ownerAndMember } from "../../../test/setup";
 
-const at = (seconds) => new Date(START + seconds * 1000).toISOString();
 const names = (types) => types.map(({ name }) => name);
 
-async function family() {
-  const backend = await backendForTest();
-  const owner = await backend.newOwner();
-  return { backend, owner, member: await backend.newMember(owner) };
-}
-
 test("types are stored tidied, and listed in creation order whatever is edited", async () => {
-  const { owner, member } = await family();
+  const { owner, member } = await ownerAndMember();
   await owner.put({ name: "First", updatedAt: at(-5) }, "z");
   await owner.put({ name: "Second" }, "a");
   const { body } = await member.put(
@@ -30,7 +23,7 @@ test("types are stored tidied, and listed in creation order whatever is edited",
 });
 
 test("an older or equally old write loses, and is shown what stands", async () => {
-  const { owner, member } = await family();
+  const { owner, member } = await ownerAndMember();
   await owner.put({ name: "Newer", updatedAt: at(-1) }, "t");
   for (const updatedAt of [at(-2), at(-1)]) {
     expect((await member.put({ name: "Late", updatedAt }, "t")).body).toMatchObject({
@@ -41,7 +34,7 @@ test("an older or equally old write loses, and is shown what stands", async () =
 });
 
 test("a delete is a write like any other", async () => {
-  const { owner, member } = await family();
+  const { owner, member } = await ownerAndMember();
   const remove = async (seconds) =>
     (await member.call("DELETE", `/types/t?updatedAt=${at(seconds)}`)).body;
   await owner.put({ updatedAt: at(-8) }, "t");
@@ -57,13 +50,13 @@ test("a delete is a write like any other", async () => {
 });
 
 test("a delete that overtakes the create still wins", async () => {
-  const { owner } = await family();
+  const { owner } = await ownerAndMember();
   await owner.call("DELETE", `/types/t?updatedAt=${at(-1)}`);
   expect((await owner.put({ updatedAt: at(-2) }, "t")).body.applied).toBe(false);
 });
 
 test("a future stamp counts as now, and its resend never overwrites a later write", async () => {
-  const { backend, owner, member } = await family();
+  const { backend, owner, member } = await ownerAndMember();
   const resend = async () =>
     (await owner.put({ name: "Fast clock", updatedAt: at(86_400) }, "t")).body;
   expect((await resend()).type.updatedAt).toBe(at(0));
@@ -77,7 +70,7 @@ test("a future stamp counts as now, and its resend never overwrites a later writ
 });
 
 test("at most 30 types, also under concurrent requests, and deleted ones do not count", async () => {
-  const { owner, member } = await family();
+  const { owner, member } = await ownerAndMember();
   const replies = await Promise.all(
     Array.from({ length: 40 }, (_, i) => (i % 2 ? owner : member).put({ updatedAt: at(-9) })),
   );
@@ -93,7 +86,7 @@ test("at most 30 types, also under concurrent requests, and deleted ones do not 
 });
 
 test("a type never changes household", async () => {
-  const { backend, owner } = await family();
+  const { backend, owner } = await ownerAndMember();
   const stranger = await backend.newOwner();
   await owner.put({ updatedAt: at(-1) }, "t");
   expect((await stranger.put({ name: "Taken" }, "t")).status).toBe(403);
@@ -101,7 +94,7 @@ test("a type never changes household", async () => {
 });
 
 test("a wrong field is named, and nothing is stored", async () => {
-  const { owner } = await family();
+  const { owner } = await ownerAndMember();
   const rules = [{ kind: "biweekly", weekdays: [5], anchorDate: "2027-01-04" }];
   const { status, body } = await owner.put({ rules, updatedAt: "yesterday" });
   expect(status).toBe(422);
@@ -113,7 +106,7 @@ test("a wrong field is named, and nothing is stored", async () => {
 });
 
 test("an edit that names what it changed writes only that, and can ask what it found", async () => {
-  const { owner, member } = await family();
+  const { owner, member } = await ownerAndMember();
   await owner.put({ note: "Rinse", updatedAt: at(-9) }, "t");
   await owner.put({ rules: weekly(2), changed: ["rules"], updatedAt: at(-1) }, "t");
   const { body } = await member.put(
@@ -137,7 +130,7 @@ test("an edit that names what it changed writes only that, and can ask what it f
 });
 
 test("a date list that is left out stays, and an empty one clears it", async () => {
-  const { owner } = await family();
+  const { owner } = await ownerAndMember();
   const lists = { addedDates: ["2027-02-02"], skippedDates: ["2027-02-01"] };
   await owner.put({ ...lists, updatedAt: at(-9) }, "t");
   expect((await owner.put({ rules: [], updatedAt: at(-8) }, "t")).body.type).toMatchObject(lists);
@@ -149,7 +142,7 @@ test("a date list that is left out stays, and an empty one clears it", async () 
 });
 
 test("two edits that would leave a type with no rule and no date are not merged", async () => {
-  const { owner, member } = await family();
+  const { owner, member } = await ownerAndMember();
   const addedDates = ["2027-02-02"];
   await owner.put({ addedDates, updatedAt: at(-9) }, "t");
   await owner.put({ addedDates, rules: [], changed: ["rules"], updatedAt: at(-8) }, "t");
@@ -158,7 +151,7 @@ test("two edits that would leave a type with no rule and no date are not merged"
 });
 
 test("the largest valid edit fits the body limit, and a date's stamp outlives many others", async () => {
-  const { owner, member } = await family();
+  const { owner, member } = await ownerAndMember();
   const days = (year) => Array.from({ length: 400 }, (_, day) => plusDays(`${year}-01-01`, day));
   const family4 = "👨‍👩‍👧‍👦\u{E0061}\u{E0062}\u{E0063}";
   const text = { name: family4.repeat(20), note: family4.repeat(200) };

@@ -1,10 +1,8 @@
 import { expect, test } from "vitest";
 
-import { SKILL_SECRET } from "../../../test/backend";
-import { backendForTest } from "../../../test/setup";
+import { backendForTest, ownerAndMember } from "../../../test/setup";
 
 const WEEK = 7 * 86_400_000;
-const join = (person, code) => person.call("POST", "/households/join", { code });
 
 test("a household has a tidied name and a real zone, and a user has one", async () => {
   const backend = await backendForTest();
@@ -31,10 +29,9 @@ test("a code is read as people type it", async () => {
   const wide = code
     .toLowerCase()
     .replace(/./g, (c) => String.fromCharCode(c.charCodeAt(0) + 0xfee0));
-  const { body } = await join(
-    await backend.signUp("Member"),
-    ` ${wide.slice(0, 4)}-${wide.slice(4)}　`,
-  );
+  const { body } = await (
+    await backend.signUp("Member")
+  ).join(` ${wide.slice(0, 4)}-${wide.slice(4)}　`);
   expect(body.members).toMatchObject([
     { role: "owner" },
     { displayName: "Member", role: "member" },
@@ -45,7 +42,7 @@ test("one of several racers gets the code", async () => {
   const backend = await backendForTest();
   const code = await (await backend.newOwner()).invite();
   const racers = await Promise.all(Array.from({ length: 6 }, () => backend.signUp()));
-  const replies = await Promise.all(racers.map((racer) => join(racer, code)));
+  const replies = await Promise.all(racers.map((racer) => racer.join(code)));
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 422, 422, 422, 422, 422]);
 });
 
@@ -54,11 +51,11 @@ test("wrong, used and expired codes get one answer", async () => {
   const owner = await backend.newOwner();
   const [used, expired] = [await owner.invite(), await owner.invite()];
   backend.clock.now += WEEK - 1;
-  expect((await join(await backend.signUp(), used)).status).toBe(200);
+  expect((await (await backend.signUp()).join(used)).status).toBe(200);
   const late = await backend.signUp();
-  const answers = [await join(late, used), await join(late, "nonsense")];
+  const answers = [await late.join(used), await late.join("nonsense")];
   backend.clock.now += 1;
-  answers.push(await join(late, expired));
+  answers.push(await late.join(expired));
   expect(answers.map(({ status, body }) => [status, body.message])).toEqual(
     Array(3).fill([422, "Code not valid"]),
   );
@@ -67,35 +64,31 @@ test("wrong, used and expired codes get one answer", async () => {
 test("someone who has a household does not use up a code", async () => {
   const backend = await backendForTest();
   const code = await (await backend.newOwner()).invite();
-  expect((await join(await backend.newOwner(), code)).status).toBe(409);
-  expect((await join(await backend.signUp(), code)).status).toBe(200);
+  expect((await (await backend.newOwner()).join(code)).status).toBe(409);
+  expect((await (await backend.signUp()).join(code)).status).toBe(200);
 });
 
 test("after ten wrong guesses, even the right code waits", async () => {
   const backend = await backendForTest();
   const code = await (await backend.newOwner()).invite();
   const guesser = await backend.signUp();
-  const replies = await Promise.all(Array.from({ length: 15 }, () => join(guesser, "AAAAAAAA")));
+  const replies = await Promise.all(Array.from({ length: 15 }, () => guesser.join("AAAAAAAA")));
   expect(replies.filter(({ status }) => status === 422)).toHaveLength(10);
-  const refused = await join(guesser, code);
+  const refused = await guesser.join(code);
   expect([refused.status, Number(refused.headers.get("retry-after")) > 0]).toEqual([429, true]);
 });
 
 test("a removed member loses access at once, and open invites end", async () => {
-  const backend = await backendForTest();
-  const owner = await backend.newOwner();
-  const member = await backend.newMember(owner);
+  const { backend, owner, member } = await ownerAndMember();
   const seen = await owner.invite();
   await owner.call("DELETE", `/households/${owner.householdId}/members/${member.id}`);
   expect((await member.put()).status).toBe(403);
   expect((await member.call("GET", "/me")).body.household).toBeNull();
-  expect((await join(member, seen)).status).toBe(422);
+  expect((await member.join(seen)).status).toBe(422);
 });
 
 test("the owner leaves only after handing over, and only to a member", async () => {
-  const backend = await backendForTest();
-  const owner = await backend.newOwner();
-  const member = await backend.newMember(owner);
+  const { backend, owner, member } = await ownerAndMember();
   const leave = () => owner.call("DELETE", `/households/${owner.householdId}/members/${owner.id}`);
   const transfer = ({ id }) =>
     owner.call("POST", `/households/${owner.householdId}/transfer`, { userId: id });
@@ -119,16 +112,13 @@ test("deleting a household removes all that is in it, and no account", async () 
 });
 
 test("speakers and open codes stay when the owner hands over and deletes their account", async () => {
-  const backend = await backendForTest();
-  const owner = await backend.newOwner();
-  const member = await backend.newMember(owner);
+  const { backend, owner, member } = await ownerAndMember();
   const code = await owner.invite();
-  const { linkCode } = (await owner.call("POST", "/voice-links")).body;
-  await backend.call("POST", "/voice/link", SKILL_SECRET, { assistantUserId: "kitchen", linkCode });
+  await backend.linkSpeaker(owner);
   await owner.call("POST", `/households/${owner.householdId}/transfer`, { userId: member.id });
   await owner.call("DELETE", "/me");
   expect((await member.call("GET", "/voice-links")).body).toMatchObject([
     { status: "linked", assistantUserId: "kitchen" },
   ]);
-  expect((await join(await backend.signUp(), code)).status).toBe(200);
+  expect((await (await backend.signUp()).join(code)).status).toBe(200);
 });

@@ -3,7 +3,6 @@ import { expect, test } from "vitest";
 
 import { backendForTest } from "../../../test/setup";
 
-const join = (person, code) => person.call("POST", "/households/join", { code });
 const invitesOf = (owner) => `/households/${owner.householdId}/invites`;
 const openCodes = async (owner) =>
   (await owner.call("GET", invitesOf(owner))).body.map(({ code }) => code);
@@ -20,14 +19,14 @@ test("the owner sees the codes that still work, and withdraws one", async () => 
     await owner.invite(),
   ];
   backend.clock.now += 1;
-  await join(await backend.signUp(), used);
+  await (await backend.signUp()).join(used);
 
   expect((await withdraw(owner, withdrawn)).status).toBe(204);
   expect((await withdraw(owner, withdrawn)).status).toBe(204);
   expect((await withdraw(owner, used)).body.code).toBe("invite_used");
   await withdraw(neighbour, open);
   expect(await openCodes(owner)).toEqual([open]);
-  expect((await join(await backend.signUp(), withdrawn)).body.code).toBe("code_not_valid");
+  expect((await (await backend.signUp()).join(withdrawn)).body.code).toBe("code_not_valid");
   expect(backend.logs.join()).not.toContain(withdrawn);
 });
 
@@ -37,11 +36,11 @@ test("a join that is sent again succeeds, but only for that member and while the
   const [member, other] = [await backend.signUp(), await backend.newMember(owner)];
   const remove = ({ id }) => owner.call("DELETE", `/households/${owner.householdId}/members/${id}`);
   const code = await owner.invite();
-  const first = await join(member, `Join us: ${inviteLink(backend.url, code)}`);
-  expect((await join(member, code)).body).toEqual(first.body);
-  expect((await join(other, code)).body.code).toBe("code_not_valid");
+  const first = await member.join(`Join us: ${inviteLink(backend.url, code)}`);
+  expect((await member.join(code)).body).toEqual(first.body);
+  expect((await other.join(code)).body.code).toBe("code_not_valid");
   await remove(other);
-  expect((await join(member, code)).status).toBe(200);
+  expect((await member.join(code)).status).toBe(200);
   await remove(member);
-  expect((await join(member, code)).body.code).toBe("code_not_valid");
+  expect((await member.join(code)).body.code).toBe("code_not_valid");
 });

@@ -124,9 +124,6 @@ test("a type that is due in an unanswered year-end break comes with a warning", 
   backend.clock.now = Date.parse("2027-12-29T08:00+09:00");
   expect(await ask("tomorrow")).toBe("There is nothing to put out tomorrow.");
 
-  await owner.call("PUT", `/households/${owner.householdId}/breaks`, {
-    breaks: [{ from: "12-31", to: "01-03" }],
-    updatedAt: new Date(backend.clock.now).toISOString(),
-  });
+  await owner.setBreaks([{ from: "12-31", to: "01-03" }]);
   expect(await ask("today")).toBe("Today's garbage is Cans.");
 });

@@ -1,14 +1,26 @@
 import { expect, test } from "vitest";
 
-import { START } from "../../../../backend/test/backend";
+import { backendForTest } from "../../../../backend/test/setup";
 import { family } from "../../../test/family";
 import { NETWORK, newPhone } from "../../../test/phone";
 import { forgetStoredData } from "../store/recover";
-import { joinHousehold, removeMember } from "./household";
+import { createHousehold, joinHousehold, removeMember } from "./household";
 import { namesakeNumber } from "./member-names";
+import { signIn } from "./sign-in";
 
 const house = ({ householdId }) => `/households/${householdId}`;
 const remove = (actor, { id }) => actor.call("DELETE", `${house(actor)}/members/${id}`);
+
+test("a household whose creation reply was lost is found on the next try", async () => {
+  const backend = await backendForTest();
+  const phone = await newPhone(backend);
+  await signIn(phone.device, "a".repeat(32), "Owner");
+  phone.network = NETWORK.losesReplies;
+  await expect(createHousehold(phone.device, "Home")).rejects.toThrow();
+  phone.network = NETWORK.up;
+  await expect(createHousehold(phone.device, "Home")).rejects.toMatchObject({ status: 409 });
+  expect(phone.device.state.account.household.name).toBe("Home");
+});
 
 test("a second tap on Join after a lost reply joins", async () => {
   const { backend, owner } = await family();
@@ -43,7 +55,7 @@ test("rejoining ends the notice, and a restore that undoes it is blamed on nobod
   await remove(owner, member);
   await mine.sync();
   backend.clock.now += 1000;
-  await member.call("POST", "/households/join", { code: await owner.invite() });
+  await member.join(await owner.invite());
   await mine.sync();
   expect(mine.device.state.removal).toBeNull();
   await mine.restart();
@@ -77,10 +89,7 @@ test.each(["no household", "another"])(
 test("removing a member keeps what a sync brought meanwhile", async () => {
   const { owner, member, theirs } = await family();
   const breaks = [{ from: "12-31", to: "01-03" }];
-  await member.call("PUT", `${house(member)}/breaks`, {
-    breaks,
-    updatedAt: new Date(START).toISOString(),
-  });
+  await member.setBreaks(breaks);
   theirs.network = async (request) => {
     await theirs.reconnect();
     return fetch(request);

@@ -204,7 +204,7 @@ test("a link's code waits through a restart and sign-in, until the user is in a 
   await phone.restart();
   await phone.signIn(person);
   expect(phone.device.state.inviteCode).toBe(code);
-  await person.call("POST", "/households/join", { code });
+  await person.join(code);
   await phone.sync();
   await phone.restart();
   expect(phone.device.state.inviteCode).toBeNull();

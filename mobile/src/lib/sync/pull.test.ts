@@ -1,8 +1,11 @@
 import { expect, test } from "vitest";
 
 import { family } from "../../../test/family";
+import { NETWORK } from "../../../test/phone";
 import { renameHousehold } from "../account/household";
+import { signOut } from "../account/sign-out";
 import { breaksOf, reminderOf } from "../store/selectors";
+import { pull, pullHolidays } from "./pull";
 
 async function statusesOfSync(phone) {
   const statuses = [];
@@ -57,3 +60,66 @@ test("a change of the device's own that another then undoes does not pass for no
   await theirs.sync();
   expect(theirs.device.state.account.household.name).toBe("Home");
 });
+
+test("a slow refresh does not undo a save that overtook it", async () => {
+  const { mine, makeNews } = await family();
+  await makeNews();
+  mine.network = async (request) => {
+    const response = await fetch(request);
+    if (request.url.endsWith("/types")) {
+      mine.network = NETWORK.up;
+      await mine.save("paper", "Paper");
+    }
+    return response;
+  };
+  await pull(mine.device);
+  expect(mine.names()).toEqual(["Cans", "Paper"]);
+});
+
+test("a reply that arrives after sign-out is stored nowhere", async () => {
+  const { mine, makeNews } = await family();
+  await makeNews();
+  mine.network = async (request) => {
+    const response = await fetch(request);
+    if (request.url.endsWith("/types")) await signOut(mine.device);
+    return response;
+  };
+  await expect(pull(mine.device)).rejects.toThrow();
+  expect([mine.names(), [...mine.items.keys()].filter((key) => key.includes("users"))]).toEqual([
+    undefined,
+    [],
+  ]);
+});
+
+test("a cached year of holidays stays when the server fails, and no year is stored empty", async () => {
+  const { mine } = await family();
+  await pullHolidays(mine.device, 2027);
+  await expect(pullHolidays(mine.device, 2051)).rejects.toThrow();
+  mine.network = NETWORK.answers(200, "[]");
+  for (const year of [2027, 2028]) await expect(pullHolidays(mine.device, year)).rejects.toThrow();
+  await mine.restart();
+  expect(
+    Object.entries(mine.device.state.holidaysByYear).map(([year, days]) => [year, days.length]),
+  ).toEqual([["2027", 17]]);
+});
+
+test.each([
+  [403, '{"code":"forbidden"}'],
+  [404, '{"code":"not_found"}'],
+  [429, '{"code":"rate_limited"}'],
+  [200, '{"hello":"world"}'],
+])(
+  "a refresh that gets %i %s marks the schedule as stale, until one succeeds",
+  async (status, body) => {
+    const { mine, makeNews } = await family();
+    for (const path of ["/me", "/types"]) {
+      await makeNews();
+      mine.network = (request) =>
+        request.url.endsWith(path) ? NETWORK.answers(status, body)() : fetch(request);
+      await expect(mine.sync()).rejects.toThrow();
+      expect([mine.device.state.stale, mine.names()]).toEqual([true, ["Cans"]]);
+      await mine.reconnect();
+      expect(mine.device.state.stale).toBe(false);
+    }
+  },
+);

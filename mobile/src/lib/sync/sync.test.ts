@@ -1,13 +1,9 @@
 import { expect, test } from "vitest";
 
-import { backendForTest } from "../../../../backend/test/setup";
 import { family } from "../../../test/family";
-import { NETWORK, newPhone } from "../../../test/phone";
-import { createHousehold } from "../account/household";
-import { signIn } from "../account/sign-in";
+import { NETWORK } from "../../../test/phone";
 import { signOut } from "../account/sign-out";
 import { reminderOf } from "../store/selectors";
-import { pull, pullHolidays } from "./pull";
 
 const DAY = 86_400_000;
 
@@ -176,47 +172,6 @@ test("an edit that storage refuses is not called saved", async () => {
   expect(mine.names()).toEqual(["Cans"]);
 });
 
-test("a slow refresh does not undo a save that overtook it", async () => {
-  const { mine, makeNews } = await family();
-  await makeNews();
-  mine.network = async (request) => {
-    const response = await fetch(request);
-    if (request.url.endsWith("/types")) {
-      mine.network = NETWORK.up;
-      await mine.save("paper", "Paper");
-    }
-    return response;
-  };
-  await pull(mine.device);
-  expect(mine.names()).toEqual(["Cans", "Paper"]);
-});
-
-test("a reply that arrives after sign-out is stored nowhere", async () => {
-  const { mine, makeNews } = await family();
-  await makeNews();
-  mine.network = async (request) => {
-    const response = await fetch(request);
-    if (request.url.endsWith("/types")) await signOut(mine.device);
-    return response;
-  };
-  await expect(pull(mine.device)).rejects.toThrow();
-  expect([mine.names(), [...mine.items.keys()].filter((key) => key.includes("users"))]).toEqual([
-    undefined,
-    [],
-  ]);
-});
-
-test("a household whose creation reply was lost is found on the next try", async () => {
-  const backend = await backendForTest();
-  const phone = await newPhone(backend);
-  await signIn(phone.device, "a".repeat(32), "Owner");
-  phone.network = NETWORK.losesReplies;
-  await expect(createHousehold(phone.device, "Home")).rejects.toThrow();
-  phone.network = NETWORK.up;
-  await expect(createHousehold(phone.device, "Home")).rejects.toMatchObject({ status: 409 });
-  expect(phone.device.state.account.household.name).toBe("Home");
-});
-
 test("a reminder setting chosen offline applies at once and is sent later", async () => {
   const { member, mine } = await family();
   const setting = {
@@ -234,36 +189,3 @@ test("a reminder setting chosen offline applies at once and is sent later", asyn
   await mine.reconnect();
   expect((await member.call("GET", "/me")).body.reminder).toMatchObject(setting);
 });
-
-test("a cached year of holidays stays when the server fails, and no year is stored empty", async () => {
-  const { mine } = await family();
-  await pullHolidays(mine.device, 2027);
-  await expect(pullHolidays(mine.device, 2051)).rejects.toThrow();
-  mine.network = NETWORK.answers(200, "[]");
-  for (const year of [2027, 2028]) await expect(pullHolidays(mine.device, year)).rejects.toThrow();
-  await mine.restart();
-  expect(
-    Object.entries(mine.device.state.holidaysByYear).map(([year, days]) => [year, days.length]),
-  ).toEqual([["2027", 17]]);
-});
-
-test.each([
-  [403, '{"code":"forbidden"}'],
-  [404, '{"code":"not_found"}'],
-  [429, '{"code":"rate_limited"}'],
-  [200, '{"hello":"world"}'],
-])(
-  "a refresh that gets %i %s marks the schedule as stale, until one succeeds",
-  async (status, body) => {
-    const { mine, makeNews } = await family();
-    for (const path of ["/me", "/types"]) {
-      await makeNews();
-      mine.network = (request) =>
-        request.url.endsWith(path) ? NETWORK.answers(status, body)() : fetch(request);
-      await expect(mine.sync()).rejects.toThrow();
-      expect([mine.device.state.stale, mine.names()]).toEqual([true, ["Cans"]]);
-      await mine.reconnect();
-      expect(mine.device.state.stale).toBe(false);
-    }
-  },
-);
