@@ -79,7 +79,7 @@ test("after ten wrong guesses, even the right code waits", async () => {
 });
 
 test("a removed member loses access at once, and open invites end", async () => {
-  const { backend, owner, member } = await ownerAndMember();
+  const { owner, member } = await ownerAndMember();
   const seen = await owner.invite();
   await owner.call("DELETE", `/households/${owner.householdId}/members/${member.id}`);
   expect((await member.put()).status).toBe(403);
