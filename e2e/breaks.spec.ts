@@ -65,12 +65,12 @@ test("the card leaves another member's answer alone, and its own can be taken ba
   await town.open(page, owner);
   await expect(card(page)).toBeVisible();
   const theirs = [{ from: "12-29", to: "01-04" }];
-  await setBreaks(town, member, theirs);
+  await setBreaks(member, theirs);
   await button(page, "Save").click();
   await expect(text(page, "Already answered on another device")).toBeVisible();
   expect(await stored(owner)()).toMatchObject({ breaks: theirs });
 
-  await setBreaks(town, member, []);
+  await setBreaks(member, []);
   await page.reload();
   await button(page, "Collection goes on").click();
   await expect.poll(stored(owner)).toMatchObject({ breaks: [], collectsAtNewYear: true });
@@ -88,7 +88,7 @@ test("a member adds, edits and deletes breaks, offline and beside another member
 }) => {
   const yearEnd = { from: "12-30", to: "01-03" };
   await owner.put();
-  await setBreaks(town, owner, [yearEnd]);
+  await setBreaks(owner, [yearEnd]);
   await town.open(page, await town.newMember(owner));
   await tab(page, "Schedules");
   await listRow(page, "Breaks").click();
@@ -114,7 +114,7 @@ test("a member adds, edits and deletes breaks, offline and beside another member
   await listRow(page, "Dec 30 – Jan 3").click();
   await pick(page, "2027-12-29");
   const summer = { from: "08-13", to: "08-15" };
-  await setBreaks(town, owner, [yearEnd, once, summer]);
+  await setBreaks(owner, [yearEnd, once, summer]);
   await button(page, "Save").click();
   await listRow(page, "Jan 14").click();
   await button(page, "Delete break").click();
@@ -125,7 +125,7 @@ test("a member adds, edits and deletes breaks, offline and beside another member
 
   await listRow(page, "Aug 13").click();
   await pick(page, "2027-08-12");
-  await setBreaks(town, owner, [{ from: "08-14", to: "08-16" }]);
+  await setBreaks(owner, [{ from: "08-14", to: "08-16" }]);
   await button(page, "Save").click();
   await expect(page.getByRole("dialog")).toContainText("Breaks: Aug 14 – Aug 16");
   await answer(page, "Cancel");

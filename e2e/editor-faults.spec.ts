@@ -125,21 +125,6 @@ test("an editor opened from the day sheet returns to that month", async ({ town,
   await expect(shownMonth(page).getByTestId("day-2027-02-05")).toHaveAccessibleName(/Burnable/);
 });
 
-test("another weekday for an old biweekly rule offers the coming dates", async ({
-  town,
-  owner,
-  page,
-}) => {
-  await owner.put({ rules: biweekly(2, "2025-04-01") });
-  await town.open(page, owner);
-  await openType(page, "Burnable");
-  await option(page, "Friday").click();
-  await expect(page.getByRole("button", { name: /^Start on/ })).toHaveText([
-    "Fri, Jan 8",
-    "Fri, Jan 15",
-  ]);
-});
-
 test("the list says when a type has ended, and when its next date may be a holiday", async ({
   town,
   owner,

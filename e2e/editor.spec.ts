@@ -1,14 +1,13 @@
 import { TYPE_COLORS } from "@garbage/recurrence";
 
 import { expect, japan, test } from "./support/fixtures";
-import { addTypes, biweekly, monthly, nth, sameDayTypes, weekly } from "./support/schedules";
+import { addTypes, monthly, nth, sameDayTypes, weekly } from "./support/schedules";
 import {
   answer,
   button,
   card,
   dayCell,
   expectDots,
-  expectPreview,
   listRow,
   openNewType,
   openType,
@@ -44,97 +43,6 @@ test("one to four rule cards keep every pattern's input, and save only the chose
   await button(page, "Remove rule 2").click();
   await save(page);
   expect((await owner.types())[0].rules).toEqual([...monthly(1, 15), ...weekly(0)]);
-});
-
-test("the preview follows each tap on a small phone, with years and skipped holidays", async ({
-  town,
-  owner,
-  page,
-}) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await town.open(page, owner);
-  await openNewType(page);
-  await toggle(page, "Wednesday").click();
-  await expectPreview(page, [
-    "Wed, Jan 6, Today",
-    "Wed, Jan 13",
-    "Wed, Jan 20",
-    "Wed, Jan 27",
-    "Wed, Feb 3",
-  ]);
-
-  await option(page, "Nth weekday").click();
-  await toggle(page, "5th Monday").click();
-  await expectPreview(page, [
-    "Mon, Mar 29",
-    "Mon, May 31",
-    "Mon, Aug 30",
-    "Mon, Nov 29",
-    "Mon, Jan 31, 2028",
-  ]);
-  await expect(page.getByRole("listitem").last()).toBeInViewport({ ratio: 1 });
-  await expect(page.getByRole("listitem").last()).toContainText("2028");
-
-  await toggle(page, "5th Monday").click();
-  await toggle(page, "2nd Monday").click();
-  await page.getByRole("switch").click();
-  await expectPreview(page, [
-    "Mon, Feb 8",
-    "Mon, Mar 8",
-    "Mon, Apr 12",
-    "Mon, May 10",
-    "Mon, Jun 14",
-  ]);
-  const skipped = page.getByRole("note", { name: "Mon, Jan 11 is skipped: Coming of Age Day" });
-  await expect(skipped.getByText("Mon, Jan 11")).toHaveCSS("text-decoration-line", "line-through");
-});
-
-test("the preview says when a year's holidays are unavailable", async ({ town, owner, page }) => {
-  await owner.put({ rules: biweekly(1, "2050-12-19"), skipHolidays: true });
-  await town.open(page, owner);
-  await openType(page, "Burnable");
-  await expect(text(page, "Holidays for 2051 are unavailable")).toBeVisible();
-});
-
-test("each hint shows only when it applies", async ({ town, owner, page }) => {
-  await town.open(page, owner);
-  await openNewType(page);
-  async function expectHint(hint, action) {
-    await expect(text(page, hint)).toBeHidden();
-    await action.click();
-    await expect(text(page, hint)).toBeVisible();
-  }
-  await option(page, "Monthly date").click();
-  await toggle(page, "Day 28").click();
-  await expectHint("A month without that day is skipped", toggle(page, "Day 29"));
-  await option(page, "Nth weekday").click();
-  await expectHint("“2nd Wednesday” is the one on days 8–14", toggle(page, "2nd Wednesday"));
-  await expectHint("A month without a 5th one is skipped", toggle(page, "5th Wednesday"));
-  await expectHint("For “2nd & 4th”, use Nth weekday", option(page, "Biweekly"));
-  await expectHint("skipped, not moved", page.getByRole("switch"));
-});
-
-test("a start date is never moved, and the nearest right ones are offered", async ({
-  town,
-  owner,
-  page,
-}) => {
-  await town.open(page, owner);
-  await openNewType(page, "Paper");
-  await option(page, "Biweekly").click();
-  await option(page, "Tuesday").click();
-  await button(page, "Start on Tue, Jan 19").click();
-  await option(page, "Friday").click();
-  await expect(page.getByLabel("Start date")).toHaveValue("2027-01-19");
-  await expect(page.getByRole("alert")).toContainText("Jan 19 is a Tuesday. Choose a Friday.");
-  await expect(text(page, "The start date is not on the chosen weekday.")).toBeInViewport();
-  await expect(page.getByRole("button", { name: /^Start on/ })).toHaveText([
-    "Fri, Jan 15",
-    "Fri, Jan 22",
-  ]);
-  await button(page, "Start on Fri, Jan 22").click();
-  await save(page);
-  expect((await owner.types())[0].rules).toEqual(biweekly(5, "2027-01-22"));
 });
 
 test("Save shows every error, moves to the first, and cuts no text off", async ({

@@ -15,6 +15,7 @@ import {
   save,
   tab,
   text,
+  title,
   toggle,
 } from "./support/screens";
 
@@ -105,7 +106,6 @@ test("the banner shows when the network goes, and moves and covers nothing", asy
   await owner.put({ rules: weekly(3) });
   await town.open(page, owner);
   const banner = text(page, "You are offline");
-  const title = page.getByRole("heading", { level: 1 });
   for (const [name, content] of [
     ["Today", chips(page, "Today")],
     ["Calendar", dayCell(page, "2027-01-20")],
@@ -114,7 +114,7 @@ test("the banner shows when the network goes, and moves and covers nothing", asy
   ]) {
     await tab(page, name);
     await expect(banner).toBeHidden();
-    const places = () => Promise.all([title.boundingBox(), content.boundingBox()]);
+    const places = () => Promise.all([title(page).boundingBox(), content.boundingBox()]);
     const before = await places();
     await context.setOffline(true);
     await expect(banner).toBeVisible();

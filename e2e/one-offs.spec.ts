@@ -31,7 +31,7 @@ test("a day is skipped, moved and added offline, and each is undone where it sho
   owner,
   page,
 }) => {
-  await setBreaks(town, owner, [{ from: "12-31", to: "01-04" }]);
+  await setBreaks(owner, [{ from: "12-31", to: "01-04" }]);
   await openCalendar({ town, owner, page }, [{ name: "Cans", rules: weekly(1) }]);
   await expect(dayCell(page, "2027-01-04")).toHaveCSS("border-style", "dashed");
   await cutOff(page);
@@ -94,7 +94,7 @@ test("a cycle slips a week at New Year, and goes back from its new day", async (
   owner,
   page,
 }) => {
-  await setBreaks(town, owner, [{ from: "12-31", to: "01-03" }]);
+  await setBreaks(owner, [{ from: "12-31", to: "01-03" }]);
   await openCalendar({ town, owner, page }, [
     { name: "Paper", rules: biweekly(5, "2026-12-04") },
     { name: "Cloth", rules: biweekly(2, "2027-01-12") },
@@ -181,7 +181,7 @@ test("a break that takes away a moved cycle's first day is named there", async (
   owner,
   page,
 }) => {
-  await setBreaks(town, owner, [{ from: "01-13", to: "01-14" }]);
+  await setBreaks(owner, [{ from: "01-13", to: "01-14" }]);
   const rules = [
     { ...biweekly(3, "2026-12-09")[0], until: "2027-01-05" },
     ...biweekly(3, "2027-01-13"),

@@ -15,7 +15,7 @@ test("13 types with the longest notes print whole, at one A4 page a month", asyn
   await page.addInitScript(() => {
     window.print = () => (window.top.printed = document.documentElement.outerHTML);
   });
-  await setBreaks(town, owner, [{ from: "12-31", to: "01-03" }]);
+  await setBreaks(owner, [{ from: "12-31", to: "01-03" }]);
   await openCalendar({ town, owner, page }, [
     { name: "<b>Cans</b>", note: MARKUP, rules: weekly(1, 4) },
     ...sameDayTypes(12, nth(5, 2, 4)).map((type) => ({ ...type, note: NOTE })),

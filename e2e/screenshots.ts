@@ -18,7 +18,7 @@ for (const [language, colorScheme] of [
       }
       const types = sampleTown(language);
       await addTypes(owner, types);
-      await setBreaks(town, owner, [{ from: "12-31", to: "01-03" }]);
+      await setBreaks(owner, [{ from: "12-31", to: "01-03" }]);
       await town.open(page, owner);
       await expect(page.getByText(types[1].note)).toBeVisible();
       await capture("today");

@@ -9,10 +9,6 @@ export async function openCalendar({ town, owner, page }, types = [{}]) {
   await expect(shownMonth(page)).toBeVisible();
 }
 
-export async function setBreaks(town, person, breaks) {
-  const { status } = await person.call("PUT", `/households/${person.householdId}/breaks`, {
-    breaks,
-    updatedAt: new Date(town.now()).toISOString(),
-  });
-  expect(status).toBe(200);
+export async function setBreaks(person, breaks) {
+  expect((await person.setBreaks(breaks)).status).toBe(200);
 }

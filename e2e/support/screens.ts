@@ -11,6 +11,7 @@ export const option = (scope, name) => scope.getByRole("radio", { name, exact: t
 export const text = (scope, words) => scope.getByText(words).filter({ visible: true });
 export const listRow = (page, name) => page.getByRole("button", { name: new RegExp(`^${name} `) });
 export const card = (page, position) => page.getByRole("group", { name: `Rule ${position}` });
+export const title = (page) => page.getByRole("heading", { level: 1 });
 export const chips = (page, day) => page.getByRole("region", { name: day }).getByRole("listitem");
 export const answer = (page, name) => button(page.getByRole("dialog"), name).click();
 
@@ -30,8 +31,10 @@ export async function save(page) {
   await expect(page).toHaveURL(/\/schedules$/);
 }
 
+export const preview = (page) => page.getByRole("region", { name: "Next 5 dates" });
+
 export async function expectPreview(page, dates: string[]) {
-  const tiles = page.getByRole("region", { name: "Next 5 dates" }).getByRole("listitem");
+  const tiles = preview(page).getByRole("listitem");
   await expect
     .poll(() => tiles.evaluateAll((all) => all.map((tile) => tile.ariaLabel)))
     .toEqual(dates);
