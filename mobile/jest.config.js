@@ -8,23 +8,12 @@ module.exports = {
     testMatch: ["<rootDir>/**/*.test.tsx"],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/src/$1",
-      // The source, as Metro takes it. In the prebuilt copy, Babel cannot find the worklets.
-      "^react-native-gesture-handler/ReanimatedSwipeable$":
-        "react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts",
+      // As in metro.config.js: date-fns-tz would load 300 modules for this one.
+      "^date-fns$": "date-fns/getDefaultOptions",
     },
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test/native-mocks.js"],
-    transform: {
-      "/node_modules/(expo[^/]*|react-native-[^/]+)/.+\\.[jt]sx?$": [
-        "<rootDir>/test/library-transformer.js",
-        { platform },
-      ],
-      // The app, and React Native's Flow code, as Metro compiles them for Hermes.
-      "\\.[jt]sx?$": [
-        "babel-jest",
-        { caller: { name: "metro", bundler: "jest", engine: "hermes", platform } },
-      ],
-    },
+    transform: { "\\.[jt]sx?$": ["<rootDir>/test/transformer.js", { platform }] },
     transformIgnorePatterns,
     // Reading a global is slow in Jest's sandbox, and React reads these for every element.
     sandboxInjectedGlobals: ["Array", "Error", "Math", "Object", "Reflect", "Symbol"],

@@ -2,8 +2,9 @@ import { setStringAsync } from "expo-clipboard";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import * as SecureStore from "expo-secure-store";
-import { Alert } from "react-native";
+import { Alert, Share } from "react-native";
 
+import * as dayAgenda from "@/lib/dates/day-agenda";
 import { STORAGE_KEYS } from "@/lib/storage/keys";
 import { device } from "@/lib/store/store";
 
@@ -26,6 +27,28 @@ async function enter(label, text, action = "Continue") {
 }
 
 beforeEach(() => SecureStore.setItemAsync("account-key", KEY));
+
+test("the first sign-in keeps a new key in secure storage, and sends that", async () => {
+  await SecureStore.deleteItemAsync("account-key");
+  const app = await launch({
+    signedIn: false,
+    replies: {
+      "POST /auth/session": { token: "new", user: ACCOUNT.user },
+      "GET /me": { ...ACCOUNT, household: null },
+    },
+  });
+  await press("Sign in");
+  fireEvent.changeText(screen.getByLabelText("Your name"), "Owner");
+  await press("Continue");
+  const [request] = fetch.mock.calls.find(([{ method }]) => method === "POST");
+  const key = await SecureStore.getItemAsync("account-key");
+  expect(key).toMatch(/^[0-9a-f]{32}$/);
+  expect([request.url, await request.json()]).toEqual([
+    "http://backend.test/api/v1/auth/session",
+    { credential: key, displayName: "Owner" },
+  ]);
+  expect(app.getPathname()).toBe("/onboarding/household");
+});
 
 test("Sign-in checks another server's address, and goes back to the built-in one", async () => {
   const replies = { "GET /health": { status: "ok" } };
@@ -112,6 +135,16 @@ test("a user who has no household is told of none when deleting the account", as
   );
 });
 
+test("an invite code goes to the system share sheet", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({});
+  const invite = { code: "AB23CD45", expiresAt: "2027-01-12T21:00:00.000Z" };
+  await launch({ path: "/household", replies: { "POST /households/home/invites": invite } });
+  await press("Create invite code");
+  await press("Share code");
+  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining("AB23CD45") });
+  expect(screen.getByText("Works once, until Wed, Jan 13 06:00")).toBeOnTheScreen();
+});
+
 test("speakers are named so that they can be told apart", async () => {
   const ids = ["living-room-speaker", "grandmas-room-speaker", `amzn1.ask.${"A".repeat(200)}4XQ7`];
   const linked = { status: "linked", linkedAt: ACCOUNT.user.createdAt };
@@ -152,4 +185,21 @@ test("the recovery screen gets past stored data that breaks the app, and keeps t
   expect(screen.getByLabelText("Today")).toHaveTextContent(/Tins/);
   expect(device.state.outbox).toMatchObject([{ fields: { name: "Tins" }, status: "queued" }]);
   expect(await SecureStore.getItemAsync("account-key")).toBe(KEY);
+});
+
+test("a rendering error shows the recovery screen and keeps the outbox", async () => {
+  await launch({ path: "/schedule/Cans", types: [typeOf("Cans", weekly(4))] });
+  await enter("Name", "Tins", "Save");
+
+  const quiet = jest.spyOn(console, "error").mockImplementation(() => {});
+  const broken = jest.spyOn(dayAgenda, "agendaOn").mockImplementation(() => {
+    throw new Error("broken");
+  });
+  await resumeAt("2027-01-07 06:00");
+  expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
+  broken.mockRestore();
+  quiet.mockRestore();
+  await press("Try again");
+  expect(screen.getByLabelText("Today")).toHaveTextContent(/Tins/);
+  expect(device.state.outbox).toMatchObject([{ fields: { name: "Tins" }, status: "queued" }]);
 });

@@ -2,9 +2,10 @@
 import { DEFAULT_REMINDER } from "@garbage/protocol";
 import { TYPE_COLORS } from "@garbage/recurrence";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { system } from "expo-notifications";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
-import { Alert, AppState } from "react-native";
+import { Alert, AppState, Platform } from "react-native";
 
 import { useRegistration } from "@/lib/reminders/registration";
 import { STORAGE_KEYS } from "@/lib/storage/keys";
@@ -100,6 +101,14 @@ export async function answer(text) {
   await act(async () => buttons.find((button) => button.text === text).onPress());
   await settle();
 }
+
+/** What the system's picker was opened with. iOS has several in the page at once. */
+export const picker = (mode, label = /^/) =>
+  Platform.OS === "android"
+    ? DateTimePickerAndroid.open.mock.lastCall[0]
+    : screen
+        .UNSAFE_getAllByType("DateTimePicker")
+        .find(({ props }) => props.mode === mode && label.test(props.accessibilityLabel)).props;
 
 /** The user comes back to the app at `time` in Japan. */
 export async function resumeAt(time) {

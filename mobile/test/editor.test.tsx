@@ -1,5 +1,6 @@
 import { NO_BREAKS } from "@garbage/protocol";
 import { TYPE_COLORS } from "@garbage/recurrence";
+import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Alert } from "react-native";
 
@@ -7,10 +8,17 @@ import { typesOf } from "@/lib/store/selectors";
 import { device } from "@/lib/store/store";
 import { editUnsavedType } from "@/lib/store/unsaved-type";
 
-import { launch, press, settle, typeOf, weekly } from "./app";
+import { answer, launch, picker, press, settle, typeOf, weekly } from "./app";
 
 const tapAt = (name, pageX, pageY) =>
   fireEvent.press(screen.getByRole("button", { name }), { nativeEvent: { pageX, pageY } });
+
+async function openCans(rules = weekly(4)) {
+  const app = await launch({ path: "/schedules", types: [typeOf("Cans", rules)] });
+  act(() => router.push("/schedule/Cans"));
+  await settle();
+  return app;
+}
 
 test("an unsaved type is finished in the editor, with its own breaks, and is not stored", async () => {
   const app = await launch({ path: "/schedules", types: [typeOf("Cans", weekly(4))] });
@@ -76,4 +84,84 @@ test("the second half of a double tap works nothing that has come under the fing
   tapAt("Mon, Tue & Wed", 200, 300);
   await settle();
   expect(app.getPathname()).toBe("/schedule/Paper");
+});
+
+test("the native picker's day is the start date, whatever its time of day", async () => {
+  const app = await launch({ path: "/schedule/new" });
+  const pick = (date) => act(async () => picker("date").onValueChange({}, date));
+  fireEvent.changeText(screen.getByLabelText("Name"), "Paper");
+  await press("Biweekly", "radio");
+  await press("Friday", "radio");
+  await press("Start date, Choose a date");
+  await pick(new Date(2027, 0, 11, 0, 0));
+  await press("Save");
+  expect(screen.getByText("Jan 11 is a Monday. Choose a Friday.")).toBeOnTheScreen();
+  expect(typesOf(device.state)).toEqual([]);
+
+  await pick(new Date(2027, 0, 15, 23, 59));
+  expect(screen.getByLabelText("Fri, Jan 29")).toBeOnTheScreen();
+  await press("Save");
+  expect(app.getPathname()).toBe("/schedules");
+  expect(typesOf(device.state)[0].rules).toEqual([
+    { kind: "biweekly", weekdays: [5], anchorDate: "2027-01-15" },
+  ]);
+});
+
+test("the date picker opens on the stored day, and closing it changes nothing", async () => {
+  const app = await openCans([{ kind: "biweekly", weekdays: [5], anchorDate: "2027-01-01" }]);
+  await press(/^Start date/);
+  expect(picker("date").value.toDateString()).toBe("Fri Jan 01 2027");
+  Alert.alert.mockClear();
+  await press("Close");
+  expect([app.getPathname(), Alert.alert.mock.calls]).toEqual(["/schedules", []]);
+});
+
+test("leaving a changed form asks with the system's dialog, by Close or by going back", async () => {
+  const app = await launch({ path: "/schedules", types: [typeOf("Cans", weekly(4))] });
+  for (const leave of [() => press("Close"), () => (act(() => router.back()), settle())]) {
+    await press(/^Cans/);
+    fireEvent.changeText(screen.getByLabelText("Name"), "Tins");
+    Alert.alert.mockClear();
+    await leave();
+    await answer("Keep editing");
+    expect(app.getPathname()).toBe("/schedule/Cans");
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Tins");
+    Alert.alert.mockClear();
+    await leave();
+    await answer("Discard");
+    expect([app.getPathname(), device.state.outbox]).toEqual(["/schedules", []]);
+  }
+});
+
+test("a confirmation marks its destructive button, and every other way out means no", async () => {
+  await openCans();
+  await press(/^Delete/);
+  const [, , buttons, { onDismiss }] = Alert.alert.mock.lastCall;
+  expect(buttons).toMatchObject([
+    { text: "Cancel", style: "cancel" },
+    { text: "Delete", style: "destructive" },
+  ]);
+  // Android's Back, or a tap outside.
+  await act(async () => onDismiss());
+  await settle();
+  await press(/^Delete/);
+  await answer("Cancel");
+  expect(device.state.outbox).toEqual([]);
+  await press(/^Delete/);
+  await answer("Delete");
+  expect(typesOf(device.state)).toEqual([]);
+});
+
+test("a screen reader deletes a row by its action", async () => {
+  await launch({
+    path: "/schedules",
+    types: [typeOf("Plastic", weekly(1)), typeOf("Cans", weekly(4))],
+  });
+  fireEvent(screen.getByRole("button", { name: /^Cans/ }), "accessibilityAction", {
+    nativeEvent: { actionName: "delete" },
+  });
+  await settle();
+  expect(Alert.alert.mock.lastCall[0]).toBe("Delete “Cans”?");
+  await answer("Delete");
+  expect(typesOf(device.state)).toMatchObject([{ name: "Plastic" }]);
 });

@@ -100,3 +100,17 @@ test("the file goes to the share sheet only once it can hold this device's edits
   expect([uri, options]).toEqual([expect.stringMatching(/\.ics$/), { mimeType: "text/calendar" }]);
   expect(await new File(uri).text()).toBe(CALENDAR);
 });
+
+test("a share sheet that is closed says nothing, and one that fails says so", async () => {
+  const share = jest
+    .spyOn(Share, "share")
+    .mockClear()
+    .mockResolvedValue({ action: "dismissedAction" });
+  await launch({ path: "/feed", replies: { "GET /me/calendar-feed": { path: "/secret" } } });
+  await press("Share link");
+  expect(share).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText(/copied|try again/i)).toBeNull();
+  share.mockRejectedValue(new Error("No activity"));
+  await press("Share link");
+  expect(screen.getByText(/try again/i)).toBeOnTheScreen();
+});

@@ -1,23 +1,47 @@
-// Compiles libraries for Jest. They need only their types, JSX and imports rewritten, which takes
-// Babel half a minute for each platform, and esbuild a few seconds.
+// Compiles for Jest. With Babel alone, a cold run would spend a minute on it for each platform.
 const { createHash } = require("node:crypto");
 const { readFileSync } = require("node:fs");
 const { extname } = require("node:path");
 
-const { transformSync, version } = require("esbuild");
+const babelJest = require("babel-jest");
+const esbuild = require("esbuild");
 
-const OWN_SOURCE = readFileSync(require.resolve("./library-transformer"), "utf8");
+/** They need only their types, JSX and imports rewritten. React Native itself is written in Flow. */
+const PLAIN_LIBRARY = /[\\/]node_modules[\\/](expo|react-native-)/;
+const OWN_SOURCE = readFileSync(require.resolve("./transformer"), "utf8");
 
-exports.createTransformer = ({ platform }) => ({
-  getCacheKey: (source, path) =>
-    createHash("sha1").update([OWN_SOURCE, version, platform, path, source].join()).digest("hex"),
-  process: (source, path) => ({
-    code: transformSync(source, {
-      loader: { ".ts": "ts", ".tsx": "tsx" }[extname(path)] ?? "jsx",
-      format: "cjs",
-      jsx: "automatic",
-      supported: { "dynamic-import": false },
-      define: { "process.env.EXPO_OS": JSON.stringify(platform) },
-    }).code,
-  }),
-});
+function withEsbuild(source, path, platform) {
+  const { code } = esbuild.transformSync(source, {
+    loader: { ".ts": "ts", ".tsx": "tsx" }[extname(path)] ?? "jsx",
+    format: "cjs",
+    jsx: "automatic",
+    supported: { "dynamic-import": false },
+    define: { "process.env.EXPO_OS": JSON.stringify(platform) },
+  });
+  return { code };
+}
+
+/** Outside a release build, Babel's output differs by platform only where EXPO_OS is read. */
+const forBothPlatforms = new Map();
+
+exports.createTransformer = ({ platform }) => {
+  const babel = babelJest.createTransformer({
+    caller: { name: "metro", bundler: "jest", engine: "hermes", platform },
+  });
+  return {
+    getCacheKey(source, path, options) {
+      const key = PLAIN_LIBRARY.test(path)
+        ? [esbuild.version, platform, path, source].join()
+        : babel.getCacheKey(source, path, options);
+      return createHash("sha1").update(OWN_SOURCE).update(key).digest("hex");
+    },
+    process(source, path, options) {
+      if (PLAIN_LIBRARY.test(path)) return withEsbuild(source, path, platform);
+      if (source.includes("EXPO_OS")) return babel.process(source, path, options);
+      const key = path + source;
+      if (!forBothPlatforms.has(key))
+        forBothPlatforms.set(key, babel.process(source, path, options));
+      return forBothPlatforms.get(key);
+    },
+  };
+};
