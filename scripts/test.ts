@@ -9,15 +9,12 @@ const STATIC: Lane = [
   { name: "Generated API types", command: "tsx scripts/api-types.ts --check" },
 ];
 
-const LOGIC: Lane = [
+const UNIT_TESTS: Lane = [
   {
     name: "Engine, backend and app logic",
     command: "vitest run --reporter=dot",
     report: (file) => ({ args: `--reporter=json --outputFile.json="${file}"` }),
   },
-];
-
-const SCREENS: Lane = [
   // The phone is abroad, so that the household's zone is never right by luck.
   {
     name: "Screens on iOS and Android",
@@ -47,8 +44,9 @@ const JOURNEYS: Lane = [
   },
 ];
 
-// The first three lanes take about as long as each other. Journeys need the build, and a calm machine.
+// The unit tests and the builds take about as long as each other, and each fills one of two cores.
+// The journeys need the build, and a machine that is not starved.
 const passed = process.argv.includes("static")
   ? await runStages([STATIC])
-  : await runStages([[...STATIC, ...LOGIC], SCREENS, BUILDS], [PACKAGE, JOURNEYS]);
+  : await runStages([STATIC, UNIT_TESTS, BUILDS], [PACKAGE, JOURNEYS]);
 process.exitCode = passed ? 0 : 1;
