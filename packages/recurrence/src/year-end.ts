@@ -3,12 +3,10 @@ import { type IsoDate, yearOf } from "./iso-date";
 import type { HouseholdBreaks, Schedule } from "./rule";
 
 /** The six days on which towns may stop, none of them a public holiday but 1 January. */
-function yearEndDays(newYear: number): IsoDate[] {
-  return [
-    ...["29", "30", "31"].map((day) => `${newYear - 1}-12-${day}`),
-    ...["01", "02", "03"].map((day) => `${newYear}-01-${day}`),
-  ];
-}
+const YEAR_END = ["12-29", "12-30", "12-31", "01-01", "01-02", "01-03"];
+
+const yearEndDays = (newYear: number): IsoDate[] =>
+  YEAR_END.map((day) => `${day.startsWith("12") ? newYear - 1 : newYear}-${day}`);
 
 /** The year of the 1 January that matters now: this one through 3 January, then the next. */
 export function comingNewYear(today: IsoDate): number {
@@ -25,10 +23,9 @@ export function isNewYearAnswered(
 
 /** Whether a date of this schedule may fall in a year-end break that nobody has entered. */
 export function needsYearEndCheck(schedule: Schedule, date: IsoDate): boolean {
-  const year = comingNewYear(date);
   return (
-    yearEndDays(year).includes(date) &&
+    YEAR_END.includes(date.slice(5)) &&
     !schedule.addedDates?.includes(date) &&
-    !isNewYearAnswered(schedule, year)
+    !isNewYearAnswered(schedule, comingNewYear(date))
   );
 }
