@@ -1,5 +1,6 @@
 // Where a name may wrap, and about how much room it takes. Japanese has no spaces, but the words in
 // a garbage type's name change script where they meet: 容器包装|プラスチック|ごみ.
+import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 const KANJI = "[\\u3005\\u3400-\\u9fff\\uf900-\\ufaff]";
 const KATAKANA = "[\\u30a1-\\u30fa\\u30fc]";
@@ -26,14 +27,28 @@ export function wordsOf(text: string): string[] {
   return [0, ...ends].map((start, at) => text.slice(start, ends[at])).filter(Boolean);
 }
 
-/** The width in font sizes. It errs on the wide side, since every phone has its own font. */
-export function widthOf(text: string): number {
-  return Array.from(text).reduce((sum, letter) => {
-    if (letter > "\u024f") return sum + 1.02;
-    if (/[ ijlft.,:;'!I]/.test(letter)) return sum + 0.31;
-    return sum + (/[A-Zmw&@%]/.test(letter) ? 0.78 : 0.58);
-  }, 0);
+/** The first row is kana, kanji and other full-width letters. What no row matches is an emoji. */
+const WIDTHS: [RegExp, number][] = [
+  [/^[^ -\u024F\uFF61-\uFF9F\p{Extended_Pictographic}]/u, 1],
+  [/^[ ijl.,:;'!|I]/, 0.27],
+  [/^[frt()/-]/, 0.37],
+  [/^[mwMW@%]/, 0.9],
+  [/^[A-Z&]/, 0.68],
+  [/^[ -\u024F\uFF61-\uFF9F]/, 0.57],
+];
+const EMOJI_WIDTH = 1.3;
+
+/** The estimated width in font sizes, for laying out what is not drawn yet. */
+export function textWidth(text: string): number {
+  let width = 0;
+  for (const letter of splitGraphemes(text)) {
+    width += WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? EMOJI_WIDTH;
+  }
+  return width;
 }
+
+/** Errs on the wide side, since every phone has its own font. */
+export const widthOf = (text: string): number => textWidth(text) * 1.02;
 
 /** How many lines of `room` it takes to set pieces of these widths, `gap` apart. */
 export function linesOf(widths: number[], room: number, gap = 0): number {

@@ -5,22 +5,18 @@ import { TypeMark } from "@/components/type-mark";
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { RADIUS, SPACE, usePalette } from "@/components/ui/theme";
+import { linesOf, textWidth } from "@/components/ui/word-breaks";
 import { useMessages } from "@/lib/messages";
 import type { GarbageType } from "@/lib/store/garbage-type";
-
-import { textWidth } from "./name-lines";
 
 const [HEIGHT, GAP, PADDING, MARK, FONT] = [44, 6, 10, 13, 14];
 export const LEGEND_ROW = HEIGHT + GAP;
 
 export function legendRowsNeeded(types: GarbageType[], width: number, fontScale: number): number {
-  let [rows, left] = [0, 0];
-  for (const { name } of types) {
-    const entry = textWidth(name) * FONT * fontScale + MARK + GAP + 2 * (PADDING + 1);
-    if (entry > left) [rows, left] = [rows + 1, width];
-    left -= entry + GAP;
-  }
-  return rows;
+  const entries = types.map(({ name }) =>
+    Math.min(width, textWidth(name) * FONT * fontScale + MARK + GAP + 2 * (PADDING + 1)),
+  );
+  return linesOf(entries, width, GAP);
 }
 
 type Props = {

@@ -1,7 +1,9 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { nameLines, textWidth } from "./name-lines";
+import { textWidth } from "@/components/ui/word-breaks";
+
+import { nameLines } from "./name-lines";
 
 /** A day's width in em on a phone 320 points wide. */
 const NARROW = 4.2;

@@ -1,27 +1,17 @@
 // Fits names into a day's narrow column. Widths are in em, and estimated: nothing is drawn yet.
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
+import { textWidth } from "@/components/ui/word-breaks";
+
 const ELLIPSIS = "…";
 const SHORT_LINES = 2;
 
-const WIDTHS: [RegExp, number][] = [
-  [/^[ ijl.,:;'!|I]/, 0.27],
-  [/^[frt()/-]/, 0.37],
-  [/^[mwMW@%]/, 0.9],
-  [/^[A-Z&]/, 0.68],
-  [/^[ -\u024F\uFF61-\uFF9F]/, 0.57],
-  [/^\p{Extended_Pictographic}/u, 1.3],
-];
-
 export const sum = (numbers: number[]): number => numbers.reduce((a, b) => a + b, 0);
 
-export function textWidth(text: string): number {
-  return sum(
-    [...splitGraphemes(text)].map((letter) => WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? 1),
-  );
-}
-
-/** After a space or a joining sign, before a bracket or ごみ, and where katakana meets kanji. */
+/**
+ * After a space or a joining sign, before a bracket or ごみ, and where katakana meets kanji. That is
+ * finer than `wordsOf`, whose whole words, such as スプレー缶, are wider than a day.
+ */
 const WORD_EDGE =
   /(?<=[\s\-/・、])|(?=[(（]|ごみ|ゴミ)|(?<=[ァ-ヺー])(?=[一-鿿])|(?<=[一-鿿])(?=[ァ-ヺ])/;
 

@@ -1,7 +1,9 @@
 // Chooses the largest text that keeps a month on one page. Lengths are in points.
 // It is worked out here because Android runs no script in a page that it prints.
+import { textWidth } from "@/components/ui/word-breaks";
+
 import { shareHeight } from "../grid-layout";
-import { breaksWord, cutTo, sum, textWidth, wrapName } from "../name-lines";
+import { breaksWord, cutTo, sum, wrapName } from "../name-lines";
 
 /** A little less than A4 within margins of 10 mm. */
 export const PAGE = { width: 538, height: 770, title: 44, weekdays: 20, key: 26 };
