@@ -56,6 +56,8 @@ test("months of 6, 5 and 4 weeks show only their own days, and move nothing belo
     await turnMonths(page, turns);
     await expect(title(page)).toHaveText(name);
     await expect(page.getByRole("button", { name: /day, \w+ \d+, 20/ })).toHaveCount(days);
+    // Nor does the keyboard reach the months to either side.
+    await expect(page.locator("[data-testid^=day-]:not([inert] *)")).toHaveCount(days);
     expect((await toggle(page, "Burnable").boundingBox()).y).toBe(y);
   }
 });

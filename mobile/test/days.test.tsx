@@ -138,3 +138,12 @@ test("Print gives the system A4 pages. Closing its dialog is no failure, and a f
   await press("February 2027");
   expect(screen.getByText("Could not open the print dialog. Try again.")).toBeOnTheScreen();
 });
+
+test("a calendar that is opened anew starts on today's month", async () => {
+  await launch({ path: "/calendar", types });
+  await press("Next month");
+  expect(screen.getByText(/^Feb\w* 2027$/)).toBeOnTheScreen();
+  await screen.unmount();
+  await launch({ path: "/calendar", types });
+  expect(screen.getByText(/^Jan\w* 2027$/)).toBeOnTheScreen();
+});

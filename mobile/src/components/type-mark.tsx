@@ -3,7 +3,8 @@ import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { type Mark, shapeOf } from "@/lib/store/marks";
 
-import { type Palette, lineOf, presetOf } from "./ui/palettes";
+import { PALETTES, type Palette, lineOf, presetOf } from "./ui/palettes";
+import { sharedStyle } from "./ui/shared-style";
 import { usePalette } from "./ui/theme";
 
 /** A stored colour as the current theme draws it. */
@@ -11,25 +12,23 @@ export function paintOf(color: string, palette: Palette): string {
   return palette.types[presetOf(color)] ?? color;
 }
 
-type Look = { outline: ViewStyle; core: ViewStyle };
-
-function drawMark(mark: Mark, size: number, palette: Palette): Look {
-  const { width, height, corners, turn } = shapeOf(mark);
-  const [topLeft, topRight, bottomRight, bottomLeft] = corners.map((part) => part * size);
-  const line = lineOf(mark.color, palette);
-  const fills = {
-    filled: {
-      backgroundColor: paintOf(mark.color, palette),
-      // The edge keeps the pale colours visible on a light ground.
-      borderWidth: palette.scheme === "light" ? 0.75 : 0,
-      borderColor: palette.markEdge,
-    },
-    hollow: { borderWidth: Math.max(1.5, size * 0.16), borderColor: line },
-    ringed: { borderWidth: Math.max(1, size * 0.1), borderColor: line },
-  };
-  const core = Math.min(width, height) * size * 0.42;
-  return StyleSheet.create({
-    outline: {
+const outlineStyle = sharedStyle(
+  (color: string, shape: number, fill: Mark["fill"], size: number, scheme: Palette["scheme"]) => {
+    const { width, height, corners, turn } = shapeOf({ color, shape, fill });
+    const [topLeft, topRight, bottomRight, bottomLeft] = corners.map((part) => part * size);
+    const palette = PALETTES[scheme];
+    const line = lineOf(color, palette);
+    const fills = {
+      filled: {
+        backgroundColor: paintOf(color, palette),
+        // The edge keeps the pale colours visible on a light ground.
+        borderWidth: scheme === "light" ? 0.75 : 0,
+        borderColor: palette.markEdge,
+      },
+      hollow: { borderWidth: Math.max(1.5, size * 0.16), borderColor: line },
+      ringed: { borderWidth: Math.max(1, size * 0.1), borderColor: line },
+    };
+    return {
       width: width * size,
       height: height * size,
       marginHorizontal: ((1 - width) * size) / 2,
@@ -41,30 +40,31 @@ function drawMark(mark: Mark, size: number, palette: Palette): Look {
       borderBottomRightRadius: bottomRight,
       borderBottomLeftRadius: bottomLeft,
       ...(turn !== 0 && { transform: [{ rotate: `${turn}deg` }] }),
-      ...fills[mark.fill],
-    },
-    core: { width: core, height: core, borderRadius: core / 2, backgroundColor: line },
-  });
-}
+      ...fills[fill],
+    } satisfies ViewStyle;
+  },
+);
 
-const looks = new Map<string, Look>();
-
-/** Registered once per mark, size and theme, since a month draws hundreds of dots in a few looks. */
-function lookOf(mark: Mark, size: number, palette: Palette): Look {
-  const key = `${mark.color} ${mark.shape} ${mark.fill} ${size} ${palette.scheme}`;
-  const look = looks.get(key) ?? drawMark(mark, size, palette);
-  looks.set(key, look);
-  return look;
-}
+const coreStyle = sharedStyle((across: number, backgroundColor: string) => {
+  const core = across * 0.42;
+  return { width: core, height: core, borderRadius: core / 2, backgroundColor };
+});
 
 type Props = { mark: Mark; size?: number; faded?: boolean };
 
 /** A garbage type's dot. Shape and fill tell it from the others, so no one has to go by hue. */
 export function TypeMark({ mark, size = 16, faded }: Props): ReactNode {
-  const { outline, core } = lookOf(mark, size, usePalette());
+  const { color, shape, fill } = mark;
+  const { width, height } = shapeOf(mark);
+  const palette = usePalette();
   return (
-    <View testID="dot" style={[outline, faded && styles.faded]}>
-      {mark.fill === "ringed" && <View style={core} />}
+    <View
+      testID="dot"
+      style={[outlineStyle(color, shape, fill, size, palette.scheme), faded && styles.faded]}
+    >
+      {fill === "ringed" && (
+        <View style={coreStyle(Math.min(width, height) * size, lineOf(color, palette))} />
+      )}
     </View>
   );
 }

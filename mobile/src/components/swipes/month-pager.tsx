@@ -30,18 +30,43 @@ const FLICK_SECONDS = 0.15;
 /** At either end the page follows the finger only a little. */
 const RESISTANCE = 0.2;
 
-/** For the months to either side, which show only during a swipe. `inert` is for a browser's keyboard. */
-const OUT_OF_REACH = { "aria-hidden": true, inert: true };
+/** Three slots in a fixed order: a new month takes over the views of the one that left. */
+function Pages({
+  shown,
+  range,
+  width,
+  renderMonth,
+}: Omit<Props, "height" | "onChange">): ReactNode {
+  // What nobody can see yet is done after the turn has begun: drawing the next neighbour, and
+  // making the old month `inert`, which keeps a browser's keyboard out but restyles all of it.
+  const middle = useDeferredValue(shown);
+  return [middle - 1, middle, middle + 1]
+    .map((index) => (index % 3 === shown % 3 ? shown : index))
+    .filter((index) => index >= range.first && index <= range.last)
+    .sort((a, b) => (a % 3) - (b % 3))
+    .map((index) => (
+      <View
+        key={index % 3}
+        testID={index === shown ? "shown-month" : undefined}
+        aria-hidden={index !== shown}
+        {...(index !== shown && index !== middle && { inert: true })}
+        style={[styles.page, { width, left: (index - range.first) * width }]}
+      >
+        {renderMonth(index)}
+      </View>
+    ));
+}
 
 /** The shown month with its two neighbours, on a strip that follows the finger. */
 export function MonthPager({
   shown,
-  range: { first, last },
+  range,
   width,
   height,
   onChange,
   renderMonth,
 }: Props): ReactNode {
+  const { first, last } = range;
   // Pages lie at their distance from the first month, so a month change never moves one.
   const position = useSharedValue(shown - first);
 
@@ -70,29 +95,13 @@ export function MonthPager({
     });
 
   const strip = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * width }] }));
-  // Three slots in a fixed order: a new month takes over the views of the one that left.
-  // The next neighbour is drawn after the turn has begun, since nobody can see it yet.
-  const middle = useDeferredValue(shown);
-  const months = [middle - 1, middle, middle + 1]
-    .map((index) => (index % 3 === shown % 3 ? shown : index))
-    .filter((index) => index >= first && index <= last)
-    .sort((a, b) => (a % 3) - (b % 3));
 
   return (
     <SwipeArea>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View style={[styles.window, { width, height }]}>
           <Animated.View style={[{ height, width: (last - first + 1) * width }, strip]}>
-            {months.map((index) => (
-              <View
-                key={index % 3}
-                testID={index === shown ? "shown-month" : undefined}
-                {...(index !== shown && OUT_OF_REACH)}
-                style={[styles.page, { width, left: (index - first) * width }]}
-              >
-                {renderMonth(index)}
-              </View>
-            ))}
+            <Pages shown={shown} range={range} width={width} renderMonth={renderMonth} />
           </Animated.View>
         </View>
       </GestureDetector>

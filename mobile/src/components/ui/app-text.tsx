@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
+import { sharedStyle } from "./shared-style";
 import { usePalette } from "./theme";
 
 export type Tone =
@@ -15,10 +16,12 @@ export type Tone =
 
 type Props = TextProps & { size?: keyof typeof styles; tone?: Tone };
 
+const colorStyle = sharedStyle((color: string) => ({ color }));
+
 /** All text in the app. */
 export function AppText({ size = "body", tone = "ink", style, ...props }: Props): ReactNode {
   const color = usePalette((palette) => palette[tone]);
-  return <Text {...props} style={[styles[size], { color }, style]} />;
+  return <Text {...props} style={[styles[size], colorStyle(color), style]} />;
 }
 
 /** Japanese calendars print Sundays and holidays in red, and Saturdays in blue. */

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { SPACE, usePalette } from "@/components/ui/theme";
@@ -9,7 +9,7 @@ import { groundOf } from "./day-cell";
 import { type Cues, SIGNS } from "./day-facts";
 import { HolidayCorner } from "./holiday-corner";
 
-type EntryProps = { label: string; ground?: ViewStyle; children?: ReactNode };
+type EntryProps = { label: string; ground?: StyleProp<ViewStyle>; children?: ReactNode };
 
 function Entry({ label, ground, children }: EntryProps): ReactNode {
   const { line } = usePalette();

@@ -1,37 +1,38 @@
 import { type IsoDate, dayOf } from "@garbage/recurrence";
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText, toneOfDay } from "@/components/ui/app-text";
 import type { Palette } from "@/components/ui/palettes";
+import { sharedStyle } from "@/components/ui/shared-style";
 import { usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 import { holidayName } from "@/lib/messages/wording";
 
 import { DayDots, DayNames } from "./day-contents";
 import { type DayFacts, signsOf } from "./day-facts";
-import { CELL_BORDER, type GridLayout, NUMBER_SIZE } from "./grid-layout";
+import { CELL_BORDER, type GridLayout, NUMBER_SIZE, layOutDots } from "./grid-layout";
 import { HolidayCorner } from "./holiday-corner";
 
 type Ground = Partial<Record<"isHoliday" | "isBreak" | "needsCheck" | "isHighlighted", boolean>>;
 
 /** Later cues win. A break's dashed edge needs no colour, and shows on a holiday too. */
-export function groundOf(ground: Ground, palette: Palette): ViewStyle {
-  return {
-    ...(ground.needsCheck && { backgroundColor: palette.cautionWash }),
-    ...(ground.isBreak && {
+export function groundOf(ground: Ground, palette: Palette): StyleProp<ViewStyle> {
+  return [
+    ground.needsCheck && { backgroundColor: palette.cautionWash },
+    ground.isBreak && {
       backgroundColor: palette.well,
       borderColor: palette.outline,
       borderStyle: "dashed",
-    }),
-    ...(ground.isHighlighted && {
-      backgroundColor: palette.accentWash,
-      borderColor: palette.accent,
-    }),
-    ...(ground.isHoliday && { backgroundColor: palette.holidayWash }),
-  };
+    },
+    ground.isHighlighted && { backgroundColor: palette.accentWash, borderColor: palette.accent },
+    ground.isHoliday && { backgroundColor: palette.holidayWash },
+  ];
 }
+
+/** As tall as the disc at any text size, so it needs no view to centre it. */
+const numberStyle = sharedStyle((fontSize: number) => ({ fontSize, lineHeight: NUMBER_SIZE }));
 
 type Props = {
   day: DayFacts;
@@ -70,21 +71,23 @@ export function DayCell(props: Props): ReactNode {
       style={[styles.cell, groundOf({ isHoliday, isBreak, needsCheck, isHighlighted }, palette)]}
     >
       {isHoliday && <HolidayCorner />}
-      <View
-        style={[
-          styles.number,
-          isToday && { borderColor: palette.accent },
-          isSelected && { backgroundColor: palette.accent },
-        ]}
+      {(isToday || isSelected) && (
+        <View
+          style={[
+            styles.disc,
+            isToday && { borderColor: palette.accent },
+            isSelected && { backgroundColor: palette.accent },
+          ]}
+        />
+      )}
+      <AppText
+        size={isToday || isHighlighted ? "label" : "small"}
+        tone={isSelected ? "onAccent" : toneOfDay(props.weekday, isHoliday)}
+        allowFontScaling={false}
+        style={numberStyle(layout.numberFont)}
       >
-        <AppText
-          size={isToday || isHighlighted ? "label" : "small"}
-          tone={isSelected ? "onAccent" : toneOfDay(props.weekday, isHoliday)}
-          maxFontSizeMultiplier={1.25}
-        >
-          {dayOf(date)}
-        </AppText>
-      </View>
+        {dayOf(date)}
+      </AppText>
       {signs !== "" && (
         <AppText allowFontScaling={false} style={styles.signs}>
           {[...signs].join("\n")}
@@ -93,10 +96,19 @@ export function DayCell(props: Props): ReactNode {
       {layout.names ? (
         <DayNames due={due} highlightId={highlightId} names={layout.names} />
       ) : (
-        <DayDots due={due} highlightId={highlightId} width={layout.dayWidth} height={height} />
+        <DayDots
+          due={due}
+          highlightId={highlightId}
+          {...layOutDots(due.length, layout.dayWidth, height)}
+        />
       )}
     </AppPressable>
   );
+}
+
+/** A day of another month. With a day's border, it takes exactly a day's share of the week. */
+export function BlankCell(): ReactNode {
+  return <View style={styles.cell} />;
 }
 
 const styles = StyleSheet.create({
@@ -109,11 +121,11 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     overflow: "hidden",
   },
-  number: {
+  disc: {
+    position: "absolute",
+    top: 1,
     width: NUMBER_SIZE,
     height: NUMBER_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
     borderWidth: 1.5,
     borderColor: "transparent",
     borderRadius: NUMBER_SIZE / 2,

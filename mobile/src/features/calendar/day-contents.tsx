@@ -4,10 +4,11 @@ import { StyleSheet, View } from "react-native";
 
 import { TypeMark, paintOf } from "@/components/type-mark";
 import { AppText } from "@/components/ui/app-text";
+import { sharedStyle } from "@/components/ui/shared-style";
 import { usePalette } from "@/components/ui/theme";
 import type { GarbageType } from "@/lib/store/garbage-type";
 
-import { DOT_GAP, DOT_MARGIN, NAME_GAP, type NameLayout, layOutDots } from "./grid-layout";
+import { DOT_GAP, DOT_MARGIN, NAME_GAP, type NameLayout } from "./grid-layout";
 
 type Props = { due: readonly GarbageType[]; highlightId: string | undefined };
 
@@ -17,23 +18,35 @@ const Dot = memo(TypeMark);
 const isFaded = (id: string, highlightId: string | undefined): boolean =>
   highlightId !== undefined && id !== highlightId;
 
-export function DayDots(props: Props & { width: number; height: number }): ReactNode {
-  const { due, highlightId, width, height } = props;
-  const { size, shown } = layOutDots(due.length, width, height);
-  return (
-    <View style={styles.dots}>
-      {due.slice(0, shown).map(({ id, mark }, index) => (
-        <Dot key={index} mark={mark} size={size} faded={isFaded(id, highlightId)} />
-      ))}
-      {shown < due.length && (
-        <AppText allowFontScaling={false} style={styles.more}>{`+${due.length - shown}`}</AppText>
-      )}
-    </View>
-  );
-}
+/** A place in the grid often holds the same weekly types as in the month drawn there before. */
+const hasSameTypes = (a: Props, b: Props): boolean =>
+  a.highlightId === b.highlightId &&
+  a.due.length === b.due.length &&
+  a.due.every((type, index) => type === b.due[index]);
+
+export const DayDots = memo(
+  function DayDots(props: Props & { size: number; shown: number }): ReactNode {
+    const { due, highlightId, size, shown } = props;
+    if (due.length === 0) return null;
+    return (
+      <View style={styles.dots}>
+        {due.slice(0, shown).map(({ id, mark }) => (
+          <Dot key={id} mark={mark} size={size} faded={isFaded(id, highlightId)} />
+        ))}
+        {shown < due.length && (
+          <AppText allowFontScaling={false} style={styles.more}>{`+${due.length - shown}`}</AppText>
+        )}
+      </View>
+    );
+  },
+  (a, b) => a.size === b.size && a.shown === b.shown && hasSameTypes(a, b),
+);
 
 /** How much of a type's colour lies behind its name, as a hex alpha. */
 const WASH = "40";
+
+const washStyle = sharedStyle((paint: string) => ({ backgroundColor: paint + WASH }));
+const fontStyle = sharedStyle((fontSize: number, lineHeight: number) => ({ fontSize, lineHeight }));
 
 type NameProps = Omit<NameLayout, "lines"> & { text: string; color: string; faded: boolean };
 
@@ -42,17 +55,14 @@ const Name = memo(function Name(props: NameProps): ReactNode {
   const { text, color, faded, fontSize, lineHeight } = props;
   const palette = usePalette();
   return (
-    <View
-      testID="name"
-      style={[styles.name, !faded && { backgroundColor: paintOf(color, palette) + WASH }]}
-    >
+    <View testID="name" style={[styles.name, !faded && washStyle(paintOf(color, palette))]}>
       {text.split("\n").map((line, index) => (
         <AppText
           key={index}
           tone={faded ? "muted" : "ink"}
           allowFontScaling={false}
           numberOfLines={1}
-          style={[styles.line, { fontSize, lineHeight }]}
+          style={[styles.line, fontStyle(fontSize, lineHeight)]}
         >
           {line}
         </AppText>

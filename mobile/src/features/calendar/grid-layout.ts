@@ -20,7 +20,12 @@ const DOT_SIZES = [15, 12, 10, SMALLEST_DOT];
 export type NameLayout = { fontSize: number; lineHeight: number; lines: Map<string, string[]> };
 
 /** `names` is there when days are to show names instead of dots. */
-export type GridLayout = { dayWidth: number; height: number; names: NameLayout | undefined };
+export type GridLayout = {
+  dayWidth: number;
+  height: number;
+  numberFont: number;
+  names: NameLayout | undefined;
+};
 
 const fitting = (length: number, size: number): number =>
   Math.floor((length + DOT_GAP) / (size + DOT_GAP));

@@ -1,4 +1,3 @@
-import type { MonthIndex } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
@@ -6,12 +5,12 @@ import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { IconOnlyButton } from "@/components/ui/icon-only-button";
 import { TARGET } from "@/components/ui/theme";
-import type { CalendarRange } from "@/lib/dates/calendar-range";
 import { useMessages } from "@/lib/messages";
 
-type Props = { shown: MonthIndex; range: CalendarRange; onChange: (index: MonthIndex) => void };
+import { useShownMonth } from "./shown-month";
 
-export function MonthControls({ shown, range, onChange }: Props): ReactNode {
+export function MonthControls(): ReactNode {
+  const { shown, range, show } = useShownMonth();
   const { calendar } = useMessages();
   return (
     <>
@@ -20,9 +19,9 @@ export function MonthControls({ shown, range, onChange }: Props): ReactNode {
         tone="accent"
         label={calendar.previous}
         disabled={shown <= range.first}
-        onPress={() => onChange(shown - 1)}
+        onPress={() => show(shown - 1)}
       />
-      <AppPressable onPress={() => onChange(range.current)} style={styles.today}>
+      <AppPressable onPress={() => show(range.current)} style={styles.today}>
         <AppText size="strong" tone="accent" maxFontSizeMultiplier={1.25}>
           {calendar.toToday}
         </AppText>
@@ -32,7 +31,7 @@ export function MonthControls({ shown, range, onChange }: Props): ReactNode {
         tone="accent"
         label={calendar.next}
         disabled={shown >= range.last}
-        onPress={() => onChange(shown + 1)}
+        onPress={() => show(shown + 1)}
       />
     </>
   );

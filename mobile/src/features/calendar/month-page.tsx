@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { HAIRLINE, usePalette } from "@/components/ui/theme";
 
-import { DayCell } from "./day-cell";
+import { BlankCell, DayCell } from "./day-cell";
 import { type CalendarData, weeksOf } from "./day-facts";
 import { type GridLayout, weekHeights } from "./grid-layout";
 
@@ -24,27 +24,27 @@ export function MonthPage(props: Props): ReactNode {
   const weeks = weeksOf(index, data);
   return weekHeights(weeks, layout).map((height, row) => (
     <View key={row} style={[styles.week, { height, borderTopColor: line }]}>
-      {weeks[row]?.map((day, weekday) => (
-        <View key={weekday} style={styles.day}>
-          {day && (
-            <DayCell
-              day={day}
-              weekday={weekday}
-              isToday={day.date === today}
-              isSelected={day.date === selected}
-              highlightId={highlightId}
-              layout={layout}
-              height={height}
-              onPress={onDayPress}
-            />
-          )}
-        </View>
-      ))}
+      {weeks[row]?.map((day, weekday) =>
+        day ? (
+          <DayCell
+            key={weekday}
+            day={day}
+            weekday={weekday}
+            isToday={day.date === today}
+            isSelected={day.date === selected}
+            highlightId={highlightId}
+            layout={layout}
+            height={height}
+            onPress={onDayPress}
+          />
+        ) : (
+          <BlankCell key={weekday} />
+        ),
+      )}
     </View>
   ));
 }
 
 const styles = StyleSheet.create({
   week: { flexDirection: "row", borderTopWidth: HAIRLINE },
-  day: { flex: 1 },
 });

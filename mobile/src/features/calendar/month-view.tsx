@@ -1,4 +1,4 @@
-import { type IsoDate, type MonthIndex, monthAt } from "@garbage/recurrence";
+import { type IsoDate, monthAt } from "@garbage/recurrence";
 import { router, useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -8,7 +8,6 @@ import { MonthPager } from "@/components/swipes";
 import { SPACE } from "@/components/ui/theme";
 import { WeekdayHeader } from "@/components/ui/weekday-header";
 import { ZoneNote } from "@/components/zone-note";
-import type { CalendarRange } from "@/lib/dates/calendar-range";
 import { useToday } from "@/lib/dates/clock";
 
 import { CalendarTools } from "./calendar-tools";
@@ -18,18 +17,13 @@ import { weekHeights } from "./grid-layout";
 import { Legend } from "./legend";
 import { MonthPage } from "./month-page";
 import { sum } from "./name-lines";
+import { useShownMonth } from "./shown-month";
 import { useCalendarLayout } from "./use-calendar-layout";
 import { useCalendarView } from "./view-choice";
 
-type Props = {
-  data: CalendarData;
-  shown: MonthIndex;
-  range: CalendarRange;
-  onChange: (index: MonthIndex) => void;
-};
-
 /** The grid, and all that explains it. */
-export function MonthView({ data, shown, range, onChange }: Props): ReactNode {
+export function MonthView({ data }: { data: CalendarData }): ReactNode {
+  const { shown, range, show } = useShownMonth();
   const [today, isFocused] = [useToday(), useIsFocused()];
   const [view, setView] = useCalendarView();
   const { grid, legendRows } = useCalendarLayout(data.types, view === "names");
@@ -60,7 +54,7 @@ export function MonthView({ data, shown, range, onChange }: Props): ReactNode {
           range={range}
           width={width}
           height={Math.round(sum(weekHeights(weeks, grid)))}
-          onChange={onChange}
+          onChange={show}
           renderMonth={(index) => (
             <MonthPage
               index={index}

@@ -45,6 +45,7 @@ export function useCalendarLayout(
     grid: {
       dayWidth,
       height: Math.min(GRID.most, Math.max(GRID.least, wanted)),
+      numberFont: 14 * Math.min(fontScale, 1.25),
       names: showsNames ? nameLayout(types, dayWidth, fontScale) : undefined,
     },
     legendRows: rows < needed ? rows : undefined,
