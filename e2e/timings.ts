@@ -1,4 +1,4 @@
-// A first visit's bytes and the start to Today, beside 0.1.0, for `npm run bench`.
+// A first visit, a refresh and the start to Today, beside 0.1.0, for `npm run bench`.
 import { once } from "node:events";
 import { connect, createServer } from "node:net";
 import { resolve } from "node:path";
@@ -9,6 +9,7 @@ import { RELEASES, againstBaseline } from "../scripts/bench/baseline";
 import { report } from "../scripts/bench/report";
 import { sampleSchedules } from "../scripts/bench/sample-types";
 import { test } from "./support/fixtures";
+import { resume } from "./support/screens";
 import { inTurns, signedInPage } from "./support/timing";
 
 const CPU_SLOWDOWN = 4;
@@ -71,6 +72,34 @@ test("a first visit", async ({ browser }) => {
     rows[name] = againstBaseline(...sizes);
   }
   report("A first visit: kB", rows);
+});
+
+/** What coming back to the app costs while nothing has changed. */
+async function quietRefresh(browser, backend) {
+  const page = await signedInPage(
+    withOptions(browser, { serviceWorkers: "block" }),
+    backend,
+    TYPES,
+  );
+  await page.waitForTimeout(SETTLE_MS);
+  const requests = [];
+  page.on("request", (request) => requests.push(request));
+  await resume(page);
+  await page.waitForTimeout(SETTLE_MS);
+  const sizes = await Promise.all(requests.map((request) => request.sizes()));
+  await page.context().close();
+  const bytes = sizes.reduce((sum, { responseBodySize }) => sum + responseBodySize, 0);
+  return { requests: requests.length, bytes };
+}
+
+test("a refresh that finds nothing new", async ({ browser }) => {
+  const [before, now] = await Promise.all(
+    backends.map((backend) => quietRefresh(browser, backend)),
+  );
+  report("A refresh that finds nothing new", {
+    requests: againstBaseline(before.requests, now.requests),
+    "bytes in their bodies": againstBaseline(before.bytes, now.bytes),
+  });
 });
 
 function noteWhenTodayShows() {
