@@ -13,7 +13,7 @@ module.exports = {
     },
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test/native-mocks.js"],
-    transform: { "\\.[jt]sx?$": ["<rootDir>/test/transformer.js", { platform }] },
+    transform: { "\\.[jt]sx?$": ["<rootDir>/test/jest-transformer.js", { platform }] },
     transformIgnorePatterns,
     // Reading a global is slow in Jest's sandbox, and React reads these for every element.
     sandboxInjectedGlobals: ["Array", "Error", "Math", "Object", "Reflect", "Symbol"],

@@ -1,6 +1,6 @@
 // Bundles the app for iOS and Android, which needs no native SDK, and compiles both for Hermes.
 import { readdirSync } from "node:fs";
-import { join } from "node:path";
+import { join, resolve } from "node:path";
 
 import { EXPO_ENV, run } from "./run";
 
@@ -17,7 +17,7 @@ const HERMES_BUILDS: Partial<Record<NodeJS.Platform, string | false>> = {
 const platforms = PLATFORMS.map((platform) => `--platform ${platform}`).join(" ");
 await run(`expo export ${platforms} --output-dir ../${FOLDER} --no-bytecode --no-minify`, {
   cwd: "mobile",
-  env: EXPO_ENV,
+  env: { ...EXPO_ENV, EXPO_OVERRIDE_METRO_CONFIG: resolve("mobile/test/metro/config.js") },
 });
 
 const hermesBuild = HERMES_BUILDS[process.platform];

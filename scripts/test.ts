@@ -9,12 +9,15 @@ const STATIC: Lane = [
   { name: "Generated API types", command: "tsx scripts/api-types.ts --check" },
 ];
 
-const UNIT_TESTS: Lane = [
+const LOGIC: Lane = [
   {
     name: "Engine, backend and app logic",
     command: "vitest run --reporter=dot",
     report: (file) => ({ args: `--reporter=json --outputFile.json="${file}"` }),
   },
+];
+
+const SCREENS: Lane = [
   // The phone is abroad, so that the household's zone is never right by luck.
   {
     name: "Screens on iOS and Android",
@@ -29,9 +32,8 @@ const BUILDS: Lane = [
   { name: "Browser", command: "tsx scripts/install-browser.ts" },
   { name: "Web export and command", command: "tsx scripts/build.ts" },
   { name: "iOS and Android bundles", command: "tsx scripts/check-native.ts" },
+  { name: "Packed command", command: "tsx scripts/check-package.ts" },
 ];
-
-const PACKAGE: Lane = [{ name: "Packed command", command: "tsx scripts/check-package.ts" }];
 
 const JOURNEYS: Lane = [
   {
@@ -44,9 +46,9 @@ const JOURNEYS: Lane = [
   },
 ];
 
-// The unit tests and the builds take about as long as each other, and each fills one of two cores.
+// The first two lanes take about as long as each other, so that neither of two cores is left idle.
 // The journeys need the build, and a machine that is not starved.
 const passed = process.argv.includes("static")
   ? await runStages([STATIC])
-  : await runStages([STATIC, UNIT_TESTS, BUILDS], [PACKAGE, JOURNEYS]);
+  : await runStages([[...STATIC, ...SCREENS], BUILDS, LOGIC], [JOURNEYS]);
 process.exitCode = passed ? 0 : 1;

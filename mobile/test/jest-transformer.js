@@ -8,7 +8,7 @@ const esbuild = require("esbuild");
 
 /** They need only their types, JSX and imports rewritten. React Native itself is written in Flow. */
 const PLAIN_LIBRARY = /[\\/]node_modules[\\/](expo|react-native-)/;
-const OWN_SOURCE = readFileSync(require.resolve("./transformer"), "utf8");
+const OWN_SOURCE = readFileSync(require.resolve("./jest-transformer"), "utf8");
 
 function withEsbuild(source, path, platform) {
   const { code } = esbuild.transformSync(source, {
