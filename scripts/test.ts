@@ -28,12 +28,16 @@ const SCREENS: Lane = [
   },
 ];
 
-const BUILDS: Lane = [
+const WEB_BUILD: Lane = [
   { name: "Browser", command: "tsx scripts/install-browser.ts" },
   { name: "Web export and command", command: "tsx scripts/build.ts" },
-  { name: "iOS and Android bundles", command: "tsx scripts/check-native.ts" },
-  { name: "Packed command", command: "tsx scripts/check-package.ts" },
 ];
+
+const NATIVE_BUILD: Lane = [
+  { name: "iOS and Android bundles", command: "tsx scripts/check-native.ts" },
+];
+
+const PACKAGE: Lane = [{ name: "Packed command", command: "tsx scripts/check-package.ts" }];
 
 const JOURNEYS: Lane = [
   {
@@ -50,5 +54,8 @@ const JOURNEYS: Lane = [
 // The journeys need the build, and a machine that is not starved.
 const passed = process.argv.includes("static")
   ? await runStages([STATIC])
-  : await runStages([[...STATIC, ...SCREENS], BUILDS, LOGIC], [JOURNEYS]);
+  : await runStages(
+      [[...WEB_BUILD, ...SCREENS], [...LOGIC, ...NATIVE_BUILD], STATIC],
+      [PACKAGE, JOURNEYS],
+    );
 process.exitCode = passed ? 0 : 1;
