@@ -42,7 +42,12 @@ export default defineConfig({
   use: {
     launchOptions: {
       executablePath: findChromium(),
-      args: [`--disable-features=${[...DISABLED_BY_PLAYWRIGHT, ...UNUSED_BROWSER_PARTS]}`],
+      args: [
+        `--disable-features=${[...DISABLED_BY_PLAYWRIGHT, ...UNUSED_BROWSER_PARTS]}`,
+        "--disable-gpu",
+        // A page lives too briefly for optimised code to pay for its compiling.
+        "--js-flags=--no-opt --no-maglev",
+      ],
     },
     viewport: { width: 390, height: 844 },
     hasTouch: true,

@@ -29,7 +29,12 @@ async function startTown() {
     async open(page, person) {
       await visit(page);
       await page.evaluate((key) => localStorage.setItem("account-key", key), person.key);
-      await page.getByRole("button", { name: /^(Sign in|サインイン)$/ }).click();
+      // Waited for by itself, so that a failure tells a lost tap or reply from a stuck screen.
+      const [reply] = await Promise.all([
+        page.waitForResponse("**/auth/session"),
+        page.getByRole("button", { name: /^(Sign in|サインイン)$/ }).click(),
+      ]);
+      expect(reply.status()).toBe(200);
       await expect(page).toHaveURL(/\/today$/);
     },
     /** Moves every clock on. Timers that fall due in between fire once, as after sleep. */
