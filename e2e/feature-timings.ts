@@ -83,7 +83,7 @@ test.beforeAll(async () => {
   backend = await startBackend({ now: Date.now, webRoot: "dist/web" });
   for (const { types, breaks } of sampleHouseholds(TODAY, SEED)) {
     const owner = await backend.newOwner();
-    await setBreaks(Date, owner, breaks);
+    await setBreaks(owner, breaks);
     await addTypes(owner, types);
     const { path } = (await owner.call("POST", "/me/calendar-feed")).body;
     const feed = async () => (await fetch(backend.url + path)).text();
