@@ -83,12 +83,16 @@ function createApi(ctx: Context, options: AppOptions): Api {
       scheme: "bearer",
     });
   }
-  const document = api.getOpenAPI31Document({
-    openapi: "3.1.0",
-    info: { title: "Garbage Collection Schedule", version: "1" },
-    servers: [{ url: BASE_PATH }],
+  // Written at the first request, which most servers never get.
+  let document: object | undefined;
+  api.get("/openapi.json", guards.anyone.middleware, (c) => {
+    document ??= api.getOpenAPI31Document({
+      openapi: "3.1.0",
+      info: { title: "Garbage Collection Schedule", version: "1" },
+      servers: [{ url: BASE_PATH }],
+    });
+    return c.json(document);
   });
-  api.get("/openapi.json", guards.anyone.middleware, (c) => c.json(document));
   return api;
 }
 
