@@ -56,19 +56,25 @@ export function overwrittenBy<K extends RecordKind>(
  * holds such a rival, this is the change that takes the author's new day back.
  */
 export function doubledBy(change: Change<"type">, found: Side<"type">): Change<"type"> | undefined {
-  const gained = (side: Side<"type">, list: "addedDates" | "skippedDates"): string[] => {
-    const seen = new Set(change.base?.[list]);
-    return (side?.[list] ?? []).filter((date) => !seen.has(date));
+  const { id, base, fields } = change;
+  if (!found || !fields) return undefined;
+  const without = (dates: string[] = [], ...others: (string[] | undefined)[]): string[] => {
+    const known = new Set(others.flat());
+    return dates.filter((date) => !known.has(date));
   };
-  const differs = (side: Side<"type">, other: Side<"type">): string[] =>
-    gained(side, "addedDates").filter((date) => !other?.addedDates?.includes(date));
-  const theirSkips = new Set(gained(found, "skippedDates"));
-  const isSameDate = gained(change.fields, "skippedDates").some((date) => theirSkips.has(date));
-  const [own, rival] = [differs(change.fields, found), differs(found, change.fields)];
+  const ownSkips = without(fields.skippedDates, base?.skippedDates);
+  if (!ownSkips.some((date) => found.skippedDates?.includes(date))) return undefined;
+
+  const own = without(fields.addedDates, base?.addedDates, found.addedDates);
+  const rival = without(found.addedDates, base?.addedDates, fields.addedDates);
+  if (own.length === 0 || rival.length === 0) return undefined;
   const standing = applyChange(found, change);
-  if (!isSameDate || own.length === 0 || rival.length === 0 || !standing || !found)
-    return undefined;
-  return { kind: "type", id: change.id, base: standing, fields: mergeFields(standing, found, own) };
+  return {
+    kind: "type",
+    id,
+    base: standing,
+    fields: standing && mergeFields(standing, found, own),
+  };
 }
 
 /** Whether `later` says all that there is to say about what `change` touched. */
