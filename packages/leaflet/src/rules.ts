@@ -1,5 +1,6 @@
 import {
   type IsoDate,
+  NO_HOLIDAYS,
   type Rule,
   type Schedule,
   firstDateOf,
@@ -11,7 +12,6 @@ import type { RuleLimits, Span, UnfinishedRule } from "./leaflet";
 import { ascending, groupBy, range } from "./lists";
 
 export const ALL_MONTHS = range(1, 12);
-export const NO_HOLIDAYS: ReadonlySet<IsoDate> = new Set();
 
 const scheduleOf = (rules: Rule[]): Schedule => ({ rules, skipHolidays: false });
 

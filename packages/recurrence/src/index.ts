@@ -37,6 +37,7 @@ export { type MonthIndex, dateIn, monthAt, monthGrid, monthIndexOf } from "./mon
 export {
   type Cancellation,
   type LastOccurrence,
+  NO_HOLIDAYS,
   cancellationsBetween,
   firstDateOf,
   lastOccurrence,

@@ -1,6 +1,6 @@
 // The review's sentences.
 import type { Span } from "@garbage/leaflet";
-import { type IsoDate, nextOccurrences, plusDays } from "@garbage/recurrence";
+import { type IsoDate, NO_HOLIDAYS, nextOccurrences, plusDays } from "@garbage/recurrence";
 
 import type { Messages } from "@/lib/messages/en";
 import { shortDate } from "@/lib/messages/wording";
@@ -23,7 +23,7 @@ export function spanText({ to }: Span, plan: Plan, today: IsoDate, t: Messages):
   const say = t.leaflet.review;
   const kept = plan.types.filter(({ isChosen, status }) => isChosen || status === "unchanged");
   const names = kept
-    .filter(({ fields }) => nextOccurrences(fields, plusDays(to, 1), 1, new Set()).length > 0)
+    .filter(({ fields }) => nextOccurrences(fields, plusDays(to, 1), 1, NO_HOLIDAYS).length > 0)
     .map(({ fields }) => fields.name);
   const continued =
     names.length === kept.length

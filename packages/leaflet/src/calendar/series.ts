@@ -1,6 +1,7 @@
 import {
   type IsoDate,
   LIMITS,
+  NO_HOLIDAYS,
   type Rule,
   daysFrom,
   firstDateOf,
@@ -10,7 +11,7 @@ import {
 
 import { yearFrom } from "../grammar/date-context";
 import { LEAFLET_LIMITS, type ProblemCode } from "../leaflet";
-import { NO_HOLIDAYS, datesOfRules, startingOn } from "../rules";
+import { datesOfRules, startingOn } from "../rules";
 import { type CalendarEvent, dayInJapan, momentOf } from "./events";
 import { type Repeat, expansionOf, rulesOf } from "./repeat-rule";
 

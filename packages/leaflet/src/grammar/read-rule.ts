@@ -1,8 +1,8 @@
-import { type IsoDate, type Rule, occursOn } from "@garbage/recurrence";
+import { type IsoDate, NO_HOLIDAYS, type Rule, occursOn } from "@garbage/recurrence";
 
 import type { ProblemCode, UnfinishedRule } from "../leaflet";
 import { range, unique } from "../lists";
-import { ALL_MONTHS, NO_HOLIDAYS } from "../rules";
+import { ALL_MONTHS } from "../rules";
 import {
   type Clause,
   type DaysOff,

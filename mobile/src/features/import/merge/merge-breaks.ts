@@ -5,6 +5,7 @@ import {
   type HouseholdBreaks,
   type IsoDate,
   LIMITS,
+  NO_HOLIDAYS,
   type Schedule,
   cancellationsBetween,
   isYearly,
@@ -42,7 +43,7 @@ const DAILY: Schedule = {
 function turnsOf(period: Break, span: Span): Break[] {
   if (!isYearly(period.from)) return [period];
   const schedule = { ...DAILY, breaks: [period] };
-  const days = cancellationsBetween(schedule, span.from, plusDays(span.to, 366), new Set());
+  const days = cancellationsBetween(schedule, span.from, plusDays(span.to, 366), NO_HOLIDAYS);
   const turns: Break[] = [];
   for (const { date } of days) {
     const last = turns.at(-1);

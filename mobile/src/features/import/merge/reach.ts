@@ -2,6 +2,7 @@
 import type { District, Span } from "@garbage/leaflet";
 import {
   type IsoDate,
+  NO_HOLIDAYS,
   type Schedule,
   comingNewYear,
   isNewYearAnswered,
@@ -21,7 +22,7 @@ export const isDated = ({ types, isWholeYear, listed }: District): boolean =>
 export function startOf(district: District, type: Incoming): IsoDate | undefined {
   const { span } = district;
   if (!span || !(type.isListed || isDated(district))) return undefined;
-  return nextOccurrences(type, span.from, 1, new Set()).length > 0 ? span.from : undefined;
+  return nextOccurrences(type, span.from, 1, NO_HOLIDAYS).length > 0 ? span.from : undefined;
 }
 
 /**
