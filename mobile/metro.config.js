@@ -5,6 +5,10 @@ const config = getDefaultConfig(__dirname);
 // Both are written into transformed files, and Metro's cache would otherwise keep the old values.
 config.cacheVersion = JSON.stringify([require("./app.json"), process.env.EXPO_PUBLIC_SERVER_URL]);
 
+config.transformer.minifierPath = require.resolve("./metro.minifier");
+// A slow pass that shortens each module's parameters, as the minifier does anyway.
+config.transformer.unstable_disableNormalizePseudoGlobals = true;
+
 /** By library: what its index files name and nothing in the app uses. They are bundled as empty. */
 const UNUSED = {
   // 50 languages, a compiler and schema converters. English is imported apart.

@@ -60,6 +60,7 @@ await buildIfStale(
     "mobile/app.json",
     "mobile/babel.config.js",
     "mobile/metro.config.js",
+    "mobile/metro.minifier.js",
   ],
   async (folder) => {
     console.log("  Bundling the app, which takes a minute or two the first time");

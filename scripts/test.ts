@@ -28,12 +28,9 @@ const SCREENS: Lane = [
   },
 ];
 
-const WEB_BUILD: Lane = [
+const BUILDS: Lane = [
   { name: "Browser", command: "tsx scripts/install-browser.ts" },
   { name: "Web export and command", command: "tsx scripts/build.ts" },
-];
-
-const NATIVE_BUILD: Lane = [
   { name: "iOS and Android bundles", command: "tsx scripts/check-native.ts" },
 ];
 
@@ -50,12 +47,9 @@ const JOURNEYS: Lane = [
   },
 ];
 
-// The first two lanes take about as long as each other, so that neither of two cores is left idle.
+// The first three lanes take about as long as each other, so that no core is left idle at the end.
 // The journeys need the build, and a machine that is not starved.
 const passed = process.argv.includes("static")
   ? await runStages([STATIC])
-  : await runStages(
-      [[...WEB_BUILD, ...SCREENS], [...LOGIC, ...NATIVE_BUILD], STATIC],
-      [PACKAGE, JOURNEYS],
-    );
+  : await runStages([BUILDS, LOGIC, SCREENS, STATIC], [PACKAGE, JOURNEYS]);
 process.exitCode = passed ? 0 : 1;
