@@ -46,7 +46,7 @@ export {
   occursOn,
   skippedBetween,
 } from "./occurrences";
-export { type OneOff, isListed, oneOffsOf } from "./one-offs";
+export { type OneOff, isListed, oneOffOn, oneOffsOf } from "./one-offs";
 export {
   type Break,
   type Handled,

@@ -30,3 +30,9 @@ export function oneOffsOf(schedule: Schedule): Map<IsoDate, OneOff> {
   for (const date of skipsOf(schedule)) oneOffs.set(date, { kind: "skipped" });
   return oneOffs;
 }
+
+export function oneOffOn(schedule: Schedule, date: IsoDate): OneOff | undefined {
+  const only = (dates?: IsoDate[]): IsoDate[] => (dates?.includes(date) ? [date] : []);
+  const [addedDates, skippedDates] = [only(schedule.addedDates), only(schedule.skippedDates)];
+  return oneOffsOf({ ...schedule, addedDates, skippedDates }).get(date);
+}

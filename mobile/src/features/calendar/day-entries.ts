@@ -3,7 +3,7 @@ import {
   type IsoDate,
   type OneOff,
   needsYearEndCheck,
-  oneOffsOf,
+  oneOffOn,
 } from "@garbage/recurrence";
 
 import type { DayAgenda } from "@/lib/dates/day-agenda";
@@ -25,7 +25,7 @@ export function dayEntries(date: IsoDate, types: GarbageType[], agenda: DayAgend
   const entries = types.flatMap((type): DayEntry[] => {
     const isDue = agenda.due.includes(type);
     const reason = agenda.cancelled.find((entry) => entry.type === type)?.reason;
-    const oneOff = oneOffsOf(type).get(date);
+    const oneOff = oneOffOn(type, date);
     const needsCheck = isDue && needsYearEndCheck(type, date);
     return isDue || reason || oneOff ? [{ type, isDue, reason, oneOff, needsCheck }] : [];
   });

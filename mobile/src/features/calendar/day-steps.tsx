@@ -7,7 +7,7 @@ import {
   moveCycle,
   nextOccurrences,
   occursOn,
-  oneOffsOf,
+  oneOffOn,
   withLaterMoves,
   withoutCycleMove,
 } from "@garbage/recurrence";
@@ -145,7 +145,7 @@ export function ScopeStep({ date, type, to, edits }: Props & { to: IsoDate }): R
 
 export function UndoStep({ date, type, edits }: Props): ReactNode {
   const [{ calendar }, { day, datesFrom }] = [useMessages(), useWording()];
-  const oneOff = oneOffsOf(type).get(date);
+  const oneOff = oneOffOn(type, date);
 
   if (oneOff?.kind === "cycle") {
     const { move } = oneOff;

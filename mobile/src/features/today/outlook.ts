@@ -4,7 +4,7 @@ import {
   daysFrom,
   needsYearEndCheck,
   nextOccurrences,
-  oneOffsOf,
+  oneOffOn,
   plusDays,
 } from "@garbage/recurrence";
 
@@ -43,7 +43,7 @@ export function changeText(
   today: IsoDate,
   t: Messages,
 ): string | undefined {
-  const oneOff = oneOffsOf(type).get(date);
+  const oneOff = oneOffOn(type, date);
   return oneOff && oneOffText(oneOff, date, today, t);
 }
 
