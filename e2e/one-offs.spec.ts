@@ -242,3 +242,42 @@ test("the sheet and its editor return to Today when Today opened them", async ({
   await button(page, "Save").click();
   await expect(page).toHaveURL(/\/today$/);
 });
+
+test("a move that doubles another member's can be taken back, while both days stand", async ({
+  town,
+  owner,
+  page,
+}) => {
+  const cans = { name: "Cans", rules: weekly(1) };
+  const notice = text(page, /moved one date of “Cans” to different days/);
+  await openCalendar({ town, owner, page }, [cans]);
+  const [{ id }] = await owner.types();
+  async function setElsewhere(skipped, added) {
+    const dates = (days) => days.map((day) => `2027-01-${day}`);
+    await owner.put({ ...cans, skippedDates: dates(skipped), addedDates: dates(added) }, id);
+    await town.passTimeUntil(town.now() + 2000);
+  }
+  async function moveUnawares(from, to, moveElsewhere) {
+    await cutOff(page);
+    await moveElsewhere();
+    await change(page, `2027-01-${from}`, "Cans", "Move to another day");
+    await page.getByTestId(`pick-2027-01-${to}`).click();
+    await close(page);
+    await reconnect(page);
+    await resume(page);
+    await expect(notice).toContainText(`Jan ${to}, 2027`);
+  }
+
+  await moveUnawares(18, 20, () => setElsewhere([18], [19]));
+  await expectDots(page, "2027-01", [4, 11, 19, 20, 25]);
+  await button(page, "Take mine back").click();
+  await expect(notice).toBeHidden();
+  await expectDots(page, "2027-01", [4, 11, 19, 25]);
+  await expect.poll(owner.types).toMatchObject([{ addedDates: ["2027-01-19"] }]);
+
+  await moveUnawares(25, 27, () => setElsewhere([18, 25], [19, 26]));
+  await setElsewhere([18, 25], [19, 27]);
+  await resume(page);
+  await expectDots(page, "2027-01", [4, 11, 19, 27]);
+  await expect(page.getByText(/to review/)).toBeHidden();
+});

@@ -4,7 +4,7 @@ import { TYPE_COLORS } from "@garbage/recurrence";
 import { signIn } from "../src/lib/account/sign-in";
 import { Device } from "../src/lib/store/device";
 import { load } from "../src/lib/store/load";
-import { shownOf, typesOf } from "../src/lib/store/selectors";
+import { noticesOf, shownOf, typesOf } from "../src/lib/store/selectors";
 import { submit } from "../src/lib/sync/edits";
 import { dropEdit } from "../src/lib/sync/outbox";
 import { sync } from "../src/lib/sync/sync";
@@ -70,7 +70,7 @@ export async function newPhone(backend, { skew = 0, items = new Map(), secrets =
     },
     save: (id, name) => phone.edit(id, { name }),
     setReminder: (changes) => phone.edit(phone.device.userId, changes, { kind: "reminder" }),
-    notices: () => phone.device.state.outbox.filter(({ status }) => status !== "queued"),
+    notices: () => noticesOf(phone.device.state),
     /** "Apply again" or "Put it back" on the first notice. */
     async actOnNotice() {
       const [notice] = phone.notices();

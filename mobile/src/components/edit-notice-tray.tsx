@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native"
 import { useMessages } from "@/lib/messages";
 import { editKey } from "@/lib/storage/keys";
 import type { Edit } from "@/lib/storage/records";
-import { isQueued } from "@/lib/store/selectors";
+import { noticesOf } from "@/lib/store/selectors";
 import { useDevice } from "@/lib/store/store";
 
 import { EditNotice } from "./edit-notice";
@@ -46,7 +46,7 @@ function Tray({ edits, startsFolded }: Props & { edits: Edit[] }): ReactNode {
 
 /** Edits that met others. It stands below the scrolling content, so it is always in view. */
 export function EditNoticeTray(props: Props): ReactNode {
-  const edits = useDevice((state) => state.outbox).filter((edit) => !isQueued(edit));
+  const edits = useDevice(noticesOf);
   return edits.length > 0 && <Tray {...props} edits={edits} />;
 }
 

@@ -15,7 +15,7 @@ import { ZoneNote } from "@/components/zone-note";
 import { useMinute, useToday } from "@/lib/dates/clock";
 import { clockErrorOf } from "@/lib/dates/wrong-clock";
 import { useMessages } from "@/lib/messages";
-import { hasUnreadableTypes, isQueued, timeZoneOf } from "@/lib/store/selectors";
+import { hasUnreadableTypes, noticesOf, timeZoneOf } from "@/lib/store/selectors";
 import { useDevice, useTypes } from "@/lib/store/store";
 import { useRefreshOnFocus } from "@/lib/sync/refresh";
 
@@ -31,7 +31,7 @@ function useRoom(taken: number): Room {
     useWindowDimensions(),
     useSafeAreaInsets(),
   ];
-  const hasTray = useDevice(({ outbox }) => !outbox.every(isQueued));
+  const hasTray = useDevice((state) => noticesOf(state).length > 0);
   return {
     width: (Math.min(width, COLUMN.maxWidth) - SPACE.lg * 2) / fontScale,
     height: (height - top - bottom - BARS - (hasTray ? FOLDED_TRAY_HEIGHT : 0)) / fontScale - taken,

@@ -51,6 +51,7 @@ test("what release 0.2.0 stored opens whole", async () => {
   expect(january(device)).toEqual(JANUARY);
   const unsent = ["Glass", "燃やすごみ", "枝葉", "breaks", "reminder"];
   expect(phone.outbox()).toEqual([...NOTICES, ...unsent.map((name) => `${name} queued`)]);
+  expect(phone.notices()).toHaveLength(NOTICES.length);
   expect(state.holidaysByYear[2027]).toHaveLength(17);
   expect(state).toMatchObject({
     clockOffset: 90_000,

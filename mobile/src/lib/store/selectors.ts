@@ -14,7 +14,7 @@ import {
   reminderFieldsRecord,
 } from "../storage/records";
 import { isUnderstood } from "../storage/schedule-records";
-import { applyChange, isKind } from "../sync/changes";
+import { applyChange, isKind, isStillDoubled } from "../sync/changes";
 import type { DeviceState } from "./device";
 import type { GarbageType } from "./garbage-type";
 import { withMarks } from "./marks";
@@ -120,6 +120,17 @@ export function shownOf<K extends RecordKind>(
 ): FieldsOf[K] | null {
   return SHOWN[kind](state, id);
 }
+
+/** The edits that their author has to be told about. */
+export const noticesOf: (state: DeviceState) => Edit[] = createSelector(
+  [outboxOf, typeFieldsOf],
+  (outbox, types) =>
+    outbox.filter((edit) =>
+      edit.status === "doubled" && isKind(edit, "type")
+        ? isStillDoubled(edit, types?.get(edit.id) ?? null)
+        : !isQueued(edit),
+    ),
+);
 
 /** The edit of this type that the server refused, which its author has yet to fix or discard. */
 export function refusedEditOf({ outbox }: DeviceState, id: string): Edit<"type"> | undefined {

@@ -53,7 +53,8 @@ export function overwrittenBy<K extends RecordKind>(
 
 /**
  * Two moves of one date touch no field but that date, so both new days come to stand. If `found`
- * holds such a rival, this is the change that takes the author's new day back.
+ * holds such a rival, this is the change that takes the author's new day back. Its base lists no
+ * other added dates than those days.
  */
 export function doubledBy(change: Change<"type">, found: Side<"type">): Change<"type"> | undefined {
   const { id, base, fields } = change;
@@ -68,13 +69,13 @@ export function doubledBy(change: Change<"type">, found: Side<"type">): Change<"
   const own = without(fields.addedDates, base?.addedDates, found.addedDates);
   const rival = without(found.addedDates, base?.addedDates, fields.addedDates);
   if (own.length === 0 || rival.length === 0) return undefined;
-  const standing = applyChange(found, change);
-  return {
-    kind: "type",
-    id,
-    base: standing,
-    fields: standing && mergeFields(standing, found, own),
-  };
+  const both = { ...mergeFields(found, fields, keysOf(change)), addedDates: [...own, ...rival] };
+  return { kind: "type", id, base: both, fields: mergeFields(both, found, own) };
+}
+
+/** Once either day has gone, taking the other back would leave the date with no collection at all. */
+export function isStillDoubled({ base }: Change<"type">, found: Side<"type">): boolean {
+  return (base?.addedDates ?? []).every((date) => found?.addedDates?.includes(date));
 }
 
 /** Whether `later` says all that there is to say about what `change` touched. */

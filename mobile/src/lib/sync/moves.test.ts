@@ -5,7 +5,8 @@ import { NETWORK } from "../../../test/phone";
 import { describeChange } from "../messages/describe-change";
 import { en } from "../messages/en";
 
-const move = (from, to) => ({ skippedDates: [`2027-01-${from}`], addedDates: [`2027-01-${to}`] });
+const january = (day) => `2027-01-${day}`;
+const move = (from, to) => ({ skippedDates: [january(from)], addedDates: [january(to)] });
 
 /** Their edit reaches the server first. Mine is made offline, and later unless told otherwise. */
 async function meet(their, my, order = "newer") {
@@ -43,4 +44,32 @@ test.each([
   const { owner, told } = await meet(their, move(11, 13));
   expect(told).toEqual([]);
   expect((await owner.types())[0].addedDates).toContain("2027-01-13");
+});
+
+test.each([
+  ["undoes their move", { skippedDates: [], addedDates: ["2027-01-13"] }],
+  ["gives way to mine", move(11, 13)],
+  ["takes my day out", move(11, 12)],
+  ["deletes the type", null],
+])("nothing is left to take back once the other %s", async (_, their) => {
+  const { mine, theirs } = await meet(move(11, 12), move(11, 13));
+  await theirs.sync();
+  await theirs.edit("cans", their);
+  await mine.sync();
+  expect(mine.notices()).toEqual([]);
+});
+
+test("the notice outlasts changes to other dates, and taking back leaves those alone", async () => {
+  const { owner, mine, theirs } = await family();
+  await theirs.edit("cans", { addedDates: ["2027-01-20", "2027-01-27"] });
+  await mine.sync();
+  const moveTo = (day) => ({ ...move(11, day), addedDates: [day, 20, 27].map(january) });
+  await theirs.edit("cans", moveTo(12));
+  await mine.edit("cans", moveTo(13));
+  await theirs.sync();
+  await theirs.edit("cans", { addedDates: [12, 13, 27].map(january) });
+  await mine.sync();
+  expect(mine.notices()).toMatchObject([{ status: "doubled" }]);
+  await mine.actOnNotice();
+  expect(await owner.types()).toMatchObject([{ addedDates: [12, 27].map(january) }]);
 });
