@@ -18,8 +18,11 @@ type Step = {
 /** Steps that run in order. */
 export type Lane = Step[];
 
-/** Compilers and renderers make much short-lived garbage. A larger nursery saves a tenth of their time. */
-const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ""}`;
+/**
+ * Compilers and renderers make much short-lived garbage. A larger nursery saves a tenth of their
+ * time, and one collector thread a little more, since the other lane keeps the other core busy.
+ */
+const NODE_OPTIONS = `--max-semi-space-size=64 --v8-pool-size=1 ${process.env.NODE_OPTIONS ?? ""}`;
 
 type Counts = { passed: number; failed: number };
 

@@ -28,9 +28,12 @@ const SCREENS: Lane = [
   },
 ];
 
-const BUILDS: Lane = [
+const WEB_BUILD: Lane = [
   { name: "Browser", command: "tsx scripts/install-browser.ts" },
   { name: "Web export and command", command: "tsx scripts/build.ts" },
+];
+
+const NATIVE_BUILD: Lane = [
   { name: "iOS and Android bundles", command: "tsx scripts/check-native.ts" },
 ];
 
@@ -47,9 +50,15 @@ const JOURNEYS: Lane = [
   },
 ];
 
-// The first three lanes take about as long as each other, so that no core is left idle at the end.
+// Two lanes of about one length fill two cores. More would only slow each other down.
 // The journeys need the build, and a machine that is not starved.
 const passed = process.argv.includes("static")
   ? await runStages([STATIC])
-  : await runStages([BUILDS, LOGIC, SCREENS, STATIC], [PACKAGE, JOURNEYS]);
+  : await runStages(
+      [
+        [...STATIC, ...WEB_BUILD, ...SCREENS],
+        [...LOGIC, ...NATIVE_BUILD],
+      ],
+      [PACKAGE, JOURNEYS],
+    );
 process.exitCode = passed ? 0 : 1;
