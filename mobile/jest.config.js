@@ -12,7 +12,7 @@ module.exports = {
       "^date-fns$": "date-fns/getDefaultOptions",
     },
     setupFiles: ["react-native-gesture-handler/jestSetup"],
-    setupFilesAfterEnv: ["<rootDir>/test/native-mocks.js"],
+    setupFilesAfterEnv: ["<rootDir>/test/native-mocks.js", "<rootDir>/test/react-overhead.js"],
     transform: { "\\.[jt]sx?$": ["<rootDir>/test/jest-transformer.js", { platform }] },
     transformIgnorePatterns,
     // Reading a global is slow in Jest's sandbox, and React reads these for every element.

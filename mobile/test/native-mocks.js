@@ -1,9 +1,6 @@
 // Stand-ins for native modules. Where a library ships its own, that one is used.
 process.env.EXPO_PUBLIC_SERVER_URL = "http://backend.test";
 
-// React records a stack for each element that it creates, and Jest would make each 100 frames deep.
-Error.stackTraceLimit = 10;
-
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
