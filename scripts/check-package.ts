@@ -39,7 +39,7 @@ assert.deepEqual(await (await fetch(`${url}/api/v1/health`)).json(), { status: "
 const script = /src="([^"]+\.js)"/.exec(await (await fetch(`${url}/calendar`)).text())?.[1];
 const bundle = await fetch(`${url}${script}`);
 assert.ok(bundle.headers.has("content-encoding"), "the bundle is served compressed");
-const image = /\/assets\/[\w./@-]+\.png/.exec(await bundle.text())?.[0];
+const image = /["`](\/assets\/[^"`]+\.png)/.exec(await bundle.text())?.[1];
 assert.equal((await fetch(`${url}${image}`, { method: "HEAD" })).status, 200);
 assert.ok(
   existsSync(join(home, ".garbage-collection-schedule", "schedule.db")),
