@@ -6,6 +6,9 @@ export { expect };
 
 export const japan = (time: string) => Date.parse(`${time.replace(" ", "T")}+09:00`);
 
+/** Signing in is two requests, and the app waits 12 s for each. A journey must not give up sooner. */
+const SIGN_IN = { timeout: 30_000 };
+
 /** A backend that serves the built app, and whose clock the browsers share. It runs on from START. */
 async function startTown() {
   let offset = START - Date.now();
@@ -31,11 +34,11 @@ async function startTown() {
       await page.evaluate((key) => localStorage.setItem("account-key", key), person.key);
       // Waited for by itself, so that a failure tells a lost tap or reply from a stuck screen.
       const [reply] = await Promise.all([
-        page.waitForResponse("**/auth/session"),
+        page.waitForResponse("**/auth/session", SIGN_IN),
         page.getByRole("button", { name: /^(Sign in|サインイン)$/ }).click(),
       ]);
       expect(reply.status()).toBe(200);
-      await expect(page).toHaveURL(/\/today$/);
+      await expect(page).toHaveURL(/\/today$/, SIGN_IN);
     },
     /** Moves every clock on. Timers that fall due in between fire once, as after sleep. */
     async passTimeUntil(instant: number) {
