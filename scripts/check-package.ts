@@ -39,7 +39,9 @@ assert.deepEqual(await (await fetch(`${url}/api/v1/health`)).json(), { status: "
 const script = /src="([^"]+\.js)"/.exec(await (await fetch(`${url}/calendar`)).text())?.[1];
 const bundle = await fetch(`${url}${script}`);
 assert.ok(bundle.headers.has("content-encoding"), "the bundle is served compressed");
-const image = /["`](\/assets\/[^"`]+\.png)/.exec(await bundle.text())?.[1];
+const code = await bundle.text();
+assert.ok(code.includes("@license React"), "the libraries' notices are kept");
+const image = /["`](\/assets\/[^"`]+\.png)/.exec(code)?.[1];
 assert.equal((await fetch(`${url}${image}`, { method: "HEAD" })).status, 200);
 assert.ok(
   existsSync(join(home, ".garbage-collection-schedule", "schedule.db")),
