@@ -52,12 +52,13 @@ export async function turnMonths(page, count: number) {
 /** The dots of each day of the month, in order. Every day that is not listed must have none. */
 export async function expectDots(page, month: string, days: number[]) {
   await expect(dayCell(page, `${month}-01`)).toBeVisible();
+  // Found and read in one step, or a dot that a refresh removes in between would have no day.
   const dotted = () =>
-    shownMonth(page)
-      .getByTestId("dot")
-      .evaluateAll((dots) =>
-        dots.map((dot) => Number(dot.closest("[data-testid^=day-]").dataset.testid.slice(-2))),
-      );
+    shownMonth(page).evaluateAll((months) =>
+      months
+        .flatMap((month) => [...month.querySelectorAll("[data-testid=dot]")])
+        .map((dot) => Number(dot.closest("[data-testid^=day-]").dataset.testid.slice(-2))),
+    );
   await expect.poll(dotted).toEqual(days);
 }
 
