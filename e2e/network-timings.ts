@@ -1,32 +1,12 @@
-// A first visit, a refresh and the start to Today, beside 0.1.0, for `npm run bench`.
+// A first visit and a refresh, beside 0.1.0, for `npm run bench`.
 import { once } from "node:events";
 import { connect, createServer } from "node:net";
-import { resolve } from "node:path";
 
-import { fromLocalDate } from "@garbage/recurrence";
-
-import { RELEASES, againstBaseline } from "../scripts/bench/baseline";
+import { againstBaseline } from "../scripts/bench/baseline";
 import { report } from "../scripts/bench/report";
-import { sampleSchedules } from "../scripts/bench/sample-types";
-import { test } from "./support/fixtures";
+import { SETTLE_MS, TYPES, test } from "./support/releases";
 import { resume } from "./support/screens";
-import { inTurns, signedInPage } from "./support/timing";
-
-const CPU_SLOWDOWN = 4;
-/** Long enough for everything that the app fetches in the background. */
-const SETTLE_MS = 8000;
-
-const TYPES = sampleSchedules(13, fromLocalDate(new Date()), 1);
-
-/** Each release's own backend, serving its own web app. */
-const backends = [];
-test.beforeAll(async () => {
-  for (const root of Object.values(RELEASES)) {
-    const { startBackend } = await import(resolve(root, "backend/test/backend.ts"));
-    backends.push(await startBackend({ now: Date.now, webRoot: `${root}/dist/web` }));
-  }
-});
-test.afterAll(() => Promise.all(backends.splice(0).map((backend) => backend.stop())));
+import { signedInPage } from "./support/timing";
 
 /** Stands in front of a backend and counts all that it sends, headers included. */
 async function meterFor(backend) {
@@ -64,7 +44,7 @@ const VISITS = {
   "with all that follows in the background": { serviceWorkers: "allow", settle: true },
 };
 
-test("a first visit", async ({ browser }) => {
+test("a first visit", async ({ browser, backends }) => {
   const rows = {};
   for (const [name, options] of Object.entries(VISITS)) {
     const sizes = [];
@@ -92,7 +72,7 @@ async function quietRefresh(browser, backend) {
   return { requests: requests.length, bytes };
 }
 
-test("a refresh that finds nothing new", async ({ browser }) => {
+test("a refresh that finds nothing new", async ({ browser, backends }) => {
   const [before, now] = await Promise.all(
     backends.map((backend) => quietRefresh(browser, backend)),
   );
@@ -101,44 +81,3 @@ test("a refresh that finds nothing new", async ({ browser }) => {
     "bytes in their bodies": againstBaseline(before.bytes, now.bytes),
   });
 });
-
-function noteWhenTodayShows() {
-  window.todayShown = new Promise((resolve) => {
-    const look = () =>
-      document.querySelector(
-        '[role=region][aria-label="Tomorrow"], section[aria-label="Tomorrow"]',
-      ) && resolve(performance.now());
-    new MutationObserver(look).observe(document, { childList: true, subtree: true });
-  });
-}
-
-/** In a new tab, as when someone opens the app. A reload would keep the compiled code in memory. */
-async function timeStart({ context, url }) {
-  const page = await context.newPage();
-  await page.addInitScript(noteWhenTodayShows);
-  const devtools = await context.newCDPSession(page);
-  await devtools.send("Network.enable");
-  await devtools.send("Network.setBlockedURLs", { urls: ["*/api/*"] });
-  await devtools.send("Emulation.setCPUThrottlingRate", { rate: CPU_SLOWDOWN });
-  await page.goto(url);
-  const time = await page.evaluate(() => window.todayShown);
-  await page.close();
-  return time;
-}
-
-const STARTS = { "with the service worker": "allow", "without it, as on plain HTTP": "block" };
-
-for (const [name, serviceWorkers] of Object.entries(STARTS)) {
-  test(`the start to Today, ${name}`, async ({ browser }) => {
-    const devices = [];
-    for (const backend of backends) {
-      const page = await signedInPage(withOptions(browser, { serviceWorkers }), backend, TYPES);
-      await page.waitForTimeout(SETTLE_MS);
-      devices.push({ context: page.context(), url: backend.url });
-      await page.close();
-    }
-    report(`Start to Today, CPU slowed ${CPU_SLOWDOWN} times: median milliseconds`, {
-      [name]: againstBaseline(...(await inTurns(devices, 7, timeStart))),
-    });
-  });
-}
