@@ -96,6 +96,11 @@ test("a screen opened by its address closes to where it belongs", async ({ town,
   // After a reload nothing is waiting for an unsaved type.
   await town.visit(page, "/schedule/unsaved");
   await expect(page).toHaveURL(/\/schedules$/);
+  // The bare address becomes Today's, and leaves no step of its own behind.
+  await town.visit(page, "/");
+  await expect(page).toHaveURL(/\/today$/);
+  await page.goBack();
+  await expect(page).toHaveURL(/\/schedules$/);
 });
 
 test("two tabs share their unsent edits and their session", async ({

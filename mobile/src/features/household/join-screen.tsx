@@ -1,8 +1,9 @@
 import { readInvitation } from "@garbage/protocol";
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 
+import { openFirstScreen } from "@/components/open-first-screen";
 import { ActionButton } from "@/components/ui/action-button";
 import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
@@ -22,8 +23,6 @@ import {
 import { CAN_CHOOSE_SERVER } from "@/lib/api/server-url";
 import { useMessages } from "@/lib/messages";
 import { device, useDevice, useServerUrl } from "@/lib/store/store";
-
-const moveOn = (): void => router.replace("/");
 
 /** Anyone can write a link, so its server hears nothing from this device until the user agrees. */
 function SwitchServer({ url }: { url: string }): ReactNode {
@@ -54,7 +53,7 @@ function SwitchServer({ url }: { url: string }): ReactNode {
       {problem && <Notice kind="error" text={t.server.problems[problem]} />}
       <View>
         <ActionButton label={t.join.switch} busy={busy} onPress={agree} />
-        <ActionButton kind="quiet" label={t.common.cancel} onPress={moveOn} />
+        <ActionButton kind="quiet" label={t.common.cancel} onPress={openFirstScreen} />
       </View>
     </>
   );
@@ -62,7 +61,7 @@ function SwitchServer({ url }: { url: string }): ReactNode {
 
 /** Hands the code to the Join form, which comes next or after sign-in. */
 function PassCodeOn({ code }: { code: string }): ReactNode {
-  useEffect(() => void holdInviteCode(device, code).then(moveOn), [code]);
+  useEffect(() => void holdInviteCode(device, code).then(openFirstScreen), [code]);
   return <Loading />;
 }
 
@@ -75,7 +74,7 @@ export function JoinScreen(): ReactNode {
   const url = CAN_CHOOSE_SERVER && params.server ? tidyAddress(String(params.server)) : current;
 
   function content(): ReactNode {
-    const carryOn = <ActionButton label={t.signIn.continue} onPress={moveOn} />;
+    const carryOn = <ActionButton label={t.signIn.continue} onPress={openFirstScreen} />;
     if (!code || !url)
       return (
         <Placeholder title={t.join.broken} help={t.join.brokenHelp}>

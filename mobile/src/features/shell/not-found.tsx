@@ -1,6 +1,6 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { openFirstScreen } from "@/components/open-first-screen";
 import { ActionButton } from "@/components/ui/action-button";
 import { Page } from "@/components/ui/page";
 import { Placeholder } from "@/components/ui/placeholder";
@@ -11,7 +11,7 @@ export function NotFound(): ReactNode {
   return (
     <Page>
       <Placeholder title={t.recovery.notFound}>
-        <ActionButton label={t.recovery.toToday} onPress={() => router.replace("/")} />
+        <ActionButton label={t.recovery.toToday} onPress={openFirstScreen} />
       </Placeholder>
     </Page>
   );

@@ -4,11 +4,13 @@ import type { ReactNode } from "react";
 import { SHEET_ROUTE } from "@/components/ui/overlays/sheet";
 import { usePalette } from "@/components/ui/theme";
 import { isOwner } from "@/lib/store/selectors";
+import { stageOf } from "@/lib/store/stage";
 import { useDevice } from "@/lib/store/store";
 
-import { stageOf } from "./stage";
-
-/** When a screen's guard closes, the stack falls back to `index`, which redirects. */
+/**
+ * When a screen's guard closes, the stack falls back to the tabs, or else to `index`, which redirects.
+ * A member has no `index`, so the app starts on Today without drawing itself again for a redirect.
+ */
 export function RootStack(): ReactNode {
   const { scheme, accent, canvas, surface, ink, line } = usePalette();
   const stage = useDevice(stageOf);
@@ -25,7 +27,9 @@ export function RootStack(): ReactNode {
   return (
     <ThemeProvider value={{ ...base, colors }}>
       <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="index" />
+        <Stack.Protected guard={stage !== "home"}>
+          <Stack.Screen name="index" />
+        </Stack.Protected>
         <Stack.Protected guard={stage === "signedOut"}>
           <Stack.Screen name="onboarding/sign-in" />
         </Stack.Protected>

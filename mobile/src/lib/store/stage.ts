@@ -1,4 +1,4 @@
-import type { DeviceState } from "@/lib/store/device";
+import type { DeviceState } from "./device";
 
 /** How far the user has come. "unknown": signed in, but nothing is stored about the account. */
 export function stageOf({
