@@ -14,13 +14,21 @@ test("every route has a row in the access table", async () => {
   expect(ROUTES.map(([route]) => route).sort()).toEqual(documented.sort());
 });
 
-test.each(["no token", "a stranger", "a member", "the owner"].map((who, column) => [who, column]))(
-  "every route answers %s as the table says, and a refusal changes nothing",
-  async (_who, column) => {
-    for (const index of ROUTES.keys()) {
-      const backend = await backendForTest();
-      const { requests, tokens } = await furnish(backend);
-      const { route, method, path, body, statuses } = requests[index];
+const CALLERS = ["no token", "a stranger", "a member", "the owner"];
+
+async function furnishedBackend() {
+  const backend = await backendForTest();
+  return { backend, ...(await furnish(backend)) };
+}
+
+test.each(ROUTES)(
+  "%s answers each caller as the table says, and a refusal changes nothing",
+  async (_route, index) => {
+    let untouched;
+    for (const [column, caller] of CALLERS.entries()) {
+      untouched ??= await furnishedBackend();
+      const { backend, requests, tokens } = untouched;
+      const { method, path, body, statuses } = requests[index];
       const before = await backend.dump();
       const response = await fetch(`${backend.url}/api/v1${path}`, {
         method,
@@ -31,8 +39,9 @@ test.each(["no token", "a stranger", "a member", "the owner"].map((who, column) 
         },
       });
       await response.body?.cancel();
-      expect(response.status, route).toBe(statuses[column]);
-      if (!response.ok) expect(await backend.dump(), route).toEqual(before);
+      expect(response.status, caller).toBe(statuses[column]);
+      if (response.ok) untouched = undefined;
+      else expect(await backend.dump(), caller).toEqual(before);
     }
   },
 );

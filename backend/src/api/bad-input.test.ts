@@ -69,17 +69,21 @@ test.each(await listRoutes())(
     const { requests, tokens } = await furnish(backend);
     const { route, method, path, body } = requests[index];
     const token = path.startsWith("/voice/") ? SKILL_SECRET : tokens.at(-1);
+    let before = await backend.dump();
     const property = fc.asyncProperty(
       spoiledPath(path),
       spoiledBody(body),
       async (badPath, badBody) => {
-        const before = await backend.dump();
         const response = await fetch(`${backend.url}/api/v1${badPath}`, {
           method,
           body: method === "GET" ? undefined : badBody,
           headers: { authorization: `Bearer ${token}`, "content-type": "application/json" },
         });
-        if (response.ok) return response.body?.cancel();
+        if (response.ok) {
+          await response.body?.cancel();
+          before = await backend.dump();
+          return;
+        }
         expect(response.status, route).toBeLessThan(500);
         expect(await response.json()).toMatchObject({
           code: expect.any(String),
