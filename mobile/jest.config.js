@@ -10,6 +10,9 @@ module.exports = {
       "^@/(.*)$": "<rootDir>/src/$1",
       // As in metro.config.js: date-fns-tz would load 300 modules for this one.
       "^date-fns$": "date-fns/getDefaultOptions",
+      // Metro and Reanimated's own mock take its source. Jest would load the build as well.
+      "^react-native-reanimated$": "react-native-reanimated/src",
+      "^@expo/ui/jetpack-compose$": "<rootDir>/test/no-toolbars.js",
     },
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test/native-mocks.js", "<rootDir>/test/react-overhead.js"],

@@ -6,8 +6,8 @@ const { extname } = require("node:path");
 const babelJest = require("babel-jest");
 const esbuild = require("esbuild");
 
-/** They need only their types, JSX and imports rewritten. React Native itself is written in Flow. */
-const PLAIN_LIBRARY = /[\\/]node_modules[\\/](expo|react-native-)/;
+/** They need only their types, JSX and imports rewritten. The rest of React Native is in Flow. */
+const PLAIN_LIBRARY = /[\\/]node_modules[\\/](expo|react-native-|.*ReactFabric-dev)/;
 const OWN_SOURCE = readFileSync(require.resolve("./jest-transformer"), "utf8");
 
 function withEsbuild(source, path, platform) {
@@ -21,8 +21,8 @@ function withEsbuild(source, path, platform) {
   return { code };
 }
 
-/** Outside a release build, Babel's output differs by platform only where EXPO_OS is read. */
-const forBothPlatforms = new Map();
+/** Outside a release build, the output differs by platform only where EXPO_OS is read. */
+const compiled = new Map();
 
 exports.createTransformer = ({ platform }) => {
   const babel = babelJest.createTransformer({
@@ -36,12 +36,16 @@ exports.createTransformer = ({ platform }) => {
       return createHash("sha1").update(OWN_SOURCE).update(key).digest("hex");
     },
     process(source, path, options) {
-      if (PLAIN_LIBRARY.test(path)) return withEsbuild(source, path, platform);
-      if (source.includes("EXPO_OS")) return babel.process(source, path, options);
-      const key = path + source;
-      if (!forBothPlatforms.has(key))
-        forBothPlatforms.set(key, babel.process(source, path, options));
-      return forBothPlatforms.get(key);
+      const key = [path, source.includes("EXPO_OS") && platform, source].join();
+      if (!compiled.has(key)) {
+        compiled.set(
+          key,
+          PLAIN_LIBRARY.test(path)
+            ? withEsbuild(source, path, platform)
+            : babel.process(source, path, options),
+        );
+      }
+      return compiled.get(key);
     },
   };
 };

@@ -1,7 +1,8 @@
 // The app's transformer, run once for iOS and Android on each file that cannot tell them apart.
 const transformer = require(require("../../metro.config").transformerPath);
 
-const READS_PLATFORM = /Platform|EXPO_OS/;
+/** The whole word: nearly every file of React Native names "Meta Platforms". */
+const READS_PLATFORM = /\bPlatform\b|EXPO_OS/;
 const forBothPlatforms = new Map();
 
 function transform(config, root, path, source, options) {
