@@ -1,6 +1,6 @@
-import { defineConfig } from "@playwright/test";
+import { type LaunchOptions, defineConfig } from "@playwright/test";
 
-import { findChromium } from "./scripts/chromium";
+import { findChromium, findHeadlessShell } from "./scripts/chromium";
 
 /** Every new window would load the address bar's pop-ups and a spare renderer: a second of CPU. */
 const UNUSED_BROWSER_PARTS = [
@@ -28,6 +28,19 @@ const DISABLED_BY_PLAYWRIGHT = [
   "ThirdPartyStoragePartitioning",
 ];
 
+/** The headless shell installs no app and denies notifications, which changes what Settings shows. */
+const NEED_WHOLE_BROWSER = "{acceptance,accessibility,conflicts,home-screen,reminders}.spec.ts";
+
+const launching = (executablePath = findChromium()): LaunchOptions => ({
+  executablePath,
+  args: [
+    `--disable-features=${[...DISABLED_BY_PLAYWRIGHT, ...UNUSED_BROWSER_PARTS]}`,
+    "--disable-gpu",
+    // A page lives too briefly for optimised code to pay for its compiling.
+    "--js-flags=--no-opt --no-maglev",
+  ],
+});
+
 // Each test starts its own backend, which serves the export in dist/web. Run `npm run build` first.
 export default defineConfig({
   testDir: "e2e",
@@ -35,20 +48,20 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   retries: 0,
-  workers: 3,
+  workers: 2,
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: "list",
-  use: {
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        `--disable-features=${[...DISABLED_BY_PLAYWRIGHT, ...UNUSED_BROWSER_PARTS]}`,
-        "--disable-gpu",
-        // A page lives too briefly for optimised code to pay for its compiling.
-        "--js-flags=--no-opt --no-maglev",
-      ],
+  projects: [
+    { name: "browser", testMatch: NEED_WHOLE_BROWSER, use: { launchOptions: launching() } },
+    // It draws no window around the page, which saves a sixth of a journey's CPU.
+    {
+      name: "shell",
+      testIgnore: NEED_WHOLE_BROWSER,
+      use: { launchOptions: launching(findHeadlessShell()) },
     },
+  ],
+  use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: "en-US",

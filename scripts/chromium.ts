@@ -3,12 +3,19 @@ import { delimiter, join } from "node:path";
 
 import { chromium } from "@playwright/test";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+const onPath = (...names: string[]): string[] =>
+  (process.env.PATH ?? "")
+    .split(delimiter)
+    .flatMap((folder) => names.map((name) => join(folder, name)));
 
 /** From CHROMIUM_PATH, PATH or Playwright's own download. `npm run install:browser` provides one. */
 export function findChromium(): string | undefined {
-  const onPath = (process.env.PATH ?? "")
-    .split(delimiter)
-    .flatMap((folder) => NAMES.map((name) => join(folder, name)));
-  return process.env.CHROMIUM_PATH || [...onPath, chromium.executablePath()].find(existsSync);
+  const installed = onPath("chromium", "chromium-browser", "google-chrome");
+  return process.env.CHROMIUM_PATH || [...installed, chromium.executablePath()].find(existsSync);
+}
+
+/** The same engine without the browser around it, if there is one and CHROMIUM_PATH is not set. */
+export function findHeadlessShell(): string | undefined {
+  if (process.env.CHROMIUM_PATH) return undefined;
+  return onPath("chromium-headless-shell").find(existsSync);
 }
