@@ -41,10 +41,13 @@ async function startTown() {
       await expect(page).toHaveURL(/\/today$/, SIGN_IN);
     },
     /** Moves every clock on. Timers that fall due in between fire once, as after sleep. */
-    async passTimeUntil(instant: number) {
-      const step = instant - now();
-      offset += step;
-      for (const page of pages) await page.clock.fastForward(Math.ceil(step));
+    passTimeUntil(instant: number) {
+      // Holding its one connection stops the backend, or the jump could clear a reminder just sent.
+      return backend.db.connection().execute(async () => {
+        const step = instant - now();
+        offset += step;
+        for (const page of pages) await page.clock.fastForward(Math.ceil(step));
+      });
     },
   };
 }
