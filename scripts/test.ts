@@ -28,10 +28,10 @@ const SCREENS: Lane = [
   },
 ];
 
-const WEB_BUILD: Lane = [
-  { name: "Browser", command: "tsx scripts/install-browser.ts" },
-  { name: "Web export and command", command: "tsx scripts/build.ts" },
-];
+/** At most a download, so it runs beside the lanes that do the work. */
+const BROWSER: Lane = [{ name: "Browser", command: "tsx scripts/install-browser.ts" }];
+
+const WEB_BUILD: Lane = [{ name: "Web export and command", command: "tsx scripts/build.ts" }];
 
 const NATIVE_BUILD: Lane = [
   { name: "iOS and Android bundles", command: "tsx scripts/check-native.ts" },
@@ -55,10 +55,7 @@ const JOURNEYS: Lane = [
 const passed = process.argv.includes("static")
   ? await runStages([STATIC])
   : await runStages(
-      [
-        [...STATIC, ...WEB_BUILD, ...SCREENS],
-        [...LOGIC, ...NATIVE_BUILD],
-      ],
+      [[...STATIC, ...WEB_BUILD, ...SCREENS], [...LOGIC, ...NATIVE_BUILD], BROWSER],
       [PACKAGE, JOURNEYS],
     );
 process.exitCode = passed ? 0 : 1;
