@@ -31,13 +31,14 @@ const SCREENS: Lane = [
 /** At most a download, so it runs beside the lanes that do the work. */
 const BROWSER: Lane = [{ name: "Browser", command: "tsx scripts/install-browser.ts" }];
 
-const WEB_BUILD: Lane = [{ name: "Web export and command", command: "tsx scripts/build.ts" }];
+const PACKAGE: Lane = [
+  { name: "Web export and command", command: "tsx scripts/build.ts" },
+  { name: "Packed command", command: "tsx scripts/check-package.ts" },
+];
 
 const NATIVE_BUILD: Lane = [
   { name: "iOS and Android bundles", command: "tsx scripts/check-native.ts" },
 ];
-
-const PACKAGE: Lane = [{ name: "Packed command", command: "tsx scripts/check-package.ts" }];
 
 const JOURNEYS: Lane = [
   {
@@ -55,7 +56,7 @@ const JOURNEYS: Lane = [
 const passed = process.argv.includes("static")
   ? await runStages([STATIC])
   : await runStages(
-      [[...STATIC, ...WEB_BUILD, ...SCREENS], [...LOGIC, ...NATIVE_BUILD], BROWSER],
-      [PACKAGE, JOURNEYS],
+      [[...STATIC, ...PACKAGE, ...SCREENS], [...LOGIC, ...NATIVE_BUILD], BROWSER],
+      [JOURNEYS],
     );
 process.exitCode = passed ? 0 : 1;
