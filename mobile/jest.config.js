@@ -12,6 +12,7 @@ module.exports = {
       "^date-fns$": "date-fns/getDefaultOptions",
       // Metro and Reanimated's own mock take its source. Jest would load the build as well.
       "^react-native-reanimated$": "react-native-reanimated/src",
+      // It is installed inside Expo Router, where jest.mock in native-mocks.js cannot find it.
       "^@expo/ui/jetpack-compose$": "<rootDir>/test/no-toolbars.js",
     },
     setupFiles: ["react-native-gesture-handler/jestSetup"],
