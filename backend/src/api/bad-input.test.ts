@@ -105,10 +105,11 @@ test("a body that cannot be read is refused in JSON that says why", async () => 
   expect(await post("{")).toEqual([400, "malformed_json"]);
   expect(await post("{}", { "content-type": "text/plain" })).toEqual([415, "not_json"]);
   expect(await post(undefined)).toEqual([422, "invalid"]);
-  expect(await post({ credential: "a".repeat(66_000) })).toEqual([413, "too_large"]);
+  expect(await post("{}".padEnd(256 * 1024))).toEqual([422, "invalid"]);
+  expect(await post("{}".padEnd(256 * 1024 + 1))).toEqual([413, "too_large"]);
   const undeclared = {
     method: "POST",
-    body: new Blob(["a".repeat(66_000)]).stream(),
+    body: new Blob(["a".repeat(256 * 1024 + 1)]).stream(),
     duplex: "half",
   };
   expect((await fetch(`${backend.url}/api/v1/auth/session`, undeclared)).status).toBe(413);

@@ -1,10 +1,10 @@
 import type { Rate } from "../services/rate-limiter";
 
 /**
- * The largest valid edit of a type is 62 kB: 4 full rules, 800 dates, 1,600 changed keys, and
- * 2,200 code points of text at 12 bytes each when escaped.
+ * Of a JSON body. It must hold the largest valid edit of a type: all its rules, dates and moves, a
+ * stamp for each day that changed, and text at 12 bytes a code point when escaped.
  */
-export const MAX_BODY_BYTES = 64 * 1024;
+export const MAX_BODY_BYTES = 256 * 1024;
 
 export const RATES = {
   /** Per client address. */
