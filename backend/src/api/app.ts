@@ -1,6 +1,7 @@
 import { OpenAPIHono } from "@hono/zod-openapi";
 import { Hono, type MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
+import { HTTPException } from "hono/http-exception";
 import { routePath } from "hono/route";
 import type { Logger } from "pino";
 
@@ -52,9 +53,16 @@ function stampAndLog(ctx: Context, log: Logger): MiddlewareHandler<ApiEnv> {
 
 const countAndLimit = bodyLimit({ maxSize: MAX_BODY_BYTES });
 
-/** Hono's check opens the body as a web stream, which a declared length within the limit can spare. */
-const limitBody: MiddlewareHandler = (c, next) =>
-  Number(c.req.header("content-length")) <= MAX_BODY_BYTES ? next() : countAndLimit(c, next);
+/**
+ * Hono's check opens the body as a web stream, which a declared length can spare. Left unread, that
+ * stream would also stall the connection for the client's next request.
+ */
+const limitBody: MiddlewareHandler = (c, next) => {
+  const declared = c.req.header("content-length");
+  if (declared === undefined) return countAndLimit(c, next);
+  if (Number(declared) > MAX_BODY_BYTES) throw new HTTPException(413);
+  return next();
+};
 
 function createApi(ctx: Context, options: AppOptions): Api {
   const api: Api = new OpenAPIHono({
