@@ -33,6 +33,7 @@ export {
   weekdayOnOrAfter,
   yearOf,
 } from "./iso-date";
+export { KINDS, type Kind, kindOf, kindsOf } from "./kinds";
 export { type MonthIndex, dateIn, monthAt, monthGrid, monthIndexOf } from "./month";
 export {
   type Cancellation,

@@ -1,0 +1,149 @@
+// What a garbage type's name says is collected, in Japanese or English. Nothing of this is stored.
+
+export const KINDS = [
+  "burnable",
+  "food",
+  "nonBurnable",
+  "plastic",
+  "pet",
+  "cans",
+  "glass",
+  "paper",
+  "cardboard",
+  "cloth",
+  "metal",
+  "hazardous",
+  "sprayCans",
+  "garden",
+  "bulky",
+  "appliances",
+  "oil",
+  "recyclables",
+] as const;
+
+export type Kind = (typeof KINDS)[number];
+
+type Stems = {
+  /** Null for words that hold a stem and mean something else. */
+  kind: Kind | null;
+  /** These count wherever they stand. */
+  sure: RegExp;
+  /** These are also parts of other words (草加, プラザ), so they count only in a word of garbage. */
+  short?: RegExp;
+};
+
+/** At each place in a name, the first row that fits wins: スプレー缶 must come before 缶. */
+const TABLE: Stems[] = [
+  {
+    kind: null,
+    sure: /紙おむつ|\b(?:non[- ]?recycl\w*|pet (?:waste|litter|food)|(?:trash|garbage) cans?)\b/,
+  },
+  {
+    kind: "nonBurnable",
+    sure: /不可?燃|非可燃|[燃も](?:や[させ]|[えせさ])ない|埋め?立|破砕|陶磁?器|[われ割]れ(?:もの|物)|せともの|瀬戸物|がれき|\b(?:(?:non|not|un)[- ]?(?:burn|combust)|incombust|landfill|ceramic)\w*/,
+  },
+  {
+    kind: "burnable",
+    sure: /可燃|[燃も](?:やす(?!こと)|やせる|える)|燃[すせ]る?ごみ|(?:一般|普通|家庭|焼却)ごみ|\b(?:burnables?|combustibles?|general (?:waste|garbage|trash))\b/,
+  },
+  {
+    kind: "oil",
+    sure: /食用油|廃食?油|(?:天|てん)ぷら油|\bcooking oil\b/,
+    short: /油|\boil\b/,
+  },
+  {
+    kind: "food",
+    sure: /生ごみ|なまごみ|台所ごみ|厨芥|\b(?:(?:food|kitchen|raw) (?:waste|scraps|garbage)|compost)\b/,
+    short: /\bfood\b/,
+  },
+  {
+    kind: "pet",
+    sure: /(?:ペット|pet) ?ボトル|\b(?:pet|plastic) ?bottles?\b/,
+    short: /ペット|\bpet\b/,
+  },
+  {
+    kind: "plastic",
+    sure: /プラス(?:チ|ティ)[ッツ]ク|ビニー?ル|発泡スチロール|(?:白色|食品)トレ[イー]|\b(?:plastics?|styrofoam)\b/,
+    short: /プラ|トレ[イー]/,
+  },
+  {
+    kind: "sprayCans",
+    sure: /(?:スプレー|エアゾール)缶?|ガス缶|(?:カセット|ガス)ボンベ|\b(?:(?:spray|aerosol|gas) can(?:ister)?s?|aerosols?)\b/,
+  },
+  { kind: "cans", sure: /缶|\b(?:cans|tins)\b/, short: /かん|\bcan\b/ },
+  { kind: "glass", sure: /ガラス|\b(?:glass(?:ware)?|bottles?|jars)\b/, short: /びん|瓶/ },
+  { kind: "cardboard", sure: /(?:段|ダン)ボール|\bcardboards?\b/ },
+  {
+    kind: "paper",
+    sure: /古紙|雑誌|雑(?:がみ|紙)|紙(?:類|パック|製)|牛乳パック|ペーパー|新聞紙|\b(?:(?:news)?papers?|magazines?|cartons?)\b/,
+    short: /紙|新聞|チラシ/,
+  },
+  {
+    kind: "cloth",
+    sure: /古布|古着|衣[類服料]|布類|繊維|\b(?:cloth(?:es|ing|s)?|textiles?|fabrics?)\b/,
+    short: /布/,
+  },
+  { kind: "metal", sure: /金属|金物|鉄くず|\bmetals?\b/, short: /鉄/ },
+  {
+    kind: "hazardous",
+    sure: /有害|電池|蛍光[管灯]|水銀|\b(?:hazard\w*|harmful|toxic|dangerous|batter(?:y|ies)|fluorescent)\b/,
+    short: /危険|ライター|電球/,
+  },
+  {
+    kind: "garden",
+    sure: /(?:剪|せん)定枝?|落ち葉|\b(?:(?:garden|yard|green) (?:waste|trimmings)|branches|prunings?)\b/,
+    short: /落葉|[枝葉草]|\b(?:garden|leaves|grass)\b/,
+  },
+  {
+    kind: "bulky",
+    sure: /粗大|そだいごみ|\b(?:bulky|over-?sized?|large (?:items?|waste|garbage|trash))\b/,
+    short: /大型/,
+  },
+  { kind: "appliances", sure: /家電|電[化気]製品|\b(?:appliances?|electronics|e-waste)\b/ },
+  { kind: "recyclables", sure: /資源|\brecycl(?:ables?|ing)\b/, short: /リサイクル/ },
+];
+
+/** Words that may stand beside a short stem in a word of garbage. */
+const FILLER =
+  /ごみ|もの|くず|など|回収|収集|の日|容器|包装|製品|飲料|飲食|食品|食用|アルミ|スチール|シュレッダー|マーク|その他|複雑|発火性|硬質|透明|[無茶]色|空き?|あき|生き|刈り?|[類物等古廃雑製用系容色木のなとや\d]|\b(?:waste|garbage|trash|items?|empty|used|and|day)\b/;
+
+/** Names and the table are both compared in hiragana, so ビン is びん. */
+const hiragana = (text: string): string =>
+  text.replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - 0x60));
+
+const NOTHING = /(?!)/;
+/** Row n of the table is groups 2n + 1 (sure) and 2n + 2 (short). */
+const STEM = new RegExp(
+  hiragana(
+    TABLE.map(({ sure, short = NOTHING }) => `(${sure.source})|(${short.source})`).join("|"),
+  ),
+  "g",
+);
+const FILLERS = new RegExp(hiragana(FILLER.source), "g");
+const EXCLUDED =
+  /\([^()]{0,40}(?:以外|除く|不可)\)|[^\s・、,()]{1,20}(?:以外|を除く)|\b(?:except|excluding|other than|no) [^()]*/g;
+/** English words of one name stay together, so that "can" in a sentence is no kind. */
+const WORD = /[a-z\dぁ-ゖー一-龠々]+(?:[ -]+(?=[a-z]|ぼとる)[a-z\dぁ-ゖー一-龠々]+)*/g;
+
+function kindsOfWord(word: string): Kind[] {
+  const isAllGarbage = word.replace(STEM, " ").replace(FILLERS, "").trim() === "";
+  const kinds = Array.from(word.matchAll(STEM)).flatMap((match) => {
+    const group = match.slice(1).findIndex(Boolean);
+    const kind = TABLE[Math.floor(group / 2)]?.kind;
+    return kind && (group % 2 === 0 || isAllGarbage) ? [kind] : [];
+  });
+  // プラスチック資源 is plastic, and no second thing.
+  const particular = kinds.filter((kind) => kind !== "recyclables");
+  return particular.length > 0 ? particular : kinds;
+}
+
+/** Every kind that a name holds, in the name's order. None when unsure. */
+export function kindsOf(name: string): Kind[] {
+  const plain = hiragana(name.normalize("NFKC").toLowerCase())
+    .replace(/[\u2010-\u2015\u2212]/g, "-")
+    .replace(EXCLUDED, "、");
+  return [...new Set((plain.match(WORD) ?? []).flatMap(kindsOfWord))];
+}
+
+/** The first kind that a name holds. */
+export const kindOf = (name: string): Kind | undefined => kindsOf(name)[0];
