@@ -13,7 +13,7 @@ import {
 
 import type { Entry, Sheet } from "./entry";
 import { yearFrom } from "./grammar/date-context";
-import type { District, LeafletContext, ProblemCode } from "./leaflet";
+import type { District, Leaflet, LeafletContext, ProblemCode, RefusalCode } from "./leaflet";
 import { range, sorted, unique } from "./lists";
 import { nameAndNote, shortName } from "./names";
 import { fromDates } from "./patterns/from-dates";
@@ -153,7 +153,7 @@ function districtOf(sheet: Sheet, context: LeafletContext): District {
 }
 
 /** A town's many districts share a few routes, and each route is worked out once. */
-export function districtsOf(sheets: Sheet[], context: LeafletContext): District[] {
+function districtsOf(sheets: Sheet[], context: LeafletContext): District[] {
   const routes = new Map<string, District>();
   return sheets.map((sheet) => {
     const { name, problems, entries, ...rest } = sheet;
@@ -168,4 +168,13 @@ export function districtsOf(sheets: Sheet[], context: LeafletContext): District[
     const all = [...problems, ...district.problems].sort((a, b) => a.line - b.line);
     return { ...district, name, problems: all };
   });
+}
+
+/** What was read, as districts. A refusal is one district that has only that problem. */
+export function leafletOf(sheets: Sheet[] | RefusalCode, context: LeafletContext): Leaflet {
+  if (typeof sheets !== "string") return { districts: districtsOf(sheets, context) };
+  const problems = [{ line: 1, text: "", code: sheets }];
+  return {
+    districts: [{ name: "", types: [], breaks: [], problems, isWholeYear: false, listed: [] }],
+  };
 }

@@ -44,6 +44,15 @@ export function emptyEntry(name: string, source: Source): Entry {
   return { name, source, rules: [], dates: [], daysOff: [], notes: [] };
 }
 
+/** A district whose types are given day by day. `period` is what the calendar covers, if it says. */
+export function calendarSheet(name: string, days: Map<string, IsoDate[]>, period?: Span): Sheet {
+  const entries = Array.from(days, ([type, dates]) => ({
+    ...emptyEntry(type, { line: 1, text: type }),
+    dates,
+  }));
+  return { ...emptySheet(name, "calendar", period), entries };
+}
+
 export function addBreaks(sheet: Sheet, daysOff: DaysOff[], source: Source): void {
   for (const { from, to, yearly } of daysOff) {
     sheet.breaks.push(
@@ -102,7 +111,8 @@ export function withShared(sheet: Sheet, shared: Sheet): Sheet {
     ...sheet,
     skipHolidays: sheet.skipHolidays ?? shared.skipHolidays,
     closed: [...shared.closed.slice(0, SHARED_PROBLEMS), ...sheet.closed],
-    period: sheet.period ?? shared.period,
+    // A year in the title does not show that a calendar has all of its days.
+    period: sheet.period ?? (sheet.dating === "calendar" ? undefined : shared.period),
     breaks: [...shared.breaks.slice(0, SHARED_PROBLEMS), ...sheet.breaks],
     problems: [
       ...shared.problems.slice(0, SHARED_PROBLEMS),

@@ -66,6 +66,8 @@ export type ProblemCode =
   | "repeated_name"
   /** A row has more cells than the header, or an open quote, so its columns cannot be trusted. */
   | "uneven_row"
+  /** The page has a calendar that was not read, so the types beside it are only a draft. */
+  | "calendar_not_read"
   /** A calendar event that is damaged, or has an unknown time zone. */
   | "broken_event"
   /** A calendar event or table cell that announces something and is no collection. */

@@ -29,8 +29,7 @@ export function spanOf({ entries, period, dating }: Sheet): Span | undefined {
   const dates = sorted(entries.flatMap(({ rules, dates: own }) => (rules.length === 0 ? own : [])));
   const [first, last] = [dates[0], dates.at(-1)];
   if (!first || !last) return period;
-  if (dating === "calendar") return { from: first, to: last };
-  const { from, to } = spanOfList(first, last);
+  const { from, to } = dating === "calendar" ? { from: first, to: last } : spanOfList(first, last);
   const ends = sorted([from, to, ...(period ? [period.from, period.to] : [])]);
   return { from: ends[0] as IsoDate, to: ends.at(-1) as IsoDate };
 }

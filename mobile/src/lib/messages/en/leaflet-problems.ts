@@ -31,6 +31,8 @@ export const problems = {
   no_name: "These days have no garbage type. Give them a name.",
   repeated_name: "This type already has other days. If these are for your district, enter them.",
   uneven_row: "This row does not fit the table's columns. Correct it, or enter its days yourself.",
+  calendar_not_read:
+    "The leaflet's calendar could not be read, and it may show days off. Compare each type's year with it.",
   broken_event: "This event is damaged. Check its day against the leaflet.",
   notice: "An announcement, and no collection.",
   other_text: "It names no collection days.",
