@@ -29,7 +29,8 @@ test("on plain HTTP an invite is copied, and its link joins through sign-in", as
   await anyField.fill("");
   await anyField.press("ControlOrMeta+v");
   const message = await anyField.inputValue();
-  expect(message).toContain(`${town.url}/join#${code}`);
+  const linkPath = `/join?openExternalBrowser=1#${code}`;
+  expect(message).toContain(town.url + linkPath);
 
   await page.evaluate(() => (document.execCommand = () => false));
   await button(page, "Share code").click();
@@ -37,7 +38,7 @@ test("on plain HTTP an invite is copied, and its link joins through sign-in", as
 
   const addresses = [];
   otherPage.on("request", (request) => addresses.push(request.url().split("#")[0]));
-  await town.visit(otherPage, `/join#${code}`);
+  await town.visit(otherPage, linkPath);
   await expect(otherPage).toHaveURL(/sign-in$/);
   await otherPage.reload();
   await expect(text(otherPage, `invite code ${code}`)).toBeVisible();

@@ -8,11 +8,17 @@ export type Invitation = { code: string; serverUrl?: string };
 
 const CODE = `[${INVITE_ALPHABET}]{${INVITE_CODE_LENGTH}}`;
 const WHOLE_CODE = new RegExp(`^${CODE}$`);
-const LINK = new RegExp(`(https?://[\\w.:/~%[\\]-]{1,300})/join/?#(${CODE})`, "gi");
+const LINK = new RegExp(
+  `(https?://[\\w.:/~%[\\]-]{1,300})/join/?(?:\\?[\\w.=&%-]{0,300})?#(${CODE})`,
+  "gi",
+);
 
-/** The code is in the fragment, which a browser never sends, so no server or proxy logs it. */
+/**
+ * The code is in the fragment, which a browser never sends, so no server or proxy logs it. The query
+ * makes LINE open the phone's browser: an account made in LINE's own would stay in there.
+ */
 export function inviteLink(serverUrl: string, code: string): string {
-  return `${serverUrl}/join#${code}`;
+  return `${serverUrl}/join?openExternalBrowser=1#${code}`;
 }
 
 /**
