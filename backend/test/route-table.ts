@@ -39,6 +39,8 @@ export async function furnish(backend) {
       displayName: "New",
     }),
     "DELETE /auth/session": row([401, 204, 204, 204]),
+    "PUT /auth/key-cookie": row([401, 422, 422, 204], undefined, { key: owner.key, isHttps: true }),
+    "POST /auth/key-cookie/read": row([200, 200, 200, 200], undefined, { isHttps: true }),
     "GET /me": row([401, 200, 200, 200]),
     "PATCH /me": row([401, 200, 200, 200], undefined, { displayName: "Renamed" }),
     "DELETE /me": row([401, 204, 204, 409]),

@@ -20,6 +20,7 @@ import { addHealthRoute } from "./routes/health";
 import { addHolidayRoute } from "./routes/holidays";
 import { addHouseholdRoutes } from "./routes/households";
 import { addInviteRoutes } from "./routes/invites";
+import { addKeyCookieRoutes } from "./routes/key-cookie";
 import { type ReminderDelivery, addReminderRoutes } from "./routes/reminders";
 import { addVoiceRoutes } from "./routes/voice";
 import { createWebApp } from "./web-app";
@@ -77,6 +78,7 @@ function createApi(ctx: Context, options: AppOptions): Api {
   addHealthRoute(api, ctx, guards);
   addHolidayRoute(api, guards);
   addAccountRoutes(api, ctx, guards, options.identify, options.reminders.streams);
+  addKeyCookieRoutes(api, ctx, guards, options.identify);
   addHouseholdRoutes(api, ctx, guards);
   addInviteRoutes(api, ctx, guards);
   addTypeRoutes(api, ctx, guards);

@@ -10,6 +10,7 @@ export {
   inviteLink,
   readInvitation,
 } from "./invite";
+export { KEY_COOKIES } from "./key-cookie";
 export {
   DEFAULT_REMINDER,
   LOCAL_TOKEN_PREFIX,

@@ -297,6 +297,115 @@ export interface paths {
         };
         trace?: never;
     };
+    "/auth/key-cookie": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Keep the user's own account key in this browser's cookies for 400 days */
+        put: {
+            parameters: {
+                query?: never;
+                header?: {
+                    "sec-fetch-site"?: "same-origin";
+                };
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        key: string;
+                        /** @description Whether the page came over HTTPS, which a server behind a proxy cannot see */
+                        isHttps: boolean;
+                    };
+                };
+            };
+            responses: {
+                /** @description Done */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description A refusal. `code` says why. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ApiError"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/key-cookie/read": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** The account whose key this browser's cookies hold, if any */
+        post: {
+            parameters: {
+                query?: never;
+                header?: {
+                    "sec-fetch-site"?: "same-origin";
+                };
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @description Whether the page came over HTTPS, which a server behind a proxy cannot see */
+                        isHttps: boolean;
+                    };
+                };
+            };
+            responses: {
+                /** @description Done */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            account: components["schemas"]["RememberedAccount"] | null;
+                        };
+                    };
+                };
+                /** @description A refusal. `code` says why. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ApiError"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/households": {
         parameters: {
             query?: never;
@@ -1574,6 +1683,12 @@ export interface components {
             joinedAt: string;
             /** @enum {string} */
             reason: "left" | "removed" | "deletedByUser" | "deletedByOwner";
+        };
+        RememberedAccount: {
+            key: string;
+            userId: string;
+            displayName: string;
+            isOwner: boolean;
         };
         Invite: {
             code: string;
