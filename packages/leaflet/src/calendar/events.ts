@@ -21,6 +21,8 @@ export type CalendarEvent = {
   excluded: IsoDate[];
   /** The day of its series that this event moves or cancels. */
   replaces?: IsoDate;
+  /** In the app's own calendar, the indexes of the listed types that go out. */
+  due?: number[];
 };
 
 /** A property as ical.js parses it. */
@@ -72,6 +74,7 @@ function eventOf(properties: Property[], line: number): CalendarEvent {
   const duration = text("duration")
     ? ICAL.Duration.fromString(text("duration")).toSeconds() * 1000
     : 0;
+  const due = text("x-garbage-due");
   return {
     source: { line, text: text("summary") },
     uid: text("uid"),
@@ -84,6 +87,7 @@ function eventOf(properties: Property[], line: number): CalendarEvent {
     added: moments("rdate").map(dayInJapan),
     excluded: moments("exdate").map(dayInJapan),
     replaces: replaced && dayInJapan(replaced),
+    due: due ? (due.match(/\d+/g) ?? []).map(Number) : undefined,
   };
 }
 

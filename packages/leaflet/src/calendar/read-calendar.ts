@@ -9,6 +9,7 @@ import { problemAt } from "../problem";
 import { datesOfRules } from "../rules";
 import { NO_COLLECTION } from "../vocabulary";
 import { type CalendarEvent, dayInJapan, eventsIn } from "./events";
+import { joinOwnEvents } from "./own-calendar";
 import { repeatsWithinADay } from "./repeat-rule";
 import { type Expansion, seriesOf } from "./series";
 
@@ -70,7 +71,10 @@ function joinEvents(same: Entry[]): Entry {
 export function readCalendar(text: string, today: IsoDate): Sheet | RefusalCode {
   const count = text.match(/^BEGIN:VEVENT/gim)?.length ?? 0;
   if (count > LEAFLET_LIMITS.expandedDates) return "calendar_too_large";
-  const { events, damaged } = eventsIn(text);
+  const { events: written, damaged } = eventsIn(text);
+  const dueCount = written.reduce((sum, { due = [] }) => sum + due.length, 0);
+  if (dueCount > LEAFLET_LIMITS.expandedDates) return "calendar_too_large";
+  const events = joinOwnEvents(text, written);
   const repeats = events.flatMap((event) => event.repeats);
   if (repeats.some(repeatsWithinADay)) return "unbounded_calendar";
   if (repeats.length > LEAFLET_LIMITS.repeatingEvents) return "calendar_too_large";
