@@ -103,7 +103,7 @@ const hasDates = (rule: Rule): boolean => firstDateOf(rule, LIMITS.earliestAncho
 const endedBefore = (rule: Rule, date: IsoDate): Rule => ({ ...rule, until: plusDays(date, -1) });
 
 function restartedOn(
-  rule: BiweeklyRule & Handled<Rule, "kind" | "months" | "from" | "until">,
+  rule: BiweeklyRule & Handled<Rule, "kind" | "months" | "from" | "until" | "takesOver">,
   date: IsoDate,
 ): Rule {
   const restarted: Rule = { ...rule, weekdays: [weekdayOf(date)], anchorDate: date };

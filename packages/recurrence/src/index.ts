@@ -34,6 +34,7 @@ export {
   yearOf,
 } from "./iso-date";
 export { KINDS, type Kind, kindOf, kindsOf } from "./kinds";
+export { firstUnknownDay, isListedOn, isUnknownOn, unknownOn } from "./known";
 export { type MonthIndex, dateIn, monthAt, monthGrid, monthIndexOf } from "./month";
 export {
   type Cancellation,
@@ -41,6 +42,7 @@ export {
   NO_HOLIDAYS,
   cancellationsBetween,
   firstDateOf,
+  isNamed,
   lastOccurrence,
   nextOccurrences,
   occurrencesBetween,
@@ -48,6 +50,7 @@ export {
   skippedBetween,
 } from "./occurrences";
 export { type OneOff, isListed, oneOffOn, oneOffsOf } from "./one-offs";
+export { plainDaysOf } from "./plain-schedule";
 export {
   type Break,
   type Handled,
@@ -55,10 +58,14 @@ export {
   type HouseholdBreaks,
   LAST_WEEK,
   type Limits,
+  type Move,
   type NthPair,
   type Rule,
+  type RuleBase,
   type Schedule,
+  type Slip,
 } from "./rule";
+export { hasTooManyRules, withoutRule } from "./rule-list";
 export { type Language, PHRASES, WEEKDAY_NAMES } from "./summary/phrases";
 export { summarize, summarizeSchedule } from "./summary/summary";
 export { breakSchema, breaksSchema } from "./validation/break";

@@ -6,6 +6,7 @@ import { dateIn, monthAt } from "./month";
 import { patternOf } from "./patterns";
 import { reachOf } from "./reach";
 import type { Handled, Holidays, Rule, Schedule } from "./rule";
+import { slippedRules } from "./slips";
 
 export const NO_HOLIDAYS: Holidays = new Set();
 
@@ -14,6 +15,9 @@ type Fields =
   | "skipHolidays"
   | "addedDates"
   | "skippedDates"
+  | "movedDates"
+  | "slips"
+  | "knownUntil"
   | "breaks"
   | "collectsAtNewYear";
 
@@ -36,13 +40,7 @@ function daysByMonth(dates: IsoDate[], first: DayKey, last: DayKey): (DaySet | u
 
 /** Walks month by month, straight to the matching days. Stops at `last` or after `limit` dates. */
 function collect(
-  {
-    rules,
-    skipHolidays,
-    addedDates = [],
-    skippedDates = [],
-    breaks = [],
-  }: Handled<Schedule, Fields>,
+  schedule: Handled<Schedule, Fields>,
   first: DayKey,
   last: DayKey,
   limit: number,
@@ -50,10 +48,15 @@ function collect(
 ): IsoDate[] {
   const dates: IsoDate[] = [];
   if (first > last) return dates;
+  const { skipHolidays, addedDates = [], skippedDates = [], movedDates, breaks = [] } = schedule;
+  const { rules, restarts } = slippedRules(schedule);
   const patterns = rules.map(patternOf);
   const breakDays = breakDaysOf(breaks);
-  const addedByMonth = daysByMonth(addedDates, first, last);
-  const skippedByMonth = daysByMonth(skippedDates, first, last);
+  const added = movedDates ? addedDates.concat(Object.values(movedDates)) : addedDates;
+  const skipped = movedDates ? skippedDates.concat(Object.keys(movedDates)) : skippedDates;
+  const addedByMonth = daysByMonth(added, first, last);
+  const skippedByMonth = daysByMonth(skipped, first, last);
+  const restartsByMonth = daysByMonth(restarts, first, last);
 
   const firstIndex = monthOfKey(first);
   const lastIndex = monthOfKey(last);
@@ -62,13 +65,15 @@ function collect(
     let days = 0;
     for (const pattern of patterns) days |= pattern(month);
     days &= span(1, month.length) & daysWithin(index, first, last);
-    days &= ~(breakDays(index) | (skippedByMonth[index - firstIndex] ?? 0));
-    const added = addedByMonth[index - firstIndex] ?? 0;
+    const at = index - firstIndex;
+    const off = skippedByMonth[at] ?? 0;
+    days &= ~(breakDays(index) | off);
+    const chosen = (addedByMonth[at] ?? 0) | ((restartsByMonth[at] ?? 0) & ~off);
 
-    for (days |= added; days !== 0 && dates.length < limit; days = withoutEarliest(days)) {
+    for (days |= chosen; days !== 0 && dates.length < limit; days = withoutEarliest(days)) {
       const day = earliestOf(days);
       const date = dateIn(month, day);
-      if (!skipHolidays || (added & only(day)) !== 0 || !holidays.has(date)) dates.push(date);
+      if (!skipHolidays || (chosen & only(day)) !== 0 || !holidays.has(date)) dates.push(date);
     }
   }
   return dates;
@@ -100,6 +105,17 @@ export function nextOccurrences(
   return collect(schedule, Math.max(checkedKeyOf(from), first), last, count, holidays);
 }
 
+const patternAlone = ({ rules, slips }: Schedule): Schedule => ({
+  rules,
+  slips,
+  skipHolidays: false,
+});
+
+/** Whether a rule gives the date, be it due or not. */
+export function isNamed(schedule: Schedule, date: IsoDate): boolean {
+  return occursOn(patternAlone(schedule), date, NO_HOLIDAYS);
+}
+
 /** The first date that a rule names on or after `from`. */
 export function firstDateOf(rule: Rule, from: IsoDate): IsoDate | undefined {
   return nextOccurrences({ rules: [rule], skipHolidays: false }, from, 1, NO_HOLIDAYS)[0];
@@ -127,7 +143,7 @@ export type Cancellation = { date: IsoDate; reason: "holiday" | "break" | "skipp
 
 /**
  * The dates that a rule names but that are not due. Of several reasons the one that a person
- * entered most directly is given: skipped, then break, then holiday.
+ * entered most directly is given: skipped (or moved away), then break, then holiday.
  */
 export function cancellationsBetween(
   schedule: Handled<Schedule, Fields>,
@@ -138,10 +154,10 @@ export function cancellationsBetween(
   const due = new Set(occurrencesBetween(schedule, from, to, holidays));
   const skipped = new Set(schedule.skippedDates);
   const reasonOn = (date: IsoDate): Cancellation["reason"] => {
-    if (skipped.has(date)) return "skipped";
+    if (skipped.has(date) || schedule.movedDates?.[date]) return "skipped";
     return breakOn(schedule.breaks ?? [], date) ? "break" : "holiday";
   };
-  return occurrencesBetween({ ...schedule, skippedDates: [], breaks: [] }, from, to, NO_HOLIDAYS)
+  return occurrencesBetween(patternAlone(schedule), from, to, NO_HOLIDAYS)
     .filter((date) => !due.has(date))
     .map((date) => ({ date, reason: reasonOn(date) }));
 }

@@ -8,6 +8,7 @@ import {
   monthOfKey,
 } from "./day-key";
 import { type DaySet, everyStep, only, span, startingOn } from "./day-set";
+import type { IsoDate } from "./iso-date";
 import { type Month, type MonthIndex, daysBefore, monthAt } from "./month";
 import { type Handled, LAST_WEEK, type Limits, type Rule, cycleWeeksOf } from "./rule";
 
@@ -64,11 +65,15 @@ function unlimitedPatternOf(rule: Rule): Pattern {
 
 const daySetOf = (days: number[]): DaySet => days.reduce((set, day) => set | only(day), 0);
 
-const isAmong = (months: Limits["months"], month: MonthIndex): boolean =>
+export const isAmong = (months: Limits["months"], month: MonthIndex): boolean =>
   months?.includes((month % 12) + 1) ?? true;
 
+/** Whether the rule speaks for the date, if only to say that it is out of season. */
+export const isInForce = ({ from, until }: Limits, date: IsoDate): boolean =>
+  (from ?? date) <= date && date <= (until ?? date);
+
 /** A rule has no date outside these two days. */
-export function periodOf(rule: Handled<Rule, "kind" | "months" | "from" | "until">): {
+export function periodOf(rule: Handled<Rule, "kind" | "months" | "from" | "until" | "takesOver">): {
   first: DayKey;
   last: DayKey;
 } {

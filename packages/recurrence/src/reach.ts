@@ -1,9 +1,11 @@
 import { breakDaysOf, isYearly } from "./breaks";
 import { type DayKey, FIRST_KEY, LAST_KEY, keyOf } from "./day-key";
 import type { DaySet } from "./day-set";
+import type { IsoDate } from "./iso-date";
 import type { MonthIndex } from "./month";
 import { periodOf, possibleDaysIn } from "./patterns";
 import type { Handled, Rule, Schedule } from "./rule";
+import { slippedRules } from "./slips";
 
 /** A common year and a leap year's February: every month that there is, by name and length. */
 const KINDS_OF_MONTH = [
@@ -19,28 +21,41 @@ export function recurs(rule: Rule, closedDays: (month: MonthIndex) => DaySet = (
   return KINDS_OF_MONTH.some((month) => (possibleDaysIn(rule, month) & ~closedDays(month)) !== 0);
 }
 
+/** The days that a person picked: added, moved to, or slipped to. In no order. */
+export function chosenDates(
+  schedule: Handled<
+    Schedule,
+    | "rules"
+    | "skipHolidays"
+    | "addedDates"
+    | "skippedDates"
+    | "movedDates"
+    | "slips"
+    | "knownUntil"
+    | "breaks"
+    | "collectsAtNewYear"
+  >,
+): IsoDate[] {
+  const { addedDates = [], movedDates = {} } = schedule;
+  return addedDates.concat(Object.values(movedDates), slippedRules(schedule).restarts);
+}
+
 /**
  * The schedule has no date outside these two days, so a search may stop there. `last` is LAST_KEY
  * only if dates do keep coming, and lies before `first` if there can be none.
  */
-export function reachOf({
-  rules,
-  addedDates = [],
-  breaks = [],
-}: Handled<
-  Schedule,
-  "rules" | "skipHolidays" | "addedDates" | "skippedDates" | "breaks" | "collectsAtNewYear"
->): { first: DayKey; last: DayKey } {
+export function reachOf(schedule: Schedule): { first: DayKey; last: DayKey } {
+  const { breaks = [] } = schedule;
   const closedDays = breakDaysOf(breaks.filter(({ from }) => isYearly(from)));
   let first = LAST_KEY;
   let last = FIRST_KEY;
-  for (const rule of rules) {
+  for (const rule of slippedRules(schedule).rules) {
     if (!recurs(rule, closedDays)) continue;
     const period = periodOf(rule);
     first = Math.min(first, period.first);
     last = Math.max(last, period.last);
   }
-  for (const date of addedDates) {
+  for (const date of chosenDates(schedule)) {
     const key = keyOf(date);
     first = Math.min(first, key);
     last = Math.max(last, key);

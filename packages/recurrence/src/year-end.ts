@@ -1,5 +1,6 @@
 import { breakOn } from "./breaks";
 import { type IsoDate, yearOf } from "./iso-date";
+import { chosenDates } from "./reach";
 import type { HouseholdBreaks, Schedule } from "./rule";
 
 /** The six days on which towns may stop, none of them a public holiday but 1 January. */
@@ -25,7 +26,7 @@ export function isNewYearAnswered(
 export function needsYearEndCheck(schedule: Schedule, date: IsoDate): boolean {
   return (
     YEAR_END.includes(date.slice(5)) &&
-    !schedule.addedDates?.includes(date) &&
+    !chosenDates(schedule).includes(date) &&
     !isNewYearAnswered(schedule, comingNewYear(date))
   );
 }

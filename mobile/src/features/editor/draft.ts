@@ -14,9 +14,12 @@ import type { UnfinishedType } from "@/lib/store/unsaved-type";
 
 import { type RuleDraft, blankCard, cardOf, ruleInputOf } from "./rule-draft";
 
+type Carried = "movedDates" | "slips" | "knownUntil";
+
 export type Draft = Required<
-  Omit<GarbageTypeFields & Schedule, "rules" | keyof HouseholdBreaks>
-> & { rules: RuleDraft[] };
+  Omit<GarbageTypeFields & Schedule, "rules" | Carried | keyof HouseholdBreaks>
+> &
+  Pick<GarbageTypeFields, Carried> & { rules: RuleDraft[] };
 
 export function draftOf({
   note = "",

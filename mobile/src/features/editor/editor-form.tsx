@@ -30,7 +30,16 @@ import { useFieldScroll } from "./use-field-scroll";
 /** A type's new field needs a control in this form. */
 type ShownDraft = Handled<
   Draft,
-  "name" | "color" | "note" | "skipHolidays" | "rules" | "addedDates" | "skippedDates"
+  | "name"
+  | "color"
+  | "note"
+  | "skipHolidays"
+  | "rules"
+  | "addedDates"
+  | "skippedDates"
+  | "movedDates"
+  | "slips"
+  | "knownUntil"
 >;
 
 export function EditorForm({ title, subject }: { title: string; subject: Subject }): ReactNode {

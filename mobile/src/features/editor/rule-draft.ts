@@ -4,6 +4,7 @@ import {
   type IsoDate,
   type Limits,
   type Rule,
+  type RuleBase,
   isIsoDate,
   plusDays,
   ruleSchema,
@@ -13,7 +14,7 @@ import {
 import type { Unfinished, UnfinishedRule } from "@/lib/store/unsaved-type";
 
 export type Patterns = {
-  [Kind in Rule["kind"]]: Unfinished<Omit<Extract<Rule, { kind: Kind }>, "kind" | keyof Limits>>;
+  [Kind in Rule["kind"]]: Unfinished<Omit<Extract<Rule, { kind: Kind }>, "kind" | keyof RuleBase>>;
 };
 
 export type RuleDraft = {

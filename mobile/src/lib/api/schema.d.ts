@@ -895,9 +895,31 @@ export interface paths {
                         color: string;
                         note?: string;
                         skipHolidays: boolean;
+                        /** @description Up to 4 may be in force on any one day */
                         rules: components["schemas"]["Rule"][];
                         addedDates?: string[];
                         skippedDates?: string[];
+                        /** @description From the day that the schedule names, to the day of collection */
+                        movedDates?: {
+                            [key: string]: string;
+                        };
+                        /** @description At each key, the cycle with that anchor stops, and runs on from `to` */
+                        slips?: {
+                            [key: string]: {
+                                /** Format: date */
+                                to: string;
+                                /** Format: date */
+                                anchorDate: string;
+                                replaced?: {
+                                    [key: string]: string | null;
+                                };
+                            };
+                        };
+                        /**
+                         * Format: date
+                         * @description The last day that the leaflet covered
+                         */
+                        knownUntil?: string;
                         householdId: string;
                         /** Format: date-time */
                         updatedAt: string;
@@ -1701,9 +1723,31 @@ export interface components {
             color: string;
             note?: string;
             skipHolidays: boolean;
+            /** @description Up to 4 may be in force on any one day */
             rules: components["schemas"]["Rule"][];
             addedDates?: string[];
             skippedDates?: string[];
+            /** @description From the day that the schedule names, to the day of collection */
+            movedDates?: {
+                [key: string]: string;
+            };
+            /** @description At each key, the cycle with that anchor stops, and runs on from `to` */
+            slips?: {
+                [key: string]: {
+                    /** Format: date */
+                    to: string;
+                    /** Format: date */
+                    anchorDate: string;
+                    replaced?: {
+                        [key: string]: string | null;
+                    };
+                };
+            };
+            /**
+             * Format: date
+             * @description The last day that the leaflet covered
+             */
+            knownUntil?: string;
             householdId: string;
             /** Format: date-time */
             updatedAt: string;
@@ -1719,6 +1763,11 @@ export interface components {
             from?: string;
             /** Format: date */
             until?: string;
+            /**
+             * @description New days for the rule before it, which ends on the eve of `from`
+             * @enum {boolean}
+             */
+            takesOver?: true;
         } | {
             /** @enum {string} */
             kind: "monthlyDate";
@@ -1728,6 +1777,11 @@ export interface components {
             from?: string;
             /** Format: date */
             until?: string;
+            /**
+             * @description New days for the rule before it, which ends on the eve of `from`
+             * @enum {boolean}
+             */
+            takesOver?: true;
         } | {
             /** @enum {string} */
             kind: "nthWeekday";
@@ -1741,6 +1795,11 @@ export interface components {
             from?: string;
             /** Format: date */
             until?: string;
+            /**
+             * @description New days for the rule before it, which ends on the eve of `from`
+             * @enum {boolean}
+             */
+            takesOver?: true;
         } | {
             /** @enum {string} */
             kind: "biweekly";
@@ -1753,6 +1812,11 @@ export interface components {
             from?: string;
             /** Format: date */
             until?: string;
+            /**
+             * @description New days for the rule before it, which ends on the eve of `from`
+             * @enum {boolean}
+             */
+            takesOver?: true;
         };
         WriteResult: {
             applied: boolean;
@@ -1763,9 +1827,31 @@ export interface components {
                 color: string;
                 note?: string;
                 skipHolidays: boolean;
+                /** @description Up to 4 may be in force on any one day */
                 rules: components["schemas"]["Rule"][];
                 addedDates?: string[];
                 skippedDates?: string[];
+                /** @description From the day that the schedule names, to the day of collection */
+                movedDates?: {
+                    [key: string]: string;
+                };
+                /** @description At each key, the cycle with that anchor stops, and runs on from `to` */
+                slips?: {
+                    [key: string]: {
+                        /** Format: date */
+                        to: string;
+                        /** Format: date */
+                        anchorDate: string;
+                        replaced?: {
+                            [key: string]: string | null;
+                        };
+                    };
+                };
+                /**
+                 * Format: date
+                 * @description The last day that the leaflet covered
+                 */
+                knownUntil?: string;
             } | null;
         };
         SpeakerLink: {

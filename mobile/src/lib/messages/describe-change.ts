@@ -9,7 +9,10 @@ import type { Messages } from "./en";
 import { breakText } from "./wording";
 
 type Line = [label: string, value: string | boolean | undefined];
-type Lines<F> = Record<Exclude<keyof F, "addedDates" | "skippedDates">, Line>;
+type Lines<F> = Record<
+  Exclude<keyof F, "addedDates" | "skippedDates" | "movedDates" | "slips" | "knownUntil">,
+  Line
+>;
 
 const MOST_DATES = 6;
 

@@ -2,8 +2,8 @@
 import {
   type Break,
   type GarbageTypeFields,
-  type Limits,
   type Rule,
+  type RuleBase,
   isIsoDate,
 } from "@garbage/recurrence";
 import * as z from "zod";
@@ -19,7 +19,8 @@ const limits = {
   months: z.array(upTo(12)).optional(),
   from: date.optional(),
   until: date.optional(),
-} satisfies Shape<Limits>;
+  takesOver: z.literal(true).optional(),
+} satisfies Shape<RuleBase>;
 
 const RULES = {
   weekly: { ...limits, kind: z.literal("weekly"), weekdays: z.array(weekday) },
@@ -48,6 +49,9 @@ const typeFieldsRecord = z.strictObject({
   ),
   addedDates: z.array(date).optional(),
   skippedDates: z.array(date).optional(),
+  movedDates: z.record(date, date).optional(),
+  slips: z.record(date, z.object({ to: date, anchorDate: date })).optional(),
+  knownUntil: date.optional(),
 } satisfies Shape<GarbageTypeFields>);
 
 export function isUnderstood(fields: unknown): fields is GarbageTypeFields {

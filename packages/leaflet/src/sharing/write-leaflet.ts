@@ -5,6 +5,7 @@ import {
   PHRASES,
   type Rule,
   isYearly,
+  plainDaysOf,
   summarize,
 } from "@garbage/recurrence";
 
@@ -34,7 +35,8 @@ function spokenParts(rule: Rule): Rule[] {
 }
 
 function typeLines(type: LeafletType, language: Language): string[] {
-  const { name, note, rules, skipHolidays, addedDates = [], skippedDates = [] } = type;
+  const { name, note, skipHolidays } = type;
+  const { rules, addedDates, skippedDates } = plainDaysOf(type);
   const words = WORDING[language];
   const list = (dates: IsoDate[]): string =>
     dates.map((date) => PHRASES[language].date(date, true)).join(words.comma);

@@ -1,5 +1,5 @@
-import type { IsoDate } from "../iso-date";
-import { firstDateOf } from "../occurrences";
+import { type IsoDate, weekdayOf } from "../iso-date";
+import { firstDateOf, isNamed } from "../occurrences";
 import {
   type Handled,
   type NthPair,
@@ -8,6 +8,7 @@ import {
   cycleWeeksOf,
   weekRank,
 } from "../rule";
+import { slippedRules, slipsOf } from "../slips";
 import { withCyclesToldApart } from "./cycles";
 import { ascending, limitPhrases } from "./limits";
 import { type Language, PHRASES, WEEKDAY_NAMES } from "./phrases";
@@ -68,22 +69,46 @@ export function summarize(rules: readonly Rule[], language: Language): string {
   return rulePhrases(rules, language).join(PHRASES[language].separator);
 }
 
+/** A slip needs words only if it takes its cycle to another weekday. */
+function spokenRules({ rules, slips }: Schedule): Rule[] {
+  return rules.flatMap((rule) =>
+    rule.kind === "biweekly" &&
+    slipsOf(rule, slips).some(({ to }) => weekdayOf(to) !== rule.weekdays[0])
+      ? slippedRules({ rules: [rule], slips }).rules
+      : [rule],
+  );
+}
+
+/** The dates that no rule accounts for. A listed date is still one after a move. */
+function extraDates(schedule: Schedule): IsoDate[] {
+  const { addedDates = [], movedDates = {} } = schedule;
+  const moved = Object.entries(movedDates).filter(([from]) => !isNamed(schedule, from));
+  return [...addedDates, ...moved.map(([, to]) => to)];
+}
+
 /**
  * A whole type as it stands today: without a start that has passed, and without rules that have
  * ended while something goes on. Days that are taken away are for the calendar to show.
  */
 export function summarizeSchedule(
-  {
-    rules,
-    addedDates = [],
-  }: Handled<
+  schedule: Handled<
     Schedule,
-    "rules" | "skipHolidays" | "addedDates" | "skippedDates" | "breaks" | "collectsAtNewYear"
+    | "rules"
+    | "skipHolidays"
+    | "addedDates"
+    | "skippedDates"
+    | "movedDates"
+    | "slips"
+    | "knownUntil"
+    | "breaks"
+    | "collectsAtNewYear"
   >,
   language: Language,
   today: IsoDate,
 ): string {
   const say = PHRASES[language];
+  const rules = spokenRules(schedule);
+  const addedDates = extraDates(schedule);
   const coming = addedDates.filter((date) => date >= today);
   const live = rules.filter((rule) => firstDateOf(rule, today) !== undefined);
   const shown = live.length > 0 || coming.length > 0 ? live : rules;

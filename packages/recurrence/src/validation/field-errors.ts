@@ -16,7 +16,9 @@ const FIELD_ERROR_CODES = [
   "never_in_months",
   "never_in_period",
   "added_and_skipped",
+  "same_day",
   "mixed_forms",
+  "repeated_id",
   "invalid",
 ] as const;
 

@@ -1,8 +1,9 @@
 import * as z from "zod";
 
-import type { HouseholdBreaks, Schedule } from "../rule";
+import type { HouseholdBreaks, Schedule, Slip } from "../rule";
+import { hasTooManyRules, withTrueTakeOvers } from "../rule-list";
 import { dateSchema } from "./date";
-import { whenValid } from "./field-errors";
+import { isValidSoFar, whenValid } from "./field-errors";
 import { LIMITS } from "./limits";
 import { ruleSchema } from "./rule";
 import { paragraph, singleLine } from "./text";
@@ -19,19 +20,49 @@ export const TYPE_COLORS = [
   "#3A3A3A",
 ] as const;
 
-export const hasRuleOrDate = ({ rules, addedDates = [] }: Schedule): boolean =>
-  rules.length > 0 || addedDates.length > 0;
+export const hasRuleOrDate = ({ rules, addedDates = [], movedDates = {} }: Schedule): boolean =>
+  rules.length + addedDates.length + Object.keys(movedDates).length > 0;
 
 const dateList = z
   .array(dateSchema)
   .overwrite((dates) => [...new Set(dates)].sort())
   .max(LIMITS.datesPerList, "too_many");
 
+function byDate<T>(
+  value: z.ZodType<T, T>,
+  most: number,
+): z.ZodType<Record<string, T>, Record<string, T>> {
+  return z.record(dateSchema, value).refine((days) => Object.keys(days).length <= most, "too_many");
+}
+
+/** More than a fortnightly cycle has turns in the calendar's three years. */
+const MOST_REPLACED = 100;
+
+const slipSchema = z.object({
+  to: dateSchema,
+  anchorDate: dateSchema,
+  replaced: byDate(dateSchema.nullable(), MOST_REPLACED).optional(),
+} satisfies Record<keyof Slip, z.ZodType>);
+
 const scheduleShape = {
   skipHolidays: z.boolean(),
-  rules: z.array(ruleSchema).max(LIMITS.rulesPerType, "too_many"),
+  rules: z
+    .array(ruleSchema)
+    .max(LIMITS.rulesInAll, "too_many")
+    .refine((rules) => !hasTooManyRules(rules), { error: "too_many", when: isValidSoFar })
+    .transform(withTrueTakeOvers)
+    .meta({ description: `Up to ${LIMITS.rulesPerType} may be in force on any one day` }),
   addedDates: dateList.optional(),
   skippedDates: dateList.optional(),
+  movedDates: byDate(dateSchema, LIMITS.datesPerList)
+    .refine((moves) => Object.entries(moves).every(([from, to]) => from !== to), "same_day")
+    .optional()
+    .meta({ description: "From the day that the schedule names, to the day of collection" }),
+  slips: byDate(slipSchema, LIMITS.slipsPerType)
+    .refine((slips) => Object.entries(slips).every(([from, { to }]) => from !== to), "same_day")
+    .optional()
+    .meta({ description: "At each key, the cycle with that anchor stops, and runs on from `to`" }),
+  knownUntil: dateSchema.optional().meta({ description: "The last day that the leaflet covered" }),
 } satisfies Record<Exclude<keyof Schedule, keyof HouseholdBreaks>, z.ZodType>;
 
 /** A type's fields, each checked by itself. Extend this one. */
@@ -53,7 +84,7 @@ export const garbageTypeSchema = garbageTypeFieldsSchema
   .refine(hasRuleOrDate, {
     path: ["rules"],
     error: "required",
-    when: whenValid("rules", "addedDates"),
+    when: whenValid("rules", "addedDates", "movedDates"),
   })
   .refine(
     ({ addedDates, skippedDates = [] }) => {
@@ -65,6 +96,11 @@ export const garbageTypeSchema = garbageTypeFieldsSchema
       error: "added_and_skipped",
       when: whenValid("addedDates", "skippedDates"),
     },
-  );
+  )
+  .refine(({ addedDates, movedDates }) => !addedDates?.some((date) => movedDates?.[date]), {
+    path: ["movedDates"],
+    error: "added_and_skipped",
+    when: whenValid("addedDates", "movedDates"),
+  });
 
 export type GarbageTypeFields = z.output<typeof garbageTypeSchema>;

@@ -2,8 +2,13 @@
 export const LIMITS = {
   typeName: 20,
   note: 200,
+  /** In force on any one day. */
   rulesPerType: 4,
+  /** With those that have ended, and those that are yet to start. */
+  rulesInAll: 24,
+  /** Added, skipped and moved dates, each by themselves. */
   datesPerList: 400,
+  slipsPerType: 24,
   typesPerHousehold: 30,
   breaksPerHousehold: 20,
   /** These two bound every date that is entered, not anchors alone. */

@@ -3,7 +3,7 @@ import * as z from "zod";
 import { weekdayOf } from "../iso-date";
 import { firstDateOf } from "../occurrences";
 import { recurs } from "../reach";
-import { type Handled, LAST_WEEK, type Limits, type Rule, weekRank } from "../rule";
+import { type Handled, LAST_WEEK, type Rule, type RuleBase, weekRank } from "../rule";
 import { dateSchema } from "./date";
 import { type FieldErrorCode, isValidSoFar, whenValid } from "./field-errors";
 import { LIMITS } from "./limits";
@@ -34,7 +34,11 @@ const limits = {
   months: sortedSet(between(1, 12), Number).optional(),
   from: dateSchema.optional(),
   until: dateSchema.optional(),
-} satisfies Record<keyof Limits, z.ZodType>;
+  takesOver: z
+    .literal(true)
+    .optional()
+    .meta({ description: "New days for the rule before it, which ends on the eve of `from`" }),
+} satisfies Record<keyof RuleBase, z.ZodType>;
 
 const shapes = {
   weekly: z.object({
@@ -72,13 +76,14 @@ const shapes = {
 } satisfies Record<Rule["kind"], z.ZodType>;
 
 /** One schedule has one stored form: what only restates a default is left out. */
-function withoutDefaults<T extends Handled<Rule, "kind" | "months" | "from" | "until">>(
-  rule: T,
-): T {
+function withoutDefaults<
+  T extends Handled<Rule, "kind" | "months" | "from" | "until" | "takesOver">,
+>(rule: T): T {
   const tidy = { ...rule };
   if (tidy.months === undefined || tidy.months.length === 12) delete tidy.months;
   if (tidy.from === undefined) delete tidy.from;
   if (tidy.until === undefined) delete tidy.until;
+  if (tidy.takesOver === undefined) delete tidy.takesOver;
   if (tidy.kind === "biweekly" && (tidy.everyWeeks ?? 2) === 2) delete tidy.everyWeeks;
   return tidy;
 }
