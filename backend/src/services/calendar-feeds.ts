@@ -1,12 +1,45 @@
-import { todayIn } from "@garbage/recurrence";
+import { setImmediate as nextTurn } from "node:timers/promises";
 
+import {
+  dateIn,
+  monthAt,
+  monthIndexOf,
+  occurrencesBetween,
+  plusDays,
+  todayIn,
+} from "@garbage/recurrence";
+
+import manifest from "../../../package.json";
 import { requireMember } from "./access";
-import { type Context, inReadTransaction, inTransaction } from "./context";
+import type { CalendarType } from "./calendar-events";
+import { type Context, inReadTransaction, inTransaction, toIso } from "./context";
 import { readSchedules } from "./garbage-types";
+import { HOLIDAY_DATES } from "./holidays";
 import { readHousehold } from "./households";
-import { writeCalendar } from "./icalendar";
-import { newSecret } from "./secrets";
+import { type AlarmTimes, writeCalendar } from "./icalendar";
+import { fingerprint, newSecret } from "./secrets";
 import { ServiceError } from "./service-error";
+
+const MONTHS_BACK = 3;
+const MONTHS_AHEAD = 13;
+/** Other requests get a turn whenever this many characters have been written. */
+const CHUNK_LENGTH = 8 * 1024;
+
+export type CalendarFile = {
+  /** Changes whenever the bytes do. */
+  version: string;
+  /** They are written only as they are read, so a caller that needs just `version` pays nothing. */
+  chunks: AsyncIterable<Uint8Array>;
+};
+
+type Snapshot = {
+  householdId: string;
+  /** The index of the household's current month. */
+  month: number;
+  /** When a type or a break was last saved or deleted. */
+  changedAt: string;
+  types: Awaited<ReturnType<typeof readSchedules>>;
+};
 
 /** Undefined until the user has asked for a feed. */
 export async function findFeedSecret({ db }: Context, userId: string): Promise<string | undefined> {
@@ -49,29 +82,69 @@ export async function userOfFeed({ db }: Context, secret: string): Promise<strin
   return feed.user_id;
 }
 
-/** `findUser` runs in the same transaction, so a feed that has ended can show nothing newer. */
-async function calendarOf(
+async function readSnapshot(tx: Context, userId: string): Promise<Snapshot> {
+  const { householdId } = await requireMember(tx, userId);
+  const { timezone, breakSetting } = await readHousehold(tx, householdId);
+  const { latest } = await tx.db
+    .selectFrom("garbage_types")
+    .select(({ fn }) => fn.max<number | null>("updated_at").as("latest"))
+    .where("household_id", "=", householdId)
+    .executeTakeFirstOrThrow();
+  return {
+    householdId,
+    month: monthIndexOf(todayIn(timezone, new Date(tx.now()))),
+    changedAt: toIso(Math.max(latest ?? 0, Date.parse(breakSetting.updatedAt))),
+    types: await readSchedules(tx, householdId),
+  };
+}
+
+/** The calendar covers whole months, so it is the same all month. */
+async function* chunksOf(snapshot: Snapshot, alarms: AlarmTimes): AsyncGenerator<Uint8Array> {
+  const { householdId, month, changedAt } = snapshot;
+  const first = month - MONTHS_BACK;
+  const months = Array.from({ length: MONTHS_BACK + 1 + MONTHS_AHEAD }, (_, step) => first + step);
+  const from = dateIn(monthAt(first), 1);
+  const to = plusDays(dateIn(monthAt(first + months.length), 1), -1);
+
+  const types: CalendarType[] = [];
+  for (const type of snapshot.types) {
+    await nextTurn();
+    types.push({ ...type, dates: occurrencesBetween(type, from, to, HOLIDAY_DATES) });
+  }
+  let chunk = "";
+  for (const piece of writeCalendar({ householdId, months, types }, changedAt, alarms)) {
+    chunk += piece;
+    if (chunk.length < CHUNK_LENGTH) continue;
+    yield Buffer.from(chunk);
+    chunk = "";
+    await nextTurn();
+  }
+  yield Buffer.from(chunk);
+}
+
+function fileOf(snapshot: Snapshot, alarms: AlarmTimes): CalendarFile {
+  const types = snapshot.types.map(({ id, updatedAt }) => [id, updatedAt]);
+  // A new release may bring other holidays or other wording.
+  const sources = [manifest.version, { ...snapshot, types }, alarms.morning, alarms.evening];
+  return { version: fingerprint(JSON.stringify(sources)), chunks: chunksOf(snapshot, alarms) };
+}
+
+export async function calendarOfUser(
   ctx: Context,
-  findUser: (tx: Context) => Promise<string>,
-): Promise<string> {
-  const { household, types } = await inReadTransaction(ctx, async (tx) => {
-    const { householdId } = await requireMember(tx, await findUser(tx));
-    return {
-      household: await readHousehold(tx, householdId),
-      types: await readSchedules(tx, householdId),
-    };
-  });
-  const breaksAt = household.breakSetting.updatedAt;
-  return writeCalendar(
-    types.map((type) => (type.updatedAt > breaksAt ? type : { ...type, updatedAt: breaksAt })),
-    todayIn(household.timezone, new Date(ctx.now())),
+  userId: string,
+  alarms: AlarmTimes,
+): Promise<CalendarFile> {
+  return fileOf(await inReadTransaction(ctx, (tx) => readSnapshot(tx, userId)), alarms);
+}
+
+/** The secret is checked in the same transaction, so a feed that has ended shows nothing newer. */
+export async function calendarOfFeed(
+  ctx: Context,
+  secret: string,
+  alarms: AlarmTimes,
+): Promise<CalendarFile> {
+  const snapshot = await inReadTransaction(ctx, async (tx) =>
+    readSnapshot(tx, await userOfFeed(tx, secret)),
   );
-}
-
-export function calendarOfUser(ctx: Context, userId: string): Promise<string> {
-  return calendarOf(ctx, async () => userId);
-}
-
-export function calendarOfFeed(ctx: Context, secret: string): Promise<string> {
-  return calendarOf(ctx, (tx) => userOfFeed(tx, secret));
+  return fileOf(snapshot, alarms);
 }

@@ -1,8 +1,9 @@
 import { readLeaflet } from "@garbage/leaflet";
 import { fromLocalDate, occurrencesBetween, plusDays } from "@garbage/recurrence";
+import ICAL from "ical.js";
 import { sql } from "kysely";
 import { parseICS } from "node-ical";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { weekly } from "../../../test/client";
 import { backendForTest } from "../../../test/setup";
@@ -10,6 +11,8 @@ import { HOLIDAY_DATES } from "../../services/holidays";
 
 const DAILY = weekly(0, 1, 2, 3, 4, 5, 6);
 const YEAR_END = [{ from: "12-31", to: "01-03" }];
+const BOTH_ALARMS = "?morning=06:45&evening=20:00";
+const LONGEST_EMOJI = "👩🏻‍❤️‍💋‍👨🏼";
 
 async function household(options = {}) {
   const backend = await backendForTest(options);
@@ -21,8 +24,8 @@ async function household(options = {}) {
     get,
     read: async (path) => (await get(path)).text(),
     link: async (person = owner) => (await person.call("POST", "/me/calendar-feed")).body.path,
-    file: (person = owner) =>
-      get("/api/v1/me/calendar.ics", { authorization: `Bearer ${person.token}` }),
+    file: (query = "") =>
+      get(`/api/v1/me/calendar.ics${query}`, { authorization: `Bearer ${owner.token}` }),
     setBreaks(breaks, more = {}) {
       backend.clock.now += 1000;
       return owner.setBreaks(breaks, more);
@@ -38,6 +41,41 @@ const eventsIn = (calendar) =>
 
 const datesOf = (calendar, name) =>
   eventsIn(calendar).flatMap(({ summary, date }) => (summary === name ? [date] : []));
+
+/** Each alarm as the phone's clock shows it when it rings, with its text, in order. */
+function alarmsIn(calendar, from = "", to = "9999") {
+  const events = new ICAL.Component(ICAL.parse(calendar)).getAllSubcomponents("vevent");
+  const alarms = events.flatMap((event) =>
+    event.getAllSubcomponents("valarm").map((alarm) => {
+      const time = event.getFirstPropertyValue("dtstart").clone();
+      time.isDate = false;
+      time.addDuration(alarm.getFirstPropertyValue("trigger"));
+      const title = event.getFirstPropertyValue("summary");
+      expect(alarm.getFirstPropertyValue("description")).toBe(title);
+      return `${time.toString().slice(0, 16)} ${title}`;
+    }),
+  );
+  return alarms.filter((alarm) => alarm >= from && alarm < to).sort();
+}
+
+async function readBack(response) {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  return readLeaflet(bytes, { today: "2027-01-06", holidays: HOLIDAY_DATES }).districts[0];
+}
+
+const meaningOf = (types, breaks) =>
+  types.map((type) => ({
+    name: type.name,
+    note: type.note,
+    dates: occurrencesBetween({ ...type, breaks }, "2026-10-01", "2028-02-29", HOLIDAY_DATES),
+  }));
+
+/** Counts the events that the server writes. */
+function watchWriter() {
+  const writer = vi.spyOn(ICAL.stringify, "component");
+  onTestFinished(() => writer.mockRestore());
+  return () => writer.mock.calls.length;
+}
 
 test("a link exists once asked for, shows on a second device, and is replaced or ended", async () => {
   const { backend, owner, get, link } = await household();
@@ -209,7 +247,11 @@ test("the secret is in no log line and no error", async () => {
   expect(said.join()).not.toContain(secret);
 });
 
-test.each([[[]], [YEAR_END]])("the reader takes the file back, with breaks %j", async (breaks) => {
+test.each([
+  [[], ""],
+  [YEAR_END, ""],
+  [[], BOTH_ALARMS],
+])("the reader takes the file back, with breaks %j and alarms %j", async (breaks, query) => {
   const { owner, file, setBreaks } = await household();
   const types = [
     { name: "燃やすごみ", note: "水を切る、8時まで;\n袋に入れる", skipHolidays: true },
@@ -222,15 +264,183 @@ test.each([[[]], [YEAR_END]])("the reader takes the file back, with breaks %j", 
   for (const type of types) expect((await owner.put(type)).status).toBe(200);
   await setBreaks(breaks);
 
-  const bytes = new Uint8Array(await (await file()).arrayBuffer());
-  const [district] = readLeaflet(bytes, { today: "2027-01-06", holidays: HOLIDAY_DATES }).districts;
-  const meaning = (breaks) => (type) => ({
-    name: type.name,
-    note: type.note,
-    dates: occurrencesBetween({ ...type, breaks }, "2026-10-01", "2028-02-29", HOLIDAY_DATES),
-  });
+  const district = await readBack(await file(query));
   expect(district.problems).toEqual([]);
-  expect(district.types.map(meaning(district.breaks))).toEqual(
-    (await owner.types()).map(meaning(breaks)),
+  expect(meaningOf(district.types, district.breaks)).toEqual(
+    meaningOf(await owner.types(), breaks),
   );
+});
+
+test("each collection day has one alarm of each kind asked for, naming all that is due", async () => {
+  const { owner, read, link } = await household();
+  await owner.put({ name: "Burnable", note: "By 8:00", skipHolidays: true });
+  await owner.put({ name: "びん・缶", note: "Rinse", rules: weekly(4) });
+  await owner.put({ name: "Burnable", rules: weekly(4) });
+  const path = await link();
+  const week = async (query) => alarmsIn(await read(path + query), "2027-01-10", "2027-01-19");
+
+  expect(await week("")).toEqual([]);
+  // Monday the 11th is a holiday.
+  expect(await week(BOTH_ALARMS)).toEqual([
+    "2027-01-13T20:00 Burnable、びん・缶",
+    "2027-01-14T06:45 Burnable、びん・缶",
+    "2027-01-17T20:00 Burnable",
+    "2027-01-18T06:45 Burnable",
+  ]);
+  expect(await week("?morning=00:00")).toEqual([
+    "2027-01-14T00:00 Burnable、びん・缶",
+    "2027-01-18T00:00 Burnable",
+  ]);
+  expect(await week("?evening=23:59")).toEqual([
+    "2027-01-13T23:59 Burnable、びん・缶",
+    "2027-01-17T23:59 Burnable",
+  ]);
+
+  const calendar = await read(`${path}?morning=07:00`);
+  expect(eventsIn(calendar).filter(({ date }) => date === "2027-01-14")).toMatchObject([
+    { description: "Burnable: By 8:00\nびん・缶: Rinse" },
+  ]);
+  expect(alarmsIn(calendar, "2028-01-03", "2028-01-04")).toEqual([
+    expect.stringMatching(/07:00 Burnable（年末年始.*year-end break\.）$/),
+  ]);
+});
+
+test("an alarm's time is taken as people type it, and anything else is refused by name", async () => {
+  const { owner, get, read, link, file } = await household();
+  await owner.put();
+  const path = await link();
+  const calendar = await (await file("?morning=07:00")).text();
+  for (const typed of ["7:00", "07%3A00", "７：００"]) {
+    expect(await read(`${path}?morning=${typed}`)).toBe(calendar);
+  }
+  for (const wrong of ["", "7", "24:00", "07:60", "07:00%0AEND"]) {
+    const reply = await get(`${path}?evening=${wrong}`);
+    expect([reply.status, (await reply.json()).fields]).toEqual([
+      422,
+      [{ path: "evening", code: "invalid" }],
+    ]);
+  }
+});
+
+test("the ETag changes with the alarms, a deletion and the month", async () => {
+  const { backend, owner, get, link } = await household();
+  await owner.put({}, "one");
+  await owner.put({}, "two");
+  const path = await link();
+  const tagOf = async (query = "") => (await get(path + query)).headers.get("etag");
+  const tags = [await tagOf(), await tagOf("?morning=07:00"), await tagOf("?evening=07:00")];
+  await owner.call("DELETE", "/types/one?updatedAt=2099-01-01T00:00:00Z");
+  tags.push(await tagOf());
+  backend.clock.now = Date.parse("2027-02-01T00:00:00+09:00");
+  tags.push(await tagOf());
+  expect(new Set(tags).size).toBe(5);
+});
+
+test.each(["", BOTH_ALARMS])("a feed with no events still has a component: %j", async (query) => {
+  const { read, link } = await household();
+  const calendar = await read((await link()) + query);
+  expect(eventsIn(calendar)).toEqual([]);
+  expect(calendar).toContain(
+    [
+      "BEGIN:VTIMEZONE",
+      "TZID:UTC",
+      "BEGIN:STANDARD",
+      "DTSTART:19700101T000000",
+      "TZOFFSETFROM:+0000",
+      "TZOFFSETTO:+0000",
+      "END:STANDARD",
+      "END:VTIMEZONE",
+      "END:VCALENDAR",
+    ].join("\r\n"),
+  );
+});
+
+test("types whose dates have run out are named once a month and in every alarm", async () => {
+  const { owner, read, link, file } = await household();
+  const listed = { rules: [], addedDates: ["2027-02-03", "2027-03-03"] };
+  await owner.put({ name: "Burnable", rules: weekly(1), knownUntil: "2027-03-31" });
+  await owner.put({ name: "Cans", ...listed, knownUntil: "2027-03-31" });
+  await owner.put({ name: "Glass", ...listed, knownUntil: "2027-04-11" });
+  const path = await link();
+  const notKnown = "収集日不明 Days not known:";
+
+  const notices = eventsIn(await read(path)).filter(({ summary }) => summary.includes(notKnown));
+  expect(notices).toHaveLength(12);
+  expect(notices.slice(0, 3).map(({ date, summary }) => `${date} ${summary}`)).toEqual([
+    `2027-04-01 ${notKnown} Cans`,
+    `2027-04-12 ${notKnown} Cans、Glass`,
+    `2027-05-01 ${notKnown} Cans、Glass`,
+  ]);
+  expect(alarmsIn(await read(`${path}?morning=07:00`), "2027-03-29", "2027-05-03")).toEqual([
+    "2027-03-29T07:00 Burnable",
+    `2027-04-01T07:00 ${notKnown} Cans`,
+    `2027-04-05T07:00 Burnable（${notKnown} Cans）`,
+    `2027-04-12T07:00 Burnable（${notKnown} Cans、Glass）`,
+    `2027-04-19T07:00 Burnable（${notKnown} Cans、Glass）`,
+    `2027-04-26T07:00 Burnable（${notKnown} Cans、Glass）`,
+  ]);
+
+  for (const query of ["", BOTH_ALARMS]) {
+    const { types, breaks, problems } = await readBack(await file(query));
+    expect(problems).toEqual([]);
+    expect(meaningOf(types, breaks)).toEqual(meaningOf(await owner.types(), []));
+  }
+});
+
+test.each([
+  [LONGEST_EMOJI, ""],
+  [LONGEST_EMOJI, BOTH_ALARMS],
+  [",", BOTH_ALARMS],
+])("30 daily types full of %j make under 2 MiB, and read back whole: %j", async (filler, query) => {
+  const { owner, file } = await household();
+  for (let number = 10; number < 40; number++) {
+    await owner.put({ name: number + filler.repeat(18), note: filler.repeat(200), rules: DAILY });
+  }
+  const calendar = await (await file(query)).text();
+  expect(Buffer.byteLength(calendar)).toBeLessThan(2 * 1024 * 1024);
+  const [title] = /^SUMMARY:.*/m.exec(calendar.replaceAll("\r\n ", ""));
+  expect(title.match(/\d\d/g)).toHaveLength(30);
+
+  const { types, breaks } = await readBack(new Response(calendar));
+  expect(meaningOf(types, breaks)).toEqual(meaningOf(await owner.types(), []));
+});
+
+test("a calendar has an event for each type for as long as that fits 2 MiB", async () => {
+  const { owner, file } = await household();
+  const addType = () => owner.put({ name: "燃".repeat(20), note: "燃".repeat(200) });
+  async function countEvents() {
+    const calendar = await (await file()).text();
+    expect(Buffer.byteLength(calendar)).toBeLessThan(2 * 1024 * 1024);
+    return calendar.match(/BEGIN:VEVENT/g).length;
+  }
+  for (let count = 0; count < 14; count++) await addType();
+  expect(await countEvents()).toBe(14 * 148);
+  await addType();
+  expect(await countEvents()).toBe(148);
+});
+
+test("a 304 and a HEAD write no event", async () => {
+  const { backend, owner, get, link } = await household();
+  await owner.put();
+  const path = await link();
+  const written = watchWriter();
+  const tag = (await fetch(backend.url + path, { method: "HEAD" })).headers.get("etag");
+  expect((await get(path, { "if-none-match": tag })).status).toBe(304);
+  expect(written()).toBe(0);
+  await (await get(path)).text();
+  expect(written()).toBe(148);
+});
+
+test("other requests get a turn every few dozen events of a long calendar", async () => {
+  const { owner, file } = await household();
+  for (let count = 0; count < 5; count++) await owner.put({ rules: DAILY });
+  const written = watchWriter();
+  const perTurn = [];
+  const reading = file().then((reply) => reply.text());
+  for (let before = 0; before < 5 * 517; before = written()) {
+    await new Promise(setImmediate);
+    perTurn.push(written() - before);
+  }
+  await reading;
+  expect(perTurn.filter((count) => count > 100)).toEqual([]);
 });

@@ -1,7 +1,10 @@
+import { ReadableStream as NodeStream } from "node:stream/web";
+
 import { createRoute, z } from "@hono/zod-openapi";
 import { etag } from "hono/etag";
 
 import {
+  type CalendarFile,
   calendarOfFeed,
   calendarOfUser,
   createFeed,
@@ -10,7 +13,6 @@ import {
   userOfFeed,
 } from "../../services/calendar-feeds";
 import type { Context } from "../../services/context";
-import { fingerprint } from "../../services/secrets";
 import type { Guards } from "../guards";
 import { type Api, BASE_PATH, EMPTY_REPLY, replies } from "../route-parts";
 
@@ -21,6 +23,22 @@ const CALENDAR_REPLY = {
   200: { content: { "text/calendar": { schema: z.string() } }, description: "An iCalendar file" },
   default: EMPTY_REPLY.default,
 };
+
+const alarmTime = (description: string): z.ZodOptional<z.ZodString> =>
+  z
+    .string()
+    .overwrite((text) => text.normalize("NFKC").trim().replace(/^\d:/, "0$&"))
+    .regex(/^([01]\d|2[0-3]):[0-5]\d$/, "invalid")
+    .optional()
+    .meta({ description });
+
+const alarmsQuery = z.object({
+  morning: alarmTime("HH:mm. Adds an alarm at this time on each collection day"),
+  evening: alarmTime("HH:mm. Adds an alarm at this time on the day before each collection day"),
+});
+
+const streamOf = ({ chunks }: CalendarFile): ReadableStream =>
+  NodeStream.from(chunks) as ReadableStream;
 
 const pathOf = (secret: string): string => BASE_PATH + FEED_PATH.replace("{secret}", secret);
 
@@ -74,12 +92,14 @@ export function addCalendarFeedRoutes(
       method: "get",
       path: "/me/calendar.ics",
       summary: "The calendar that a feed gives, with no feed needed",
+      request: { query: alarmsQuery },
       responses: CALENDAR_REPLY,
     }),
     async (c) => {
       const { userId } = c.get("caller");
       await limiters.calendars.consume(`file ${userId}`);
-      return c.body(await calendarOfUser(ctx, userId), 200, AS_CALENDAR);
+      const calendar = await calendarOfUser(ctx, userId, c.req.valid("query"));
+      return c.body(streamOf(calendar), 200, AS_CALENDAR);
     },
   );
 
@@ -90,16 +110,17 @@ export function addCalendarFeedRoutes(
       method: "get",
       path: FEED_PATH,
       summary: "The household's calendar, for whoever has the path",
-      request: { params: z.object({ secret: z.string() }) },
+      request: { params: z.object({ secret: z.string() }), query: alarmsQuery },
       responses: { ...CALENDAR_REPLY, 304: { description: "Unchanged since If-None-Match" } },
     }),
     async (c) => {
       const { secret } = c.req.valid("param");
       await limiters.calendars.consume(`feed ${await userOfFeed(ctx, secret)}`);
-      const calendar = await calendarOfFeed(ctx, secret);
-      return c.body(calendar, 200, {
+      const calendar = await calendarOfFeed(ctx, secret, c.req.valid("query"));
+      // For a 304, the etag middleware cancels the stream unread.
+      return c.body(streamOf(calendar), 200, {
         ...AS_CALENDAR,
-        ETag: `"${fingerprint(calendar)}"`,
+        ETag: `"${calendar.version}"`,
         // The reader may keep a copy to ask about. A proxy may not.
         "Cache-Control": "private, no-cache",
         "X-Robots-Tag": "noindex",

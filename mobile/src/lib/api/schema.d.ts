@@ -1300,7 +1300,12 @@ export interface paths {
         /** The calendar that a feed gives, with no feed needed */
         get: {
             parameters: {
-                query?: never;
+                query?: {
+                    /** @description HH:mm. Adds an alarm at this time on each collection day */
+                    morning?: string;
+                    /** @description HH:mm. Adds an alarm at this time on the day before each collection day */
+                    evening?: string;
+                };
                 header?: never;
                 path?: never;
                 cookie?: never;
@@ -1345,7 +1350,12 @@ export interface paths {
         /** The household's calendar, for whoever has the path */
         get: {
             parameters: {
-                query?: never;
+                query?: {
+                    /** @description HH:mm. Adds an alarm at this time on each collection day */
+                    morning?: string;
+                    /** @description HH:mm. Adds an alarm at this time on the day before each collection day */
+                    evening?: string;
+                };
                 header?: never;
                 path: {
                     secret: string;

@@ -1,0 +1,140 @@
+// Which all-day events a household's calendar holds, and what they say. A calendar app asks in no
+// language, so each text is in Japanese and English.
+import {
+  type IsoDate,
+  type Schedule,
+  dateIn,
+  distinctNames,
+  firstUnknownDay,
+  monthAt,
+  needsYearEndCheck,
+  plusDays,
+  unknownOn,
+} from "@garbage/recurrence";
+
+import { bytesOf, joinWithin } from "./calendar-text";
+import { fingerprint } from "./secrets";
+
+const YEAR_END_CHECK = "年末年始の休みを確認してください。Check the year-end break.";
+const NOT_KNOWN = "収集日不明 Days not known: ";
+const ENTER_NEW_DAYS = "新しい収集日をアプリに入力してください。Enter the new days in the app.";
+
+/** A little under what the app's own import takes. */
+const MAX_CALENDAR_BYTES = 2_000_000;
+/** A type's event without its name and note. */
+const EVENT_BYTES = 210;
+/** Folding adds 3 bytes to a line, which holds at least 71. */
+const FOLDED = 74 / 71;
+/** A day's text. With every day this full, a calendar still stays under 2 MiB. */
+const DAY_BYTES = 2700;
+/** A day has its title up to three times: once of its own, and once in each alarm. */
+const TITLE_BYTES = DAY_BYTES / 3;
+const UNKNOWN_NAMES_BYTES = 300;
+
+export type CalendarType = Schedule & {
+  id: string;
+  name: string;
+  note?: string;
+  /** Its occurrences within the calendar's months. */
+  dates: IsoDate[];
+};
+
+export type Calendar = {
+  householdId: string;
+  /** Month indexes, in order. */
+  months: number[];
+  types: CalendarType[];
+};
+
+export type CalendarEvent = {
+  /** With the date, it makes the UID. */
+  key: string;
+  date: IsoDate;
+  title: string;
+  description: string;
+  /** The types that go out, as indexes into the calendar's. A notice has none. */
+  due: number[];
+  isUnsure: boolean;
+  /** It carries the alarms, if the reader has asked for any. */
+  rings: boolean;
+};
+
+const keyOf = (...parts: string[]): string => fingerprint(parts.join(" ")).slice(0, 20);
+
+const notKnown = (types: CalendarType[]): string =>
+  NOT_KNOWN + joinWithin(distinctNames(types), "、", UNKNOWN_NAMES_BYTES);
+
+function* eventsPerType({ householdId, types }: Calendar): Generator<CalendarEvent> {
+  for (const [index, type] of types.entries()) {
+    const key = keyOf(householdId, type.id);
+    for (const date of type.dates) {
+      const isUnsure = needsYearEndCheck(type, date);
+      const description = [isUnsure && YEAR_END_CHECK, type.note].filter(Boolean).join("\n");
+      yield { key, date, title: type.name, description, due: [index], isUnsure, rings: false };
+    }
+  }
+}
+
+function fitsPerType({ types }: Calendar): boolean {
+  // A type's text also stands once in the list of types.
+  const sizes = types.map(
+    ({ name, note = "", dates }) =>
+      (dates.length + 1) * (EVENT_BYTES + bytesOf(name + note) * FOLDED),
+  );
+  return sizes.reduce((sum, size) => sum + size, 0) <= MAX_CALENDAR_BYTES;
+}
+
+function dueByDate(types: CalendarType[]): Map<IsoDate, CalendarType[]> {
+  const days = new Map<IsoDate, CalendarType[]>();
+  for (const type of types) {
+    for (const date of type.dates) {
+      const due = days.get(date);
+      if (due) due.push(type);
+      else days.set(date, [type]);
+    }
+  }
+  return days;
+}
+
+/** Calendar apps ring with the event's title, so that says all that a reminder must. */
+function* eventsPerDay({ householdId, types }: Calendar): Generator<CalendarEvent> {
+  const key = keyOf("day", householdId);
+  for (const [date, due] of dueByDate(types)) {
+    const unknown = unknownOn(types, date);
+    const isUnsure = due.some((type) => needsYearEndCheck(type, date));
+    const remarks = [isUnsure && YEAR_END_CHECK, unknown.length > 0 && notKnown(unknown)]
+      .flatMap((remark) => (remark ? `（${remark}）` : []))
+      .join("");
+    const title = joinWithin(distinctNames(due), "、", TITLE_BYTES - bytesOf(remarks)) + remarks;
+    const notes = due.flatMap(({ name, note }) => (note ? `${name}: ${note}` : []));
+    const description = joinWithin(notes, "\n", DAY_BYTES - 3 * bytesOf(title));
+    const indexes = due.map((type) => types.indexOf(type));
+    yield { key, date, title, description, due: indexes, isUnsure, rings: true };
+  }
+}
+
+/**
+ * Says which types are not known, on the day that their dates run out and on the 1st of each later
+ * month. The first rings, unless a collection's alarm says it that day.
+ */
+function* notices({ householdId, months, types }: Calendar): Generator<CalendarEvent> {
+  const key = keyOf("notice", householdId);
+  for (const month of months) {
+    const first = dateIn(monthAt(month), 1);
+    const next = dateIn(monthAt(month + 1), 1);
+    for (const date of new Set(types.map((type) => firstUnknownDay(type, first)))) {
+      if (!date || date >= next) continue;
+      const unknown = unknownOn(types, date);
+      const isNews = unknownOn(unknown, plusDays(date, -1)).length < unknown.length;
+      const rings = isNews && !types.some(({ dates }) => dates.includes(date));
+      const title = notKnown(unknown);
+      yield { key, date, title, description: ENTER_NEW_DAYS, due: [], isUnsure: false, rings };
+    }
+  }
+}
+
+/** An event for each type and date, or one for each date if there are alarms or too many events. */
+export function* eventsOf(calendar: Calendar, hasAlarms: boolean): Generator<CalendarEvent> {
+  yield* !hasAlarms && fitsPerType(calendar) ? eventsPerType(calendar) : eventsPerDay(calendar);
+  yield* notices(calendar);
+}
