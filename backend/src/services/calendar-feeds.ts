@@ -9,7 +9,7 @@ import {
   todayIn,
 } from "@garbage/recurrence";
 
-import manifest from "../../../package.json";
+import manifest from "../../../package.json" with { type: "json" };
 import { requireMember } from "./access";
 import type { CalendarType } from "./calendar-events";
 import { type Context, inReadTransaction, inTransaction, toIso } from "./context";
