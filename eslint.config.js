@@ -12,7 +12,7 @@ const API = "backend/src";
 const zones = [
   { target: "packages", from: ["backend", "mobile"] },
   { target: "backend", from: "mobile" },
-  { target: "mobile", from: "backend" },
+  { target: "mobile", from: ["backend", "packages/leaflet/src/pdf"] },
   { target: `${API}/api`, from: `${API}/database` },
   { target: `${API}/services`, from: [`${API}/api`, `${API}/cli`] },
   { target: `${API}/database`, from: [`${API}/api`, `${API}/cli`, `${API}/services`] },
@@ -70,6 +70,8 @@ export default defineConfig([
     ["node:*", "react", "react-*"],
     "The engine is pure: no I/O and no React.",
   ),
+  // It loads a font from disk. Only the backend runs the PDF reader.
+  { files: ["packages/leaflet/src/pdf/file/pdfium.ts"], rules: { "no-restricted-imports": "off" } },
   forbid([`${API}/services/**`], ["hono", "hono/*", "@hono/*"], "Services know no HTTP."),
   forbid(
     [`${APP}/**`],

@@ -68,6 +68,8 @@ export async function furnish(backend) {
       breaks: [{ from: "12-31", to: "01-03" }],
       updatedAt,
     }),
+    // A member gets as far as being told that an empty body is no PDF.
+    "POST /households/{id}/leaflets": row([401, 403, 422, 422], `${house}/leaflets`),
     "GET /households/{id}/types": row([401, 403, 200, 200], `${house}/types`),
     "PUT /types/{id}": row([401, 403, 200, 200], "/types/cans", {
       ...type,

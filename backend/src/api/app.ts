@@ -6,6 +6,7 @@ import { routePath } from "hono/route";
 import type { Logger } from "pino";
 
 import type { Context } from "../services/context";
+import { type PdfProcessLimits, PdfReader } from "../services/pdf-reader";
 import { ServiceError, invalidRequest } from "../services/service-error";
 import type { Identify } from "../services/sessions";
 import { errorHandler, errorReply } from "./errors";
@@ -21,6 +22,7 @@ import { addHolidayRoute } from "./routes/holidays";
 import { addHouseholdRoutes } from "./routes/households";
 import { addInviteRoutes } from "./routes/invites";
 import { addKeyCookieRoutes } from "./routes/key-cookie";
+import { addLeafletRoute } from "./routes/leaflets";
 import { type ReminderDelivery, addReminderRoutes } from "./routes/reminders";
 import { addVoiceRoutes } from "./routes/voice";
 import { createWebApp } from "./web-app";
@@ -29,6 +31,7 @@ type AppOptions = GuardOptions & {
   log: Logger;
   identify: Identify;
   reminders: ReminderDelivery;
+  pdfLimits?: Partial<PdfProcessLimits>;
   webRoot: string | undefined;
 };
 
@@ -72,9 +75,11 @@ function createApi(ctx: Context, options: AppOptions): Api {
     },
   });
   api.use(stampAndLog(ctx, options.log));
+  const guards = createGuards(ctx, options);
+  // It has a limit of its own, so it comes before that of JSON bodies.
+  addLeafletRoute(api, new PdfReader(ctx, options.pdfLimits), guards);
   api.on(["POST", "PUT", "PATCH"], "*", limitBody);
 
-  const guards = createGuards(ctx, options);
   addHealthRoute(api, ctx, guards);
   addHolidayRoute(api, guards);
   addAccountRoutes(api, ctx, guards, options.identify, options.reminders.streams);

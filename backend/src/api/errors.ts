@@ -21,6 +21,14 @@ const STATUS: Record<ServiceErrorCode, ContentfulStatusCode> = {
   invalid: 422,
   code_not_valid: 422,
   type_limit: 422,
+  pdf_too_large: 413,
+  pdf_too_many_pages: 422,
+  pdf_damaged: 422,
+  pdf_locked: 422,
+  pdf_too_complex: 422,
+  pdf_too_slow: 422,
+  pdf_cancelled: 409,
+  pdf_busy: 429,
   rate_limited: 429,
 };
 

@@ -15,6 +15,8 @@ export const RATES = {
   signedIn: { count: 1200, seconds: 60 },
   /** Calendars written per user, for their feed and for files apart. */
   calendars: { count: 60, seconds: 600 },
+  /** PDFs sent per user. */
+  pdfs: { count: 20, seconds: 600 },
   /** Wrong invite codes per user. */
   inviteGuesses: { count: 10, seconds: 600 },
   /** Wrong link codes per assistant user. */

@@ -1,3 +1,4 @@
+import { PDF_LIMITS } from "@garbage/leaflet";
 import { type FieldError, LIMITS, fieldErrorsOf } from "@garbage/recurrence";
 import type { ZodError } from "zod";
 
@@ -15,6 +16,14 @@ const MESSAGES = {
   invalid: "The request is not valid",
   code_not_valid: "Code not valid",
   type_limit: `A household may have at most ${LIMITS.typesPerHousehold} garbage types`,
+  pdf_too_large: `The PDF is larger than ${PDF_LIMITS.bytes} bytes`,
+  pdf_too_many_pages: `The PDF has more than ${PDF_LIMITS.pages} pages`,
+  pdf_damaged: "The body is not a PDF, or the PDF is damaged",
+  pdf_locked: "The PDF opens only with a password",
+  pdf_too_complex: "The PDF needs more memory than it is given",
+  pdf_too_slow: "The PDF takes too long to read",
+  pdf_cancelled: "The request was closed, or the same member sent another PDF",
+  pdf_busy: "The server is reading other PDFs. Wait and try again",
   rate_limited: "Too many requests. Wait and try again",
 } as const;
 

@@ -4,6 +4,8 @@ export {
   type Leaflet,
   type LeafletContext,
   type LeafletType,
+  PDF_LIMITS,
+  PDF_REFUSAL_CODES,
   type Problem,
   type ProblemCode,
   REFUSAL_CODES,

@@ -17,6 +17,27 @@ export const LEAFLET_LIMITS = {
   expandedDates: 20_000,
 } as const;
 
+export const PDF_LIMITS = {
+  /** Towns' files reach 13 MB. */
+  bytes: 20 * 1024 * 1024,
+  pages: 40,
+  /** A full A2 poster has 9,000. */
+  charactersPerPage: 50_000,
+} as const;
+
+export const PDF_REFUSAL_CODES = [
+  "pdf_too_large",
+  "pdf_too_many_pages",
+  /** Also a file that is no PDF at all. */
+  "pdf_damaged",
+  /** It opens only with a password. */
+  "pdf_locked",
+  /** Past `charactersPerPage`, or the memory that it is given. */
+  "pdf_too_complex",
+] as const;
+
+export type PdfRefusalCode = (typeof PDF_REFUSAL_CODES)[number];
+
 /** The whole input is turned down. It comes back as one district with no types and this problem. */
 export const REFUSAL_CODES = [
   "empty",
@@ -32,6 +53,7 @@ export const REFUSAL_CODES = [
   "unbounded_calendar",
   /** A calendar is past `repeatingEvents` or `expandedDates`. */
   "calendar_too_large",
+  ...PDF_REFUSAL_CODES,
 ] as const;
 
 export type RefusalCode = (typeof REFUSAL_CODES)[number];

@@ -1,6 +1,61 @@
 // Generated from the backend's OpenAPI document by `npm run generate:api`.
 
 export interface paths {
+    "/households/{id}/leaflets": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Read a town's PDF, and draw its pages. Nothing is stored */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/pdf": string;
+                };
+            };
+            responses: {
+                /** @description Done */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @description The `Leaflet` of packages/leaflet */
+                            leaflet?: unknown;
+                            pages: components["schemas"]["PagePicture"][];
+                        };
+                    };
+                };
+                /** @description A refusal. `code` says why. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ApiError"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -1639,6 +1694,12 @@ export interface paths {
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        PagePicture: {
+            width: number;
+            height: number;
+            /** @description A JPEG, as a data: URI */
+            uri: string;
+        };
         ApiError: {
             code: string;
             message: string;

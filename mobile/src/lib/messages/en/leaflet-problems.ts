@@ -17,6 +17,13 @@ export const problems = {
     "This calendar repeats more than once a day, so it is no collection calendar. Choose another file.",
   calendar_too_large:
     "This calendar has more than 500 repeating events or 20,000 dates. Choose the file for your district alone.",
+  pdf_too_large:
+    "This PDF is more than 20 MB. Choose a screenshot of your district's page instead.",
+  pdf_too_many_pages:
+    "This PDF has more than 40 pages. Print your district's pages to a new PDF, or choose a screenshot of them.",
+  pdf_damaged: "This PDF is damaged. Download it again, or choose a photo of the leaflet.",
+  pdf_locked: "This PDF needs a password. Open it, and choose a screenshot of it instead.",
+  pdf_too_complex: "This PDF is too detailed to open here. Choose a screenshot of it instead.",
   unreadable: "These days could not be read in full. Enter them yourself.",
   ambiguous: "This can be read in two ways. Check the leaflet, and enter the days yourself.",
   unsupported: "No rule can say this. After saving, change those days in the calendar.",
