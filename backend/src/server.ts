@@ -9,7 +9,7 @@ import type { Logger } from "pino";
 import { createApp } from "./api/app";
 import { RATES, type Rates } from "./api/limits";
 import { ReminderStreams } from "./api/reminder-streams";
-import { finishErasures } from "./database/erasure";
+import { Eraser } from "./database/erasure";
 import type { Db } from "./database/schema";
 import { ReminderDispatcher } from "./services/reminder-dispatch";
 import { type Identify, identifyByAccountKey } from "./services/sessions";
@@ -82,8 +82,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   });
 
   const logFailure = (job: string) => (err: unknown) => log.error({ err }, `${job} failed`);
-  // Nobody is waiting yet, so a file of any size can be rewritten.
-  await finishErasures(db, Infinity).catch(logFailure("erasure"));
+  const eraser = new Eraser(db, now);
+  await eraser.beforeServing().catch(logFailure("erasure"));
 
   const server = createAdaptorServer({ fetch: app.fetch }) as Server;
   const close = gracefulClose(server, streams);
@@ -99,7 +99,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   }
   const jobs = [
     repeat("reminder tick", () => dispatcher.tick()),
-    repeat("erasure", () => finishErasures(db)),
+    repeat("erasure", () => eraser.tick()),
   ];
 
   const { port } = server.address() as AddressInfo;

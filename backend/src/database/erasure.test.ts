@@ -1,15 +1,16 @@
 import { execFileSync } from "node:child_process";
-import { readdirSync } from "node:fs";
+import { readdirSync, statSync } from "node:fs";
 import { join } from "node:path";
 
 import { sql } from "kysely";
 import Sqlite from "libsql";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { serveFrom } from "../../test/command";
 import release from "../../test/fixtures/0.1.0.json";
 import { backendOnDisk, releasedFolder } from "../../test/setup";
 import { fingerprint } from "../services/secrets";
+import { Eraser } from "./erasure";
 
 /**
  * Those of `texts` that some file holds. Another process reads them, because closing a file
@@ -100,6 +101,63 @@ test("a large file is zeroed at once, and rewritten only at the next start", asy
   expect(await pending()).toHaveLength(1);
   await backend.restart();
   expect(await pending()).toEqual([]);
+});
+
+/** Counts the rewrites of the file. `replacement` runs in place of each. */
+function watchRewrites(replacement = "vacuum") {
+  const { exec } = Sqlite.prototype;
+  const spy = vi.spyOn(Sqlite.prototype, "exec").mockImplementation(function (script) {
+    return exec.call(this, script === "vacuum" ? replacement : script);
+  });
+  onTestFinished(() => spy.mockRestore());
+  return () => spy.mock.calls.filter(([script]) => script === "vacuum").length;
+}
+
+/** A backend whose own erasure job sleeps, and another that the test runs by hand. */
+async function backendOfSize(bytes) {
+  const { backend, folder } = await backendOnDisk({ tickMs: 3600_000 });
+  await sql`create table ballast as select zeroblob(${sql.lit(bytes)})`.execute(backend.db);
+  return { backend, folder, eraser: new Eraser(backend.db, () => backend.clock.now) };
+}
+
+test("deletions from a file over 1 MiB rewrite nothing, and share one rewrite an hour", async () => {
+  const { backend, folder, eraser } = await backendOfSize(2_000_000);
+  const rewrites = watchRewrites();
+  async function deleteSomeone() {
+    const { owner, traces } = await settle(backend, "<owner>");
+    await owner.call("DELETE", "/me");
+    expect(readableIn(folder, traces)).toEqual([]);
+  }
+  await deleteSomeone();
+  expect(rewrites()).toBe(0);
+  for (let count = 0; count < 3; count++) {
+    await eraser.tick();
+    await deleteSomeone();
+  }
+  expect(rewrites()).toBe(1);
+  expect((await backend.dump()).pending_erasures).toHaveLength(1);
+
+  backend.clock.now += 3600_000;
+  await eraser.tick();
+  expect(rewrites()).toBe(2);
+  expect((await backend.dump()).pending_erasures).toEqual([]);
+});
+
+test("a rewrite that fails gives its space back, and is not tried again for an hour", async () => {
+  const { backend, folder, eraser } = await backendOfSize(2_000_000);
+  // As on a disk that fills halfway: much is in the log when the statement fails.
+  const rewrites = watchRewrites(`
+    pragma cache_size = 10;
+    insert into write_probe values (randomblob(1000000)), (null)`);
+  const other = await backend.newOwner();
+  expect((await (await backend.newOwner()).call("DELETE", "/me")).status).toBe(204);
+
+  await expect(eraser.tick()).rejects.toThrow();
+  expect(statSync(join(folder, "schedule.db-wal")).size).toBe(0);
+  await eraser.tick();
+  expect(rewrites()).toBe(1);
+  expect((await other.put()).body.applied).toBe(true);
+  expect((await backend.dump()).pending_erasures).toHaveLength(1);
 });
 
 test("what a deletion under release 0.1.0 left behind goes at the first start", async () => {

@@ -4,11 +4,15 @@ import { sql } from "kysely";
 
 import type { Db } from "./schema";
 
-/** Rewriting the file holds up every request, so a larger one is rewritten at the next start. */
+// Rewriting the file holds up every request, for a time that grows with its size.
+const MAX_BYTES_AT_ONCE = 1024 * 1024;
 const MAX_BYTES_WHILE_SERVING = 16 * 1024 * 1024;
+const REWRITE_EVERY_MS = 60 * 60_000;
 
 /** Call in the transaction that deletes, so that a crash cannot lose the erasure. */
 export async function requestErasure(tx: Db): Promise<void> {
+  // The latest request stands for all before it.
+  await tx.deleteFrom("pending_erasures").execute();
   await tx.insertInto("pending_erasures").defaultValues().execute();
 }
 
@@ -24,8 +28,27 @@ async function sizeOf(db: Db): Promise<number> {
   return rows[0]?.bytes ?? 0;
 }
 
-/** Does what can be done now of the erasures requested. The rest stays pending for a later call. */
-export async function finishErasures(db: Db, maxBytes = MAX_BYTES_WHILE_SERVING): Promise<void> {
+/** False if the log could not be emptied afterwards. */
+async function rewrite(db: Db): Promise<boolean> {
+  try {
+    await sql`vacuum`.execute(db);
+  } catch (error) {
+    // The unfinished copy is in the log, and may be what has filled the disk.
+    await emptyLog(db);
+    throw error;
+  }
+  return emptyLog(db);
+}
+
+/**
+ * If an erasure is pending, empties the log, and rewrites a file of up to `maxBytes`. What is not
+ * done stays pending for a later call.
+ */
+export async function finishErasures(
+  db: Db,
+  maxBytes = MAX_BYTES_AT_ONCE,
+  onRewrite?: () => void,
+): Promise<void> {
   const latest = await db
     .selectFrom("pending_erasures")
     .selectAll()
@@ -36,8 +59,8 @@ export async function finishErasures(db: Db, maxBytes = MAX_BYTES_WHILE_SERVING)
 
   if ((await sizeOf(db)) <= maxBytes) {
     if (!(await emptyLog(db))) return;
-    await sql`vacuum`.execute(db);
-    if (!(await emptyLog(db))) return;
+    onRewrite?.();
+    if (!(await rewrite(db))) return;
     await db.deleteFrom("pending_erasures").where("id", "<=", latest.id).execute();
   } else if (!latest.log_emptied && (await emptyLog(db))) {
     await db
@@ -45,5 +68,32 @@ export async function finishErasures(db: Db, maxBytes = MAX_BYTES_WHILE_SERVING)
       .set({ log_emptied: 1 })
       .where("id", "=", latest.id)
       .execute();
+  }
+}
+
+/** Finishes the erasures that deletions have left pending. */
+export class Eraser {
+  private triedAt = -Infinity;
+
+  constructor(
+    private readonly db: Db,
+    private readonly now: () => number,
+  ) {}
+
+  /** Nobody is waiting yet, so a file of any size can be rewritten. */
+  beforeServing(): Promise<void> {
+    return this.finish(Infinity);
+  }
+
+  tick(): Promise<void> {
+    // The clock may have been put back.
+    const isDue = Math.abs(this.now() - this.triedAt) >= REWRITE_EVERY_MS;
+    return this.finish(isDue ? MAX_BYTES_WHILE_SERVING : 0);
+  }
+
+  private finish(maxBytes: number): Promise<void> {
+    return finishErasures(this.db, maxBytes, () => {
+      this.triedAt = this.now();
+    });
   }
 }
