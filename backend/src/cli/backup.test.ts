@@ -7,6 +7,7 @@ import { expect, test } from "vitest";
 
 import { MAIN, expectRefusal, launch, runCommand, serveFrom } from "../../test/command";
 import release from "../../test/fixtures/0.1.0.json";
+import secondRelease from "../../test/fixtures/0.2.0.json";
 import { releasedFolder, scratchFolder } from "../../test/setup";
 
 const RELEASED = "backend/test/fixtures/0.1.0.db";
@@ -85,6 +86,41 @@ test("restore refuses beside a server, and afterwards replays no leftover log", 
   await runCommand(["restore", replaced], { DATA_DIR });
   await serveFrom(DATA_DIR, { PORT: server.port });
   expect(await names(owner)).toEqual(["Before", "After"]);
+});
+
+/** Settings with which the command is killed as it is about to rename a file to `name`. */
+const killedBeforeRenameTo = (name) => ({
+  NODE_OPTIONS: "--import=./backend/test/kill-at-rename.mjs",
+  KILL_AT_RENAME: name,
+});
+
+test("a restore that is killed leaves the old data or a refusal, and can be run again", async () => {
+  const DATA_DIR = releasedFolder();
+  const args = ["restore", "backend/test/fixtures/0.2.0.db"];
+  async function killRestoreAt(name) {
+    const { signal } = await runCommand(args, { DATA_DIR, ...killedBeforeRenameTo(name) });
+    expect(signal).toBe("SIGKILL");
+  }
+  async function expectDataOf({ token }) {
+    const server = await serveFrom(DATA_DIR);
+    expect((await server.call("GET", "/me", token)).status).toBe(200);
+    await server.kill("SIGTERM");
+  }
+
+  await killRestoreAt("before-restore");
+  await expectDataOf(release);
+
+  await killRestoreAt("schedule.db");
+  await expectRefusal([], { DATA_DIR }, /restore did not finish.*before-restore-\w+\.db/);
+  await runCommand(args, { DATA_DIR });
+  await expectDataOf(secondRelease);
+  expect(readdirSync(DATA_DIR).filter((name) => name.includes("partial"))).toEqual([]);
+});
+
+test("a killed restore into a new folder starts no empty server either", async () => {
+  const DATA_DIR = scratchFolder();
+  await runCommand(["restore", RELEASED], { DATA_DIR, ...killedBeforeRenameTo("schedule.db") });
+  await expectRefusal([], { DATA_DIR }, /restore did not finish/);
 });
 
 test("restore takes a crashed folder's database with the log beside it", async () => {

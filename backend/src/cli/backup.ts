@@ -1,9 +1,9 @@
-import { existsSync, renameSync, statSync } from "node:fs";
+import { existsSync, renameSync } from "node:fs";
 import { resolve } from "node:path";
 
 import { copyDatabase } from "../database/files";
 import { storageFaultOf } from "../database/storage-fault";
-import { databaseFile } from "./data-folder";
+import { databaseFile, requireDatabase } from "./data-folder";
 import { OperatorError, reasonOf } from "./operator-error";
 import { stageDatabase } from "./private-files";
 import type { Settings } from "./settings";
@@ -15,12 +15,9 @@ function requireUnused(destination: string): void {
 }
 
 export async function backup(settings: Settings, file: string): Promise<void> {
-  const [source, destination] = [databaseFile(settings), resolve(file)];
-  if (!existsSync(source) || statSync(source).size === 0) {
-    throw new OperatorError(
-      `There is no database at ${source}. Set DATA_DIR to the server's data folder.`,
-    );
-  }
+  const source = databaseFile(settings);
+  const destination = resolve(file);
+  requireDatabase(settings);
   requireUnused(destination);
   try {
     await stageDatabase(

@@ -1,4 +1,13 @@
-import { accessSync, constants, existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import {
+  accessSync,
+  constants,
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  readdirSync,
+  statSync,
+  writeFileSync,
+} from "node:fs";
 import { join } from "node:path";
 
 import { lockFile } from "../database/files";
@@ -11,6 +20,22 @@ import { createPrivately, makePrivate } from "./private-files";
 import type { Settings } from "./settings";
 
 export const databaseFile = ({ DATA_DIR }: Settings): string => join(DATA_DIR, "schedule.db");
+
+function hasDatabase(settings: Settings): boolean {
+  const file = databaseFile(settings);
+  return existsSync(file) && statSync(file).size > 0;
+}
+
+export function requireDatabase(settings: Settings): void {
+  if (hasDatabase(settings)) return;
+  throw new OperatorError(
+    `There is no database at ${databaseFile(settings)}. Set DATA_DIR to the server's data folder.`,
+  );
+}
+
+/** A restore's copy of the backup, before it takes the database's name. */
+export const STAGED_RESTORE = /^schedule\.db\.\d+\.partial/;
+const REPLACED_DATABASE = /^before-restore-.*\.db$/;
 
 export const openElsewhere = (file: string): OperatorError =>
   new OperatorError(`Another program is using ${file}. Close it and try again.`);
@@ -43,8 +68,21 @@ export function lockDataFolder(settings: Settings): () => void {
   }
 }
 
+/** A restore moves the old database away before the new one arrives, and can be killed between. */
+function refuseUnfinishedRestore(settings: Settings): void {
+  if (hasDatabase(settings)) return;
+  const leftovers = readdirSync(settings.DATA_DIR).filter(
+    (name) => STAGED_RESTORE.test(name) || REPLACED_DATABASE.test(name),
+  );
+  if (leftovers.length === 0) return;
+  throw new OperatorError(
+    `A restore did not finish, so ${settings.DATA_DIR} has no database. Run restore again. To start with no data instead, move away ${leftovers.join(" and ")}.`,
+  );
+}
+
 /** Call with the folder locked. */
 export async function openDataFolder(settings: Settings): Promise<Db> {
+  refuseUnfinishedRestore(settings);
   const file = databaseFile(settings);
   try {
     createPrivately(file);

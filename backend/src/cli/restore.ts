@@ -2,6 +2,7 @@ import {
   createReadStream,
   createWriteStream,
   existsSync,
+  readdirSync,
   renameSync,
   rmSync,
   statSync,
@@ -12,7 +13,7 @@ import { pipeline } from "node:stream/promises";
 import { checkDatabase, mergeLog } from "../database/files";
 import { NewerDatabaseError } from "../database/open";
 import { storageFaultOf } from "../database/storage-fault";
-import { databaseFile, lockDataFolder, openElsewhere } from "./data-folder";
+import { STAGED_RESTORE, databaseFile, lockDataFolder, openElsewhere } from "./data-folder";
 import { OperatorError, reasonOf } from "./operator-error";
 import { createPrivately, makePrivate, stageDatabase } from "./private-files";
 import type { Settings } from "./settings";
@@ -45,14 +46,21 @@ function setAside(file: string, aside: string): void {
     if (storageFaultOf(error) === "locked") throw openElsewhere(file);
   }
   rmSync(`${file}-shm`, { force: true });
-  for (const suffix of ["-journal", "-wal", ""].filter((end) => existsSync(file + end))) {
+  // The database goes first. Left without its log, it would open with writes missing.
+  for (const suffix of ["", "-wal", "-journal"].filter((end) => existsSync(file + end))) {
     makePrivate(file + suffix);
     renameSync(file + suffix, aside + suffix);
   }
 }
 
+function removeKilledRestores({ DATA_DIR }: Settings): void {
+  const names = readdirSync(DATA_DIR).filter((name) => STAGED_RESTORE.test(name));
+  for (const name of names) rmSync(join(DATA_DIR, name));
+}
+
 export async function restore(settings: Settings, file: string): Promise<void> {
-  const [source, destination] = [resolve(file), databaseFile(settings)];
+  const source = resolve(file);
+  const destination = databaseFile(settings);
   if (!existsSync(source) || !statSync(source).isFile()) {
     throw new OperatorError(`There is no file at ${source}. Name a file that backup wrote.`);
   }
@@ -68,6 +76,7 @@ export async function restore(settings: Settings, file: string): Promise<void> {
         renameSync(staged, destination);
       },
     );
+    removeKilledRestores(settings);
   } catch (error) {
     if (error instanceof OperatorError) throw error;
     throw new OperatorError(
