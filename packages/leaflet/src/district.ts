@@ -70,7 +70,7 @@ function addType(
   schedule: Schedule,
   context: LeafletContext,
 ): void {
-  const [{ rules, skipHolidays, addedDates = [], skippedDates = [] }, loss] = fitted(
+  const [{ rules, skipHolidays, slips, addedDates = [], skippedDates = [] }, loss] = fitted(
     schedule,
     context,
   );
@@ -79,6 +79,7 @@ function addType(
     color: TYPE_COLORS[0],
     rules,
     skipHolidays,
+    ...(slips && { slips }),
     ...(addedDates.length > 0 ? { addedDates } : {}),
     ...(skippedDates.length > 0 ? { skippedDates } : {}),
   });

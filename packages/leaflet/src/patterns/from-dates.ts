@@ -1,3 +1,4 @@
+import { type Day, type Pattern, daysOf, findPattern, isLong } from "@garbage/patterns";
 import {
   type Break,
   type IsoDate,
@@ -11,8 +12,6 @@ import {
 import type { LeafletContext, Span } from "../leaflet";
 import { unique } from "../lists";
 import { startingOn } from "../rules";
-import { type Pattern, findPattern, isLong } from "./find-pattern";
-import { type Day, daysOf } from "./fit";
 
 const LONGEST_BREAK = 14;
 /** Of a longer span, only the years that matter now are searched for patterns. */
@@ -27,12 +26,10 @@ function scheduleOf(
   breaks: Break[],
   { holidays }: LeafletContext,
 ): Schedule {
-  const { rules, skipHolidays } = pattern;
-  const named = occurrencesBetween({ rules, skipHolidays, breaks }, span.from, span.to, holidays);
+  const named = occurrencesBetween({ ...pattern, breaks }, span.from, span.to, holidays);
   const [isNamed, isDue] = [new Set(named), new Set(dates)];
   return {
-    rules,
-    skipHolidays,
+    ...pattern,
     addedDates: dates.filter((date) => !isNamed.has(date)),
     skippedDates: named.filter((date) => !isDue.has(date)),
   };
@@ -44,7 +41,10 @@ function scheduleOf(
  */
 function findBreaks(days: Day[], lists: IsoDate[][], schedules: (Schedule | undefined)[]): Span[] {
   const busy = new Set(lists.flat());
-  const missedByType = schedules.map((schedule) => new Set(schedule?.skippedDates));
+  const missedByType = schedules.map(
+    (schedule) =>
+      new Set([...(schedule?.skippedDates ?? []), ...Object.keys(schedule?.slips ?? {})]),
+  );
   const missed = new Set(missedByType.flatMap((dates) => [...dates]));
   const stretches: IsoDate[][] = [[]];
   for (const { date } of days) {
