@@ -91,6 +91,7 @@ test("an operator's mistake gets one line that says what to do", async () => {
   const mistakes = [
     [[], { PORT: port }, /is in use.*set PORT/],
     [[], { PORT: "eighty" }, /Set PORT to a port number/],
+    [[], { MAX_HOUSEHOLDS: "one" }, /Set MAX_HOUSEHOLDS to a whole number/],
     [[], { DATA_DIR: join(file, "below") }, /Cannot write.*Set DATA_DIR/],
     [[], { DATA_DIR: newer }, /newer release. Install/],
     [[], { DATA_DIR: damaged }, /Cannot open.*restore a backup/],
@@ -101,4 +102,21 @@ test("an operator's mistake gets one line that says what to do", async () => {
     await expectRefusal(args, { DATA_DIR: scratchFolder(), ...env }, advice);
   }
   expect(readFileSync(file, "utf8")).toBe("not a database ".repeat(100));
+});
+
+test("MAX_HOUSEHOLDS turns away new households, and lets invited members in", async () => {
+  const server = await serveFrom(scratchFolder(), { MAX_HOUSEHOLDS: "1" });
+  const people = [await server.signUp(), await server.signUp()];
+  const create = (person) => person.call("POST", "/households", { name: "Home" });
+  const replies = await Promise.all(people.map(create));
+  const [owner, stranger] = replies[0].status === 200 ? people : people.reverse();
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
+  expect((await create(stranger)).body.code).toBe("household_limit");
+  expect((await stranger.call("GET", "/me")).body.household).toBeNull();
+  expect((await create(owner)).body.code).toBe("already_in_household");
+
+  owner.householdId = (await owner.call("GET", "/me")).body.household.id;
+  expect((await server.newMember(owner)).householdId).toBe(owner.householdId);
+  await owner.call("DELETE", `/households/${owner.householdId}`);
+  expect((await create(stranger)).status).toBe(200);
 });

@@ -21,6 +21,8 @@ export type ServerOptions = {
   port: number;
   voiceSkillSecret: string;
   trustedProxies?: number;
+  /** Without it, there is no limit. */
+  maxHouseholds?: number;
   /** The folder of the app's web export. Without it, only the API is served. */
   webRoot?: string;
   // Tests and benchmarks replace these. No setting does.
@@ -76,6 +78,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     webRoot: options.webRoot,
     voiceSkillSecret: options.voiceSkillSecret,
     trustedProxies: options.trustedProxies ?? 0,
+    maxHouseholds: options.maxHouseholds,
     identify: options.identify ?? identifyByAccountKey,
     rates: { ...RATES, ...options.rates },
     reminders: { streams, dispatcher },

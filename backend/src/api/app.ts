@@ -33,6 +33,7 @@ type AppOptions = GuardOptions & {
   reminders: ReminderDelivery;
   pdfLimits?: Partial<PdfProcessLimits>;
   webRoot: string | undefined;
+  maxHouseholds: number | undefined;
 };
 
 /** Sets the headers of every API reply, and logs the route's pattern: never its values. */
@@ -84,7 +85,7 @@ function createApi(ctx: Context, options: AppOptions): Api {
   addHolidayRoute(api, guards);
   addAccountRoutes(api, ctx, guards, options.identify, options.reminders.streams);
   addKeyCookieRoutes(api, ctx, guards, options.identify);
-  addHouseholdRoutes(api, ctx, guards);
+  addHouseholdRoutes(api, ctx, guards, options.maxHouseholds);
   addInviteRoutes(api, ctx, guards);
   addTypeRoutes(api, ctx, guards);
   addBreakRoutes(api, ctx, guards);

@@ -15,6 +15,7 @@ const STATUS: Record<ServiceErrorCode, ContentfulStatusCode> = {
   not_owner: 403,
   not_found: 404,
   already_in_household: 409,
+  household_limit: 409,
   owner_cannot_leave: 409,
   not_confirmed: 409,
   invite_used: 409,

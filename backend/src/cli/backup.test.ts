@@ -37,6 +37,23 @@ test("a backup that cannot be made says which file is at fault", async () => {
   expect(readdirSync(target)).toEqual([]);
 });
 
+test("a daily backup is made once a day, and older ones go only after it is whole", async () => {
+  const env = { DATA_DIR: releasedFolder() };
+  const folder = scratchFolder();
+  const earlier = ["mine.db", ...[1, 2, 3].map((day) => `schedule-2020-01-0${day}.db`)];
+  for (const name of earlier) writeFileSync(join(folder, name), "");
+  const args = ["backup", folder, "--keep", "2"];
+
+  await expectRefusal(["backup", folder, "--keep", "0"], env, /Give --keep a number/);
+  expect((await launch(MAIN, args, env, { maxFileBytes: 64 * 1024 }).ended).code).toBe(1);
+  expect(readdirSync(folder).sort()).toEqual(earlier);
+
+  const [todays] = /schedule-[\d-]+\.db/.exec((await runCommand(args, env)).stdout);
+  expect(readdirSync(folder).sort()).toEqual(["mine.db", "schedule-2020-01-03.db", todays]);
+  expect((await runCommand(args, env)).code).toBe(0);
+  expect((await runCommand(["restore", join(folder, todays)], env)).code).toBe(0);
+});
+
 test.each(["SIGINT", "SIGTERM", "SIGHUP", "SIGKILL"])(
   "a backup that %s interrupts leaves nothing that passes for one",
   async (signal) => {

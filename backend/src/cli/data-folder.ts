@@ -11,7 +11,7 @@ import {
 import { join } from "node:path";
 
 import { lockFile } from "../database/files";
-import { NewerDatabaseError, openDatabase } from "../database/open";
+import { NewerDatabaseError, openDatabase, openWithoutMigrating } from "../database/open";
 import type { Db } from "../database/schema";
 import { storageFaultOf } from "../database/storage-fault";
 import { newSecret } from "../services/secrets";
@@ -95,6 +95,19 @@ export async function openDataFolder(settings: Settings): Promise<Db> {
       error instanceof NewerDatabaseError
         ? `${file} was written by a newer release. Install that release again, or restore a backup from this one.`
         : `Cannot open ${file} (${reasonOf(error)}). Check that DATA_DIR is writable, or restore a backup.`,
+    );
+  }
+}
+
+/** Needs no lock on the folder, so it works whether or not the server runs. */
+export async function openBesideServer(settings: Settings): Promise<Db> {
+  requireDatabase(settings);
+  const file = databaseFile(settings);
+  try {
+    return await openWithoutMigrating(file);
+  } catch (error) {
+    throw new OperatorError(
+      `Cannot open ${file} (${reasonOf(error)}). Start this release's server first, and run the command as its user.`,
     );
   }
 }

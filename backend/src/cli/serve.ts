@@ -48,6 +48,7 @@ export async function serve(settings: Settings, webRoot: string): Promise<void> 
       host: settings.HOST,
       port: settings.PORT,
       trustedProxies: settings.TRUSTED_PROXIES,
+      maxHouseholds: settings.MAX_HOUSEHOLDS,
       voiceSkillSecret: voiceSkillSecret(settings),
       webRoot: hasWebApp ? webRoot : undefined,
     }).catch((error: unknown) => Promise.reject(explainListenError(error, settings)));

@@ -23,6 +23,7 @@ const settingsSchema = z.object({
     10,
     "the number of proxies in front of the server, from 0 to 10",
   ).default(0),
+  MAX_HOUSEHOLDS: wholeNumber(Number.MAX_SAFE_INTEGER, "a whole number, such as 1").optional(),
   LOG_LEVEL: z
     .string()
     .toLowerCase()

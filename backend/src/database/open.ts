@@ -46,6 +46,24 @@ function connect(file: string): Db {
   });
 }
 
+async function appliedMigrations(db: Db): Promise<string[]> {
+  const { rows } = await sql<{ name: string }>`
+    select name from kysely_migration order by name`.execute(db);
+  return rows.map(({ name }) => name);
+}
+
+/** Opens a file that a server may be using, and so changes no schema: it must be this release's. */
+export async function openWithoutMigrating(file: string): Promise<Db> {
+  const db = connect(file);
+  try {
+    if ((await appliedMigrations(db)).join() === Object.keys(MIGRATIONS).join()) return db;
+    throw new Error("another release wrote it");
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}
+
 /** Opens a file, or ":memory:", and brings its schema up to date in one transaction. */
 export async function openDatabase(
   file: string,
@@ -56,8 +74,8 @@ export async function openDatabase(
   const { error } = await migrator.migrateToLatest();
   if (!error) return db;
   try {
-    const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db);
-    throw rows.every(({ name }) => name in migrations) ? error : new NewerDatabaseError();
+    const applied = await appliedMigrations(db);
+    throw applied.every((name) => name in migrations) ? error : new NewerDatabaseError();
   } finally {
     await db.destroy();
   }

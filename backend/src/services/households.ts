@@ -81,10 +81,19 @@ export async function addMember(
   return readHousehold(tx, householdId);
 }
 
+async function countHouseholds({ db }: Context): Promise<number> {
+  const { count } = await db
+    .selectFrom("households")
+    .select(({ fn }) => fn.countAll<number>().as("count"))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 export function createHousehold(
   ctx: Context,
   userId: string,
   { name, timezone = "Asia/Tokyo" }: { name: string; timezone?: string },
+  maxHouseholds: number | undefined,
 ): Promise<Household> {
   return inTransaction(ctx, async (tx) => {
     const id = randomUUID();
@@ -92,7 +101,12 @@ export function createHousehold(
       .insertInto("households")
       .values({ id, name, timezone, created_at: tx.now() })
       .execute();
-    return addMember(tx, id, userId, "owner");
+    const household = await addMember(tx, id, userId, "owner");
+    // Checked last, so that a request sent again after a lost reply gets `already_in_household`.
+    if (maxHouseholds !== undefined && (await countHouseholds(tx)) > maxHouseholds) {
+      throw new ServiceError("household_limit");
+    }
+    return household;
   });
 }
 
@@ -115,7 +129,28 @@ async function requireListed(tx: Context, householdId: string, memberId: string)
   }
 }
 
-/** Speaker links and invites pass to the new owner, so that they outlast the old one's leaving. */
+/**
+ * Makes a member the owner, and checks no access. Speaker links and invites pass to the new owner,
+ * so that they outlast the old one's leaving.
+ */
+export async function handOver(tx: Context, id: string, newOwnerId: string): Promise<Household> {
+  const memberships = tx.db.updateTable("memberships").where("household_id", "=", id);
+  // All are set, because libsql 0.5.29 crashes on an update that finds the owner by a bound role.
+  await memberships.set({ role: "member" }).execute();
+  await memberships.set({ role: "owner" }).where("user_id", "=", newOwnerId).execute();
+  await tx.db
+    .updateTable("speaker_links")
+    .set({ user_id: newOwnerId })
+    .where("household_id", "=", id)
+    .execute();
+  await tx.db
+    .updateTable("invites")
+    .set({ created_by: newOwnerId })
+    .where("household_id", "=", id)
+    .execute();
+  return readHousehold(tx, id);
+}
+
 export function transferOwnership(
   ctx: Context,
   userId: string,
@@ -125,20 +160,7 @@ export function transferOwnership(
   return inTransaction(ctx, async (tx) => {
     await requireOwner(tx, userId, id);
     await requireListed(tx, id, newOwnerId);
-    const memberships = tx.db.updateTable("memberships");
-    await memberships.set({ role: "member" }).where("user_id", "=", userId).execute();
-    await memberships.set({ role: "owner" }).where("user_id", "=", newOwnerId).execute();
-    await tx.db
-      .updateTable("speaker_links")
-      .set({ user_id: newOwnerId })
-      .where("household_id", "=", id)
-      .execute();
-    await tx.db
-      .updateTable("invites")
-      .set({ created_by: newOwnerId })
-      .where("household_id", "=", id)
-      .execute();
-    return readHousehold(tx, id);
+    return handOver(tx, id, newOwnerId);
   });
 }
 

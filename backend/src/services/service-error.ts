@@ -10,6 +10,7 @@ const MESSAGES = {
   not_owner: "Only the household's owner can do this",
   not_found: "There is nothing at this address",
   already_in_household: "Leave your household before creating or joining another",
+  household_limit: "This server takes no more households. Join one with an invite code",
   owner_cannot_leave: "Make another member the owner, or delete the household, first",
   not_confirmed: "This would also delete a household that the request does not name",
   invite_used: "Someone has already joined with this code",

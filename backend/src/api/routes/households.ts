@@ -25,7 +25,12 @@ const timezoneSchema = z.string().transform((name, { issues }) => {
   }
 });
 
-export function addHouseholdRoutes(api: Api, ctx: Context, { signedIn }: Guards): void {
+export function addHouseholdRoutes(
+  api: Api,
+  ctx: Context,
+  { signedIn }: Guards,
+  maxHouseholds: number | undefined,
+): void {
   api.openapi(
     createRoute({
       ...signedIn,
@@ -37,8 +42,10 @@ export function addHouseholdRoutes(api: Api, ctx: Context, { signedIn }: Guards)
       },
       responses: replies(householdSchema),
     }),
-    async (c) =>
-      c.json(await createHousehold(ctx, c.get("caller").userId, c.req.valid("json")), 200),
+    async (c) => {
+      const { userId } = c.get("caller");
+      return c.json(await createHousehold(ctx, userId, c.req.valid("json"), maxHouseholds), 200);
+    },
   );
 
   api.openapi(
