@@ -83,7 +83,7 @@ function createApi(ctx: Context, options: AppOptions): Api {
 
   addHealthRoute(api, ctx, guards);
   addHolidayRoute(api, guards);
-  addAccountRoutes(api, ctx, guards, options.identify, options.reminders.streams);
+  addAccountRoutes(api, ctx, guards, options, options.reminders.streams);
   addKeyCookieRoutes(api, ctx, guards, options.identify);
   addHouseholdRoutes(api, ctx, guards, options.maxHouseholds);
   addInviteRoutes(api, ctx, guards);

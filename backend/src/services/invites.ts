@@ -6,19 +6,32 @@ import { membershipOf, requireOwner } from "./access";
 import { type Context, inTransaction, toIso } from "./context";
 import { type Household, addMember, readHousehold } from "./households";
 import { ServiceError } from "./service-error";
+import { STORAGE_LIMITS } from "./storage-limits";
 
 const VALID_FOR_MS = 7 * 24 * 60 * 60_000;
 
 type Invite = { code: string; expiresAt: string };
 
+/** Removes the expired codes, and the oldest if the household has as many as it may. */
+async function makeRoomForInvite({ db, now }: Context, householdId: string): Promise<void> {
+  const kept = db
+    .selectFrom("invites")
+    .select("code")
+    .where("household_id", "=", householdId)
+    .where("expires_at", ">", now())
+    .orderBy("expires_at", "desc")
+    .limit(STORAGE_LIMITS.invitesPerHousehold - 1);
+  await db
+    .deleteFrom("invites")
+    .where("household_id", "=", householdId)
+    .where("code", "not in", kept)
+    .execute();
+}
+
 export function createInvite(ctx: Context, userId: string, householdId: string): Promise<Invite> {
   return inTransaction(ctx, async (tx) => {
     await requireOwner(tx, userId, householdId);
-    await tx.db
-      .deleteFrom("invites")
-      .where("household_id", "=", householdId)
-      .where("expires_at", "<=", tx.now())
-      .execute();
+    await makeRoomForInvite(tx, householdId);
     const code = Array.from(
       { length: INVITE_CODE_LENGTH },
       () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)],

@@ -7,6 +7,7 @@ import type { Caller } from "./callers";
 import { type Context, inTransaction } from "./context";
 import { fingerprint, newSecret } from "./secrets";
 import { ServiceError } from "./service-error";
+import { STORAGE_LIMITS } from "./storage-limits";
 import { type User, getUser } from "./users";
 
 /** Turns a credential into the subject that names its account, or refuses it. */
@@ -20,6 +21,37 @@ export const identifyByAccountKey: Identify = (credential) => {
     fields: [{ path: "credential", code: "invalid" }],
   });
 };
+
+/** Anyone can make an account, so a server that is closed to strangers keeps only the latest. */
+async function dropOldNewcomers({ db }: Context, signingIn: string): Promise<void> {
+  const older = db
+    .selectFrom("users")
+    .select("id")
+    .where("id", "!=", signingIn)
+    .where("id", "not in", db.selectFrom("memberships").select("user_id"))
+    .where("departure", "is", null)
+    .orderBy("created_at", "desc")
+    .limit(-1)
+    .offset(STORAGE_LIMITS.newcomers - 1);
+  await db.deleteFrom("users").where("id", "in", older).execute();
+}
+
+/** A browser that is cleared never signs out. A session that gets reminders is the last to go. */
+async function makeRoomForSession({ db }: Context, userId: string): Promise<void> {
+  const reminded = db
+    .selectFrom("device_tokens")
+    .select("session_hash")
+    .where("user_id", "=", userId);
+  const older = db
+    .selectFrom("sessions")
+    .select("token_hash")
+    .where("user_id", "=", userId)
+    .orderBy((eb) => eb("token_hash", "in", reminded), "desc")
+    .orderBy("created_at", "desc")
+    .limit(-1)
+    .offset(STORAGE_LIMITS.sessionsPerUser - 1);
+  await db.deleteFrom("sessions").where("token_hash", "in", older).execute();
+}
 
 /** An unknown subject becomes a user only with a name, so a mistyped key opens no empty account. */
 async function findOrCreateUser(
@@ -46,9 +78,12 @@ export function signIn(
   ctx: Context,
   subject: string,
   displayName: string | undefined,
+  maxHouseholds: number | undefined,
 ): Promise<{ token: string; user: User; householdId: string | null }> {
   return inTransaction(ctx, async (tx) => {
     const userId = await findOrCreateUser(tx, subject, displayName);
+    if (maxHouseholds !== undefined) await dropOldNewcomers(tx, userId);
+    await makeRoomForSession(tx, userId);
     const token = newSecret();
     await tx.db
       .insertInto("sessions")

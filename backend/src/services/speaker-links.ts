@@ -5,6 +5,7 @@ import { tidyCode } from "@garbage/protocol";
 import { requireOwner } from "./access";
 import { type Context, inTransaction, toIso } from "./context";
 import { ServiceError } from "./service-error";
+import { STORAGE_LIMITS } from "./storage-limits";
 
 export type PendingLink = {
   id: string;
@@ -90,7 +91,7 @@ export function revokeSpeakerLink(ctx: Context, userId: string, id: string): Pro
 export function redeemLinkCode(ctx: Context, assistantUserId: string, code: string): Promise<void> {
   return inTransaction(ctx, async ({ db, now }) => {
     await db.deleteFrom("speaker_links").where("assistant_user_id", "=", assistantUserId).execute();
-    const { numUpdatedRows } = await db
+    const link = await db
       .updateTable("speaker_links")
       .set({
         assistant_user_id: assistantUserId,
@@ -100,9 +101,19 @@ export function redeemLinkCode(ctx: Context, assistantUserId: string, code: stri
       })
       .where("link_code", "=", tidyCode(code))
       .where("code_expires_at", ">", now())
+      .returning(["id", "household_id"])
       .executeTakeFirst();
-    if (numUpdatedRows === 0n) {
+    if (!link) {
       throw new ServiceError("code_not_valid", { fields: [{ path: "linkCode", code: "invalid" }] });
     }
+    const older = db
+      .selectFrom("speaker_links")
+      .select("id")
+      .where("household_id", "=", link.household_id)
+      .where("id", "!=", link.id)
+      .orderBy("linked_at", "desc")
+      .limit(-1)
+      .offset(STORAGE_LIMITS.speakersPerHousehold - 1);
+    await db.deleteFrom("speaker_links").where("id", "in", older).execute();
   });
 }

@@ -25,7 +25,7 @@ export function addAccountRoutes(
   api: Api,
   ctx: Context,
   { signingIn, signedIn }: Guards,
-  identify: Identify,
+  { identify, maxHouseholds }: { identify: Identify; maxHouseholds: number | undefined },
   streams: ReminderStreams,
 ): void {
   api.openapi(
@@ -43,7 +43,7 @@ export function addAccountRoutes(
     }),
     async (c) => {
       const { credential, displayName } = c.req.valid("json");
-      return c.json(await signIn(ctx, identify(credential), displayName), 200);
+      return c.json(await signIn(ctx, identify(credential), displayName, maxHouseholds), 200);
     },
   );
 
