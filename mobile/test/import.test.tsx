@@ -3,7 +3,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { Alert, Share } from "react-native";
+import { Alert, Platform, Share } from "react-native";
 
 import { typesOf } from "@/lib/store/selectors";
 import { device } from "@/lib/store/store";
@@ -12,7 +12,11 @@ import { answer, launch, press, settle, typeOf, weekly } from "./app";
 
 jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-jest.mock("expo-file-system", () => ({ File: jest.fn(), FileMode: { ReadOnly: "r" } }));
+jest.mock("expo-file-system", () => ({
+  File: jest.fn(),
+  FileMode: { ReadOnly: "r" },
+  Paths: { cache: "file:///cache/app" },
+}));
 
 const names = () => typesOf(device.state).map(({ name }) => name);
 
@@ -24,12 +28,20 @@ async function launchImport() {
   return app;
 }
 
-/** The picker's next answer: a copy in the cache, with no size, as Android may give it. */
+/** The picker's next answer, with no size. As in Expo Go, Android cannot read the picker's own copy. */
 function willPick(bytes) {
   const handle = { readBytes: jest.fn((count) => bytes.slice(0, count)), close: jest.fn() };
-  const uri = "file:///cache/DocumentPicker/town.csv";
-  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri, name: "town.csv" }] });
-  File.mockImplementationOnce((path) => path === uri && { size: bytes.length, open: () => handle });
+  const original = "content://documents/town";
+  const pickersCopy = "file:///cache/DocumentPicker/town.csv";
+  getDocumentAsync.mockImplementationOnce(async ({ copyToCacheDirectory = true }) => ({
+    canceled: false,
+    assets: [{ uri: copyToCacheDirectory ? pickersCopy : original, name: "town.csv" }],
+  }));
+  const readable = { size: bytes.length, open: () => handle };
+  File.mockImplementation((uri) => {
+    if (uri === original) return { copy: async (target) => Object.assign(target, readable) };
+    return uri === pickersCopy && Platform.OS === "ios" ? readable : {};
+  });
   return handle;
 }
 

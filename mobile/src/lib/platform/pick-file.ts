@@ -1,13 +1,13 @@
 import { getDocumentAsync } from "expo-document-picker";
 
-import { type FileBytes, bytesOf } from "./pick-file-bytes";
+import { type FileBytes, PICKER_OPTIONS, bytesOf } from "./pick-file-bytes";
 
 /**
  * Lets the user choose a file, and reads none of it yet. Any kind can be chosen: phones know CSV and
  * calendar files by many types, and a PDF is better explained than greyed out.
  */
 export async function pickFile(): Promise<(FileBytes & { name: string }) | undefined> {
-  const { assets } = await getDocumentAsync({ base64: false });
+  const { assets } = await getDocumentAsync(PICKER_OPTIONS);
   const asset = assets?.[0];
-  return asset && { name: asset.name, ...bytesOf(asset) };
+  return asset && { name: asset.name, ...(await bytesOf(asset)) };
 }
