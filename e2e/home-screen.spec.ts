@@ -91,7 +91,7 @@ test("the app installs, opens with no network, and takes a new release with its 
   await open("/join#AB23CD45");
   await expect(text(page, "You are already in “Home”")).toBeVisible();
   await page.addInitScript(() => {
-    window.print = () => (window.top.printed = document.body.textContent);
+    window.print = () => (window.printed = document.getElementById("printed-pages").textContent);
   });
   await open("/print");
   await page.getByRole("button", { name: "The next 12 months" }).click();
