@@ -2,8 +2,9 @@ const KATAKANA_TO_HIRAGANA = "ア".charCodeAt(0) - "あ".charCodeAt(0);
 
 /** A name without what two spellings of it differ in: width, case, kana and spaces. */
 export function foldName(name: string): string {
-  return name
-    .normalize("NFKC")
+  // On iOS, NFKC widens ｺﾞ but leaves its voicing mark apart.
+  const composed = name.normalize("NFKC").normalize("NFC");
+  return composed
     .toLowerCase()
     .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA))
     .replace(/[·•]/g, "・")
