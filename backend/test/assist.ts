@@ -15,7 +15,10 @@ const renderEach = (map, variables) =>
 
 /** A sentence template has (a|b), [optional] and {wildcard}. */
 function patternOf(command) {
-  const groups = command.replace(/\[(.*?)\]/g, "($1)?").replace(/\{(\w+)\}/g, "(?<$1>.+)");
+  const groups = command
+    .replaceAll("[", "(")
+    .replaceAll("]", ")?")
+    .replace(/\{(\w+)\}/g, "(?<$1>.+)");
   return new RegExp(`^${groups}[?？.。]?$`, "i");
 }
 
@@ -62,7 +65,10 @@ export function assistFor(serverUrl, secret) {
   return async function say(sentence) {
     for (const { triggers, actions } of automation) {
       for (const { id, command } of triggers) {
-        const match = patternOf(command).exec(sentence);
+        const match = [command]
+          .flat()
+          .map((one) => patternOf(one).exec(sentence))
+          .find(Boolean);
         if (match) return run(actions, { trigger: { id, slots: match.groups } });
       }
     }

@@ -24,6 +24,24 @@ test("the documented configuration links, then answers for both days in both lan
   expect(await say("明日のゴミは")).toBe("明日のごみは、Burnableです。");
 });
 
+test("a question is understood as people say it in Japanese", async () => {
+  const { newCode, say } = await home();
+  await say(`ごみの連携コードは、${await newCode()}`);
+  const endings = [
+    "のごみは、何？",
+    "のごみはなんですか",
+    "のゴミは 何ですか。",
+    "のごみって何だっけ",
+    "は何ごみの日？",
+    "は、なんのゴミですか",
+  ];
+  for (const ending of endings) {
+    expect(await say(`今日${ending}`), ending).toMatch(/^今日のごみは、缶/);
+    expect(await say(`あした${ending}`), ending).toBe("明日のごみは、Burnableです。");
+  }
+  expect(await say("明後日のごみは何？")).toBeUndefined();
+});
+
 test("a code links as speech engines and keyboards write it", async () => {
   const { newCode, say } = await home();
   const spellings = [

@@ -78,9 +78,16 @@ export function VoiceScreen(): ReactNode {
         </RowPanel>
       </Section>
       {pending && (
-        <CodePanel code={pending.linkCode} help={t.codeHelp(timeAt(pending.codeExpiresAt))} />
+        <>
+          <CodePanel code={pending.linkCode} help={t.codeHelp(timeAt(pending.codeExpiresAt))} />
+          <ZoneNote />
+          <Section title={t.sayToLink}>
+            <RowPanel>
+              <Row label={t.quoted(t.linkPhrase(pending.linkCode))} />
+            </RowPanel>
+          </Section>
+        </>
       )}
-      {pending && <ZoneNote />}
       <ActionButton
         kind={links?.length ? "secondary" : "primary"}
         label={pending ? t.newCode : linked.length > 0 ? t.linkAnother : t.link}

@@ -12,6 +12,8 @@ export const voice = {
   newCode: "New code",
   codeHelp: (time: string): string =>
     `Enter this code in your assistant's app. It works once, until ${time}.`,
+  sayToLink: "With Home Assistant, say or type",
+  linkPhrase: (code: string): string => `link garbage code ${code}`,
   unlink: "Unlink",
   unlinkTitle: (name: string): string => `Unlink the speaker ${name}?`,
   unlinkBody: "It will stop answering until you link it again.",

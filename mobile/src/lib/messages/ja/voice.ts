@@ -14,6 +14,8 @@ export const voice: Messages["voice"] = {
   newCode: "新しいコードを作成",
   codeHelp: (time) =>
     `このコードをアシスタントのアプリに入力してください。${time}まで、1回だけ使えます。`,
+  sayToLink: "Home Assistantには、こう話すか入力します",
+  linkPhrase: (code) => `ごみの連携コードは${code}`,
   unlink: "解除",
   unlinkTitle: (name) => `スピーカー ${name} の連携を解除しますか？`,
   unlinkBody: "もう一度連携するまで、スピーカーは答えなくなります。",
