@@ -2,11 +2,12 @@ import { File } from "expo-file-system";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { shareAsync } from "expo-sharing";
-import { Share } from "react-native";
+import { Linking, Share } from "react-native";
 
 import { device } from "@/lib/store/store";
 
 import { ACCOUNT, answer, launch, press, settle, typeOf, weekly } from "./app";
+import { chooseTime, flip } from "./reminding";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
@@ -51,6 +52,23 @@ test("a link is made, shared, and replaced or ended only after a question", asyn
   await press("End link");
   await answer("End");
   expect([server.path, shownLink()]).toEqual([null, undefined]);
+});
+
+test("Subscribe opens a webcal link with the chosen alarms, and an evening is after noon", async () => {
+  const open = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  const replies = { "GET /me/calendar-feed": { path: "/secret" } };
+  await launch({ path: "/feed", replies, reminder: { time: "06:45", eveningTime: "05:00" } });
+  await flip("On the morning", true);
+  await flip("The evening before", true);
+  expect(shownLink()).toBe("http://backend.test/secret?morning=06:45&evening=20:00");
+  await chooseTime(9, 30, /^Evening alarm/);
+  await flip("On the morning", false);
+  await press("Subscribe");
+  expect(open).toHaveBeenLastCalledWith("webcal://backend.test/secret?evening=21:30");
+
+  open.mockRejectedValue(new Error("No Activity found to handle Intent"));
+  await press("Subscribe");
+  expect(screen.getByText(/^No app on this phone takes subscriptions/)).toBeOnTheScreen();
 });
 
 test("the link shown is the server's, with another device at work or a reply lost", async () => {

@@ -216,3 +216,9 @@ describe("the language", () => {
     expect(screen.getByText(useMessages.getState().failure.general)).toBeOnTheScreen();
   });
 });
+
+test("only an iPhone is told that a closed app does not refresh its reminders", async () => {
+  await launchReminding();
+  const notes = screen.queryAllByText(/Open the app about once a week/);
+  expect(notes).toHaveLength(Platform.OS === "ios" ? 1 : 0);
+});

@@ -1,3 +1,4 @@
+import { openURL } from "expo-linking";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -7,18 +8,22 @@ import { Notice } from "@/components/ui/notice";
 import { showDialog } from "@/components/ui/overlays/dialog";
 import { Panel } from "@/components/ui/panel";
 import { Loading } from "@/components/ui/placeholder";
-import { useAction } from "@/components/use-action";
+import { showFailure, useAction } from "@/components/use-action";
 import { useShareText } from "@/components/use-share-text";
 import { useMessages } from "@/lib/messages";
 
+import { type Alarms, asWebcal, withAlarms } from "./alarms";
 import { useFeedLink } from "./use-feed-link";
 
-export function FeedLink(): ReactNode {
+export function FeedLink({ alarms }: { alarms: Alarms }): ReactNode {
   const { feed: t, common } = useMessages();
   const link = useFeedLink();
-  const { url } = link;
+  const url = link.url && withAlarms(link.url, alarms);
 
   const [create, isCreating] = useAction(link.create);
+  const [subscribe] = useAction((address: string) =>
+    openURL(asWebcal(address)).catch(() => showFailure(t.noCalendarApp)),
+  );
   const share = useShareText(t.copied);
   const [replace, isReplacing] = useAction(async () => {
     const question = { title: t.replaceTitle, body: t.replaceBody, action: t.replaceAction };
@@ -45,14 +50,18 @@ export function FeedLink(): ReactNode {
   }
   return (
     <Panel>
-      <AppText selectable testID="feed-link" size="small">
-        {url}
+      <ActionButton label={t.subscribe} onPress={() => subscribe(url)} />
+      <AppText size="small" tone="muted">
+        {t.subscribeHelp}
       </AppText>
       <AppText size="small" tone="muted">
         {t.howTo}
       </AppText>
+      <AppText selectable testID="feed-link" size="small">
+        {url}
+      </AppText>
       <View>
-        <ActionButton label={t.share} onPress={() => share(url)} />
+        <ActionButton kind="secondary" label={t.share} onPress={() => share(url)} />
         <ActionButton kind="quiet" label={t.replace} busy={isReplacing} onPress={replace} />
         <ActionButton kind="danger" label={t.end} busy={isEnding} onPress={end} />
       </View>

@@ -1,27 +1,40 @@
-import type { ReactNode } from "react";
+import { DEFAULT_REMINDER } from "@garbage/protocol";
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
 
 import { ActionButton } from "@/components/ui/action-button";
 import { AppText } from "@/components/ui/app-text";
 import { BackButton } from "@/components/ui/back-button";
+import { NOON } from "@/components/ui/fields/picker-props";
 import { Page } from "@/components/ui/page";
 import { Panel, Section } from "@/components/ui/panel";
 import { useAction } from "@/components/use-action";
 import { useMessages } from "@/lib/messages";
 import { saveFile } from "@/lib/platform/save-file";
-import { device } from "@/lib/store/store";
+import { device, useReminderSetting } from "@/lib/store/store";
 
+import { AlarmChoice } from "./alarm-choice";
+import type { Alarms } from "./alarms";
 import { fetchCalendar } from "./calendar-file";
 import { FeedLink } from "./feed-link";
 
 export function FeedScreen(): ReactNode {
   const t = useMessages().feed;
+  const { time, eveningTime } = useReminderSetting();
+  const suggested = {
+    morning: time < NOON ? time : DEFAULT_REMINDER.time,
+    evening: eveningTime >= NOON ? eveningTime : DEFAULT_REMINDER.eveningTime,
+  };
+  const cameForAlarm = useLocalSearchParams<{ alarm?: string }>().alarm === "on";
+  const [alarms, setAlarms] = useState<Alarms>(cameForAlarm ? { morning: suggested.morning } : {});
   const [save, isSaving] = useAction(async () =>
-    saveFile("garbage.ics", "text/calendar", await fetchCalendar(device)),
+    saveFile("garbage.ics", "text/calendar", await fetchCalendar(device, alarms)),
   );
   return (
     <Page title={t.title} leading={<BackButton to="/settings" />}>
+      <AlarmChoice alarms={alarms} suggested={suggested} onChange={setAlarms} />
       <Section title={t.link}>
-        <FeedLink />
+        <FeedLink alarms={alarms} />
       </Section>
       <Section title={t.file}>
         <Panel>

@@ -20,7 +20,9 @@ function useKeySeen(): [isSeen: boolean | undefined, markSeen: () => void] {
 
 /** Once, since a household whose owner has lost the key can never invite or remove anyone. */
 export function OwnerKeyOffer(): ReactNode {
-  const [t, key, owner] = [useMessages(), useAccountKey(), useDevice(isOwner)];
+  const t = useMessages();
+  const key = useAccountKey();
+  const owner = useDevice(isOwner);
   const [isSeen, markSeen] = useKeySeen();
   if (!owner || !key || isSeen !== false) return null;
   return <KeyOffer accountKey={key} text={t.settings.keyOffer} onAnswered={markSeen} />;
@@ -28,7 +30,8 @@ export function OwnerKeyOffer(): ReactNode {
 
 /** `children` are the rows above the key's own. */
 export function AccountKey({ children }: { children: ReactNode }): ReactNode {
-  const [t, key] = [useMessages(), useAccountKey()];
+  const t = useMessages();
+  const key = useAccountKey();
   const [, markSeen] = useKeySeen();
   const [isShown, setShown] = useState(false);
   function reveal(): void {

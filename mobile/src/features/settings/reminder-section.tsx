@@ -1,6 +1,8 @@
 import type { ReminderSetting } from "@garbage/protocol";
+import { router } from "expo-router";
 import type { ComponentProps, ReactNode } from "react";
 
+import { NOON } from "@/components/ui/fields/picker-props";
 import { SwitchRow } from "@/components/ui/fields/switch-row";
 import { TimeField } from "@/components/ui/fields/time-field";
 import { Notice } from "@/components/ui/notice";
@@ -10,6 +12,7 @@ import { showFailure, useAction } from "@/components/use-action";
 import { ZoneNote } from "@/components/zone-note";
 import { useMessages } from "@/lib/messages";
 import { failureText } from "@/lib/messages/wording";
+import { pushGateway } from "@/lib/reminders/push-gateway";
 import { register, useRegistration } from "@/lib/reminders/registration";
 import { systemSettings } from "@/lib/reminders/system-settings";
 import { reminderOf } from "@/lib/store/selectors";
@@ -19,10 +22,22 @@ import { submit } from "@/lib/sync/edits";
 import { BlockedNotice, offerExactAlarms } from "./reminder-permission";
 import { ReminderStatus } from "./reminder-status";
 
-/** From here on, a reminder of the same day's garbage comes after the truck. */
-const NOON = "12:00";
-
 type SwitchField = "enabled" | "eveningEnabled";
+
+/** Follows whichever note says that the app cannot remind, or only while it is open. */
+function CalendarAlarmRow(): ReactNode {
+  const t = useMessages().settings;
+  return (
+    <RowPanel>
+      <Row
+        leadsOn
+        label={t.useCalendar}
+        detail={t.useCalendarHelp}
+        onPress={() => router.navigate({ pathname: "/feed", params: { alarm: "on" } })}
+      />
+    </RowPanel>
+  );
+}
 
 export function ReminderSection(): ReactNode {
   const t = useMessages();
@@ -57,6 +72,7 @@ export function ReminderSection(): ReactNode {
   return (
     <Section title={t.settings.reminder}>
       {status === "blocked" && <BlockedNotice />}
+      {status === "blocked" && <CalendarAlarmRow />}
       <RowPanel>
         <SwitchRow label={t.settings.dailyReminder} {...switchProps("enabled")} />
         <Row label={t.settings.time}>
@@ -71,6 +87,8 @@ export function ReminderSection(): ReactNode {
           <Row label={t.settings.eveningTime}>
             <TimeField
               label={t.settings.eveningTime}
+              // An earlier release allowed any hour, and what is stored must show.
+              half={setting.eveningTime >= NOON ? "pm" : undefined}
               value={setting.eveningTime}
               onChange={(eveningTime) => change({ eveningTime })}
             />
@@ -95,6 +113,7 @@ export function ReminderSection(): ReactNode {
       )}
       <ReminderStatus isOn={isOn("enabled") || isOn("eveningEnabled")} />
       <ZoneNote />
+      {status !== "blocked" && pushGateway.sentByServer && <CalendarAlarmRow />}
     </Section>
   );
 }

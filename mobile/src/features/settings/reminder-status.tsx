@@ -4,6 +4,7 @@ import { AppText } from "@/components/ui/app-text";
 import { useMinute } from "@/lib/dates/clock";
 import { useMessages } from "@/lib/messages";
 import { dateAndTime } from "@/lib/messages/wording";
+import { TASK_ENDS_WITH_APP } from "@/lib/reminders/background-task";
 import { announcedHere } from "@/lib/reminders/day-cache";
 import { planReminders } from "@/lib/reminders/plan";
 import { pushGateway } from "@/lib/reminders/push-gateway";
@@ -20,7 +21,8 @@ function nextReminderAt(state: DeviceState, now: number): number | undefined {
 
 /** A phone announces the schedule it last saw, so the last sync stands beside the next reminder. */
 export function ReminderStatus({ isOn }: { isOn: boolean }): ReactNode {
-  const [t, now] = [useMessages(), useMinute()];
+  const t = useMessages();
+  const now = useMinute();
   const timeZone = useDevice(timeZoneOf);
   const at = (instant: number): string => dateAndTime(instant, timeZone, t);
   const next = useDevice((state) => (isOn ? nextReminderAt(state, now) : undefined));
@@ -29,6 +31,7 @@ export function ReminderStatus({ isOn }: { isOn: boolean }): ReactNode {
     isOn && lastSync && (next ? t.settings.nextReminder(at(next)) : t.settings.noNextReminder),
     lastSync && t.settings.lastSync(lastSync),
     isOn && pushGateway.sentByServer && t.settings.onlyWhileOpen,
+    isOn && TASK_ENDS_WITH_APP && t.settings.openNowAndThen,
   ];
   return (
     <AppText size="small" tone="muted">

@@ -1,5 +1,6 @@
 import * as BackgroundTask from "expo-background-task";
 import * as TaskManager from "expo-task-manager";
+import { Platform } from "react-native";
 
 import { loadLanguage } from "../messages";
 import { load } from "../store/load";
@@ -11,7 +12,10 @@ import { reconcileReminders } from "./local-schedule";
 const TASK = "refresh-reminders";
 const INTERVAL_MINUTES = 6 * 60;
 
-// Picks up other members' edits and moves the window of reminders on while the app is closed.
+/** iOS starts JavaScript only for a window, so a background launch of an ended app runs no task. */
+export const TASK_ENDS_WITH_APP: boolean = Platform.OS === "ios";
+
+// Picks up other members' edits and moves the window of reminders on while the app is not in use.
 TaskManager.defineTask(TASK, async () => {
   await loadLanguage();
   await load(device);

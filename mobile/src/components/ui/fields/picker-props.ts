@@ -10,7 +10,20 @@ export type DateFieldProps = {
   onChange: (date: IsoDate) => void;
 };
 
-/** `value` is "HH:mm". */
-export type TimeFieldProps = { label: string; value: string; onChange: (time: string) => void };
+export type TimeFieldProps = {
+  label: string;
+  /** "HH:mm". */
+  value: string;
+  /** Keeps the time before noon, or from noon on. */
+  half?: "am" | "pm";
+  onChange: (time: string) => void;
+};
+
+export const NOON = "12:00";
+
+/** The hours that a time field offers. */
+export function hoursOf(half: TimeFieldProps["half"]): { first: number; count: number } {
+  return { first: half === "pm" ? 12 : 0, count: half ? 12 : 24 };
+}
 
 export const MINUTE_STEP = 5;

@@ -5,18 +5,23 @@ import { Platform } from "react-native";
 
 import { usePalette } from "../theme";
 import { PickerButton } from "./picker-button";
-import { MINUTE_STEP, type TimeFieldProps } from "./picker-props";
+import { MINUTE_STEP, type TimeFieldProps, hoursOf } from "./picker-props";
 
-export function TimeField({ label, value, onChange }: TimeFieldProps): ReactNode {
+/** The Date only carries the two numbers. On this day no zone changes its clock. */
+const dateAt = (hours: number, minutes: number): Date => new Date(2001, 0, 10, hours, minutes);
+
+export function TimeField({ label, value, half, onChange }: TimeFieldProps): ReactNode {
   const { accent, scheme } = usePalette();
+  const { first, count } = hoursOf(half);
   const picker = {
     mode: "time",
     minuteInterval: MINUTE_STEP,
-    // The Date only carries the two numbers. On this day no zone changes its clock.
-    value: new Date(2001, 0, 10, Number(value.slice(0, 2)), Number(value.slice(3))),
+    value: dateAt(Number(value.slice(0, 2)), Number(value.slice(3))),
     onValueChange(_event: unknown, date: Date) {
       const minutes = date.getMinutes() - (date.getMinutes() % MINUTE_STEP);
-      onChange(`${twoDigits(date.getHours())}:${twoDigits(minutes)}`);
+      // Android's dial offers every hour. For an evening, its 8 means 20.
+      const hours = first + (date.getHours() % count);
+      onChange(`${twoDigits(hours)}:${twoDigits(minutes)}`);
     },
   } as const;
   if (Platform.OS === "android") {
@@ -31,6 +36,8 @@ export function TimeField({ label, value, onChange }: TimeFieldProps): ReactNode
   return (
     <DateTimePicker
       {...picker}
+      minimumDate={half && dateAt(first, 0)}
+      maximumDate={half && dateAt(first + count - 1, 60 - MINUTE_STEP)}
       accessibilityLabel={label}
       display="compact"
       accentColor={accent}

@@ -7,19 +7,20 @@ import { useMessages } from "@/lib/messages";
 import { AppText } from "../app-text";
 import { SPACE, usePalette } from "../theme";
 import { browserFieldStyle } from "./browser-field";
-import { MINUTE_STEP, type TimeFieldProps } from "./picker-props";
+import { MINUTE_STEP, type TimeFieldProps, hoursOf } from "./picker-props";
 
-function options(end: number, step: number): ReactNode {
-  return Array.from({ length: end / step }, (_, index) => (
-    <option key={index}>{twoDigits(index * step)}</option>
+function options(first: number, count: number, step: number): ReactNode {
+  return Array.from({ length: count }, (_, index) => (
+    <option key={index}>{twoDigits(first + index * step)}</option>
   ));
 }
 
 /** Two lists, since a browser's time picker offers every minute whatever its step. */
-export function TimeField({ label, value, onChange }: TimeFieldProps): ReactNode {
+export function TimeField({ label, value, half, onChange }: TimeFieldProps): ReactNode {
   const t = useMessages();
   const style = { ...browserFieldStyle(usePalette()), padding: `0 ${SPACE.sm}px` };
   const [hour, minute] = value.split(":");
+  const hours = hoursOf(half);
   return (
     <View
       role="group"
@@ -32,7 +33,7 @@ export function TimeField({ label, value, onChange }: TimeFieldProps): ReactNode
         style={style}
         onChange={({ target }) => onChange(`${target.value}:${minute}`)}
       >
-        {options(24, 1)}
+        {options(hours.first, hours.count, 1)}
       </select>
       <AppText>:</AppText>
       <select
@@ -41,7 +42,7 @@ export function TimeField({ label, value, onChange }: TimeFieldProps): ReactNode
         style={style}
         onChange={({ target }) => onChange(`${hour}:${target.value}`)}
       >
-        {options(60, MINUTE_STEP)}
+        {options(0, 60 / MINUTE_STEP, MINUTE_STEP)}
       </select>
     </View>
   );

@@ -1,10 +1,19 @@
 export const feed = {
   title: "Calendar feed",
+  alarms: "Alarms in your calendar app",
+  alarm: { morning: "On the morning", evening: "The evening before" },
+  alarmTime: { morning: "Morning alarm", evening: "Evening alarm" },
+  alarmsHelp:
+    "Choose these before you subscribe. To change them later, remove the calendar from that app and subscribe again.",
   link: "Link",
   linkHelp: "Shows collection days in your calendar app or Home Assistant, and follows changes.",
   create: "Create link",
   howTo:
-    "Subscribe to this address in your calendar app. Anyone who has it can read your garbage types and notes.",
+    "Or enter this address in your calendar app. Anyone who has it can read your garbage types and notes.",
+  subscribe: "Subscribe",
+  subscribeHelp:
+    "On an iPhone, keep the new calendar's alerts on. Android needs an app that takes subscriptions, such as ICSx⁵.",
+  noCalendarApp: "No app on this phone takes subscriptions. Install one, or share the link.",
   share: "Share link",
   copied: "Link copied",
   replace: "Replace link",

@@ -19,6 +19,10 @@ export const settings = {
     noNotifications: "This browser has no notifications. Use another browser, or the phone app.",
   },
   onlyWhileOpen: "In a browser, reminders come only while the app is open.",
+  openNowAndThen:
+    "Open the app about once a week. After iOS has closed it, reminders miss your family's changes until you do.",
+  useCalendar: "Let your calendar app remind you",
+  useCalendarHelp: "It works while this app is closed.",
   exactAlarms: "Alarms & reminders",
   exactAlarmsHelp: "Allow this, or Android may deliver the reminder up to an hour late.",
   exactAlarmsTitle: "Get reminders on time",
@@ -42,6 +46,10 @@ export const settings = {
   keyMissing: "This device no longer has the key.",
   signOut: "Sign out",
   signOutTitle: "Sign out before syncing?",
+  signOutUnreviewedTitle: "Sign out before reviewing?",
+  reviewLost: (count: number): string =>
+    `${count === 1 ? "1 change" : `${count} changes`} that you have not reviewed will be dropped, and cannot be put back.`,
+  lossConcerns: (subjects: string): string => `This concerns ${subjects}.`,
   deleteAccount: "Delete account",
   deleteTitle: "Delete your account?",
   deleteBody:

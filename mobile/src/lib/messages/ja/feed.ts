@@ -2,11 +2,20 @@ import type { Messages } from "../en";
 
 export const feed: Messages["feed"] = {
   title: "カレンダー連携",
+  alarms: "カレンダーアプリの通知",
+  alarm: { morning: "当日の朝", evening: "前日の夜" },
+  alarmTime: { morning: "朝の時刻", evening: "夜の時刻" },
+  alarmsHelp:
+    "登録する前に選んでください。あとで変えるには、カレンダーアプリから削除して登録し直します。",
   link: "リンク",
   linkHelp: "カレンダーアプリやHome Assistantに収集日を表示します。変更も反映されます。",
   create: "リンクを作成",
   howTo:
-    "このURLをカレンダーアプリに登録してください。URLを知っている人は誰でも、ごみの種類とメモを見られます。",
+    "このURLをカレンダーアプリに入力しても登録できます。URLを知っている人は誰でも、ごみの種類とメモを見られます。",
+  subscribe: "カレンダーに登録",
+  subscribeHelp:
+    "iPhoneでは、登録したカレンダーの通知をオンにしてください。Androidでは、ICSx⁵などの対応アプリが必要です。",
+  noCalendarApp: "登録できるアプリがありません。対応アプリを入れるか、リンクを共有してください。",
   share: "リンクを共有",
   copied: "リンクをコピーしました",
   replace: "リンクを作り直す",

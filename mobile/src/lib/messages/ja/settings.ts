@@ -21,6 +21,10 @@ export const settings: Messages["settings"] = {
       "このブラウザは通知に対応していません。別のブラウザか、スマートフォンのアプリをお使いください。",
   },
   onlyWhileOpen: "ブラウザの通知は、開いている間だけです。",
+  openNowAndThen:
+    "週に1回ほどアプリを開いてください。iOSがアプリを終了すると、次に開くまで家族の変更が通知に反映されません。",
+  useCalendar: "カレンダーアプリで通知する",
+  useCalendarHelp: "閉じていても届きます。",
   exactAlarms: "アラームとリマインダー",
   exactAlarmsHelp: "許可しないと、通知が最大1時間遅れることがあります。",
   exactAlarmsTitle: "通知を時刻どおりに受け取る",
@@ -44,6 +48,9 @@ export const settings: Messages["settings"] = {
   keyMissing: "この端末にはキーが残っていません。",
   signOut: "サインアウト",
   signOutTitle: "同期せずにサインアウトしますか？",
+  signOutUnreviewedTitle: "確認せずにサインアウトしますか？",
+  reviewLost: (count) => `確認していない変更${count}件が消え、元に戻せなくなります。`,
+  lossConcerns: (subjects) => `対象：${subjects}`,
   deleteAccount: "アカウントを削除",
   deleteTitle: "アカウントを削除しますか？",
   deleteBody:
