@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { describeLoss } from "@/lib/account/describe-loss";
 import { deleteAccount, signOut } from "@/lib/account/sign-out";
 import { useMessages } from "@/lib/messages";
 import { isOwner, unsentCount } from "@/lib/store/selectors";
@@ -18,14 +19,15 @@ export function AccountActions(): ReactNode {
   const { cancel } = t.common;
 
   const [leave] = useAction(async () => {
-    const unsent = unsentCount(device.state);
+    const loss = describeLoss(device.state, "account", t);
+    const hasUnsent = unsentCount(device.state) > 0;
     const question = {
-      title: t.settings.signOutTitle,
-      body: t.sync.unsent(unsent),
+      title: hasUnsent ? t.settings.signOutTitle : t.settings.signOutUnreviewedTitle,
+      body: loss,
       action: t.settings.signOut,
       cancel,
     };
-    if (unsent > 0 && !(await showDialog(question))) return;
+    if (loss && !(await showDialog(question))) return;
     hideToast();
     await signOut(device);
   });
@@ -44,7 +46,8 @@ export function AccountActions(): ReactNode {
       return;
     }
     const unowned = household === null ? t.settings.deleteAlone : t.settings.deleteBody;
-    const body = owned ? t.settings.deleteWithHousehold(owned.name) : unowned;
+    const loss = describeLoss(device.state, "household", t);
+    const body = owned ? t.settings.deleteWithHousehold(owned.name) : `${unowned}\n${loss}`.trim();
     if (
       !(await showDialog({ title: t.settings.deleteTitle, body, action: t.common.delete, cancel }))
     )

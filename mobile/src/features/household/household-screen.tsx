@@ -11,11 +11,12 @@ import { showDialog } from "@/components/ui/overlays/dialog";
 import { showToast } from "@/components/ui/overlays/toast";
 import { RowPanel, Section } from "@/components/ui/panel";
 import { useAction } from "@/components/use-action";
+import { describeLoss } from "@/lib/account/describe-loss";
 import { deleteHousehold, removeMember, renameHousehold } from "@/lib/account/household";
 import { useMessages } from "@/lib/messages";
 import { textProblem } from "@/lib/messages/wording";
 import type { Household } from "@/lib/storage/records";
-import { isOwner, unsentCount } from "@/lib/store/selectors";
+import { isOwner } from "@/lib/store/selectors";
 import { device, useDevice } from "@/lib/store/store";
 import { useRefreshOnFocus } from "@/lib/sync/refresh";
 
@@ -47,13 +48,9 @@ function ExitButton({ household, owner }: { household: Household; owner: boolean
   const t = useMessages();
   const action = owner ? t.household.delete : t.household.leave;
   const [exit, busy] = useAction(async () => {
-    const unsent = unsentCount(device.state);
-    const [title, body] = owner
-      ? [t.household.deleteTitle, t.household.deleteBody]
-      : [
-          t.household.leaveTitle,
-          `${t.household.leaveBody} ${unsent > 0 ? t.sync.unsent(unsent) : ""}`.trim(),
-        ];
+    const title = owner ? t.household.deleteTitle : t.household.leaveTitle;
+    const loss = describeLoss(device.state, "household", t);
+    const body = owner ? t.household.deleteBody : `${t.household.leaveBody}\n${loss}`.trim();
     if (!(await showDialog({ title, body, action, cancel: t.common.cancel }))) return;
     await (owner
       ? deleteHousehold(device, household.id)
