@@ -45,6 +45,25 @@ test("the owner renames and removes; the removed member's app clears and says wh
     .not.toContain("Burnable");
 });
 
+test("removing someone who has just left says so, and still ends open invites", async ({
+  town,
+  owner,
+  page,
+}) => {
+  const member = await town.newMember(owner, "Hana");
+  await owner.invite();
+  await town.open(page, owner);
+  await openHousehold(page);
+  await expect(page.getByTestId("code")).toBeVisible();
+  await button(page, "Remove").click();
+  const house = `/households/${owner.householdId}`;
+  await member.call("DELETE", `${house}/members/${member.id}`);
+  await answer(page, "Remove");
+  await expect(text(page, "Hana is no longer in the household.")).toBeVisible();
+  await expect.poll(async () => (await owner.call("GET", `${house}/invites`)).body).toEqual([]);
+  await expect(page.getByTestId("code")).toBeHidden();
+});
+
 test("an owner with members hands over before leaving", async ({ town, owner, page }) => {
   const member = await town.newMember(owner);
   await town.open(page, owner);

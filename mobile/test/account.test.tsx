@@ -127,6 +127,32 @@ test("an owner is offered their key once, and again before another account repla
   expect(await SecureStore.getItemAsync("account-key")).not.toBe(KEY);
 });
 
+test("Sign out offers to forget the account, which takes its key out of secure storage", async () => {
+  await launch({ path: "/settings" });
+  await press("Sign out");
+  await press("Forget this account here");
+  await press("Forget the account");
+  await answer("Cancel");
+  expect(await SecureStore.getItemAsync("account-key")).toBe(KEY);
+  await press("Forget the account");
+  await answer("Forget");
+  expect(await SecureStore.getItemAsync("account-key")).toBeNull();
+  expect(screen.queryByText(/Owner/)).toBeNull();
+  await press("Sign in");
+  expect(screen.getByLabelText("Your name")).toBeOnTheScreen();
+});
+
+test("a spent invite shows its error, and is not kept for the next launch", async () => {
+  await launch({ replies: signingIn });
+  await act(async () => router.navigate("/join?code=AB23CD45"));
+  await settle();
+  expect(await device.storage.read(STORAGE_KEYS.inviteCode)).toBe("AB23CD45");
+  fetch.mockResolvedValueOnce(new Response('{"code":"code_not_valid"}', { status: 422 }));
+  await press("Join household");
+  expect(screen.getByText("Code not valid")).toBeOnTheScreen();
+  expect(await device.storage.read(STORAGE_KEYS.inviteCode)).toBeNull();
+});
+
 test("a user who has no household is told of none when deleting the account", async () => {
   await launch({ replies: signingIn });
   await press("Delete account");
@@ -143,6 +169,13 @@ test("an invite code goes to the system share sheet", async () => {
   await press("Share code");
   expect(share).toHaveBeenCalledWith({ message: expect.stringContaining("AB23CD45") });
   expect(screen.getByText("Works once, until Wed, Jan 13 06:00")).toBeOnTheScreen();
+});
+
+test("an open code comes with the sentence that links a speaker", async () => {
+  const codeExpiresAt = "2027-01-05T21:10:00.000Z";
+  const links = [{ id: "new", status: "pending", linkCode: "123456", codeExpiresAt }];
+  await launch({ path: "/voice", replies: { "GET /voice-links": links } });
+  expect(screen.getByText("“link garbage code 123456”")).toBeOnTheScreen();
 });
 
 test("speakers are named so that they can be told apart", async () => {

@@ -14,13 +14,15 @@ import { useAction } from "./use-action";
 
 const inGroups = (key: string): string => key.toUpperCase().replace(/.{4}(?!$)/g, "$& ");
 
+export const ACCOUNT_KEY_QUERY = "account-key";
+
 /** Read ahead of any tap, since a browser copies only in the moment of one. */
 export function useAccountKey(): string | null | undefined {
   const { accountKey, connection } = useDevice((state) => state.server);
   const userId = useDevice((state) => state.session?.userId);
   const isDeleted = useDevice((state) => state.lastSession?.endedBy === "deletion");
   return useQuery({
-    queryKey: ["account-key", connection.serverUrl, userId, isDeleted],
+    queryKey: [ACCOUNT_KEY_QUERY, connection.serverUrl, userId, isDeleted],
     queryFn: isDeleted ? skipToken : accountKey.read,
     gcTime: 0,
   }).data;

@@ -21,7 +21,8 @@ type Props = {
 };
 
 function InvitePanel({ household, invite: { code, expiresAt }, onWithdraw }: Props): ReactNode {
-  const [t, serverUrl] = [useMessages(), useServerUrl()];
+  const t = useMessages();
+  const serverUrl = useServerUrl();
   const share = useShareText(t.household.copied);
   const text = t.household.inviteText(household.name, code, inviteLink(serverUrl, code));
   const [withdraw, busy] = useAction(async () => {

@@ -26,7 +26,8 @@ import { device, useDevice, useServerUrl } from "@/lib/store/store";
 
 /** Anyone can write a link, so its server hears nothing from this device until the user agrees. */
 function SwitchServer({ url }: { url: string }): ReactNode {
-  const [t, current] = [useMessages(), useServerUrl()];
+  const t = useMessages();
+  const current = useServerUrl();
   const isSignedIn = useDevice((state) => state.session !== null);
   const [problem, setProblem] = useState<ServerProblem>();
   const isOpen = useRef(true);
@@ -67,7 +68,8 @@ function PassCodeOn({ code }: { code: string }): ReactNode {
 
 /** Opened by `SERVER/join#CODE` in a browser, and by `garbageday://join?server=&code=` on a phone. */
 export function JoinScreen(): ReactNode {
-  const [t, current] = [useMessages(), useServerUrl()];
+  const t = useMessages();
+  const current = useServerUrl();
   const params = useLocalSearchParams<{ "#"?: string; code?: string; server?: string }>();
   const household = useDevice((state) => state.account?.household?.name);
   const code = readInvitation(String(params["#"] ?? params.code))?.code;

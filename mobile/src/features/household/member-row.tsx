@@ -1,13 +1,16 @@
+import { useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ActionButton } from "@/components/ui/action-button";
 import { showDialog } from "@/components/ui/overlays/dialog";
+import { showToast } from "@/components/ui/overlays/toast";
 import { Row } from "@/components/ui/row";
 import { SPACE } from "@/components/ui/theme";
 import { useAction } from "@/components/use-action";
-import { removeMember, transferOwnership } from "@/lib/account/household";
+import { removeMember, transferOwnership, withdrawOpenInvites } from "@/lib/account/household";
 import { namesakeNumber } from "@/lib/account/member-names";
+import { isApiError } from "@/lib/api/request";
 import { useMessages } from "@/lib/messages";
 import { fullDateAndTime } from "@/lib/messages/wording";
 import type { Household } from "@/lib/storage/records";
@@ -25,6 +28,19 @@ export function MemberRow({ household, member, canManage }: Props): ReactNode {
     ? t.roleSince(t.roles[role], fullDateAndTime(member.joinedAt, household.timezone, messages))
     : t.roles[role];
   const isSelf = useDevice(({ session }) => session?.userId === userId);
+  const queryClient = useQueryClient();
+
+  /** Resolves to false, and says so, if the member was gone before the request arrived. */
+  async function reachesMember(request: Promise<void>): Promise<boolean> {
+    try {
+      await request;
+      return true;
+    } catch (error) {
+      if (!isApiError(error, "not_found")) throw error;
+      showToast(t.alreadyGone(displayName));
+      return false;
+    }
+  }
 
   const [promote, isPromoting] = useAction(async () => {
     const question = {
@@ -33,7 +49,8 @@ export function MemberRow({ household, member, canManage }: Props): ReactNode {
       action: t.makeOwner,
       cancel: common.cancel,
     };
-    if (await showDialog(question)) await transferOwnership(device, household.id, userId);
+    if (await showDialog(question))
+      await reachesMember(transferOwnership(device, household.id, userId));
   });
   const [remove, isRemoving] = useAction(async () => {
     const question = {
@@ -42,7 +59,11 @@ export function MemberRow({ household, member, canManage }: Props): ReactNode {
       action: t.remove,
       cancel: common.cancel,
     };
-    if (await showDialog(question)) await removeMember(device, household.id, userId);
+    if (!(await showDialog(question))) return;
+    if (await reachesMember(removeMember(device, household.id, userId))) return;
+    // The question said that unused codes stop working.
+    await withdrawOpenInvites(device, household.id);
+    await queryClient.invalidateQueries({ queryKey: ["invites"] });
   });
 
   return (

@@ -6,10 +6,12 @@ import { AccountActions } from "@/components/account-actions";
 import { CODE_INPUT, OneFieldForm } from "@/components/one-field-form";
 import { SyncNotices } from "@/components/sync-notices";
 import { SyncedPage } from "@/components/synced-page";
+import { ActionButton } from "@/components/ui/action-button";
 import { AppText } from "@/components/ui/app-text";
 import { Panel } from "@/components/ui/panel";
+import { useAction } from "@/components/use-action";
 import { createHousehold, joinHousehold } from "@/lib/account/household";
-import { isSameServer, serverName } from "@/lib/account/server";
+import { dropInviteCode, isSameServer, serverName } from "@/lib/account/server";
 import { isApiError } from "@/lib/api/request";
 import { CAN_CHOOSE_SERVER } from "@/lib/api/server-url";
 import { useMessages } from "@/lib/messages";
@@ -39,7 +41,9 @@ function CreatePanel({ isFirst }: { isFirst: boolean }): ReactNode {
 
 /** `invited` is the code of a link that was opened. */
 function JoinPanel({ invited }: { invited?: string }): ReactNode {
-  const [t, current] = [useMessages(), useServerUrl()];
+  const t = useMessages();
+  const current = useServerUrl();
+  const [dismiss] = useAction(() => dropInviteCode(device));
   async function join(text: string): Promise<string | void> {
     const { code, serverUrl: server = current } = readInvitation(text) ?? {};
     if (!code) return t.failure.byCode.code_not_valid;
@@ -66,6 +70,7 @@ function JoinPanel({ invited }: { invited?: string }): ReactNode {
         action={t.setup.join}
         onSubmit={join}
       />
+      {invited && <ActionButton kind="quiet" label={t.join.dismiss} onPress={dismiss} />}
     </Panel>
   );
 }

@@ -24,6 +24,7 @@ import { queryClient, useSyncLoop } from "@/lib/sync/refresh";
 
 import { GestureRoot } from "./gesture-root";
 import { RootStack } from "./root-stack";
+import { useKeyCookie } from "./use-key-cookie";
 import { useReminders } from "./use-reminders";
 import { useRevocations } from "./use-revocations";
 
@@ -37,6 +38,7 @@ function Upkeep(): null {
   usePreload(loadSwipes);
   usePreload(loadLeaflet);
   useRevocations();
+  useKeyCookie();
   useEffect(() => onWriteElsewhere(() => void reread(device)), []);
   useEffect(() => onWriteElsewhere(() => void loadLanguage()), []);
   useEffect(() => guardDoubleTaps(), []);

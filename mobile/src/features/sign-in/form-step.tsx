@@ -1,19 +1,22 @@
-import { NAME_LIMITS } from "@garbage/protocol";
 import type { ReactNode } from "react";
 
 import { KeyOffer, useAccountKey } from "@/components/key-copy";
 import { CODE_INPUT, OneFieldForm } from "@/components/one-field-form";
-import { Notice } from "@/components/ui/notice";
 import { useAction } from "@/components/use-action";
 import { serverName } from "@/lib/account/server";
 import { useMessages } from "@/lib/messages";
 import { device, useDevice, useServerUrl } from "@/lib/store/store";
 
+import { ForgetStep } from "./forget-step";
+import { NameForm } from "./name-form";
+import { ReturningStep } from "./returning-step";
 import { SmallLink } from "./small-link";
 import type { SignIn } from "./use-sign-in";
 
 function ServerForm({ chooseServer }: SignIn): ReactNode {
-  const [t, current, { builtInUrl }] = [useMessages(), useServerUrl(), device];
+  const t = useMessages();
+  const current = useServerUrl();
+  const { builtInUrl } = device;
   const [chooseBuiltIn] = useAction(() => chooseServer(builtInUrl));
   const key = useAccountKey();
   return (
@@ -44,15 +47,19 @@ function ServerForm({ chooseServer }: SignIn): ReactNode {
 
 export function FormStep(signIn: SignIn): ReactNode {
   const { step, withName, withTypedKey } = signIn;
-  const [{ signIn: t }, key] = [useMessages(), useAccountKey()];
+  const t = useMessages().signIn;
+  const key = useAccountKey();
   const holder = useDevice((state) => state.lastSession?.displayName);
   if (step === "server") return <ServerForm {...signIn} />;
+  if (step === "returning") return <ReturningStep {...signIn} />;
+  if (step === "forget") return <ForgetStep {...signIn} />;
   return (
     <>
-      {step === "renew" ? (
-        <Notice text={t.accountGone} />
-      ) : (
-        key && <KeyOffer accountKey={key} text={t.replacesKey(holder)} />
+      {key && (
+        <KeyOffer
+          accountKey={key}
+          text={step === "renew" ? t.accountGone : t.replacesKey(holder)}
+        />
       )}
       {step === "key" ? (
         <OneFieldForm
@@ -63,14 +70,7 @@ export function FormStep(signIn: SignIn): ReactNode {
           onSubmit={withTypedKey}
         />
       ) : (
-        <OneFieldForm
-          label={t.yourName}
-          help={t.yourNameHelp}
-          limit={NAME_LIMITS.displayName}
-          input={{ autoFocus: true, autoComplete: "name" }}
-          action={t.continue}
-          onSubmit={withName}
-        />
+        <NameForm onSubmit={withName} />
       )}
     </>
   );

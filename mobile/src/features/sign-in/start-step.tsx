@@ -6,23 +6,28 @@ import { ActionButton } from "@/components/ui/action-button";
 import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { useAction } from "@/components/use-action";
-import { serverName } from "@/lib/account/server";
+import { dropInviteCode, serverName } from "@/lib/account/server";
 import { CAN_CHOOSE_SERVER } from "@/lib/api/server-url";
 import { useMessages } from "@/lib/messages";
-import { useDevice, useServerUrl } from "@/lib/store/store";
+import { device, useDevice, useServerUrl } from "@/lib/store/store";
 
 import { SmallLink } from "./small-link";
 import type { SignIn } from "./use-sign-in";
 
 /** A self-hosted address cannot open the app by itself, so the browser passes the invite on. */
 function InviteNotice(): ReactNode {
-  const [t, server] = [useMessages(), useServerUrl()];
+  const t = useMessages();
+  const server = useServerUrl();
   const code = useDevice((state) => state.inviteCode);
+  const [dismiss] = useAction(() => dropInviteCode(device));
   if (!code) return null;
   const inApp = `garbageday://join?${new URLSearchParams({ server, code }).toString()}`;
   return (
     <>
-      <Notice text={t.join.signInFirst(code, serverName(server))} />
+      <Notice
+        text={t.join.signInFirst(code, serverName(server))}
+        actions={[{ label: t.join.dismiss, onPress: dismiss }]}
+      />
       {!CAN_CHOOSE_SERVER && (
         <SmallLink label={t.join.openInApp} onPress={() => void Linking.openURL(inApp)} />
       )}
@@ -31,13 +36,22 @@ function InviteNotice(): ReactNode {
 }
 
 export function StartStep({ failed, goTo, withStoredKey }: SignIn): ReactNode {
-  const [t, server, key] = [useMessages(), useServerUrl(), useAccountKey()];
+  const t = useMessages();
+  const server = useServerUrl();
+  const key = useAccountKey();
   const last = useDevice((state) => state.lastSession);
+  const hasSignedOut = Boolean(key) && last?.endedBy === "user";
   const [start, busy] = useAction(withStoredKey);
   return (
     <>
       {last && last.endedBy !== "user" && !failed && (
         <Notice text={t.signIn.endedBy[last.endedBy]} />
+      )}
+      {hasSignedOut && (
+        <Notice
+          text={t.signIn.stillHere}
+          actions={[{ label: t.signIn.offerToForget, onPress: () => goTo("forget") }]}
+        />
       )}
       <InviteNotice />
       <AppText size="small" tone="muted">
@@ -47,6 +61,9 @@ export function StartStep({ failed, goTo, withStoredKey }: SignIn): ReactNode {
       <View>
         {key && <SmallLink label={t.signIn.newAccount} onPress={() => goTo("name")} />}
         {server !== "" && <SmallLink label={t.signIn.haveKey} onPress={() => goTo("key")} />}
+        {key && !hasSignedOut && (
+          <SmallLink label={t.signIn.offerToForget} onPress={() => goTo("forget")} />
+        )}
         {CAN_CHOOSE_SERVER && (
           <SmallLink
             label={server ? t.server.current(serverName(server)) : t.server.choose}

@@ -1,26 +1,37 @@
 import { accountKeySchema, displayNameSchema, readInvitation } from "@garbage/protocol";
+import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 
+import { ACCOUNT_KEY_QUERY } from "@/components/key-copy";
 import { showDialog } from "@/components/ui/overlays/dialog";
 import { showToast } from "@/components/ui/overlays/toast";
+import { type RememberedAccount, readKeyCookie } from "@/lib/account/key-cookie";
 import { checkServer, holdInviteCode, switchServer } from "@/lib/account/server";
 import { type Attempt, signIn, signUp } from "@/lib/account/sign-in";
+import { forgetAccount } from "@/lib/account/sign-out";
 import { isApiError } from "@/lib/api/request";
 import { useMessages } from "@/lib/messages";
 import { textProblem } from "@/lib/messages/wording";
 import { randomId } from "@/lib/platform/random-id";
 import { STORAGE_KEYS } from "@/lib/storage/keys";
+import { foldName } from "@/lib/store/fold-name";
 import { device } from "@/lib/store/store";
 
-/** "renew" asks for a name too, for a stored key that the server has no account for. */
-type Step = "start" | "name" | "renew" | "key" | "server";
+/**
+ * Two more steps ask for a name: "renew", for a stored key that the server has no account for, and
+ * "returning", which first offers the account that only the browser's cookies still hold.
+ */
+type Step = "start" | "name" | "renew" | "returning" | "key" | "server" | "forget";
 
 export type SignIn = {
   step: Step;
   /** Cancels whatever is under way. */
   goTo: (step: Step) => void;
   failed: boolean;
+  remembered?: RememberedAccount;
   withStoredKey: () => Promise<void>;
+  withRememberedKey: () => Promise<void>;
+  forget: () => Promise<void>;
   /** These resolve to what is wrong with the text, if anything. */
   withName: (name: string) => Promise<string | undefined>;
   withTypedKey: (key: string) => Promise<string | undefined>;
@@ -31,6 +42,8 @@ export function useSignIn(): SignIn {
   const t = useMessages();
   const [step, setStep] = useState<Step>("start");
   const [failed, setFailed] = useState(false);
+  const [remembered, setRemembered] = useState<RememberedAccount>();
+  const queryClient = useQueryClient();
   const underWay = useRef<AbortController>(undefined);
   useEffect(() => () => underWay.current?.abort(), []);
 
@@ -65,8 +78,18 @@ export function useSignIn(): SignIn {
     return false;
   }
 
-  async function mayReplaceKey({ server }: Attempt, next?: string): Promise<boolean> {
-    const stored = await server.accountKey.read();
+  /** Undefined, with the failure shown, if the server could not be asked. */
+  async function recall({
+    server,
+    signal,
+  }: Required<Attempt>): Promise<RememberedAccount | null | undefined> {
+    const account = await readKeyCookie(server).catch(() => undefined);
+    if (signal.aborted) return undefined;
+    if (account === undefined) setFailed(true);
+    return account;
+  }
+
+  async function mayReplaceKey(stored: string | null | undefined, next?: string): Promise<boolean> {
     const question = {
       title: t.signIn.replaceKeyTitle,
       body: t.signIn.replaceKeyBody,
@@ -76,31 +99,58 @@ export function useSignIn(): SignIn {
     return !stored || stored === next || showDialog(question);
   }
 
+  async function openAccount(attempt: Required<Attempt>, key: string): Promise<void> {
+    if (await isUnknownKey(attempt, signIn(device, key, undefined, attempt))) setStep("renew");
+  }
+
   async function withStoredKey(): Promise<void> {
     const attempt = begin();
     if (!attempt.server.connection.serverUrl) return setStep("server");
     const key = await attempt.server.accountKey.read();
-    if (!key) setStep("name");
-    else if (await isUnknownKey(attempt, signIn(device, key, undefined, attempt))) setStep("renew");
+    if (key) return openAccount(attempt, key);
+
+    const account = await recall(attempt);
+    if (account === undefined) return;
+    if (account === null) return setStep("name");
+    // A member who makes a second account by mistake can be invited again. An owner cannot.
+    if (account.isOwner) return openAccount(attempt, account.key);
+    setRemembered(account);
+    setStep("returning");
+  }
+
+  async function withRememberedKey(): Promise<void> {
+    if (remembered) await openAccount(begin(), remembered.key);
   }
 
   async function withName(name: string): Promise<string | undefined> {
     const problem = textProblem(displayNameSchema, name, t);
     if (problem) return problem;
+    if (step === "returning" && remembered && foldName(name) === foldName(remembered.displayName)) {
+      await withRememberedKey();
+      return undefined;
+    }
     const attempt = begin();
-    // The key is kept, since a newer backup may yet bring its account back.
-    const kept = step === "renew" ? await attempt.server.accountKey.read() : null;
-    if (kept) await isUnknownKey(attempt, signIn(device, kept, name, attempt));
-    else if (await mayReplaceKey(attempt))
+    // Always with a new key: whoever had the old one may have kept a copy.
+    if (step === "renew" || (await mayReplaceKey(await attempt.server.accountKey.read())))
       await isUnknownKey(attempt, signUp(device, await randomId(), name, attempt));
     return undefined;
+  }
+
+  async function forget(): Promise<void> {
+    await forgetAccount(device);
+    await queryClient.invalidateQueries({ queryKey: [ACCOUNT_KEY_QUERY] });
+    goTo("start");
+    showToast(t.signIn.forgotten);
   }
 
   async function withTypedKey(typed: string): Promise<string | undefined> {
     const key = accountKeySchema.safeParse(typed).data;
     if (!key) return t.signIn.keyMalformed;
     const attempt = begin();
-    if (!(await mayReplaceKey(attempt, key))) return undefined;
+    const stored = await attempt.server.accountKey.read();
+    const inCookies = stored ? null : await recall(attempt);
+    if (inCookies === undefined) return undefined;
+    if (!(await mayReplaceKey(stored ?? inCookies?.key, key))) return undefined;
     if (await isUnknownKey(attempt, signIn(device, key, undefined, attempt)))
       return t.signIn.keyUnknown;
     const { session, server } = device.state;
@@ -120,5 +170,16 @@ export function useSignIn(): SignIn {
     return undefined;
   }
 
-  return { step, goTo, failed, withStoredKey, withName, withTypedKey, chooseServer };
+  return {
+    step,
+    goTo,
+    failed,
+    remembered,
+    withStoredKey,
+    withRememberedKey,
+    forget,
+    withName,
+    withTypedKey,
+    chooseServer,
+  };
 }

@@ -1,5 +1,6 @@
 // What a person does to the household. The server decides each of these, so they need a connection.
 import { type Call, isApiError } from "../api/request";
+import { STORAGE_KEYS } from "../storage/keys";
 import { type Household, accountRecord } from "../storage/records";
 import type { Device } from "../store/device";
 import { adoptAccount, adoptTypes, dismissRemoval } from "../sync/adopt";
@@ -27,8 +28,15 @@ export async function createHousehold(device: Device, name: string): Promise<voi
   if (id && !device.state.snapshot) await adoptTypes(device, id, []);
 }
 
-export function joinHousehold(device: Device, code: string): Promise<void> {
-  return change(device, (api) => api.POST("/households/join", { body: { code } }));
+export async function joinHousehold(device: Device, code: string): Promise<void> {
+  try {
+    await change(device, (api) => api.POST("/households/join", { body: { code } }));
+  } catch (error) {
+    // The form goes on showing a spent code beside its error, but the next launch does not.
+    if (isApiError(error, "code_not_valid") && code === device.state.inviteCode)
+      await device.storage.remove(STORAGE_KEYS.inviteCode);
+    throw error;
+  }
 }
 
 export function renameHousehold(device: Device, id: string, name: string): Promise<void> {
@@ -57,4 +65,16 @@ export function removeMember(device: Device, id: string, userId: string): Promis
     const members = household.members.filter((member) => member.userId !== userId);
     return { ...reply, data: { ...household, members } };
   });
+}
+
+/** What a removal does besides, for when the member had already left. */
+export async function withdrawOpenInvites(device: Device, id: string): Promise<void> {
+  const open = await device.call((api) =>
+    api.GET("/households/{id}/invites", { params: params(id) }),
+  );
+  for (const { code } of open) {
+    await device.call((api) =>
+      api.POST("/households/{id}/invites/withdraw", { params: params(id), body: { code } }),
+    );
+  }
 }

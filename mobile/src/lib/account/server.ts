@@ -70,3 +70,8 @@ export async function holdInviteCode(device: Device, inviteCode: string): Promis
   device.set({ inviteCode });
   await device.storage.cache(STORAGE_KEYS.inviteCode, inviteCode);
 }
+
+export async function dropInviteCode(device: Device): Promise<void> {
+  device.set({ inviteCode: null });
+  await device.storage.remove(STORAGE_KEYS.inviteCode);
+}

@@ -6,6 +6,7 @@ import { type Account, accountRecord } from "../storage/records";
 import type { Device, Server } from "../store/device";
 import { readUser, stayWith } from "../store/load";
 import { adoptAccount } from "../sync/adopt";
+import { dropInviteCode } from "./server";
 import { revokeToken } from "./sign-out";
 
 /** One try at signing in. Its key goes to `server` alone, whichever is in use by then. */
@@ -58,6 +59,7 @@ export async function signIn(
     throw error;
   }
   await adoptAccount(device, account);
+  if (account.household) await dropInviteCode(device);
 }
 
 /** The key is stored before it is sent, and used again by the next try, so no account is orphaned. */

@@ -1,8 +1,9 @@
 import { isApiError, request } from "../api/request";
-import { SHARED_KEYS } from "../storage/keys";
+import { SHARED_KEYS, STORAGE_KEYS } from "../storage/keys";
 import { type Revocation, revocationRecord } from "../storage/records";
 import type { Device } from "../store/device";
 import { pull } from "../sync/pull";
+import { forgetKeyCookie } from "./key-cookie";
 
 async function send(device: Device, { serverUrl, token }: Revocation): Promise<void> {
   const { connection } = device.serverAt(serverUrl);
@@ -33,6 +34,19 @@ export async function signOut(device: Device): Promise<void> {
   if (!session) return;
   const revocation = { serverUrl: device.connection.serverUrl, token: session.token };
   await Promise.all([device.endSession("user"), revokeToken(device, revocation)]);
+}
+
+/** After a sign-out, takes the account's key off the device. Works offline. */
+export async function forgetAccount(device: Device): Promise<void> {
+  const { storage, accountKey, draftKey } = device.state.server;
+  forgetKeyCookie();
+  await Promise.all([
+    accountKey.remove(),
+    draftKey.remove(),
+    storage.remove(STORAGE_KEYS.keySeenBy),
+    storage.remove(STORAGE_KEYS.lastSession),
+  ]);
+  device.set({ lastSession: null });
 }
 
 /** `householdId` is the household that the user agreed to lose. The server deletes no other. */

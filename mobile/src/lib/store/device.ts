@@ -207,12 +207,15 @@ export class Device {
     const { storage, accountKey } = state.server;
     const displayName = endedBy === "deletion" ? undefined : state.account?.user.displayName;
     const lastSession = { endedBy, displayName };
-    this.set({ ...SIGNED_OUT, stale: false, lastSession });
+    // An invite was for this person, and not for whoever signs in next.
+    const inviteCode = endedBy === "server" ? state.inviteCode : null;
+    this.set({ ...SIGNED_OUT, stale: false, lastSession, inviteCode });
     await Promise.all([
       storage.remove(STORAGE_KEYS.session),
       storage.cache(STORAGE_KEYS.lastSession, lastSession),
     ]);
     if (endedBy === "server") return;
+    await storage.remove(STORAGE_KEYS.inviteCode);
     await storage.removeFolder(outboxFolder(userId));
     await storage.removeFolder(userFolder(userId));
     if (endedBy === "deletion")

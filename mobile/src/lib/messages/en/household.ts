@@ -14,6 +14,7 @@ export const join = {
   title: "Invite",
   signInFirst: (code: string, server: string): string =>
     `Sign in to join with the invite code ${code} on ${server}.`,
+  dismiss: "Dismiss invite",
   openInApp: "Have the phone app? Open the invite there",
   switchTitle: (server: string): string => `This invite is for ${server}`,
   switchHelp:
@@ -51,6 +52,7 @@ export const household = {
   remove: "Remove",
   removeTitle: (name: string): string => `Remove ${name}?`,
   removeBody: "They lose access at once. Unused invite codes stop working.",
+  alreadyGone: (name: string): string => `${name} is no longer in the household.`,
   makeOwner: "Make owner",
   makeOwnerTitle: (name: string): string => `Make ${name} the owner?`,
   makeOwnerBody:

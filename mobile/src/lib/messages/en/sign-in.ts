@@ -11,13 +11,24 @@ export const signIn = {
   newAccount: "Make a new account",
   replacesKey: (name?: string): string =>
     `Another account replaces this device's key to ${name ? `the account of ${name}` : "its last account"}. Copy that key first.`,
+  continueAs: (name: string): string => `Continue as ${name}`,
+  someoneElse: "Someone else?",
+  stillHere: "You are signed out, but anyone who uses this device can sign in as you.",
+  offerToForget: "Forget this account here",
+  forgetHelp: (name?: string): string =>
+    `This takes the key to ${name ? `the account of ${name}` : "the last account"} off this device. The account is not deleted. Copy the key first, unless another device has it.`,
+  forget: "Forget the account",
+  forgetTitle: "Forget this account?",
+  forgetBody: "Without a copy of its key, nobody can open it again.",
+  forgetAction: "Forget",
+  forgotten: "This device has forgotten the account.",
   endedBy: {
     server:
       "You have been signed out, perhaps because the server was restored from a backup. Sign in again. Any unsent changes are still on this device.",
     deletion: "The account has been deleted, and its data removed from this device.",
   },
   accountGone:
-    "The server has no account for this device's key. It was deleted, or the server was restored from an older backup. Enter your name to start a new one.",
+    "The server has no account for this device's key. It was deleted, or the server was restored from an older backup. Enter your name to start a new one, with a new key. Copy the old key first if a newer backup may be restored.",
   yourName: "Your name",
   yourNameHelp: "Your household will see this.",
   continue: "Continue",

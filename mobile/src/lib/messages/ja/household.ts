@@ -16,6 +16,7 @@ export const join: Messages["join"] = {
   title: "招待",
   signInFirst: (code, server) =>
     `サインインすると、招待コード ${code} で参加できます（${server}）。`,
+  dismiss: "この招待を使わない",
   openInApp: "アプリをお持ちの方は、アプリで開く",
   switchTitle: (server) => `招待先：${server}`,
   switchHelp:
@@ -53,6 +54,7 @@ export const household: Messages["household"] = {
   remove: "外す",
   removeTitle: (name) => `${name}さんを世帯から外しますか？`,
   removeBody: "すぐにアクセスできなくなります。未使用の招待コードも無効になります。",
+  alreadyGone: (name) => `${name}さんは、すでに世帯にいません。`,
   makeOwner: "オーナーにする",
   makeOwnerTitle: (name) => `${name}さんをオーナーにしますか？`,
   makeOwnerBody:
