@@ -90,6 +90,8 @@ export type ProblemCode =
   | "uneven_row"
   /** The page has a calendar that was not read, so the types beside it are only a draft. */
   | "calendar_not_read"
+  /** A rule beside a calendar that was read, which none of its types follows. */
+  | "not_in_calendar"
   /** A calendar event that is damaged, or has an unknown time zone. */
   | "broken_event"
   /** A calendar event or table cell that announces something and is no collection. */

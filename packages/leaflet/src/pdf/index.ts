@@ -1,10 +1,11 @@
 // Reads a town's PDF. It needs Node and WebAssembly, so the app never imports it.
 import { leafletOf } from "../district";
-import { emptySheet } from "../entry";
 import type { Leaflet, LeafletContext } from "../leaflet";
-import { problemAt } from "../problem";
 import { pagesOf } from "./file/pages";
+import { readGrids } from "./grid/read-grids";
+import { type Page, pageOf } from "./page";
 import type { Picture } from "./picture";
+import { readParts } from "./read-parts";
 
 /**
  * It never throws for its input, and returns at least one district. A problem's `line` is its page.
@@ -15,10 +16,11 @@ export async function readPdf(
   context: LeafletContext,
   onPicture?: (picture: Picture) => Promise<void>,
 ): Promise<Leaflet> {
+  const pages: Page[] = [];
   for await (const page of pagesOf(bytes)) {
     if (typeof page === "string") return leafletOf(page, context);
     await onPicture?.(page.picture);
+    pages.push(pageOf(page, pages.length + 1));
   }
-  const problems = [problemAt({ line: 1, text: "" }, "calendar_not_read")];
-  return leafletOf([{ ...emptySheet("", "list"), problems }], context);
+  return leafletOf(readGrids(pages, context) ?? readParts(pages, context.today), context);
 }

@@ -8,7 +8,7 @@ export type Picture = { width: number; height: number; data: Uint8Array };
 const CONTRAST = 24;
 
 /** Whether two pixels, counted row by row, differ to the eye. */
-function differ({ data }: Picture, pixel: number, other: number): boolean {
+export function differ({ data }: Picture, pixel: number, other: number): boolean {
   for (let part = 0; part < 3; part++) {
     const difference = (data[pixel * 4 + part] ?? 0) - (data[other * 4 + part] ?? 0);
     if (difference > CONTRAST || difference < -CONTRAST) return true;
@@ -17,7 +17,7 @@ function differ({ data }: Picture, pixel: number, other: number): boolean {
 }
 
 /** The whole pixels of the picture that the box touches. Its right and bottom are not among them. */
-const pixelsIn = ({ width, height }: Picture, box: Box): Box => ({
+export const pixelsIn = ({ width, height }: Picture, box: Box): Box => ({
   left: Math.max(0, Math.floor(box.left)),
   top: Math.max(0, Math.floor(box.top)),
   right: Math.min(width, Math.ceil(box.right)),

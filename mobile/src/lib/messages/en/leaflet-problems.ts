@@ -40,6 +40,8 @@ export const problems = {
   uneven_row: "This row does not fit the table's columns. Correct it, or enter its days yourself.",
   calendar_not_read:
     "The leaflet's calendar could not be read, and it may show days off. Compare each type's year with it.",
+  not_in_calendar:
+    "The leaflet's calendar does not show these days. If they are collection days, enter them yourself.",
   broken_event: "This event is damaged. Check its day against the leaflet.",
   notice: "An announcement, and no collection.",
   other_text: "It names no collection days.",

@@ -41,6 +41,7 @@ export const problems: Messages["leaflet"]["problems"] = {
   uneven_row: "この行は表の列と合いません。行を直すか、手で入力してください。",
   calendar_not_read:
     "カレンダーの部分は読み取れませんでした。休みの日があるかもしれないため、ごみごとに1年分を見比べてください。",
+  not_in_calendar: "案内のカレンダーには載っていない日です。収集日であれば、手で入力してください。",
   broken_event: "この予定は壊れています。その日の収集を案内で確かめてください。",
   notice: "お知らせで、収集日ではありません。",
   other_text: "収集日は書かれていません。",

@@ -7,8 +7,8 @@ const SQUARE = 32;
 
 const covers = (later: Character, earlier: Character): boolean =>
   later.size < 3 * earlier.size &&
-  overlapX(later.ink, earlier.ink) > 0.6 * widthOf(earlier.ink) &&
-  overlapY(later.ink, earlier.ink) > 0.6 * heightOf(earlier.ink) &&
+  overlapX(later.ink, earlier.ink) > 0.4 * widthOf(earlier.ink) &&
+  overlapY(later.ink, earlier.ink) > 0.4 * heightOf(earlier.ink) &&
   // A ring around a day, or a stroke between two, hides no number.
   (later.text === earlier.text || /[\p{L}\d]/u.test(later.text));
 

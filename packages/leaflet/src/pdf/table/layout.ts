@@ -1,0 +1,25 @@
+// A page as tables and lines of text, in reading order.
+import type { PagePart } from "../../page/read-page";
+import type { Page } from "../page";
+import { phrasesOf } from "../phrases";
+import { ruledTablesOf } from "./cells";
+import { isMisruled, partsOfTable } from "./ruled";
+import { partsOfLooseText } from "./unruled";
+
+type Layout = { parts: PagePart[]; isTangled: boolean; isMisruled: boolean };
+
+export function layoutOf({ number, characters, ruling }: Page): Layout {
+  const tables = ruledTablesOf(characters, ruling);
+  const inTables = new Set(tables.flat().flatMap((cell) => cell.characters));
+  const loose = partsOfLooseText(
+    phrasesOf(
+      characters.filter((character) => !inTables.has(character)),
+      ruling,
+    ),
+  );
+  const placed = [...tables.flatMap((cells) => partsOfTable(cells, ruling.slack)), ...loose.parts];
+  const parts = placed
+    .sort((a, b) => (Math.abs(a.top - b.top) > ruling.slack ? a.top - b.top : a.left - b.left))
+    .map(({ part }) => ({ ...part, line: number }));
+  return { parts, isTangled: loose.isTangled, isMisruled: tables.some(isMisruled) };
+}
