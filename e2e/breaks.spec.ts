@@ -125,9 +125,18 @@ test("a member adds, edits and deletes breaks, offline and beside another member
 
   await listRow(page, "Aug 13").click();
   await pick(page, "2027-08-12");
-  await setBreaks(owner, [{ from: "08-14", to: "08-16" }]);
+  const { id } = (await stored(owner)()).breaks[1];
+  await setBreaks(owner, [{ id, from: "08-14", to: "08-16" }]);
   await button(page, "Save").click();
   await expect(page.getByRole("dialog")).toContainText("Breaks: Aug 14 – Aug 16");
   await answer(page, "Cancel");
+  await button(page, "Close").click();
+  await answer(page, "Keep editing");
   await expect(option(page, "First day Aug 12")).toBeVisible();
+  await button(page, "Close").click();
+  await answer(page, "Discard");
+
+  await listRow(page, "Aug 14 – Aug 16").click();
+  await pick(page, "2027-08-17");
+  await expect(text(page, "4 days")).toBeVisible();
 });

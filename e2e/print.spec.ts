@@ -14,9 +14,15 @@ test("13 types with the longest notes print whole, at one A4 page a month", asyn
   await page.addInitScript(() => {
     window.print = () => (window.printed = document.title);
   });
+  const knownUntil = "2027-03-31";
   await setBreaks(owner, [{ from: "12-31", to: "01-03" }]);
   await openCalendar({ town, owner, page }, [
-    { name: "<b>Cans</b>", note: MARKUP, rules: weekly(1, 4) },
+    {
+      name: "<b>Cans</b>",
+      note: MARKUP,
+      rules: [{ ...weekly(1, 4)[0], until: knownUntil }],
+      knownUntil,
+    },
     ...sameDayTypes(12, nth(5, 2, 4)).map((type) => ({ ...type, note: NOTE })),
   ]);
   await button(page, "Print").click();
@@ -35,6 +41,7 @@ test("13 types with the longest notes print whole, at one A4 page a month", asyn
   await expect(january.locator(".type", { hasText: "Type 12" })).toHaveCount(2);
   await expect(january).toContainText(MARKUP);
   await expect(january.getByText(NOTE)).toHaveCount(12);
+  await expect(pages.getByText("? Dates not known: <b>Cans</b>")).toHaveCount(9);
   const overflowing = await pages
     .locator("section, .day:not(.holiday)")
     .evaluateAll((boxes) => boxes.filter((box) => box.scrollHeight > box.clientHeight + 1).length);

@@ -35,7 +35,7 @@ const { url, child: server } = await startServerProcess(command, [], {
   PORT: "0",
 });
 
-assert.deepEqual(await (await fetch(`${url}/api/v1/health`)).json(), { status: "ok", apiLevel: 2 });
+assert.deepEqual(await (await fetch(`${url}/api/v1/health`)).json(), { status: "ok", apiLevel: 3 });
 const script = /src="([^"]+\.js)"/.exec(await (await fetch(`${url}/calendar`)).text())?.[1];
 const bundle = await fetch(`${url}${script}`);
 assert.ok(bundle.headers.has("content-encoding"), "the bundle is served compressed");

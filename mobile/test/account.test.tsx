@@ -14,7 +14,7 @@ jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }
 
 const KEY = "ab12".repeat(8);
 const signingIn = {
-  "GET /health": { status: "ok", apiLevel: 2 },
+  "GET /health": { status: "ok", apiLevel: 3 },
   "POST /auth/session": { token: "new", user: ACCOUNT.user },
   "GET /me": { ...ACCOUNT, household: null },
 };

@@ -1,26 +1,42 @@
 // What the routes of all records that devices edit offline have in common.
-import { BREAK_KEYS } from "@garbage/protocol";
-import { LIMITS, isIsoDate } from "@garbage/recurrence";
+import type { FieldKey } from "@garbage/protocol";
+import { LIMITS } from "@garbage/recurrence";
 import { z } from "@hono/zod-openapi";
 
 import type { Outcome } from "../services/last-write-wins";
+import { instantSchema } from "./schemas";
 
-/** Every date of two full lists can leave, and as many others can come. */
-const MAX_CHANGED = 4 * LIMITS.datesPerList + 10;
+/** Every day of a full type can leave, and as many others can come. */
+const MAX_CHANGED = 2 * (3 * LIMITS.datesPerList + LIMITS.slipsPerType) + 10;
 
-/** The keys that an edit may name: these fields, with dates and break keys in place of the lists. */
-export function changedSchema({ shape }: z.ZodObject): z.ZodOptional<z.ZodArray<z.ZodString>> {
-  const { addedDates, skippedDates: _, breaks, ...fields } = shape;
-  const isKey = (key: string): boolean =>
-    Object.hasOwn(fields, key) ||
-    (addedDates !== undefined && isIsoDate(key)) ||
-    (breaks !== undefined && BREAK_KEYS.includes(key));
-  return z
-    .array(z.string().refine(isKey, "invalid"))
-    .max(MAX_CHANGED, "too_many")
-    .optional()
-    .meta({ description: "What the author changed. Only that is written. Left out: everything" });
+type ChangeShape = {
+  changed: z.ZodOptional<z.ZodArray<z.ZodString>>;
+  changedAt: z.ZodOptional<z.ZodRecord<z.ZodString, typeof instantSchema>>;
+};
+
+/** How a body names what its author changed. */
+export function changeShape(isKey: (key: FieldKey) => boolean): ChangeShape {
+  const key = z.string().refine(isKey, "invalid");
+  return {
+    changed: z
+      .array(key)
+      .max(MAX_CHANGED, "too_many")
+      .optional()
+      .meta({ description: "What the author changed. Only that is written. Left out: everything" }),
+    changedAt: z
+      .record(key, instantSchema)
+      .optional()
+      .meta({ description: "When a key was changed, if that was before `updatedAt`" }),
+  };
 }
+
+export const outcomeShape = {
+  applied: z.boolean().meta({ description: "All of the edit stands" }),
+  lost: z
+    .array(z.string())
+    .optional()
+    .meta({ description: "Of an edit that was written in part, the keys that a newer one holds" }),
+};
 
 export const editQuery = z.object({
   previous: z

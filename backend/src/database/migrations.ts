@@ -5,6 +5,7 @@ import { FAULTS } from "./migration-0003";
 import { EVENING_REMINDER } from "./migration-0004";
 import { ACCOUNTS } from "./migration-0005";
 import { CALENDAR_FEEDS } from "./migration-0006";
+import { BREAK_IDS } from "./migration-0007";
 
 function statements(script: string): Migration {
   return {
@@ -123,4 +124,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "0004_evening_reminder": statements(EVENING_REMINDER),
   "0005_accounts": statements(ACCOUNTS),
   "0006_calendar_feeds": statements(CALENDAR_FEEDS),
+  "0007_break_ids": BREAK_IDS,
 };

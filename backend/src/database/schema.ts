@@ -59,6 +59,8 @@ export type Tables = {
     digest: string;
     /** The fields that the edit found, as JSON. */
     previous: string | null;
+    /** The keys that were not written, as JSON. */
+    lost: string | null;
   };
   reminder_settings: VersionColumns & {
     user_id: string;

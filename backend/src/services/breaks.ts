@@ -1,5 +1,11 @@
-import { NO_BREAKS } from "@garbage/protocol";
-import { type HouseholdBreaks, breaksSchema } from "@garbage/recurrence";
+import {
+  type FieldKey,
+  NEW_YEAR_KEY,
+  NO_BREAKS,
+  keyOfBreak,
+  withBreakIds,
+} from "@garbage/protocol";
+import { type Break, type HouseholdBreaks, breaksSchema } from "@garbage/recurrence";
 import * as z from "zod";
 
 import type { VersionColumns } from "../database/schema";
@@ -35,7 +41,25 @@ export async function readBreaks(ctx: Context, householdId: string): Promise<Bre
   return { ...fields, updatedAt: toIso(updated_at) };
 }
 
-/** A field that is left out stays as stored. */
+/** In `changed`, "breaks.08" selects the breaks that end in August. January takes in December. */
+export const MONTH_SELECTOR = /^breaks\.(0[1-9]|1[01])$/;
+
+function keysSelectedBy(name: string, breaks: Break[]): FieldKey[] {
+  const month = MONTH_SELECTOR.exec(name)?.[1];
+  if (!month) return [name === "collectsAtNewYear" ? NEW_YEAR_KEY : name];
+  return breaks.filter(({ to }) => to.slice(-5, -3).replace("12", "01") === month).map(keyOfBreak);
+}
+
+/** A break that comes without an id is the stored one with the same days, if there is one. */
+function withStoredIds(sent: Break[], stored: Break[]): Break[] {
+  const free = stored.filter(({ id }) => !sent.some((period) => period.id === id));
+  return sent.map((period) => {
+    const at = free.findIndex(({ from, to }) => from === period.from && to === period.to);
+    return period.id || at < 0 ? period : { ...period, id: free.splice(at, 1)[0]?.id };
+  });
+}
+
+/** A field that is left out stays as stored, and a break without an id gets one. */
 export function writeBreaks(
   ctx: Context,
   userId: string,
@@ -45,6 +69,13 @@ export function writeBreaks(
   return inTransaction(ctx, async (tx) => {
     await requireMember(tx, userId, householdId);
     const current = await readVersion(tx, householdId);
+    const { breaks, collectsAtNewYear } = { ...current.fields, ...edit.fields };
+    const edited = withBreakIds({
+      breaks: withStoredIds(breaks, current.fields.breaks),
+      collectsAtNewYear,
+    });
+    const both = [...current.fields.breaks, ...edited.breaks];
+    const changed = edit.changed?.flatMap((name) => keysSelectedBy(name, both));
     const outcome = await applyEdit(
       tx,
       userId,
@@ -64,7 +95,7 @@ export function writeBreaks(
             .execute();
         },
       },
-      { ...edit, fields: { ...current.fields, ...edit.fields } },
+      { ...edit, fields: edited, changed },
     );
     return { ...outcome, ...(await readBreaks(tx, householdId)) };
   });

@@ -1,4 +1,4 @@
-import { mergeFields } from "@garbage/protocol";
+import { DAY_FIELDS, mergeFields } from "@garbage/protocol";
 import {
   type GarbageTypeFields,
   type HouseholdBreaks,
@@ -91,9 +91,11 @@ export function writeType(
     if (row && row.household_id !== householdId) throw new ServiceError("not_member");
     const current = row && { ...row, fields: fieldsOf(row) };
 
-    // A date list that a whole write leaves out stays as stored.
-    const { addedDates, skippedDates } = (!edit.changed && current?.fields) || {};
-    const fields = edit.fields && validated({ addedDates, skippedDates, ...edit.fields });
+    // Days that a whole write leaves out stay as stored.
+    const days = Object.entries((!edit.changed && current?.fields) || {}).filter(
+      ([name]) => name in DAY_FIELDS,
+    );
+    const fields = edit.fields && validated({ ...Object.fromEntries(days), ...edit.fields });
 
     const outcome = await applyEdit(
       tx,

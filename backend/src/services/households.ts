@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { DATE_FIELDS } from "@garbage/recurrence";
 import * as z from "zod";
 
 import type { Role } from "../database/schema";
@@ -27,6 +28,9 @@ export const householdSchema = z
       }),
     ),
     breakSetting: breakSettingSchema,
+    dateFields: z.array(z.string()).meta({
+      description: "The fields of a type or break that decide dates. A client may ignore any other",
+    }),
   })
   .meta({ id: "Household" });
 
@@ -62,6 +66,7 @@ export async function readHousehold(ctx: Context, id: string): Promise<Household
     createdAt: toIso(created_at),
     members,
     breakSetting: await readBreaks(ctx, id),
+    dateFields: DATE_FIELDS,
   };
 }
 

@@ -1,5 +1,5 @@
 // How every record that devices edit offline is written: types, breaks and the reminder setting.
-import { type FieldKey, mergeFields } from "@garbage/protocol";
+import { type FieldKey, mergeEdit } from "@garbage/protocol";
 
 import type { VersionColumns } from "../database/schema";
 import type { Context } from "./context";
@@ -13,6 +13,8 @@ export type Edit<F> = {
   changed?: FieldKey[];
   /** Without it, the edit is the newest. */
   updatedAt?: string;
+  /** For several edits sent as one: when each key was changed, if that was before `updatedAt`. */
+  changedAt?: Record<FieldKey, string>;
 };
 
 export type EditableRecord<F> = {
@@ -28,7 +30,9 @@ export type EditableRecord<F> = {
 export type Outcome<F> = {
   /** The edit stands: no newer write has touched what it changed. */
   applied: boolean;
-  /** What the edit found, if it was written, now or when first sent. Null: a deleted record. */
+  /** Of an edit that was written in part, the keys that were not. */
+  lost?: FieldKey[];
+  /** What the edit found, if any of it was written, now or when first sent. Null: a deleted record. */
   previous?: F;
 };
 
@@ -45,8 +49,8 @@ function lastWritten(stamps: Stamps, keys = Object.keys(stamps)): number {
   return Math.max(...[EVERY_FIELD, ...keys].map((key) => stamps[key] ?? -Infinity));
 }
 
-function restamp(stamps: Stamps, keys: FieldKey[], stamp: number): Stamps {
-  const all = Object.entries({ ...stamps, ...Object.fromEntries(keys.map((key) => [key, stamp])) });
+function restamp(stamps: Stamps, newer: Stamps): Stamps {
+  const all = Object.entries({ ...stamps, ...newer });
   const shared = all.map(([, written]) => written).sort((a, b) => b - a)[MAX_STAMPS];
   if (shared === undefined) return Object.fromEntries(all);
   return Object.fromEntries([
@@ -56,14 +60,13 @@ function restamp(stamps: Stamps, keys: FieldKey[], stamp: number): Stamps {
 }
 
 /**
- * Writes the edit unless a newer write has touched something that it changed, in which case none
- * of it is written. To create, delete or bring back a record is to change all of it.
+ * Writes each key of the edit that no newer write has touched. To create, delete or bring back a record is to change all of it.
  */
 export async function applyEdit<F extends object | null>(
   tx: Context,
   userId: string,
   { name, householdId, current, save }: EditableRecord<F>,
-  { fields, changed, updatedAt }: Edit<F>,
+  { fields, changed, updatedAt, changedAt = {} }: Edit<F>,
 ): Promise<Outcome<F>> {
   if (changed?.length === 0) return { applied: true };
   const version = current ?? NEVER_WRITTEN;
@@ -72,27 +75,49 @@ export async function applyEdit<F extends object | null>(
   const sent = updatedAt === undefined ? now : Date.parse(updatedAt);
   const keys = current?.fields && fields ? changed : undefined;
 
-  const key = { user_id: userId, record: name, sent };
+  const sending = { user_id: userId, record: name, sent };
   const digest = fingerprint(JSON.stringify([fields, changed]));
-  const receipts = await findReceipts(tx, key);
+  const receipts = await findReceipts(tx, sending);
   const resent = receipts.find((receipt) => receipt.digest === digest);
+  // A stamp from the future counts as the moment that it first arrived.
+  const stamp = (resent ?? receipts[0])?.stamp ?? Math.min(sent, now);
+  const stampOf = (key: FieldKey): number =>
+    changedAt[key] === undefined ? stamp : Math.min(stamp, Date.parse(changedAt[key]));
+
   if (resent) {
-    const previous: F | undefined = resent.previous ? JSON.parse(resent.previous) : undefined;
-    return { applied: lastWritten(stamps, keys) === resent.stamp, previous };
+    return {
+      applied:
+        keys?.every((key) => lastWritten(stamps, [key]) === stampOf(key)) ??
+        lastWritten(stamps) === stamp,
+      lost: resent.lost ? JSON.parse(resent.lost) : undefined,
+      previous: resent.previous ? JSON.parse(resent.previous) : undefined,
+    };
   }
 
-  // A stamp from the future counts as the moment that it first arrived.
-  const stamp = receipts[0]?.stamp ?? Math.min(sent, now);
-  if (stamp <= lastWritten(stamps, keys)) return { applied: false };
+  const updated_at = Math.max(stamp, version.updated_at + 1);
+  let lost: FieldKey[] | undefined;
+  if (keys && current?.fields && fields) {
+    const wins = (key: FieldKey): boolean => stampOf(key) > lastWritten(stamps, [key]);
+    const won = keys.filter(wins);
+    if (won.length === 0) return { applied: false };
+    if (won.length < keys.length) lost = keys.filter((key) => !wins(key));
+    const written = restamp(stamps, Object.fromEntries(won.map((key) => [key, stampOf(key)])));
+    await save(mergeEdit(current.fields, fields, won), {
+      stamps: JSON.stringify(written),
+      updated_at,
+    });
+  } else {
+    if (stamp <= lastWritten(stamps)) return { applied: false };
+    await save(fields, { stamps: JSON.stringify({ [EVERY_FIELD]: stamp }), updated_at });
+  }
 
-  await save(
-    keys && current?.fields && fields ? mergeFields(current.fields, fields, keys) : fields,
-    {
-      stamps: JSON.stringify(keys ? restamp(stamps, keys, stamp) : { [EVERY_FIELD]: stamp }),
-      updated_at: Math.max(stamp, version.updated_at + 1),
-    },
-  );
-  const previous = current ? JSON.stringify(current.fields) : null;
-  await addReceipt(tx, { ...key, household_id: householdId, stamp, digest, previous });
-  return { applied: true, previous: current?.fields };
+  await addReceipt(tx, {
+    ...sending,
+    household_id: householdId,
+    stamp,
+    digest,
+    lost: lost ? JSON.stringify(lost) : null,
+    previous: current ? JSON.stringify(current.fields) : null,
+  });
+  return { applied: !lost, lost, previous: current?.fields };
 }

@@ -141,7 +141,7 @@ async function addDevice(
 export function saveReminder(
   ctx: Context,
   caller: Caller,
-  { fields, changed = Object.keys(fields), updatedAt }: Edit<Partial<ReminderSetting>>,
+  { fields, changed = Object.keys(fields), ...stamps }: Edit<Partial<ReminderSetting>>,
   deviceToken: string | null | undefined,
 ): Promise<Outcome<ReminderSetting> & StoredReminder> {
   const { userId } = caller;
@@ -174,7 +174,7 @@ export function saveReminder(
       {
         fields: { ...DEFAULT_REMINDER, ...fields },
         changed: changed.filter((key) => key in fields),
-        updatedAt,
+        ...stamps,
       },
     );
     if (deviceToken) await addDevice(tx, caller, deviceToken);

@@ -1,4 +1,11 @@
-import { distinctNames, dueOn, needsYearEndCheck, plusDays, todayIn } from "@garbage/recurrence";
+import {
+  distinctNames,
+  dueOn,
+  needsYearEndCheck,
+  plusDays,
+  todayIn,
+  unknownOn,
+} from "@garbage/recurrence";
 
 import type { Context } from "./context";
 import { readSchedules } from "./garbage-types";
@@ -12,7 +19,10 @@ type Phrases = {
   otherDay: string;
   due: (day: Day, names: string[]) => string;
   nothing: (day: Day) => string;
-  withYearEndCheck: (answer: string) => string;
+  unknown: (names: string[]) => string;
+  checkYearEnd: string;
+  /** Between two sentences. */
+  gap: string;
 };
 
 const ENGLISH_LIST = new Intl.ListFormat("en");
@@ -24,7 +34,10 @@ const ENGLISH: Phrases = {
   due: (day, names) =>
     `${day === "today" ? "Today" : "Tomorrow"}'s garbage is ${ENGLISH_LIST.format(names)}.`,
   nothing: (day) => `There is nothing to put out ${day}.`,
-  withYearEndCheck: (answer) => `${answer} Please check the year-end break.`,
+  unknown: (names) =>
+    `The dates for ${ENGLISH_LIST.format(names)} are not known. Please check the new leaflet.`,
+  checkYearEnd: "Please check the year-end break.",
+  gap: " ",
 };
 
 const JAPANESE_DAY = { today: "今日", tomorrow: "明日" };
@@ -35,7 +48,10 @@ const JAPANESE: Phrases = {
   otherDay: "今日か明日のごみをお答えできます。",
   due: (day, names) => `${JAPANESE_DAY[day]}のごみは、${names.join("、")}です。`,
   nothing: (day) => `${JAPANESE_DAY[day]}出せるごみはありません。`,
-  withYearEndCheck: (answer) => `${answer}年末年始の休みを確認してください。`,
+  unknown: (names) =>
+    `${names.join("、")}の収集日は未登録です。新しい収集カレンダーを確認してください。`,
+  checkYearEnd: "年末年始の休みを確認してください。",
+  gap: "",
 };
 
 const DAY_WORDS = new Map<string, Day>([
@@ -75,8 +91,13 @@ export async function answerQuery(
 
   const today = todayIn(household.timezone, new Date(ctx.now()));
   const date = day === "today" ? today : plusDays(today, 1);
-  const due = dueOn(await readSchedules(ctx, household.id), date, HOLIDAY_DATES);
-  if (due.length === 0) return say.nothing(day);
-  const answer = say.due(day, distinctNames(due));
-  return due.some((type) => needsYearEndCheck(type, date)) ? say.withYearEndCheck(answer) : answer;
+  const types = await readSchedules(ctx, household.id);
+  const due = dueOn(types, date, HOLIDAY_DATES);
+  const unknown = unknownOn(types, date);
+  const sentences = [
+    due.length > 0 && say.due(day, distinctNames(due)),
+    due.some((type) => needsYearEndCheck(type, date)) && say.checkYearEnd,
+    unknown.length > 0 && say.unknown(distinctNames(unknown)),
+  ];
+  return sentences.filter(Boolean).join(say.gap) || say.nothing(day);
 }

@@ -5,8 +5,9 @@ import { useMessages } from "@/lib/messages";
 import { describeChange, subjectOf } from "@/lib/messages/describe-change";
 import { refusalText } from "@/lib/messages/wording";
 import type { Edit } from "@/lib/storage/records";
-import { device } from "@/lib/store/store";
-import { effectOf, inverseOf, keysOf } from "@/lib/sync/changes";
+import { shownOf } from "@/lib/store/selectors";
+import { device, useDevice } from "@/lib/store/store";
+import { effectOf, inverseOf, keysOf, rebase, stands } from "@/lib/sync/changes";
 import { dropEdit } from "@/lib/sync/outbox";
 
 import { saveChanges } from "./save-changes";
@@ -25,6 +26,13 @@ export function EditNotice({ edit }: { edit: Edit }): ReactNode {
   const subject = subjectOf(edit.status === "replaced" ? edit : inverseOf(edit), t);
   const [effect, details] = [effectOf(edit), describeChange(edit, t)];
   const discard = { label: common.discard, onPress: drop };
+  const seen = { label: common.ok, onPress: drop };
+
+  // A move of a day that the type no longer has cannot be applied again.
+  const shown = useDevice((state) => shownOf(state, edit));
+  if (!stands(edit, shown) && keysOf(rebase(edit, shown)).length === 0) {
+    return <Notice text={say.stranded(subject)} details={details} actions={[seen]} />;
+  }
 
   switch (edit.status) {
     case "queued":
@@ -53,10 +61,7 @@ export function EditNotice({ edit }: { edit: Edit }): ReactNode {
         <Notice
           text={say.doubled(subject)}
           details={keysOf(edit).map(t.date.shortWithYear)}
-          actions={[
-            { label: say.keepBoth, onPress: drop },
-            { label: say.takeMineBack, onPress: apply },
-          ]}
+          actions={[seen]}
         />
       );
     case "refused": {

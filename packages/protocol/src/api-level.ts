@@ -2,4 +2,4 @@
  * What `/health` reports, and the least that the app accepts of a server that is chosen on a phone.
  * Raise it when the app comes to need a route or field. Release 0.1.0 reports none.
  */
-export const API_LEVEL = 2;
+export const API_LEVEL = 3;

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { changedKeys, mergeFields } from ".";
+import { changedKeys, mergeFields, withBreakIds } from ".";
 
 const cans = { name: "Cans", note: "Rinse", rules: [{ kind: "weekly", weekdays: [1] }] };
 
@@ -31,16 +31,43 @@ test("one-off dates merge date by date, and none ends up in both lists", () => {
   });
 });
 
-test("breaks merge by the month in which they end, and two answers for New Year meet", () => {
-  const setting = (...breaks) => ({ breaks: breaks.map(([from, to]) => ({ from, to })) });
-  const [summer, yearEnd] = [
-    ["2027-08-13", "2027-08-15"],
-    ["12-31", "01-03"],
-  ];
-  const removal = changedKeys(setting(summer), setting());
-  expect(mergeFields(setting(yearEnd, summer), setting(), removal)).toEqual(setting(yearEnd));
-  expect(mergeFields(setting(summer), setting(), removal)).toEqual(setting());
-  expect(changedKeys(setting(), setting(["2027-12-29", "2027-12-31"]))).toEqual(
-    changedKeys(setting(), setting(yearEnd)),
+const setting = (...breaks) =>
+  withBreakIds({ breaks: breaks.map(([from, to]) => ({ from, to })), collectsAtNewYear: false });
+const YEAR_END = ["12-31", "01-03"];
+
+test("each break merges by itself, and keeps its id when its dates change", () => {
+  const january = setting(["01-25", "01-25"]);
+  expect(mergeFields(setting(YEAR_END), january, changedKeys(setting(), january))).toEqual(
+    setting(YEAR_END, ["01-25", "01-25"]),
   );
+  const longer = { ...january, breaks: [{ ...january.breaks[0], to: "02-02" }] };
+  expect(changedKeys(january, longer)).toEqual([`break:${january.breaks[0].id}`]);
+});
+
+test("every answer about New Year changes the same key", () => {
+  const answers = [
+    setting(YEAR_END),
+    setting(["2027-12-29", "2027-12-31"]),
+    { breaks: [], collectsAtNewYear: true },
+  ];
+  for (const answer of answers) {
+    expect(changedKeys(setting(), answer)).toEqual(["newYear"]);
+    for (const other of answers) expect(mergeFields(other, answer, ["newYear"])).toEqual(answer);
+  }
+});
+
+test("last year's break stays when this year's is answered", () => {
+  const last = setting(["2026-12-30", "2027-01-03"]);
+  const answers = [
+    { collectsAtNewYear: true },
+    { breaks: [...last.breaks, { from: "2027-12-30", to: "2028-01-03" }] },
+  ];
+  for (const answer of answers) {
+    const next = { ...last, ...answer };
+    const merged = mergeFields(last, next, changedKeys(last, next));
+    expect(merged.breaks.map(({ from }) => from).sort()).toEqual(
+      next.breaks.map(({ from }) => from),
+    );
+    expect(merged.collectsAtNewYear).toBe(next.collectsAtNewYear);
+  }
 });

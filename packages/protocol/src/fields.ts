@@ -1,74 +1,119 @@
 // An edit replaces only what its author changed. App and backend both compare and merge records here.
-import { type Break, isIsoDate, twoDigits } from "@garbage/recurrence";
+import {
+  type Break,
+  type HouseholdBreaks,
+  type Schedule,
+  isIsoDate,
+  withoutStrandedChanges,
+} from "@garbage/recurrence";
 import stringify from "fast-json-stable-stringify";
 
-/** A field's name, a one-off date, or one of `BREAK_KEYS`: what one member can change beside another. */
+import { NEW_YEAR_ID, withBreakIds } from "./breaks";
+
+/**
+ * What one member can change beside another: a field's name, an original day, "break:" and a
+ * break's id, or `NEW_YEAR_KEY`.
+ */
 export type FieldKey = string;
 
-const DATE_LISTS = ["addedDates", "skippedDates"];
+export const NEW_YEAR_KEY = "newYear";
+const BREAK_PREFIX = "break:";
 
-/** One for the breaks that end in each month. December has none, see `keyOfBreak`. */
-export const BREAK_KEYS: readonly FieldKey[] = Array.from(
-  { length: 11 },
-  (_, month) => `breaks.${twoDigits(month + 1)}`,
-);
+export const keyOfBreak = ({ id }: Break): FieldKey =>
+  id === NEW_YEAR_ID ? NEW_YEAR_KEY : BREAK_PREFIX + id;
+export const isBreakKey = (key: FieldKey): boolean =>
+  key === NEW_YEAR_KEY || key.startsWith(BREAK_PREFIX);
 
-/**
- * A break has no id, so two versions of one are known by the month in which they end. December
- * counts as January, so that two answers for New Year always meet.
- */
-function keyOfBreak({ to }: Break): FieldKey {
-  const month = to.slice(-"MM-DD".length, -"-DD".length);
-  return `breaks.${month === "12" ? "01" : month}`;
+/** The fields that hold something for each of many days, as a list of them or a map from them. */
+export const DAY_FIELDS = {
+  addedDates: "list",
+  skippedDates: "list",
+  movedDates: "map",
+  slips: "map",
+} as const satisfies Partial<Record<keyof Schedule, string>>;
+
+export type DayField = keyof typeof DAY_FIELDS;
+
+type Parts = Map<FieldKey, unknown>;
+
+/** Under a day stands all that any field holds for it, such as `{ movedDates: "2027-01-13" }`. */
+function partsOf(record: object | null): Parts {
+  const {
+    breaks = [],
+    collectsAtNewYear = false,
+    ...fields
+  }: Partial<HouseholdBreaks> = record ?? {};
+  const parts: Parts = new Map();
+  for (const [name, value] of Object.entries<object | undefined>(fields)) {
+    if (value === undefined) continue;
+    if (!Object.hasOwn(DAY_FIELDS, name)) parts.set(name, value);
+    else {
+      const days = Array.isArray(value) ? value.map((day) => [day, true]) : Object.entries(value);
+      for (const [day, held] of days)
+        parts.set(day, { ...(parts.get(day) as object), [name]: held });
+    }
+  }
+  const setting = withBreakIds({ breaks, collectsAtNewYear });
+  if (setting.collectsAtNewYear) parts.set(NEW_YEAR_KEY, true);
+  for (const period of setting.breaks) parts.set(keyOfBreak(period), period);
+  return parts;
 }
 
-/**
- * Each field under its name, except that each listed date stands by itself, with its list's name,
- * and breaks stand under their keys.
- */
-function flatten(fields: object | null): Map<FieldKey, unknown> {
-  return new Map(
-    Object.entries(fields ?? {}).flatMap(([name, value]): [FieldKey, unknown][] => {
-      if (value === undefined) return [];
-      if (DATE_LISTS.includes(name)) return value.map((date: string) => [date, name]);
-      if (name !== "breaks") return [[name, value]];
-      const keys: FieldKey[] = value.map(keyOfBreak);
-      const under = (key: FieldKey): Break[] =>
-        value.filter((one: Break) => keyOfBreak(one) === key);
-      return [[name, []], ...keys.map((key): [FieldKey, Break[]] => [key, under(key)])];
-    }),
+function breaksFrom(parts: Parts): HouseholdBreaks {
+  const answers = [...parts].flatMap(([key, part]) =>
+    isBreakKey(key) ? [part as Break | true] : [],
   );
+  return {
+    breaks: answers.filter((answer) => answer !== true),
+    collectsAtNewYear: answers.includes(true),
+  };
 }
 
-function unflatten(flat: Map<FieldKey, unknown>): object {
-  const dates = [...flat.keys()].filter(isIsoDate).sort();
-  const lists: [string, unknown[]][] = [
-    ...DATE_LISTS.map((name): [string, unknown[]] => [
+/** A field that holds no day is left out. */
+function fieldsFrom(parts: Parts): object {
+  const fields = [...parts].filter(([key]) => !isIsoDate(key));
+  const days = [...parts.keys()].filter(isIsoDate).sort();
+  for (const [name, form] of Object.entries(DAY_FIELDS)) {
+    const heldOn = (day: string): unknown => (parts.get(day) as Record<string, unknown>)[name];
+    const own = days.filter(heldOn);
+    if (own.length === 0) continue;
+    fields.push([
       name,
-      dates.filter((date) => flat.get(date) === name),
-    ]),
-    ["breaks", BREAK_KEYS.flatMap((key) => flat.get(key) ?? [])],
-  ];
-  return Object.fromEntries([
-    ...[...flat].filter(([key]) => !isIsoDate(key) && !BREAK_KEYS.includes(key)),
-    ...lists.filter(([, listed]) => listed.length > 0),
-  ]);
+      form === "list" ? own : Object.fromEntries(own.map((day) => [day, heldOn(day)])),
+    ]);
+  }
+  return Object.fromEntries(fields);
 }
 
 /** Where two versions of a record differ. Null is a record that does not exist. */
 export function changedKeys(before: object | null, after: object | null): FieldKey[] {
-  const [a, b] = [flatten(before), flatten(after)];
-  return [...new Set([...a.keys(), ...b.keys()])].filter(
-    (key) => stringify(a.get(key)) !== stringify(b.get(key)),
+  const old = partsOf(before);
+  const next = partsOf(after);
+  return [...new Set([...old.keys(), ...next.keys()])].filter(
+    (key) => stringify(old.get(key)) !== stringify(next.get(key)),
   );
 }
 
 /** `target`, with the `keys` as they are in `source`. */
 export function mergeFields<F extends object>(target: F, source: F, keys: readonly FieldKey[]): F {
-  const [merged, from] = [flatten(target), flatten(source)];
+  const merged = partsOf(target);
+  const given = partsOf(source);
   for (const key of keys) {
-    if (from.has(key)) merged.set(key, from.get(key));
+    if (given.has(key)) merged.set(key, given.get(key));
     else merged.delete(key);
   }
-  return unflatten(merged) as F;
+  return ("breaks" in source ? breaksFrom(merged) : fieldsFrom(merged)) as F;
+}
+
+const isSchedule = (record: object): record is Schedule => "rules" in record;
+
+/**
+ * What an edit of the `keys` makes of the record that it finds. If one member moved a day that
+ * another's new pattern no longer has, the move goes: it would be a second collection.
+ */
+export function mergeEdit<F extends object>(found: F, edited: F, keys: readonly FieldKey[]): F {
+  const merged = mergeFields(found, edited, keys);
+  return isSchedule(merged) && isSchedule(found) && isSchedule(edited)
+    ? withoutStrandedChanges([found, edited], merged)
+    : merged;
 }

@@ -1,8 +1,18 @@
 export { NAME_LIMITS, accountKeySchema, displayNameSchema, householdNameSchema } from "./account";
 export { API_LEVEL } from "./api-level";
-export { NO_BREAKS } from "./breaks";
+export { NO_BREAKS, withBreakIds } from "./breaks";
 export { tidyCode } from "./code";
-export { BREAK_KEYS, type FieldKey, changedKeys, mergeFields } from "./fields";
+export {
+  DAY_FIELDS,
+  type DayField,
+  type FieldKey,
+  NEW_YEAR_KEY,
+  changedKeys,
+  isBreakKey,
+  keyOfBreak,
+  mergeEdit,
+  mergeFields,
+} from "./fields";
 export {
   INVITE_ALPHABET,
   INVITE_CODE_LENGTH,

@@ -1,4 +1,5 @@
 import type { IsoDate } from "./iso-date";
+import { unknownOn } from "./known";
 import { occurrencesBetween, occursOn } from "./occurrences";
 import type { Holidays, Schedule } from "./rule";
 import { needsYearEndCheck } from "./year-end";
@@ -42,6 +43,8 @@ export type Reminder = {
   body: string;
   /** Present when a due type may in truth fall in a year-end break that nobody has entered. */
   checkYearEnd?: true;
+  /** The names of the types whose dates have run out, joined like `body`. Absent if there are none. */
+  unknown?: string;
 };
 
 type NamedSchedule = Schedule & { id: string; name: string };
@@ -54,20 +57,26 @@ export function reminderOn(
   holidays: Holidays,
   options: ReminderOptions,
 ): Reminder | null {
-  return reminderAbout(dueOn(types, date, holidays), date, options);
+  return reminderAbout(types, dueOn(types, date, holidays), date, options);
 }
 
-/** The reminder about the types that are `due` on a date. Phone and backend both decide here. */
+/**
+ * The reminder for a date on which these of the types are `due`. Phone and backend both decide here.
+ * Silence would say that nothing goes out, so a day that is not known always has one.
+ */
 export function reminderAbout(
+  types: readonly NamedSchedule[],
   due: readonly NamedSchedule[],
   date: IsoDate,
   { remindWhenEmpty }: ReminderOptions,
 ): Reminder | null {
-  if (due.length === 0 && !remindWhenEmpty) return null;
+  const unknown = unknownOn(types, date);
+  if (due.length + unknown.length === 0 && !remindWhenEmpty) return null;
   return {
     date,
     garbageTypeIds: due.map(({ id }) => id),
     body: distinctNames(due).join("・"),
     ...(due.some((type) => needsYearEndCheck(type, date)) && { checkYearEnd: true }),
+    ...(unknown.length > 0 && { unknown: distinctNames(unknown).join("・") }),
   };
 }

@@ -7,18 +7,11 @@ export {
   reminderOn,
 } from "./agenda";
 export { breakOn, isYearly, withBreaks } from "./breaks";
-export { cycleMovesOf, withLaterMoves, withoutCycleMove } from "./cycle-moves";
-export {
-  type EditErrorCode,
-  type EditResult,
-  addDate,
-  cycleOn,
-  moveCycle,
-  moveDate,
-  restoreDate,
-  skipDate,
-  withoutPast,
-} from "./edits";
+export { cycleEndAfter, cycleOn, moveCycle } from "./edits/cycles";
+export { addDate, cancelDate, moveDate, restoreDate, setDue, skipDate } from "./edits/dates";
+export { withoutPast } from "./edits/past";
+export type { EditErrorCode, EditResult } from "./edits/result";
+export { lostMoves, withoutStranded, withoutStrandedChanges } from "./edits/stranded";
 export {
   type IsoDate,
   dayOf,
@@ -49,7 +42,14 @@ export {
   occursOn,
   skippedBetween,
 } from "./occurrences";
-export { type OneOff, isListed, oneOffOn, oneOffsOf } from "./one-offs";
+export {
+  type OneOff,
+  isListed,
+  oneOffOn,
+  oneOffsOf,
+  undoOneOff,
+  withoutCycleMove,
+} from "./one-offs";
 export { plainDaysOf } from "./plain-schedule";
 export {
   type Break,
@@ -72,6 +72,7 @@ export { breakSchema, breaksSchema } from "./validation/break";
 export { type FieldError, type FieldErrorCode, fieldErrorsOf } from "./validation/field-errors";
 export {
   type GarbageTypeFields,
+  DATE_FIELDS,
   TYPE_COLORS,
   garbageTypeFieldsSchema,
   garbageTypeSchema,
@@ -79,5 +80,5 @@ export {
 export { LIMITS } from "./validation/limits";
 export { ruleSchema } from "./validation/rule";
 export { singleLine, textLength } from "./validation/text";
-export { comingNewYear, isNewYearAnswered, needsYearEndCheck } from "./year-end";
+export { comingNewYear, isNewYearAnswered, needsYearEndCheck, touchesYearEnd } from "./year-end";
 export { instantIn, todayIn, wallClockIn } from "./zone";

@@ -65,7 +65,7 @@ test("every date that a rule names is due, or cancelled for a true reason", () =
       const cancellations = cancellationsBetween(schedule, ...range);
       expect(cancellations.map(({ date }) => date)).toEqual(named.filter((d) => !due.includes(d)));
       const holds = {
-        skipped: (date) => schedule.skippedDates.includes(date),
+        skipped: (date) => schedule.skippedDates?.includes(date) || schedule.movedDates[date],
         break: (date) => breakOn(schedule.breaks, date),
         holiday: (date) => schedule.skipHolidays && holidays.has(date),
       };

@@ -1,10 +1,18 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { moveCycle, nextOccurrences, oneOffOn, oneOffsOf, plusDays } from ".";
+import {
+  moveCycle,
+  nextOccurrences,
+  oneOffOn,
+  oneOffsOf,
+  occurrencesBetween,
+  plainDaysOf,
+  plusDays,
+} from ".";
 import { RUNS, situation } from "../test/situations";
 
-test("one day's change is what the list of all changes says of that day", () => {
+test("one day's change is what the list of all changes says, and the plain form has the same days", () => {
   const kinds = new Set();
   fc.assert(
     fc.property(situation, ({ days, schedule, holidays }) => {
@@ -15,9 +23,12 @@ test("one day's change is what the list of all changes says of that day", () => 
       expect(dates.map((date) => oneOffOn(edited, date))).toEqual(
         dates.map((date) => all.get(date)),
       );
+      const plain = { ...edited, movedDates: undefined, slips: undefined, ...plainDaysOf(edited) };
+      const range = [days[0], days.at(-1), holidays];
+      expect(occurrencesBetween(plain, ...range)).toEqual(occurrencesBetween(edited, ...range));
       for (const { kind } of all.values()) kinds.add(kind);
     }),
     RUNS,
   );
-  expect(kinds).toEqual(new Set(["added", "skipped", "cycle"]));
+  expect(kinds).toEqual(new Set(["added", "skipped", "moved", "cycle"]));
 });

@@ -1,38 +1,67 @@
-import { type CycleMove, cycleMovesOf } from "./cycle-moves";
+// What a person did to each day of a type, and taking it back.
+import { withoutSlip } from "./edits/cycles";
+import { backHome } from "./edits/dates";
+import { cleared, movesOf } from "./edits/day";
+import { type EditResult, checked } from "./edits/result";
 import type { IsoDate } from "./iso-date";
-import { NO_HOLIDAYS, cancellationsBetween } from "./occurrences";
-import type { Schedule } from "./rule";
+import { isListedOn } from "./known";
+import { isNamed } from "./occurrences";
+import type { Move, Schedule } from "./rule";
+import { slipsOf } from "./slips";
 
-export type OneOff = { kind: "added" | "skipped" } | { kind: "cycle"; move: CycleMove };
+export type OneOff = { kind: "added" | "skipped" } | { kind: "moved" | "cycle"; move: Move };
 
 /** Its dates are the schedule itself, not changes to one. */
 export const isListed = ({ rules }: Schedule): boolean => rules.length === 0;
 
-/** Without the skips that a later change of the rules has left with nothing to skip. */
-function skipsOf(schedule: Schedule): IsoDate[] {
-  const dates = [...(schedule.skippedDates ?? [])].sort();
-  const [first, last] = [dates[0], dates.at(-1)];
-  if (isListed(schedule) || !first || !last) return dates;
-  return cancellationsBetween(schedule, first, last, NO_HOLIDAYS)
-    .filter(({ reason }) => reason === "skipped")
-    .map(({ date }) => date);
-}
-
-/** Each day on which the type departs from its pattern. */
+/**
+ * Each day on which the type departs from its pattern. A move or slip stands on both its days.
+ * Of several changes to one day, the one that decides whether it is due is given.
+ */
 export function oneOffsOf(schedule: Schedule): Map<IsoDate, OneOff> {
+  const { rules, slips, addedDates = [], skippedDates = [] } = schedule;
   const oneOffs = new Map<IsoDate, OneOff>();
-  const moves = cycleMovesOf(schedule);
-  const added = isListed(schedule) ? [] : (schedule.addedDates ?? []);
-  for (const move of moves) oneOffs.set(move.from, { kind: "cycle", move });
-  for (const date of added) oneOffs.set(date, { kind: "added" });
-  // A cycle that starts in a break has its first date added, as part of the move.
-  for (const move of moves) oneOffs.set(move.to, { kind: "cycle", move });
-  for (const date of skipsOf(schedule)) oneOffs.set(date, { kind: "skipped" });
+  for (const move of rules.flatMap((rule) => slipsOf(rule, slips))) {
+    oneOffs.set(move.from, { kind: "cycle", move }).set(move.to, { kind: "cycle", move });
+  }
+  for (const date of skippedDates) {
+    // A slip can leave a skip with nothing to skip.
+    if (isListedOn(schedule, date) || isNamed(schedule, date))
+      oneOffs.set(date, { kind: "skipped" });
+  }
+  const moves = movesOf(schedule);
+  for (const move of moves) oneOffs.set(move.from, { kind: "moved", move });
+  for (const date of addedDates) {
+    if (!isListedOn(schedule, date)) oneOffs.set(date, { kind: "added" });
+  }
+  for (const move of moves) oneOffs.set(move.to, { kind: "moved", move });
   return oneOffs;
 }
 
 export function oneOffOn(schedule: Schedule, date: IsoDate): OneOff | undefined {
   const only = (dates?: IsoDate[]): IsoDate[] => (dates?.includes(date) ? [date] : []);
-  const [addedDates, skippedDates] = [only(schedule.addedDates), only(schedule.skippedDates)];
+  const addedDates = only(schedule.addedDates);
+  const skippedDates = only(schedule.skippedDates);
   return oneOffsOf({ ...schedule, addedDates, skippedDates }).get(date);
+}
+
+/** The cycle runs on as it did before the move, up to its next slip. */
+export const withoutCycleMove = <T extends Schedule>(schedule: T, move: Move): T =>
+  withoutSlip(schedule, move.from);
+
+/** Takes back the change that `oneOffOn` gives for the date, if there is one. */
+export function undoOneOff<T extends Schedule>(fields: T, date: IsoDate): EditResult<T> {
+  const oneOff = oneOffOn(fields, date);
+  switch (oneOff?.kind) {
+    case undefined:
+      return checked(fields);
+    case "added":
+      return checked(cleared(fields, date));
+    case "skipped":
+      return checked(backHome(fields, date));
+    case "moved":
+      return checked(backHome(fields, oneOff.move.from));
+    case "cycle":
+      return checked(withoutCycleMove(fields, oneOff.move));
+  }
 }

@@ -32,7 +32,7 @@ export type BiweeklyRule = Extract<Rule, { kind: "biweekly" }>;
 export const cycleWeeksOf = (rule: BiweeklyRule): number => rule.everyWeeks ?? 2;
 
 /** Days without collection. Both "MM-DD": every year, and may span New Year. Both dates: once. */
-export type Break = { from: string; to: string };
+export type Break = { id?: string; from: string; to: string };
 
 export type HouseholdBreaks = { breaks: Break[]; collectsAtNewYear: boolean };
 

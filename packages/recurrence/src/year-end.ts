@@ -1,7 +1,7 @@
-import { breakOn } from "./breaks";
+import { breakOn, isYearly } from "./breaks";
 import { type IsoDate, yearOf } from "./iso-date";
 import { chosenDates } from "./reach";
-import type { HouseholdBreaks, Schedule } from "./rule";
+import type { Break, HouseholdBreaks, Schedule } from "./rule";
 
 /** The six days on which towns may stop, none of them a public holiday but 1 January. */
 const YEAR_END = ["12-29", "12-30", "12-31", "01-01", "01-02", "01-03"];
@@ -20,6 +20,12 @@ export function isNewYearAnswered(
   year: number,
 ): boolean {
   return collectsAtNewYear || yearEndDays(year).some((date) => breakOn(breaks, date));
+}
+
+/** Whether the break answers any New Year. */
+export function touchesYearEnd(period: Break): boolean {
+  const anyStart = isYearly(period.from) ? `2000-${period.from}` : period.from;
+  return isNewYearAnswered({ breaks: [period] }, comingNewYear(anyStart));
 }
 
 /** Whether a date of this schedule may fall in a year-end break that nobody has entered. */

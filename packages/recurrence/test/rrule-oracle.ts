@@ -63,7 +63,12 @@ export function rruleSetDates(
     const first = peer.after(toInstant(startOf(rule, from)), true);
     if (first) named.rrule(new RRule({ ...peer.origOptions, dtstart: first }, true));
   }
-  const excluded = [...(schedule.skippedDates ?? []), ...(schedule.skipHolidays ? holidays : [])];
+  const { addedDates = [], skippedDates = [], movedDates = {} } = schedule;
+  const excluded = [
+    ...skippedDates,
+    ...Object.keys(movedDates),
+    ...(schedule.skipHolidays ? holidays : []),
+  ];
   for (const date of excluded) named.exdate(toInstant(date));
 
   const stretches = (schedule.breaks ?? []).flatMap((period) =>
@@ -75,6 +80,6 @@ export function rruleSetDates(
     const date = toDate(instant);
     if (!stretches.some(([first, last]) => first <= date && date <= last)) due.rdate(instant);
   }
-  for (const date of schedule.addedDates ?? []) due.rdate(toInstant(date));
+  for (const date of [...addedDates, ...Object.values(movedDates)]) due.rdate(toInstant(date));
   return [...new Set(due.between(start, end, true).map(toDate))];
 }

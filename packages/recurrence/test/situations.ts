@@ -79,6 +79,9 @@ export const situation = situationOf((start, dates) =>
     optional({
       addedDates: dates(12),
       skippedDates: dates(60),
+      movedDates: fc.dictionary(dateNear(start, -20, 520), dateNear(start, -20, 520), {
+        noNullPrototype: true,
+      }),
       breaks: fc.array(breakNear(start), { maxLength: 3 }),
     }),
   ),

@@ -1,11 +1,20 @@
-import { createRoute, z } from "@hono/zod-openapi";
+import { isBreakKey } from "@garbage/protocol";
+import { createRoute } from "@hono/zod-openapi";
 
-import { breakFieldsSchema, breakSettingSchema, writeBreaks } from "../../services/breaks";
+import {
+  MONTH_SELECTOR,
+  breakFieldsSchema,
+  breakSettingSchema,
+  writeBreaks,
+} from "../../services/breaks";
 import type { Context } from "../../services/context";
-import { changedSchema, editQuery, editReply } from "../edit-parts";
+import { changeShape, editQuery, editReply, outcomeShape } from "../edit-parts";
 import type { Guards } from "../guards";
 import { type Api, body, replies } from "../route-parts";
 import { idParams, instantSchema } from "../schemas";
+
+const isKey = (key: string): boolean =>
+  isBreakKey(key) || MONTH_SELECTOR.test(key) || key === "collectsAtNewYear";
 
 export function addBreakRoutes(api: Api, ctx: Context, { signedIn }: Guards): void {
   api.openapi(
@@ -20,16 +29,16 @@ export function addBreakRoutes(api: Api, ctx: Context, { signedIn }: Guards): vo
         body: body(
           breakFieldsSchema
             .partial({ collectsAtNewYear: true })
-            .extend({ updatedAt: instantSchema, changed: changedSchema(breakFieldsSchema) }),
+            .extend({ updatedAt: instantSchema, ...changeShape(isKey) }),
         ),
       },
       responses: replies(
-        breakSettingSchema.extend({ applied: z.boolean(), previous: breakFieldsSchema.optional() }),
+        breakSettingSchema.extend({ ...outcomeShape, previous: breakFieldsSchema.optional() }),
       ),
     }),
     async (c) => {
-      const { updatedAt, changed, ...fields } = c.req.valid("json");
-      const edit = { fields, updatedAt, changed };
+      const { updatedAt, changed, changedAt, ...fields } = c.req.valid("json");
+      const edit = { fields, updatedAt, changed, changedAt };
       const result = await writeBreaks(ctx, c.get("caller").userId, c.req.valid("param").id, edit);
       return c.json(editReply(result, c.req.valid("query")), 200);
     },

@@ -1,9 +1,10 @@
-import { garbageTypeFieldsSchema } from "@garbage/recurrence";
+import { DAY_FIELDS } from "@garbage/protocol";
+import { garbageTypeFieldsSchema, isIsoDate } from "@garbage/recurrence";
 import { createRoute, z } from "@hono/zod-openapi";
 
 import type { Context } from "../../services/context";
 import { listTypes, writeType } from "../../services/garbage-types";
-import { changedSchema, editQuery, editReply } from "../edit-parts";
+import { changeShape, editQuery, editReply, outcomeShape } from "../edit-parts";
 import type { Guards } from "../guards";
 import { type Api, body, replies } from "../route-parts";
 import { idParams, idSchema, instantSchema } from "../schemas";
@@ -19,11 +20,14 @@ const storedTypeSchema = stampedTypeSchema
 
 const writeResultSchema = z
   .object({
-    applied: z.boolean(),
+    ...outcomeShape,
     type: z.union([storedTypeSchema, z.null()]),
     previous: garbageTypeFieldsSchema.nullish(),
   })
   .meta({ id: "WriteResult" });
+
+const isKey = (key: string): boolean =>
+  isIsoDate(key) || (Object.hasOwn(garbageTypeFieldsSchema.shape, key) && !(key in DAY_FIELDS));
 
 export function addTypeRoutes(api: Api, ctx: Context, { signedIn }: Guards): void {
   api.openapi(
@@ -47,13 +51,13 @@ export function addTypeRoutes(api: Api, ctx: Context, { signedIn }: Guards): voi
       request: {
         params: idParams,
         query: editQuery,
-        body: body(stampedTypeSchema.extend({ changed: changedSchema(garbageTypeFieldsSchema) })),
+        body: body(stampedTypeSchema.extend(changeShape(isKey))),
       },
       responses: replies(writeResultSchema),
     }),
     async (c) => {
-      const { householdId, updatedAt, changed, ...fields } = c.req.valid("json");
-      const edit = { ...c.req.valid("param"), householdId, updatedAt, changed, fields };
+      const { householdId, updatedAt, changed, changedAt, ...fields } = c.req.valid("json");
+      const edit = { ...c.req.valid("param"), householdId, updatedAt, changed, changedAt, fields };
       const result = await writeType(ctx, c.get("caller").userId, edit);
       return c.json(editReply(result, c.req.valid("query")), 200);
     },

@@ -6,7 +6,7 @@ import { requireSession } from "../../services/callers";
 import type { Context } from "../../services/context";
 import type { ReminderDispatcher } from "../../services/reminder-dispatch";
 import { saveReminder } from "../../services/reminder-settings";
-import { changedSchema, editQuery, editReply } from "../edit-parts";
+import { changeShape, editQuery, editReply, outcomeShape } from "../edit-parts";
 import type { Guards } from "../guards";
 import type { ReminderStreams } from "../reminder-streams";
 import { type Api, body, replies } from "../route-parts";
@@ -31,24 +31,24 @@ export function addReminderRoutes(
         body: body(
           reminderSettingSchema.partial({ eveningEnabled: true, eveningTime: true }).extend({
             updatedAt: instantSchema.optional(),
-            changed: changedSchema(reminderSettingSchema),
+            ...changeShape((key) => Object.hasOwn(reminderSettingSchema.shape, key)),
             deviceToken: opaqueSchema.nullish(),
           }),
         ),
       },
       responses: replies(
         storedReminderSchema.extend({
-          applied: z.boolean(),
+          ...outcomeShape,
           previous: reminderSettingSchema.optional(),
         }),
       ),
     }),
     async (c) => {
-      const { deviceToken, updatedAt, changed, ...fields } = c.req.valid("json");
+      const { deviceToken, updatedAt, changed, changedAt, ...fields } = c.req.valid("json");
       const result = await saveReminder(
         ctx,
         c.get("caller"),
-        { fields, updatedAt, changed },
+        { fields, updatedAt, changed, changedAt },
         deviceToken,
       );
       return c.json(editReply(result, c.req.valid("query")), 200);
@@ -65,7 +65,7 @@ export function addReminderRoutes(
       responses: {
         200: {
           description:
-            "`reminder` and `evening-reminder` events, whose data is `{ kind, date, garbageTypeIds, body, checkYearEnd? }` as JSON",
+            "`reminder` and `evening-reminder` events, whose data is `{ kind, date, garbageTypeIds, body, checkYearEnd?, unknown? }` as JSON",
           content: { "text/event-stream": { schema: z.string() } },
         },
       },

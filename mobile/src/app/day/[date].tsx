@@ -1,1 +1,1 @@
-export { DaySheet as default } from "@/features/calendar/day-sheet";
+export { DaySheet as default } from "@/features/day/day-sheet";

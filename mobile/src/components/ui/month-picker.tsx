@@ -1,21 +1,41 @@
 import { type IsoDate, dateIn, dayOf, monthAt, monthGrid, monthIndexOf } from "@garbage/recurrence";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { useMessages } from "@/lib/messages";
 
 import { AppPressable } from "./app-pressable";
 import { AppText, type Tone, toneOfDay } from "./app-text";
 import { IconOnlyButton } from "./icon-only-button";
+import type { Palette } from "./palettes";
 import { usePalette } from "./theme";
 import { WeekdayHeader } from "./weekday-header";
 
 export type DayLook = {
   tone?: Tone;
   disabled?: boolean;
-  /** Read out after the date. A day that has one is underlined. */
+  /** Read out after the date. A day that has one is underlined, or has a dot. */
   note?: string;
+  isHoliday?: boolean;
+  isBreak?: boolean;
+  hasDot?: boolean;
 };
+
+/** As in the calendar: a holiday is tinted, and a break has a dashed edge. */
+export function pickerGround(
+  { isHoliday, isBreak }: DayLook,
+  palette: Palette,
+): StyleProp<ViewStyle> {
+  return [
+    isBreak && {
+      backgroundColor: palette.well,
+      borderColor: palette.outline,
+      borderStyle: "dashed",
+      borderWidth: 1,
+    },
+    isHoliday && { backgroundColor: palette.holidayWash },
+  ];
+}
 
 type Props = {
   /** What is being chosen, for screen readers. */
@@ -47,7 +67,8 @@ export function MonthPicker(props: Props): ReactNode {
   const shown = Math.min(last, Math.max(first, wanted));
 
   function renderDay(date: IsoDate, weekday: number): ReactNode {
-    const { tone = toneOfDay(weekday), disabled, note } = lookOf?.(date) ?? {};
+    const look = lookOf?.(date) ?? {};
+    const { tone = toneOfDay(weekday), disabled, note, hasDot } = look;
     const isChosen = chosen.includes(date);
     const spoken = [t.date.longWithYear(date), date === today && t.date.today, note];
     return (
@@ -63,6 +84,7 @@ export function MonthPicker(props: Props): ReactNode {
         <View
           style={[
             styles.number,
+            pickerGround(look, palette),
             date === today && { borderColor: palette.accent },
             isChosen && { backgroundColor: palette.accent },
           ]}
@@ -71,10 +93,11 @@ export function MonthPicker(props: Props): ReactNode {
             size={isChosen ? "strong" : "body"}
             tone={isChosen ? "onAccent" : tone}
             maxFontSizeMultiplier={1.25}
-            style={note !== undefined && styles.noted}
+            style={note !== undefined && !hasDot && styles.noted}
           >
             {dayOf(date)}
           </AppText>
+          {hasDot && <View style={[styles.dot, { backgroundColor: palette.ink }]} />}
         </View>
       </AppPressable>
     );
@@ -133,5 +156,6 @@ const styles = StyleSheet.create({
     borderColor: "transparent",
     borderRadius: ROW / 2,
   },
+  dot: { position: "absolute", bottom: 0, width: 6, height: 6, borderRadius: 3 },
   noted: { textDecorationLine: "underline" },
 });

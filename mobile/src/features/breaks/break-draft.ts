@@ -10,7 +10,7 @@ import {
 
 import { datesOf, withoutYears } from "@/lib/dates/break-list";
 
-export type End = keyof Break;
+export type End = "from" | "to";
 /** An end is empty until it is chosen. */
 export type BreakDraft = Record<End, IsoDate> & { yearly: boolean };
 export type BreakProblem = {
@@ -20,18 +20,31 @@ export type BreakProblem = {
 
 export function draftOf(period: Break | undefined, today: IsoDate): BreakDraft {
   if (!period) return { from: "", to: "", yearly: true };
-  return { ...datesOf(period, today), yearly: isYearly(period.from) };
+  const { from, to } = datesOf(period, today);
+  return { from, to, yearly: isYearly(period.from) };
 }
 
 export function breakOf({ from, to, yearly }: BreakDraft): Break {
   return yearly ? withoutYears({ from, to }) : { from, to };
 }
 
-/** A first day that passes the last, or goes to another time of year, starts over as a one-day break. */
+/** A tap this near to a break is about that break. */
+const DAYS_BEFORE = 31;
+const DAYS_AFTER = 7;
+
+/**
+ * A tap just past the last day extends the break, whichever end is being chosen. A first day at
+ * another time of year starts over as a one-day break.
+ */
 export function withDay(draft: BreakDraft, end: End, date: IsoDate): BreakDraft {
   if (end === "to") return { ...draft, to: date };
-  const startsOver = draft.to < date || (draft.from !== "" && daysFrom(date, draft.from) > 31);
-  return { ...draft, from: date, to: startsOver ? date : draft.to };
+  const isNear =
+    draft.from !== "" &&
+    draft.to !== "" &&
+    daysFrom(date, draft.from) <= DAYS_BEFORE &&
+    daysFrom(draft.to, date) <= DAYS_AFTER;
+  if (isNear) return { ...draft, [date > draft.to ? "to" : "from"]: date };
+  return { ...draft, from: date, to: draft.from === "" && draft.to > date ? draft.to : date };
 }
 
 export const lengthOf = ({ from, to }: BreakDraft): number => daysFrom(from, to) + 1;

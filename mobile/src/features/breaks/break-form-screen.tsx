@@ -1,4 +1,4 @@
-import type { Break, IsoDate } from "@garbage/recurrence";
+import type { IsoDate } from "@garbage/recurrence";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -23,7 +23,7 @@ const ENDS: End[] = ["from", "to"];
 export function BreakFormScreen(): ReactNode {
   const [t, today] = [useMessages(), useToday()];
   const { old, draft, change, problem, save, isSaving, remove } = useBreakForm(
-    useLocalSearchParams<Break>(),
+    useLocalSearchParams<Record<End, string>>(),
     today,
   );
   // The end that the next tap on a day sets. Choosing one by hand also turns to its month.

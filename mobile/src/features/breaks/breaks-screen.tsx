@@ -43,14 +43,19 @@ export function BreaksScreen(): ReactNode {
       </AppText>
       {breaks.length > 0 && (
         <RowPanel>
-          {inOrder(breaks, today).map((period, at) => (
+          {inOrder(breaks, today).map((period) => (
             <Row
-              key={at}
+              key={period.id}
               leadsOn
               label={breakText(withoutYears(period), t)}
               detail={kindOf(period)}
               tone={isOver(period, today) ? "muted" : "ink"}
-              onPress={() => router.navigate({ pathname: "/breaks/edit", params: period })}
+              onPress={() =>
+                router.navigate({
+                  pathname: "/breaks/edit",
+                  params: { from: period.from, to: period.to },
+                })
+              }
             />
           ))}
         </RowPanel>

@@ -1,10 +1,12 @@
+import { changedKeys } from "@garbage/protocol";
 import type { Break, IsoDate } from "@garbage/recurrence";
-import { router, useNavigation } from "expo-router";
+import { router } from "expo-router";
 import { useState } from "react";
 
 import { saveBreaks } from "@/components/save-breaks";
 import { showDialog } from "@/components/ui/overlays/dialog";
 import { useAction } from "@/components/use-action";
+import { useLeaveGuard } from "@/components/use-leave-guard";
 import { USUAL_YEAR_END, coversNewYear, sameBreak, withEdit } from "@/lib/dates/break-list";
 import { useMessages } from "@/lib/messages";
 import { breakText } from "@/lib/messages/wording";
@@ -32,35 +34,27 @@ export function closeForm(): void {
 
 /** `named` comes from the route. A break that the household does not have opens as a new one. */
 export function useBreakForm(named: Break, today: IsoDate): BreakForm {
-  const [t, navigation] = [useMessages(), useNavigation()];
+  const t = useMessages();
   const [seen] = useState(() => breaksOf(device.state));
   const old = seen.breaks.find((period) => sameBreak(period, named));
   const isYearEndOpen = !seen.collectsAtNewYear && !coversNewYear(seen.breaks, today);
-  const [draft, setDraft] = useState(() =>
+  const [opened] = useState(() =>
     draftOf(old ?? (isYearEndOpen ? USUAL_YEAR_END : undefined), today),
   );
+  const [draft, setDraft] = useState(opened);
+  const [isDone, setDone] = useState(false);
   const [wasTried, setTried] = useState(false);
   const problem = problemOf(draft);
 
   async function commit(next: Break | undefined): Promise<void> {
     await refreshBriefly();
-    const current = breaksOf(device.state);
-    // Another member's change to a different break simply stands. One to this break, or their answer
-    // for the same New Year, is a conflict, which saving from the older list brings up.
-    const clashes = old
-      ? !current.breaks.some((period) => sameBreak(period, old))
-      : isYearEndOpen &&
-        coversNewYear(current.breaks, today) &&
-        coversNewYear(next ? [next] : [], today);
-    const base = clashes ? seen : current;
-    const isSaved = await saveBreaks(base, withEdit(base, { old, next }, today), t);
-    if (isSaved && navigation.isFocused()) closeForm();
+    setDone(await saveBreaks(seen, withEdit(seen, { old, next }), t));
   }
 
   const [save, isSaving] = useAction(async () => {
     setTried(true);
     if (problem) return;
-    await (old && sameBreak(old, breakOf(draft)) ? closeForm() : commit(breakOf(draft)));
+    await (old && sameBreak(old, breakOf(draft)) ? setDone(true) : commit(breakOf(draft)));
   });
 
   const [remove] = useAction(async () => {
@@ -70,6 +64,9 @@ export function useBreakForm(named: Break, today: IsoDate): BreakForm {
     if (await showDialog({ title, body: t.breaks.deleteBody, action, cancel }))
       await commit(undefined);
   });
+
+  const isChanged = changedKeys(opened, draft).length > 0;
+  useLeaveGuard({ isChanged, isSaving, isDone }, closeForm, closeForm);
 
   return {
     old,

@@ -3,10 +3,11 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { SPACE, usePalette } from "@/components/ui/theme";
+import { SIGNS } from "@/lib/dates/signs";
 import { useMessages } from "@/lib/messages";
 
 import { groundOf } from "./day-cell";
-import { type Cues, SIGNS } from "./day-facts";
+import type { Cues } from "./day-facts";
 import { HolidayCorner } from "./holiday-corner";
 
 type EntryProps = { label: string; ground?: StyleProp<ViewStyle>; children?: ReactNode };

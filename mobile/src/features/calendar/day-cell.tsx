@@ -8,7 +8,7 @@ import type { Palette } from "@/components/ui/palettes";
 import { sharedStyle } from "@/components/ui/shared-style";
 import { usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
-import { holidayName } from "@/lib/messages/wording";
+import { holidayName, unknownText } from "@/lib/messages/wording";
 
 import { DayDots, DayNames } from "./day-contents";
 import { type DayFacts, signsOf } from "./day-facts";
@@ -47,7 +47,7 @@ type Props = {
 
 export function DayCell(props: Props): ReactNode {
   const { day, isToday, isSelected, highlightId, layout, height } = props;
-  const { date, due, holiday, isBreak, needsCheck } = day;
+  const { date, due, unknown, holiday, isBreak, needsCheck } = day;
   const [t, palette] = [useMessages(), usePalette()];
   const isHighlighted = due.some(({ id }) => id === highlightId);
   const isHoliday = holiday !== undefined;
@@ -58,7 +58,8 @@ export function DayCell(props: Props): ReactNode {
     isToday && t.date.today,
     holiday && holidayName(holiday, t),
     isBreak && t.calendar.break,
-    ...(due.length > 0 ? due.map(({ name }) => name) : [t.calendar.nothing]),
+    ...due.map(({ name }) => name),
+    unknown.length > 0 ? unknownText(unknown, t) : due.length === 0 && t.calendar.nothing,
     day.isChanged && t.calendar.changed,
     needsCheck && t.checkYearEnd,
     isHighlighted && t.calendar.highlighted,

@@ -10,13 +10,15 @@ import {
   monthGrid,
   needsYearEndCheck,
   oneOffsOf,
+  unknownOn,
 } from "@garbage/recurrence";
 
 import type { HolidayBook } from "@/lib/dates/holiday-book";
+import { SIGNS } from "@/lib/dates/signs";
+import type { Messages } from "@/lib/messages/en";
+import { unknownLines } from "@/lib/messages/wording";
 import type { Holiday } from "@/lib/storage/records";
 import type { GarbageType } from "@/lib/store/garbage-type";
-
-export const SIGNS = { changed: "*", check: "?" };
 
 export type CalendarData = {
   types: GarbageType[];
@@ -28,6 +30,7 @@ export type CalendarData = {
 export type DayFacts = {
   date: IsoDate;
   due: readonly GarbageType[];
+  unknown: readonly GarbageType[];
   holiday: Holiday | undefined;
   isBreak: boolean;
   isChanged: boolean;
@@ -57,6 +60,7 @@ export function weeksOf(index: MonthIndex, data: CalendarData): Week[] {
     return {
       date,
       due,
+      unknown: unknownOn(types, date),
       holiday: holidays.byDate.get(date),
       isBreak: breakOn(breaks, date) !== undefined,
       isChanged: changedDays.has(date),
@@ -66,8 +70,16 @@ export function weeksOf(index: MonthIndex, data: CalendarData): Week[] {
   return monthGrid(index).map((week) => week.map((date) => (date ? factsOf(date) : null)));
 }
 
-export function signsOf({ isChanged, needsCheck }: DayFacts): string {
-  return (isChanged ? SIGNS.changed : "") + (needsCheck ? SIGNS.check : "");
+export function signsOf({ isChanged, needsCheck, unknown }: DayFacts): string {
+  return (isChanged ? SIGNS.changed : "") + (needsCheck || unknown.length > 0 ? SIGNS.check : "");
+}
+
+/** Names the types whose dates run out in or before the month. Empty if there are none. */
+export function unknownNote(index: MonthIndex, types: GarbageType[], t: Messages): string {
+  const month = monthAt(index);
+  return unknownLines(types, dateIn(month, 1), dateIn(month, month.length), t)
+    .map((line) => `${SIGNS.check} ${line}`)
+    .join("\n");
 }
 
 export type Cues = { hasBreak: boolean; hasChange: boolean; hasCheck: boolean };

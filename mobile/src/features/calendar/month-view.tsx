@@ -5,14 +5,16 @@ import { StyleSheet, View } from "react-native";
 
 import { MissingHolidaysNote } from "@/components/missing-holidays-note";
 import { MonthPager } from "@/components/swipes";
+import { Notice } from "@/components/ui/notice";
 import { SPACE } from "@/components/ui/theme";
 import { WeekdayHeader } from "@/components/ui/weekday-header";
 import { ZoneNote } from "@/components/zone-note";
 import { useToday } from "@/lib/dates/clock";
+import { useMessages } from "@/lib/messages";
 
 import { CalendarTools } from "./calendar-tools";
 import { CueKey } from "./cue-key";
-import { type CalendarData, cuesIn, weeksOf } from "./day-facts";
+import { type CalendarData, cuesIn, unknownNote, weeksOf } from "./day-facts";
 import { weekHeights } from "./grid-layout";
 import { Legend } from "./legend";
 import { MonthPage } from "./month-page";
@@ -32,6 +34,7 @@ export function MonthView({ data }: { data: CalendarData }): ReactNode {
   const highlightId = data.types.find(({ id }) => id === legendChoice)?.id;
   const weeks = weeksOf(shown, data);
   const { hasBreak, hasChange, hasCheck } = cuesIn(weeks);
+  const unknown = unknownNote(shown, data.types, useMessages());
   const width = grid.dayWidth * 7;
 
   function openDay(date: IsoDate): void {
@@ -68,6 +71,7 @@ export function MonthView({ data }: { data: CalendarData }): ReactNode {
           )}
         />
       </View>
+      {unknown !== "" && <Notice text={unknown} />}
       <Legend
         types={data.types}
         rows={legendRows}

@@ -4,9 +4,8 @@ import { router } from "expo-router";
 import { confirmAndDelete } from "@/components/delete-type";
 import { saveChanges } from "@/components/save-changes";
 import { showFailure } from "@/components/use-action";
-import { isApiError } from "@/lib/api/request";
 import { currentMessages } from "@/lib/messages";
-import { refusalText } from "@/lib/messages/wording";
+import { causeText } from "@/lib/messages/wording";
 import { randomId } from "@/lib/platform/random-id";
 import { useJustSaved } from "@/lib/store/just-saved";
 import { refusedEditOf } from "@/lib/store/selectors";
@@ -43,7 +42,7 @@ export function storedSubject({ draft: opened, typeId, base, returnsTo }: Opened
     try {
       if (!(await saveChanges([{ kind: "type", id, base, fields }], t))) return false;
     } catch (error) {
-      showFailure((isApiError(error) && refusalText(error.code, t)) || t.editor.saveFailed);
+      showFailure(causeText(error, t) ?? t.editor.saveFailed);
       return false;
     }
     await dropRefusedEdit(id);

@@ -9,9 +9,10 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 
 import { useAction } from "@/components/use-action";
+import { useLeaveGuard } from "@/components/use-leave-guard";
 
+import { closeEditor } from "./close-button";
 import { type Draft, inputOf, touchedKeys } from "./draft";
-import { useLeaveGuard } from "./use-leave-guard";
 
 /** What the editor is open on. `save` and `remove` resolve to whether the form may close. */
 export type Subject = {
@@ -72,7 +73,7 @@ export function useEditor(subject: Subject, onInvalid: (paths: string[]) => void
   );
   const [remove] = useAction(async () => setDone((await subject.remove?.()) ?? false));
   const isChanged = touchedKeys(subject.draft, draft).length > 0;
-  useLeaveGuard({ isChanged, isSaving, isDone }, subject.leave);
+  useLeaveGuard({ isChanged, isSaving, isDone }, subject.leave, closeEditor);
 
   function save(): void {
     Keyboard.dismiss();

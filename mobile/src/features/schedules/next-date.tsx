@@ -1,5 +1,6 @@
 import {
   type IsoDate,
+  firstUnknownDay,
   lastOccurrence,
   needsYearEndCheck,
   nextOccurrences,
@@ -11,7 +12,7 @@ import { FieldNote } from "@/components/ui/fields/field-note";
 import { decidingHolidayYears } from "@/lib/dates/holiday-book";
 import { useHolidayBook, useHolidayYears } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
-import { endText, nearDay, shortDate } from "@/lib/messages/wording";
+import { endText, monthAndDay, nearDay, shortDate } from "@/lib/messages/wording";
 import type { GarbageType } from "@/lib/store/garbage-type";
 
 /** A type's next date with any reason to doubt it, or else that it has ended. */
@@ -21,6 +22,11 @@ export function NextDate({ type, today }: { type: GarbageType; today: IsoDate })
   const years = decidingHolidayYears(type, dates);
   useHolidayYears(years);
   const [next] = dates;
+  const unknown = firstUnknownDay(type, today);
+  if (unknown && (!next || unknown < next)) {
+    const since = monthAndDay(firstUnknownDay(type) ?? unknown, today, t);
+    return <AppText size="label">{t.calendar.unknownFrom(since)}</AppText>;
+  }
   if (!next) {
     return (
       <AppText size="label" tone="muted">

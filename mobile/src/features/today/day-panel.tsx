@@ -23,7 +23,7 @@ type Props = { day: Day; isToday?: boolean; size: ChipSize; width: number };
 
 function NothingDue({ day, isToday, size, width }: Props): ReactNode {
   const { today: t } = useMessages();
-  const isKnown = !useDevice(hasUnreadableTypes);
+  const isKnown = !useDevice(hasUnreadableTypes) && day.unknown.length === 0;
   const nothing = isToday ? t.nothingToday : t.nothingTomorrow;
   const text = isKnown ? nothing : t.unknown;
   const font = fittedSize(text, width - SPACE.lg * 2, Math.min(22, size.font[0]), 14);

@@ -2,6 +2,7 @@
 import {
   type IsoDate,
   daysFrom,
+  firstUnknownDay,
   needsYearEndCheck,
   nextOccurrences,
   oneOffOn,
@@ -16,7 +17,7 @@ import type { GarbageType } from "@/lib/store/garbage-type";
 
 export type Day = DayAgenda & {
   date: IsoDate;
-  /** How the day differs from the usual: what is added or moved, and what is missing and why. */
+  /** How the day differs from the usual: what is added, moved or not known, and what is missing and why. */
   remarks: string[];
   /** Set while something is due on a day that may lie in a year-end break. */
   yearEndCheck: string | undefined;
@@ -63,16 +64,19 @@ export function outlookOn(
 ): Outlook {
   function nextCollectionAfter(date: IsoDate): string | undefined {
     const next = nextDates(types, date, holidays)[0]?.date;
-    if (!next) return undefined;
+    if (!next || types.some((type) => (firstUnknownDay(type, date) ?? next) < next))
+      return undefined;
     const when = nearDay(next, today, t) ?? shortDate(next, today, t);
     return t.today.nextCollection(when);
   }
 
   /** Types with the same remark share a line. */
-  function remarksOn(date: IsoDate, { cancelled }: DayAgenda): string[] {
+  function remarksOn(date: IsoDate, { cancelled, unknown }: DayAgenda): string[] {
     const remarked = types.flatMap((type) => {
       const reason = cancelled.find((entry) => entry.type === type)?.reason;
-      const label = reason ? t.cancelled[reason] : changeText(type, date, today, t);
+      const label = unknown.includes(type)
+        ? t.calendar.unknown
+        : (changeText(type, date, today, t) ?? (reason && t.cancelled[reason]));
       return label ? [{ label, name: type.name }] : [];
     });
     return [...new Set(remarked.map(({ label }) => label))].map((label) =>

@@ -10,47 +10,21 @@ import { StyleSheet, View } from "react-native";
 
 import { saveBreaks } from "@/components/save-breaks";
 import { ActionButton } from "@/components/ui/action-button";
-import { AppText } from "@/components/ui/app-text";
 import { showToast } from "@/components/ui/overlays/toast";
-import { Panel } from "@/components/ui/panel";
 import { SPACE } from "@/components/ui/theme";
-import { wholeWords } from "@/components/ui/whole-words";
 import { useAction } from "@/components/use-action";
 import { USUAL_YEAR_END, withEdit } from "@/lib/dates/break-list";
-import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
-import { breakText, namesOf, shortDate } from "@/lib/messages/wording";
+import { breakText } from "@/lib/messages/wording";
 import type { GarbageType } from "@/lib/store/garbage-type";
 import { breaksOf } from "@/lib/store/selectors";
 import { device, useDevice } from "@/lib/store/store";
 import { refreshBriefly } from "@/lib/sync/refresh";
 
-import { type Ending, asksYearEnd, endingsNear, endingsToAsk, returnAfterLater } from "./prompts";
+import { CompareCard, NewLeafletCard } from "./leaflet-cards";
+import { asksYearEnd, leafletEndsToCompare, returnAfterLater, runningOut } from "./prompts";
+import { Question } from "./question";
 import { usePrompts } from "./use-prompts";
-
-function Question({
-  title,
-  lines,
-  children,
-}: {
-  title: string;
-  lines: string[];
-  children: ReactNode;
-}): ReactNode {
-  return (
-    <Panel role="region" aria-label={title} style={styles.card}>
-      <View style={styles.text}>
-        <AppText role="heading" aria-level={2} size="strong">
-          {title}
-        </AppText>
-        {lines.map((line) => (
-          <AppText key={line} size="small" tone="muted" {...wholeWords(line)} />
-        ))}
-      </View>
-      {children}
-    </Panel>
-  );
-}
 
 function YearEndCard({ today, onLater }: { today: IsoDate; onLater: () => void }): ReactNode {
   const t = useMessages();
@@ -71,7 +45,7 @@ function YearEndCard({ today, onLater }: { today: IsoDate; onLater: () => void }
         <ActionButton
           label={t.common.save}
           busy={isBusy}
-          onPress={() => answer((current) => withEdit(current, { next: USUAL_YEAR_END }, today))}
+          onPress={() => answer((current) => withEdit(current, { next: USUAL_YEAR_END }))}
           style={styles.half}
         />
         <ActionButton
@@ -94,58 +68,27 @@ function YearEndCard({ today, onLater }: { today: IsoDate; onLater: () => void }
   );
 }
 
-function LeafletCard({
-  endings,
-  today,
-  onSeen,
-}: {
-  endings: Ending[];
-  today: IsoDate;
-  onSeen: () => void;
-}): ReactNode {
-  const t = useMessages();
-  const say = t.today.leaflet;
-  const lines = [...new Set(endings.map(({ date }) => date))].sort().map((last) => {
-    const types = endings.filter(({ date }) => date === last).map(({ type }) => type);
-    return say.lastDate(shortDate(last, today, t), namesOf(types, t));
-  });
-  function enter(): void {
-    onSeen();
-    router.navigate("/import");
-  }
-  return (
-    <Question title={say.title} lines={lines}>
-      <View style={[styles.buttons, styles.last]}>
-        <ActionButton kind="secondary" label={say.enter} onPress={enter} style={styles.grows} />
-        <ActionButton kind="quiet" label={say.dismiss} onPress={onSeen} />
-      </View>
-    </Question>
-  );
-}
-
 /** The cards that ask something. They stand below all that is due. */
 export function PromptCards({ types, today }: { types: GarbageType[]; today: IsoDate }): ReactNode {
-  const [setting, holidays, [prompts, remember]] = [
-    useDevice(breaksOf),
-    useHolidayBook(),
-    usePrompts(),
-  ];
+  const setting = useDevice(breaksOf);
+  const [prompts, remember] = usePrompts();
   if (!prompts) return null;
-  const endings = endingsNear(types, holidays, today);
-  const toAsk = endingsToAsk(endings, prompts, today);
+  const unknown = runningOut(types, today);
+  const ends = unknown.length > 0 ? [] : leafletEndsToCompare(types, prompts, today);
   return (
     <>
+      {unknown.length > 0 && <NewLeafletCard types={unknown} today={today} />}
       {asksYearEnd(setting, prompts, today) && (
         <YearEndCard
           today={today}
           onLater={() => remember({ yearEndFrom: returnAfterLater(today) })}
         />
       )}
-      {toAsk.length > 0 && (
-        <LeafletCard
-          endings={toAsk}
+      {ends[0] && (
+        <CompareCard
+          end={ends[0]}
           today={today}
-          onSeen={() => remember({ endingsSeen: endings.map(({ key }) => key) })}
+          onSeen={() => remember({ endingsSeen: [...(prompts.endingsSeen ?? []), ...ends] })}
         />
       )}
     </>
@@ -153,12 +96,8 @@ export function PromptCards({ types, today }: { types: GarbageType[]; today: Iso
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: SPACE.xs },
-  text: { gap: 2, paddingBottom: SPACE.md },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
-  last: { paddingBottom: SPACE.md },
   half: { flexGrow: 1, minWidth: "45%" },
-  grows: { flexGrow: 1 },
   links: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,7 +1,7 @@
 import { NO_BREAKS } from "@garbage/protocol";
 import { expect, test } from "vitest";
 
-import { asksYearEnd, endingsNear, endingsToAsk, returnAfterLater } from "./prompts";
+import { asksYearEnd, leafletEndsToCompare, returnAfterLater, runningOut } from "./prompts";
 
 test.each([
   ["2027-01-04", "2027-12-01"],
@@ -28,23 +28,21 @@ test("only an answer for the coming New Year ends the question", () => {
   ).toEqual([false, false, false, true]);
 });
 
-test("one leaflet is asked for once, from a month before its first last date", () => {
-  const listed = (id, ...addedDates) => ({ id, rules: [], skipHolidays: false, addedDates });
-  const weekly = { id: "weekly", rules: [{ kind: "weekly", weekdays: [1] }], skipHolidays: false };
-  const types = [
-    weekly,
-    listed("cans", "2027-03-06"),
-    listed("paper", "2027-03-27"),
-    listed("old", "2026-03-01"),
-  ];
-  const near = (today, all = types) => endingsNear(all, { dates: new Set() }, today);
-  const asked = (today, prompts = {}, all = types) =>
-    endingsToAsk(near(today, all), prompts, today).map(({ type }) => type.id);
+const knownUntil = "2027-03-31";
+const TYPES = [
+  { id: "weekly", rules: [{ kind: "weekly", weekdays: [1] }], knownUntil },
+  { id: "cans", rules: [], addedDates: ["2027-02-06"], knownUntil },
+  { id: "sofa", rules: [], addedDates: ["2027-03-27"] },
+];
 
-  expect(asked("2027-02-02")).toEqual([]);
-  expect(asked("2027-02-06")).toEqual(["cans"]);
-  expect(asked("2027-04-10")).toEqual(["cans", "paper"]);
-  const seen = { endingsSeen: near("2027-02-06").map(({ key }) => key) };
-  expect(asked("2027-03-20", seen)).toEqual([]);
-  expect(asked("2028-02-10", seen, [listed("cans", "2028-03-04")])).toEqual(["cans"]);
+test("the new leaflet is asked for from a month before the old one ends, and never for a booking", () => {
+  const asked = (today) => runningOut(TYPES, today).map(({ id }) => id);
+  expect(["2027-02-28", "2027-03-01", "2029-01-01"].map(asked)).toEqual([[], ["cans"], ["cans"]]);
+});
+
+test("a pattern that goes on past its leaflet is mentioned once", () => {
+  expect(leafletEndsToCompare(TYPES, {}, "2027-02-28")).toEqual([]);
+  const endingsSeen = leafletEndsToCompare(TYPES, {}, "2027-04-01");
+  expect(endingsSeen).toEqual([knownUntil]);
+  expect(leafletEndsToCompare(TYPES, { endingsSeen }, "2027-04-02")).toEqual([]);
 });

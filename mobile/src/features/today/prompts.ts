@@ -4,18 +4,14 @@ import {
   type IsoDate,
   comingNewYear,
   daysFrom,
+  firstUnknownDay,
+  isListedOn,
   isNewYearAnswered,
-  lastOccurrence,
   plusDays,
 } from "@garbage/recurrence";
 
-import type { HolidayBook } from "@/lib/dates/holiday-book";
 import type { Prompts } from "@/lib/storage/records";
 import type { GarbageType } from "@/lib/store/garbage-type";
-
-const MONTH = 31;
-/** Types that end this close together come from the same leaflet. */
-const SAME_LEAFLET = 92;
 
 const december = (day: string, today: IsoDate): IsoDate => `${comingNewYear(today) - 1}-12-${day}`;
 
@@ -41,24 +37,28 @@ export function asksYearEnd(
   return !isNewYearAnswered(setting, year) && !isEarly && today >= yearEndFrom;
 }
 
-export type Ending = { type: GarbageType; date: IsoDate; key: string };
+/** A new leaflet comes about this many days before the old one ends. */
+export const LEAFLET_LEAD_DAYS = 31;
 
-/** The types whose last date is near, either way. New dates give a type a new key. */
-export function endingsNear(types: GarbageType[], holidays: HolidayBook, today: IsoDate): Ending[] {
-  return types.flatMap((type) => {
-    const last = lastOccurrence(type, holidays.dates);
-    if (last.kind !== "ends" || Math.abs(daysFrom(today, last.date)) > SAME_LEAFLET) return [];
-    return [{ type, date: last.date, key: `${type.id} ${last.date}` }];
+/** The types whose dates have run out, or soon will. Only new dates or their end settle that. */
+export function runningOut(types: GarbageType[], today: IsoDate): GarbageType[] {
+  return types.filter((type) => {
+    const unknown = firstUnknownDay(type, today);
+    return unknown && daysFrom(today, unknown) <= LEAFLET_LEAD_DAYS;
   });
 }
 
-/** Those to ask about now. One that ended while the app was closed still counts. */
-export function endingsToAsk(
-  endings: Ending[],
+/** The last days of the leaflets that a pattern goes on past, and that this device has yet to mention. */
+export function leafletEndsToCompare(
+  types: GarbageType[],
   { endingsSeen = [] }: Prompts,
   today: IsoDate,
-): Ending[] {
-  return endings.filter(
-    ({ date, key }) => daysFrom(today, date) <= MONTH && !endingsSeen.includes(key),
-  );
+): IsoDate[] {
+  const ends = types.flatMap((type) => {
+    const { knownUntil } = type;
+    return knownUntil && !isListedOn(type, plusDays(knownUntil, 1)) ? knownUntil : [];
+  });
+  return [...new Set(ends)]
+    .filter((end) => daysFrom(today, end) < LEAFLET_LEAD_DAYS && !endingsSeen.includes(end))
+    .sort();
 }

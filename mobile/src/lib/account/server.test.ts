@@ -43,7 +43,7 @@ test.each([
   ["my server", NETWORK.down, "malformed"],
   ["ftp://other.example", NETWORK.down, "malformed"],
   ["https://home.example@other.example", NETWORK.down, "malformed"],
-  ["http://other.example", NETWORK.answers(200, '{"status":"ok","apiLevel":2}'), "insecure"],
+  ["http://other.example", NETWORK.answers(200, '{"status":"ok","apiLevel":3}'), "insecure"],
   [OTHER, NETWORK.down, "unreachable"],
   [OTHER, NETWORK.answers(502, "Bad gateway"), "unreachable"],
   [OTHER, NETWORK.answers(404, "<html>"), "notOurs"],

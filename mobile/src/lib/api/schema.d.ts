@@ -980,6 +980,10 @@ export interface paths {
                         updatedAt: string;
                         /** @description What the author changed. Only that is written. Left out: everything */
                         changed?: string[];
+                        /** @description When a key was changed, if that was before `updatedAt` */
+                        changedAt?: {
+                            [key: string]: string;
+                        };
                     };
                 };
             };
@@ -1076,6 +1080,10 @@ export interface paths {
                         updatedAt: string;
                         /** @description What the author changed. Only that is written. Left out: everything */
                         changed?: string[];
+                        /** @description When a key was changed, if that was before `updatedAt` */
+                        changedAt?: {
+                            [key: string]: string;
+                        };
                     };
                 };
             };
@@ -1091,7 +1099,10 @@ export interface paths {
                             collectsAtNewYear: boolean;
                             /** Format: date-time */
                             updatedAt: string;
+                            /** @description All of the edit stands */
                             applied: boolean;
+                            /** @description Of an edit that was written in part, the keys that a newer one holds */
+                            lost?: string[];
                             previous?: {
                                 breaks: components["schemas"]["Break"][];
                                 collectsAtNewYear: boolean;
@@ -1148,6 +1159,10 @@ export interface paths {
                         updatedAt?: string;
                         /** @description What the author changed. Only that is written. Left out: everything */
                         changed?: string[];
+                        /** @description When a key was changed, if that was before `updatedAt` */
+                        changedAt?: {
+                            [key: string]: string;
+                        };
                         deviceToken?: string | null;
                     };
                 };
@@ -1173,7 +1188,10 @@ export interface paths {
                                 daily: string | null;
                                 evening: string | null;
                             };
+                            /** @description All of the edit stands */
                             applied: boolean;
+                            /** @description Of an edit that was written in part, the keys that a newer one holds */
+                            lost?: string[];
                             previous?: {
                                 enabled: boolean;
                                 time: string;
@@ -1221,7 +1239,7 @@ export interface paths {
             };
             requestBody?: never;
             responses: {
-                /** @description `reminder` and `evening-reminder` events, whose data is `{ kind, date, garbageTypeIds, body, checkYearEnd? }` as JSON */
+                /** @description `reminder` and `evening-reminder` events, whose data is `{ kind, date, garbageTypeIds, body, checkYearEnd?, unknown? }` as JSON */
                 200: {
                     headers: {
                         [name: string]: unknown;
@@ -1742,6 +1760,8 @@ export interface components {
                 joinedAt: string;
             }[];
             breakSetting: components["schemas"]["BreakSetting"];
+            /** @description The fields of a type or break that decide dates. A client may ignore any other */
+            dateFields: string[];
         };
         BreakSetting: {
             breaks: components["schemas"]["Break"][];
@@ -1750,6 +1770,7 @@ export interface components {
             updatedAt: string;
         };
         Break: {
+            id?: string;
             /** @description MM-DD for every year, or YYYY-MM-DD for once */
             from: string;
             /** @description MM-DD for every year, or YYYY-MM-DD for once */
@@ -1890,7 +1911,10 @@ export interface components {
             takesOver?: true;
         };
         WriteResult: {
+            /** @description All of the edit stands */
             applied: boolean;
+            /** @description Of an edit that was written in part, the keys that a newer one holds */
+            lost?: string[];
             type: components["schemas"]["GarbageType"] | null;
             previous?: {
                 name: string;

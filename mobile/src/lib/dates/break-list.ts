@@ -1,4 +1,5 @@
 // A household's list of breaks: when each comes next, and what an edit makes of the list.
+import { withBreakIds } from "@garbage/protocol";
 import {
   type Break,
   type HouseholdBreaks,
@@ -7,6 +8,7 @@ import {
   isIsoDate,
   isNewYearAnswered,
   isYearly,
+  touchesYearEnd,
   yearOf,
 } from "@garbage/recurrence";
 
@@ -47,18 +49,14 @@ export function coversNewYear(breaks: readonly Break[], today: IsoDate): boolean
   return isNewYearAnswered({ breaks: [...breaks] }, comingNewYear(today));
 }
 
-/** A break over New Year takes back "Collection goes on". No break is listed twice. */
-export function withEdit(
-  setting: HouseholdBreaks,
-  { old, next }: BreakEdit,
-  today: IsoDate,
-): HouseholdBreaks {
-  const edited = setting.breaks.flatMap((period) =>
-    sameBreak(period, old) ? (next ?? []) : period,
-  );
-  const all = next ? [...edited, next] : edited;
-  return {
-    breaks: all.filter((period, at) => all.findIndex((other) => sameBreak(period, other)) === at),
-    collectsAtNewYear: setting.collectsAtNewYear && !(next && coversNewYear([next], today)),
-  };
+/** A break over New Year becomes the household's answer about it. No break is listed twice. */
+export function withEdit(setting: HouseholdBreaks, { old, next }: BreakEdit): HouseholdBreaks {
+  const others = setting.breaks.filter((period) => !sameBreak(period, old));
+  if (!next || others.some((period) => sameBreak(period, next)))
+    return { ...setting, breaks: others };
+  const isAnswer = touchesYearEnd(next) && !(old && touchesYearEnd(old));
+  return withBreakIds({
+    breaks: [...others, { ...old, ...next, id: isAnswer ? undefined : old?.id }],
+    collectsAtNewYear: setting.collectsAtNewYear && !isAnswer,
+  });
 }

@@ -1,9 +1,8 @@
-import { type Break, type HouseholdBreaks, LIMITS } from "@garbage/recurrence";
+import { LIMITS } from "@garbage/recurrence";
 
-import { sameBreak } from "../dates/break-list";
 import type { Change } from "../storage/records";
 import type { DeviceState } from "../store/device";
-import { breaksOf, shownOf } from "../store/selectors";
+import { shownOf } from "../store/selectors";
 import { inverseOf, isKind, keysOf, overwrittenBy, rebase } from "../sync/changes";
 
 export type Undo = {
@@ -12,35 +11,13 @@ export type Undo = {
   kept: Change[];
 };
 
-const without = (breaks: Break[], others: Break[]): Break[] =>
-  breaks.filter((period) => !others.some((other) => sameBreak(period, other)));
-
-/** Breaks are stored as one list, so the import's own are picked out from any that came later. */
-function undoneBreaks(
-  before: HouseholdBreaks,
-  after: HouseholdBreaks,
-  now: HouseholdBreaks,
-): HouseholdBreaks {
-  return {
-    breaks: [
-      ...without(before.breaks, without(after.breaks, now.breaks)),
-      ...without(now.breaks, [...before.breaks, ...after.breaks]),
-    ],
-    collectsAtNewYear: (now.collectsAtNewYear === after.collectsAtNewYear ? before : now)
-      .collectsAtNewYear,
-  };
-}
-
 /** Undefined if it would overwrite something that came after the change. */
 function undoneChange(change: Change, state: DeviceState): Change | undefined {
-  if (isKind(change, "breaks") && change.base && change.fields) {
-    const now = breaksOf(state);
-    const fields = undoneBreaks(change.base, change.fields, now);
-    const fits = fields.breaks.length <= LIMITS.breaksPerHousehold;
-    return fits ? { ...change, base: now, fields } : undefined;
-  }
-  const [inverse, shown] = [inverseOf(change), shownOf(state, change)];
-  return overwrittenBy(inverse, shown) ? undefined : rebase(inverse, shown);
+  const inverse = inverseOf(change);
+  const shown = shownOf(state, change);
+  const undo = rebase(inverse, shown);
+  const breakCount = isKind(undo, "breaks") ? (undo.fields?.breaks.length ?? 0) : 0;
+  return overwrittenBy(inverse, shown) || breakCount > LIMITS.breaksPerHousehold ? undefined : undo;
 }
 
 /** Takes back what an import did, and nothing that anyone has done since. */

@@ -1,18 +1,22 @@
 // A change in words, for notices and questions about edits that met another.
-import { BREAK_KEYS } from "@garbage/protocol";
-import { type Rule, TYPE_COLORS, firstDateOf, isIsoDate, summarize } from "@garbage/recurrence";
+import { type DayField, keyOfBreak } from "@garbage/protocol";
+import {
+  type Break,
+  type IsoDate,
+  type Rule,
+  TYPE_COLORS,
+  firstDateOf,
+  isIsoDate,
+  summarize,
+} from "@garbage/recurrence";
 
 import type { Change, FieldsOf, RecordKind } from "../storage/records";
 import { isUnderstood } from "../storage/schedule-records";
-import { isKind, keysOf } from "../sync/changes";
+import { keysOf } from "../sync/changes";
 import type { Messages } from "./en";
 import { breakText } from "./wording";
 
 type Line = [label: string, value: string | boolean | undefined];
-type Lines<F> = Record<
-  Exclude<keyof F, "addedDates" | "skippedDates" | "movedDates" | "slips" | "knownUntil">,
-  Line
->;
 
 const MOST_DATES = 6;
 
@@ -20,66 +24,112 @@ const MOST_DATES = 6;
 const withFirstDate = (rule: Rule): Rule =>
   rule.kind === "biweekly" ? { ...rule, from: firstDateOf(rule, rule.anchorDate) } : rule;
 
-const LINES: { [K in RecordKind]: (fields: FieldsOf[K], t: Messages) => Lines<FieldsOf[K]> } = {
-  type: (type, { editor, conflicts: { labels }, language }) => ({
-    name: [editor.name, type.name],
-    color: [editor.color, editor.colors[TYPE_COLORS.findIndex((color) => color === type.color)]],
-    rules: [labels.rules, summarize(type.rules.map(withFirstDate), language)],
-    skipHolidays: [editor.skipHolidays, type.skipHolidays],
-    note: [labels.note, type.note],
-  }),
-  breaks: ({ breaks, collectsAtNewYear }, t) => ({
-    breaks: [
-      t.conflicts.labels.breaks,
-      breaks.map((one) => breakText(one, t)).join(t.common.listSeparator),
-    ],
-    collectsAtNewYear: [t.conflicts.labels.collectsAtNewYear, collectsAtNewYear],
-  }),
-  reminder: (setting, { settings }) => ({
-    enabled: [settings.dailyReminder, setting.enabled],
-    time: [settings.time, setting.time],
-    eveningEnabled: [settings.eveningReminder, setting.eveningEnabled],
-    eveningTime: [settings.eveningTime, setting.eveningTime],
-    remindWhenEmpty: [settings.remindWhenEmpty, setting.remindWhenEmpty],
-  }),
-};
+/** Takes a line for every field, so that a new one cannot go undescribed. */
+function changedLines<F>(change: Change, lines: Record<Exclude<keyof F, DayField>, Line>): Line[] {
+  const keys = keysOf(change);
+  return Object.entries<Line>(lines).flatMap(([key, line]) => (keys.includes(key) ? [line] : []));
+}
 
-function dateLines(change: Change<"type">, t: Messages): Line[] {
+function dayLines(change: Change<"type">, type: FieldsOf["type"], t: Messages): Line[] {
   const dates = keysOf(change).filter(isIsoDate).sort();
-  const [added, skipped] = [
-    new Set(change.fields?.addedDates),
-    new Set(change.fields?.skippedDates),
-  ];
-  const groups = {
-    added: dates.filter((date) => added.has(date)),
-    skipped: dates.filter((date) => skipped.has(date)),
-    usual: dates.filter((date) => !added.has(date) && !skipped.has(date)),
-  };
-  return (["added", "skipped", "usual"] as const).flatMap((name): Line[] => {
-    const more = groups[name].length - MOST_DATES;
-    const said = groups[name].slice(0, MOST_DATES).map(t.date.monthDayYear);
-    if (more > 0) said.push(t.conflicts.andMore(more));
-    return said.length > 0 ? [[t.conflicts.labels[name], said.join(t.common.listSeparator)]] : [];
+  const { labels } = t.conflicts;
+  const day = t.date.monthDayYear;
+  const listed = (list: IsoDate[] | undefined) => (date: IsoDate) =>
+    list?.includes(date) && day(date);
+  const arrow = (from: IsoDate, to: IsoDate | undefined): string | undefined =>
+    to && `${day(from)} → ${t.date.monthDay(to)}`;
+  type Group = [label: string, say: (date: IsoDate) => string | false | undefined];
+  const groups: Group[] = Object.values({
+    addedDates: [labels.added, listed(type.addedDates)],
+    skippedDates: [labels.skipped, listed(type.skippedDates)],
+    movedDates: [labels.moved, (date) => arrow(date, type.movedDates?.[date])],
+    slips: [labels.slipped, (date) => arrow(date, type.slips?.[date]?.to)],
+  } satisfies Record<DayField, Group>);
+  const usual: Group = [labels.usual, (date) => !groups.some(([, say]) => say(date)) && day(date)];
+
+  return [...groups, usual].flatMap(([label, say]): Line[] => {
+    const all = dates.map(say).filter(Boolean);
+    const said = all.slice(0, MOST_DATES);
+    if (all.length > MOST_DATES) said.push(t.conflicts.andMore(all.length - MOST_DATES));
+    return said.length > 0 ? [[label, said.join(t.common.listSeparator)]] : [];
   });
 }
+
+type Wording<K extends RecordKind> = {
+  subject: (change: Change<K>, t: Messages) => string;
+  lines: (change: Change<K>, fields: FieldsOf[K], t: Messages) => Line[];
+};
+
+const WORDING: { [K in RecordKind]: Wording<K> } = {
+  type: {
+    subject: ({ base, fields }, t) => t.conflicts.subjects.type((base ?? fields)?.name ?? ""),
+    lines(change, type, t) {
+      const {
+        editor,
+        conflicts: { labels },
+      } = t;
+      const lines = changedLines<typeof type>(change, {
+        name: [editor.name, type.name],
+        color: [
+          editor.color,
+          editor.colors[TYPE_COLORS.findIndex((color) => color === type.color)],
+        ],
+        rules: [labels.rules, summarize(type.rules.map(withFirstDate), t.language)],
+        skipHolidays: [editor.skipHolidays, type.skipHolidays],
+        note: [labels.note, type.note],
+        knownUntil: [labels.knownUntil, type.knownUntil && t.date.monthDayYear(type.knownUntil)],
+      });
+      return [...lines, ...dayLines(change, type, t)];
+    },
+  },
+  breaks: {
+    subject: (_, t) => t.conflicts.subjects.breaks,
+    lines(change, { breaks, collectsAtNewYear }, t) {
+      const { labels } = t.conflicts;
+      const keys = keysOf(change);
+      const listLine = (label: string, periods: Break[]): Line[] =>
+        periods.length > 0
+          ? [[label, periods.map((period) => breakText(period, t)).join(t.common.listSeparator)]]
+          : [];
+      const isGone = ({ id }: Break): boolean => !breaks.some((period) => period.id === id);
+      const isAnswerChanged = collectsAtNewYear !== change.base?.collectsAtNewYear;
+      return [
+        ...listLine(
+          labels.breaks,
+          breaks.filter((period) => keys.includes(keyOfBreak(period))),
+        ),
+        ...(isAnswerChanged
+          ? [[labels.collectsAtNewYear, collectsAtNewYear] satisfies Line]
+          : listLine(labels.deletedBreaks, change.base?.breaks.filter(isGone) ?? [])),
+      ];
+    },
+  },
+  reminder: {
+    subject: (_, t) => t.conflicts.subjects.reminder,
+    lines: (change, setting, { settings }) =>
+      changedLines<typeof setting>(change, {
+        enabled: [settings.dailyReminder, setting.enabled],
+        time: [settings.time, setting.time],
+        eveningEnabled: [settings.eveningReminder, setting.eveningEnabled],
+        eveningTime: [settings.eveningTime, setting.eveningTime],
+        remindWhenEmpty: [settings.remindWhenEmpty, setting.remindWhenEmpty],
+      }),
+  },
+};
 
 /** What the change leads to: a line for each thing that it changes. A delete has none. */
 export function describeChange<K extends RecordKind>(change: Change<K>, t: Messages): string[] {
   if (!change.fields) return [];
   if (change.kind === "type" && !isUnderstood(change.fields as unknown)) return [t.sync.updateApp];
-  const keys = keysOf(change).map((key) => (BREAK_KEYS.includes(key) ? "breaks" : key));
-  const fieldLines = Object.entries<Line>(LINES[change.kind](change.fields, t))
-    .filter(([key]) => keys.includes(key))
-    .map(([, line]) => line);
   const { on, off, none } = t.conflicts;
-  return [...fieldLines, ...(isKind(change, "type") ? dateLines(change, t) : [])].map(
-    ([label, value]) =>
+  return WORDING[change.kind]
+    .lines(change, change.fields, t)
+    .map(([label, value]) =>
       t.common.labelled(label, typeof value === "boolean" ? (value ? on : off) : value || none),
-  );
+    );
 }
 
 /** The record that the change is about. */
-export function subjectOf(change: Change, { conflicts: { subjects } }: Messages): string {
-  if (isKind(change, "type")) return subjects.type((change.base ?? change.fields)?.name ?? "");
-  return change.kind === "breaks" ? subjects.breaks : subjects.reminder;
+export function subjectOf<K extends RecordKind>(change: Change<K>, t: Messages): string {
+  return WORDING[change.kind].subject(change, t);
 }

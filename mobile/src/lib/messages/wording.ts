@@ -9,6 +9,7 @@ import {
   dateIn,
   daysFrom,
   fieldErrorsOf,
+  firstUnknownDay,
   isIsoDate,
   monthAt,
   summarizeSchedule,
@@ -18,6 +19,7 @@ import {
 import type * as z from "zod";
 
 import { isApiError } from "../api/request";
+import { StorageError } from "../storage/json-storage";
 import type { Holiday } from "../storage/records";
 import type { Messages } from "./en";
 
@@ -59,11 +61,38 @@ export function endText(end: LastOccurrence, today: IsoDate, t: Messages): strin
 
 /** What was done to a type on `date`. */
 export function oneOffText(oneOff: OneOff, date: IsoDate, today: IsoDate, t: Messages): string {
-  if (oneOff.kind !== "cycle") return oneOff.kind === "added" ? t.today.added : t.cancelled.skipped;
+  if (!("move" in oneOff)) return oneOff.kind === "added" ? t.today.added : t.cancelled.skipped;
   const { from, to } = oneOff.move;
+  const { movedTo, movedFrom, cycleMovedTo, cycleMovedFrom } = t.calendar;
+  const isCycle = oneOff.kind === "cycle";
   return date === from
-    ? t.calendar.cycleMovedTo(shortDate(to, today, t))
-    : t.calendar.cycleMovedFrom(shortDate(from, today, t));
+    ? (isCycle ? cycleMovedTo : movedTo)(shortDate(to, today, t))
+    : (isCycle ? cycleMovedFrom : movedFrom)(shortDate(from, today, t));
+}
+
+export function unknownText(types: readonly { name: string }[], t: Messages): string {
+  return t.common.labelled(t.calendar.unknown, namesOf(types, t));
+}
+
+/** Which types are not known on some day of a range: a line for each day from which that holds. */
+export function unknownLines(
+  types: readonly (Schedule & { name: string })[],
+  from: IsoDate,
+  to: IsoDate,
+  t: Messages,
+): string[] {
+  const starts = types.map((type) => firstUnknownDay(type, from));
+  const days = new Set(starts.flatMap((start) => (start && start <= to ? start : [])));
+  return [...days].sort().map((day) => {
+    const label = day === from ? t.calendar.unknown : t.calendar.unknownFrom(t.date.monthDay(day));
+    return t.common.labelled(
+      label,
+      namesOf(
+        types.filter((_, at) => starts[at] === day),
+        t,
+      ),
+    );
+  });
 }
 
 export function monthName(index: MonthIndex, t: Messages): string {
@@ -93,8 +122,14 @@ export function refusalText(code: string | undefined, t: Messages): string | und
   return Object.entries(t.failure.byCode).find(([known]) => known === code)?.[1];
 }
 
+/** Undefined unless the app knows just what went wrong. */
+export function causeText(error: unknown, t: Messages): string | undefined {
+  if (error instanceof StorageError) return t.failure.storage;
+  return isApiError(error) ? refusalText(error.code, t) : undefined;
+}
+
 export function failureText(error: unknown, t: Messages): string {
-  return isApiError(error) ? (refusalText(error.code, t) ?? t.failure.refused) : t.failure.general;
+  return causeText(error, t) ?? (isApiError(error) ? t.failure.refused : t.failure.general);
 }
 
 /** What is wrong with a text under its schema, or undefined. */

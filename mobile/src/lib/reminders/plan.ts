@@ -59,7 +59,7 @@ export function planReminders(
       return { reminders, runsOutAt: slot.at };
     }
     if (announced.some((last) => last[slot.kind] === slot.date)) continue;
-    const reminder = reminderAbout(dueOn(slot.date), slot.date, { remindWhenEmpty });
+    const reminder = reminderAbout(types, dueOn(slot.date), slot.date, { remindWhenEmpty });
     if (reminder) reminders.push({ ...reminder, ...slot });
   }
   return { reminders, runsOutAt: null };

@@ -8,6 +8,9 @@ export type Storage = Pick<
   "getItem" | "multiSet" | "getAllKeys" | "multiRemove"
 >;
 
+/** The device would not store something, most likely because it is full. */
+export class StorageError extends Error {}
+
 /** Typed JSON records on AsyncStorage. */
 export class JsonStorage {
   constructor(private readonly storage: Storage) {}
@@ -32,9 +35,10 @@ export class JsonStorage {
     return records.flatMap((record) => (record === null ? [] : [record]));
   }
 
-  /** In one step, which a phone's storage makes all or nothing. */
-  writeAll<T>(records: [StorageKey<T>, T][]): Promise<void> {
-    return this.storage.multiSet(records.map(([{ key }, value]) => [key, JSON.stringify(value)]));
+  /** A phone writes all or none of them. A browser that fills up keeps those that fitted. */
+  async writeAll<T>(records: [StorageKey<T>, T][]): Promise<void> {
+    if (records.length === 0) return;
+    await this.storage.multiSet(records.map(([{ key }, value]) => [key, JSON.stringify(value)]));
   }
 
   write<T>(entry: StorageKey<T>, value: T): Promise<void> {
@@ -46,8 +50,8 @@ export class JsonStorage {
     return this.write(entry, value).catch(() => {});
   }
 
-  remove({ key }: { key: string }): Promise<void> {
-    return this.storage.multiRemove([key]);
+  async remove(...entries: { key: string }[]): Promise<void> {
+    if (entries.length > 0) await this.storage.multiRemove(entries.map(({ key }) => key));
   }
 
   async removeFolder(folder: string): Promise<void> {

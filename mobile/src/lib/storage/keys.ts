@@ -2,6 +2,7 @@
 import type { Language } from "@garbage/recurrence";
 import * as z from "zod";
 
+import { editRecord } from "./edit-record";
 import {
   type Account,
   type DayCache,
@@ -15,7 +16,6 @@ import {
   type Snapshot,
   accountRecord,
   dayCacheRecord,
-  editRecord,
   holidaysRecord,
   promptsRecord,
   lastSessionRecord,
@@ -35,7 +35,8 @@ export const householdFolder = (userId: string, householdId: string): string =>
 export const outboxFolder = (userId: string): string => `v2/outbox/${userId}/`;
 
 /** One key per edit, so that a damaged record or a second browser tab cannot take others with it. */
-export const editKey = ({ updatedAt, kind, id }: Edit): string => `${updatedAt}/${kind}/${id}`;
+export const editKey = ({ updatedAt, position = updatedAt, kind, id }: Edit): string =>
+  `${position}/${kind}/${id}`;
 
 /** In `device.sharedStorage`, whichever server is in use. */
 export const SHARED_KEYS = {

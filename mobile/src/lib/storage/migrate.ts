@@ -1,14 +1,18 @@
 // Release 0.1.0 kept whole types in one queue, and the reminder in another. Both become outbox edits.
+// Neither it nor 0.2.0 joined the edits of one record, so that is done here too.
 import { DEFAULT_REMINDER, changedKeys } from "@garbage/protocol";
 import * as z from "zod";
 
+import { withEdits } from "../sync/join";
+import { type Edit, editRecord, sideRecord, storedEditRecord } from "./edit-record";
 import type { JsonStorage } from "./json-storage";
-import { STORAGE_KEYS, outboxFolder } from "./keys";
-import { type Edit, editRecord, fieldsOfStored, reminderFieldsRecord, sideRecord } from "./records";
+import { STORAGE_KEYS, type StorageKey, editKey, outboxFolder } from "./keys";
+import { fieldsOfStored, reminderFieldsRecord } from "./records";
 
 const V1_EDIT = /^v1\/users\/([^/]+)\/(reminder-edit$|households\/[^/]+\/outbox\/)/;
+const V2_EDIT = /^v2\/outbox\/([^/]+)\//;
 
-const v1TypeEdit = editRecord
+const v1TypeEdit = storedEditRecord
   .pick({ updatedAt: true, status: true, refusalCode: true })
   .extend({ householdId: z.string(), typeId: z.string(), fields: sideRecord });
 
@@ -19,11 +23,16 @@ const v1ReminderEdit = reminderFieldsRecord.pick({
 });
 
 /** It started from what the device showed: the stored type, or the edit queued before it. */
-async function typeEditAt(storage: JsonStorage, key: string, userId: string): Promise<Edit | null> {
+async function typeEditAt(
+  storage: JsonStorage,
+  key: string,
+  userId: string,
+  outbox: Edit[],
+): Promise<Edit | null> {
   const old = await storage.read({ key, schema: v1TypeEdit });
   if (!old) return null;
   const { typeId: id, ...edit } = old;
-  const earlier = (await storage.readFolder(outboxFolder(userId), editRecord)).findLast(
+  const earlier = outbox.findLast(
     (other) => other.id === id && other.status === "queued" && other.updatedAt < edit.updatedAt,
   );
   const snapshot = await storage.read(STORAGE_KEYS.snapshot(userId, edit.householdId));
@@ -57,17 +66,48 @@ async function reminderEditAt(
 }
 
 /** Each old record goes only once its successor is stored, so an interruption loses none. */
-export async function migrateStorage(storage: JsonStorage, now: number): Promise<void> {
-  for (const key of await storage.keys()) {
-    const [, userId, queue] = V1_EDIT.exec(key) ?? [];
-    if (!userId) continue;
-    const edit = await (queue === "reminder-edit" ? reminderEditAt : typeEditAt)(
-      storage,
-      key,
-      userId,
-      now,
-    );
-    if (edit) await storage.write(STORAGE_KEYS.edit(userId, edit), edit);
+async function migrateUser(
+  storage: JsonStorage,
+  userId: string,
+  keys: string[],
+  now: number,
+): Promise<void> {
+  const outbox: Edit[] = await storage.readFolder(outboxFolder(userId), storedEditRecord);
+  for (const key of keys) {
+    const [, owner, queue] = V1_EDIT.exec(key) ?? [];
+    if (owner !== userId) continue;
+    const edit =
+      queue === "reminder-edit"
+        ? await reminderEditAt(storage, key, userId, now)
+        : await typeEditAt(storage, key, userId, outbox);
+    if (edit) {
+      await storage.write(STORAGE_KEYS.edit(userId, edit), edit);
+      outbox.push(edit);
+    }
     await storage.remove({ key });
   }
+  if (outbox.some(({ format, status }) => !format && status === "queued")) {
+    // Edits that a full disk leaves apart are only slower to send.
+    await joinQueued(storage, userId).catch(() => {});
+  }
+}
+
+async function joinQueued(storage: JsonStorage, userId: string): Promise<void> {
+  const outbox = await storage.readFolder(outboxFolder(userId), editRecord);
+  // Edits go out one at a time, so only the first may have reached the server.
+  const waiting = outbox.filter(({ status }) => status === "queued").slice(1);
+  const joined = withEdits(
+    [],
+    waiting.map((edit) => ({ ...edit, neverSent: true })),
+  );
+  const entryOf = (edit: Edit): StorageKey<Edit> => STORAGE_KEYS.edit(userId, edit);
+  const kept = new Set(joined.map(editKey));
+  await storage.writeAll(joined.map((edit) => [entryOf(edit), edit]));
+  await storage.remove(...waiting.filter((edit) => !kept.has(editKey(edit))).map(entryOf));
+}
+
+export async function migrateStorage(storage: JsonStorage, now: number): Promise<void> {
+  const keys = await storage.keys();
+  const users = keys.flatMap((key) => (V1_EDIT.exec(key) ?? V2_EDIT.exec(key))?.[1] ?? []);
+  for (const userId of new Set(users)) await migrateUser(storage, userId, keys, now);
 }

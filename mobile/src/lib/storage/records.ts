@@ -5,12 +5,16 @@ import {
   NO_BREAKS,
   REMINDER_KINDS,
   type ReminderSetting,
+  withBreakIds,
 } from "@garbage/protocol";
 import type { GarbageTypeFields, HouseholdBreaks } from "@garbage/recurrence";
 import * as z from "zod";
 
 import type { components } from "../api/schema";
 import { breakRecord } from "./schedule-records";
+import { withKnownUntil } from "./upgrade";
+
+export type { Change, Edit, FieldsOf, RecordKind } from "./edit-record";
 
 // Zod's compiled parsers need eval, which Hermes lacks and the web app's content policy forbids.
 z.config({ jitless: true });
@@ -57,7 +61,10 @@ export const breakFieldsRecord = z.object({
   collectsAtNewYear: z.boolean(),
 }) satisfies z.ZodType<HouseholdBreaks>;
 
-export const breakSettingRecord = breakFieldsRecord.extend({ updatedAt: z.string() });
+/** Release 0.2.0 stored breaks without ids. */
+export const breakSettingRecord = breakFieldsRecord
+  .extend({ updatedAt: z.string() })
+  .transform(({ updatedAt, ...setting }) => ({ ...withBreakIds(setting), updatedAt }));
 
 const householdRecord = z.object({
   id: z.string(),
@@ -74,6 +81,7 @@ const householdRecord = z.object({
     }),
   ),
   breakSetting: breakSettingRecord.default({ ...NO_BREAKS, updatedAt: NEVER }),
+  dateFields: z.array(z.string()).default([]),
 });
 export type Household = z.output<typeof householdRecord>;
 
@@ -108,52 +116,12 @@ export function fieldsOfStored({
 }
 
 /** The server's types as last seen. */
-export const snapshotRecord = z.object({ types: z.array(storedTypeRecord), syncedAt: z.number() });
+export const snapshotRecord = z
+  .object({ format: z.number().optional(), types: z.array(storedTypeRecord), syncedAt: z.number() })
+  .transform((stored) =>
+    stored.format ? stored : { ...stored, types: stored.types.map(withKnownUntil) },
+  );
 export type Snapshot = z.output<typeof snapshotRecord>;
-
-/** The kinds of record that can be edited offline, and the fields of each. */
-export type FieldsOf = {
-  type: GarbageTypeFields;
-  reminder: ReminderSetting;
-  breaks: HouseholdBreaks;
-};
-export type RecordKind = keyof FieldsOf;
-
-/** A step of one record from one version to the next. Null is a record that does not exist. */
-export type Change<K extends RecordKind = RecordKind> = {
-  kind: K;
-  /** The type's id, the household's for its breaks, and the user's for their reminder. */
-  id: string;
-  /** What its author saw. */
-  base: FieldsOf[K] | null;
-  fields: FieldsOf[K] | null;
-};
-
-/** One side of a change. It may hold what only a newer server knows, to be handed back unread. */
-export const sideRecord = z.custom<FieldsOf[RecordKind] | null>((side) => typeof side === "object");
-
-/** A change in the outbox. Unless it is queued, it stays until its author has dealt with it. */
-export const editRecord = z.object({
-  kind: z.enum(["type", "reminder", "breaks"]),
-  id: z.string(),
-  base: sideRecord,
-  fields: sideRecord,
-  /** Null for the reminder, which outlasts a membership. */
-  householdId: z.string().nullable(),
-  updatedAt: z.string(),
-  /**
-   * "lost": a newer write stands, and this change would apply the author's again.
-   * "replaced": the author overwrote somebody's change unawares, and this would put it back.
-   * "doubled": somebody had moved the same date elsewhere, and this would take the author's day back.
-   */
-  status: z.enum(["queued", "refused", "lost", "replaced", "doubled"]),
-  refusalCode: z.string().optional(),
-}) satisfies z.ZodType<Change>;
-export type Edit<K extends RecordKind = RecordKind> = Omit<
-  z.output<typeof editRecord>,
-  keyof Change
-> &
-  Change<K>;
 
 /** Why the household has gone from this device, kept until the user has read it. */
 export const removalRecord = z.object({

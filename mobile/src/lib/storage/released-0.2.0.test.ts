@@ -17,11 +17,12 @@ import { SHARED_KEYS, STORAGE_KEYS } from "./keys";
 const HOME = "https://garbage.example.com";
 
 /** The phone as 0.2.0 left it, with the database that its server then had. */
-async function releasedPhone() {
+async function releasedPhone(prepare = () => {}) {
   const db = await openDatabase(join(releasedFolder("0.2.0"), "schedule.db"));
   const backend = await backendForTest({ db });
   backend.clock.now = Date.parse(server.now);
   const [items, secrets] = [dump.items, dump.secrets].map((all) => new Map(Object.entries(all)));
+  prepare(items);
   const phone = await newPhone({ ...backend, url: HOME }, { skew: -90_000, items, secrets });
   phone.network = (request) => fetch(new Request(request.url.replace(HOME, backend.url), request));
   return phone;
@@ -82,6 +83,41 @@ test("what release 0.2.0 stored opens whole", async () => {
   expect(Object.values(dump.secrets)).toContain(await device.state.server.accountKey.read());
 });
 
+test("six listed dates are known until the last, until the type is marked as ended", async () => {
+  const addedDates = [1, 2, 3, 4, 5, 6].map((month) => `2027-0${month}-09`);
+  const phone = await releasedPhone((items) => {
+    for (const [key, text] of items)
+      items.set(key, text.replaceAll('["2027-01-20","2027-06-09"]', JSON.stringify(addedDates)));
+  });
+  expect(phone.shown("batteries").knownUntil).toBe("2027-06-09");
+  await phone.sync();
+  await phone.edit("batteries", { addedDates, knownUntil: undefined });
+  await phone.restart();
+  expect(phone.shown("batteries")).toMatchObject({ addedDates });
+  expect(phone.shown("batteries").knownUntil).toBeUndefined();
+});
+
+test("500 edits that 0.2.0 queued for one type are sent as one", async () => {
+  const phone = await releasedPhone((items) => {
+    const [key, text] = [...items].find(([name]) => name.endsWith("/type/burnable"));
+    const first = JSON.parse(text);
+    let last = first;
+    for (let count = 1; count <= 500; count += 1) {
+      const updatedAt = new Date(Date.parse(first.updatedAt) + count).toISOString();
+      last = {
+        ...last,
+        base: last.fields,
+        fields: { ...last.fields, note: `Note ${count}` },
+        updatedAt,
+      };
+      items.set(key.replace(first.updatedAt, updatedAt), JSON.stringify(last));
+    }
+  });
+  expect([...phone.items.keys()].filter((key) => key.endsWith("/type/burnable"))).toHaveLength(1);
+  await phone.sync();
+  expect([january(phone.device), phone.shown("burnable").note]).toEqual([JANUARY, "Note 500"]);
+});
+
 test("edits that 0.2.0 left unsent reach the server", async () => {
   const phone = await releasedPhone();
   await phone.sync();
@@ -89,8 +125,8 @@ test("edits that 0.2.0 left unsent reach the server", async () => {
   expect(january(phone.device)).toEqual(JANUARY);
   expect(breaksOf(phone.device.state).breaks.map(({ from }) => from)).toEqual([
     "12-31",
-    "05-03",
     "2027-08-13",
+    "05-03",
   ]);
   expect(reminderOf(phone.device.state)).toMatchObject({
     eveningEnabled: true,

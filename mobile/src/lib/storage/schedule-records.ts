@@ -1,6 +1,7 @@
 // What this release understands of a schedule. Anything more would make its dates a guess.
 import {
   type Break,
+  DATE_FIELDS,
   type GarbageTypeFields,
   type Rule,
   type RuleBase,
@@ -39,7 +40,8 @@ const RULES = {
   },
 } satisfies { [Kind in Rule["kind"]]: Shape<Extract<Rule, { kind: Kind }>> };
 
-const typeFieldsRecord = z.strictObject({
+/** All that a rule holds decides dates, so a rule must be known whole. A type may hold more. */
+const typeFieldsRecord = z.object({
   name: z.string(),
   color: z.string(),
   note: z.string().optional(),
@@ -58,7 +60,16 @@ export function isUnderstood(fields: unknown): fields is GarbageTypeFields {
   return typeFieldsRecord.safeParse(fields).success;
 }
 
+/** Whether the record has a field that this release lacks, and that its server says decides dates. */
+export function hasNewerDateField(record: object, serverDateFields: string[] = []): boolean {
+  return serverDateFields.some((name) => name in record && !DATE_FIELDS.includes(name));
+}
+
 /** A leap year gives every "MM-DD" a real date. */
 const breakEnd = z.string().refine((end) => isIsoDate(end) || isIsoDate(`2000-${end}`));
 
-export const breakRecord = z.strictObject({ from: breakEnd, to: breakEnd } satisfies Shape<Break>);
+export const breakRecord = z.looseObject({
+  id: z.string().optional(),
+  from: breakEnd,
+  to: breakEnd,
+} satisfies Shape<Break>);

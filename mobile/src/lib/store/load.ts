@@ -2,9 +2,10 @@
 import { yearOf } from "@garbage/recurrence";
 import { replaceEqualDeep } from "@tanstack/react-query";
 
+import { editRecord } from "../storage/edit-record";
 import { SHARED_KEYS, STORAGE_KEYS, outboxFolder } from "../storage/keys";
 import { migrateStorage } from "../storage/migrate";
-import { type Session, editRecord, holidaysRecord } from "../storage/records";
+import { type Session, holidaysRecord } from "../storage/records";
 import { type Device, type DeviceState, SIGNED_OUT, type Server, type UserState } from "./device";
 
 export async function readUser({ storage }: Server, session: Session): Promise<UserState> {

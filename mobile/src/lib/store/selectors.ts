@@ -8,13 +8,14 @@ import {
   type Change,
   type Edit,
   type FieldsOf,
+  type Household,
   type RecordKind,
   breakFieldsRecord,
   fieldsOfStored,
   reminderFieldsRecord,
 } from "../storage/records";
-import { isUnderstood } from "../storage/schedule-records";
-import { applyChange, isKind, isStillDoubled } from "../sync/changes";
+import { hasNewerDateField, isUnderstood } from "../storage/schedule-records";
+import { applyChange, isKind } from "../sync/changes";
 import type { DeviceState } from "./device";
 import type { GarbageType } from "./garbage-type";
 import { withMarks } from "./marks";
@@ -73,9 +74,20 @@ const typeFieldsOf = createSelector(
   },
 );
 
-const sortedTypesOf = createSelector([typeFieldsOf], (byId) => {
+/** Whether this release knows all that decides the type's dates. */
+export function isReadable(fields: object, household: Household | null | undefined): boolean {
+  const records = [fields, ...(household?.breakSetting.breaks ?? [])];
+  return (
+    isUnderstood(fields) &&
+    !records.some((record) => hasNewerDateField(record, household?.dateFields))
+  );
+}
+
+const householdOf = (state: DeviceState): Household | null | undefined => state.account?.household;
+
+const sortedTypesOf = createSelector([typeFieldsOf, householdOf], (byId, household) => {
   const types = [...(byId ?? [])].flatMap(([id, fields]) =>
-    fields ? [{ id, fields, isKnown: isUnderstood(fields) }] : [],
+    fields ? [{ id, fields, isKnown: isReadable(fields, household) }] : [],
   );
   return {
     known:
@@ -122,14 +134,8 @@ export function shownOf<K extends RecordKind>(
 }
 
 /** The edits that their author has to be told about. */
-export const noticesOf: (state: DeviceState) => Edit[] = createSelector(
-  [outboxOf, typeFieldsOf],
-  (outbox, types) =>
-    outbox.filter((edit) =>
-      edit.status === "doubled" && isKind(edit, "type")
-        ? isStillDoubled(edit, types?.get(edit.id) ?? null)
-        : !isQueued(edit),
-    ),
+export const noticesOf: (state: DeviceState) => Edit[] = createSelector([outboxOf], (outbox) =>
+  outbox.filter((edit) => !isQueued(edit)),
 );
 
 /** The edit of this type that the server refused, which its author has yet to fix or discard. */

@@ -2,6 +2,7 @@ import { replaceEqualDeep } from "@tanstack/react-query";
 
 import { STORAGE_KEYS, householdFolder } from "../storage/keys";
 import type { Account, Household, Removal, StoredType } from "../storage/records";
+import { FORMAT } from "../storage/upgrade";
 import type { Device } from "../store/device";
 import { countRecords, isUnsent } from "../store/selectors";
 
@@ -63,6 +64,7 @@ export async function adoptTypes(
   const { account, snapshot: before } = device.state;
   if (account?.household?.id !== householdId) return;
   const snapshot = {
+    format: FORMAT,
     types: replaceEqualDeep(before?.types, types),
     syncedAt: device.connection.now(),
   };

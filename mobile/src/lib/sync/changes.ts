@@ -1,7 +1,9 @@
 // What a change does to a record, and whose work it overwrites. No state and no I/O.
-import { type FieldKey, changedKeys, mergeFields } from "@garbage/protocol";
+import { type FieldKey, changedKeys, mergeEdit, mergeFields } from "@garbage/protocol";
+import { isIsoDate } from "@garbage/recurrence";
 
 import type { Change, FieldsOf, RecordKind } from "../storage/records";
+import { isUnderstood } from "../storage/schedule-records";
 
 type Side<K extends RecordKind> = FieldsOf[K] | null;
 
@@ -21,15 +23,28 @@ export function effectOf({ base, fields }: Change): "create" | "update" | "delet
   return base ? "update" : "create";
 }
 
-/** Only what the author changed is taken. A record that is new or was deleted is taken whole. */
-export function applyChange<K extends RecordKind>(found: Side<K>, change: Change<K>): Side<K> {
-  const { base, fields } = change;
-  return found && base && fields ? mergeFields(found, fields, keysOf(change)) : fields;
+/** Only the `keys` are taken. A record that is new or was deleted is taken whole. */
+export function applyChange<K extends RecordKind>(
+  found: Side<K>,
+  change: Change<K>,
+  keys = keysOf(change),
+): Side<K> {
+  const { kind, base, fields } = change;
+  if (!found || !base || !fields) return fields;
+  // The engine cannot say which days a newer server's rule names.
+  const merge = kind === "type" && !isUnderstood(found as object) ? mergeFields : mergeEdit;
+  return merge(found, fields, keys);
 }
 
 /** The same change, as if its author had seen `found`. */
 export function rebase<K extends RecordKind>(change: Change<K>, found: Side<K>): Change<K> {
   return { kind: change.kind, id: change.id, base: found, fields: applyChange(found, change) };
+}
+
+/** Whether `found` has all that the change made. */
+export function stands(change: Change, found: Side<RecordKind>): boolean {
+  const different = new Set(changedKeys(found, change.fields));
+  return !keysOf(change).some((key) => different.has(key));
 }
 
 export function inverseOf<K extends RecordKind>({ kind, id, base, fields }: Change<K>): Change<K> {
@@ -43,39 +58,21 @@ export function inverseOf<K extends RecordKind>({ kind, id, base, fields }: Chan
 export function overwrittenBy<K extends RecordKind>(
   change: Change<K>,
   found: Side<K>,
+  written = keysOf(change),
 ): Change<K> | undefined {
-  const undo = inverseOf(rebase(change, found));
+  const after = applyChange(found, change, written);
+  const undo: Change<K> = { kind: change.kind, id: change.id, base: after, fields: found };
+  const touched = keysOf(undo);
   const unseen = new Set(changedKeys(change.base, found));
-  if (!undo.base || !found) return unseen.size > 0 && keysOf(undo).length > 0 ? undo : undefined;
-  const keys = keysOf(undo).filter((key) => unseen.has(key));
-  return keys.length > 0 ? { ...undo, fields: mergeFields(undo.base, found, keys) } : undefined;
-}
+  if (!after || !found) return unseen.size > 0 && touched.length > 0 ? undo : undefined;
 
-/**
- * Two moves of one date touch no field but that date, so both new days come to stand. If `found`
- * holds such a rival, this is the change that takes the author's new day back. Its base lists no
- * other added dates than those days.
- */
-export function doubledBy(change: Change<"type">, found: Side<"type">): Change<"type"> | undefined {
-  const { id, base, fields } = change;
-  if (!found || !fields) return undefined;
-  const without = (dates: string[] = [], ...others: (string[] | undefined)[]): string[] => {
-    const known = new Set(others.flat());
-    return dates.filter((date) => !known.has(date));
-  };
-  const ownSkips = without(fields.skippedDates, base?.skippedDates);
-  if (!ownSkips.some((date) => found.skippedDates?.includes(date))) return undefined;
-
-  const own = without(fields.addedDates, base?.addedDates, found.addedDates);
-  const rival = without(found.addedDates, base?.addedDates, fields.addedDates);
-  if (own.length === 0 || rival.length === 0) return undefined;
-  const both = { ...mergeFields(found, fields, keysOf(change)), addedDates: [...own, ...rival] };
-  return { kind: "type", id, base: both, fields: mergeFields(both, found, own) };
-}
-
-/** Once either day has gone, taking the other back would leave the date with no collection at all. */
-export function isStillDoubled({ base }: Change<"type">, found: Side<"type">): boolean {
-  return (base?.addedDates ?? []).every((date) => found?.addedDates?.includes(date));
+  // A move that a new pattern has dropped can only come back with the old pattern.
+  const own = new Set(written);
+  const droppedMove = touched.some((key) => !own.has(key));
+  const keys = touched.filter(
+    (key) => unseen.has(key) || (droppedMove && (key === "rules" || isIsoDate(key))),
+  );
+  return keys.length > 0 ? { ...undo, fields: mergeFields(after, found, keys) } : undefined;
 }
 
 /** Whether `later` says all that there is to say about what `change` touched. */

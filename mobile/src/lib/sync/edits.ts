@@ -2,10 +2,12 @@
 import { ApiError, isLasting } from "../api/request";
 import { waitAtMost } from "../platform/wait-at-most";
 import type { Change, Edit } from "../storage/records";
+import { FORMAT } from "../storage/upgrade";
 import type { Device } from "../store/device";
 import { isQueued } from "../store/selectors";
 import { keysOf, sameRecord, supersedes } from "./changes";
-import { dropEdit, keepEdits, sameEdit } from "./outbox";
+import { withEdits } from "./join";
+import { dropEdit, replaceEdits, sameEdit } from "./outbox";
 import { push } from "./push";
 import { RECORD_KINDS } from "./record-kinds";
 
@@ -14,11 +16,12 @@ const ANSWER_WAIT_MS = 1000;
 
 /** Starts a push and waits a moment for it. A refusal of the session is thrown. */
 async function pushBriefly(device: Device): Promise<void> {
+  // The next sync that gets through sends it. Until then it can be joined with later edits.
+  if (device.state.offline) return;
   const pushed = push(device).then(
     () => undefined,
     (error: unknown) => error,
   );
-  if (device.state.offline) return;
   const error = await waitAtMost(ANSWER_WAIT_MS, pushed);
   if (isLasting(error)) throw error;
 }
@@ -46,28 +49,38 @@ export async function submit(device: Device, changes: Change[]): Promise<"sent" 
   const edits = changes
     .filter((change) => keysOf(change).length > 0)
     .map(({ kind, id, base, fields }, index): Edit => ({
+      format: FORMAT,
       kind,
       id,
       base,
       fields,
-      householdId: kind === "reminder" ? null : householdId,
+      householdId: RECORD_KINDS[kind].belongsTo === "household" ? householdId : null,
       updatedAt: new Date(stamp + index).toISOString(),
       status: "queued",
+      neverSent: true,
     }));
   if (edits.length === 0) return "sent";
   const settled = device.state.outbox.filter(
     (notice) => !isQueued(notice) && edits.some((edit) => supersedes(edit, notice)),
   );
-  await keepEdits(device, edits);
+  const before = device.state.outbox;
+  const after = withEdits(before, edits);
+  const added = after.filter((edit) => !before.includes(edit));
+  await replaceEdits(
+    device,
+    before.filter((edit) => !after.includes(edit)),
+    added,
+  );
   await pushBriefly(device);
 
   if (device.state.account?.household?.id !== householdId) throw new ApiError(403, "not_member");
-  const left = device.state.outbox.filter((other) => edits.some((edit) => sameEdit(other, edit)));
+  const left = device.state.outbox.filter((other) => added.some((edit) => sameEdit(other, edit)));
   const refused = left.find(({ status }) => status === "refused");
-  if (refused && edits.length === 1) {
+  // One that was joined holds earlier changes too, which the form does not.
+  if (refused && edits.length === 1 && edits.some((edit) => sameEdit(edit, refused))) {
     await dropEdit(device, refused);
     throw new ApiError(422, refused.refusalCode ?? "unknown");
   }
-  for (const notice of settled) await dropEdit(device, notice);
+  if (settled.length > 0) await replaceEdits(device, settled, []);
   return left.some(isQueued) ? "queued" : "sent";
 }

@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { weekly } from "../../../../backend/test/client";
 import { family } from "../../../test/family";
 import { NETWORK } from "../../../test/phone";
-import { unreadableTypesOf } from "../store/selectors";
+import { typesOf, unreadableTypesOf } from "../store/selectors";
 
 /** Stores what only a later release's server would accept. */
 async function upgrade(backend, id, changes) {
@@ -18,11 +18,21 @@ async function upgrade(backend, id, changes) {
   return async () => expect((await types.executeTakeFirst()).document).toBe(next);
 }
 
+/** A line to a server that says that one more field decides dates. */
+async function toNewerServer(request) {
+  const response = await fetch(request);
+  if (!request.url.endsWith("/me") || !response.ok) return response;
+  const account = await response.json();
+  account.household.dateFields.push("shiftAfterHoliday");
+  for (const period of account.household.breakSetting.breaks) period.title = "Obon";
+  return Response.json(account);
+}
+
 test.each([
   ["rule kind", { rules: [...weekly(1), { kind: "lunar", phase: "full" }] }],
   ["field of a rule", { rules: [{ ...weekly(1)[0], exceptWeeks: [1] }] }],
   ["value", { rules: [{ kind: "nthWeekday", nthPairs: [{ n: -2, weekday: 1 }] }] }],
-  ["field of a type", { shiftAfterHoliday: true }],
+  ["date field", { shiftAfterHoliday: true }],
 ])(
   "a type with an unknown %s gets no dates and no edits, and the rest sync on",
   async (_, changes) => {
@@ -33,7 +43,8 @@ test.each([
     const expectUntouched = await upgrade(backend, "cans", changes);
     await owner.put({ name: "Glass" });
 
-    await mine.reconnect();
+    mine.network = toNewerServer;
+    await mine.sync();
     await mine.restart();
     expect(mine.names()).toEqual(["Glass", "Paper"]);
     expect(unreadableTypesOf(mine.device.state)).toEqual([{ id: "cans", name: "Cans" }]);
@@ -43,6 +54,19 @@ test.each([
     await expectUntouched();
   },
 );
+
+test("a new field that changes no date takes none away, and outlasts an edit", async () => {
+  const { backend, owner, mine } = await family();
+  await owner.setBreaks([{ from: "08-13", to: "08-15" }]);
+  await upgrade(backend, "cans", { bagColour: "clear" });
+  mine.network = toNewerServer;
+  await mine.sync();
+  mine.network = NETWORK.down;
+  await mine.save("cans", "Tins");
+  expect(typesOf(mine.device.state)).toMatchObject([
+    { name: "Tins", rules: weekly(1, 4), bagColour: "clear", breaks: [{ from: "08-13" }] },
+  ]);
+});
 
 test("text that this release's editor would refuse is shown as the server has it", async () => {
   const { backend, mine } = await family();

@@ -3,6 +3,7 @@ import type { FieldKey } from "@garbage/protocol";
 import * as z from "zod";
 
 import { ApiError } from "../api/request";
+import { sideRecord } from "../storage/edit-record";
 import {
   type Edit,
   type FieldsOf,
@@ -12,33 +13,29 @@ import {
   fieldsOfStored,
   reminderFieldsRecord,
   reminderRecord,
-  sideRecord,
   storedTypeRecord,
 } from "../storage/records";
-import { isUnderstood } from "../storage/schedule-records";
 import type { Device, DeviceState } from "../store/device";
+import { isReadable } from "../store/selectors";
 import { adoptAccount, adoptTypes } from "./adopt";
+import type { Reply } from "./settle";
 
-type Reply<F> = {
-  applied: boolean;
-  /** What the edit found, if the server wrote it. */
-  previous?: F | null;
-  /** What now stands. */
-  current: F | null;
-};
+type Stamps = Pick<Edit, "updatedAt" | "changedAt"> & { changed: FieldKey[] | undefined };
 
 type Kind<K extends RecordKind> = {
+  /** Unsent edits of a household's record go when the membership does. */
+  belongsTo: "household" | "user";
   /** The server's version as last seen. */
   stored: (state: DeviceState, id: string) => { updatedAt: string } | undefined;
   /** Sends the edit, and stores the record that comes back. */
-  send: (
-    device: Device,
-    edit: Edit<K>,
-    changed: FieldKey[] | undefined,
-  ) => Promise<Reply<FieldsOf[K]>>;
+  send: (device: Device, edit: Edit<K>, stamps: Stamps) => Promise<Reply<FieldsOf[K]>>;
 };
 
-const outcomeRecord = z.object({ applied: z.boolean(), previous: sideRecord.optional() });
+const outcomeRecord = z.object({
+  applied: z.boolean(),
+  lost: z.array(z.string()).optional(),
+  previous: sideRecord.optional(),
+});
 const query = { previous: "true" } as const;
 
 function outcomeIn<F>(reply: unknown): Omit<Reply<F>, "current"> {
@@ -53,23 +50,26 @@ function required<T>(value: T | null): T {
 
 export const RECORD_KINDS: { [K in RecordKind]: Kind<K> } = {
   type: {
+    belongsTo: "household",
     stored: ({ snapshot }, id) => snapshot?.types.find((type) => type.id === id),
-    async send(device, { id, fields, updatedAt, ...edit }, changed) {
+    async send(device, { id, fields, updatedAt, ...edit }, stamps) {
       const held = device.state.snapshot?.types.find((type) => type.id === id);
-      if (held && !isUnderstood(fieldsOfStored(held))) throw new ApiError(426, "update_required");
+      if (held && !isReadable(held, device.state.account?.household))
+        throw new ApiError(426, "update_required");
       const [path, householdId] = [{ id }, required(edit.householdId)];
       const reply = await device.write((api) =>
         fields
           ? api.PUT("/types/{id}", {
               params: { path, query },
-              // A date list that is left out would stay as stored.
+              // Days that are left out would stay as stored.
               body: {
                 addedDates: [],
                 skippedDates: [],
+                movedDates: {},
+                slips: {},
                 ...fields,
+                ...stamps,
                 householdId,
-                updatedAt,
-                changed,
               },
             })
           : api.DELETE("/types/{id}", { params: { path, query: { ...query, updatedAt } } }),
@@ -91,9 +91,10 @@ export const RECORD_KINDS: { [K in RecordKind]: Kind<K> } = {
   },
 
   breaks: {
+    belongsTo: "household",
     stored: ({ account }) => account?.household?.breakSetting,
-    async send(device, { id, fields, updatedAt }, changed) {
-      const body = { ...required(fields), updatedAt, changed };
+    async send(device, { id, fields }, stamps) {
+      const body = { ...required(fields), ...stamps };
       const reply = await device.write((api) =>
         api.PUT("/households/{id}/breaks", { params: { path: { id }, query }, body }),
       );
@@ -109,9 +110,10 @@ export const RECORD_KINDS: { [K in RecordKind]: Kind<K> } = {
   },
 
   reminder: {
+    belongsTo: "user",
     stored: ({ account }) => account?.reminder,
-    async send(device, { fields, updatedAt }, changed) {
-      const body = { ...required(fields), updatedAt, changed };
+    async send(device, { fields }, stamps) {
+      const body = { ...required(fields), ...stamps };
       const reply = await device.write((api) =>
         api.PUT("/me/reminder", { params: { query }, body }),
       );

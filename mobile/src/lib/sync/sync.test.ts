@@ -3,7 +3,10 @@ import { expect, test } from "vitest";
 import { family } from "../../../test/family";
 import { NETWORK } from "../../../test/phone";
 import { signOut } from "../account/sign-out";
+import { en } from "../messages/en";
+import { failureText } from "../messages/wording";
 import { reminderOf } from "../store/selectors";
+import { submit } from "./edits";
 
 const DAY = 86_400_000;
 
@@ -165,11 +168,24 @@ test("damaged records take no intact edit with them", async () => {
   ]);
 });
 
-test("an edit that storage refuses is not called saved", async () => {
-  const { mine } = await family();
-  mine.storage.multiSet = () => Promise.reject(new Error("Disk full"));
-  await expect(mine.save("paper", "Paper")).rejects.toThrow("Disk full");
+test("edits that only partly fit in storage are not saved at all, and the cause is named", async () => {
+  const { mine, onServer } = await family();
+  const { multiSet } = mine.storage;
+  mine.storage.multiSet = (pairs) =>
+    multiSet(pairs.slice(0, 12)).then(() => Promise.reject(new Error("Disk full")));
+  const fields = mine.shown("cans");
+  const changes = Array.from({ length: 29 }, (_, at) => ({
+    kind: "type",
+    id: `new-${at}`,
+    base: null,
+    fields,
+  }));
+  const error = await submit(mine.device, changes).catch((thrown) => thrown);
+  expect(failureText(error, en)).toContain("storage is full");
   expect(mine.names()).toEqual(["Cans"]);
+  await mine.restart();
+  await mine.sync();
+  expect(await onServer()).toEqual(["Cans"]);
 });
 
 test("a reminder setting chosen offline applies at once and is sent later", async () => {

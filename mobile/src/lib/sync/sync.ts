@@ -4,13 +4,18 @@ import { push } from "./push";
 
 /**
  * The pull comes first, so that no queued edit lands on a type that this release can no longer
- * read. Neither half's failure stops the other.
+ * read. Its failure stops the push only if the server is out of reach: an edit that has not been
+ * tried can still be joined with the next.
  */
 export async function sync(device: Device): Promise<void> {
   const { session } = device.state;
   let stale = true;
   try {
-    await pull(device).finally(() => push(device));
+    await pull(device).catch(async (error: unknown) => {
+      if (!device.state.offline) await push(device);
+      throw error;
+    });
+    await push(device);
     stale = false;
   } finally {
     if (device.state.session === session && device.state.stale !== stale) device.set({ stale });

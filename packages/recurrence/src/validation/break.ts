@@ -15,8 +15,12 @@ const end = dateText
   .refine((text) => isInRange(asDate(text)), "out_of_range")
   .meta({ description: "MM-DD for every year, or YYYY-MM-DD for once" });
 
+const id = z.string().regex(/^[\w-]{1,64}$/, "invalid");
+
+export const breakDaysShape = { from: end, to: end };
+
 export const breakSchema = z
-  .object({ from: end, to: end } satisfies Record<keyof Break, z.ZodType>)
+  .object({ id: id.optional(), ...breakDaysShape } satisfies Record<keyof Break, z.ZodType>)
   .refine(({ from, to }) => isYearly(from) === isYearly(to), {
     path: ["to"],
     error: "mixed_forms",
@@ -29,4 +33,10 @@ export const breakSchema = z
   })
   .meta({ id: "Break" });
 
-export const breaksSchema = z.array(breakSchema).max(LIMITS.breaksPerHousehold, "too_many");
+export const breaksSchema = z
+  .array(breakSchema)
+  .max(LIMITS.breaksPerHousehold, "too_many")
+  .refine((breaks) => {
+    const ids = breaks.flatMap((period) => period.id ?? []);
+    return new Set(ids).size === ids.length;
+  }, "repeated_id");

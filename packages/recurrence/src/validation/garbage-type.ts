@@ -2,6 +2,7 @@ import * as z from "zod";
 
 import type { HouseholdBreaks, Schedule, Slip } from "../rule";
 import { hasTooManyRules, withTrueTakeOvers } from "../rule-list";
+import { breakDaysShape } from "./break";
 import { dateSchema } from "./date";
 import { isValidSoFar, whenValid } from "./field-errors";
 import { LIMITS } from "./limits";
@@ -64,6 +65,9 @@ const scheduleShape = {
     .meta({ description: "At each key, the cycle with that anchor stops, and runs on from `to`" }),
   knownUntil: dateSchema.optional().meta({ description: "The last day that the leaflet covered" }),
 } satisfies Record<Exclude<keyof Schedule, keyof HouseholdBreaks>, z.ZodType>;
+
+/** The fields of a type or a break that decide dates. An app that lacks one must not guess. */
+export const DATE_FIELDS: string[] = Object.keys({ ...scheduleShape, ...breakDaysShape });
 
 /** A type's fields, each checked by itself. Extend this one. */
 export const garbageTypeFieldsSchema = z.object({

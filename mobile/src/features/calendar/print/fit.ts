@@ -8,6 +8,7 @@ import { breaksWord, cutTo, sum, wrapName } from "../name-lines";
 /** A little less than A4 within margins of 10 mm. */
 export const PAGE = { width: 538, height: 770, title: 44, weekdays: 20, key: 26 };
 export const DAY = { head: 23, padding: 2 };
+export const WARNING = { size: 10, line: 15 };
 /** In em. */
 export const TEXT = { line: 1.2, gap: 0.2, mark: 0.95, noteLine: 1.3, noteGap: 0.25 };
 
@@ -113,6 +114,13 @@ function fitNotes(types: Noted[], room: number): FittedNotes {
   );
 }
 
+function warningHeight(warning: string): number {
+  const widthOf = (line: string): number => textWidth(line) * slackOf(line) * RAGGED * WARNING.size;
+  return (
+    sum(warning.split("\n").map((line) => Math.ceil(widthOf(line) / PAGE.width))) * WARNING.line
+  );
+}
+
 export type FittedPage = {
   notes: FittedNotes;
   /** A day has no names when not even the smallest size fits. It then shows marks alone. */
@@ -120,13 +128,14 @@ export type FittedPage = {
 };
 
 /** `names` holds each day's, week by week. The names in the days come before the notes. */
-export function fitPage(names: string[][][], types: Noted[]): FittedPage {
+export function fitPage(names: string[][][], types: Noted[], warning: string): FittedPage {
+  const room = ROOM - warningHeight(warning);
   const choicesFor = choicesAmong(types);
   const weeks = names.map((week) => week.map(choicesFor));
   const needsAt = (size: number): number[] =>
     weeks.map((week) => Math.max(...week.map((choices) => heightAt(choices, size))));
-  const notes = fitNotes(types, Math.max(NOTES_HEIGHT.least, ROOM - sum(needsAt(SMALLEST))));
-  const grid = ROOM - notes.height;
+  const notes = fitNotes(types, Math.max(NOTES_HEIGHT.least, room - sum(needsAt(SMALLEST))));
+  const grid = room - notes.height;
   const size = SIZES.find((candidate) => sum(needsAt(candidate)) <= grid) ?? SMALLEST;
   return {
     notes,

@@ -3,6 +3,7 @@ import { type IsoDate, type MonthIndex, dayOf, monthAt } from "@garbage/recurren
 import Mustache from "mustache";
 
 import { PALETTES, lineOf } from "@/components/ui/palettes";
+import { SIGNS } from "@/lib/dates/signs";
 import type { Messages } from "@/lib/messages/en";
 import { holidayName, monthName } from "@/lib/messages/wording";
 import { type Mark, shapeOf } from "@/lib/store/marks";
@@ -10,10 +11,10 @@ import { type Mark, shapeOf } from "@/lib/store/marks";
 import {
   type CalendarData,
   type DayFacts,
-  SIGNS,
   type Week,
   cuesIn,
   signsOf,
+  unknownNote,
   weeksOf,
 } from "../day-facts";
 import { type FittedNames, fitPage } from "./fit";
@@ -71,13 +72,16 @@ function cueViews(weeks: Week[], t: Messages): object[] {
 function monthView(index: MonthIndex, data: CalendarData, t: Messages): object {
   const weeks = weeksOf(index, data);
   const year = Number(monthAt(index).year);
+  const warning = unknownNote(index, data.types, t);
   const { notes, weeks: fitted } = fitPage(
     weeks.map((week) => week.map(namesOf)),
     data.types,
+    warning,
   );
   const types = data.types.map(({ mark }, at) => ({ ...markView(mark), ...notes.types[at] }));
   return {
     title: monthName(index, t),
+    warning,
     weeks: fitted.map(({ height, days }, row) => ({
       height,
       days: weeks[row]?.map((day, weekday) => (day ? dayView(day, weekday, days[weekday], t) : {})),

@@ -1,5 +1,5 @@
 // Mustache escapes every {{value}}, so a name or a note can only ever be text.
-import { DAY, PAGE, TEXT } from "./fit";
+import { DAY, PAGE, TEXT, WARNING } from "./fit";
 
 const STYLE = `
 @page { size: A4 portrait; margin: 10mm }
@@ -10,6 +10,7 @@ section { width: ${PAGE.width}pt; height: ${PAGE.height}pt; margin: auto; overfl
 section + section { break-before: page }
 header { height: ${PAGE.title}pt; display: flex; align-items: baseline; justify-content: space-between; font-size: 9pt }
 h1 { font-size: 30pt; line-height: 1.2 }
+.warning { font-size: ${WARNING.size}pt; line-height: ${WARNING.line}pt; font-weight: 700; white-space: pre-line }
 .row { display: flex; border: solid #000; border-width: 0 0 .75pt .75pt }
 .row > div { position: relative; flex: 1; min-width: 0; border-right: .75pt solid #000; overflow: hidden }
 .weekdays { height: ${PAGE.weekdays}pt; border-top-width: .75pt; font-size: 11pt; line-height: 18pt; font-weight: 700; text-align: center }
@@ -45,6 +46,7 @@ export const TEMPLATE = `<!doctype html>
 <style>${STYLE}</style></head><body>
 {{#months}}<section>
   <header><h1>{{title}}</h1><span>{{asOf}}</span></header>
+  {{#warning}}<p class="warning">{{warning}}</p>{{/warning}}
   <div class="row weekdays">{{#weekdays}}<div class="{{tone}}">{{name}}</div>{{/weekdays}}</div>
   {{#weeks}}<div class="row" style="height: {{height}}pt">
     {{#days}}<div class="day {{ground}}">{{#number}}

@@ -5,6 +5,7 @@ import {
   type IsoDate,
   type Schedule,
   occurrencesBetween,
+  plainDaysOf,
   yearOf,
 } from "@garbage/recurrence";
 
@@ -25,7 +26,8 @@ export function datesOf(
   return occurrencesBetween({ ...schedule, breaks }, from, to, holidays);
 }
 
-function namedDates({ rules, addedDates = [], skippedDates = [] }: Schedule): IsoDate[] {
+function namedDates(schedule: Schedule): IsoDate[] {
+  const { rules, addedDates, skippedDates } = plainDaysOf(schedule);
   const limits = rules.flatMap((rule) => [
     rule.from,
     rule.until,

@@ -101,7 +101,7 @@ export function mergeBreaks(
     .filter(({ isChosen }) => isChosen)
     .reduce(
       (all, { period, status }) =>
-        withEdit(all, status === "new" ? { next: period } : { old: period }, today),
+        withEdit(all, status === "new" ? { next: period } : { old: period }),
       own,
     );
   if (result.breaks.length <= LIMITS.breaksPerHousehold) return { items, result };

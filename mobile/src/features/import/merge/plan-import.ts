@@ -9,7 +9,7 @@ import { matchByName } from "./match";
 import { mergeBreaks } from "./merge-breaks";
 import type { AbsentItem, Choices, Household, Incoming, OwnType, Plan, TypeItem } from "./plan";
 import { datesInOwnBreaks, isDated, startOf, tellsDaysOff } from "./reach";
-import { takeOver } from "./take-over";
+import { takeOver, withDaysOf } from "./take-over";
 import { typeItemOf } from "./type-item";
 
 const typeKey = (at: number): string => `type ${at}`;
@@ -39,7 +39,7 @@ function endedBefore(
   const firstFrom = (date: IsoDate): IsoDate | undefined =>
     nextOccurrences(fields, date, 1, holidays)[0];
   if (!start || !firstFrom(start) || firstFrom(today) === firstFrom(start)) return null;
-  const nothing = { ...fields, rules: [], addedDates: [], skippedDates: [] };
+  const nothing = withDaysOf({ rules: [], skipHolidays: fields.skipHolidays }, fields);
   return takeOver(fields, nothing, start, setting) ?? null;
 }
 

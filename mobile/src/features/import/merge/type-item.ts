@@ -1,20 +1,24 @@
 import { changedKeys } from "@garbage/protocol";
 import {
   type GarbageTypeFields,
+  type Handled,
   type IsoDate,
   type Schedule,
   garbageTypeSchema,
+  oneOffsOf,
 } from "@garbage/recurrence";
 
 import { type Setting, differenceFrom, isSameFrom } from "./compare";
 import type { Incoming, OwnType, TypeItem } from "./plan";
-import { takeOver } from "./take-over";
+import { takeOver, withDaysOf } from "./take-over";
 
 const NO_DATES: Schedule = { rules: [], skipHolidays: false };
 
-/** A type that is only listed dates has no usual days for a date to differ from. */
-const exceptionsOf = ({ rules, addedDates = [], skippedDates = [] }: Schedule): IsoDate[] =>
-  rules.length > 0 ? [...addedDates, ...skippedDates].sort() : [];
+/** A type's new field must be sorted here: does it stay as the household has it, or follow the leaflet? */
+type Sorted = Handled<
+  GarbageTypeFields,
+  "name" | "color" | "note" | (keyof Schedule & keyof GarbageTypeFields)
+>;
 
 /** One of the leaflet's types, merged into the household's type of that name if there is one. */
 export function typeItemOf(
@@ -24,18 +28,16 @@ export function typeItemOf(
   start: IsoDate | undefined,
   setting: Setting,
 ): Omit<TypeItem, "isChosen"> {
-  const old = own?.fields;
-  const next = {
-    color,
-    ...type,
-    ...(old && { name: old.name, color, note: old.note, ...entered?.looks }),
-  };
+  const old: Sorted | undefined = own?.fields;
+  const next = old ? { ...withDaysOf(type, old), ...entered?.looks } : { color, ...type };
 
   function merged(): GarbageTypeFields | undefined {
     // The editor showed the outcome, unless a new name has since paired it with another type.
     if (entered && entered.own === own) return entered.fields;
-    if (old && isSameFrom(start ?? setting.today, old, next, setting))
-      return { ...old, ...entered?.looks };
+    if (old && isSameFrom(start ?? setting.today, old, next, setting)) {
+      const isNewer = (next.knownUntil ?? "") > (old.knownUntil ?? "");
+      return { ...old, ...entered?.looks, ...(isNewer && { knownUntil: next.knownUntil }) };
+    }
     return start
       ? takeOver(old ?? NO_DATES, next, start, setting)
       : garbageTypeSchema.safeParse(next).data;
@@ -50,6 +52,6 @@ export function typeItemOf(
 
   const difference = differenceFrom(from, old, fields, setting);
   const turned = new Set([...difference.gained, ...difference.lost]);
-  const replacedOneOffs = exceptionsOf(old).filter((date) => turned.has(date));
+  const replacedOneOffs = [...oneOffsOf(old).keys()].filter((date) => turned.has(date)).sort();
   return { ...item, fields, status: "changed", difference, replacedOneOffs };
 }

@@ -40,6 +40,8 @@ export const textError = (code: FieldErrorCode, maxLength: number): string =>
 
 export const failure = {
   general: "That did not work. Check your connection and try again.",
+  storage:
+    "Nothing was saved, because this device’s storage is full. Free some space and try again.",
   refused: "The server did not accept that. Try again.",
   byCode: {
     unauthenticated: "You have been signed out. Sign in again.",

@@ -14,6 +14,8 @@ export const conflicts = {
       `Your change to ${what} was replaced by a newer one. You had entered:`,
     delete: (what: string): string => `${what} was not deleted, because it was changed later.`,
   },
+  stranded: (what: string): string =>
+    `The days of ${what} have changed, and this no longer fits them:`,
   applyAgain: "Apply again",
   replaced: {
     create: (what: string): string =>
@@ -28,8 +30,6 @@ export const conflicts = {
   keepMine: "Keep mine",
   doubled: (what: string): string =>
     `You and another member or device moved one date of ${what} to different days, and both were saved. Yours was:`,
-  keepBoth: "Keep both",
-  takeMineBack: "Take mine back",
   confirm: {
     create: { title: "Delete it anyway?", action: "Delete" },
     update: { title: "Replace the newer change?", action: "Replace" },
@@ -43,8 +43,12 @@ export const conflicts = {
     rules: "Days",
     added: "Added",
     skipped: "Not collected",
+    moved: "Moved",
+    slipped: "Cycle moved",
+    knownUntil: "Known until",
     usual: "As usual",
     breaks: "Breaks",
+    deletedBreaks: "Deleted breaks",
     collectsAtNewYear: "Collection goes on at New Year",
   },
   on: "On",

@@ -4,7 +4,7 @@ const count = (amount: number, unit: string): string =>
 export const today = {
   nothingToday: "Nothing to put out today",
   nothingTomorrow: "Nothing to put out tomorrow",
-  /** In place of those two, while some type's dates cannot be read. */
+  /** In place of those two, while some type's dates cannot be read or have run out. */
   unknown: "Check your town's leaflet",
   nextCollection: (when: string): string => `Next collection: ${when}`,
   added: "One-off collection",
@@ -25,8 +25,15 @@ export const today = {
   },
   leaflet: {
     title: "Time for the new leaflet",
-    lastDate: (date: string, names: string): string => `Last date ${date}: ${names}`,
     enter: "Enter new dates",
+    byType: "Type by type",
+    pick: "Pick its dates",
+    ended: "Has ended",
+    endedTitle: (name: string): string => `Has “${name}” ended?`,
+    endedBody: (day: string): string =>
+      `From ${day} it counts as not collected, for everyone in your household.`,
+    compare: (day: string): string =>
+      `Your leaflet covers the days up to ${day}. Later ones follow its pattern, so compare them with the new leaflet.`,
     dismiss: "Dismiss",
   },
   clock: {

@@ -41,6 +41,7 @@ export const textError: Messages["textError"] = (code, maxLength) =>
 
 export const failure: Messages["failure"] = {
   general: "うまくいきませんでした。接続を確認して、もう一度お試しください。",
+  storage: "端末の空き容量がないため、保存できませんでした。容量を空けて、もう一度お試しください。",
   refused: "サーバーが受け付けませんでした。もう一度お試しください。",
   byCode: {
     unauthenticated: "サインアウトされました。もう一度サインインしてください。",

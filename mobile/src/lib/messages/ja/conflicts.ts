@@ -9,6 +9,7 @@ export const conflicts: Messages["conflicts"] = {
     update: (what) => `${what}への変更は、より新しい変更で置き換えられました。入力した内容：`,
     delete: (what) => `${what}はあとから変更されたため、削除されませんでした。`,
   },
+  stranded: (what) => `${what}の収集日が変わったため、次の内容は反映できません：`,
   applyAgain: "もう一度反映",
   replaced: {
     create: (what) => `他のメンバーか端末が変更した${what}を削除しました。削除前の内容：`,
@@ -20,8 +21,6 @@ export const conflicts: Messages["conflicts"] = {
   keepMine: "このままにする",
   doubled: (what) =>
     `${what}の同じ収集日を、他のメンバーか端末が別の日に振り替えていたため、両方の日が保存されました。あなたの振替先：`,
-  keepBoth: "両方残す",
-  takeMineBack: "自分の分を取り消す",
   confirm: {
     create: { title: "それでも削除しますか？", action: "削除" },
     update: { title: "新しい変更を上書きしますか？", action: "上書き" },
@@ -34,8 +33,12 @@ export const conflicts: Messages["conflicts"] = {
     rules: "収集日",
     added: "臨時収集",
     skipped: "収集なし",
+    moved: "振替",
+    slipped: "周期の移動",
+    knownUntil: "登録済みの期限",
     usual: "通常どおり",
     breaks: "休みの期間",
+    deletedBreaks: "削除した休み",
     collectsAtNewYear: "年末年始も収集あり",
   },
   on: "オン",

@@ -23,8 +23,14 @@ export const today: Messages["today"] = {
   },
   leaflet: {
     title: "新しい収集カレンダーの時期です",
-    lastDate: (date, names) => `${date}が最終日：${names}`,
     enter: "新しい日程を入力",
+    byType: "種類ごとに",
+    pick: "収集日を選ぶ",
+    ended: "収集終了",
+    endedTitle: (name) => `「${name}」の収集は終了しましたか？`,
+    endedBody: (day) => `世帯の全員の画面で、${day}以降は収集なしになります。`,
+    compare: (day) =>
+      `登録した収集カレンダーは${day}までです。その先は同じ規則で表示するので、新しいカレンダーと見比べてください。`,
     dismiss: "閉じる",
   },
   clock: {

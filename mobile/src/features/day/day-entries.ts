@@ -32,3 +32,19 @@ export function dayEntries(date: IsoDate, types: GarbageType[], agenda: DayAgend
   const rank = ({ isDue, oneOff }: DayEntry): number => (isDue || oneOff ? 0 : 1);
   return entries.sort((a, b) => rank(a) - rank(b));
 }
+
+/** The types that each action on a whole day is about. */
+export type WholeDay = Record<"due" | "movable" | "changed", GarbageType[]>;
+
+export function wholeDayOf(entries: DayEntry[]): WholeDay {
+  const typesWhere = (test: (entry: DayEntry) => boolean): GarbageType[] =>
+    entries.filter(test).map(({ type }) => type);
+  const due = typesWhere(({ isDue }) => isDue);
+  return {
+    due,
+    // A town can make up for a holiday or a break on another day.
+    movable:
+      due.length > 0 ? due : typesWhere(({ reason }) => reason === "holiday" || reason === "break"),
+    changed: typesWhere(({ oneOff }) => oneOff !== undefined),
+  };
+}

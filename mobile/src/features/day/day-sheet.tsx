@@ -1,7 +1,7 @@
 import { type IsoDate, breakOn, isIsoDate, yearOf } from "@garbage/recurrence";
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { MissingHolidaysNote } from "@/components/missing-holidays-note";
 import { NotLoaded } from "@/components/not-loaded";
@@ -16,13 +16,14 @@ import { useToday } from "@/lib/dates/clock";
 import { agendaOn } from "@/lib/dates/day-agenda";
 import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
-import { breakText, holidayName, shortDate } from "@/lib/messages/wording";
+import { breakText, holidayName, namesOf, shortDate, unknownText } from "@/lib/messages/wording";
 import type { GarbageType } from "@/lib/store/garbage-type";
 import { breaksOf, hasUnreadableTypes } from "@/lib/store/selectors";
 import { useDevice, useTypes } from "@/lib/store/store";
 
-import { dayEntries } from "./day-entries";
-import { AddStep, MoveStep, ScopeStep, UndoStep } from "./day-steps";
+import { dayEntries, wholeDayOf } from "./day-entries";
+import { AddStep, LostMovesStep, UndoCycleStep, WholeDayStep } from "./day-steps";
+import { MoveStep, ScopeStep } from "./move-steps";
 import { TypeEntry } from "./type-entry";
 import { type DayEdits, type Step, useDayEdits } from "./use-day-edits";
 
@@ -56,7 +57,8 @@ function DayList({ date, types, edits }: Props): ReactNode {
       )}
       {period && <AppText size="strong">{t.calendar.breakOf(breakText(period, t))}</AppText>}
       <UnreadableNotice />
-      {agenda.due.length === 0 && isAllKnown && (
+      {agenda.unknown.length > 0 && <Notice text={unknownText(agenda.unknown, t)} />}
+      {agenda.due.length + agenda.unknown.length === 0 && isAllKnown && (
         <AppText tone="muted">{t.calendar.nothing}</AppText>
       )}
       {entries.length > 0 && (
@@ -80,15 +82,25 @@ function DayList({ date, types, edits }: Props): ReactNode {
           onPress={() => router.replace("/breaks")}
         />
       )}
-      {agenda.due.length < types.length && (
-        <ActionButton
-          kind="quiet"
-          icon="add"
-          label={t.calendar.addType}
-          onPress={() => edits.setStep({ kind: "add" })}
-          style={styles.add}
-        />
-      )}
+      <View style={styles.links}>
+        {agenda.due.length < types.length && (
+          <ActionButton
+            kind="quiet"
+            icon="add"
+            label={t.calendar.addType}
+            onPress={() => edits.setStep({ kind: "add", types: [] })}
+            style={styles.link}
+          />
+        )}
+        {Object.values(wholeDayOf(entries)).some((some) => some.length > 1) && (
+          <ActionButton
+            kind="quiet"
+            label={t.calendar.wholeDay.title}
+            onPress={() => edits.setStep({ kind: "wholeDay", types: [] })}
+            style={styles.link}
+          />
+        )}
+      </View>
     </>
   );
 }
@@ -103,23 +115,29 @@ function Question({ step, date, types, edits }: Props & { step: Step }): ReactNo
       {answers}
     </>
   );
-  if (step.kind === "add") {
-    const { due } = agendaOn(date, types, holidays);
-    const others = types.filter((type) => !due.includes(type));
-    return titled(t.calendar.addTitle, <AddStep date={date} types={others} edits={edits} />);
-  }
-  const { name } = step.type;
-  const props = { date, type: step.type, edits };
+  const agenda = agendaOn(date, types, holidays);
+  const names = namesOf(step.types, t);
+  const props = { date, types: step.types, edits };
   switch (step.kind) {
+    case "add": {
+      const others = types.filter((type) => !agenda.due.includes(type));
+      return titled(t.calendar.addTitle, <AddStep {...props} types={others} />);
+    }
+    case "wholeDay": {
+      const day = wholeDayOf(dayEntries(date, types, agenda));
+      return titled(t.calendar.wholeDay.title, <WholeDayStep {...props} day={day} />);
+    }
     case "move":
-      return titled(t.calendar.moveTitle(name), <MoveStep {...props} />);
+      return titled(t.calendar.moveTitle(names), <MoveStep {...props} />);
     case "scope":
       return titled(
-        t.calendar.scopeTitle(name, shortDate(step.to, today, t)),
+        t.calendar.scopeTitle(names, shortDate(step.to, today, t)),
         <ScopeStep {...props} to={step.to} />,
       );
-    case "undo":
-      return titled(t.calendar.undoTitle(name), <UndoStep {...props} />);
+    case "undoCycle":
+      return titled(t.calendar.undoTitle(names), <UndoCycleStep {...props} start={step.start} />);
+    case "lostMoves":
+      return titled(t.calendar.lostMoves.title, <LostMovesStep {...step} edits={edits} />);
   }
 }
 
@@ -129,7 +147,8 @@ function SheetOfDay({ date }: { date: IsoDate }): ReactNode {
   const origin = useOrigin();
   const { step } = edits;
   const longDate = yearOf(date) === yearOf(today) ? t.date.long(date) : t.date.longWithYear(date);
-  const stepBefore = step?.kind === "scope" ? { ...step, kind: "move" as const } : undefined;
+  const stepBefore =
+    step?.kind === "scope" ? { kind: "move" as const, types: step.types } : undefined;
   return (
     <Sheet
       title={step ? shortDate(date, today, t) : longDate}
@@ -149,4 +168,7 @@ export function DaySheet(): ReactNode {
   return isIsoDate(date) ? <SheetOfDay key={date} date={date} /> : <Redirect href="/calendar" />;
 }
 
-const styles = StyleSheet.create({ add: { alignSelf: "flex-start", paddingLeft: SPACE.xs } });
+const styles = StyleSheet.create({
+  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+  link: { flexShrink: 1, paddingHorizontal: SPACE.xs },
+});

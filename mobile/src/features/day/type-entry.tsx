@@ -1,4 +1,4 @@
-import type { IsoDate } from "@garbage/recurrence";
+import { type IsoDate, cancelDate, undoOneOff } from "@garbage/recurrence";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -10,12 +10,11 @@ import { Icon } from "@/components/ui/icon";
 import { SPACE, TARGET } from "@/components/ui/theme";
 import { useToday } from "@/lib/dates/clock";
 import { useHolidayBook } from "@/lib/dates/holidays";
+import { SIGNS } from "@/lib/dates/signs";
 import { useMessages } from "@/lib/messages";
 import { oneOffText } from "@/lib/messages/wording";
 
 import type { DayEntry } from "./day-entries";
-import { SIGNS } from "./day-facts";
-import { otherHalvesOf, skipping, undoing } from "./one-offs";
 import type { DayEdits } from "./use-day-edits";
 
 type Props = { entry: DayEntry; date: IsoDate; edits: DayEdits; onOpen: () => void };
@@ -23,24 +22,35 @@ type Props = { entry: DayEntry; date: IsoDate; edits: DayEdits; onOpen: () => vo
 /** A type in the day sheet. It opens the editor, and keeps the day's actions folded. */
 export function TypeEntry({ entry, date, edits, onOpen }: Props): ReactNode {
   const { type, isDue, reason, oneOff, needsCheck } = entry;
-  const [t, today, holidays] = [useMessages(), useToday(), useHolidayBook()];
+  const t = useMessages();
+  const today = useToday();
+  const holidays = useHolidayBook().dates;
   const [isOpen, setOpen] = useState(false);
-  // A skip is worded as a change. A break or holiday can also take away the day that a cycle moved to.
+  // A skip is worded as a change.
   const cancelledBy = reason === "skipped" ? undefined : reason;
   const canChange = isDue || cancelledBy !== undefined;
-  // An extra date is taken away by Undo, which also asks about the day that it may have come from.
+  // An extra date is taken away by Undo.
   const canSkip = isDue && oneOff?.kind !== "added";
   const detail = isDue ? type.note : cancelledBy && t.cancelled[cancelledBy];
 
+  const types = [type];
+
   function skip(): void {
     setOpen(false);
-    edits.apply(type, skipping(date, holidays.dates));
+    const notice = { text: t.calendar.skippedHere(type.name), undoLabel: t.calendar.undo };
+    edits.apply({
+      types,
+      edit: (fields) => cancelDate(fields, date, holidays),
+      // The skip stands under the original day, so this row goes, and its Undo with it.
+      notice: oneOff?.kind === "moved" ? notice : undefined,
+    });
   }
 
   function undo(): void {
-    if (oneOff?.kind === "cycle" || otherHalvesOf(type, date).length > 0)
-      edits.setStep({ kind: "undo", type });
-    else edits.apply(type, undoing(date));
+    if (oneOff?.kind !== "cycle")
+      return edits.apply({ types, edit: (fields) => undoOneOff(fields, date) });
+    const { from, to } = oneOff.move;
+    edits.setStep({ kind: "undoCycle", types, start: to < from ? to : from });
   }
 
   return (
@@ -95,7 +105,7 @@ export function TypeEntry({ entry, date, edits, onOpen }: Props): ReactNode {
           <ActionButton
             kind="secondary"
             label={t.calendar.move}
-            onPress={() => edits.setStep({ kind: "move", type })}
+            onPress={() => edits.setStep({ kind: "move", types })}
             style={styles.action}
           />
         </View>

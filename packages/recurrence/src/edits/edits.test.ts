@@ -5,7 +5,9 @@ import {
   TYPE_COLORS,
   addDate,
   cycleOn,
+  dayOf,
   garbageTypeSchema,
+  lostMoves,
   moveCycle,
   moveDate,
   occurrencesBetween,
@@ -14,8 +16,8 @@ import {
   restoreDate,
   skipDate,
   withoutPast,
-} from ".";
-import { RUNS, situation } from "../test/situations";
+} from "..";
+import { RUNS, situation } from "../../test/situations";
 
 const NONE = new Set();
 const monday = { kind: "weekly", weekdays: [1] };
@@ -30,13 +32,27 @@ const type = (rules, fields) => ({
 const refused = (reason) => ({ ok: false, reason });
 
 describe("one date", () => {
-  test("a move is one skipped and one added date, and each can be restored", () => {
-    const { fields } = moveDate(type([monday]), "2027-01-11", "2027-01-12");
-    expect(fields).toStrictEqual(
-      type([monday], { skippedDates: ["2027-01-11"], addedDates: ["2027-01-12"] }),
+  test("a move stands under its original day, however often it is changed", () => {
+    const once = moveDate(type([monday]), "2027-01-11", "2027-01-12").fields;
+    expect(once).toStrictEqual(type([monday], { movedDates: { "2027-01-11": "2027-01-12" } }));
+    for (const end of ["2027-01-11", "2027-01-12"]) {
+      expect(moveDate(once, end, "2027-01-13").fields.movedDates).toEqual({
+        "2027-01-11": "2027-01-13",
+      });
+      expect(restoreDate(once, end).fields).toStrictEqual(type([monday], { movedDates: {} }));
+    }
+    expect(moveDate(once, "2027-01-11", "2027-01-12").fields).toStrictEqual(once);
+    expect(moveDate(once, "2027-01-12", "2027-01-11").fields.movedDates).toEqual({});
+  });
+
+  test("a move neither drops a collection nor makes one up", () => {
+    expect(moveDate(type([monday]), "2027-01-11", "2027-01-18")).toEqual(refused("already_due"));
+    expect(moveDate(type([monday]), "2027-01-12", "2027-01-13")).toEqual(
+      refused("nothing_to_move"),
     );
-    const restored = restoreDate(restoreDate(fields, "2027-01-11").fields, "2027-01-12").fields;
-    expect(restored).toStrictEqual(type([monday], { skippedDates: [], addedDates: [] }));
+    expect(moveCycle(type([cycle, monday]), "2027-01-05", "2027-01-11")).toEqual(
+      refused("already_due"),
+    );
   });
 
   test("skipping an added date records a skip only where a rule makes it due", () => {
@@ -55,7 +71,9 @@ describe("one date", () => {
     const listed = type([], { addedDates: ["2027-01-12"] });
     expect(skipDate(listed, "2027-01-12")).toEqual(refused("last_date"));
     expect(restoreDate(listed, "2027-01-12")).toEqual(refused("last_date"));
-    expect(moveDate(listed, "2027-01-12", "2027-01-13").fields.addedDates).toEqual(["2027-01-13"]);
+    expect(moveDate(listed, "2027-01-12", "2027-01-13").fields).toStrictEqual(
+      type([], { addedDates: [], movedDates: { "2027-01-12": "2027-01-13" } }),
+    );
   });
 
   test("a full list, a far year and a string that is no date are refused", () => {
@@ -69,12 +87,12 @@ describe("one date", () => {
 describe("a cycle", () => {
   test("slips from a date on, with its limits and length", () => {
     const rule = { ...cycle, everyWeeks: 3, months: [1, 2, 3], until: "2028-03-31" };
-    expect(moveCycle(type([rule, monday]), "2027-01-26", "2027-02-03").fields).toStrictEqual(
-      type([
-        { ...rule, until: "2027-01-25" },
-        { ...rule, weekdays: [3], anchorDate: "2027-02-03" },
-        monday,
-      ]),
+    const { fields } = moveCycle(type([rule]), "2027-01-26", "2027-02-03");
+    expect(fields).toStrictEqual(
+      type([rule], { slips: { "2027-01-26": { to: "2027-02-03", anchorDate: "2027-01-05" } } }),
+    );
+    expect(occurrencesBetween(fields, "2027-01-01", "2029-12-31", NONE).join(" ")).toBe(
+      "2027-01-05 2027-02-03 2027-02-24 2027-03-17 2028-01-05 2028-01-26 2028-02-16 2028-03-08 2028-03-29",
     );
   });
 
@@ -88,13 +106,17 @@ describe("a cycle", () => {
     ]);
   });
 
-  test("needs no further rule when its first date moves", () => {
-    const full = type([cycle, monday, monday, monday]);
-    expect(moveCycle(full, "2027-01-05", "2027-01-12").fields.rules[0]).toEqual({
-      ...cycle,
-      anchorDate: "2027-01-12",
-    });
-    expect(moveCycle(full, "2027-01-19", "2027-01-26")).toEqual(refused("too_many_rules"));
+  test("slips alone, and takes no room from the rules", () => {
+    const thursdays = { kind: "biweekly", weekdays: [4], anchorDate: "2027-01-07" };
+    const first = { kind: "monthlyDate", monthDays: [1] };
+    const { fields } = moveCycle(
+      type([cycle, thursdays, first, first]),
+      "2027-01-05",
+      "2027-01-12",
+    );
+    expect(occurrencesBetween(fields, "2027-01-02", "2027-01-31", NONE).map(dayOf)).toEqual([
+      7, 12, 21, 26,
+    ]);
   });
 
   test("is not moved twice, nor back over its previous turn", () => {
@@ -136,6 +158,8 @@ test("any edit leaves a valid type, and changes only the days that it should", (
         const from = due[pick % due.length];
         fc.pre(from !== undefined && shift !== 0);
         const to = plusDays(from, shift);
+        // Moving a date home leaves it to the rules, which may not make it due.
+        fc.pre(!before.includes(to) && fields.movedDates?.[to] !== from);
 
         function valid(edited) {
           expect({ ...garbageTypeSchema.parse(edited), breaks }).toStrictEqual(edited);
@@ -149,11 +173,15 @@ test("any edit leaves a valid type, and changes only the days that it should", (
           before.filter((date) => date >= from),
         );
         const result = moveCycle(fields, from, to, holidays);
-        if (["not_in_cycle", "too_many_rules"].includes(result.reason)) return;
+        const isMoved = Object.values(fields.movedDates ?? {}).includes(from);
+        if (result.reason === "not_in_cycle" || isMoved) return;
 
         cycles += 1;
         const slipped = valid(result.fields);
-        expect(datesOf(slipped, range[0], from)).toEqual(moved.filter((date) => date <= from));
+        const asked = lostMoves(fields, slipped, holidays).map((move) => move.to);
+        expect(datesOf(slipped, range[0], from)).toEqual(
+          moved.filter((date) => date <= from && !asked.includes(date)),
+        );
         expect(occursOn(slipped, to, holidays)).toBe(true);
       },
     ),

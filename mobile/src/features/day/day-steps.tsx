@@ -1,0 +1,139 @@
+// The questions that the day sheet asks in place of its list.
+import {
+  type IsoDate,
+  type Move,
+  cancelDate,
+  isListedOn,
+  nextOccurrences,
+  setDue,
+  undoOneOff,
+} from "@garbage/recurrence";
+import type { ReactNode } from "react";
+
+import { TypeMark } from "@/components/type-mark";
+import { AppText } from "@/components/ui/app-text";
+import { RowPanel } from "@/components/ui/panel";
+import { Row } from "@/components/ui/row";
+import { useToday } from "@/lib/dates/clock";
+import { useHolidayBook } from "@/lib/dates/holidays";
+import { useMessages } from "@/lib/messages";
+import { namesOf, shortDate } from "@/lib/messages/wording";
+import type { GarbageType } from "@/lib/store/garbage-type";
+
+import type { WholeDay } from "./day-entries";
+import type { DayAction, DayEdits } from "./use-day-edits";
+
+export type StepProps = { date: IsoDate; types: GarbageType[]; edits: DayEdits };
+
+type ActionRowProps = { label: string; action: DayAction; edits: DayEdits; datesFrom: IsoDate };
+
+/** A choice with the dates that it leads to, to hold against the leaflet, or else why it cannot be made. */
+export function ActionRow({ label, action, edits, datesFrom }: ActionRowProps): ReactNode {
+  const t = useMessages();
+  const holidays = useHolidayBook().dates;
+  const result = edits.preview(action);
+  if (!result.ok)
+    return <Row label={label} tone="muted" detail={t.calendar.refused[result.reason]} />;
+  const lines = result.fields.map((type) =>
+    nextOccurrences(type, datesFrom, 3, holidays).map(t.date.monthDay).join(t.common.listSeparator),
+  );
+  const detail = [...new Set(lines)].join("\n");
+  return <Row label={label} tone="accent" detail={detail} onPress={() => edits.apply(action)} />;
+}
+
+export function AddStep({ date, types, edits }: StepProps): ReactNode {
+  const { calendar } = useMessages();
+  const holidays = useHolidayBook().dates;
+
+  function add(type: GarbageType): void {
+    const notice = { text: calendar.addedHere(type.name), undoLabel: calendar.undo };
+    edits.apply({
+      types: [type],
+      edit: (fields) => setDue(fields, date, true, holidays),
+      // Among listed dates it is just one more, with no Undo beside it.
+      notice: isListedOn(type, date) ? notice : undefined,
+    });
+  }
+
+  return (
+    <RowPanel>
+      {types.map((type) => (
+        <Row key={type.id} label={type.name} onPress={() => add(type)}>
+          <TypeMark mark={type.mark} size={20} />
+        </Row>
+      ))}
+    </RowPanel>
+  );
+}
+
+export function WholeDayStep({
+  date,
+  day,
+  edits,
+}: Omit<StepProps, "types"> & { day: WholeDay }): ReactNode {
+  const t = useMessages();
+  const holidays = useHolidayBook().dates;
+  const say = t.calendar.wholeDay;
+  const undoLabel = t.calendar.undo;
+
+  const choice = (label: string, types: GarbageType[], onPress: () => void): ReactNode =>
+    types.length > 0 && (
+      <Row label={label} tone="accent" detail={namesOf(types, t)} onPress={onPress} />
+    );
+  return (
+    <RowPanel>
+      {choice(say.skip, day.due, () =>
+        edits.apply({
+          types: day.due,
+          edit: (type) => cancelDate(type, date, holidays),
+          notice: { text: t.calendar.skippedHere(namesOf(day.due, t)), undoLabel: say.undo },
+        }),
+      )}
+      {choice(say.move, day.movable, () => edits.setStep({ kind: "move", types: day.movable }))}
+      {choice(say.undo, day.changed, () =>
+        edits.apply({
+          types: day.changed,
+          edit: (type) => undoOneOff(type, date),
+          notice: { text: say.undone, undoLabel },
+        }),
+      )}
+    </RowPanel>
+  );
+}
+
+export function UndoCycleStep({
+  date,
+  types,
+  edits,
+  start,
+}: StepProps & { start: IsoDate }): ReactNode {
+  const { calendar } = useMessages();
+  const action: DayAction = { types, edit: (type) => undoOneOff(type, date) };
+  return (
+    <RowPanel>
+      <ActionRow label={calendar.undoCycle} action={action} edits={edits} datesFrom={start} />
+    </RowPanel>
+  );
+}
+
+type LostMovesProps = { action: DayAction; moves: Move[]; edits: DayEdits };
+
+export function LostMovesStep({ action, moves, edits }: LostMovesProps): ReactNode {
+  const t = useMessages();
+  const today = useToday();
+  const say = t.calendar.lostMoves;
+  const day = (date: IsoDate): string => shortDate(date, today, t);
+  const sentences = new Set(moves.map(({ from, to }) => say.gone(day(from), day(to))));
+  const newDays = [...new Set(moves.map(({ to }) => t.date.monthDay(to)))].join(
+    t.common.listSeparator,
+  );
+  return (
+    <>
+      <AppText>{[...sentences].join("\n")}</AppText>
+      <RowPanel>
+        <Row label={say.drop(newDays)} tone="accent" onPress={() => edits.apply(action, "drop")} />
+        <Row label={say.keep(newDays)} tone="accent" onPress={() => edits.apply(action, "keep")} />
+      </RowPanel>
+    </>
+  );
+}
