@@ -41,3 +41,4 @@ export {
   slotsAfter,
   slotsOn,
 } from "./reminder-timing";
+export { clockText, kindText, nameWithKind, putOutByText } from "./type-wording";
