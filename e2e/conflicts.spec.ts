@@ -84,7 +84,7 @@ test("a type from a newer server is named, with no dates, and a failed refresh s
   await tab(page, "Schedules");
   await expect(listRow(page, "Cans")).toBeVisible();
   await expect(text(page, /^Update the app$/)).toBeVisible();
-  await page.getByRole("button", { name: "Share schedule" }).click();
+  await page.getByRole("button", { name: "Send as text" }).click();
   await expect(page.getByRole("alert")).toContainText("Update the app to see the dates of: Glass");
   await town.visit(page, "/schedule/glass");
   await expect(text(page, "Update the app to change it.")).toBeVisible();

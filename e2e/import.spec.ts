@@ -189,7 +189,7 @@ test.describe("in Japanese", () => {
     await expect(text(page, "すべて登録済みです。")).toBeVisible();
     await button(page, "閉じる").click();
     await tab(page, "収集日");
-    await button(page, "収集日を共有").click();
+    await button(page, "テキストで送る").click();
     await expect(text(page, "収集日をコピーしました")).toBeVisible();
     const shared = await page.evaluate(() => navigator.clipboard.readText());
 

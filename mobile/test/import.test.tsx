@@ -86,7 +86,7 @@ test("a cancelled picker says nothing, a failed one says so, and a large file is
 test("a shared schedule is read from the clipboard, and Back asks before it loses a choice", async () => {
   jest.spyOn(Share, "share").mockResolvedValue({ action: Share.sharedAction });
   await launch({ path: "/schedules", types: [typeOf("Cans", weekly(4))] });
-  await press("Share schedule");
+  await press("Send as text");
   getStringAsync.mockResolvedValue(Share.share.mock.lastCall[0].message);
   screen.unmount();
 

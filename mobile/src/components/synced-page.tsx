@@ -5,10 +5,11 @@ import { refresh } from "@/lib/sync/refresh";
 import { ConnectionBanner } from "./connection-banner";
 import { EditNoticeTray } from "./edit-notice-tray";
 import { Page, type PageProps } from "./ui/page";
+import { LastActionBar } from "./undo-bar";
 
 type Props = PageProps & { foldsNotices?: boolean };
 
-/** A page of synced data: with the offline banner, pull to refresh, and edits that need an answer. */
+/** A page of synced data: with the offline banner, pull to refresh, Undo, and edits to review. */
 export function SyncedPage({ footer, foldsNotices, ...props }: Props): ReactNode {
   return (
     <Page
@@ -16,6 +17,7 @@ export function SyncedPage({ footer, foldsNotices, ...props }: Props): ReactNode
       footer={
         <>
           {footer}
+          <LastActionBar />
           <EditNoticeTray startsFolded={foldsNotices} />
         </>
       }

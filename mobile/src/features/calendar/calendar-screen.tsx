@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect } from "react";
 
-import { ImportUndoBar } from "@/components/import-undo-bar";
 import { NotLoaded } from "@/components/not-loaded";
 import { useSwipes } from "@/components/swipes";
 import { SyncNotices } from "@/components/sync-notices";
@@ -23,7 +22,7 @@ export function CalendarScreen(): ReactNode {
   useEffect(() => forgetShownMonth, []);
 
   return (
-    <SyncedPage footer={<ImportUndoBar />} title={<MonthTitle />} trailing={<MonthControls />}>
+    <SyncedPage title={<MonthTitle />} trailing={<MonthControls />}>
       <SyncNotices />
       {data ? <MonthView data={data} /> : <NotLoaded />}
     </SyncedPage>

@@ -11,10 +11,12 @@ import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/overlays/sheet";
 import { RowPanel } from "@/components/ui/panel";
-import { SPACE } from "@/components/ui/theme";
+import { RADIUS, SPACE } from "@/components/ui/theme";
+import { UndoBar } from "@/components/undo-bar";
 import { useToday } from "@/lib/dates/clock";
 import { agendaOn } from "@/lib/dates/day-agenda";
 import { useHolidayBook } from "@/lib/dates/holidays";
+import { isPastPickup } from "@/lib/dates/pickups";
 import { useMessages } from "@/lib/messages";
 import { breakText, holidayName, namesOf, shortDate, unknownText } from "@/lib/messages/wording";
 import type { GarbageType } from "@/lib/store/garbage-type";
@@ -26,13 +28,9 @@ import { AddStep, LostMovesStep, UndoCycleStep, WholeDayStep } from "./day-steps
 import { MoveStep, ScopeStep } from "./move-steps";
 import { TypeEntry } from "./type-entry";
 import { type DayEdits, type Step, useDayEdits } from "./use-day-edits";
+import { useOrigin } from "./use-origin";
 
 type Props = { date: IsoDate; types: GarbageType[]; edits: DayEdits };
-
-/** The tab that the sheet was opened from, to which it and its editor return. */
-function useOrigin(): "today" | "calendar" {
-  return useLocalSearchParams<{ from?: string }>().from === "today" ? "today" : "calendar";
-}
 
 function DayList({ date, types, edits }: Props): ReactNode {
   const [origin, isAllKnown] = [useOrigin(), !useDevice(hasUnreadableTypes)];
@@ -40,16 +38,10 @@ function DayList({ date, types, edits }: Props): ReactNode {
   const agenda = agendaOn(date, types, holidays);
   const entries = dayEntries(date, types, agenda);
   const period = breakOn(breaks, date);
-  const { undoNotice } = edits;
   return (
     <>
       {edits.wasInterrupted && <Notice text={t.calendar.interrupted} />}
-      {undoNotice && (
-        <Notice
-          text={undoNotice.text}
-          actions={[{ label: undoNotice.undoLabel, onPress: undoNotice.undo }]}
-        />
-      )}
+      {edits.undoable && <UndoBar action={edits.undoable} style={styles.undo} />}
       {agenda.holiday && (
         <AppText size="strong" tone="holiday">
           {holidayName(agenda.holiday, t)}
@@ -83,15 +75,13 @@ function DayList({ date, types, edits }: Props): ReactNode {
         />
       )}
       <View style={styles.links}>
-        {agenda.due.length < types.length && (
-          <ActionButton
-            kind="quiet"
-            icon="add"
-            label={t.calendar.addType}
-            onPress={() => edits.setStep({ kind: "add", types: [] })}
-            style={styles.link}
-          />
-        )}
+        <ActionButton
+          kind="quiet"
+          icon="add"
+          label={t.calendar.addType}
+          onPress={() => edits.setStep({ kind: "add", types: [] })}
+          style={styles.link}
+        />
         {Object.values(wholeDayOf(entries)).some((some) => some.length > 1) && (
           <ActionButton
             kind="quiet"
@@ -120,7 +110,9 @@ function Question({ step, date, types, edits }: Props & { step: Step }): ReactNo
   const props = { date, types: step.types, edits };
   switch (step.kind) {
     case "add": {
-      const others = types.filter((type) => !agenda.due.includes(type));
+      const others = types.filter(
+        (type) => !agenda.due.includes(type) && !isPastPickup(type, today),
+      );
       return titled(t.calendar.addTitle, <AddStep {...props} types={others} />);
     }
     case "wholeDay": {
@@ -169,6 +161,7 @@ export function DaySheet(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  undo: { borderRadius: RADIUS },
   links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
   link: { flexShrink: 1, paddingHorizontal: SPACE.xs },
 });

@@ -8,6 +8,7 @@ import {
   setDue,
   undoOneOff,
 } from "@garbage/recurrence";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { TypeMark } from "@/components/type-mark";
@@ -22,6 +23,7 @@ import type { GarbageType } from "@/lib/store/garbage-type";
 
 import type { WholeDay } from "./day-entries";
 import type { DayAction, DayEdits } from "./use-day-edits";
+import { useOrigin } from "./use-origin";
 
 export type StepProps = { date: IsoDate; types: GarbageType[]; edits: DayEdits };
 
@@ -44,9 +46,10 @@ export function ActionRow({ label, action, edits, datesFrom }: ActionRowProps): 
 export function AddStep({ date, types, edits }: StepProps): ReactNode {
   const { calendar } = useMessages();
   const holidays = useHolidayBook().dates;
+  const origin = useOrigin();
 
   function add(type: GarbageType): void {
-    const notice = { text: calendar.addedHere(type.name), undoLabel: calendar.undo };
+    const notice = { text: calendar.addedHere(type.name) };
     edits.apply({
       types: [type],
       edit: (fields) => setDue(fields, date, true, holidays),
@@ -62,6 +65,12 @@ export function AddStep({ date, types, edits }: StepProps): ReactNode {
           <TypeMark mark={type.mark} size={20} />
         </Row>
       ))}
+      <Row
+        leadsOn
+        label={calendar.pickup.open}
+        detail={calendar.pickup.help}
+        onPress={() => router.replace(`/pickup?date=${date}&from=${origin}`)}
+      />
     </RowPanel>
   );
 }
@@ -74,7 +83,6 @@ export function WholeDayStep({
   const t = useMessages();
   const holidays = useHolidayBook().dates;
   const say = t.calendar.wholeDay;
-  const undoLabel = t.calendar.undo;
 
   const choice = (label: string, types: GarbageType[], onPress: () => void): ReactNode =>
     types.length > 0 && (
@@ -94,7 +102,7 @@ export function WholeDayStep({
         edits.apply({
           types: day.changed,
           edit: (type) => undoOneOff(type, date),
-          notice: { text: say.undone, undoLabel },
+          notice: { text: say.undone },
         }),
       )}
     </RowPanel>

@@ -37,7 +37,7 @@ export function TypeEntry({ entry, date, edits, onOpen }: Props): ReactNode {
 
   function skip(): void {
     setOpen(false);
-    const notice = { text: t.calendar.skippedHere(type.name), undoLabel: t.calendar.undo };
+    const notice = { text: t.calendar.skippedHere(type.name) };
     edits.apply({
       types,
       edit: (fields) => cancelDate(fields, date, holidays),

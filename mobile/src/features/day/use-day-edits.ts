@@ -8,12 +8,13 @@ import { useMessages } from "@/lib/messages";
 import { failureText } from "@/lib/messages/wording";
 import type { Change } from "@/lib/storage/records";
 import { type GarbageType, fieldsOfType } from "@/lib/store/garbage-type";
-import { inverseOf, keysOf, stands } from "@/lib/sync/changes";
+import type { Undoable } from "@/lib/store/last-action";
+import { keysOf, stands } from "@/lib/sync/changes";
 
 export type TypeEdit = (type: GarbageType) => EditResult<GarbageType>;
 
-/** Says what was done, and offers to take exactly that back. */
-type UndoNotice = { text: string; undoLabel: string };
+/** What the undo bar says. */
+type UndoNotice = Omit<Undoable, "changes">;
 
 /** One edit of one type, or of all that a day has. */
 export type DayAction = { types: GarbageType[]; edit: TypeEdit; notice?: UndoNotice };
@@ -26,14 +27,12 @@ export type Step = { types: GarbageType[] } & (
   | { kind: "lostMoves"; action: DayAction; moves: Move[] }
 );
 
-type LastAction = UndoNotice & { changes: Change<"type">[] };
-
 export type DayEdits = {
   step: Step | undefined;
   /** A type was changed elsewhere while a question about it was open. */
   wasInterrupted: boolean;
   /** For as long as its changes stand. */
-  undoNotice: (UndoNotice & { undo: () => void }) | undefined;
+  undoable: Undoable | undefined;
   setStep: (step: Step | undefined) => void;
   /** All the types as the action would leave them, or the first reason why it cannot be done. */
   preview: (action: DayAction) => EditResult<GarbageType[]>;
@@ -50,7 +49,7 @@ export function useDayEdits(date: IsoDate, types: GarbageType[]): DayEdits {
   const t = useMessages();
   const holidays = useHolidayBook().dates;
   const [step, setStep] = useState<Step>();
-  const [last, setLast] = useState<LastAction>();
+  const [last, setLast] = useState<Undoable>();
 
   const find = (id: string): GarbageType | undefined => types.find((type) => type.id === id);
   const current = (type: GarbageType): GarbageType => find(type.id) ?? type;
@@ -100,7 +99,7 @@ export function useDayEdits(date: IsoDate, types: GarbageType[]): DayEdits {
     return keys.includes(date) || keys.includes("rules");
   }
 
-  function isStanding(change: Change<"type">): boolean {
+  function isStanding(change: Change): boolean {
     const type = find(change.id);
     return type !== undefined && stands(change, fieldsOfType(type));
   }
@@ -109,9 +108,7 @@ export function useDayEdits(date: IsoDate, types: GarbageType[]): DayEdits {
   return {
     step: wasInterrupted ? undefined : step,
     wasInterrupted,
-    undoNotice: last?.changes.every(isStanding)
-      ? { ...last, undo: () => save(last.changes.map(inverseOf)) }
-      : undefined,
+    undoable: last?.changes.every(isStanding) ? last : undefined,
     setStep,
     preview,
     apply,

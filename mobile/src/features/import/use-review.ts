@@ -6,10 +6,10 @@ import { saveChanges } from "@/components/save-changes";
 import { showFailure, useAction } from "@/components/use-action";
 import { useToday } from "@/lib/dates/clock";
 import { useHolidayBook } from "@/lib/dates/holidays";
-import { useLastImport } from "@/lib/leaflet/last-import";
 import { useMessages } from "@/lib/messages";
 import { randomId } from "@/lib/platform/random-id";
 import { fieldsOfType } from "@/lib/store/garbage-type";
+import { offerUndo } from "@/lib/store/last-action";
 import { breaksOf, typesOf, unreadableTypesOf } from "@/lib/store/selectors";
 import { device, useDevice } from "@/lib/store/store";
 import { type UnfinishedType, editUnsavedType } from "@/lib/store/unsaved-type";
@@ -88,10 +88,9 @@ export function useReview({ district, choices, onChoose, onStage }: ReviewProps)
       showFailure(t.leaflet.review.changedMeanwhile);
       return false;
     }
-    const [userId, householdId, batch] = [account.user.id, account.household.id, await randomId()];
-    const changes = changesOf(fresh, householdId, batch);
+    const changes = changesOf(fresh, account.household.id, await randomId());
     if (!(await saveChanges(changes, t))) return false;
-    if (changes.length > 0) useLastImport.setState({ last: { userId, householdId, changes } });
+    if (changes.length > 0) offerUndo(t.leaflet.imported, changes, t.leaflet.undone);
     return true;
   }
 

@@ -1,11 +1,10 @@
 import { LIMITS } from "@garbage/recurrence";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { BreaksRow } from "@/components/breaks-row";
 import { FirstTypePrompt } from "@/components/first-type-prompt";
-import { ImportUndoBar } from "@/components/import-undo-bar";
 import { LeafletActions } from "@/components/leaflet-actions";
 import { NotLoaded } from "@/components/not-loaded";
 import { useSwipes } from "@/components/swipes";
@@ -18,6 +17,7 @@ import { RowPanel } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
 import { SPACE, usePalette } from "@/components/ui/theme";
 import { useToday } from "@/lib/dates/clock";
+import { isPastPickup } from "@/lib/dates/pickups";
 import { useMessages } from "@/lib/messages";
 import { unreadableTypesOf } from "@/lib/store/selectors";
 import { useDevice, useTypes } from "@/lib/store/store";
@@ -53,9 +53,12 @@ export function SchedulesScreen(): ReactNode {
   const unreadable = useDevice(unreadableTypesOf);
   const count = (types?.length ?? 0) + unreadable.length;
   const hasTypes = types !== null && count > 0;
+  const [showsPast, setShowsPast] = useState(false);
+  const folded = showsPast
+    ? []
+    : (types ?? []).filter((type) => type.id !== newId && isPastPickup(type, today));
   return (
     <SyncedPage
-      footer={<ImportUndoBar />}
       title={t.tabs.schedules}
       scrollRef={scrollRef}
       floating={hasTypes && <AddButton isFull={count >= LIMITS.typesPerHousehold} />}
@@ -66,14 +69,29 @@ export function SchedulesScreen(): ReactNode {
         {types !== null && !hasTypes && <FirstTypePrompt />}
         {hasTypes && (
           <RowPanel>
-            {types.map((type) => (
-              <View key={type.id} ref={type.id === newId ? rowRef : undefined} collapsable={false}>
-                <ScheduleRow type={type} today={today} isNew={type.id === newId} />
-              </View>
-            ))}
+            {types
+              .filter((type) => !folded.includes(type))
+              .map((type) => (
+                <View
+                  key={type.id}
+                  ref={type.id === newId ? rowRef : undefined}
+                  collapsable={false}
+                >
+                  <ScheduleRow type={type} today={today} isNew={type.id === newId} />
+                </View>
+              ))}
             {unreadable.map(({ id, name }) => (
               <Row key={id} label={name} detail={t.sync.updateApp} tone="muted" />
             ))}
+            {folded.length > 0 && (
+              <Row
+                label={t.schedules.pastPickups(folded.length)}
+                tone="muted"
+                onPress={() => setShowsPast(true)}
+              >
+                <Icon name="expand" size={20} tone="muted" />
+              </Row>
+            )}
           </RowPanel>
         )}
       </View>

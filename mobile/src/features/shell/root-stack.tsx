@@ -39,6 +39,7 @@ export function RootStack(): ReactNode {
         <Stack.Protected guard={stage === "home"}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="day/[date]" options={SHEET_ROUTE} />
+          <Stack.Screen name="pickup" options={{ presentation: "modal" }} />
           <Stack.Screen name="print" options={SHEET_ROUTE} />
           <Stack.Screen name="schedule/new" options={{ presentation: "modal" }} />
           <Stack.Screen name="schedule/[id]" options={{ presentation: "modal" }} />

@@ -6,7 +6,7 @@ const some = (count: number, noun: string): string => `${count} ${noun}${count =
 
 export const leaflet = {
   open: "Import from your town's leaflet",
-  share: "Share schedule",
+  share: "Send as text",
   copied: "The schedule is copied. Paste it into a message.",
   notShared: "The schedule could not be shared or copied. A browser allows that only over HTTPS.",
   notLoaded: "This part of the app has not been downloaded yet. Connect once, and try again.",
@@ -83,15 +83,7 @@ export const leaflet = {
     nothingChosen: "There is nothing to save.",
     changedMeanwhile: "Another member or device has just changed the schedule. Check it again.",
   },
-  undo: {
-    saved: "Leaflet imported",
-    action: "Undo",
-    done: "The import is undone.",
-    partTitle: "Undo the rest?",
-    part: (names: string): string =>
-      `Changed since the import, and so left as it is now: ${names}.`,
-    partDone: (names: string): string => `The import is undone, except for ${names}.`,
-    nothing: (names: string): string => `Nothing was undone: ${names} changed since the import.`,
-  },
+  undone: "The import is undone.",
+  imported: "Leaflet imported",
   problems,
 };

@@ -12,5 +12,7 @@ export const schedules = {
   limitTitle: "No room for another type",
   deleteNamed: (name: string): string => `Delete ${name}`,
   deleteTitle: (name: string): string => `Delete “${name}”?`,
+  deleted: (name: string): string => `“${name}” deleted`,
+  pastPickups: (count: number): string => `Past pickups (${count})`,
   deleteBody: "It will be removed for everyone in your household.",
 };

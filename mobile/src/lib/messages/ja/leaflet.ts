@@ -5,7 +5,7 @@ import { problems } from "./leaflet-problems";
 
 export const leaflet: Messages["leaflet"] = {
   open: "自治体の案内から取り込む",
-  share: "収集日を共有",
+  share: "テキストで送る",
   copied: "収集日をコピーしました。メッセージに貼り付けてください。",
   notShared: "共有もコピーもできませんでした。ブラウザでは、HTTPSの接続が必要です。",
   notLoaded: "この機能はまだダウンロードされていません。一度接続してから、もう一度お試しください。",
@@ -79,14 +79,7 @@ export const leaflet: Messages["leaflet"] = {
     nothingChosen: "保存するものがありません。",
     changedMeanwhile: "ほかのメンバーか端末が収集日を変更しました。もう一度確認してください。",
   },
-  undo: {
-    saved: "取り込みました",
-    action: "元に戻す",
-    done: "取り込みを元に戻しました。",
-    partTitle: "残りを元に戻しますか？",
-    part: (names) => `${names}は取り込み後に変更されたため、今のまま残します。`,
-    partDone: (names) => `${names}を除いて、元に戻しました。`,
-    nothing: (names) => `${names}は取り込み後に変更されたため、元に戻しませんでした。`,
-  },
+  undone: "取り込みを元に戻しました。",
+  imported: "取り込みました",
   problems,
 };

@@ -12,5 +12,7 @@ export const schedules: Messages["schedules"] = {
   limitTitle: "これ以上追加できません",
   deleteNamed: (name) => `${name}を削除`,
   deleteTitle: (name) => `「${name}」を削除しますか？`,
+  deleted: (name) => `「${name}」を削除しました`,
+  pastPickups: (count) => `終わった収集（${count}件）`,
   deleteBody: "世帯の全員の画面から削除されます。",
 };

@@ -3,11 +3,11 @@ import { LIMITS } from "@garbage/recurrence";
 import type { Change } from "../storage/records";
 import type { DeviceState } from "../store/device";
 import { shownOf } from "../store/selectors";
-import { inverseOf, isKind, keysOf, overwrittenBy, rebase } from "../sync/changes";
+import { inverseOf, isKind, keysOf, overwrittenBy, rebase } from "./changes";
 
 export type Undo = {
   changes: Change[];
-  /** The import's changes that someone has since built on. They are left standing. */
+  /** The changes that someone has since built on. They are left standing. */
   kept: Change[];
 };
 
@@ -20,10 +20,10 @@ function undoneChange(change: Change, state: DeviceState): Change | undefined {
   return overwrittenBy(inverse, shown) || breakCount > LIMITS.breaksPerHousehold ? undefined : undo;
 }
 
-/** Takes back what an import did, and nothing that anyone has done since. */
-export function undoOf(imported: Change[], state: DeviceState): Undo {
+/** Takes back what the changes did, and nothing that anyone has done since. */
+export function undoOf(made: Change[], state: DeviceState): Undo {
   // Backwards, so that the new types make room for the deleted ones.
-  const steps = imported.map((change) => ({ change, undo: undoneChange(change, state) })).reverse();
+  const steps = made.map((change) => ({ change, undo: undoneChange(change, state) })).reverse();
   return {
     changes: steps.flatMap(({ undo }) => (undo && keysOf(undo).length > 0 ? undo : [])),
     kept: steps.flatMap(({ change, undo }) => (undo ? [] : change)).reverse(),

@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 
 import { family } from "../../../test/family";
-import { submit } from "../sync/edits";
-import { undoOf } from "./undo-import";
+import { submit } from "./edits";
+import { undoOf } from "./undo";
 
 const YEAR_END = { from: "12-31", to: "01-03" };
 const SUMMER = { from: "08-13", to: "08-15" };
