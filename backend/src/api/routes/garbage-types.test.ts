@@ -22,6 +22,21 @@ test("types are stored tidied, and listed in creation order whatever is edited",
   expect(await owner.types()).toEqual([body.type, expect.objectContaining({ name: "Second" })]);
 });
 
+test("the time for putting out is tidied, merged beside another's edit, and taken off", async () => {
+  const { owner, member } = await ownerAndMember();
+  await owner.put({ putOutBy: " ８：３０", updatedAt: at(-3) }, "t");
+  const renamed = await member.put({ name: "New", changed: ["name"], updatedAt: at(-2) }, "t");
+  expect(renamed.body.type).toMatchObject({ name: "New", putOutBy: "08:30" });
+
+  for (const putOutBy of ["24:00", "8:60", "8", ""]) {
+    const { status, body } = await owner.put({ putOutBy }, "t");
+    expect(status).toBe(422);
+    expect(JSON.stringify(body)).toContain('{"path":"putOutBy","code":"invalid_time"}');
+  }
+  await owner.put({ changed: ["putOutBy"], updatedAt: at(-1) }, "t");
+  expect((await owner.types())[0]).not.toHaveProperty("putOutBy");
+});
+
 test("an older or equally old write loses, and is shown what stands", async () => {
   const { owner, member } = await ownerAndMember();
   await owner.put({ name: "Newer", updatedAt: at(-1) }, "t");

@@ -14,7 +14,7 @@ import type { UnfinishedType } from "@/lib/store/unsaved-type";
 
 import { type RuleDraft, blankCard, cardOf, ruleInputOf } from "./rule-draft";
 
-type Carried = "movedDates" | "slips" | "knownUntil";
+type Carried = "movedDates" | "slips" | "knownUntil" | "putOutBy";
 
 export type Draft = Required<
   Omit<GarbageTypeFields & Schedule, "rules" | Carried | keyof HouseholdBreaks>

@@ -40,6 +40,7 @@ type ShownDraft = Handled<
   | "movedDates"
   | "slips"
   | "knownUntil"
+  | "putOutBy"
 >;
 
 export function EditorForm({ title, subject }: { title: string; subject: Subject }): ReactNode {

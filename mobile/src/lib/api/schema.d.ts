@@ -949,6 +949,8 @@ export interface paths {
                         /** @description One of #C82100, #1238B0, #3F9B70, #E8C010, #A65D95, #48B4F5, #D07800, #3A3A3A */
                         color: string;
                         note?: string;
+                        /** @description HH:mm by which it must be out on its day. It changes no date */
+                        putOutBy?: string;
                         skipHolidays: boolean;
                         /** @description Up to 4 may be in force on any one day */
                         rules: components["schemas"]["Rule"][];
@@ -1814,6 +1816,8 @@ export interface components {
             /** @description One of #C82100, #1238B0, #3F9B70, #E8C010, #A65D95, #48B4F5, #D07800, #3A3A3A */
             color: string;
             note?: string;
+            /** @description HH:mm by which it must be out on its day. It changes no date */
+            putOutBy?: string;
             skipHolidays: boolean;
             /** @description Up to 4 may be in force on any one day */
             rules: components["schemas"]["Rule"][];
@@ -1921,6 +1925,8 @@ export interface components {
                 /** @description One of #C82100, #1238B0, #3F9B70, #E8C010, #A65D95, #48B4F5, #D07800, #3A3A3A */
                 color: string;
                 note?: string;
+                /** @description HH:mm by which it must be out on its day. It changes no date */
+                putOutBy?: string;
                 skipHolidays: boolean;
                 /** @description Up to 4 may be in force on any one day */
                 rules: components["schemas"]["Rule"][];

@@ -1,5 +1,5 @@
 // A change in words, for notices and questions about edits that met another.
-import { type DayField, keyOfBreak } from "@garbage/protocol";
+import { type DayField, clockText, keyOfBreak } from "@garbage/protocol";
 import {
   type Break,
   type IsoDate,
@@ -77,6 +77,7 @@ const WORDING: { [K in RecordKind]: Wording<K> } = {
         rules: [labels.rules, summarize(type.rules.map(withFirstDate), t.language)],
         skipHolidays: [editor.skipHolidays, type.skipHolidays],
         note: [labels.note, type.note],
+        putOutBy: [t.today.putOutBy.label, type.putOutBy && clockText(type.putOutBy)],
         knownUntil: [labels.knownUntil, type.knownUntil && t.date.monthDayYear(type.knownUntil)],
       });
       return [...lines, ...dayLines(change, type, t)];

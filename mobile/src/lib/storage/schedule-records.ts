@@ -45,6 +45,7 @@ const typeFieldsRecord = z.object({
   name: z.string(),
   color: z.string(),
   note: z.string().optional(),
+  putOutBy: z.string().optional(),
   skipHolidays: z.boolean(),
   rules: z.array(
     z.union(Object.values(RULES).map((shape) => z.strictObject(shape) as z.ZodType<Rule>)),

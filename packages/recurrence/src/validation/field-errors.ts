@@ -10,6 +10,7 @@ const FIELD_ERROR_CODES = [
   "too_many",
   "out_of_range",
   "invalid_date",
+  "invalid_time",
   "anchor_weekday",
   "end_before_start",
   "anchor_after_end",

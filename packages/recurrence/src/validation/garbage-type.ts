@@ -8,6 +8,7 @@ import { isValidSoFar, whenValid } from "./field-errors";
 import { LIMITS } from "./limits";
 import { ruleSchema } from "./rule";
 import { paragraph, singleLine } from "./text";
+import { timeSchema } from "./time";
 
 /** Red, blue, green, yellow, purple, sky, orange, charcoal. Stored as written, so never changed. */
 export const TYPE_COLORS = [
@@ -80,6 +81,9 @@ export const garbageTypeFieldsSchema = z.object({
   note: paragraph(LIMITS.note)
     .optional()
     .overwrite((note) => note || undefined),
+  putOutBy: timeSchema
+    .optional()
+    .meta({ description: "HH:mm by which it must be out on its day. It changes no date" }),
   ...scheduleShape,
 });
 

@@ -17,7 +17,7 @@ const NO_DATES: Schedule = { rules: [], skipHolidays: false };
 /** A type's new field must be sorted here: does it stay as the household has it, or follow the leaflet? */
 type Sorted = Handled<
   GarbageTypeFields,
-  "name" | "color" | "note" | (keyof Schedule & keyof GarbageTypeFields)
+  "name" | "color" | "note" | "putOutBy" | (keyof Schedule & keyof GarbageTypeFields)
 >;
 
 /** One of the leaflet's types, merged into the household's type of that name if there is one. */

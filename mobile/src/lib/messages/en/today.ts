@@ -9,6 +9,7 @@ export const today = {
   nextCollection: (when: string): string => `Next collection: ${when}`,
   added: "One-off collection",
   notes: "Notes",
+  putOutBy: { label: "Put out by" },
   comingUp: "Coming up",
   inDays: (days: number): string => `in ${count(days, "day")}`,
   addFirst: "Add your first garbage type",

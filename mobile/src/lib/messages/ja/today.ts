@@ -7,6 +7,7 @@ export const today: Messages["today"] = {
   nextCollection: (when) => `次の収集：${when}`,
   added: "臨時収集",
   notes: "メモ",
+  putOutBy: { label: "ごみ出しの期限" },
   comingUp: "この先の予定",
   inDays: (days) => `${days}日後`,
   addFirst: "ごみの種類を登録しましょう",
