@@ -1,3 +1,4 @@
+import { nameWithKind } from "@garbage/protocol";
 import {
   distinctNames,
   dueOn,
@@ -27,15 +28,18 @@ type Phrases = {
 
 const ENGLISH_LIST = new Intl.ListFormat("en");
 
+const englishNames = (names: string[]): string =>
+  ENGLISH_LIST.format(names.map((name) => nameWithKind(name, "en")));
+
 const ENGLISH: Phrases = {
   linked: "This speaker is now linked. Ask me what garbage is today or tomorrow.",
   notLinked: "Please link this speaker in the Garbage Day app, under Settings, Voice assistant.",
   otherDay: "I can tell you today's or tomorrow's garbage",
   due: (day, names) =>
-    `${day === "today" ? "Today" : "Tomorrow"}'s garbage is ${ENGLISH_LIST.format(names)}.`,
+    `${day === "today" ? "Today" : "Tomorrow"}'s garbage is ${englishNames(names)}.`,
   nothing: (day) => `There is nothing to put out ${day}.`,
   unknown: (names) =>
-    `The dates for ${ENGLISH_LIST.format(names)} are not known. Please check the new leaflet.`,
+    `The dates for ${englishNames(names)} are not known. Please check the new leaflet.`,
   checkYearEnd: "Please check the year-end break.",
   gap: " ",
 };

@@ -7,6 +7,7 @@ const types = [
   { id: "a", name: "Plastic", skipHolidays: true, rules: mondays },
   { id: "b", name: "Cans", skipHolidays: false, rules: mondays },
 ];
+const due = [{ name: "Plastic" }, { name: "Cans" }];
 const on = (date, remindWhenEmpty = false) =>
   reminderOn(types, date, new Set(["2027-01-11"]), { remindWhenEmpty });
 
@@ -15,13 +16,19 @@ test("a reminder joins the day's names in order, without those skipped for a hol
     date: "2027-01-04",
     garbageTypeIds: ["a", "b"],
     body: "Plastic・Cans",
+    due,
   });
   expect(on("2027-01-11").body).toBe("Cans");
 });
 
 test("an empty day has a reminder only when asked for", () => {
   expect(on("2027-01-05")).toBeNull();
-  expect(on("2027-01-05", true)).toEqual({ date: "2027-01-05", garbageTypeIds: [], body: "" });
+  expect(on("2027-01-05", true)).toEqual({
+    date: "2027-01-05",
+    garbageTypeIds: [],
+    body: "",
+    due: [],
+  });
 });
 
 test("two types of one name are named once", () => {
@@ -37,12 +44,13 @@ test("a reminder asks to check the year end until the household has answered", (
     reminderOn(withBreaks(types, { breaks, collectsAtNewYear }), "2028-01-03", new Set(), {
       remindWhenEmpty: true,
     });
-  const plain = { date: "2028-01-03", garbageTypeIds: ["a", "b"], body: "Plastic・Cans" };
+  const plain = { date: "2028-01-03", garbageTypeIds: ["a", "b"], body: "Plastic・Cans", due };
   expect(at([])).toStrictEqual({ ...plain, checkYearEnd: true });
   expect(at([], true)).toStrictEqual(plain);
   expect(at([{ from: "12-31", to: "01-03" }])).toStrictEqual({
     ...plain,
     garbageTypeIds: [],
     body: "",
+    due: [],
   });
 });

@@ -41,13 +41,15 @@ export type Reminder = {
   garbageTypeIds: string[];
   /** The names joined by "・". Empty when nothing is due: the device words that itself. */
   body: string;
+  /** What a device needs to word the reminder in its own language. */
+  due: { name: string; putOutBy?: string }[];
   /** Present when a due type may in truth fall in a year-end break that nobody has entered. */
   checkYearEnd?: true;
-  /** The names of the types whose dates have run out, joined like `body`. Absent if there are none. */
-  unknown?: string;
+  /** The names of the types whose dates have run out. Absent if there are none. */
+  unknown?: string[];
 };
 
-type NamedSchedule = Schedule & { id: string; name: string };
+type NamedSchedule = Schedule & { id: string; name: string; putOutBy?: string };
 type ReminderOptions = { remindWhenEmpty: boolean };
 
 /** A day's reminder, or null when none is to be sent. */
@@ -76,7 +78,8 @@ export function reminderAbout(
     date,
     garbageTypeIds: due.map(({ id }) => id),
     body: distinctNames(due).join("・"),
+    due: due.map(({ name, putOutBy }) => ({ name, ...(putOutBy && { putOutBy }) })),
     ...(due.some((type) => needsYearEndCheck(type, date)) && { checkYearEnd: true }),
-    ...(unknown.length > 0 && { unknown: distinctNames(unknown).join("・") }),
+    ...(unknown.length > 0 && { unknown: distinctNames(unknown) }),
   };
 }

@@ -29,8 +29,8 @@ test("a day that is not known has a reminder, which names the type apart from wh
   const paper = { id: "paper", name: "Paper", rules: [monday], skipHolidays: false };
   const reminder = (date) => reminderOn([cans, paper], date, new Set(), { remindWhenEmpty: false });
   expect(reminder("2027-03-31")).toBeNull();
-  expect(reminder("2027-04-01")).toMatchObject({ body: "", unknown: "Cans" });
-  expect(reminder("2027-04-05")).toMatchObject({ body: "Paper", unknown: "Cans" });
+  expect(reminder("2027-04-01")).toMatchObject({ body: "", unknown: ["Cans"] });
+  expect(reminder("2027-04-05")).toMatchObject({ body: "Paper", unknown: ["Cans"] });
 });
 
 test("four rules may be in force on a day, and 24 in all", () => {

@@ -18,7 +18,7 @@ test("the documented configuration links, then answers for both days in both lan
   const { newCode, say } = await home();
   expect(await say("what garbage is today")).toMatch(/^Please link this speaker/);
   expect(await say(`link garbage code ${await newCode()}`)).toMatch(/^This speaker is now linked/);
-  expect(await say("What garbage is today?")).toBe(`Today's garbage is 缶 "{{ 1 }}".`);
+  expect(await say("What garbage is today?")).toBe(`Today's garbage is 缶 "{{ 1 }}" (Cans).`);
   expect(await say("what garbage is tomorrow")).toBe("Tomorrow's garbage is Burnable.");
   expect(await say("今日のごみは何？")).toBe('今日のごみは、缶 "{{ 1 }}"です。');
   expect(await say("明日のゴミは")).toBe("明日のごみは、Burnableです。");

@@ -65,7 +65,7 @@ export function addReminderRoutes(
       responses: {
         200: {
           description:
-            "`reminder` and `evening-reminder` events, whose data is `{ kind, date, garbageTypeIds, body, checkYearEnd?, unknown? }` as JSON",
+            "`reminder` and `evening-reminder` events, whose data is `{ kind, date, garbageTypeIds, body, due, checkYearEnd?, unknown? }` as JSON",
           content: { "text/event-stream": { schema: z.string() } },
         },
       },

@@ -1241,7 +1241,7 @@ export interface paths {
             };
             requestBody?: never;
             responses: {
-                /** @description `reminder` and `evening-reminder` events, whose data is `{ kind, date, garbageTypeIds, body, checkYearEnd?, unknown? }` as JSON */
+                /** @description `reminder` and `evening-reminder` events, whose data is `{ kind, date, garbageTypeIds, body, due, checkYearEnd?, unknown? }` as JSON */
                 200: {
                     headers: {
                         [name: string]: unknown;

@@ -32,7 +32,8 @@ function dueLookup(
   let known = { from: "", to: "", due: new Map<IsoDate, GarbageType[]>() };
   return (date) => {
     if (date < known.from || date > known.to) {
-      const [from, to] = [plusDays(date, -1), plusDays(date, STRETCH_DAYS)];
+      const from = plusDays(date, -1);
+      const to = plusDays(date, STRETCH_DAYS);
       known = { from, to, due: dueBetween(types, from, to, holidays) };
     }
     return known.due.get(date) ?? [];
@@ -46,7 +47,9 @@ export function planReminders(
   announced: Announced[],
   limit = MOST_PENDING,
 ): Plan {
-  const [setting, types, timeZone] = [reminderOf(state), typesOf(state), timeZoneOf(state)];
+  const setting = reminderOf(state);
+  const types = typesOf(state);
+  const timeZone = timeZoneOf(state);
   const end = plusDays(todayIn(timeZone, new Date(now)), WINDOW_DAYS);
   // Silence says that nothing is due, and a type that this release cannot read may be.
   const remindWhenEmpty = setting.remindWhenEmpty || hasUnreadableTypes(state);

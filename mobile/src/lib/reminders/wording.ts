@@ -1,20 +1,35 @@
-import type { SentReminder } from "@garbage/protocol";
+import { type SentReminder, nameWithKind, putOutByText } from "@garbage/protocol";
 import { distinctNames } from "@garbage/recurrence";
 
 import type { Messages } from "../messages/en";
 import type { ReceivedReminder } from "./push-gateway.types";
 
+const joined = (names: string[], t: Messages): string =>
+  names.map((name) => nameWithKind(name, t.language)).join("・");
+
+/** A line for each time, the earliest first. It names its types unless it holds for them all. */
+function timeLines(due: SentReminder["due"], t: Messages): string[] {
+  const times = new Set(due.flatMap(({ putOutBy }) => putOutBy ?? []));
+  return [...times].sort().map((time) => {
+    const types = due.filter(({ putOutBy }) => putOutBy === time);
+    const text = putOutByText(time, t.language);
+    if (types.length === due.length) return text;
+    return t.common.labelled(distinctNames(types).join("・"), text);
+  });
+}
+
 /** `unreadable` are the types that whoever worked the reminder out could give no dates to. */
 export function wordReminder(
-  { kind, body, checkYearEnd, unknown }: SentReminder,
+  { kind, due, checkYearEnd, unknown }: SentReminder,
   t: Messages,
   unreadable: { name: string }[] = [],
 ): ReceivedReminder {
   const title = t.reminder.title[kind];
   const names = distinctNames(unreadable).join(t.common.listSeparator);
   const lines = [
-    body,
-    unknown && t.common.labelled(t.calendar.unknown, unknown),
+    joined(distinctNames(due), t),
+    ...timeLines(due, t),
+    unknown && t.common.labelled(t.calendar.unknown, joined(unknown, t)),
     unreadable.length > 0 && t.reminder.unreadable(names),
   ].filter(Boolean);
   const nothing = { daily: t.today.nothingToday, evening: t.today.nothingTomorrow }[kind];
