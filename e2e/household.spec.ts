@@ -84,6 +84,37 @@ test("an owner with members hands over before leaving", async ({ town, owner, pa
   ]);
 });
 
+test("a new owner is told once, also when the household is handed back", async ({
+  town,
+  owner,
+  page,
+  otherPage,
+}) => {
+  const member = await town.newMember(owner);
+  const handOver = (from, to) =>
+    from.call("POST", `/households/${owner.householdId}/transfer`, { userId: to.id });
+  const notice = (device) => text(device, "You are now the owner of “Home”.");
+  await town.open(page, owner);
+  await openHousehold(page);
+  await expect(button(page, "Make owner")).toBeVisible();
+  await expect(notice(page)).toBeHidden();
+
+  await handOver(owner, member);
+  await town.open(otherPage, member);
+  await expect(notice(otherPage)).toBeVisible();
+  await button(otherPage, "OK").click();
+  await otherPage.reload();
+  await openHousehold(otherPage);
+  await expect(button(otherPage, "Make owner")).toBeVisible();
+  await expect(notice(otherPage)).toBeHidden();
+
+  await resume(page);
+  await expect(button(page, "Leave household")).toBeVisible();
+  await handOver(member, owner);
+  await page.reload();
+  await expect(notice(page)).toBeVisible();
+});
+
 test("the owner shares a code, then deletes the household", async ({
   town,
   owner,

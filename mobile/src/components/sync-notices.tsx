@@ -6,6 +6,7 @@ import { unreadableTypesOf } from "@/lib/store/selectors";
 import { device, useDevice } from "@/lib/store/store";
 import { dismissRemoval } from "@/lib/sync/adopt";
 
+import { NewOwnerNotice } from "./new-owner-notice";
 import { Notice } from "./ui/notice";
 import { useAction } from "./use-action";
 
@@ -34,11 +35,12 @@ export function UnreadableNotice(): ReactNode {
   return types.length > 0 && <Notice text={t.sync.unreadable(namesOf(types, t))} />;
 }
 
-/** What is missing from the screen, and why. */
+/** What a sync has changed about the user's membership, and what is missing from the screen. */
 export function SyncNotices(): ReactNode {
   return (
     <>
       <RemovalNotice />
+      <NewOwnerNotice />
       <UnreadableNotice />
     </>
   );

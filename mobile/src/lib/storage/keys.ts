@@ -29,10 +29,13 @@ export type StorageKey<T> = { key: string; schema: z.ZodType<T> };
 
 const entry = <T>(key: string, schema: z.ZodType<T>): StorageKey<T> => ({ key, schema });
 
-export const userFolder = (userId: string): string => `v1/users/${userId}/`;
+/** Each holds one folder per user. */
+export const USER_ROOTS = { records: "v1/users/", outbox: "v2/outbox/" };
+
+export const userFolder = (userId: string): string => `${USER_ROOTS.records}${userId}/`;
 export const householdFolder = (userId: string, householdId: string): string =>
   `${userFolder(userId)}households/${householdId}/`;
-export const outboxFolder = (userId: string): string => `v2/outbox/${userId}/`;
+export const outboxFolder = (userId: string): string => `${USER_ROOTS.outbox}${userId}/`;
 
 /** One key per edit, so that a damaged record or a second browser tab cannot take others with it. */
 export const editKey = ({ updatedAt, position = updatedAt, kind, id }: Edit): string =>
@@ -71,6 +74,14 @@ export const STORAGE_KEYS = {
     entry(`${householdFolder(userId, householdId)}types`, snapshotRecord),
   prompts: (userId: string, householdId: string): StorageKey<Prompts> =>
     entry(`${householdFolder(userId, householdId)}prompts`, promptsRecord),
+  /** The role that the user last knew they had. */
+  knownRole: (userId: string, householdId: string): StorageKey<"owner" | "member"> =>
+    entry(`${householdFolder(userId, householdId)}known-role`, z.enum(["owner", "member"])),
+  feedAlarms: (userId: string): StorageKey<{ morning?: string; evening?: string }> =>
+    entry(
+      `${userFolder(userId)}feed-alarms`,
+      z.object({ morning: z.iso.time(), evening: z.iso.time() }).partial(),
+    ),
   edit: (userId: string, edit: Edit): StorageKey<Edit> =>
     entry(outboxFolder(userId) + editKey(edit), editRecord),
 };

@@ -57,6 +57,8 @@ export const household = {
   makeOwnerTitle: (name: string): string => `Make ${name} the owner?`,
   makeOwnerBody:
     "You become a member. Linked speakers and open invite codes pass to them. Only the new owner can undo this.",
+  nowOwner: (household: string): string =>
+    `You are now the owner of “${household}”. Invite and remove members in Settings.`,
   leave: "Leave household",
   leaveTitle: "Leave this household?",
   leaveBody: "You will need a new invite code to come back.",

@@ -59,6 +59,8 @@ export const household: Messages["household"] = {
   makeOwnerTitle: (name) => `${name}さんをオーナーにしますか？`,
   makeOwnerBody:
     "あなたはメンバーになります。スピーカー連携と有効な招待コードは引き継がれます。元に戻せるのは新しいオーナーだけです。",
+  nowOwner: (household) =>
+    `「${household}」のオーナーになりました。メンバーの管理は「設定」でできます。`,
   leave: "世帯から抜ける",
   leaveTitle: "この世帯から抜けますか？",
   leaveBody: "戻るには新しい招待コードが必要です。",
