@@ -66,6 +66,8 @@ test("Settings leads a browser to the calendar's alarms, which the link and the 
   await button(page, "Save as a file").click();
   expect(readFileSync(await (await download).path(), "utf8")).toBe(feed);
 
+  await town.visit(page, "/feed");
+  await expect(page.getByTestId("feed-link")).toHaveText(link);
   // Stopped before it leaves the browser for another program.
   await page.evaluate(() =>
     navigation.addEventListener("navigate", (event) => {

@@ -15,7 +15,13 @@ import { useMessages } from "@/lib/messages";
 import { type Alarms, asWebcal, withAlarms } from "./alarms";
 import { useFeedLink } from "./use-feed-link";
 
-export function FeedLink({ alarms }: { alarms: Alarms }): ReactNode {
+type Props = {
+  alarms: Alarms;
+  /** The link is about to leave the app with these alarms. */
+  onUse: () => void;
+};
+
+export function FeedLink({ alarms, onUse }: Props): ReactNode {
   const { feed: t, common } = useMessages();
   const link = useFeedLink();
   const url = link.url && withAlarms(link.url, alarms);
@@ -48,9 +54,13 @@ export function FeedLink({ alarms }: { alarms: Alarms }): ReactNode {
       </Panel>
     );
   }
+  const sendingTo = (send: (address: string) => void) => (): void => {
+    onUse();
+    send(url);
+  };
   return (
     <Panel>
-      <ActionButton label={t.subscribe} onPress={() => subscribe(url)} />
+      <ActionButton label={t.subscribe} onPress={sendingTo(subscribe)} />
       <AppText size="small" tone="muted">
         {t.subscribeHelp}
       </AppText>
@@ -61,7 +71,7 @@ export function FeedLink({ alarms }: { alarms: Alarms }): ReactNode {
         {url}
       </AppText>
       <View>
-        <ActionButton kind="secondary" label={t.share} onPress={() => share(url)} />
+        <ActionButton kind="secondary" label={t.share} onPress={sendingTo(share)} />
         <ActionButton kind="quiet" label={t.replace} busy={isReplacing} onPress={replace} />
         <ActionButton kind="danger" label={t.end} busy={isEnding} onPress={end} />
       </View>

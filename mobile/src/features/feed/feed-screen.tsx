@@ -1,6 +1,6 @@
 import { DEFAULT_REMINDER } from "@garbage/protocol";
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 import { ActionButton } from "@/components/ui/action-button";
 import { AppText } from "@/components/ui/app-text";
@@ -11,7 +11,9 @@ import { Panel, Section } from "@/components/ui/panel";
 import { useAction } from "@/components/use-action";
 import { useMessages } from "@/lib/messages";
 import { saveFile } from "@/lib/platform/save-file";
-import { device, useReminderSetting } from "@/lib/store/store";
+import { STORAGE_KEYS } from "@/lib/storage/keys";
+import { device, useDevice, useReminderSetting } from "@/lib/store/store";
+import { useStored } from "@/lib/store/use-stored";
 
 import { AlarmChoice } from "./alarm-choice";
 import type { Alarms } from "./alarms";
@@ -26,7 +28,9 @@ export function FeedScreen(): ReactNode {
     evening: eveningTime >= NOON ? eveningTime : DEFAULT_REMINDER.eveningTime,
   };
   const cameForAlarm = useLocalSearchParams<{ alarm?: string }>().alarm === "on";
-  const [alarms, setAlarms] = useState<Alarms>(cameForAlarm ? { morning: suggested.morning } : {});
+  const userId = useDevice((state) => state.session?.userId ?? "");
+  const [chosen, setAlarms] = useStored(device.storage, STORAGE_KEYS.feedAlarms(userId));
+  const alarms: Alarms = chosen ?? (cameForAlarm ? { morning: suggested.morning } : {});
   const [save, isSaving] = useAction(async () =>
     saveFile("garbage.ics", "text/calendar", await fetchCalendar(device, alarms)),
   );
@@ -34,7 +38,7 @@ export function FeedScreen(): ReactNode {
     <Page title={t.title} leading={<BackButton to="/settings" />}>
       <AlarmChoice alarms={alarms} suggested={suggested} onChange={setAlarms} />
       <Section title={t.link}>
-        <FeedLink alarms={alarms} />
+        <FeedLink alarms={alarms} onUse={() => setAlarms(alarms)} />
       </Section>
       <Section title={t.file}>
         <Panel>
