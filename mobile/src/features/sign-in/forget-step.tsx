@@ -13,11 +13,11 @@ import type { SignIn } from "./use-sign-in";
 export function ForgetStep({ forget }: SignIn): ReactNode {
   const t = useMessages();
   const key = useAccountKey();
-  const holder = useDevice((state) => state.lastSession?.displayName);
+  const last = useDevice((state) => state.lastSession);
   const [confirm, busy] = useAction(async () => {
     const question = {
       title: t.signIn.forgetTitle,
-      body: t.signIn.forgetBody,
+      body: last?.endedBy === "server" ? t.signIn.forgetBodyWithChanges : t.signIn.forgetBody,
       action: t.signIn.forgetAction,
       cancel: t.common.cancel,
     };
@@ -25,7 +25,7 @@ export function ForgetStep({ forget }: SignIn): ReactNode {
   });
   return (
     <>
-      {key && <KeyOffer accountKey={key} text={t.signIn.forgetHelp(holder)} />}
+      {key && <KeyOffer accountKey={key} text={t.signIn.forgetHelp(last?.displayName)} />}
       <ActionButton kind="danger" label={t.signIn.forget} busy={busy} onPress={confirm} />
     </>
   );

@@ -6,7 +6,7 @@ import { NETWORK, newPhone } from "../../../test/phone";
 import { load } from "../store/load";
 import { forgetStoredData } from "../store/recover";
 import { renameUser, signUp } from "./sign-in";
-import { deleteAccount, sendRevocations, signOut } from "./sign-out";
+import { deleteAccount, forgetAccount, sendRevocations, signOut } from "./sign-out";
 
 const keyOf = (phone) => phone.device.state.server.accountKey.read();
 const register = (phone, name, key, signal?) =>
@@ -97,6 +97,17 @@ test("a server that has lost the session takes neither the key nor an unsent edi
   expect(mine.device.state.lastSession).toEqual({ endedBy: "server", displayName: "Member" });
   await mine.signIn({ key: await keyOf(mine) });
   expect(await onServer()).toEqual(["Cans", "Paper"]);
+});
+
+test("forgetting an account also takes what a lost session left on the device", async () => {
+  const { backend, member, mine } = await family();
+  mine.network = NETWORK.down;
+  await mine.save("paper", "Paper");
+  await backend.db.deleteFrom("sessions").where("user_id", "=", member.id).execute();
+  await expect(mine.reconnect()).rejects.toThrow();
+  await forgetAccount(mine.device);
+  expect(mine.accountKeys()).toEqual([]);
+  expect(JSON.stringify([...mine.items])).not.toMatch(new RegExp(`Cans|Paper|Member|${member.id}`));
 });
 
 test("deleting an account takes no household that the user was not asked about", async () => {

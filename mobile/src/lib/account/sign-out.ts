@@ -1,5 +1,5 @@
 import { isApiError, request } from "../api/request";
-import { SHARED_KEYS, STORAGE_KEYS } from "../storage/keys";
+import { SHARED_KEYS, STORAGE_KEYS, USER_ROOTS } from "../storage/keys";
 import { type Revocation, revocationRecord } from "../storage/records";
 import type { Device } from "../store/device";
 import { pull } from "../sync/pull";
@@ -40,6 +40,10 @@ export async function signOut(device: Device): Promise<void> {
 export async function forgetAccount(device: Device): Promise<void> {
   const { storage, accountKey, draftKey } = device.state.server;
   forgetKeyCookie();
+  // A session that the server ended has left its data here, for the user's return.
+  if (device.state.lastSession?.endedBy === "server") {
+    for (const folder of Object.values(USER_ROOTS)) await storage.removeFolder(folder);
+  }
   await Promise.all([
     accountKey.remove(),
     draftKey.remove(),

@@ -65,7 +65,7 @@ export const recovery = {
   stillFailing: "It keeps happening",
   reloadTitle: "Reload from the server?",
   reloadHelp:
-    "This device's copy of the schedule is cleared and fetched again, which needs a connection. You stay signed in and keep your account key. Unsent changes are kept unless you discard them.",
+    "This device's copy of the schedule is cleared and fetched again, which needs a connection. You stay signed in and keep your account key. Unsent changes are kept unless you discard them, which also drops any changes to review.",
   reload: "Reload",
   reloadAndDiscard: "Discard unsent changes and reload",
   notFound: "This page does not exist",

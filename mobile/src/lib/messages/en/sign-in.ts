@@ -20,6 +20,8 @@ export const signIn = {
   forget: "Forget the account",
   forgetTitle: "Forget this account?",
   forgetBody: "Without a copy of its key, nobody can open it again.",
+  forgetBodyWithChanges:
+    "Without a copy of its key, nobody can open it again. Any unsent or unreviewed changes on this device are lost.",
   forgetAction: "Forget",
   forgotten: "This device has forgotten the account.",
   endedBy: {

@@ -20,6 +20,8 @@ export const signIn: Messages["signIn"] = {
   forget: "キーを消す",
   forgetTitle: "キーを消しますか？",
   forgetBody: "キーの控えがないと、このアカウントは二度と開けません。",
+  forgetBodyWithChanges:
+    "キーの控えがないと、このアカウントは二度と開けません。この端末にある未送信・未確認の変更も失われます。",
   forgetAction: "消す",
   forgotten: "この端末からアカウントのキーを消しました。",
   endedBy: {
