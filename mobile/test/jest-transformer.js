@@ -7,7 +7,7 @@ const babelJest = require("babel-jest");
 const esbuild = require("esbuild");
 
 /** They need only their types, JSX and imports rewritten. The rest of React Native is in Flow. */
-const PLAIN_LIBRARY = /[\\/]node_modules[\\/](expo|react-native-|.*ReactFabric-dev)/;
+const PLAIN_LIBRARY = /[\\/]node_modules[\\/](@lucide|expo|react-native-|.*ReactFabric-dev)/;
 const OWN_SOURCE = readFileSync(require.resolve("./jest-transformer"), "utf8");
 
 function withEsbuild(source, path, platform) {

@@ -1,18 +1,20 @@
-import { TYPE_COLORS } from "@garbage/recurrence";
+import type { Kind } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { markOfColor } from "@/lib/store/marks";
+import { usualColorOf } from "@/lib/store/type-colors";
 
 import { TypeMark } from "./type-mark";
 import { SPACE } from "./ui/theme";
 
+const SHOWN: Kind[] = ["burnable", "nonBurnable", "recyclables", "plastic", "pet"];
+
 /** The app's one illustration: a row of its own dots. */
 export function BrandMarks(): ReactNode {
   return (
-    <View aria-hidden style={{ flexDirection: "row", gap: SPACE.md, marginBottom: SPACE.sm }}>
-      {TYPE_COLORS.slice(0, 5).map((color) => (
-        <TypeMark key={color} mark={markOfColor(color)} size={28} />
+    <View aria-hidden style={{ flexDirection: "row", gap: SPACE.sm, marginBottom: SPACE.sm }}>
+      {SHOWN.map((kind) => (
+        <TypeMark key={kind} mark={{ kind, color: usualColorOf(kind) }} size={32} />
       ))}
     </View>
   );

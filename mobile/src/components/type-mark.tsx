@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 
-import { type Mark, shapeOf } from "@/lib/store/marks";
+import type { Mark } from "@/lib/store/marks";
 
-import { PALETTES, type Palette, lineOf, presetOf } from "./ui/palettes";
+import { PICTOGRAMS } from "./pictograms";
+import { IconImage } from "./ui/icon-image";
+import { type Palette, inkOn, presetOf } from "./ui/palettes";
 import { sharedStyle } from "./ui/shared-style";
 import { usePalette } from "./ui/theme";
 
@@ -12,58 +14,44 @@ export function paintOf(color: string, palette: Palette): string {
   return palette.types[presetOf(color)] ?? color;
 }
 
-const outlineStyle = sharedStyle(
-  (color: string, shape: number, fill: Mark["fill"], size: number, scheme: Palette["scheme"]) => {
-    const { width, height, corners, turn } = shapeOf({ color, shape, fill });
-    const [topLeft, topRight, bottomRight, bottomLeft] = corners.map((part) => part * size);
-    const palette = PALETTES[scheme];
-    const line = lineOf(color, palette);
-    const fills = {
-      filled: {
-        backgroundColor: paintOf(color, palette),
-        // The edge keeps the pale colours visible on a light ground.
-        borderWidth: scheme === "light" ? 0.75 : 0,
-        borderColor: palette.markEdge,
-      },
-      hollow: { borderWidth: Math.max(1.5, size * 0.16), borderColor: line },
-      ringed: { borderWidth: Math.max(1, size * 0.1), borderColor: line },
-    };
-    return {
-      width: width * size,
-      height: height * size,
-      marginHorizontal: ((1 - width) * size) / 2,
-      marginVertical: ((1 - height) * size) / 2,
-      alignItems: "center",
-      justifyContent: "center",
-      borderTopLeftRadius: topLeft,
-      borderTopRightRadius: topRight,
-      borderBottomRightRadius: bottomRight,
-      borderBottomLeftRadius: bottomLeft,
-      ...(turn !== 0 && { transform: [{ rotate: `${turn}deg` }] }),
-      ...fills[fill],
-    } satisfies ViewStyle;
-  },
-);
+const dotStyle = sharedStyle((size: number, backgroundColor: string) => ({
+  width: size,
+  height: size,
+  alignItems: "center",
+  justifyContent: "center",
+  borderRadius: size / 2,
+  backgroundColor,
+}));
 
-const coreStyle = sharedStyle((across: number, backgroundColor: string) => {
-  const core = across * 0.42;
-  return { width: core, height: core, borderRadius: core / 2, backgroundColor };
-});
+const letterStyle = sharedStyle((size: number, color: string) => ({
+  color,
+  fontSize: size * 0.6,
+  lineHeight: size,
+  fontWeight: "700",
+}));
 
 type Props = { mark: Mark; size?: number; faded?: boolean };
 
-/** A garbage type's dot. Shape and fill tell it from the others, so no one has to go by hue. */
-export function TypeMark({ mark, size = 16, faded }: Props): ReactNode {
-  const { color, shape, fill } = mark;
-  const { width, height } = shapeOf(mark);
-  const palette = usePalette();
+/** A garbage type's dot. Its picture says what goes out, so no one has to go by colour. */
+export function TypeMark({ mark, size = 22, faded }: Props): ReactNode {
+  const { color, kind, letter } = mark;
+  const paint = usePalette((palette) => paintOf(color, palette));
+  const ink = inkOn(paint, kind ? "picture" : "text");
+  const margin = Math.round(size * 0.16);
   return (
-    <View
-      testID="dot"
-      style={[outlineStyle(color, shape, fill, size, palette.scheme), faded && styles.faded]}
-    >
-      {fill === "ringed" && (
-        <View style={coreStyle(Math.min(width, height) * size, lineOf(color, palette))} />
+    <View aria-hidden testID="dot" style={[dotStyle(size, paint), faded && styles.faded]}>
+      {kind && (
+        <IconImage
+          icon={PICTOGRAMS[kind]}
+          size={size - 2 * margin}
+          color={ink}
+          strokeWidth={2.25}
+        />
+      )}
+      {letter !== undefined && (
+        <Text allowFontScaling={false} style={letterStyle(size, ink)}>
+          {letter}
+        </Text>
       )}
     </View>
   );

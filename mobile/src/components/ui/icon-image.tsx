@@ -1,22 +1,31 @@
-import { SymbolView } from "expo-symbols";
-import type { ReactNode } from "react";
-import { Platform, useWindowDimensions } from "react-native";
+import type { LucideIconData } from "@lucide/icons";
+import { type ElementType, type ReactNode, createElement } from "react";
+import { Circle, Ellipse, Line, Path, Polyline, Rect, Svg } from "react-native-svg";
 
-import { ICONS, type IconName } from "./icon-names";
+const SHAPES: Record<string, ElementType> = {
+  circle: Circle,
+  ellipse: Ellipse,
+  line: Line,
+  polyline: Polyline,
+  rect: Rect,
+};
 
-export type IconImageProps = { name: IconName; size: number; color: string };
+type Props = { icon: LucideIconData; size: number; color: string; strokeWidth?: number };
 
-export function IconImage({ name, size, color }: IconImageProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const { sf, md } = ICONS[name];
-  // Android draws a symbol as text, which would outgrow its box at large text sizes.
-  const drawn = Platform.OS === "android" ? size / fontScale : size;
+/** Draws one of Lucide's icons. Every icon and pictogram on screen goes through here. */
+export function IconImage({ icon, size, color, strokeWidth = 2 }: Props): ReactNode {
   return (
-    <SymbolView
-      name={{ ios: sf, android: md }}
-      size={drawn}
-      tintColor={color}
-      style={{ width: size, height: size }}
-    />
+    <Svg
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      fill="none"
+      stroke={color}
+      strokeWidth={strokeWidth}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
+      {icon.node.map(([shape, attributes]) => createElement(SHAPES[shape] ?? Path, attributes))}
+    </Svg>
   );
 }

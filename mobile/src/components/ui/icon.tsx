@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import type { Tone } from "./app-text";
 import { IconImage } from "./icon-image";
-import type { IconName } from "./icon-names";
+import { ICONS, type IconName } from "./icons";
 import { usePalette } from "./theme";
 
 export type { IconName };
@@ -15,7 +15,7 @@ export function Icon({ name, size = 24, tone = "ink" }: Props): ReactNode {
   const color = usePalette((palette) => palette[tone]);
   return (
     <View aria-hidden>
-      <IconImage name={name} size={size} color={color} />
+      <IconImage icon={ICONS[name]} size={size} color={color} />
     </View>
   );
 }

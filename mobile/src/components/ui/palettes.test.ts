@@ -7,7 +7,7 @@ import {
 } from "culori";
 import { describe, expect, test } from "vitest";
 
-import { PALETTES } from "./palettes";
+import { PALETTES, inkOn } from "./palettes";
 
 const VISION = {
   typical: (color) => color,
@@ -29,7 +29,15 @@ describe.each(Object.entries(PALETTES))("the %s theme", (_, palette) => {
     },
   );
 
-  test("draws the line of a hollow mark at a contrast of 3", () => {
+  test.each([
+    ["text", 4.5],
+    ["picture", 3],
+  ])("puts %s on each type colour at a contrast of %d", (what, least) => {
+    const contrasts = palette.types.map((paint) => wcagContrast(inkOn(paint, what), paint));
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(least);
+  });
+
+  test("draws a line in each type colour at a contrast of 3", () => {
     const contrasts = palette.typeLines.map((line) => wcagContrast(line, palette.canvas));
     expect(contrasts).toHaveLength(8);
     expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(3);

@@ -14,7 +14,6 @@ const light = {
   accentWash: "#DDEDE7",
   switchOn: "#2C8474",
   switchThumb: "#FFFFFF",
-  markEdge: "#00000052",
   error: "#AE2A1C",
   errorWash: "#FBE7E2",
   cautionWash: "#FAF0D2",
@@ -24,7 +23,7 @@ const light = {
   scrim: "#1514128C",
   /** How TYPE_COLORS are drawn, in their order. */
   types: TYPE_COLORS as readonly string[],
-  /** The same as thin lines, where the pale ones would vanish. */
+  /** The type colours as thin lines, where the pale ones would vanish. */
   typeLines: [
     "#C82100",
     "#1238B0",
@@ -64,7 +63,6 @@ const dark: Palette = {
   accentWash: "#1B3630",
   switchOn: "#3FA08C",
   switchThumb: "#FFFFFF",
-  markEdge: "transparent",
   error: "#FF9F92",
   errorWash: "#38201C",
   cautionWash: "#37301A",
@@ -84,4 +82,21 @@ export const presetOf = (color: string): number =>
 /** A stored colour as the theme draws a thin line in it. */
 export function lineOf(color: string, palette: Palette): string {
   return palette.typeLines[presetOf(color)] ?? color;
+}
+
+/** WCAG's relative luminance of "#RRGGBB". */
+function luminanceOf(paint: string): number {
+  function channel(at: number): number {
+    const value = Number.parseInt(paint.slice(at, at + 2), 16) / 255;
+    return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+  }
+  return 0.2126 * channel(1) + 0.7152 * channel(3) + 0.0722 * channel(5);
+}
+
+const LEAST_CONTRAST = { text: 4.5, picture: 3 };
+
+/** White where that has the contrast that WCAG asks for, and otherwise black, which then has it. */
+export function inkOn(paint: string, what: keyof typeof LEAST_CONTRAST = "text"): string {
+  const withWhite = 1.05 / (luminanceOf(paint) + 0.05);
+  return withWhite >= LEAST_CONTRAST[what] ? "#FFFFFF" : "#000000";
 }

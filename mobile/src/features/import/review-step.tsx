@@ -27,8 +27,8 @@ function marksOf({ types, absent }: Plan, order: string[]): Map<string, Mark> {
   const rank = ({ own }: Pick<TypeItem, "own">): number =>
     own ? order.indexOf(own.id) : order.length;
   const all = [
-    ...absent.map(({ key, own }) => ({ key, own, color: own.fields.color })),
-    ...types.map(({ key, own, fields }) => ({ key, own, color: fields.color })),
+    ...absent.map(({ key, own }) => ({ key, own, ...own.fields })),
+    ...types.map(({ key, own, fields }) => ({ key, own, ...fields })),
   ].sort((a, b) => rank(a) - rank(b));
   return new Map(withMarks(all).map(({ key, mark }) => [key, mark]));
 }

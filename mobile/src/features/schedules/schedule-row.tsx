@@ -58,7 +58,7 @@ export function ScheduleRow({ type, today, isNew }: Props): ReactNode {
           onPress={() => router.navigate(`/schedule/${type.id}`)}
           style={styles.row}
         >
-          <TypeMark mark={type.mark} size={20} />
+          <TypeMark mark={type.mark} size={32} />
           <View style={styles.text}>
             <AppText size="strong">{type.name}</AppText>
             <AppText size="small">{scheduleText(type, today, t)}</AppText>

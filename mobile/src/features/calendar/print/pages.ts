@@ -1,12 +1,14 @@
 // The calendar on paper: one A4 page a month.
 import { type IsoDate, type MonthIndex, dayOf, monthAt } from "@garbage/recurrence";
+import { buildLucideSvg } from "@lucide/icons/build";
 import Mustache from "mustache";
 
-import { PALETTES, lineOf } from "@/components/ui/palettes";
+import { PICTOGRAMS } from "@/components/pictograms";
+import { inkOn } from "@/components/ui/palettes";
 import { SIGNS } from "@/lib/dates/signs";
 import type { Messages } from "@/lib/messages/en";
 import { holidayName, monthName } from "@/lib/messages/wording";
-import { type Mark, shapeOf } from "@/lib/store/marks";
+import type { Mark } from "@/lib/store/marks";
 
 import {
   type CalendarData,
@@ -20,17 +22,9 @@ import {
 import { type FittedNames, fitPage } from "./fit";
 import { PARTIALS, TEMPLATE } from "./template";
 
-/** In the colours for lines, since a pale fill would print as white and pass for a hollow mark. */
-function markView(mark: Mark): { fill: string; style: string } {
-  const { width, height, corners, turn } = shapeOf(mark);
-  const style = [
-    `color: ${lineOf(mark.color, PALETTES.light)}`,
-    `width: ${width}em`,
-    `height: ${height}em`,
-    `border-radius: ${corners.map((corner) => `${corner}em`).join(" ")}`,
-    `transform: rotate(${turn}deg)`,
-  ];
-  return { fill: mark.fill, style: style.join("; ") };
+function markView({ color, kind, letter }: Mark): object {
+  const ink = inkOn(color, kind ? "picture" : "text");
+  return { color, ink, letter, svg: kind && buildLucideSvg(PICTOGRAMS[kind]) };
 }
 
 const toneOf = (weekday: number): string => ({ 0: "red", 6: "blue" })[weekday] ?? "";

@@ -26,9 +26,8 @@ h1 { font-size: 30pt; line-height: 1.2 }
 .type { display: flex; margin-bottom: ${TEXT.gap}em; line-height: ${TEXT.line}; font-weight: 700; white-space: pre }
 .marks { display: flex; flex-wrap: wrap; font-size: 9pt }
 .slot { flex: none; display: inline-flex; align-items: center; width: ${TEXT.mark}em; height: ${TEXT.line}em; vertical-align: top }
-.mark { flex: none; display: flex; align-items: center; justify-content: center; font-size: .8em; border: .12em solid }
-.filled { background: currentColor } .hollow { border-width: .18em }
-.ringed::after { content: ""; width: .34em; height: .34em; border-radius: 50%; background: currentColor }
+.mark { flex: none; display: flex; align-items: center; justify-content: center; width: 1.5em; height: 1.5em; border-radius: 50%; font-size: .6em; font-style: normal }
+.mark svg { width: 70%; height: 70% }
 .key { height: ${PAGE.key}pt; display: flex; flex-wrap: wrap; align-items: center; column-gap: 10pt; font-size: 8.5pt; line-height: 11pt }
 .swatch { position: relative; display: inline-block; width: 14pt; height: 11pt; border: .5pt solid; overflow: hidden; vertical-align: top }
 .notes { line-height: ${TEXT.noteLine}; overflow-wrap: anywhere }
@@ -38,7 +37,7 @@ h1 { font-size: 30pt; line-height: 1.2 }
 `;
 
 export const PARTIALS = {
-  mark: `<span class="slot"><i class="mark {{fill}}" style="{{style}}"></i></span>`,
+  mark: `<span class="slot"><i class="mark" style="background: {{color}}; color: {{ink}}">{{{svg}}}{{letter}}</i></span>`,
 };
 
 export const TEMPLATE = `<!doctype html>
