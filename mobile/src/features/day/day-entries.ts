@@ -21,12 +21,17 @@ export type DayEntry = {
  * Every type that the day sheet has something to say about. What a holiday or a break takes away
  * comes last. A one-off change moves no row, so the next tap finds its row where it was.
  */
-export function dayEntries(date: IsoDate, types: GarbageType[], agenda: DayAgenda): DayEntry[] {
+export function dayEntries(
+  date: IsoDate,
+  types: GarbageType[],
+  agenda: DayAgenda,
+  today: IsoDate,
+): DayEntry[] {
   const entries = types.flatMap((type): DayEntry[] => {
     const isDue = agenda.due.includes(type);
     const reason = agenda.cancelled.find((entry) => entry.type === type)?.reason;
     const oneOff = oneOffOn(type, date);
-    const needsCheck = isDue && needsYearEndCheck(type, date);
+    const needsCheck = isDue && date >= today && needsYearEndCheck(type, date);
     return isDue || reason || oneOff ? [{ type, isDue, reason, oneOff, needsCheck }] : [];
   });
   const rank = ({ isDue, oneOff }: DayEntry): number => (isDue || oneOff ? 0 : 1);

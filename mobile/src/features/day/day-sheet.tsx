@@ -36,7 +36,7 @@ function DayList({ date, types, edits }: Props): ReactNode {
   const [origin, isAllKnown] = [useOrigin(), !useDevice(hasUnreadableTypes)];
   const [t, holidays, { breaks }] = [useMessages(), useHolidayBook(), useDevice(breaksOf)];
   const agenda = agendaOn(date, types, holidays);
-  const entries = dayEntries(date, types, agenda);
+  const entries = dayEntries(date, types, agenda, useToday());
   const period = breakOn(breaks, date);
   return (
     <>
@@ -116,7 +116,7 @@ function Question({ step, date, types, edits }: Props & { step: Step }): ReactNo
       return titled(t.calendar.addTitle, <AddStep {...props} types={others} />);
     }
     case "wholeDay": {
-      const day = wholeDayOf(dayEntries(date, types, agenda));
+      const day = wholeDayOf(dayEntries(date, types, agenda, today));
       return titled(t.calendar.wholeDay.title, <WholeDayStep {...props} day={day} />);
     }
     case "move":

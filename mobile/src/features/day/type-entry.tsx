@@ -1,8 +1,10 @@
+import { putOutByText } from "@garbage/protocol";
 import { type IsoDate, cancelDate, undoOneOff } from "@garbage/recurrence";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { TypeMark } from "@/components/type-mark";
+import { TypeName } from "@/components/type-name";
 import { ActionButton } from "@/components/ui/action-button";
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
@@ -61,9 +63,15 @@ export function TypeEntry({ entry, date, edits, onOpen }: Props): ReactNode {
             <TypeMark mark={type.mark} size={MARK} faded={!isDue} />
           </View>
           <View style={styles.text}>
-            <AppText size="strong" tone={isDue ? "ink" : "muted"} style={!isDue && styles.struck}>
-              {type.name}
-            </AppText>
+            <TypeName
+              name={type.name}
+              size="strong"
+              tone={isDue ? "ink" : "muted"}
+              style={!isDue && styles.struck}
+            />
+            {isDue && type.putOutBy !== undefined && (
+              <AppText size="small">{putOutByText(type.putOutBy, t.language)}</AppText>
+            )}
             {needsCheck && <AppText size="label">{`${SIGNS.check} ${t.checkYearEnd}`}</AppText>}
             {detail ? (
               <AppText size="small" tone="muted">
