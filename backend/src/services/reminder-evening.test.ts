@@ -102,3 +102,22 @@ test("a body of release 0.1.0 leaves the evening as stored, and an earlier edit 
     { path: "eveningTime", code: "invalid" },
   ]);
 });
+
+test("an evening is from noon on", async () => {
+  const { choose } = await eveningTown();
+  for (const eveningTime of ["00:00", "１１:５５"]) {
+    expect((await choose({ eveningTime })).body.fields).toEqual([
+      { path: "eveningTime", code: "out_of_range" },
+    ]);
+  }
+  expect((await choose({ eveningTime: "12:00" })).body.eveningTime).toBe("12:00");
+});
+
+test("an evening that release 0.2.0 stored as 00:00 comes at 20:00, about the next day", async () => {
+  const { backend, owner, tickAt } = await eveningTown({ enabled: false });
+  const stored = { evening_time: "00:00", next_at: japan("12 00:00") };
+  await backend.db.updateTable("reminder_settings").set(stored).execute();
+  expect((await owner.call("GET", "/me")).body.reminder.eveningTime).toBe("20:00");
+  expect(await tickAt(japan("12 00:00"))).toEqual([]);
+  expect(await tickAt(japan("12 20:00"))).toEqual(["web:a eve of 2027-01-13 Plastic・Cans"]);
+});

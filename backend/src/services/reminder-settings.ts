@@ -7,6 +7,7 @@ import {
   kindsOn,
   reminderTime,
   slotsAfter,
+  withTrueEvening,
 } from "@garbage/protocol";
 import type { Selectable } from "kysely";
 
@@ -30,13 +31,13 @@ export const TIMED_AT_COLUMNS = { daily: "timed_at", evening: "evening_timed_at"
 type SettingRow = Selectable<Tables["reminder_settings"]>;
 
 function settingOf(row: SettingRow): ReminderSetting {
-  return {
+  return withTrueEvening({
     enabled: row.enabled === 1,
     time: row.time,
     remindWhenEmpty: row.remind_when_empty === 1,
     eveningEnabled: row.evening_enabled === 1,
     eveningTime: row.evening_time,
-  };
+  });
 }
 
 export async function deviceTokensOf({ db }: Context, userId: string): Promise<string[]> {

@@ -24,8 +24,12 @@ export { KEY_COOKIES } from "./key-cookie";
 export {
   DEFAULT_REMINDER,
   LOCAL_TOKEN_PREFIX,
+  NOON,
   type ReminderSetting,
+  eveningTimeSchema,
   reminderSettingSchema,
+  timeSchema,
+  withTrueEvening,
 } from "./reminder";
 export {
   type Announced,

@@ -1,7 +1,7 @@
 import * as z from "zod";
 
-/** "HH:mm" on the household's clock, in 5-minute steps. */
-const timeSchema = z
+/** "HH:mm" on the household's clock. */
+export const timeSchema = z
   .string()
   .overwrite((text) =>
     text
@@ -9,15 +9,30 @@ const timeSchema = z
       .trim()
       .replace(/^\d:/, (hour) => `0${hour}`),
   )
-  .regex(/^([01]\d|2[0-3]):[0-5][05]$/, "invalid");
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, "invalid");
+
+export const NOON = "12:00";
+
+/** Whoever sets an evening to 00:00 means the coming midnight, but it would go off a day earlier. */
+export const eveningTimeSchema = timeSchema.refine((time) => time >= NOON, "out_of_range");
+
+/** Release 0.2.0 stored any hour for the evening. One before noon counts as the default. */
+export function withTrueEvening<T extends { eveningTime?: string }>(setting: T): T {
+  const { eveningTime = NOON } = setting;
+  return eveningTime >= NOON ? setting : { ...setting, eveningTime: DEFAULT_REMINDER.eveningTime };
+}
+
+const FIVE_MINUTE_STEP = /[05]$/;
 
 export const reminderSettingSchema = z.object({
   enabled: z.boolean(),
-  time: timeSchema,
+  time: timeSchema.regex(FIVE_MINUTE_STEP, "invalid"),
   /** Holds for both reminders. */
   remindWhenEmpty: z.boolean(),
   eveningEnabled: z.boolean(),
-  eveningTime: timeSchema,
+  eveningTime: eveningTimeSchema
+    .regex(FIVE_MINUTE_STEP, "invalid")
+    .meta({ description: `From ${NOON} on` }),
 });
 
 export type ReminderSetting = z.output<typeof reminderSettingSchema>;

@@ -313,6 +313,9 @@ test("an alarm's time is taken as people type it, and anything else is refused b
   for (const typed of ["7:00", "07%3A00", "７：００"]) {
     expect(await read(`${path}?morning=${typed}`)).toBe(calendar);
   }
+  expect((await (await get(`${path}?evening=00:00`)).json()).fields).toEqual([
+    { path: "evening", code: "out_of_range" },
+  ]);
   for (const wrong of ["", "7", "24:00", "07:60", "07:00%0AEND"]) {
     const reply = await get(`${path}?evening=${wrong}`);
     expect([reply.status, (await reply.json()).fields]).toEqual([
@@ -328,7 +331,7 @@ test("the ETag changes with the alarms, a deletion and the month", async () => {
   await owner.put({}, "two");
   const path = await link();
   const tagOf = async (query = "") => (await get(path + query)).headers.get("etag");
-  const tags = [await tagOf(), await tagOf("?morning=07:00"), await tagOf("?evening=07:00")];
+  const tags = [await tagOf(), await tagOf("?morning=12:00"), await tagOf("?evening=12:00")];
   await owner.call("DELETE", "/types/one?updatedAt=2099-01-01T00:00:00Z");
   tags.push(await tagOf());
   backend.clock.now = Date.parse("2027-02-01T00:00:00+09:00");

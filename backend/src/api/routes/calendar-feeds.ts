@@ -1,5 +1,6 @@
 import { ReadableStream as NodeStream } from "node:stream/web";
 
+import { eveningTimeSchema, timeSchema } from "@garbage/protocol";
 import { createRoute, z } from "@hono/zod-openapi";
 import { etag } from "hono/etag";
 
@@ -24,17 +25,15 @@ const CALENDAR_REPLY = {
   default: EMPTY_REPLY.default,
 };
 
-const alarmTime = (description: string): z.ZodOptional<z.ZodString> =>
-  z
-    .string()
-    .overwrite((text) => text.normalize("NFKC").trim().replace(/^\d:/, "0$&"))
-    .regex(/^([01]\d|2[0-3]):[0-5]\d$/, "invalid")
-    .optional()
-    .meta({ description });
-
 const alarmsQuery = z.object({
-  morning: alarmTime("HH:mm. Adds an alarm at this time on each collection day"),
-  evening: alarmTime("HH:mm. Adds an alarm at this time on the day before each collection day"),
+  morning: timeSchema
+    .optional()
+    .meta({ description: "HH:mm. Adds an alarm at this time on each collection day" }),
+  evening: eveningTimeSchema
+    .optional()
+    .meta({
+      description: "HH:mm, from 12:00 on. Adds an alarm on the day before each collection day",
+    }),
 });
 
 const streamOf = ({ chunks }: CalendarFile): ReadableStream =>

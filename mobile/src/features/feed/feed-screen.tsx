@@ -1,11 +1,10 @@
-import { DEFAULT_REMINDER } from "@garbage/protocol";
+import { DEFAULT_REMINDER, NOON } from "@garbage/protocol";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ActionButton } from "@/components/ui/action-button";
 import { AppText } from "@/components/ui/app-text";
 import { BackButton } from "@/components/ui/back-button";
-import { NOON } from "@/components/ui/fields/picker-props";
 import { Page } from "@/components/ui/page";
 import { Panel, Section } from "@/components/ui/panel";
 import { useAction } from "@/components/use-action";
@@ -25,7 +24,7 @@ export function FeedScreen(): ReactNode {
   const { time, eveningTime } = useReminderSetting();
   const suggested = {
     morning: time < NOON ? time : DEFAULT_REMINDER.time,
-    evening: eveningTime >= NOON ? eveningTime : DEFAULT_REMINDER.eveningTime,
+    evening: eveningTime,
   };
   const cameForAlarm = useLocalSearchParams<{ alarm?: string }>().alarm === "on";
   const userId = useDevice((state) => state.session?.userId ?? "");

@@ -1,25 +1,24 @@
-import type { ReminderSetting } from "@garbage/protocol";
+import { NOON, clockText } from "@garbage/protocol";
 import { router } from "expo-router";
 import type { ComponentProps, ReactNode } from "react";
 
-import { NOON } from "@/components/ui/fields/picker-props";
 import { SwitchRow } from "@/components/ui/fields/switch-row";
 import { TimeField } from "@/components/ui/fields/time-field";
 import { Notice } from "@/components/ui/notice";
 import { RowPanel, Section } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
-import { showFailure, useAction } from "@/components/use-action";
+import { useAction } from "@/components/use-action";
+import { useReminderChanges } from "@/components/use-reminder-changes";
 import { ZoneNote } from "@/components/zone-note";
+import { useToday } from "@/lib/dates/clock";
+import { isOverAt, timeMissedAt } from "@/lib/dates/put-out-by";
 import { useMessages } from "@/lib/messages";
-import { failureText } from "@/lib/messages/wording";
 import { pushGateway } from "@/lib/reminders/push-gateway";
-import { register, useRegistration } from "@/lib/reminders/registration";
+import { useRegistration } from "@/lib/reminders/registration";
 import { systemSettings } from "@/lib/reminders/system-settings";
-import { reminderOf } from "@/lib/store/selectors";
-import { device, useReminderSetting } from "@/lib/store/store";
-import { submit } from "@/lib/sync/edits";
+import { useReminderSetting, useTypes } from "@/lib/store/store";
 
-import { BlockedNotice, offerExactAlarms } from "./reminder-permission";
+import { BlockedNotice } from "./reminder-permission";
 import { ReminderStatus } from "./reminder-status";
 
 type SwitchField = "enabled" | "eveningEnabled";
@@ -39,6 +38,20 @@ function CalendarAlarmRow(): ReactNode {
   );
 }
 
+/** Says when the daily reminder would come after the garbage has to be out. */
+function LateTimeNotice({ hasEvening }: { hasEvening: boolean }): ReactNode {
+  const t = useMessages();
+  const { enabled, time } = useReminderSetting();
+  const types = useTypes() ?? [];
+  const missed = timeMissedAt(types, useToday(), time);
+  if (missed && (enabled || !hasEvening)) {
+    return <Notice text={t.reminder.tooLate(clockText(time), clockText(missed))} />;
+  }
+  // Some towns collect at night.
+  const isAfterTruck = types.length > 0 ? types.some((type) => isOverAt(type, time)) : time >= NOON;
+  return isAfterTruck && !hasEvening && <Notice text={t.settings.lateDailyTime(time)} />;
+}
+
 export function ReminderSection(): ReactNode {
   const t = useMessages();
   const setting = useReminderSetting();
@@ -46,27 +59,13 @@ export function ReminderSection(): ReactNode {
   // The setting is the account's. This device also needs its own permission.
   const isOn = (field: SwitchField): boolean => setting[field] && status === "registered";
   const { openExactAlarms } = systemSettings;
-
-  // Not through `useAction`: a second change must not wait for the first one's reply.
-  function change(changes: Partial<ReminderSetting>): void {
-    const base = reminderOf(device.state);
-    submit(device, [
-      { kind: "reminder", id: device.userId, base, fields: { ...base, ...changes } },
-    ]).catch((error: unknown) => showFailure(failureText(error, t)));
-  }
-
+  const { change, switchOn } = useReminderChanges();
   const [open] = useAction((screen: () => Promise<unknown>) => screen());
-
-  const [switchOn] = useAction(async (field: SwitchField) => {
-    if (!(await register())) return;
-    change({ [field]: true });
-    open(() => offerExactAlarms(t));
-  });
 
   const switchProps = (field: SwitchField): Omit<ComponentProps<typeof SwitchRow>, "label"> => ({
     value: isOn(field),
     disabled: status === "blocked",
-    onChange: (on) => (on ? switchOn(field) : change({ [field]: false })),
+    onChange: (on) => (on ? switchOn({ [field]: true }) : change({ [field]: false })),
   });
 
   return (
@@ -87,8 +86,7 @@ export function ReminderSection(): ReactNode {
           <Row label={t.settings.eveningTime}>
             <TimeField
               label={t.settings.eveningTime}
-              // An earlier release allowed any hour, and what is stored must show.
-              half={setting.eveningTime >= NOON ? "pm" : undefined}
+              half="pm"
               value={setting.eveningTime}
               onChange={(eveningTime) => change({ eveningTime })}
             />
@@ -108,9 +106,7 @@ export function ReminderSection(): ReactNode {
           />
         )}
       </RowPanel>
-      {setting.time >= NOON && status !== "blocked" && !isOn("eveningEnabled") && (
-        <Notice text={t.settings.lateDailyTime(setting.time)} />
-      )}
+      {status !== "blocked" && <LateTimeNotice hasEvening={isOn("eveningEnabled")} />}
       <ReminderStatus isOn={isOn("enabled") || isOn("eveningEnabled")} />
       <ZoneNote />
       {status !== "blocked" && pushGateway.sentByServer && <CalendarAlarmRow />}

@@ -1156,6 +1156,7 @@ export interface paths {
                         time: string;
                         remindWhenEmpty: boolean;
                         eveningEnabled?: boolean;
+                        /** @description From 12:00 on */
                         eveningTime?: string;
                         /** Format: date-time */
                         updatedAt?: string;
@@ -1181,6 +1182,7 @@ export interface paths {
                             time: string;
                             remindWhenEmpty: boolean;
                             eveningEnabled: boolean;
+                            /** @description From 12:00 on */
                             eveningTime: string;
                             /** Format: date-time */
                             updatedAt: string;
@@ -1199,6 +1201,7 @@ export interface paths {
                                 time: string;
                                 remindWhenEmpty: boolean;
                                 eveningEnabled: boolean;
+                                /** @description From 12:00 on */
                                 eveningTime: string;
                             };
                         };
@@ -1378,7 +1381,7 @@ export interface paths {
                 query?: {
                     /** @description HH:mm. Adds an alarm at this time on each collection day */
                     morning?: string;
-                    /** @description HH:mm. Adds an alarm at this time on the day before each collection day */
+                    /** @description HH:mm, from 12:00 on. Adds an alarm on the day before each collection day */
                     evening?: string;
                 };
                 header?: never;
@@ -1428,7 +1431,7 @@ export interface paths {
                 query?: {
                     /** @description HH:mm. Adds an alarm at this time on each collection day */
                     morning?: string;
-                    /** @description HH:mm. Adds an alarm at this time on the day before each collection day */
+                    /** @description HH:mm, from 12:00 on. Adds an alarm on the day before each collection day */
                     evening?: string;
                 };
                 header?: never;
@@ -1783,6 +1786,7 @@ export interface components {
             time: string;
             remindWhenEmpty: boolean;
             eveningEnabled: boolean;
+            /** @description From 12:00 on */
             eveningTime: string;
             /** Format: date-time */
             updatedAt: string;

@@ -1,5 +1,5 @@
 // The outbox's records: a change to a type, the breaks or the reminder, and what has become of it.
-import { type ReminderSetting, withBreakIds } from "@garbage/protocol";
+import { type ReminderSetting, withBreakIds, withTrueEvening } from "@garbage/protocol";
 import type { GarbageTypeFields, HouseholdBreaks } from "@garbage/recurrence";
 import * as z from "zod";
 
@@ -62,7 +62,7 @@ export type Edit<K extends RecordKind = RecordKind> = Omit<
 const UPGRADES: { [K in RecordKind]: (side: FieldsOf[K]) => FieldsOf[K] } = {
   type: withKnownUntil,
   breaks: withBreakIds,
-  reminder: (setting) => setting,
+  reminder: withTrueEvening,
 };
 
 function upgraded<K extends RecordKind>(edit: Edit<K>): Edit<K> {

@@ -137,6 +137,7 @@ export type Removal = z.output<typeof removalRecord>;
 export const promptsRecord = z.object({
   yearEndFrom: z.string().optional(),
   endingsSeen: z.array(z.string()).optional(),
+  reminderAnswered: z.boolean().optional(),
 });
 export type Prompts = z.output<typeof promptsRecord>;
 

@@ -133,3 +133,15 @@ test("edits that 0.2.0 left unsent reach the server", async () => {
     eveningTime: "19:30",
   });
 });
+
+test("an evening that 0.2.0 set to midnight becomes 20:00, and its edit is not refused", async () => {
+  const phone = await releasedPhone((items) => {
+    for (const [key, text] of items)
+      items.set(key, text.replace(/"eveningTime":"[\d:]+"/g, '"eveningTime":"00:00"'));
+  });
+  const setting = { eveningEnabled: true, eveningTime: "20:00" };
+  expect(reminderOf(phone.device.state)).toMatchObject(setting);
+  await phone.sync();
+  expect(phone.outbox()).toEqual(NOTICES);
+  expect(phone.device.state.account.reminder).toMatchObject(setting);
+});

@@ -1,5 +1,10 @@
 // What screens and reminders read: the server's last word, with this device's unsent edits on top.
-import { DEFAULT_REMINDER, NO_BREAKS, type ReminderSetting } from "@garbage/protocol";
+import {
+  DEFAULT_REMINDER,
+  NO_BREAKS,
+  type ReminderSetting,
+  withTrueEvening,
+} from "@garbage/protocol";
 import { type GarbageTypeFields, type HouseholdBreaks, withBreaks } from "@garbage/recurrence";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { createSelector } from "reselect";
@@ -41,8 +46,11 @@ const outboxOf = (state: DeviceState): Edit[] => state.outbox;
 export const reminderOf: (state: DeviceState) => ReminderSetting = createSelector(
   [(state: DeviceState) => state.account?.reminder, outboxOf],
   (stored, outbox) =>
-    withQueued(reminderFieldsRecord.parse(stored ?? DEFAULT_REMINDER), outbox, "reminder") ??
-    DEFAULT_REMINDER,
+    withQueued(
+      withTrueEvening(reminderFieldsRecord.parse(stored ?? DEFAULT_REMINDER)),
+      outbox,
+      "reminder",
+    ) ?? DEFAULT_REMINDER,
 );
 
 export const breaksOf: (state: DeviceState) => HouseholdBreaks = createSelector(

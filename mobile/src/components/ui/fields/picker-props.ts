@@ -19,8 +19,6 @@ export type TimeFieldProps = {
   onChange: (time: string) => void;
 };
 
-export const NOON = "12:00";
-
 /** The hours that a time field offers. */
 export function hoursOf(half: TimeFieldProps["half"]): { first: number; count: number } {
   return { first: half === "pm" ? 12 : 0, count: half ? 12 : 24 };

@@ -1,0 +1,23 @@
+// When a type's collection is over for the day. Times are "HH:mm" on the household's clock.
+import { NOON } from "@garbage/protocol";
+import { type IsoDate, NO_HOLIDAYS, type Schedule, nextOccurrences } from "@garbage/recurrence";
+
+type Timed = { putOutBy?: string };
+
+/** Once its time has passed, or from noon for a type without one. */
+export const isOverAt = ({ putOutBy }: Timed, time: string): boolean =>
+  putOutBy ? time > putOutBy : time >= NOON;
+
+/** The earliest time of a type that is still collected, if a reminder at `time` is too late for it. */
+export function timeMissedAt(
+  types: readonly (Schedule & Timed)[],
+  today: IsoDate,
+  time: string,
+): string | undefined {
+  const missed = types.flatMap((type) => {
+    const { putOutBy } = type;
+    if (!putOutBy || putOutBy > time) return [];
+    return nextOccurrences(type, today, 1, NO_HOLIDAYS).length > 0 ? [putOutBy] : [];
+  });
+  return missed.sort()[0];
+}
