@@ -40,14 +40,16 @@ export function StartStep({ failed, goTo, withStoredKey }: SignIn): ReactNode {
   const server = useServerUrl();
   const key = useAccountKey();
   const last = useDevice((state) => state.lastSession);
-  const hasSignedOut = Boolean(key) && last?.endedBy === "user";
+  const isInvited = useDevice((state) => state.inviteCode !== null);
+  // Beside an invite's notice, a second one would push Sign in off a small screen.
+  const showsForgetNotice = Boolean(key) && last?.endedBy === "user" && !isInvited;
   const [start, busy] = useAction(withStoredKey);
   return (
     <>
       {last && last.endedBy !== "user" && !failed && (
         <Notice text={t.signIn.endedBy[last.endedBy]} />
       )}
-      {hasSignedOut && (
+      {showsForgetNotice && (
         <Notice
           text={t.signIn.stillHere}
           actions={[{ label: t.signIn.offerToForget, onPress: () => goTo("forget") }]}
@@ -61,7 +63,7 @@ export function StartStep({ failed, goTo, withStoredKey }: SignIn): ReactNode {
       <View>
         {key && <SmallLink label={t.signIn.newAccount} onPress={() => goTo("name")} />}
         {server !== "" && <SmallLink label={t.signIn.haveKey} onPress={() => goTo("key")} />}
-        {key && !hasSignedOut && (
+        {key && !showsForgetNotice && (
           <SmallLink label={t.signIn.offerToForget} onPress={() => goTo("forget")} />
         )}
         {CAN_CHOOSE_SERVER && (

@@ -3,6 +3,7 @@ import type { Messages } from "../messages/en";
 import type { Edit } from "../storage/records";
 import type { DeviceState } from "../store/device";
 import { countRecords, isUnsent, noticesOf } from "../store/selectors";
+import { inverseOf } from "../sync/changes";
 
 /**
  * What exists only on this device, in words, for the question before an action that drops it. Empty
@@ -16,7 +17,12 @@ export function describeLoss(
   const isDropped = (edit: Edit): boolean => leaving === "account" || edit.householdId !== null;
   const unsent = state.outbox.filter((edit) => isDropped(edit) && isUnsent(edit));
   const toReview = noticesOf(state).filter((edit) => isDropped(edit) && !isUnsent(edit));
-  const subjects = new Set([...unsent, ...toReview].map((edit) => subjectOf(edit, t)));
+  // A type goes by the name that the user gave it, as in the notices.
+  const subjects = new Set(
+    [...unsent, ...toReview].map((edit) =>
+      subjectOf(edit.status === "replaced" ? edit : inverseOf(edit), t),
+    ),
+  );
   const sentences = [
     unsent.length > 0 && t.sync.unsent(countRecords(unsent)),
     toReview.length > 0 && t.settings.reviewLost(toReview.length),
