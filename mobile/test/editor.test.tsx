@@ -2,11 +2,11 @@ import { NO_BREAKS } from "@garbage/protocol";
 import { TYPE_COLORS } from "@garbage/recurrence";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { Alert } from "react-native";
+import { Alert, Text } from "react-native";
 
 import { typesOf } from "@/lib/store/selectors";
 import { device } from "@/lib/store/store";
-import { editUnsavedType } from "@/lib/store/unsaved-type";
+import { copyCalendar, editUnsavedType } from "@/lib/store/unsaved-type";
 
 import { answer, launch, picker, press, settle, typeOf, weekly } from "./app";
 
@@ -44,6 +44,54 @@ test("an unsaved type is finished in the editor, with its own breaks, and is not
   const rules = [{ kind: "biweekly", weekdays: [6], anchorDate: "2027-01-09" }];
   expect(results).toMatchObject([{ name: "Paper", color: TYPE_COLORS[1], rules }, undefined]);
   expect([app.getPathname(), device.state.outbox]).toEqual(["/schedules", []]);
+});
+
+const tapDay = (name) => press(new RegExp(`${name}, 20`), "checkbox");
+
+test("the year view opens on an unsaved type, and hands back the break that was accepted", async () => {
+  await launch({ path: "/schedules" });
+  const results = [];
+  const options = { year: { from: "2027-12-01" }, onBreaks: (periods) => results.push(periods) };
+  const type = { name: "Paper", rules: weekly(5) };
+  await act(
+    async () =>
+      void editUnsavedType(type, NO_BREAKS, options).then((fields) => results.push(fields)),
+  );
+  await settle();
+  await press("December 2027: 3, 10, 17, 24, 31");
+  await tapDay("December 31");
+  await press("Use: New Year break");
+  await press("Done");
+  expect(results).toMatchObject([
+    [{ from: "2027-12-31", to: "2028-01-03" }],
+    { ...type, skippedDates: [] },
+  ]);
+  expect(device.state.outbox).toEqual([]);
+});
+
+test("a calendar is copied type by type, under one picture that stays", async () => {
+  const app = await launch({ path: "/schedules" });
+  await act(async () => copyCalendar({ above: <Text>Picture</Text> }));
+  await settle();
+  const picture = screen.getByText("Picture");
+  fireEvent.changeText(screen.getByLabelText("Name"), "Cans");
+  await press("April 2026: no days");
+  await tapDay("April 1");
+  await press("Use, save and next type");
+  expect(typesOf(device.state)).toMatchObject([{ name: "Cans", rules: weekly(3) }]);
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("");
+  expect(picture).toBeOnTheScreen();
+  await press("Close");
+  expect(app.getPathname()).toBe("/schedules");
+});
+
+test("going back from the year view leads to the form", async () => {
+  const app = await openCans();
+  await press("Whole year");
+  act(() => router.back());
+  await settle();
+  expect(screen.getByText("Next 5 dates")).toBeOnTheScreen();
+  expect(app.getPathname()).toBe("/schedule/Cans");
 });
 
 test("an unknown colour shows its error, and saves once one is chosen", async () => {

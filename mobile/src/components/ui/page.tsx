@@ -21,6 +21,8 @@ export type PageProps = {
   footer?: ReactNode;
   /** Floats over the content's lower right corner. */
   floating?: ReactNode;
+  /** False for content that has a scrolling view of its own. */
+  scrolls?: boolean;
   scrollRef?: Ref<PageScroll>;
   /** Pull to refresh, on phones. The spinner turns until it resolves. */
   onRefresh?: () => Promise<void>;
@@ -37,6 +39,7 @@ export function Page({
   trailing,
   footer,
   floating,
+  scrolls = true,
   scrollRef,
   onRefresh,
   children,
@@ -83,16 +86,20 @@ export function Page({
             </View>
           )}
           <View style={styles.fill}>
-            <KeyboardAwareScrollView
-              ref={scrollRef}
-              refreshControl={refreshControl}
-              bottomOffset={TARGET * 2}
-              keyboardShouldPersistTaps="handled"
-              keyboardDismissMode="interactive"
-              contentContainerStyle={[styles.content, { paddingBottom: SPACE.xl + lift }]}
-            >
-              {children}
-            </KeyboardAwareScrollView>
+            {scrolls ? (
+              <KeyboardAwareScrollView
+                ref={scrollRef}
+                refreshControl={refreshControl}
+                bottomOffset={TARGET * 2}
+                keyboardShouldPersistTaps="handled"
+                keyboardDismissMode="interactive"
+                contentContainerStyle={[styles.content, { paddingBottom: SPACE.xl + lift }]}
+              >
+                {children}
+              </KeyboardAwareScrollView>
+            ) : (
+              children
+            )}
             {floating && <View style={styles.floating}>{floating}</View>}
             <ToastSlot lift={lift} />
           </View>

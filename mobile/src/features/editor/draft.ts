@@ -1,35 +1,58 @@
 // The form's input, and the fields that it stands for.
+import { type Span, withBreak } from "@garbage/patterns";
 import { changedKeys, mergeFields } from "@garbage/protocol";
-import {
-  type GarbageTypeFields,
-  type HouseholdBreaks,
-  type IsoDate,
-  LIMITS,
-  type Schedule,
-  withoutPast,
-} from "@garbage/recurrence";
+import { type GarbageTypeFields, type HouseholdBreaks, type Schedule } from "@garbage/recurrence";
 
-import { calendarStart } from "@/lib/dates/calendar-range";
 import type { UnfinishedType } from "@/lib/store/unsaved-type";
 
-import { type RuleDraft, blankCard, cardOf, ruleInputOf } from "./rule-draft";
+import {
+  type RuleDraft,
+  blankCard,
+  cardOf,
+  finishedRuleOf,
+  isBlank,
+  ruleInputOf,
+} from "./rule-draft";
+import { type Answers, settled } from "./stranded";
 
-type Carried = "movedDates" | "slips" | "knownUntil" | "putOutBy";
+/** A field that the form has no control for passes through it unchanged. */
+export type Draft = Omit<GarbageTypeFields, "rules" | "note"> & {
+  note: string;
+  rules: RuleDraft[];
+  /** The rules under which the one-off changes were made. */
+  earlierRules: Schedule["rules"];
+  /** What is to become of the moved days that the present rules leave stranded. */
+  answers: Answers;
+  /** Accepted in the year view, for the household. */
+  newBreaks: Span[];
+};
 
-export type Draft = Required<
-  Omit<GarbageTypeFields & Schedule, "rules" | Carried | keyof HouseholdBreaks>
-> &
-  Pick<GarbageTypeFields, Carried> & { rules: RuleDraft[] };
+const finishedRules = (cards: RuleDraft[]): Schedule["rules"] =>
+  cards.flatMap((card) => finishedRuleOf(card) ?? []);
+
+export function hasDates({
+  addedDates = [],
+  movedDates = {},
+}: Pick<Schedule, "addedDates" | "movedDates">): boolean {
+  return addedDates.length + Object.keys(movedDates).length > 0;
+}
 
 export function draftOf({
   note = "",
-  addedDates = [],
-  skippedDates = [],
   rules = [],
   ...rest
 }: UnfinishedType & { color: string }): Draft {
-  const cards = rules.length + addedDates.length > 0 ? rules.map(cardOf) : [blankCard()];
-  return { name: "", skipHolidays: false, ...rest, note, addedDates, skippedDates, rules: cards };
+  const cards = rules.length > 0 || hasDates(rest) ? rules.map(cardOf) : [blankCard()];
+  return {
+    name: "",
+    skipHolidays: false,
+    ...rest,
+    note,
+    rules: cards,
+    earlierRules: finishedRules(cards),
+    answers: {},
+    newBreaks: [],
+  };
 }
 
 /** The same days under a name, colour and note of its own. */
@@ -37,9 +60,53 @@ export function duplicateOf(fields: GarbageTypeFields, color: string): Draft {
   return draftOf({ ...fields, name: "", note: "", color });
 }
 
+type Dates = Omit<Schedule, "rules" | keyof HouseholdBreaks>;
+
+function datesOf(fields: Dates): Dates {
+  const { skipHolidays, addedDates, skippedDates, movedDates, slips, knownUntil } = fields;
+  return { skipHolidays, addedDates, skippedDates, movedDates, slips, knownUntil } satisfies Record<
+    keyof Dates,
+    unknown
+  >;
+}
+
+/** The days before the rules were changed. */
+export const earlierDaysOf = (draft: Draft): Schedule => ({
+  ...datesOf(draft),
+  rules: draft.earlierRules,
+});
+
+/** The days that Save would keep, from the rules that are finished. */
+function daysOf(draft: Draft): Schedule {
+  return settled(earlierDaysOf(draft), finishedRules(draft.rules), draft.answers);
+}
+
+/** What the form says so far, as the household would get it. */
+export function scheduleOf(draft: Draft, { breaks, collectsAtNewYear }: HouseholdBreaks): Schedule {
+  return { ...daysOf(draft), breaks: draft.newBreaks.reduce(withBreak, breaks), collectsAtNewYear };
+}
+
 /** For the schema to judge. */
 export function inputOf(draft: Draft): GarbageTypeFields {
-  return { ...draft, rules: draft.rules.map(ruleInputOf) };
+  const { earlierRules: _rules, answers: _answers, newBreaks: _breaks, ...fields } = draft;
+  return { ...fields, ...daysOf(draft), rules: draft.rules.map(ruleInputOf) };
+}
+
+/** The draft with the days that the year view has made of `scheduleOf(draft)`. */
+export function withSchedule(draft: Draft, schedule: Schedule): Draft {
+  const unfinished = draft.rules.filter((card) => !finishedRuleOf(card));
+  const hasSameRules =
+    changedKeys({ rules: finishedRules(draft.rules) }, { rules: schedule.rules }).length === 0;
+  const all = hasSameRules ? draft.rules : [...schedule.rules.map(cardOf), ...unfinished];
+  // The days take the place of a card that holds nothing. A rule that ended for it stays ended.
+  const cards = all.filter((card) => !isBlank(card));
+  return {
+    ...draft,
+    ...datesOf(schedule),
+    rules: cards.length > 0 || hasDates(schedule) ? cards : [blankCard()],
+    earlierRules: schedule.rules,
+    answers: {},
+  };
 }
 
 export const touchedKeys = (before: Draft, after: Draft): string[] =>
@@ -55,21 +122,4 @@ export function editedFields(
   valid: GarbageTypeFields,
 ): GarbageTypeFields {
   return mergeFields(base, valid, touchedKeys(draftOf(base), draft));
-}
-
-function isWithinLimits({ rules, addedDates }: Draft): boolean {
-  return rules.length <= LIMITS.rulesPerType && addedDates.length <= LIMITS.datesPerList;
-}
-
-/** A draft that is past a limit loses what ended before the calendar begins. Any other stays whole. */
-export function withRoomMade(draft: Draft, today: IsoDate): Draft {
-  if (isWithinLimits(draft)) return draft;
-  const rules = draft.rules.map((card) => ({ ...ruleInputOf(card), card }));
-  const kept = withoutPast({ ...draft, rules }, calendarStart(today));
-  return { ...kept, rules: kept.rules.map(({ card }) => card) };
-}
-
-export function hasRoomForRule(draft: Draft, today: IsoDate): boolean {
-  const { rules } = withRoomMade({ ...draft, rules: [...draft.rules, blankCard()] }, today);
-  return rules.length <= LIMITS.rulesPerType;
 }

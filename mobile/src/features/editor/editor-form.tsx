@@ -1,6 +1,6 @@
-import { type Handled, LIMITS } from "@garbage/recurrence";
+import { type Handled, type IsoDate, LIMITS } from "@garbage/recurrence";
 import { router } from "expo-router";
-import { type ReactNode, useRef, useState } from "react";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet, type TextInput, View } from "react-native";
 
 import { ActionButton } from "@/components/ui/action-button";
@@ -13,8 +13,7 @@ import { SPACE } from "@/components/ui/theme";
 import { showFailure } from "@/components/use-action";
 import { useToday } from "@/lib/dates/clock";
 import { useMessages } from "@/lib/messages";
-import { breaksOf } from "@/lib/store/selectors";
-import { useDevice, useTypes } from "@/lib/store/store";
+import { useTypes } from "@/lib/store/store";
 
 import { CloseButton } from "./close-button";
 import { ColorPicker } from "./color-picker";
@@ -22,10 +21,11 @@ import { CommonNames } from "./common-names";
 import { DaysFields } from "./days-fields";
 import type { Draft } from "./draft";
 import { isTaken } from "./names";
-import { scheduleOf } from "./preview";
 import { PreviewBar } from "./preview-bar";
-import { type Subject, useEditor } from "./use-editor";
-import { useFieldScroll } from "./use-field-scroll";
+import { SaveButton } from "./save-button";
+import { StrandedQuestion } from "./stranded-question";
+import type { Editor } from "./use-editor";
+import type { FieldScroll } from "./use-field-scroll";
 
 /** A type's new field needs a control in this form. */
 type ShownDraft = Handled<
@@ -41,24 +41,27 @@ type ShownDraft = Handled<
   | "slips"
   | "knownUntil"
   | "putOutBy"
+  | "earlierRules"
+  | "answers"
+  | "newBreaks"
 >;
 
-export function EditorForm({ title, subject }: { title: string; subject: Subject }): ReactNode {
-  const [t, today, types] = [useMessages(), useToday(), useTypes() ?? []];
-  const householdBreaks = useDevice(breaksOf);
-  const { scrollRef, contentRef, errorViews, places, scrollToError } = useFieldScroll();
-  const nameRef = useRef<TextInput>(null);
-  const { change, errorAt, save, isSaving, remove, ...editor } = useEditor(subject, (paths) => {
-    scrollToError();
-    if (paths.includes("name")) nameRef.current?.focus();
-  });
+type Props = {
+  editor: Editor;
+  scroll: FieldScroll;
+  nameRef: Ref<TextInput>;
+  onOpenYear: (date?: IsoDate) => void;
+};
+
+export function EditorForm({ editor, scroll, nameRef, onOpenYear }: Props): ReactNode {
+  const t = useMessages();
+  const today = useToday();
+  const types = useTypes() ?? [];
+  const { scrollRef, contentRef, errorViews, places } = scroll;
+  const { subject, schedule, questions, change, errorAt, remove } = editor;
   const draft: ShownDraft = editor.draft;
-  const schedule = scheduleOf(draft, subject.breaks ?? householdBreaks);
-  const isStored = subject.breaks === undefined;
-  // The types as the form found them: a save puts this very one among them while it is still open.
-  const [taken] = useState(() =>
-    isStored ? types.filter(({ id }) => id !== subject.typeId).map(({ name }) => name) : [],
-  );
+  const isNew = !subject.typeId && !subject.breaks;
+  const taken = subject.others.map(({ name }) => name);
 
   function textError(path: string, limit: number): string | undefined {
     const code = errorAt(path);
@@ -72,17 +75,12 @@ export function EditorForm({ title, subject }: { title: string; subject: Subject
 
   return (
     <Page
-      title={title}
+      title={isNew ? t.editor.newTitle : t.editor.editTitle}
       leading={<CloseButton />}
-      trailing={
-        <ActionButton
-          label={isStored ? t.common.save : t.editor.done}
-          busy={isSaving}
-          onPress={save}
-          style={styles.save}
-        />
+      trailing={<SaveButton editor={editor} onPress={editor.save} />}
+      footer={
+        <PreviewBar draft={draft} schedule={schedule} today={today} onOpenYear={onOpenYear} />
       }
-      footer={<PreviewBar draft={draft} schedule={schedule} today={today} />}
       scrollRef={scrollRef}
     >
       <ErrorViews value={errorViews}>
@@ -109,13 +107,23 @@ export function EditorForm({ title, subject }: { title: string; subject: Subject
             onChange={(color) => change({ color })}
           />
           <DaysFields
-            draft={draft}
+            cards={draft.rules}
             schedule={schedule}
             today={today}
             errorAt={errorAt}
-            onChange={change}
+            onChange={(rules) => change({ rules })}
+            onOpenYear={onOpenYear}
             places={places}
           />
+          {questions.moves.length > 0 && (
+            <View ref={places.place("stranded")} collapsable={false}>
+              <StrandedQuestion
+                {...questions}
+                today={today}
+                onAnswer={(answers) => change({ answers: { ...draft.answers, ...answers } })}
+              />
+            </View>
+          )}
           {draft.rules.length > 0 && (
             <RowPanel>
               <SwitchRow
@@ -150,5 +158,4 @@ export function EditorForm({ title, subject }: { title: string; subject: Subject
 const styles = StyleSheet.create({
   form: { gap: SPACE.lg },
   name: { gap: 2 },
-  save: { marginRight: SPACE.md, minHeight: 44 },
 });

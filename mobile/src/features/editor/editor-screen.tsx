@@ -1,4 +1,4 @@
-import { LIMITS } from "@garbage/recurrence";
+import { LIMITS, isIsoDate } from "@garbage/recurrence";
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 
@@ -7,26 +7,44 @@ import { ActionButton } from "@/components/ui/action-button";
 import { Page } from "@/components/ui/page";
 import { Placeholder } from "@/components/ui/placeholder";
 import { useMessages } from "@/lib/messages";
-import { fieldsOfType } from "@/lib/store/garbage-type";
 import { leastUsedColor } from "@/lib/store/least-used-color";
-import { refusedEditOf, unreadableTypesOf } from "@/lib/store/selectors";
+import { unreadableTypesOf } from "@/lib/store/selectors";
 import { useDevice, useTypes } from "@/lib/store/store";
-import { closeUnsavedType, useUnsavedType } from "@/lib/store/unsaved-type";
+import {
+  type YearOpening,
+  closeUnsavedType,
+  useCopiedCalendar,
+  useUnsavedType,
+} from "@/lib/store/unsaved-type";
 
 import { CloseButton, closeEditor } from "./close-button";
-import { draftOf, duplicateOf } from "./draft";
-import { EditorForm } from "./editor-form";
-import { storedSubject } from "./stored-subject";
+import { draftOf } from "./draft";
+import { OpenEditor } from "./editor";
+import { existingSubject, newSubject } from "./stored-subject";
 import type { Subject } from "./use-editor";
 
-type Props = { title: string; wanted: Subject | undefined; whyNot: string; isLoaded: boolean };
+type Props = {
+  title: string;
+  /** Asked until it gives a subject. */
+  find: () => Subject | undefined;
+  opening: YearOpening | undefined;
+  whyNot: string;
+  isLoaded: boolean;
+};
+
+/** `?year=` opens the year view, on the year that starts at the date given. */
+function openingOf(year: string | undefined): YearOpening | undefined {
+  if (year === undefined) return undefined;
+  return { from: isIsoDate(year) && year <= LIMITS.latestAnchor ? year : undefined };
+}
 
 /** Once the form has opened it stays, whatever a refresh then does to the household's types. */
-function Editor({ title, wanted, whyNot, isLoaded }: Props): ReactNode {
+function Editor({ title, find, opening, whyNot, isLoaded }: Props): ReactNode {
   const t = useMessages();
-  const [opened, setOpened] = useState(wanted);
-  if (wanted && !opened) setOpened(wanted);
-  if (opened) return <EditorForm title={title} subject={opened} />;
+  const [opened, setOpened] = useState(find);
+  if (opened) return <OpenEditor subject={opened} opening={opening} />;
+  const found = find();
+  if (found) setOpened(found);
   return (
     <Page title={title} leading={<CloseButton />}>
       {isLoaded ? (
@@ -42,41 +60,35 @@ function Editor({ title, wanted, whyNot, isLoaded }: Props): ReactNode {
 
 /** `like` names a type whose days the new one starts with. */
 export function NewTypeScreen(): ReactNode {
-  const [t, types] = [useMessages(), useTypes()];
-  const { like } = useLocalSearchParams<{ like?: string }>();
-  const hasRoom = types !== null && types.length < LIMITS.typesPerHousehold;
-  const color = leastUsedColor(types ?? []);
-  const original = types?.find((type) => type.id === like);
-  const draft = original ? duplicateOf(fieldsOfType(original), color) : draftOf({ color });
+  const t = useMessages();
+  const types = useTypes();
+  const { like, year } = useLocalSearchParams<{ like?: string; year?: string }>();
+  // `copyCalendar` leaves this for the one screen that it opens.
+  const [asked] = useState(useCopiedCalendar.getState().opening);
+  useEffect(() => useCopiedCalendar.setState({ opening: undefined }), []);
   return (
     <Editor
       title={t.editor.newTitle}
-      wanted={hasRoom ? storedSubject({ draft, base: null, returnsTo: "/schedules" }) : undefined}
+      find={() => newSubject("/schedules", like)}
+      opening={asked ?? openingOf(year)}
       whyNot={t.failure.byCode.type_limit}
       isLoaded={types !== null}
     />
   );
 }
 
-/** An edit of this type that the server refused opens in the type's place. */
 export function EditTypeScreen(): ReactNode {
-  const [t, types] = [useMessages(), useTypes()];
-  const { id, from } = useLocalSearchParams<{ id: string; from?: string }>();
-  const refused = useDevice((state) => refusedEditOf(state, id));
+  const t = useMessages();
+  const types = useTypes();
+  const { id, from, year } = useLocalSearchParams<{ id: string; from?: string; year?: string }>();
   const isUnreadable = useDevice(unreadableTypesOf).some((type) => type.id === id);
-  const type = types?.find((other) => other.id === id);
-  const shown = type ? fieldsOfType(type) : null;
-  const { base, fields } = refused?.fields ? refused : { base: shown, fields: shown };
   const returnsTo = from === "calendar" || from === "today" ? (`/${from}` as const) : "/schedules";
   return (
     <Editor
       key={id}
       title={t.editor.editTitle}
-      wanted={
-        fields && !isUnreadable
-          ? storedSubject({ typeId: id, base, draft: draftOf(fields), returnsTo })
-          : undefined
-      }
+      find={() => (isUnreadable ? undefined : existingSubject(returnsTo, id))}
+      opening={openingOf(year)}
       whyNot={isUnreadable ? t.failure.byCode.update_required : t.editor.gone}
       isLoaded={types !== null}
     />
@@ -85,20 +97,26 @@ export function EditTypeScreen(): ReactNode {
 
 /** The other end of `editUnsavedType`. After a reload nobody is waiting for the type. */
 export function UnsavedTypeScreen(): ReactNode {
-  const [t, types] = [useMessages(), useTypes()];
+  const t = useMessages();
+  const types = useTypes();
   const { request } = useUnsavedType();
   useEffect(() => request && (() => closeUnsavedType(request)), [request]);
   if (!request) return <Redirect href="/schedules" />;
 
-  const { key, type, breaks, resolve } = request;
-  const wanted: Subject = {
+  const { key, type, breaks, year, onBreaks, resolve } = request;
+  const find = (): Subject => ({
     draft: draftOf({ ...type, color: type.color ?? leastUsedColor(types ?? []) }),
     breaks,
-    async save(valid) {
+    others: [],
+    savesBreaks: onBreaks !== undefined,
+    async save(valid, { newBreaks }) {
+      if (newBreaks.length > 0) onBreaks?.(newBreaks);
       resolve(valid);
       return true;
     },
     leave: closeEditor,
-  };
-  return <Editor key={key} title={t.editor.editTitle} wanted={wanted} whyNot="" isLoaded />;
+  });
+  return (
+    <Editor key={key} title={t.editor.editTitle} find={find} opening={year} whyNot="" isLoaded />
+  );
 }

@@ -31,7 +31,7 @@ export function LaterChange({ rule, today, onSplit, style }: Props): ReactNode {
       <View>
         <AppText>{t.editor.laterChange}</AppText>
         <AppText size="small" tone="muted">
-          {onSplit ? t.editor.laterChangeHelp : t.editor.ruleLimit(LIMITS.rulesPerType)}
+          {onSplit ? t.editor.laterChangeHelp : t.editor.ruleLimitInAll(LIMITS.rulesInAll)}
         </AppText>
       </View>
       {onSplit && (

@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, toneOfDay } from "@/components/ui/app-text";
+import { CHOICE_GAP, Choice, ChoiceRow } from "@/components/ui/choice";
 import { useMessages } from "@/lib/messages";
 
-import { CHOICE_GAP, Choice, ChoiceRow } from "./choice";
 import { toggled } from "./rule-draft";
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];

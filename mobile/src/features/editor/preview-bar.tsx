@@ -9,13 +9,15 @@ import {
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText, toneOfDay } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
 import { HAIRLINE, SPACE, usePalette } from "@/components/ui/theme";
 import { useHolidayBook, useHolidayYears } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
 import { endText, holidayName, nearDay, shortDate } from "@/lib/messages/wording";
 
-import type { Draft } from "./draft";
+import { type Draft, hasDates } from "./draft";
 import { previewOf } from "./preview";
 
 /** Ties a tile to the note about the year-end break. */
@@ -97,10 +99,10 @@ function CancelledLine({ date, reason, today }: Cancellation & { today: IsoDate 
 /** A long break takes away many dates, and the bar has room for few. */
 const MOST_CANCELLED = 3;
 
-type Props = { draft: Draft; schedule: Schedule; today: IsoDate };
+type Props = { draft: Draft; schedule: Schedule; today: IsoDate; onOpenYear: () => void };
 
 /** Stays in view below the form, so that each tap can be checked against the town's leaflet. */
-export function PreviewBar({ draft, schedule, today }: Props): ReactNode {
+export function PreviewBar({ draft, schedule, today, onOpenYear }: Props): ReactNode {
   const [t, { surface, line }, holidays] = [useMessages(), usePalette(), useHolidayBook()];
   const { dates, cancelled, end, holidayYears, isPartial, hasWrongStart } = previewOf(
     draft,
@@ -111,12 +113,13 @@ export function PreviewBar({ draft, schedule, today }: Props): ReactNode {
   useHolidayYears(holidayYears);
   const missingYears = holidayYears.filter((year) => !holidays.years.has(year));
   const needsCheck = (date: IsoDate): boolean => needsYearEndCheck(schedule, date);
-  const prompt = draft.rules.length > 0 ? t.editor.previewEmpty : t.editor.previewNoDates;
   const notes = [
     // On a small phone, the error at the date field can be out of view.
     hasWrongStart && t.editor.previewWrongStart,
     dates.some(needsCheck) && `${CHECK_MARK} ${t.checkYearEnd}`,
-    end ? endText(end, today, t) : dates.length === 0 && !hasWrongStart && !isPartial && prompt,
+    end
+      ? endText(end, today, t)
+      : dates.length === 0 && !hasWrongStart && !isPartial && t.editor.previewEmpty,
     isPartial && t.editor.previewPartial,
     missingYears.length > 0 &&
       t.editor.previewNoHolidays(missingYears.join(t.common.listSeparator)),
@@ -130,9 +133,17 @@ export function PreviewBar({ draft, schedule, today }: Props): ReactNode {
       style={[styles.bar, { backgroundColor: surface, borderTopColor: line }]}
       contentContainerStyle={styles.content}
     >
-      <AppText role="heading" aria-level={2} size="label">
-        {t.editor.preview}
-      </AppText>
+      <View style={styles.heading}>
+        <AppText role="heading" aria-level={2} size="label">
+          {t.editor.preview}
+        </AppText>
+        <AppPressable onPress={onOpenYear} style={styles.year}>
+          <AppText size="label" tone="accent" style={styles.yearLabel}>
+            {schedule.rules.length > 0 || hasDates(schedule) ? t.year.open : t.year.openEmpty}
+          </AppText>
+          <Icon name="next" size={18} tone="accent" />
+        </AppPressable>
+      </View>
       {dates.length > 0 && (
         <View role="list" style={styles.tiles}>
           {dates.map((date, index) => (
@@ -171,6 +182,22 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md - 2,
   },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    marginTop: -SPACE.md + 2,
+    marginBottom: -SPACE.sm - 2,
+  },
+  year: {
+    maxWidth: "100%",
+    minHeight: 44,
+    flexDirection: "row",
+    alignItems: "center",
+    marginRight: -SPACE.xs,
+  },
+  yearLabel: { flexShrink: 1 },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs },
   tile: {
     flexGrow: 1,

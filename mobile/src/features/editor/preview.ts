@@ -1,6 +1,5 @@
 import {
   type Cancellation,
-  type HouseholdBreaks,
   type IsoDate,
   type LastOccurrence,
   type Schedule,
@@ -14,8 +13,8 @@ import {
 
 import { type HolidayBook, decidingHolidayYears } from "@/lib/dates/holiday-book";
 
-import type { Draft } from "./draft";
-import { finishedRuleOf, ruleInputOf } from "./rule-draft";
+import { type Draft, hasDates } from "./draft";
+import { ruleInputOf } from "./rule-draft";
 
 const PREVIEW_LENGTH = 5;
 /** How far past a schedule's last date the preview looks for dates that were taken away. */
@@ -34,22 +33,13 @@ export type Preview = {
   hasWrongStart: boolean;
 };
 
-/** What the form says so far, as the household would get it. */
-export function scheduleOf(draft: Draft, breaks: HouseholdBreaks): Schedule {
-  return {
-    ...draft,
-    ...breaks,
-    rules: draft.rules.flatMap((card) => finishedRuleOf(card) ?? []),
-  };
-}
-
 export function previewOf(
   draft: Draft,
   schedule: Schedule,
   today: IsoDate,
   holidays: HolidayBook,
 ): Preview {
-  const isEmpty = schedule.rules.length + draft.addedDates.length === 0;
+  const isEmpty = schedule.rules.length === 0 && !hasDates(schedule);
   const dates = nextOccurrences(schedule, today, PREVIEW_LENGTH, holidays.dates);
   const last = dates[PREVIEW_LENGTH - 1] ?? plusDays(dates.at(-1) ?? today, LOOKAHEAD_DAYS);
   const isPartial = schedule.rules.length < draft.rules.length;

@@ -56,7 +56,7 @@ function FirstDate({
 }): ReactNode {
   const [t, holidays] = [useMessages(), useHolidayBook()];
   if (!rule.from || rule.from <= today) return null;
-  const alone = { ...schedule, rules: [rule], addedDates: [] };
+  const alone = { ...schedule, rules: [rule], addedDates: [], movedDates: {} };
   const [first] = nextOccurrences(alone, rule.from, 1, holidays.dates);
   return (
     first && <FieldNote kind="hint">{t.editor.firstDate(shortDate(first, today, t))}</FieldNote>

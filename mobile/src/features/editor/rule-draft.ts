@@ -1,12 +1,10 @@
 // One rule card's input, and the rule that it stands for.
 import { changedKeys } from "@garbage/protocol";
 import {
-  type IsoDate,
   type Limits,
   type Rule,
   type RuleBase,
   isIsoDate,
-  plusDays,
   ruleSchema,
   weekdayOf,
 } from "@garbage/recurrence";
@@ -25,8 +23,8 @@ export type RuleDraft = {
   patterns: Patterns;
   /** A limit that is switched on but still blank is there, and empty. */
   limits: Limits;
-  /** Set by `splitOn`: the card that was ended for this one, and how. */
-  follows?: { key: number; until: IsoDate };
+  /** These are new days for the card before this one. */
+  takesOver: RuleBase["takesOver"];
 };
 
 const BLANK_PATTERNS: Patterns = {
@@ -38,7 +36,14 @@ const BLANK_PATTERNS: Patterns = {
 
 let cardsMade = 0;
 
-export function cardOf({ kind, months, from, until, ...values }: UnfinishedRule): RuleDraft {
+export function cardOf({
+  kind,
+  months,
+  from,
+  until,
+  takesOver,
+  ...values
+}: UnfinishedRule): RuleDraft {
   const given = Object.entries(values).filter(([, value]) => value !== undefined);
   const pattern = { ...BLANK_PATTERNS[kind], ...Object.fromEntries(given) };
   return {
@@ -46,6 +51,7 @@ export function cardOf({ kind, months, from, until, ...values }: UnfinishedRule)
     kind,
     patterns: { ...BLANK_PATTERNS, [kind]: pattern },
     limits: { months, from, until },
+    takesOver,
   };
 }
 
@@ -69,9 +75,9 @@ export function biweeklyWeekdays({ weekdays, anchorDate }: Patterns["biweekly"])
 }
 
 /** The chosen pattern and the limits, for the schema to judge. */
-export function ruleInputOf({ kind, patterns, limits }: RuleDraft): Rule {
+export function ruleInputOf({ kind, patterns, limits, takesOver }: RuleDraft): Rule {
   const biweekly = { ...patterns.biweekly, weekdays: biweeklyWeekdays(patterns.biweekly) };
-  return { kind, ...{ ...patterns, biweekly }[kind], ...limits } as Rule;
+  return { kind, ...{ ...patterns, biweekly }[kind], ...limits, takesOver } as Rule;
 }
 
 export function finishedRuleOf(card: RuleDraft): Rule | undefined {
@@ -81,28 +87,6 @@ export function finishedRuleOf(card: RuleDraft): Rule | undefined {
 /** Nothing has been entered in the chosen pattern. */
 export function isBlank({ kind, patterns }: RuleDraft): boolean {
   return changedKeys(BLANK_PATTERNS[kind], patterns[kind]).length === 0;
-}
-
-/** The card ended on the day before `date`, and one that takes over from it with its days blank. */
-export function splitOn(card: RuleDraft, date: IsoDate): [RuleDraft, RuleDraft] {
-  const until = plusDays(date, -1);
-  const next = {
-    ...cardOf({ kind: card.kind, ...card.limits, from: date }),
-    follows: { key: card.key, until },
-  };
-  return [
-    withLimits(card, { until }),
-    withPattern(next, "biweekly", { everyWeeks: card.patterns.biweekly.everyWeeks }),
-  ];
-}
-
-/** Removing the card that `splitOn` made takes the change back: the old days go on as they did. */
-export function withoutCard(cards: RuleDraft[], { key, follows, limits }: RuleDraft): RuleDraft[] {
-  const wasEnded = (card: RuleDraft): boolean =>
-    card.key === follows?.key && card.limits.until === follows.until;
-  return cards
-    .filter((card) => card.key !== key)
-    .map((card) => (wasEnded(card) ? withLimits(card, { until: limits.until }) : card));
 }
 
 /** Adds the value or takes it out. The result is in a fixed order, so undoing a tap is no change. */

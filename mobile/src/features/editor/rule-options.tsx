@@ -3,6 +3,7 @@ import { type Handled, type IsoDate, type Limits, isIsoDate } from "@garbage/rec
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Choice, ChoiceRow } from "@/components/ui/choice";
 import { DateField } from "@/components/ui/fields/date-field";
 import { FieldNote } from "@/components/ui/fields/field-note";
 import { SwitchRow } from "@/components/ui/fields/switch-row";
@@ -11,7 +12,6 @@ import { HAIRLINE, SPACE, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 
 import { CARD } from "./card-heading";
-import { Choice, ChoiceRow } from "./choice";
 import { dateErrorText } from "./guidance";
 import { LaterChange } from "./later-change";
 import { MonthChoices } from "./pattern-grids";

@@ -1,19 +1,25 @@
-import type { GarbageTypeFields } from "@garbage/recurrence";
+import { type Span, withBreak } from "@garbage/patterns";
+import { type GarbageTypeFields, LIMITS, firstUnknownDay } from "@garbage/recurrence";
 import { router } from "expo-router";
 
 import { confirmAndDelete } from "@/components/delete-type";
+import { saveBreaks } from "@/components/save-breaks";
 import { saveChanges } from "@/components/save-changes";
 import { showFailure } from "@/components/use-action";
 import { currentMessages } from "@/lib/messages";
 import { causeText } from "@/lib/messages/wording";
 import { randomId } from "@/lib/platform/random-id";
+import { type GarbageType, fieldsOfType } from "@/lib/store/garbage-type";
 import { useJustSaved } from "@/lib/store/just-saved";
-import { refusedEditOf } from "@/lib/store/selectors";
+import { leastUsedColor } from "@/lib/store/least-used-color";
+import { breaksOf, refusedEditOf, typesOf } from "@/lib/store/selectors";
 import { device } from "@/lib/store/store";
 import { dropEdit } from "@/lib/sync/outbox";
 
-import { type Draft, editedFields } from "./draft";
+import { type Draft, draftOf, duplicateOf, editedFields } from "./draft";
 import type { Subject } from "./use-editor";
+
+type Tab = "/schedules" | "/calendar" | "/today";
 
 type Opened = {
   draft: Draft;
@@ -21,7 +27,7 @@ type Opened = {
   typeId?: string;
   /** The version that the edit starts from. Null if the type does not exist yet. */
   base: GarbageTypeFields | null;
-  returnsTo: "/schedules" | "/calendar" | "/today";
+  returnsTo: Tab;
 };
 
 /** The form has taken the place of a refused draft, if there was one. */
@@ -30,8 +36,33 @@ async function dropRefusedEdit(id: string): Promise<void> {
   if (refused) await dropEdit(device, refused);
 }
 
+/** A second try adds no break twice. */
+async function saveNewBreaks({ newBreaks }: Draft): Promise<boolean> {
+  if (newBreaks.length === 0) return true;
+  const base = breaksOf(device.state);
+  return saveBreaks(
+    base,
+    { ...base, breaks: newBreaks.reduce(withBreak, base.breaks) },
+    currentMessages(),
+  );
+}
+
+/** Another type whose dates run out in the year, or else the next in the list, or else a new one. */
+function subjectAfter(id: string | undefined, year: Span, returnsTo: Tab): Subject | undefined {
+  const types = typesOf(device.state) ?? [];
+  const index = types.findIndex((type) => type.id === id);
+  if (index < 0) return newSubject(returnsTo);
+  const runsOut = (type: GarbageType): boolean => {
+    const unknown = firstUnknownDay(type);
+    return unknown !== undefined && unknown <= year.to;
+  };
+  const later = types.slice(index + 1);
+  const next = [...later, ...types.slice(0, index)].find(runsOut) ?? later[0];
+  return next ? existingSubject(returnsTo, next.id) : newSubject(returnsTo);
+}
+
 /** A type of the household, new or not. */
-export function storedSubject({ draft: opened, typeId, base, returnsTo }: Opened): Subject {
+function storedSubject({ draft: opened, typeId, base, returnsTo }: Opened): Subject {
   // Kept from try to try, so that saving twice never makes two types.
   let id = typeId;
 
@@ -40,6 +71,8 @@ export function storedSubject({ draft: opened, typeId, base, returnsTo }: Opened
     id ??= await randomId();
     const fields = base ? editedFields(base, draft, valid) : valid;
     try {
+      // The break goes first: the type has no skips for its days.
+      if (!(await saveNewBreaks(draft))) return false;
       if (!(await saveChanges([{ kind: "type", id, base, fields }], t))) return false;
     } catch (error) {
       showFailure(causeText(error, t) ?? t.editor.saveFailed);
@@ -59,8 +92,30 @@ export function storedSubject({ draft: opened, typeId, base, returnsTo }: Opened
   return {
     draft: opened,
     typeId,
+    others: (typesOf(device.state) ?? []).filter((type) => type.id !== typeId),
+    savesBreaks: true,
     save,
+    next: (year) => subjectAfter(typeId, year, returnsTo),
     remove: base ? remove : undefined,
     leave: () => router.dismissTo(returnsTo),
   };
+}
+
+/** Undefined if the household has no room, or is not loaded. `likeId` names a type whose days it starts with. */
+export function newSubject(returnsTo: Tab, likeId?: string): Subject | undefined {
+  const types = typesOf(device.state);
+  if (!types || types.length >= LIMITS.typesPerHousehold) return undefined;
+  const color = leastUsedColor(types);
+  const original = types.find((type) => type.id === likeId);
+  const draft = original ? duplicateOf(fieldsOfType(original), color) : draftOf({ color });
+  return storedSubject({ draft, base: null, returnsTo });
+}
+
+/** An edit of the type that the server refused opens in the type's place. */
+export function existingSubject(returnsTo: Tab, typeId: string): Subject | undefined {
+  const refused = refusedEditOf(device.state, typeId);
+  const type = typesOf(device.state)?.find(({ id }) => id === typeId);
+  const shown = type ? fieldsOfType(type) : null;
+  const { base, fields } = refused?.fields ? refused : { base: shown, fields: shown };
+  return fields ? storedSubject({ typeId, base, draft: draftOf(fields), returnsTo }) : undefined;
 }

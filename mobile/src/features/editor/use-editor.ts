@@ -1,18 +1,27 @@
+import type { Span } from "@garbage/patterns";
 import {
   type FieldErrorCode,
   type GarbageTypeFields,
   type HouseholdBreaks,
+  type Move,
+  type Schedule,
   fieldErrorsOf,
   garbageTypeSchema,
 } from "@garbage/recurrence";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { Keyboard } from "react-native";
 
+import { showToast } from "@/components/ui/overlays/toast";
 import { useAction } from "@/components/use-action";
-import { useLeaveGuard } from "@/components/use-leave-guard";
+import { useToday } from "@/lib/dates/clock";
+import { useHolidayBook } from "@/lib/dates/holidays";
+import { useMessages } from "@/lib/messages";
+import type { GarbageType } from "@/lib/store/garbage-type";
+import { breaksOf } from "@/lib/store/selectors";
+import { device, useDevice } from "@/lib/store/store";
 
-import { closeEditor } from "./close-button";
-import { type Draft, inputOf, touchedKeys } from "./draft";
+import { type Draft, earlierDaysOf, inputOf, scheduleOf, touchedKeys } from "./draft";
+import { openQuestions } from "./stranded";
 
 /** What the editor is open on. `save` and `remove` resolve to whether the form may close. */
 export type Subject = {
@@ -21,7 +30,13 @@ export type Subject = {
   typeId?: string;
   /** Given for a type that will not be stored, in place of the household's. */
   breaks?: HouseholdBreaks;
+  /** The household's other types, as the form found them. */
+  others: GarbageType[];
+  /** Whether `save` takes care of the draft's `newBreaks`. */
+  savesBreaks: boolean;
   save: (valid: GarbageTypeFields, draft: Draft) => Promise<boolean>;
+  /** Once this type is saved, the one to go on with in the same year. */
+  next?: (year: Span) => Subject | undefined;
   remove?: () => Promise<boolean>;
   leave: () => void;
 };
@@ -29,13 +44,29 @@ export type Subject = {
 /** The error to show at a field, by its path in the schema. A list's includes its items'. */
 export type ErrorAt = (path: string) => FieldErrorCode | undefined;
 
-type Editor = {
+export type Editor = {
+  subject: Subject;
+  /** Counts the types that `saveAndGoOn` has gone through. */
+  round: number;
   draft: Draft;
+  /** The days that Save would keep. */
+  schedule: Schedule;
+  /** The moved days that the rules have left stranded. Nothing is saved until they are answered for. */
+  questions: { moves: Move[]; isUrgent: boolean };
+  /** Points out the open questions, if there are any. True if there are none. */
+  requireAnswers: () => boolean;
   change: (changes: Partial<Draft>) => void;
   errorAt: ErrorAt;
   save: () => void;
-  isSaving: boolean;
+  saveAndGoOn: (draft: Draft, year: Span) => void;
   remove: () => void;
+  progress: { isChanged: boolean; isSaving: boolean; isDone: boolean };
+};
+
+type Handlers = {
+  onInvalid: (paths: string[], draft: Draft) => void;
+  onUnanswered: () => void;
+  onNext: () => void;
 };
 
 /** Wrong as soon as it is entered. Anything else may only be unfinished, and waits for Save. */
@@ -61,26 +92,63 @@ function fieldAt(path: string, { rules }: Draft): string {
   });
 }
 
-export function useEditor(subject: Subject, onInvalid: (paths: string[]) => void): Editor {
+export function useEditor(
+  firstSubject: Subject,
+  { onInvalid, onUnanswered, onNext }: Handlers,
+): Editor {
+  const t = useMessages();
+  const today = useToday();
+  const holidays = useHolidayBook();
+  const householdBreaks = useDevice(breaksOf);
+  const [{ subject, round }, setCurrent] = useState({ subject: firstSubject, round: 0 });
   const [draft, setDraft] = useState(subject.draft);
   const [wrongAtSave, setWrongAtSave] = useState<string[]>([]);
+  const [isUrgent, setUrgent] = useState(false);
   const [isDone, setDone] = useState(false);
-  const result = garbageTypeSchema.safeParse(inputOf(draft));
-  const errors = fieldErrorsOf(result.error);
+  const breaks = subject.breaks ?? householdBreaks;
+  const schedule = useMemo(() => scheduleOf(draft, breaks), [draft, breaks]);
+  const errors = fieldErrorsOf(garbageTypeSchema.safeParse(inputOf(draft)).error);
+  const unanswered = openQuestions(
+    earlierDaysOf(draft),
+    schedule,
+    draft.answers,
+    today,
+    holidays.dates,
+  );
+  // A rule that is being changed strands its moves only for a moment.
+  const isAsking = isUrgent || schedule.rules.length === draft.rules.length;
 
-  const [submit, isSaving] = useAction(async (valid: GarbageTypeFields) =>
-    setDone(await subject.save(valid, draft)),
+  const [submit, isSaving] = useAction(
+    async (valid: GarbageTypeFields, final: Draft, year?: Span) => {
+      if (!(await subject.save(valid, final))) return;
+      const next = year && subject.next?.(year);
+      if (!next) {
+        if (year) showToast(t.failure.byCode.type_limit);
+        return setDone(true);
+      }
+      // Offline, the save has already said what became of it.
+      if (!device.state.offline) showToast(t.year.saved(valid.name));
+      setCurrent({ subject: next, round: round + 1 });
+      setDraft(next.draft);
+      onNext();
+    },
   );
   const [remove] = useAction(async () => setDone((await subject.remove?.()) ?? false));
-  const isChanged = touchedKeys(subject.draft, draft).length > 0;
-  useLeaveGuard({ isChanged, isSaving, isDone }, subject.leave, closeEditor);
+  const isChanged = touchedKeys(subject.draft, draft).length + draft.newBreaks.length > 0;
 
-  function save(): void {
+  function requireAnswers(): boolean {
+    setUrgent(unanswered.length > 0);
+    if (unanswered.length > 0) onUnanswered();
+    return unanswered.length === 0;
+  }
+
+  function save(final: Draft, year?: Span): void {
     Keyboard.dismiss();
-    const paths = errors.map(({ path }) => path);
-    setWrongAtSave(paths.map((path) => fieldAt(path, draft)));
-    if (result.success) submit(result.data);
-    else onInvalid(paths);
+    const result = garbageTypeSchema.safeParse(inputOf(final));
+    const paths = fieldErrorsOf(result.error).map(({ path }) => path);
+    setWrongAtSave(paths.map((path) => fieldAt(path, final)));
+    if (!result.success) onInvalid(paths, final);
+    else if (requireAnswers()) submit(result.data, final, year);
   }
 
   const shown = errors.filter(
@@ -94,5 +162,18 @@ export function useEditor(subject: Subject, onInvalid: (paths: string[]) => void
     if (!isSaving) setDraft((current) => ({ ...current, ...changes }));
   }
 
-  return { draft, change, errorAt, save, isSaving, remove };
+  return {
+    subject,
+    round,
+    draft,
+    schedule,
+    questions: { moves: isAsking ? unanswered : [], isUrgent },
+    requireAnswers,
+    change,
+    errorAt,
+    save: () => save(draft),
+    saveAndGoOn: save,
+    remove,
+    progress: { isChanged, isSaving, isDone },
+  };
 }

@@ -16,7 +16,7 @@ export type Places = {
   scrollNear: (name: string) => void;
 };
 
-type FieldScroll = Omit<ScrollToView, "scrollToFirst"> & {
+export type FieldScroll = Omit<ScrollToView, "scrollToFirst"> & {
   places: Places;
   /** For `ErrorViews`. */
   errorViews: Set<View>;

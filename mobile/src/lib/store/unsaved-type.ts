@@ -1,6 +1,8 @@
 // Lets any feature open the editor on a type that is not stored, without importing the editor.
-import type { GarbageTypeFields, HouseholdBreaks, Rule } from "@garbage/recurrence";
+import type { Span } from "@garbage/patterns";
+import type { GarbageTypeFields, HouseholdBreaks, IsoDate, Rule } from "@garbage/recurrence";
 import { router } from "expo-router";
+import type { ReactNode } from "react";
 import { create } from "zustand";
 
 /** A pattern's values while they are being entered: a biweekly rule may have no weekday yet. */
@@ -12,7 +14,24 @@ export type UnfinishedType = Partial<Omit<GarbageTypeFields, "rules">> & {
   rules?: readonly UnfinishedRule[];
 };
 
-type Request = {
+/** Has the editor open on its year view. */
+export type YearOpening = {
+  /** A day of the first month. Without one, the year is this fiscal year. */
+  from?: IsoDate;
+  /** Stays above the months from type to type, such as a picture of the leaflet. It sets its own height. */
+  above?: ReactNode;
+};
+
+type Options = {
+  year?: YearOpening;
+  /**
+   * Gets the New Year breaks that the user accepted, just before the fields, which have no skips for
+   * those days. Add each with `withBreak`. Without this, no break is offered.
+   */
+  onBreaks?: (periods: Span[]) => void;
+};
+
+type Request = Options & {
   key: number;
   type: UnfinishedType;
   breaks: HouseholdBreaks;
@@ -29,10 +48,13 @@ let requests = 0;
 export function editUnsavedType(
   type: UnfinishedType,
   breaks: HouseholdBreaks,
+  options: Options = {},
 ): Promise<GarbageTypeFields | undefined> {
   return new Promise((resolve) => {
     useUnsavedType.getState().request?.resolve();
-    useUnsavedType.setState({ request: { key: (requests += 1), type, breaks, resolve } });
+    useUnsavedType.setState({
+      request: { ...options, key: (requests += 1), type, breaks, resolve },
+    });
     router.navigate("/schedule/unsaved");
   });
 }
@@ -42,4 +64,12 @@ export function closeUnsavedType(request: Request): void {
   request.resolve();
   if (useUnsavedType.getState().request === request)
     useUnsavedType.setState({ request: undefined });
+}
+
+export const useCopiedCalendar = create<{ opening?: YearOpening }>(() => ({}));
+
+/** Opens the year view on a new type. This one, and each that follows it, is saved to the household. */
+export function copyCalendar(opening: YearOpening = {}): void {
+  useCopiedCalendar.setState({ opening });
+  router.navigate("/schedule/new");
 }

@@ -42,7 +42,10 @@ export const editor = {
   rule: (position: number): string => `Rule ${position}`,
   addRule: "Add another rule",
   addFirstRule: "Add a rule",
-  ruleLimit: (most: number): string => `A type can have ${most} rules. Remove one to make room.`,
+  ruleLimit: (most: number): string =>
+    `A type can have ${most} rules at a time. Remove or end one.`,
+  ruleLimitInAll: (most: number): string =>
+    `A type can have ${most} rules in all. Remove one that has ended.`,
   removeRule: (position: number): string => `Remove rule ${position}`,
   pattern: "Pattern",
   patterns: {
@@ -96,24 +99,21 @@ export const editor = {
   changeOn: (date: string): string => `New days from ${date}`,
   otherDate: "Other",
   pickDates: "No fixed pattern? Pick dates",
-  pickedDates: "Picked dates",
-  dateCount: (count: number): string => (count === 1 ? "1 date" : `${count} dates`),
-  hideDates: "Hide the month grid",
+  pickedDates: (count: number): string => (count === 1 ? "1 picked date" : `${count} picked dates`),
   datesRequired: "Pick at least one date, or add a rule",
   dateLimit: (most: number): string => `A list can hold ${most} dates. Take some out.`,
   madeRoom: (date: string): string => `To make room, what ended before ${date} was taken out.`,
-  changes: "One-off changes",
-  changeKinds: { addedDates: "Added", skippedDates: "Not collected" },
-  undo: "Undo",
-  undoChange: (date: string, what: string): string => `Undo ${date}: ${what}`,
-  moreChanges: (count: number): string => `Show more (${count})`,
-  addedAndSkipped: (date: string): string =>
-    `${date} is both added and not collected. Undo one of them.`,
+  stranded: (count: number): string =>
+    count === 1
+      ? "A collection was moved from a day that the new pattern does not have:"
+      : "Collections were moved from days that the new pattern does not have:",
+  strandedMove: (from: string, to: string): string => `${to}, moved from ${from}`,
+  keepMoved: "Keep as extra",
+  dropMoved: "Drop",
   skipHolidays: "Skip public holidays",
   hintSkip: "A collection on a holiday is skipped, not moved.",
   preview: "Next 5 dates",
   previewEmpty: "The dates appear once a rule is complete.",
-  previewNoDates: "The dates appear as you pick them.",
   previewWrongStart: "The start date is not on the chosen weekday.",
   previewPartial: "An unfinished rule is left out.",
   previewSkipped: (date: string, holiday: string): string => `${date} is skipped: ${holiday}`,

@@ -17,6 +17,7 @@ import { server, signIn } from "./sign-in";
 import { sync } from "./sync";
 import { today } from "./today";
 import { voice } from "./voice";
+import { year } from "./year";
 
 export const en = {
   language: "en" as Language,
@@ -41,6 +42,7 @@ export const en = {
   schedules,
   breaks,
   editor,
+  year,
   household,
   leaflet,
   reminder,

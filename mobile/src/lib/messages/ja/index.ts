@@ -16,6 +16,7 @@ import { server, signIn } from "./sign-in";
 import { sync } from "./sync";
 import { today } from "./today";
 import { voice } from "./voice";
+import { year } from "./year";
 
 export const ja: Messages = {
   language: "ja",
@@ -40,6 +41,7 @@ export const ja: Messages = {
   schedules,
   breaks,
   editor,
+  year,
   household,
   leaflet,
   reminder,

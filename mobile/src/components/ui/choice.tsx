@@ -2,9 +2,9 @@ import { selectionAsync } from "expo-haptics";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
-import { AppPressable } from "@/components/ui/app-pressable";
-import { type Tone, AppText } from "@/components/ui/app-text";
-import { usePalette } from "@/components/ui/theme";
+import { AppPressable } from "./app-pressable";
+import { type Tone, AppText } from "./app-text";
+import { usePalette } from "./theme";
 
 type Props = {
   text: string;
@@ -15,7 +15,7 @@ type Props = {
   onPress: () => void;
 };
 
-/** One cell of a pattern's grid. */
+/** One cell of a grid of choices. */
 export function Choice({ text, spoken, isOn, role = "checkbox", tone, onPress }: Props): ReactNode {
   const { accent, well } = usePalette();
   function choose(): void {

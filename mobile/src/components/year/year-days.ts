@@ -1,0 +1,64 @@
+// What the year view shows on each day.
+import type { Span, Suggestion } from "@garbage/patterns";
+import {
+  type IsoDate,
+  NO_HOLIDAYS,
+  type OneOff,
+  type Schedule,
+  cancellationsBetween,
+  occurrencesBetween,
+  oneOffsOf,
+} from "@garbage/recurrence";
+
+import type { HolidayBook } from "@/lib/dates/holiday-book";
+
+/** An offer would make an `offered` day due, and would take a `leaving` one away. */
+export type DayState = "off" | "due" | "offered" | "leaving";
+
+export type YearDays = {
+  dueDates: IsoDate[];
+  stateOn: (date: IsoDate) => DayState;
+  /** The year's days that depart from the pattern. */
+  departures: Map<IsoDate, OneOff>;
+  /** The day that an offer asks about. */
+  asked: IsoDate | undefined;
+};
+
+export function yearDaysOf(
+  schedule: Schedule,
+  suggestion: Suggestion | undefined,
+  { from, to }: Span,
+  holidays: HolidayBook,
+): YearDays {
+  const dueDates = occurrencesBetween(schedule, from, to, holidays.dates);
+  const due = new Set(dueDates);
+  // Another type's days are only a guess until a day is tapped, and would be in the way of that tap.
+  const offered = suggestion && due.size > 0 ? new Set(suggestion.offer.dates) : due;
+  return {
+    dueDates,
+    stateOn(date) {
+      if (due.has(date)) return offered.has(date) ? "due" : "leaving";
+      return offered.has(date) ? "offered" : "off";
+    },
+    departures: new Map([...oneOffsOf(schedule)].filter(([date]) => from <= date && date <= to)),
+    asked: suggestion?.rival?.date,
+  };
+}
+
+const EVERY_DAY: Schedule = {
+  rules: [{ kind: "weekly", weekdays: [0, 1, 2, 3, 4, 5, 6] }],
+  skipHolidays: false,
+};
+
+export function breakDaysIn({ from, to }: Span, breaks: Schedule["breaks"]): Set<IsoDate> {
+  const stopped = cancellationsBetween({ ...EVERY_DAY, breaks }, from, to, NO_HOLIDAYS);
+  return new Set(stopped.map(({ date }) => date));
+}
+
+/** All that a month needs to draw itself, large or small. */
+export type YearFacts = YearDays & {
+  color: string;
+  today: IsoDate;
+  holidays: HolidayBook;
+  breakDays: Set<IsoDate>;
+};
