@@ -1,6 +1,6 @@
 import { type DayKey, daysWithin, keyAt, keyOf, monthOfKey, yearlyKeyOf } from "./day-key";
 import { type DaySet, only } from "./day-set";
-import { type IsoDate, dayOf } from "./iso-date";
+import { type IsoDate, dayOf, isIsoDate, yearOf } from "./iso-date";
 import { type MonthIndex, monthIndexOf } from "./month";
 import type { Break, HouseholdBreaks } from "./rule";
 
@@ -34,6 +34,20 @@ export function breakDaysOf(breaks: readonly Break[]): (month: MonthIndex) => Da
 export function breakOn(breaks: readonly Break[], date: IsoDate): Break | undefined {
   const month = monthIndexOf(date);
   return breaks.find((period) => (breakDaysOf([period])(month) & only(dayOf(date))) !== 0);
+}
+
+/** A break in full dates. For a yearly one, its first turn that has not ended before `date`. */
+export function turnOfBreak({ from, to }: Break, date: IsoDate): Break {
+  if (!isYearly(from)) return { from, to };
+  for (let year = yearOf(date) - 1; ; year += 1) {
+    const endYear = from <= to ? year : year + 1;
+    // Most years lack 29 February. The break then keeps its other days.
+    const turn = {
+      from: isIsoDate(`${year}-${from}`) ? `${year}-${from}` : `${year}-03-01`,
+      to: isIsoDate(`${endYear}-${to}`) ? `${endYear}-${to}` : `${endYear}-02-28`,
+    };
+    if (turn.from <= turn.to && date <= turn.to) return turn;
+  }
 }
 
 /** Types as the engine needs them. Each side joins here once, so no surface can forget a break. */

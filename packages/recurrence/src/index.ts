@@ -6,7 +6,7 @@ export {
   reminderAbout,
   reminderOn,
 } from "./agenda";
-export { breakOn, isYearly, withBreaks } from "./breaks";
+export { breakOn, isYearly, turnOfBreak, withBreaks } from "./breaks";
 export { cycleEndAfter, cycleOn, moveCycle } from "./edits/cycles";
 export { addDate, cancelDate, moveDate, restoreDate, setDue, skipDate } from "./edits/dates";
 export { withoutPast } from "./edits/past";

@@ -5,7 +5,7 @@ import type { IsoDate } from "./iso-date";
 import type { MonthIndex } from "./month";
 import { periodOf, possibleDaysIn } from "./patterns";
 import type { Handled, Rule, Schedule } from "./rule";
-import { slippedRules } from "./slips";
+import { slipsOf } from "./slips";
 
 /** A common year and a leap year's February: every month that there is, by name and length. */
 const KINDS_OF_MONTH = [
@@ -36,8 +36,9 @@ export function chosenDates(
     | "collectsAtNewYear"
   >,
 ): IsoDate[] {
-  const { addedDates = [], movedDates = {} } = schedule;
-  return addedDates.concat(Object.values(movedDates), slippedRules(schedule).restarts);
+  const { rules, slips, addedDates = [], movedDates = {} } = schedule;
+  const restarts = slips ? rules.flatMap((rule) => slipsOf(rule, slips)).map(({ to }) => to) : [];
+  return addedDates.concat(Object.values(movedDates), restarts);
 }
 
 /**
@@ -45,11 +46,11 @@ export function chosenDates(
  * only if dates do keep coming, and lies before `first` if there can be none.
  */
 export function reachOf(schedule: Schedule): { first: DayKey; last: DayKey } {
-  const { breaks = [] } = schedule;
+  const { rules, breaks = [] } = schedule;
   const closedDays = breakDaysOf(breaks.filter(({ from }) => isYearly(from)));
   let first = LAST_KEY;
   let last = FIRST_KEY;
-  for (const rule of slippedRules(schedule).rules) {
+  for (const rule of rules) {
     if (!recurs(rule, closedDays)) continue;
     const period = periodOf(rule);
     first = Math.min(first, period.first);

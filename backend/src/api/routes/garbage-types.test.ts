@@ -148,6 +148,18 @@ test("an edit that names what it changed writes only that, and can ask what it f
   ]);
 });
 
+test("an edit sent again gets its first answer, after 19 more from the user's other devices", async () => {
+  const { owner } = await ownerAndMember();
+  await owner.put({ updatedAt: at(-99) }, "t");
+  const send = () =>
+    owner.put({ name: "Tins", changed: ["name"], updatedAt: at(-50) }, "t?previous=true");
+  await send();
+  for (let count = 1; count <= 19; count += 1) {
+    await owner.put({ note: `Note ${count}`, changed: ["note"], updatedAt: at(count - 50) }, "t");
+  }
+  expect((await send()).body).toMatchObject({ applied: true, previous: { name: "Burnable" } });
+});
+
 test("a date list that is left out stays, and an empty one clears it", async () => {
   const { owner } = await ownerAndMember();
   const lists = {

@@ -6,9 +6,11 @@ import {
   daysFrom,
   fieldErrorsOf,
   isYearly,
+  plusDays,
+  turnOfBreak,
 } from "@garbage/recurrence";
 
-import { datesOf, withoutYears } from "@/lib/dates/break-list";
+import { sameBreak, withoutYears } from "@/lib/dates/break-list";
 
 export type End = "from" | "to";
 /** An end is empty until it is chosen. */
@@ -20,8 +22,10 @@ export type BreakProblem = {
 
 export function draftOf(period: Break | undefined, today: IsoDate): BreakDraft {
   if (!period) return { from: "", to: "", yearly: true };
-  const { from, to } = datesOf(period, today);
-  return { from, to, yearly: isYearly(period.from) };
+  const { from, to } = turnOfBreak(period, today);
+  const draft = { from, to, yearly: isYearly(period.from) };
+  // A break that names 29 February opens in a leap year, or saving it would lose that day.
+  return sameBreak(period, breakOf(draft)) ? draft : draftOf(period, plusDays(to, 1));
 }
 
 export function breakOf({ from, to, yearly }: BreakDraft): Break {

@@ -5,11 +5,9 @@ import {
   type HouseholdBreaks,
   type IsoDate,
   comingNewYear,
-  isIsoDate,
   isNewYearAnswered,
-  isYearly,
   touchesYearEnd,
-  yearOf,
+  turnOfBreak,
 } from "@garbage/recurrence";
 
 /** When most towns stop. It is offered, and never assumed. */
@@ -25,23 +23,13 @@ export function withoutYears({ from, to }: Break): Break {
   return { from: from.slice(-"MM-DD".length), to: to.slice(-"MM-DD".length) };
 }
 
-/** The break in full dates. For a yearly one, its current or next turn. */
-export function datesOf(period: Break, today: IsoDate): Break {
-  if (!isYearly(period.from)) return period;
-  // One that names 29 February waits for a leap year.
-  for (let year = yearOf(today) - 1; ; year += 1) {
-    const from = `${year}-${period.from}`;
-    const to = `${period.from <= period.to ? year : year + 1}-${period.to}`;
-    if (to >= today && isIsoDate(from) && isIsoDate(to)) return { from, to };
-  }
-}
-
-export const isOver = (period: Break, today: IsoDate): boolean => datesOf(period, today).to < today;
+export const isOver = (period: Break, today: IsoDate): boolean =>
+  turnOfBreak(period, today).to < today;
 
 /** The next one first, and those that are over last. */
 export function inOrder(breaks: readonly Break[], today: IsoDate): Break[] {
   const rank = (period: Break): string =>
-    `${isOver(period, today) ? 1 : 0} ${datesOf(period, today).from}`;
+    `${isOver(period, today) ? 1 : 0} ${turnOfBreak(period, today).from}`;
   return [...breaks].sort((a, b) => (rank(a) < rank(b) ? -1 : 1));
 }
 

@@ -1,8 +1,7 @@
 // The server's clock is heard only with a reply. In between, the device's own readings have to tell
 // whether its clock has been corrected.
-import type { DeviceState } from "../store/device";
 
-type Heard = Pick<DeviceState, "clockOffset" | "snapshot">;
+type Heard = { clockOffset: number; snapshot: { syncedAt: number } | null };
 
 /** Less than this moves no reminder by enough to matter. */
 const TOLERATED_MS = 10 * 60_000;

@@ -113,6 +113,15 @@ test("removal while offline clears the household from the phone, and says why", 
   expect([...mine.items.values()].join()).not.toMatch(/Cans|Paper/);
 });
 
+test("a reminder set offline outlasts the user's removal from the household", async () => {
+  const { owner, member, mine } = await family();
+  mine.network = NETWORK.down;
+  await mine.setReminder({ time: "06:30" });
+  await owner.call("DELETE", `/households/${owner.householdId}/members/${member.id}`);
+  await mine.reconnect();
+  expect((await member.call("GET", "/me")).body.reminder.time).toBe("06:30");
+});
+
 test("after a 401, queued edits wait for the same user, unseen by any other", async () => {
   const { backend, member, mine, onServer } = await family();
   mine.network = NETWORK.down;
