@@ -15,6 +15,7 @@ import { backendForTest } from "../../../../backend/test/setup";
 import { ACTIONS, HOLIDAYS, TYPES, keepingMovedDays } from "../../../test/day-actions";
 import { NETWORK, newPhone } from "../../../test/phone";
 import { withEdit } from "../dates/break-list";
+import { shownOf } from "../store/selectors";
 import { inverseOf, keysOf, overwrittenBy, rebase, stands } from "./changes";
 import { submit } from "./edits";
 import { dropEdit } from "./outbox";
@@ -36,7 +37,7 @@ const agreeOn = (key, a, b) => !changedKeys(a, b).includes(key);
 
 /** One household with one type and two phones, and a record of all that the two people did. */
 class Household {
-  /** Each saved change, with what its author was shown of the record. */
+  /** Each saved change, with the last that its author had heard from the server. */
   saves = [];
   /** Each notice, and each question before an overwrite, that someone was shown. */
   told = [];
@@ -61,7 +62,8 @@ class Household {
     const asked = overwrittenBy(change, shown);
     if (asked) this.told.push({ ...asked, status: "replaced" });
     const real = rebase(change, shown);
-    this.saves.push({ ...real, phone });
+    const heard = shownOf({ ...phone.device.state, outbox: [] }, change);
+    this.saves.push({ ...real, phone, heard });
     this.backend.clock.now += 1000;
     await submit(phone.device, [real]);
     return real;
@@ -164,7 +166,7 @@ class Household {
           survives: shows(this.phones[0].shown(save.id, save.kind)),
           changedKnowingly: this.saves
             .slice(at + 1)
-            .some((later) => isAbout(later) && shows(later.base)),
+            .some((later) => isAbout(later) && shows(later.phone === save.phone ? later.base : later.heard)),
           told: this.told.some(
             (notice) =>
               isAbout(notice) &&
