@@ -6,6 +6,7 @@ import { sql } from "kysely";
 import Sqlite from "libsql";
 import { expect, onTestFinished, test, vi } from "vitest";
 
+import { at } from "../../test/backend";
 import { serveFrom } from "../../test/command";
 import release from "../../test/fixtures/0.1.0.json";
 import { backendOnDisk, releasedFolder } from "../../test/setup";
@@ -59,6 +60,28 @@ test("a deleted member's id goes from the invite they used and the types they wr
   expect(readableIn(folder, [member.id, "<member>", "Cans"])).toEqual(["Cans"]);
   const again = await (await backend.signUp()).join(code);
   expect(again.body.code).toBe("code_not_valid");
+});
+
+test.each([
+  ["deleted", "is still a member"],
+  ["rewritten", "is still a member"],
+  ["deleted", "has left and lived elsewhere"],
+])("a note that another member has %s goes with an author who %s", async (fate, whereabouts) => {
+  const { backend, folder } = await backendOnDisk();
+  const owner = await backend.newOwner();
+  const author = await backend.newMember(owner);
+  await author.put({ note: "<private>" }, "cans");
+  if (whereabouts === "has left and lived elsewhere") {
+    await author.call("DELETE", `/households/${owner.householdId}/members/${author.id}`);
+    const { id } = (await author.call("POST", "/households", { name: "Flat" })).body;
+    await author.call("DELETE", `/households/${id}`);
+  }
+  if (fate === "deleted") await owner.call("DELETE", `/types/cans?updatedAt=${at(1)}`);
+  else await owner.put({ note: "Rinse", updatedAt: at(1) }, "cans");
+
+  expect(readableIn(folder, ["<private>"])).toEqual(["<private>"]);
+  expect((await author.call("DELETE", "/me")).status).toBe(204);
+  expect(readableIn(folder, ["<private>"])).toEqual([]);
 });
 
 test("what tells a deleted account's devices so holds no trace of whose it was", async () => {
@@ -179,4 +202,17 @@ test("what a deletion under release 0.1.0 left behind goes at the first start", 
   expect(await (await server.signUp("Unused", release.key)).types()).toHaveLength(
     release.types.length,
   );
+});
+
+test("a deleted type that release 0.2.0 left in a receipt goes at the first start", async () => {
+  const folder = releasedFolder("0.2.0");
+  const old = new Sqlite(join(folder, "schedule.db"));
+  old.exec(`
+    update edit_receipts set previous = json_set(previous, '$.note', '<private>')
+    where record in (select 'type ' || id from garbage_types where document is null);
+  `);
+  old.close();
+  expect(readableIn(folder, ["<private>"])).toEqual(["<private>"]);
+  await serveFrom(folder);
+  expect(readableIn(folder, ["<private>"])).toEqual([]);
 });

@@ -6,6 +6,7 @@ import { EVENING_REMINDER } from "./migration-0004";
 import { ACCOUNTS } from "./migration-0005";
 import { CALENDAR_FEEDS } from "./migration-0006";
 import { BREAK_IDS } from "./migration-0007";
+import { STORAGE_BOUNDS } from "./migration-0008";
 
 function statements(script: string): Migration {
   return {
@@ -125,4 +126,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "0005_accounts": statements(ACCOUNTS),
   "0006_calendar_feeds": statements(CALENDAR_FEEDS),
   "0007_break_ids": BREAK_IDS,
+  "0008_storage_bounds": statements(STORAGE_BOUNDS),
 };

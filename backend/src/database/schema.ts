@@ -27,7 +27,14 @@ export type Tables = {
   sessions: { token_hash: string; user_id: string; created_at: Instant };
   /** Sessions that ended with their account. A row tells nothing of whose it was. */
   deleted_sessions: { token_hash: string };
-  households: { id: string; name: string; timezone: string; created_at: Instant };
+  households: {
+    id: string;
+    name: string;
+    timezone: string;
+    created_at: Instant;
+    /** The time of the latest deletion whose tombstone is gone. */
+    forgotten_until: Instant | null;
+  };
   memberships: { user_id: string; household_id: string; role: Role; joined_at: Instant };
   invites: {
     code: string;

@@ -3,6 +3,7 @@ import { membershipOf } from "./access";
 import type { Caller } from "./callers";
 import { type Context, inReadTransaction, inTransaction } from "./context";
 import { type Departure, lastDeparture } from "./departures";
+import { dropReplacedTypes } from "./edit-receipts";
 import { readTypes } from "./garbage-types";
 import { type Household, readHousehold } from "./households";
 import { type StoredReminder, getReminder } from "./reminder-settings";
@@ -78,6 +79,7 @@ export async function deleteAccount(
       .columns(["token_hash"])
       .expression(sessions)
       .execute();
+    await dropReplacedTypes(tx, userId);
     await tx.db.deleteFrom("users").where("id", "=", userId).execute();
     await requestErasure(tx.db);
   });

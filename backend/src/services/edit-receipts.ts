@@ -1,12 +1,12 @@
 import type { Selectable } from "kysely";
 
 import type { Tables } from "../database/schema";
+import { membershipOf } from "./access";
 import type { Context } from "./context";
+import { lastDeparture } from "./departures";
+import { STORAGE_LIMITS } from "./storage-limits";
 
 export type Receipt = Omit<Selectable<Tables["edit_receipts"]>, "position">;
-
-/** A device sends one edit at a time, so this covers a user's edits from their other devices. */
-const KEPT_PER_RECORD = 20;
 
 export function findReceipts(
   { db }: Context,
@@ -22,12 +22,38 @@ export function findReceipts(
 export async function addReceipt({ db }: Context, receipt: Receipt): Promise<void> {
   const { user_id, record } = receipt;
   await db.insertInto("edit_receipts").values(receipt).execute();
-  const older = db
+  const newestFirst = db
     .selectFrom("edit_receipts")
     .select("position")
-    .where((where) => where.and({ user_id, record }))
+    .where("user_id", "=", user_id)
     .orderBy("position", "desc")
-    .limit(-1)
-    .offset(KEPT_PER_RECORD);
-  await db.deleteFrom("edit_receipts").where("position", "in", older).execute();
+    .limit(-1);
+  const excess = [
+    newestFirst.where("record", "=", record).offset(STORAGE_LIMITS.receiptsPerUserAndRecord),
+    newestFirst.offset(STORAGE_LIMITS.receiptsPerUser),
+  ];
+  for (const older of excess) {
+    await db.deleteFrom("edit_receipts").where("position", "in", older).execute();
+  }
+}
+
+/**
+ * Call before deleting a user. Other members' receipts hold the types that their edits replaced, and
+ * so perhaps this user's words. Nothing records who wrote which field, so all those copies go.
+ */
+export async function dropReplacedTypes(tx: Context, userId: string): Promise<void> {
+  const present = (await membershipOf(tx, userId))?.householdId ?? null;
+  const last = (await lastDeparture(tx, userId))?.householdId ?? null;
+  const writtenIn = tx.db
+    .selectFrom("edit_receipts")
+    .select("household_id")
+    .where("user_id", "=", userId);
+  await tx.db
+    .updateTable("edit_receipts")
+    .set({ previous: null })
+    .where((eb) => eb("household_id", "in", [present, last]).or("household_id", "in", writtenIn))
+    .where("record", "like", "type %")
+    // This one says only that the edit found the type deleted.
+    .where("previous", "!=", "null")
+    .execute();
 }

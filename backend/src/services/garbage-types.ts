@@ -14,6 +14,7 @@ import { readBreaks } from "./breaks";
 import { type Context, inTransaction, toIso } from "./context";
 import { type Edit, type Outcome, applyEdit } from "./last-write-wins";
 import { ServiceError, invalidRequest } from "./service-error";
+import { forgetOldTombstones, sharedTombstone } from "./tombstones";
 
 export type GarbageType = GarbageTypeFields & {
   id: string;
@@ -89,7 +90,9 @@ export function writeType(
     const { householdId } = await requireMember(tx, userId, named);
     const row = await findRow(tx, id);
     if (row && row.household_id !== householdId) throw new ServiceError("not_member");
-    const current = row && { ...row, fields: fieldsOf(row) };
+    const current = row
+      ? { ...row, fields: fieldsOf(row) }
+      : await sharedTombstone(tx, householdId);
 
     // Days that a whole write leaves out stay as stored.
     const days = Object.entries((!edit.changed && current?.fields) || {}).filter(
@@ -117,6 +120,7 @@ export function writeType(
             .values({ id, household_id: householdId, ...columns })
             .onConflict((conflict) => conflict.column("id").doUpdateSet(columns))
             .execute();
+          if (!merged) await forgetOldTombstones(tx, householdId);
         },
       },
       { ...edit, fields },

@@ -44,6 +44,10 @@ const EVERY_FIELD = "*";
 /** Dates that come and go leave stamps behind. Past this many, the oldest share one. */
 const MAX_STAMPS = 2000;
 
+export function writtenWholeAt(stamp: number): VersionColumns {
+  return { stamps: JSON.stringify({ [EVERY_FIELD]: stamp }), updated_at: stamp };
+}
+
 /** When any of the keys was last written. Without keys, any part of the record. */
 function lastWritten(stamps: Stamps, keys = Object.keys(stamps)): number {
   return Math.max(...[EVERY_FIELD, ...keys].map((key) => stamps[key] ?? -Infinity));
@@ -108,7 +112,7 @@ export async function applyEdit<F extends object | null>(
     });
   } else {
     if (stamp <= lastWritten(stamps)) return { applied: false };
-    await save(fields, { stamps: JSON.stringify({ [EVERY_FIELD]: stamp }), updated_at });
+    await save(fields, { ...writtenWholeAt(stamp), updated_at });
   }
 
   await addReceipt(tx, {

@@ -61,3 +61,41 @@ test.each([
   const [first, second] = await repeat(backend, 101, () => backend.signUp("Stranger"));
   expect(await statusesOf(owner, former, first, second)).toEqual([200, 200, status, 200]);
 });
+
+const stampOf = (backend) => new Date(backend.clock.now).toISOString();
+
+function deleteType(backend, person, id) {
+  backend.clock.now += 1;
+  return person.call("DELETE", `/types/${id}?updatedAt=${stampOf(backend)}`);
+}
+
+test("types that come and go, or never were, leave 200 tombstones and 100 receipts", async () => {
+  const backend = await backendForTest();
+  const neighbour = await backend.newOwner();
+  const owner = await backend.newOwner();
+  await deleteType(backend, neighbour, "theirs");
+  await owner.put({}, "kept");
+  await repeat(backend, 210, async (index) => {
+    if (index % 5 === 0) expect((await owner.put({}, `type-${index}`)).body.applied).toBe(true);
+    expect((await deleteType(backend, owner, `type-${index}`)).body.applied).toBe(true);
+  });
+
+  const { garbage_types: types, edit_receipts: receipts } = await backend.dump();
+  expect(types.slice(0, 3).map(({ id }) => id)).toEqual(["theirs", "kept", "type-10"]);
+  expect(types).toHaveLength(2 + 200);
+  expect(receipts).toHaveLength(1 + 100);
+});
+
+test("a write from before a forgotten deletion still loses to it, also when sent again", async () => {
+  const backend = await backendForTest();
+  const owner = await backend.newOwner();
+  const creation = { updatedAt: stampOf(backend) };
+  await owner.put(creation, "cans");
+  await deleteType(backend, owner, "cans");
+  await repeat(backend, 200, (index) => deleteType(backend, owner, `type-${index}`));
+  // A very old deletion must not reopen the time since.
+  await owner.call("DELETE", "/types/ancient?updatedAt=2001-01-01T00:00:00Z");
+
+  expect(JSON.stringify(await backend.dump())).not.toMatch(/\bcans"/);
+  expect((await owner.put(creation, "cans")).body).toEqual({ applied: false, type: null });
+});

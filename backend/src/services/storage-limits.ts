@@ -3,6 +3,10 @@
  * family's use, and past it the oldest rows go.
  */
 export const STORAGE_LIMITS = {
+  tombstonesPerHousehold: 200,
+  /** A device sends one edit at a time, so these two cover a user's edits from their other devices. */
+  receiptsPerUser: 100,
+  receiptsPerUserAndRecord: 20,
   sessionsPerUser: 100,
   /** Used or not. */
   invitesPerHousehold: 50,

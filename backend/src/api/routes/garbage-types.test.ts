@@ -190,17 +190,30 @@ test("the largest valid edit fits the body limit, and a date's stamp outlives ma
   const days = (year) => Array.from({ length: 400 }, (_, day) => plusDays(`${year}-01-01`, day));
   const family4 = "👨‍👩‍👧‍👦\u{E0061}\u{E0062}\u{E0063}";
   const text = { name: family4.repeat(20), note: family4.repeat(200) };
+  const rules = Array.from({ length: 24 }, (_, index) => ({
+    kind: "nthWeekday",
+    nthPairs: [1, 2, 3, 4, 5, -1].flatMap((n) =>
+      [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ n, weekday })),
+    ),
+    months: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11],
+    from: `${2030 + index}-01-01`,
+    until: `${2030 + index}-12-31`,
+  }));
   await owner.put({ updatedAt: at(-99) }, "t");
   let before = [];
   for (const [turn, year] of [2030, 2040, 2050].entries()) {
     const [addedDates, skippedDates] = [days(year), days(year + 2)];
-    const changed = [...before, ...addedDates, ...skippedDates, "name", "note"];
+    const moved = days(year + 4);
+    const changed = [...before, ...addedDates, ...skippedDates, ...moved, "name", "note", "rules"];
     const edit = {
       ...(await owner.types())[0],
       ...text,
       addedDates,
       skippedDates,
+      movedDates: Object.fromEntries(moved.map((date) => [date, plusDays(date, 500)])),
+      rules,
       changed,
+      changedAt: Object.fromEntries(changed.map((key) => [key, at(turn - 50)])),
       updatedAt: at(turn - 50),
     };
     const escaped = JSON.stringify(edit).replace(
@@ -208,7 +221,7 @@ test("the largest valid edit fits the body limit, and a date's stamp outlives ma
       (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, "0")}`,
     );
     expect((await owner.call("PUT", "/types/t", escaped)).body.applied).toBe(true);
-    before = [...addedDates, ...skippedDates];
+    before = [...addedDates, ...skippedDates, ...moved];
   }
   const late = { skippedDates: ["2030-01-01"], changed: ["2030-01-01"], updatedAt: at(-60) };
   expect((await member.put(late, "t")).body.applied).toBe(false);

@@ -56,6 +56,29 @@ test("whoever brings back a deleted type is told, and can delete it again", asyn
   expect([await onServer(), mine.outbox()]).toEqual([[], []]);
 });
 
+test.each([
+  ["before", "lost", ["Paper"]],
+  ["after", "replaced", ["Paper", "Cans"]],
+])("an edit from %s a deletion that the server forgot is %s", async (when, status, names) => {
+  const { backend, owner, mine, theirs, onServer, remove } = await family();
+  mine.network = NETWORK.down;
+  if (when === "before") await mine.edit("cans", { color: BLUE });
+  await remove(theirs);
+  for (let count = 0; count < 200; count++) {
+    backend.clock.now += 1000;
+    const updatedAt = new Date(backend.clock.now).toISOString();
+    await owner.call("DELETE", `/types/other-${count}?updatedAt=${updatedAt}`);
+  }
+  expect((await backend.dump()).garbage_types.map(({ id }) => id)).not.toContain("cans");
+  await theirs.save("paper", "Paper");
+  if (when === "after") await mine.edit("cans", { color: BLUE });
+
+  await mine.reconnect();
+  expect(await onServer()).toEqual(names);
+  expect(mine.notices()).toMatchObject([{ status }]);
+  expect(theirs.outbox()).toEqual([]);
+});
+
 test("whoever deletes a type that was changed is told, and can put it back whole", async () => {
   const { owner, mine, theirs, remove } = await family();
   await theirs.edit("cans", { rules: TUE_FRI, addedDates: ["2027-02-03"] });
