@@ -49,6 +49,7 @@ export const failure = {
     not_member: "You are no longer a member of this household.",
     not_owner: "Only the owner can do that.",
     already_in_household: "You are already in a household.",
+    household_limit: "This server takes no more households. Ask your family for an invite code.",
     owner_cannot_leave: "First make another member the owner, or delete the household.",
     not_confirmed: "Nothing was deleted. You now own the household, so it would be deleted too.",
     invite_used: "Someone has already joined with this code.",

@@ -49,6 +49,8 @@ export const failure: Messages["failure"] = {
     not_member: "この世帯のメンバーではなくなりました。",
     not_owner: "この操作ができるのはオーナーだけです。",
     already_in_household: "すでに世帯に参加しています。",
+    household_limit:
+      "このサーバーでは、これ以上世帯を作成できません。家族から招待コードをもらってください。",
     owner_cannot_leave: "先に他のメンバーをオーナーにするか、世帯を削除してください。",
     not_confirmed:
       "削除していません。あなたが世帯のオーナーになったため、世帯も一緒に削除されることになります。",
