@@ -1,7 +1,7 @@
 // Joins a page's loose characters into what a reader takes in at once: a heading, a label, a sentence.
 import { boxAround, least, middleX, overlapX, overlapY, runsOf } from "./box";
 import type { Ruling } from "./ruling";
-import { type Text, areOfOneSize, spelled, wordOf, wordsOf } from "./text";
+import { type Text, areOfOneSize, spaceBetween, spelled, wordOf, wordsOf } from "./text";
 
 const isRightUnder = (above: Text, below: Text): boolean =>
   areOfOneSize(above, below) &&
@@ -15,12 +15,18 @@ const verticalLinesOf = (characters: Text[]): Text[][] =>
     (run) => wordOf(run).text.replace(/[\d日月火水木金土]/g, "").length > 3,
   );
 
+/** A space and then print of quite another size. A month's large number keeps its small 月. */
+const startsAnew = (a: Text, b: Text): boolean =>
+  Math.max(a.size, b.size) > 1.8 * Math.min(a.size, b.size) &&
+  spaceBetween(a, b) > 0.2 &&
+  b.text !== "月";
+
 /** Stretches of a line, between wide spaces and ruled lines. */
 function horizontalLinesOf(characters: Text[], { vertical }: Ruling): Text[] {
   return wordsOf(characters, 1.2).flatMap((word) => {
     const walls = vertical.filter(({ from, to }) => from < word.top && word.bottom < to);
     const areJoined = (a: Text, b: Text): boolean =>
-      !walls.some(({ at }) => middleX(a) < at && at < middleX(b));
+      !startsAnew(a, b) && !walls.some(({ at }) => middleX(a) < at && at < middleX(b));
     return runsOf(word.characters, areJoined).map((run) => ({
       ...wordOf(run),
       text: spelled(run),

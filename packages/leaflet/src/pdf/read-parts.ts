@@ -37,8 +37,8 @@ function withKnownTypesOnly(sheet: Sheet): Sheet {
   };
 }
 
-export const notRead = (page: number, name = ""): Sheet => ({
-  ...emptySheet(name, "list"),
+export const notRead = (page: number): Sheet => ({
+  ...emptySheet("", "list"),
   problems: [problemAt({ line: page, text: "" }, "calendar_not_read")],
 });
 
@@ -63,7 +63,7 @@ export function readParts(pages: Page[], today: string): Sheet[] {
       (!isTable && (page.hasUnreadGrid || page.isMostlyDrawn)),
   );
   const tangled = pages.find(
-    (_, at) => layouts[at]?.isMisruled || (!isTable && layouts[at]?.isTangled),
+    (_, at) => layouts[at]?.hasBrokenTable || (!isTable && layouts[at]?.isTangled),
   );
   return sheets.map((sheet) => {
     const doubted =

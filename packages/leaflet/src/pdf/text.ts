@@ -96,7 +96,7 @@ export function spelled(line: Text[]): string {
   const words = runsOf(line, (a, b) => {
     // 古 紙 is one word spaced out, but 1 8 is two days.
     const usual = areBothPlain(a, b) ? Math.min(spacing, 0.2) : spacing;
-    return spaceBetween(a, b) < usual + 0.22;
+    return spaceBetween(a, b) < usual + 0.22 || /[・･、]/.test(a.text + b.text);
   });
   return words.map((word) => wordOf(word).text).join(" ");
 }

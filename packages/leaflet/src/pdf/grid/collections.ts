@@ -2,11 +2,11 @@
 import { type IsoDate, dayOf, kindsOf, plusDays, weekdayOf } from "@garbage/recurrence";
 
 import { groupBy, unique } from "../../lists";
-import { least } from "../box";
 import { NOT_COLLECTED, OTHER_EVENT, PROSE, isTypeName } from "../wording";
 import { type DayWords, dayWordsOf, stemOf, typesIn } from "./day-words";
 import type { GridCell } from "./grids";
-import { type Key, spelledOut } from "./key";
+import type { Key } from "./key";
+import { type Types, named } from "./type-names";
 
 export type DatedCell = GridCell & { dates: IsoDate[]; page: number };
 
@@ -21,9 +21,6 @@ export type Collections = {
   /** Days whose words can be read in two ways. */
   unclear: Day[];
 };
-
-/** By the stem of its name. */
-type Types = Map<string, { spellings: string[]; dates: Set<IsoDate> }>;
 
 const weekOfMonth = (date: IsoDate): number => Math.ceil(dayOf(date) / 7);
 
@@ -41,6 +38,10 @@ function isExpected(date: IsoDate, own: Set<IsoDate>, plainDates: IsoDate[]): bo
   );
 }
 
+/** A day's other words, when they say just that: not 夏休み, or 窓口休み. */
+const CALLED_OFF =
+  /^[(（※]?(?:ごみ|収集|回収|[のは])*(?:お?休み?|休止|中止|なし|無し|ありません|しません|[×✕✖])(?:です)?[。)）]?$/;
+
 const isNotice = (text: string): boolean =>
   [NOT_COLLECTED, OTHER_EVENT, PROSE].some((words) => words.test(text));
 
@@ -49,34 +50,6 @@ const reservationsOf = ({ others, banners }: Day): string[] => [
   ...others.filter((text) => isNotice(text) && kindsOf(text).length === 0),
   ...banners.filter((text) => NOT_COLLECTED.test(text)),
 ];
-
-/** Types that are always written together, as 金属・粗大, stay one. */
-function named(types: Types, written: Set<string>, key: Key): Map<string, IsoDate[]> {
-  const datesOf = (name: string): IsoDate[] => [...(types.get(stemOf(name))?.dates ?? [])].sort();
-  const together = [...written].filter((name) => {
-    const parts = typesIn(name, written);
-    return (
-      unique(parts).length > 1 && unique(parts.map((part) => datesOf(part).join())).length === 1
-    );
-  });
-  const byName = new Map<string, IsoDate[]>();
-  for (const [stem, { spellings }] of types) {
-    const usual = least(groupBy(spellings, String).values(), ({ length }) => -length)?.[0] ?? stem;
-    const short =
-      together.find((name) => typesIn(name, written).map(stemOf).includes(stem)) ?? usual;
-    const long = spelledOut(short, key);
-    const isAnothersName = stemOf(long) !== stem && types.has(stemOf(long));
-    byName.set(isAnothersName ? short : long, datesOf(usual));
-  }
-  // A name in English under a Japanese one is no second type.
-  const isEnglish = (name: string): boolean => /^[ -~]+$/.test(name) && name !== "PET";
-  const japanese = [...byName]
-    .filter(([name]) => !isEnglish(name))
-    .map(([, dates]) => dates.join());
-  return new Map(
-    [...byName].filter(([name, dates]) => !isEnglish(name) || !japanese.includes(dates.join())),
-  );
-}
 
 function otherWordsOf(days: Day[]): Map<string, Day[]> {
   const mentions = days.flatMap((day) => unique(day.others).map((word) => ({ word, day })));
@@ -119,7 +92,7 @@ export function collectionsOf(cells: DatedCell[], key: Key): Collections {
   for (const day of days.filter((own) => !isPlain(own))) {
     const names = namesOf(day);
     const reservation = reservationsOf(day).join("");
-    if (NOT_COLLECTED.test(reservation) && !OTHER_EVENT.test(reservation)) {
+    if (CALLED_OFF.test(day.others.join(""))) {
       // With two names or two days, it does not say which is off.
       if (names.length * day.dates.length > 1) unclear.add(day);
       continue;

@@ -8,7 +8,7 @@ export type DayWords = { names: string[]; others: string[] };
 
 /** What any wall calendar prints: holidays, lucky days, weekdays and dates. */
 const ALMANAC =
-  /(?:成人|建国記念|春分|昭和|みどり|こども|海|山|敬老|秋分|スポーツ|体育|文化|勤労感謝)の日|元[日旦]|天皇誕生日|憲法記念日|(?:振替|国民の)休日|振休|^(?:[祝休]日|大安|仏滅|先勝|先負|友引|赤口)$|^[(（][日月火水木金土祝][)）]$|^[\d/／月日]+$/g;
+  /(?:成人|建国記念|春分|昭和|みどり|こども|海|山|敬老|秋分|スポーツ|体育|文化|勤労感謝)の日|元[日旦]|天皇誕生日|憲法記念日|(?:振替|国民の)休日|振休|^(?:[祝休]日|大安|仏滅|先勝|先負|友引|赤口)$|^[(（][日月火水木金土祝][)）]$|^\d*[/／月日][\d日]*$/g;
 
 /** What a day adds to a name without making it another type: 可燃(特別収集), 可燃のみ. */
 const ASIDE =

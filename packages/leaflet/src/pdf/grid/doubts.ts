@@ -9,6 +9,8 @@ import { oddLooking } from "./looks";
 /** A word in fewer days is taken for an event, such as a festival. */
 const RECURRING = 4;
 
+const LETTERED_AREA = new RegExp(`[A-Z\\d①-⑳東西南北](?= ?部?(?!丁目)(?:${AREA.source}))`, "g");
+
 /** Words that come again and again, and may be a type that has no known name, or a place. */
 function daysOfUnknownWords(collections: Collections): Day[][] {
   const explained = [...collections.types.values()].flatMap((dates) =>
@@ -20,12 +22,13 @@ function daysOfUnknownWords(collections: Collections): Day[][] {
 }
 
 /** Such a calendar has 可燃A and 可燃B, places under its names, or one type on nearly every day. */
-export function isForSeveralDistricts(collections: Collections): boolean {
+export function isForSeveralDistricts(collections: Collections, pageText: string): boolean {
   const { types, days } = collections;
   const names = [...types.keys()];
-  // 資源A and 資源B are mostly two groups of things, and not two areas.
+  // 資源A and 資源B are two groups of things, unless the page has areas A and B.
+  const hasLetteredAreas = unique(pageText.match(LETTERED_AREA) ?? []).length > 1;
   const unlettered = names
-    .filter((name) => kindOf(name) !== "recyclables")
+    .filter((name) => hasLetteredAreas || kindOf(name) !== "recyclables")
     .map((name) =>
       name.replace(/[A-Z\d①-⑳東西南北]|[(（][^)）]*[)）]/g, (mark) =>
         isTypeName(mark) ? mark : "",
@@ -58,9 +61,9 @@ function markedDays({ days }: Collections, holidays: Holidays): Day[] {
   );
   const odd = [...groups.values()].flatMap(oddLooking);
   if (odd.length >= Math.min(RECURRING, days.length / 30)) return odd;
-  // One drawing is decoration, unless it stands where a name could be missing.
+  // One drawing is decoration, unless it stands where it could be a name, or cross one out.
   const busy = new Set(days.filter(({ names }) => names.length > 0).map(weekdayIn));
-  return odd.filter((day) => day.texts.length === 0 && busy.has(weekdayIn(day)));
+  return odd.filter((day) => busy.has(weekdayIn(day)));
 }
 
 /** Days that name garbage in a way that was not understood, so that a type may lack them. */

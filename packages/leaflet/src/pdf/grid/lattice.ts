@@ -55,7 +55,8 @@ function weekFrom(first: Word, all: NumbersByValue): Word[] | undefined {
 function latticeAround(week: Word[], all: NumbersByValue): Lattice | undefined {
   const steps = week.slice(1).map((number, at) => middleX(number) - middleX(week[at] as Word));
   const narrowest = Math.min(...steps);
-  if (Math.max(...steps) > 3 * narrowest) return undefined;
+  // Sundays and Saturdays may have narrow columns.
+  if (Math.max(...steps) > 5 * narrowest) return undefined;
 
   /** The nearest number in the column of `from` that is so many weeks later, and its distance for each week. */
   function inColumn(from: Word, weeks: number) {
@@ -69,9 +70,9 @@ function latticeAround(week: Word[], all: NumbersByValue): Lattice | undefined {
     return least(found, ({ pitch }) => pitch);
   }
 
-  const pitch = median(week.flatMap((number) => inColumn(number, 1)?.pitch ?? []));
+  const pitch = median(week.flatMap((number) => inColumn(number, -1)?.pitch ?? []));
   const others = week
-    .flatMap((number) => [-2, -1, 1, 2, 3, 4].flatMap((weeks) => inColumn(number, weeks) ?? []))
+    .flatMap((number) => [-3, -2, -1, 1, 2, 3].flatMap((weeks) => inColumn(number, weeks) ?? []))
     .filter((found) => found.pitch < 1.8 * pitch)
     .map(({ number }) => number)
     .filter(({ text }) => Number(text) >= 1 && Number(text) <= 31);
@@ -91,7 +92,8 @@ function latticeAround(week: Word[], all: NumbersByValue): Lattice | undefined {
 }
 
 export function latticesOf(all: NumbersByValue): Lattice[] {
-  const weeks = range(1, 15)
+  // Days of the months before and after may fill a grid's blanks, but never start a week with these.
+  const weeks = range(9, 22)
     .flatMap((day) => all.get(day) ?? [])
     .map((first) => weekFrom(first, all))
     .filter((week) => week !== undefined);

@@ -16,7 +16,7 @@ type NamedYear = { year: number; isFiscal: boolean; month?: number };
 
 const ENGLISH_MONTHS = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 const NAMED_YEAR = new RegExp(
-  `(?<![a-z\\d])(${YEAR})(?:\\(\\d{4}\\))?(?:$|年(?:\\(\\d{4}年?\\))?(度)?(?:(\\d\\d?)月)?)`,
+  `(?<![a-z\\d])(${YEAR})(?:\\(\\d{4}\\))?(?:(?![\\d年円-])|年(?:\\(\\d{4}年?\\))?(度)?(?:(\\d\\d?)月)?)`,
   "g",
 );
 
@@ -46,7 +46,9 @@ function headingOf(grid: Grid, grids: Grid[], phrases: Text[]): number | undefin
 const yearsNamedIn = (phrases: Text[]): NamedYear[] =>
   phrases.flatMap(({ text }) =>
     Array.from(
-      fold(text).replaceAll(" ", "").matchAll(NAMED_YEAR),
+      fold(text)
+        .replace(/(?<!\w) | (?!\w)/g, "")
+        .matchAll(NAMED_YEAR),
       ([, year = "", fiscal, month]) => ({
         year: yearFirst(year)[0] ?? 0,
         isFiscal: fiscal !== undefined,

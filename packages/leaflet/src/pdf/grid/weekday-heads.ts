@@ -20,9 +20,10 @@ function rowsOf(texts: Text[], weekdayOf: (text: string) => number): WeekdayHead
 }
 
 export function weekdayHeadsOf(characters: Text[], words: Text[]): WeekdayHeads[] {
-  const japanese = rowsOf(characters, (text) => JAPANESE.indexOf(text));
-  if (japanese.length > 0) return japanese;
-  return rowsOf(words, (text) => ENGLISH.indexOf(text.slice(0, 3).toLowerCase()));
+  return [
+    ...rowsOf(characters, (text) => JAPANESE.indexOf(text)),
+    ...rowsOf(words, (text) => ENGLISH.indexOf(text.slice(0, 3).toLowerCase())),
+  ];
 }
 
 export function headsOver(

@@ -11,7 +11,7 @@ function runsOn(line: Text, next: Text, cell: Cell): boolean {
   // 4/10 over 4/24 is two dates, and 第1 over 3 is no 13th.
   if (/[\w。]$/.test(line.text) && /^\w/.test(next.text)) return false;
   if (line.text.endsWith("。") || /^[\p{So}※]/u.test(next.text)) return false;
-  if (/[、・･]$/.test(line.text)) return true;
+  if (/[、，・･～〜-]$/.test(line.text) || next.text === "資源") return true;
   return (
     ![line.text, next.text].every(isTypeName) && widthOf(line) + 1.5 * line.size > widthOf(cell)
   );

@@ -6,7 +6,7 @@ import { ruledTablesOf } from "./cells";
 import { isMisruled, partsOfTable } from "./ruled";
 import { partsOfLooseText } from "./unruled";
 
-type Layout = { parts: PagePart[]; isTangled: boolean; isMisruled: boolean };
+type Layout = { parts: PagePart[]; isTangled: boolean; hasBrokenTable: boolean };
 
 export function layoutOf({ number, characters, ruling }: Page): Layout {
   const tables = ruledTablesOf(characters, ruling);
@@ -21,5 +21,9 @@ export function layoutOf({ number, characters, ruling }: Page): Layout {
   const parts = placed
     .sort((a, b) => (Math.abs(a.top - b.top) > ruling.slack ? a.top - b.top : a.left - b.left))
     .map(({ part }) => ({ ...part, line: number }));
-  return { parts, isTangled: loose.isTangled, isMisruled: tables.some(isMisruled) };
+  return {
+    parts,
+    isTangled: loose.isTangled,
+    hasBrokenTable: loose.hasWrappedCell || tables.some(isMisruled),
+  };
 }
