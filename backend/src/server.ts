@@ -11,6 +11,7 @@ import { RATES, type Rates } from "./api/limits";
 import { ReminderStreams } from "./api/reminder-streams";
 import { Eraser } from "./database/erasure";
 import type { Db } from "./database/schema";
+import type { PdfProcessLimits } from "./services/pdf-reader";
 import { ReminderDispatcher } from "./services/reminder-dispatch";
 import { type Identify, identifyByAccountKey } from "./services/sessions";
 
@@ -29,6 +30,7 @@ export type ServerOptions = {
   now?: () => number;
   identify?: Identify;
   rates?: Partial<Rates>;
+  pdfLimits?: Partial<PdfProcessLimits>;
   tickMs?: number;
 };
 
@@ -81,6 +83,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     maxHouseholds: options.maxHouseholds,
     identify: options.identify ?? identifyByAccountKey,
     rates: { ...RATES, ...options.rates },
+    pdfLimits: options.pdfLimits,
     reminders: { streams, dispatcher },
   });
 
