@@ -8,6 +8,8 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 
+import { Paper, writePdf } from "../packages/leaflet/test/pdf/write-pdf";
+import { newPdfSender } from "./pdf-sender";
 import { run } from "./run";
 import { startServerProcess } from "./server-process";
 
@@ -48,6 +50,11 @@ assert.ok(
   "data lies outside the install",
 );
 
+const sendPdf = await newPdfSender(url);
+const pdf = await sendPdf(writePdf([new Paper().text("燃やすごみ 毎週月曜日", 30, 30, 12)]));
+assert.equal(pdf.leaflet.districts[0]?.types[0]?.name, "燃やすごみ");
+assert.equal(pdf.pages.length, 1);
+
 server.kill("SIGTERM");
 assert.deepEqual(await once(server, "exit"), [0, null]);
-console.log("The installed command serves the app and the API.");
+console.log("The installed command serves the app and the API, and reads a PDF.");
