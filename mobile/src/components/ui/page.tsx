@@ -17,6 +17,8 @@ export type PageProps = {
   /** Before the title. A page that has one gets a smaller title. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Stays in view above the scrolling content. */
+  pinned?: ReactNode;
   /** Stays in view below the scrolling content. */
   footer?: ReactNode;
   /** Floats over the content's lower right corner. */
@@ -37,6 +39,7 @@ export function Page({
   title,
   leading,
   trailing,
+  pinned,
   footer,
   floating,
   scrolls = true,
@@ -85,6 +88,7 @@ export function Page({
               {trailing}
             </View>
           )}
+          {pinned}
           <View style={styles.fill}>
             {scrolls ? (
               <KeyboardAwareScrollView
