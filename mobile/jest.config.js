@@ -18,9 +18,12 @@ module.exports = {
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test/native-mocks.js", "<rootDir>/test/react-overhead.js"],
     transform: { "\\.m?[jt]sx?$": ["<rootDir>/test/jest-transformer.js", { platform }] },
-    // The icons come as ES modules only.
+    // The icons, and htmlparser2 with what it needs, come as ES modules only.
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace("(?!(", "(?!(@lucide|"),
+      pattern.replace(
+        "(?!(",
+        "(?!(@lucide|htmlparser2|dom(elementtype|handler|utils|-serializer)|entities|",
+      ),
     ),
     // Reading a global is slow in Jest's sandbox, and React reads these for every element.
     sandboxInjectedGlobals: ["Array", "Error", "Math", "Object", "Reflect"],

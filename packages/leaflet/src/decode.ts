@@ -7,6 +7,8 @@ const FILE_KINDS: [RegExp, RefusalCode][] = [
   [/^\s*%PDF-/, "pdf"],
   [/^(\x89PNG|\xFF\xD8\xFF|GIF8[79]a|RIFF[^]{4}WEBP|II\*\0|MM\0\*|BM[^]{4}\0{4})/, "picture"],
   [/^\0[^]{3}ftyp(hei|hev|mif|msf|avi)/, "picture"],
+  // A page saved as one file with its pictures: MHTML, or Safari's web archive.
+  [/^(?:(?:From|MIME-Version):[^]*multipart\/related|bplist)/, "binary"],
   [/^PK\x03\x04[^]*word\//, "binary"],
   [/^(PK\x03\x04|\xD0\xCF\x11\xE0)/, "workbook"],
 ];
@@ -21,6 +23,26 @@ function byteLength(input: string | Uint8Array): number {
     bytes += unit < 0x80 ? 1 : unit < 0x800 || isSurrogate ? 2 : 3;
   }
   return bytes;
+}
+
+const LINE_FEED = 0x0a;
+
+/** A calendar may fold a line inside a character. Empty lines after it keep the lines' numbers. */
+function unfolded(bytes: Uint8Array): Uint8Array {
+  const kept: number[] = [];
+  let folds = 0;
+  for (let at = 0; at < bytes.length; at += 1) {
+    const byte = bytes[at] as number;
+    if (byte === LINE_FEED && (bytes[at + 1] === 0x20 || bytes[at + 1] === 0x09)) {
+      if (kept.at(-1) === 0x0d) kept.pop();
+      folds += 1;
+      at += 1;
+      continue;
+    }
+    kept.push(byte);
+    for (; byte === LINE_FEED && folds > 0; folds -= 1) kept.push(LINE_FEED);
+  }
+  return Uint8Array.from(kept);
 }
 
 function textOf(bytes: Uint8Array): string | null {
@@ -44,8 +66,11 @@ export function decode(input: string | Uint8Array): { text: string } | { refusal
   if (byteLength(input) > LEAFLET_LIMITS.bytes) return { refusal: "too_large" };
   if (input.length === 0) return { refusal: "empty" };
 
-  const text = typeof input === "string" ? input : textOf(input);
+  const text =
+    typeof input === "string"
+      ? input
+      : textOf(/BEGIN:VCALENDAR/i.test(head) ? unfolded(input) : input);
   if (text === null || isBinary(text)) return { refusal: "binary" };
   if (text.trim() === "") return { refusal: "empty" };
-  return { text: text.replace(/^\uFEFF+/, "").replace(/\r\n?|[\u2028\u2029]/g, "\n") };
+  return { text: text.replace(/^\uFEFF+/, "").replace(/\r\n?/g, "\n") };
 }

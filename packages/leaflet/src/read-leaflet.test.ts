@@ -22,6 +22,7 @@ describe("a refusal", () => {
       "too_long",
       `地名${",可燃".repeat(19)}\n${`本町${",月".repeat(19)}\n`.repeat(LEAFLET_LIMITS.cells / 20)}`,
     ],
+    ["too_long", `地名,可燃\n本町,${"月 ".repeat(5000)}\n${"東町,〃\n".repeat(500)}`],
     ["pdf", bytes("%PDF-1.7\n%\xE2\xE3")],
     ["picture", bytes("\x89PNG\r\n\x1A\n")],
     ["picture", bytes("\xFF\xD8\xFF\xE0".padEnd(LEAFLET_LIMITS.bytes + 1))],
@@ -47,6 +48,8 @@ describe("a refusal", () => {
         breaks: [],
         isWholeYear: false,
         listed: [],
+        silentOnHolidays: [],
+        isLittleUnderstood: true,
         problems: [{ line: 1, text: "", code }],
       },
     ]);

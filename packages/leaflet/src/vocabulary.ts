@@ -1,8 +1,8 @@
 // What the words around a rule suggest. All of these are tested on folded text.
 
-/** Words of garbage types' names. They only settle doubts: a name needs none of them. */
-export const GARBAGE =
-  /ごみ|ゴミ|燃|資源|びん|ビン|瓶|缶|かん|カン|ペット|プラ|紙|布|衣|古着|繊維|金属|金物|電池|蛍光|有害|危険|粗大|大型|小型|家電|容器|枝|草|葉|埋|破砕|陶|ガラス|段ボール|ダンボール|新聞|雑誌|雑がみ|トレ[イー]|油|リサイクル|garbage|trash|waste|rubbish|burn|combust|recycl|plastic|paper|cardboard|bottle|glass|metal|cloth|batter|bulky|oversize|hazard|\b(?:cans?|pet)\b/;
+/** Words that end the names of types which are of none of the engine's kinds. */
+export const OTHER_GARBAGE =
+  /ごみ|ゴミ|廃棄物|廃品|不[用要]品|有価物|集団回収|日用品|[おオ][むム][つツ]|ふとん|布団|土砂|はがき|ゴム|皮革|革製品|容器|包装|焼却灰|し尿|\b(?:garbage|trash|waste|rubbish|refuse|diapers?)\b/;
 
 /** After one of these, a weekday character starts the rule even with no space before it. */
 export const NAME_ENDING =
@@ -19,12 +19,38 @@ export const TITLE =
 export const ALL_GARBAGE =
   /^(?:(?:家庭|すべての|全ての)?(?:ごみ|ゴミ)(?:収集|回収)?|ごみ[・と]資源物?|資源[・と]ごみ|全品目|すべて|全て|all(?: types)?|garbage|trash|waste)$/;
 
-export const PLACE =
-  /(?:地区|地域|区域|コース|ブロック|エリア|丁目|[町区])\d*(?: ?\([^()]*\))?$|^(?:地区|地域|コース)[ :]?\w|^(?:district|area|zone|route)\b|\b(?:district|area|zone|chome)$/;
+/** In a column of districts, all of them. */
+export const EVERYWHERE =
+  /^(?:(?:[市区町村]内)?全(?:域|地[区域]|区域|[市町村])(?:共通)?|共通|all(?: areas| districts)?)$/;
 
-/** Office hours and a page's date look like rules, and are none. */
+export const PLACE =
+  /^(?!(?:収集|対象|お住まいの)?地?区$|(?:収集|対象)地域$).+(?:地区|地域|区域|コース|ブロック|エリア|丁目|[町区])\d*(?: ?\([^()]*\))?$|^(?:地区|地域|コース)[ :]?\w|^(?:district|area|zone|route)\b|\b(?:district|area|zone|chome)$/;
+
+/** A page's own date looks like a rule, and is none. */
+export const PAGE_DATE =
+  /更新|発行|作成|掲載|公開|改[訂定]|現在|\b(?:updated|published|issued|exported|created)\b/;
+
+/** An office or a plant has days too. */
 export const OFFICE =
-  /問い?合わ?せ|受付|窓口|開庁|閉庁|営業|休館|更新|発行|作成|掲載|公開|改[訂定]|現在|電話|搬入|持ち?込|\b(?:tel|fax|hours|open|office|contact|phone|updated|published|issued|exported|created)\b/;
+  /問い?合わ?せ|受付|窓口|[開閉][庁館場所]|営業|休[館場所園]|定休|利用時間|業務時間|電話|〒|役[所場]|(?:センター|プラザ|[課館係]|事[務業]所|支所|[工理分]場|施設)(?![^\s:(はの・、])|\d{2,4}-\d{2,4}-\d{4}(?<![-/]20\d\d)|\b(?:tel|fax|hours|open|office|contact|phone|cent(?:er|re)|plant|library|hall)\b/;
+
+/** Bringing garbage in oneself, unless that is ruled out. */
+export const DROP_OFF =
+  /(?:搬入|持ち?込み?|受け?入れ?)(?![みれ]?[はも]?(?:不[可要]|禁止|でき(?:ません|ない)))|(?<!\bno )\bdrop[- ]?offs?\b/;
+
+/** Hours that end in the afternoon. Garbage is put out by some time in the morning. */
+export const OPENING_HOURS =
+  /(?:[時分半]|:\d\d|\d ?a\.?m\.?) ?(?:~|-|から|to) ?(?:正午|午後 ?[0-6](?!\d)|1[2-9] ?[:時]|(?:12|[1-6])(?::\d\d)? ?p\.?m)/;
+
+export const COLLECTION = /収集|回収|ごみ出し|\b(?:collect|pick-?up)/;
+
+/** Says that some days are not as usual. */
+export const CHANGE =
+  /[休翌除]|変[更わ]|中止|延期|振り?替|繰り?[上下]|異な|ません|\b(?:not?|except|closed|cancel|chang|delay|postpon|mov|suspend|differ)/;
+
+/** What a site adds to a link: [PDFファイル／272KB]. Tested on text as it was written. */
+export const FILE_LABEL =
+  / ?[[［(（【][^[\]［］()（）【】]{0,20}(?:pdf|ＰＤＦ|\d ?[km]b|バイト)[^[\]［］()（）【】]{0,20}[\]］)）】]/i;
 
 /** Text with one of these may change the dates, so it cannot be put aside as a name or a note. */
 export const QUALIFIER =
@@ -36,7 +62,7 @@ export const BY_REQUEST = /予約|申し?込|随時|\b(?:request|appointment|res
 export const ADVICE =
   /袋|出[しす]|ください|下さい|集積|ステーション|戸別|ネット|コンテナ|かご|有料|無料|しばっ|縛っ|洗っ|など|雨天|午[前後]|\b(?:bags?|put|place|please|rinse|tie|bundle|station|nets?|free|mornings?)\b/;
 
-export const SENTENCE = /。|ください|下さい|ます|です|ません|\bplease\b|\w \w+ \w+\.$/;
+export const SENTENCE = /。|ください|下さい|ます|ましょう|です|ません|\bplease\b|\w \w+ \w+\.$/;
 
 /** A cell or title that says nothing is collected. */
 export const NO_COLLECTION =

@@ -45,6 +45,10 @@ export const read = (input, today = TODAY) => readAll(input, today)[0];
 
 export const codesOf = ({ problems }) => problems.map(({ code }) => code);
 
+/** Without the lines that state no schedule. */
+export const toCheck = (district) =>
+  codesOf(district).filter((code) => code !== "other_text" && code !== "notice");
+
 export const rulesByName = ({ types }) =>
   Object.fromEntries(types.map(({ name, rules }) => [name, rules]));
 

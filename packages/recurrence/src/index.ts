@@ -26,7 +26,7 @@ export {
   weekdayOnOrAfter,
   yearOf,
 } from "./iso-date";
-export { KINDS, type Kind, kindOf, kindsOf } from "./kinds";
+export { KINDS, type Kind, endsInKind, kindOf, kindsOf } from "./kinds";
 export { firstUnknownDay, isListedOn, isUnknownOn, unknownOn } from "./known";
 export { type MonthIndex, dateIn, monthAt, monthGrid, monthIndexOf } from "./month";
 export {

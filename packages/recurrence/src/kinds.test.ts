@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { KINDS, kindOf, kindsOf } from "./kinds";
+import { KINDS, endsInKind, kindOf, kindsOf } from "./kinds";
 
 const NAMES = {
   burnable:
@@ -9,7 +9,7 @@ const NAMES = {
   nonBurnable:
     "燃やさないごみ|燃えないごみ|燃やせないゴミ|もえないごみ|燃せないごみ|不燃物|埋立ごみ|Non-burnable|non burnable|Nonburnables|Non‑burnable|Not burnable|Unburnable|Incombustible|Ｎｏｎ－ｂｕｒｎａｂｌｅ",
   plastic:
-    "プラ|ﾌﾟﾗ|容プラ|資源プラ|製品プラ|プラスチック資源|プラスチック製容器包装|ペットボトル以外のプラスチック|プラ（ペットボトルを除く）|Plastics (except PET bottles)",
+    "プラ|ﾌﾟﾗ|容プラ|容器包装プラスチック|資源プラ|製品プラ|プラスチック資源|プラスチック製容器包装|ペットボトル以外のプラスチック|プラ（ペットボトルを除く）|Plastics (except PET bottles)",
   pet: "ペットボトル|ﾍﾟｯﾄﾎﾞﾄﾙ|ペット|ＰＥＴ|PETボトル|PET bottles|Plastic bottles",
   cans: "缶|カン|飲料かん|空き缶|アルミ缶|Cans",
   glass: "びん|ビン類|空き瓶|ガラス|Glass bottles",
@@ -19,11 +19,11 @@ const NAMES = {
   metal: "小さな金属類|金物|Metal",
   hazardous: "有害ごみ|危険ごみ|発火性危険ごみ|乾電池|蛍光管|Batteries",
   sprayCans: "スプレー缶・ガス缶|Spray cans",
-  garden: "枝葉|草・木類|剪定枝|Garden waste",
+  garden: "枝葉|草・木類|剪定枝|せんてい枝・庭の草|Garden waste",
   bulky: "粗大ごみ|大型ごみ|Bulky",
   appliances: "小型家電|Small appliances",
   oil: "廃食用油|Cooking oil",
-  recyclables: "資源|資源になるもの|Recyclables",
+  recyclables: "資源|容器包装|資源になるもの|Recyclables",
 };
 
 describe("kindsOf", () => {
@@ -51,4 +51,9 @@ describe("kindsOf", () => {
   )("finds no kind in '%s'", (name) => {
     expect(kindOf(name)).toBeUndefined();
   });
+});
+
+it("tells a name of garbage from one that only mentions it", () => {
+  const names = ["古紙回収", "家電4品目", "資源になるもの", "古紙回収業者", "資源循環課", "青葉"];
+  expect(names.filter(endsInKind)).toEqual(["古紙回収", "家電4品目", "資源になるもの"]);
 });

@@ -44,7 +44,7 @@ const TABLE: Stems[] = [
   },
   {
     kind: "burnable",
-    sure: /可燃|[燃も](?:やす(?!こと)|やせる|える)|燃[すせ]る?ごみ|(?:一般|普通|家庭|焼却)ごみ|\b(?:burnables?|combustibles?|general (?:waste|garbage|trash))\b/,
+    sure: /可燃|[燃も](?:やす(?!こと)|やせる|える)|燃[すせ]る?ごみ|(?:一般|普通|家庭|焼却|燃焼)ごみ|\b(?:burnables?|combustibles?|general (?:waste|garbage|trash))\b/,
   },
   {
     kind: "oil",
@@ -63,7 +63,7 @@ const TABLE: Stems[] = [
   },
   {
     kind: "plastic",
-    sure: /プラス(?:チ|ティ)[ッツ]ク|ビニー?ル|発泡スチロール|(?:白色|食品)トレ[イー]|\b(?:plastics?|styrofoam)\b/,
+    sure: /プラス(?:チ|ティ)[ッツ]ク|[硬軟]質プラ|ビニー?ル|発泡スチロール|(?:白色|食品)トレ[イー]|\b(?:plastics?|styrofoam)\b/,
     short: /プラ|トレ[イー]/,
   },
   {
@@ -71,7 +71,7 @@ const TABLE: Stems[] = [
     sure: /(?:スプレー|エアゾール)缶?|ガス缶|(?:カセット|ガス)ボンベ|\b(?:(?:spray|aerosol|gas) can(?:ister)?s?|aerosols?)\b/,
   },
   { kind: "cans", sure: /缶|\b(?:cans|tins)\b/, short: /かん|\bcan\b/ },
-  { kind: "glass", sure: /ガラス|\b(?:glass(?:ware)?|bottles?|jars)\b/, short: /びん|瓶/ },
+  { kind: "glass", sure: /ガラス|びん類?$|\b(?:glass(?:ware)?|bottles?|jars)\b/, short: /びん|瓶/ },
   { kind: "cardboard", sure: /(?:段|ダン)ボール|\bcardboards?\b/ },
   {
     kind: "paper",
@@ -86,12 +86,12 @@ const TABLE: Stems[] = [
   { kind: "metal", sure: /金属|金物|鉄くず|\bmetals?\b/, short: /鉄/ },
   {
     kind: "hazardous",
-    sure: /有害|電池|蛍光[管灯]|水銀|\b(?:hazard\w*|harmful|toxic|dangerous|batter(?:y|ies)|fluorescent)\b/,
+    sure: /有害|発火性|電池|蛍光[管灯]|水銀|\b(?:hazard\w*|harmful|toxic|dangerous|batter(?:y|ies)|fluorescent)\b/,
     short: /危険|ライター|電球/,
   },
   {
     kind: "garden",
-    sure: /(?:剪|せん)定枝?|落ち葉|\b(?:(?:garden|yard|green) (?:waste|trimmings)|branches|prunings?)\b/,
+    sure: /(?:剪定|せん定|せんてい)枝?|落ち葉|\b(?:(?:garden|yard|green) (?:waste|trimmings)|branches|prunings?)\b/,
     short: /落葉|[枝葉草]|\b(?:garden|leaves|grass)\b/,
   },
   {
@@ -100,12 +100,12 @@ const TABLE: Stems[] = [
     short: /大型/,
   },
   { kind: "appliances", sure: /家電|電[化気]製品|\b(?:appliances?|electronics|e-waste)\b/ },
-  { kind: "recyclables", sure: /資源|\brecycl(?:ables?|ing)\b/, short: /リサイクル/ },
+  { kind: "recyclables", sure: /資源|\brecycl(?:ables?|ing)\b/, short: /リサイクル|容器包装/ },
 ];
 
 /** Words that may stand beside a short stem in a word of garbage. */
 const FILLER =
-  /ごみ|もの|くず|など|回収|収集|の日|容器|包装|製品|飲料|飲食|食品|食用|アルミ|スチール|シュレッダー|マーク|その他|複雑|発火性|硬質|透明|[無茶]色|空き?|あき|生き|刈り?|[類物等古廃雑製用系容色木のなとや\d]|\b(?:waste|garbage|trash|items?|empty|used|and|day)\b/;
+  /ごみ|もの|くず|など|回収|収集|の日|容器|包装|製品|飲料|飲食|食品|食用|アルミ|スチール|シュレッダー|マーク|品目|キャップ|その他|複雑|透明|[無茶]色|空き?|あき|生き|刈り?|[類物等古廃雑製用系容色木庭のなとや\d]|\b(?:waste|garbage|trash|items?|empty|used|and|day)\b/;
 
 /** Names and the table are both compared in hiragana, so ビン is びん. */
 const hiragana = (text: string): string =>
@@ -120,30 +120,42 @@ const STEM = new RegExp(
   "g",
 );
 const FILLERS = new RegExp(hiragana(FILLER.source), "g");
+const ENDING = new RegExp(`(?:${STEM.source}|${FILLERS.source})[a-z]?$`);
 const EXCLUDED =
   /\([^()]{0,40}(?:以外|除く|不可)\)|[^\s・、,()]{1,20}(?:以外|を除く)|\b(?:except|excluding|other than|no) [^()]*/g;
 /** English words of one name stay together, so that "can" in a sentence is no kind. */
 const WORD = /[a-z\dぁ-ゖー一-龠々]+(?:[ -]+(?=[a-z]|ぼとる)[a-z\dぁ-ゖー一-龠々]+)*/g;
 
+const isAllGarbage = (word: string): boolean =>
+  word.replace(STEM, " ").replace(FILLERS, "").trim() === "";
+
 function kindsOfWord(word: string): Kind[] {
-  const isAllGarbage = word.replace(STEM, " ").replace(FILLERS, "").trim() === "";
-  const kinds = Array.from(word.matchAll(STEM)).flatMap((match) => {
-    const group = match.slice(1).findIndex(Boolean);
-    const kind = TABLE[Math.floor(group / 2)]?.kind;
-    return kind && (group % 2 === 0 || isAllGarbage) ? [kind] : [];
-  });
+  const groups: number[] = [];
+  // `matchAll` would copy the expression for every word, which costs more than the search.
+  for (let match = STEM.exec(word); match; match = STEM.exec(word))
+    groups.push(match.indexOf(match[0], 1) - 1);
+  const countsShort = groups.some((group) => group % 2 === 1) && isAllGarbage(word);
+  const kinds = groups.flatMap((group) =>
+    group % 2 === 0 || countsShort ? (TABLE[Math.floor(group / 2)]?.kind ?? []) : [],
+  );
   // プラスチック資源 is plastic, and no second thing.
   const particular = kinds.filter((kind) => kind !== "recyclables");
   return particular.length > 0 ? particular : kinds;
 }
 
-/** Every kind that a name holds, in the name's order. None when unsure. */
-export function kindsOf(name: string): Kind[] {
+function wordsOf(name: string): string[] {
   const plain = hiragana(name.normalize("NFKC").toLowerCase())
     .replace(/[\u2010-\u2015\u2212]/g, "-")
     .replace(EXCLUDED, "、");
-  return [...new Set((plain.match(WORD) ?? []).flatMap(kindsOfWord))];
+  return plain.match(WORD) ?? [];
 }
+
+/** Every kind that a name holds, in the name's order. None when unsure. */
+export const kindsOf = (name: string): Kind[] => [...new Set(wordsOf(name).flatMap(kindsOfWord))];
+
+/** A Japanese word means what it ends in: 古紙回収 is paper, and 古紙回収業者 is a firm. */
+export const endsInKind = (name: string): boolean =>
+  wordsOf(name).some((word) => kindsOfWord(word).length > 0 && ENDING.test(word));
 
 /** The first kind that a name holds. */
 export const kindOf = (name: string): Kind | undefined => kindsOf(name)[0];

@@ -30,13 +30,19 @@ export function DistrictStep({ back, districts, query, onQuery, onPick }: Props)
   function row(at: number): ReactNode {
     const district = districts[at] as District;
     // Most people know their burnable days, which tells two districts of one name apart.
-    const [type] = district.types;
+    const { sample } = district;
     return (
       <Row
         key={at}
         leadsOn
         label={district.name || say.unnamed}
-        detail={type && t.common.labelled(type.name, summarizeSchedule(type, t.language, today))}
+        detail={
+          sample &&
+          t.common.labelled(
+            sample.name,
+            summarizeSchedule({ ...sample, skipHolidays: false }, t.language, today),
+          )
+        }
         onPress={() => {
           Keyboard.dismiss();
           onPick(district);

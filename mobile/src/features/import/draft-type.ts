@@ -19,16 +19,18 @@ function unfinishedRules({ unfinishedRule: rule }: TypeDraft): UnfinishedRule[] 
 
 /** What the editor opens with for a line that was read only in part. */
 export function unfinishedTypeOf(draft: TypeDraft, plan: Plan): UnfinishedType {
-  const { name, skipHolidays } = draft;
+  const { name, skipHolidays, addedDates, skippedDates } = draft;
   const [absent, { startsOn }] = [plan.absent.map(({ own }) => own.fields), plan];
   const own = absent.find((type) => foldName(type.name) === foldName(name));
   const read = [...draft.rules, ...unfinishedRules(draft)];
   const rules: UnfinishedRule[] = read.length > 0 ? read : [{ kind: "weekly" }];
   return {
     name,
-    skipHolidays,
+    skipHolidays: skipHolidays ?? own?.skipHolidays ?? false,
+    addedDates,
+    skippedDates,
     color: own?.color ?? leastUsedColor([...absent, ...plan.types.map(({ fields }) => fields)]),
-    note: own?.note,
+    note: draft.note ?? own?.note,
     rules: rules.map((rule) => ({ ...rule, from: rule.from ?? startsOn })),
   };
 }

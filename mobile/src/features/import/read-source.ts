@@ -32,7 +32,7 @@ export async function readSource(
   // Of a large photograph, its kind is the more useful thing to be told.
   if (isTooLarge) return { refusal: WITH_ADVICE.find((code) => code === refusal) ?? "too_large" };
   if (refusal) return { refusal };
-  if (districts.some(({ types }) => types.length > MOST_TYPES))
-    return { refusal: "too_many_types" };
+  // The districts of one input have like types, and each is worked out only when it is asked for.
+  if ((districts[0]?.types.length ?? 0) > MOST_TYPES) return { refusal: "too_many_types" };
   return districts.some(hasContent) ? { districts } : { refusal: "nothing_found" };
 }

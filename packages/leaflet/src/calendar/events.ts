@@ -1,16 +1,16 @@
-import { type IsoDate, instantIn, isIsoDate, plusDays, todayIn } from "@garbage/recurrence";
+import { type IsoDate, isIsoDate } from "@garbage/recurrence";
 import ICAL from "ical.js";
 
 import { LEAFLET_LIMITS } from "../leaflet";
 import type { Source } from "../problem";
+import { type Moment, type Zones, dayInJapan, momentOf, zonesIn } from "./moment";
 import type { Repeat } from "./repeat-rule";
-
-/** A time as the event writes it. With no `zone` it is a time in Japan, or a whole day. */
-export type Moment = { date: IsoDate; time: string; zone?: string };
 
 export type CalendarEvent = {
   source: Source;
   uid: string;
+  /** Counts the revisions of an event. */
+  sequence: number;
   title: string;
   description: string;
   start: Moment;
@@ -33,30 +33,20 @@ type Property = [
   ...values: unknown[],
 ];
 
-const JAPAN = /tokyo|japan|^jst|\+0?9(?::?00)?\b/i;
 const DAY = 24 * 60 * 60 * 1000;
 
-export function momentOf(value: unknown, zone?: string): Moment {
-  const [, date = "", time = "00:00", seconds, utc] =
-    /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d)(:\d\d)?(Z)?)?/.exec(String(value)) ?? [];
-  if (!isIsoDate(date)) throw new RangeError(`Not a date: ${String(value)}`);
-  const isForeign = seconds && zone && !JAPAN.test(zone);
-  return { date, time, zone: utc ? "UTC" : isForeign ? zone : undefined };
-}
-
-/** Throws for an unknown zone. */
-export function dayInJapan({ date, time, zone }: Moment): IsoDate {
-  if (zone === "UTC") return time < "15:00" ? date : plusDays(date, 1);
-  return zone ? todayIn("Asia/Tokyo", instantIn(zone, date, time)) : date;
-}
+/** The standard allows these in any case, and ical.js takes only capitals. */
+const CASELESS = /^RRULE[:;].*|[:,]\d{8}t\d{6}z?(?=,|$)/gi;
 
 const wallTimeOf = ({ date, time }: Moment): number => Date.parse(`${date}T${time}:00Z`);
 
-function eventOf(properties: Property[], line: number): CalendarEvent {
+function eventOf(properties: Property[], line: number, zones: Zones): CalendarEvent {
   const all = (name: string): Property[] => properties.filter(([own]) => own === name);
   const text = (name: string): string => String(all(name)[0]?.[3] ?? "");
   const moments = (name: string): Moment[] =>
-    all(name).flatMap(([, { tzid }, , ...values]) => values.map((value) => momentOf(value, tzid)));
+    all(name).flatMap(([, { tzid }, , ...values]) =>
+      values.map((value) => momentOf(value, tzid, zones)),
+    );
   const [start] = moments("dtstart");
   const [replaced] = moments("recurrence-id");
   const begins = start ?? replaced;
@@ -78,6 +68,7 @@ function eventOf(properties: Property[], line: number): CalendarEvent {
   return {
     source: { line, text: text("summary") },
     uid: text("uid"),
+    sequence: Number(text("sequence")) || 0,
     title: text("summary"),
     description: text("description"),
     start: begins,
@@ -91,6 +82,15 @@ function eventOf(properties: Property[], line: number): CalendarEvent {
   };
 }
 
+/** A file may hold an event as it first was, and again as it was changed or cancelled. */
+function latestRevisions(events: CalendarEvent[]): CalendarEvent[] {
+  const keyOf = ({ uid, replaces }: CalendarEvent): string => `${replaces} ${uid}`;
+  const latest = new Map<string, number>();
+  for (const event of events)
+    latest.set(keyOf(event), Math.max(event.sequence, latest.get(keyOf(event)) ?? -Infinity));
+  return events.filter((event) => !event.uid || event.sequence === latest.get(keyOf(event)));
+}
+
 /** Each event is parsed by itself, so that it has a line number and a damaged one takes no other with it. */
 export function eventsIn(text: string): { events: CalendarEvent[]; damaged: Source[] } {
   const blocks: { line: number; lines: string[] }[] = [];
@@ -101,17 +101,21 @@ export function eventsIn(text: string): { events: CalendarEvent[]; damaged: Sour
     if (line !== "") open?.push(isEdge ? line.trimEnd() : line);
     if (/^END:VEVENT\s*$/i.test(line)) open = undefined;
   }
+  const zones = zonesIn(text);
   const events: CalendarEvent[] = [];
   const damaged: Source[] = [];
   for (const { line, lines } of blocks) {
     try {
-      const block = lines.join("\n");
       // ical.js takes quadratic time over one line's parameters or values.
-      const unfolded = block.replace(/\n[ \t]/g, "").split("\n");
+      const unfolded = lines
+        .join("\n")
+        .replace(/\n[ \t]/g, "")
+        .split("\n");
       if (unfolded.some(({ length }) => length > LEAFLET_LIMITS.lineLength))
         throw new RangeError("A line is too long");
-      const [, properties] = ICAL.parse(block) as [string, Property[]];
-      events.push(eventOf(properties, line));
+      const block = unfolded.map((own) => own.replace(CASELESS, (part) => part.toUpperCase()));
+      const [, properties] = ICAL.parse(block.join("\n")) as [string, Property[]];
+      events.push(eventOf(properties, line, zones));
     } catch {
       damaged.push({
         line,
@@ -119,5 +123,5 @@ export function eventsIn(text: string): { events: CalendarEvent[]; damaged: Sour
       });
     }
   }
-  return { events, damaged };
+  return { events: latestRevisions(events), damaged };
 }

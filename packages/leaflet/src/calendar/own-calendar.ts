@@ -4,9 +4,10 @@ import { LIMITS } from "@garbage/recurrence";
 import ICAL from "ical.js";
 
 import { LEAFLET_LIMITS } from "../leaflet";
-import { type CalendarEvent, dayInJapan } from "./events";
+import type { CalendarEvent } from "./events";
+import { dayInJapan } from "./moment";
 
-const TYPE_LINE = /^X-GARBAGE-TYPE;VALUE=TEXT:(.*)/gm;
+const TYPE_LINE = /\nX-GARBAGE-TYPE;VALUE=TEXT:([^\n]*)/g;
 
 /** Each is a name, a line break and the note. */
 function listedTypes(text: string): { title: string; description: string }[] {

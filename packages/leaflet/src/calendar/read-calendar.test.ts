@@ -171,3 +171,103 @@ describe("what is no collection", () => {
     });
   });
 });
+
+describe("a title", () => {
+  it.each(["缶 4/6", "4月6日(火) 缶", "缶（火）", "缶（第1火曜）", "缶 - Apr 6", "缶 8:00まで"])(
+    "%s is one type with the others of its name",
+    (title) => {
+      const district = read(
+        calendar(`${day(20270406)} SUMMARY:${title}`, `${day(20270420)} SUMMARY:缶`),
+      );
+      expect(datesByName(district)).toEqual({ 缶: ["2027-04-06", "2027-04-20"] });
+    },
+  );
+
+  it.each([
+    ["⚠️ この日は町のお知らせを見てください", "notice"],
+    ["明日は可燃ごみ", "notice"],
+    ["昭和の日", "notice"],
+    ["ピアノ", "unknown_name"],
+    ["ごみ減量フェア", "unknown_name"],
+    ["可燃ごみ 4/30", "contradiction"],
+  ])("%s is no type", (title, code) => {
+    const district = read(calendar(`${day(20270429)} SUMMARY:${title}`));
+    expect([district.types, codesOf(district)]).toEqual([[], [code]]);
+  });
+
+  it("is a type if it is listed with garbage, or has its mark", () => {
+    const { types } = read(
+      calendar(`${day(20270406)} SUMMARY:🗑 缶、傘`, `${day(20270407)} SUMMARY:🗑 靴`),
+    );
+    expect(types.map(({ name }) => name)).toEqual(["缶", "傘", "靴"]);
+  });
+});
+
+describe("as other programs write it", () => {
+  const MONDAYS = ["2027-04-05", "2027-04-12", "2027-04-19"];
+  const zone = (...offsets) =>
+    `BEGIN:VTIMEZONE\r\nTZID:Custom\r\n${offsets.map((offset) => `TZOFFSETTO:${offset}\r\n`).join("")}END:VTIMEZONE\r\n`;
+
+  it.each([
+    [`${day(20270405)} RRULE:FREQ=WEEKLY;UNTIL=20270425T235959Z`, ""],
+    [`${day(20270405)} RRULE:FREQ=WEEKLY;UNTIL=20270418T150000Z`, ""],
+    [`${day(20270405)} rrule:freq=weekly;byday=mo;count=3`, ""],
+    ["dtstart:20270404t220000z RRULE:FREQ=WEEKLY;COUNT=3", ""],
+    ["DTSTART;TZID=Custom:20270405T070000 RRULE:FREQ=WEEKLY;COUNT=3", zone("+0900")],
+    ["DTSTART;TZID=Custom:20270404T190000 RRULE:FREQ=WEEKLY;COUNT=3", zone("-0500", "-0400")],
+  ])("%s", (event, zones) => {
+    const district = read(calendar(`${event} SUMMARY:缶`).replace("BEGIN:VEVENT", `${zones}$&`));
+    expect([datesByName(district), district.problems]).toEqual([{ 缶: MONDAYS }, []]);
+  });
+
+  it("only the last revision of an event counts", () => {
+    const district = read(
+      calendar(
+        `UID:a SEQUENCE:2 ${day(20270407)} SUMMARY:缶`,
+        `UID:a SEQUENCE:1 ${day(20270406)} SUMMARY:缶`,
+        `UID:b ${day(20270413)} SUMMARY:缶`,
+        `UID:b SEQUENCE:1 STATUS:CANCELLED ${day(20270413)} SUMMARY:缶`,
+      ),
+    );
+    expect(datesByName(district)).toEqual({ 缶: ["2027-04-07"] });
+  });
+
+  it("a line may be folded inside a character", () => {
+    const bytes = [
+      ...new TextEncoder().encode(calendar(`${day(20270406)} SUMMARY:缶`, "nonsense")),
+    ];
+    bytes.splice(bytes.findIndex((byte) => byte > 127) + 1, 0, 13, 10, 32);
+    expect(read(Uint8Array.from(bytes))).toMatchObject({
+      types: [{ name: "缶" }],
+      problems: [{ line: 9 }],
+    });
+  });
+
+  it("a note may hold a line separator", () => {
+    const { types } = read(calendar(`${day(20270406)} DESCRIPTION:洗う\u2028乾かす SUMMARY:缶`));
+    expect(types[0].note).toMatch(/^洗う[\n\u2028]乾かす$/);
+  });
+});
+
+it("a moved event of a series is a move", () => {
+  const { types } = read(
+    calendar(
+      `UID:a ${day(20270406)} RRULE:FREQ=WEEKLY SUMMARY:缶`,
+      `UID:a RECURRENCE-ID;VALUE=DATE:20270420 ${day(20270422)}`,
+    ),
+  );
+  expect(types).toEqual([
+    {
+      name: "缶",
+      skipHolidays: false,
+      rules: [weekly(TUE)],
+      movedDates: { "2027-04-20": "2027-04-22" },
+    },
+  ]);
+});
+
+it("stops searching after a few repeats that have no date, and reads the other events", () => {
+  const never = `${day(20270406)} RRULE:FREQ=YEARLY;BYMONTH=2;BYDAY=MO,TU,WE;BYMONTHDAY=30 SUMMARY:紙`;
+  const district = read(calendar(...Array(400).fill(never), `${day(20270406)} SUMMARY:缶`));
+  expect([district.types.length, codesOf(district)]).toEqual([1, ["invalid_date", "unsupported"]]);
+});

@@ -1,14 +1,23 @@
 import { type IsoDate, LIMITS } from "@garbage/recurrence";
 
-import { type Entry, type Sheet, emptyEntry, emptySheet, joinEntries } from "../entry";
-import { fold } from "../grammar/tokenize";
+import { type DayTitle, readDayTitle } from "../day-title";
+import { remembering } from "../deferred";
+import {
+  type Entry,
+  type Sheet,
+  byName,
+  emptyEntry,
+  emptySheet,
+  joinEntries,
+  leftOut,
+} from "../entry";
 import { LEAFLET_LIMITS, type RefusalCode } from "../leaflet";
 import { groupBy, unique } from "../lists";
-import { namesIn, tidy } from "../names";
+import { nameKey, tidy } from "../names";
 import { problemAt } from "../problem";
 import { datesOfRules } from "../rules";
-import { NO_COLLECTION } from "../vocabulary";
-import { type CalendarEvent, dayInJapan, eventsIn } from "./events";
+import { type CalendarEvent, eventsIn } from "./events";
+import { dayInJapan } from "./moment";
 import { joinOwnEvents } from "./own-calendar";
 import { repeatsWithinADay } from "./repeat-rule";
 import { type Expansion, seriesOf } from "./series";
@@ -39,13 +48,17 @@ function daysOf(
     ...series.map(({ problem }) => problem),
     dates.every(isHeld) ? undefined : ("invalid_date" as const),
   ];
+  const rules = series.flatMap((one) => one.rules);
+  // Such as every 30 February.
+  if (rules.length + own.length === 0 && !codes.some(Boolean)) codes.push("invalid_date");
   for (const code of codes) if (code) sheet.problems.push(problemAt(event.source, code));
   return {
     ...emptyEntry("", event.source),
-    rules: series.flatMap(({ rules }) => rules),
+    rules,
+    moves: event.replaces ? [[event.replaces, dayInJapan(event.start)]] : [],
     dates: dates.filter(isHeld),
     daysOff: [...off].filter(isHeld).map((date) => ({ from: date, to: date })),
-    notes: [event.description.split("\n").map(tidy).join("\n").trim()],
+    notes: [event.description.replace(/[^\n\u2028\u2029]+/g, tidy).trim()],
   };
 }
 
@@ -66,6 +79,31 @@ function joinEvents(same: Entry[]): Entry {
   const shortest = notes.reduce((a, b) => (b.length < a.length ? b : a), notes[0] ?? "");
   const isShared = shortest && notes.every((note) => `\n${note}`.endsWith(`\n${shortest}`));
   return { ...entry, daysOff, notes: isShared ? [shortest] : [] };
+}
+
+/** Each day off is held against each series of its type. A town's file has a few dozen such pairs. */
+const MOST_PAIRS = 50_000;
+
+const pairsIn = (same: Entry[]): number =>
+  same.flatMap(({ daysOff }) => daysOff).length *
+  same.filter(({ rules }) => rules.length > 0).length;
+
+const ownTitle = (title: string): DayTitle => ({
+  names: title ? [title] : [],
+  isNotice: false,
+  namesGarbage: true,
+  mark: "",
+  fits: () => true,
+});
+
+/** The names that are garbage, are listed with garbage, or have the same mark before them. */
+function knownNames(titles: DayTitle[]): Set<string> {
+  const marks = new Set(titles.filter((title) => title.namesGarbage).map(({ mark }) => mark));
+  return new Set(
+    titles
+      .filter(({ namesGarbage, mark }) => namesGarbage || (mark && marks.has(mark)))
+      .flatMap(({ names }) => names.map(nameKey)),
+  );
 }
 
 export function readCalendar(text: string, today: IsoDate): Sheet | RefusalCode {
@@ -96,20 +134,27 @@ export function readCalendar(text: string, today: IsoDate): Sheet | RefusalCode 
     .map(({ start }) => dayInJapan(start))
     .filter(isHeld)
     .reduce((a, b) => (b < a ? b : a), today);
-  const expansion = { today, seen, spent: 0 };
+  const expansion = { today, seen, spent: 0, tried: 0 };
 
   const isOwn = OWN_CALENDAR.test(text);
+  const readTitle = remembering(isOwn ? ownTitle : (title) => readDayTitle(title, "、"));
+  const titles = new Set<DayTitle>();
   const entries: Entry[] = [];
   for (const event of events) {
     const parent = event.replaces ? series.get(event.uid) : undefined;
     if (event.isCancelled || parent?.isCancelled) continue;
-    const title = event.title || (parent?.title ?? "");
-    const line = title.slice(0, LEAFLET_LIMITS.lineLength);
-    const names = isOwn && line ? [line] : namesIn(line);
-    if (event.spansDays || (!isOwn && NO_COLLECTION.test(fold(title)))) {
+    const title = readTitle(event.title || (parent?.title ?? ""));
+    const { names } = title;
+    if (event.spansDays || title.isNotice) {
       sheet.problems.push(problemAt(event.source, "notice"));
       continue;
     }
+    // A moved event keeps the title of its series.
+    if (!event.replaces && !title.fits(dayInJapan(event.start))) {
+      sheet.problems.push(problemAt(event.source, "contradiction"));
+      continue;
+    }
+    titles.add(title);
     if (names.length === 0) sheet.problems.push(problemAt(event.source, "no_name"));
     const days = daysOf(
       event,
@@ -123,6 +168,13 @@ export function readCalendar(text: string, today: IsoDate): Sheet | RefusalCode 
     if (days.rules.length + days.dates.length > 0)
       for (const name of names) entries.push({ ...days, name });
   }
-  sheet.entries = [...groupBy(entries, ({ name }) => name).values()].map(joinEvents);
+  const groups = isOwn ? [...groupBy(entries, ({ name }) => name).values()] : byName(entries);
+  if (groups.reduce((sum, same) => sum + pairsIn(same), 0) > MOST_PAIRS)
+    return "calendar_too_large";
+  const known = knownNames([...titles]);
+  for (const entry of groups.map(joinEvents)) {
+    if (known.has(nameKey(entry.name))) sheet.entries.push(entry);
+    else sheet.problems.push(leftOut(entry, "unknown_name"));
+  }
   return sheet;
 }

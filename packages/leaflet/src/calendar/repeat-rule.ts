@@ -1,6 +1,7 @@
 import {
   type IsoDate,
   LAST_WEEK,
+  LIMITS,
   type Rule,
   dayOf,
   monthNumberOf,
@@ -24,6 +25,12 @@ const EXPANDABLE_PARTS: Record<string, string[]> = {
   YEARLY: ["BYMONTH", "BYDAY", "BYMONTHDAY"],
 };
 const LONGEST_INTERVAL = 400;
+const MOST_CHOICES = 16;
+const EARLIEST_START = "1970-01-01";
+
+/** How many weekdays and days a repeat names. ical.js holds each day against each of them. */
+export const choicesOf = ({ parts }: Repeat): number =>
+  (parts.BYDAY?.length ?? 0) + (parts.BYMONTHDAY?.length ?? 0);
 
 export const repeatsWithinADay = ({ freq }: Repeat): boolean =>
   /^(SECOND|MINUTE|HOUR)LY$/.test(freq);
@@ -109,10 +116,16 @@ export function expansionOf(
 ): (() => IsoDate | undefined) | undefined {
   const parts = dayPartsOf(repeat);
   const isSafe = parts.every((part) => EXPANDABLE_PARTS[repeat.freq]?.includes(part));
-  if (!isSafe || repeat.interval > LONGEST_INTERVAL) return undefined;
+  const isSmall =
+    repeat.interval <= LONGEST_INTERVAL &&
+    Object.values(repeat.parts).every(({ length }) => length <= MOST_CHOICES);
+  // ical.js lets the 9th Monday of February run on into March.
+  const overruns = repeat.parts.BYMONTH && byDayOf(repeat).some(({ n }) => Math.abs(n) > 4);
+  if (!isSafe || !isSmall || overruns || start < EARLIEST_START) return undefined;
   const endless = repeat.clone();
   endless.count = null;
-  endless.until = null;
+  // With no end at all, ical.js looks for a yearly repeat's first date up to the year 20000.
+  endless.until = ICAL.Time.fromDateString(LIMITS.latestAnchor);
   for (const part of ["BYHOUR", "BYMINUTE", "BYSECOND"] as const) delete endless.parts[part];
   const iterator = endless.iterator(ICAL.Time.fromDateString(start));
   return () => iterator.next()?.toString();

@@ -12,8 +12,9 @@ import {
 import { yearFrom } from "../grammar/date-context";
 import { LEAFLET_LIMITS, type ProblemCode } from "../leaflet";
 import { datesOfRules, startingOn } from "../rules";
-import { type CalendarEvent, dayInJapan, momentOf } from "./events";
-import { type Repeat, expansionOf, rulesOf } from "./repeat-rule";
+import type { CalendarEvent } from "./events";
+import { clockInJapan, dayInJapan, momentOf } from "./moment";
+import { type Repeat, choicesOf, expansionOf, rulesOf } from "./repeat-rule";
 
 export type Series = { rules: Rule[]; dates: IsoDate[]; problem?: ProblemCode };
 
@@ -23,27 +24,35 @@ export type Expansion = {
   seen: IsoDate;
   /** Dates that the calendar's repeats have been expanded to so far. */
   spent: number;
+  /** Days that ical.js has tried for them, once for each weekday or day that a repeat names. */
+  tried: number;
 };
 
 /** ical.js may search this long for a repeat's next date, or to find that it has none. */
 const PRICE_OF_A_SEARCH = 200;
+/** A year of "the last working day" takes 1,825. Past this, repeats are reported and not expanded. */
+const MOST_TRIED = 60_000;
+/** ical.js gives up on a repeat after 28 years without a date. */
+const FRUITLESS_DAYS = 28 * 365;
 
 /** The last day in Japan on which the event can start. */
 function lastDayOf({ until }: Repeat, { start }: CalendarEvent): IsoDate | undefined {
   if (!until) return undefined;
   const end = momentOf(until.toString());
-  if (end.zone !== "UTC") return end.date;
-  const clockInJapan = ({ time, zone }: typeof start): string =>
-    zone ? `${(Number(time.slice(0, 2)) + 9) % 24}${time.slice(2)}`.padStart(5, "0") : time;
-  const isKnown = start.zone === undefined || start.zone === "UTC";
-  return plusDays(dayInJapan(end), isKnown && clockInJapan(end) < clockInJapan(start) ? -1 : 0);
+  if (end.offset === undefined) return end.date;
+  // Whole days have no zone. Their end is the date as written, or the midnight in Japan that it names.
+  if (start.isWholeDay) return clockInJapan(end) === 0 ? dayInJapan(end) : end.date;
+  return plusDays(
+    dayInJapan(end),
+    !start.zonedDay && clockInJapan(end) < clockInJapan(start) ? -1 : 0,
+  );
 }
 
 /** An event at 22:00 UTC on Mondays is on Tuesdays in Japan. Only weekly rules can be moved so. */
 function inJapan(rules: Rule[], { start }: CalendarEvent): Rule[] | undefined {
-  if (start.zone && start.zone !== "UTC") return undefined;
+  if (start.zonedDay) return undefined;
   const shift = daysFrom(start.date, dayInJapan(start));
-  if (shift === 0) return rules;
+  if (shift !== 1) return shift === 0 ? rules : undefined;
   const moved = rules.flatMap((rule): Rule[] => {
     if (rule.months) return [];
     if (rule.kind === "weekly")
@@ -76,24 +85,28 @@ function limited(rules: Rule[], repeat: Repeat, event: CalendarEvent, { seen }: 
 }
 
 function expanded(repeat: Repeat, event: CalendarEvent, expansion: Expansion): Series {
-  const next = expansionOf(repeat, event.start.date);
+  const next = expansion.tried < MOST_TRIED && expansionOf(repeat, event.start.date);
   if (!next) return { rules: [], dates: [], problem: "unsupported" };
   expansion.spent += PRICE_OF_A_SEARCH;
   const until = lastDayOf(repeat, event);
   const isEndless = !until && !repeat.count;
   const last = isEndless ? yearFrom(expansion.today).to : (until ?? LIMITS.latestAnchor);
   const dates: IsoDate[] = [];
+  let reached = event.start.date;
   while (
     dates.length < (repeat.count ?? Infinity) &&
     expansion.spent <= LEAFLET_LIMITS.expandedDates
   ) {
+    if (expansion.tried >= MOST_TRIED) return { rules: [], dates: [], problem: "unsupported" };
     const local = next();
+    expansion.tried += (local ? daysFrom(reached, local) : FRUITLESS_DAYS) * choicesOf(repeat);
     const date = local && dayInJapan({ ...event.start, date: local });
     if (!date || date > last) break;
+    reached = local;
     dates.push(date);
     expansion.spent += 1;
   }
-  if (!isEndless) return { rules: [], dates };
+  if (!isEndless || dates.length === 0) return { rules: [], dates };
   return {
     rules: [],
     dates: dates.filter((date) => date >= expansion.today),
@@ -110,7 +123,8 @@ export function seriesOf(repeat: Repeat, event: CalendarEvent, expansion: Expans
   try {
     return rules ? limited(rules, repeat, event, expansion) : expanded(repeat, event, expansion);
   } catch {
-    // ical.js throws on a repeat that makes no sense.
+    // ical.js throws on a repeat that makes no sense, at times only after a search.
+    expansion.tried += FRUITLESS_DAYS;
     return { rules: [], dates: [], problem: "broken_event" };
   }
 }

@@ -37,6 +37,8 @@ export type Clause =
   | { is: "dates"; dates: string[]; added: boolean }
   | { is: "daysOff"; days: DaysOff[] }
   | { is: "monthsOff"; months: number[] }
+  /** ※5日は除く, which needs its month. */
+  | { is: "monthDaysOff"; days: number[] }
   /** An empty list means any. */
   | { is: "weekdaysOff"; weeks: number[]; weekdays: number[] }
   | { is: "holidays"; skip: boolean }

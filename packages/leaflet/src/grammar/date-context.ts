@@ -16,6 +16,7 @@ export type DateContext = {
 const FISCAL_YEAR = new RegExp(
   `(?<![a-z\\d])(${YEAR}) ?(?:\\(\\d{4}年?\\))?年 ?(?:\\(\\d{4}年?\\))?度|\\b(?:fy|fiscal(?: year)?) ?(\\d{4})`,
 );
+const FISCAL_YEARS = new RegExp(`(?:${FISCAL_YEAR.source})[版の]?|[上下]半?期|[前後]期`, "g");
 const MONTH = `${YEAR} ?年 ?${SMALL} ?月(?: ?${SMALL} ?日)?`;
 const MONTHS = new RegExp(`(${MONTH}) ?(?:~|-|から) ?(${MONTH})`);
 
@@ -37,16 +38,28 @@ export function yearFrom(from: IsoDate): Span {
   return { from, to: plusDays(anniversary, -1) };
 }
 
+/** 上半期 is April to September, and 下半期 the rest. */
 function fiscalYearIn(text: string): Span | undefined {
   const [, japanese, english] = FISCAL_YEAR.exec(fold(text)) ?? [];
-  const from = dateFrom(yearFirst(japanese ?? english ?? "")[0] ?? 0, 4, 1);
-  return from ? yearFrom(from) : undefined;
+  const [year = 0] = yearFirst(japanese ?? english ?? "");
+  const from = dateFrom(year, 4, 1);
+  if (!from) return undefined;
+  const whole = yearFrom(from);
+  const isFirstHalf = /上半?期|前期|first half/i.test(text);
+  if (isFirstHalf === /下半?期|後期|second half/i.test(text)) return whole;
+  return isFirstHalf ? { from, to: `${year}-09-30` } : { from: `${year}-10-01`, to: whole.to };
 }
 
 export function withoutFiscalYear(text: string): string {
   const match = FISCAL_YEAR.exec(fold(text));
-  return match?.index === 0 ? text.slice(match[0].length).replace(/^[版の]? ?/, "") : text;
+  return match?.index === 0
+    ? text.slice(match[0].length).replace(/^ ?(?:[上下]半?期|[前後]期)?[版の]? ?/, "")
+    : text;
 }
+
+/** Takes folded text. */
+export const withoutPeriod = (title: string): string =>
+  title.replace(MONTHS, " ").replace(FISCAL_YEARS, " ");
 
 /** The period of a title: 令和9年度, or 令和9年4月~令和10年3月. */
 export function periodIn(title: string): Span | undefined {
@@ -59,14 +72,11 @@ export function periodIn(title: string): Span | undefined {
   return isYear ? { from: start.from, to: end.to } : fiscalYearIn(title);
 }
 
-export function dateContextOf(text: string, today: IsoDate): DateContext {
-  const written = fold(text).match(/(?<!\d)\d{1,2}[-/.]\d{1,2}[-/.]\d{4}(?!\d)/g) ?? [];
-  const [dayFirst, monthFirst] = [0, 1].map((place) =>
-    written.some((date) => (numbersIn(date)[place] ?? 0) > 12),
-  );
-  return {
-    today,
-    period: fiscalYearIn(text),
-    dayFirst: dayFirst === monthFirst ? undefined : dayFirst,
-  };
+/** Whether 01/02/2028 is in February, if any date of that form in the text shows it. */
+export function isDayFirst(text: string): boolean | undefined {
+  const written =
+    text.match(/(?<![\d０-９])(?:[\d０-９]{1,2}[-/.／．]){2}[\d０-９]{4}(?![\d０-９])/g) ?? [];
+  const isPastTwelve = (place: number): boolean =>
+    written.some((date) => (numbersIn(fold(date))[place] ?? 0) > 12);
+  return isPastTwelve(0) === isPastTwelve(1) ? undefined : isPastTwelve(0);
 }

@@ -4,7 +4,16 @@ import type { RuleLimits } from "../leaflet";
 import { type Clause, type LimitsClause, problem } from "./clause";
 import { wholeMonth } from "./date-context";
 import { type Days, readDays, spansNewYear } from "./dates";
-import { type Match, compilePhrases, has, monthsOf, repeats, weekdaysOf, weeksOf } from "./shape";
+import {
+  type Match,
+  compilePhrases,
+  has,
+  monthsOf,
+  repeats,
+  valuesOf,
+  weekdaysOf,
+  weeksOf,
+} from "./shape";
 import { isKind } from "./tokenize";
 
 /** A shorter period beside a rule is more likely days off than the rule's whole life. */
@@ -167,6 +176,8 @@ export const DATE_PHRASES = compilePhrases([
   { shape: "MONTHS SEP (?= holiday off)", read: (match) => (monthsOf(match.tokens).length < 6 ? problem("ambiguous") : months(match)) },
   // 第5週を除く
   { shape: `(${WEEKS_OFF}) topic? off | except (${WEEKS_OFF})`, read: weekdaysOff },
+  // ※5日は除く, except the 15th
+  { shape: "monthly? (MONTH_DAY ITS_WEEKDAY SEP?)* day (WEEKDAY? topic)? comma? off | except colon? MONTH_DAYS", read: ({ tokens }) => [{ is: "monthDaysOff", days: valuesOf(tokens, ["day", "number", "th"]) }] },
   // 火曜日:なし, Tuesday: no collection
   { shape: "WEEKDAYS (colon | comma | dash) (off | except) $", read: weekdaysOff },
   // 祝日も収集

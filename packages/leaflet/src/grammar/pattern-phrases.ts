@@ -14,9 +14,17 @@ function runsIntoDaysOff({ tokens, after }: Match): boolean {
   return isKind(next, "and") || /[、,]/.test(off.text);
 }
 
+/** 月・木 火・金 are the days of two districts. */
+function areTwoLists({ tokens }: Match): boolean {
+  const spelled = tokens.map(
+    (token) => (token.glued ? "" : " ") + (isKind(token, "weekday", "letter") ? "x" : token.text),
+  );
+  return /x・x[ /,、]+x・x/.test(spelled.join(""));
+}
+
 function weekly(match: Match): Clause[] {
   const { tokens } = match;
-  if (runsIntoDaysOff(match)) return problem("ambiguous");
+  if (runsIntoDaysOff(match) || areTwoLists(match)) return problem("ambiguous");
   const weekdays = weekdaysOf(tokens);
   // Text recognition reads the dot of 月・木 as a hyphen.
   const isHyphenated = /[^ -~]/.test(tokens.at(-1)?.text ?? "") && has(tokens, "dash");

@@ -1,8 +1,16 @@
-import { type IsoDate, NO_HOLIDAYS, type Rule, occursOn } from "@garbage/recurrence";
+import {
+  type IsoDate,
+  NO_HOLIDAYS,
+  type Rule,
+  daysFrom,
+  monthNumberOf,
+  occursOn,
+  yearOf,
+} from "@garbage/recurrence";
 
 import type { ProblemCode, UnfinishedRule } from "../leaflet";
-import { range, unique } from "../lists";
-import { ALL_MONTHS } from "../rules";
+import { range, sorted, unique } from "../lists";
+import { ALL_MONTHS, datesOfRules } from "../rules";
 import {
   type Clause,
   type DaysOff,
@@ -11,7 +19,7 @@ import {
   isFinished,
   nthRule,
 } from "./clause";
-import type { DateContext } from "./date-context";
+import { type DateContext, dateFrom } from "./date-context";
 import { parse } from "./parse";
 import { scopePatterns, startCycle } from "./scope";
 
@@ -95,23 +103,81 @@ function checkFrequency(reading: Reading, clauses: Clause[]): ProblemCode | unde
   return "needs_weeks";
 }
 
-/** Dates beside a rule, with no word such as 追加, spell that rule out: 水曜 4/7、4/21. */
+const isNamedBy = (rules: Rule[], date: IsoDate): boolean =>
+  occursOn({ rules, skipHolidays: false }, date, NO_HOLIDAYS);
+
+/** A list that spells a rule out runs for months, and lacks little more than the New Year. */
+const SHORTEST_SPELLING = 140;
+const SHARE_SPELT = 0.8;
+
+function spellsOut(rules: Rule[], listed: IsoDate[], clauses: Clause[]): boolean {
+  const [only, ...others] = clausesOf(clauses, "pattern");
+  const isOneWeekday =
+    others.length === 0 &&
+    only?.bare &&
+    only.rule.kind === "weekly" &&
+    only.rule.weekdays.length === 1;
+  const isCounted = clausesOf(clauses, "frequency").some(
+    ({ times, days }) => days === 365 && times === listed.length,
+  );
+  if (isOneWeekday || isCounted) return true;
+  const dates = sorted(listed);
+  const span = { from: dates[0] as IsoDate, to: dates.at(-1) as IsoDate };
+  return (
+    daysFrom(span.from, span.to) >= SHORTEST_SPELLING &&
+    dates.length >= datesOfRules(rules, span).length * SHARE_SPELT
+  );
+}
+
+/**
+ * Dates beside a rule, with no word such as 追加, may spell that rule out: 水曜 4/7、4/21. A few beside
+ * 第1・3木 may as well be examples, or days off.
+ */
 function reconcile(
   reading: Reading,
-  patterns: PatternClause[],
+  clauses: Clause[],
   listed: IsoDate[],
 ): ProblemCode | undefined {
   const { rules } = reading;
-  const isNamed = (date: IsoDate): boolean =>
-    occursOn({ rules, skipHolidays: false }, date, NO_HOLIDAYS);
   if (rules.length > 0 && listed.length > 0) {
-    if (!listed.every(isNamed))
-      return patterns.every(({ bare }) => bare) ? "wrong_weekday" : "ambiguous";
+    if (!unique(listed).every((date) => isNamedBy(rules, date)))
+      return clausesOf(clauses, "pattern").every(({ bare }) => bare)
+        ? "wrong_weekday"
+        : "ambiguous";
     if (rules.every((rule) => rule.kind === "biweekly")) return undefined;
-    if (listed.length === 1 && !patterns.every(({ bare }) => bare)) return "ambiguous";
+    if (!spellsOut(rules, listed, clauses)) return "ambiguous";
     reading.rules = [];
   }
   reading.dates = [...reading.dates, ...listed];
+  return undefined;
+}
+
+/** The year and month of rules that are for one month alone. */
+function onlyMonthOf(rules: Rule[], { period, today }: DateContext): [number, number] | undefined {
+  const start = period?.from ?? today;
+  const [only, ...others] = unique(
+    rules.flatMap(({ months = ALL_MONTHS, from, until }) =>
+      from && from.slice(0, 7) === until?.slice(0, 7)
+        ? yearOf(from) * 100 + monthNumberOf(from)
+        : months.map(
+            (month) => (yearOf(start) + (month < monthNumberOf(start) ? 1 : 0)) * 100 + month,
+          ),
+    ),
+  );
+  return only && others.length === 0 ? [Math.floor(only / 100), only % 100] : undefined;
+}
+
+function addMonthDaysOff(
+  reading: Reading,
+  clauses: Clause[],
+  context: DateContext,
+): ProblemCode | undefined {
+  for (const day of unique(clausesOf(clauses, "monthDaysOff").flatMap(({ days }) => days))) {
+    const month = onlyMonthOf(reading.rules, context);
+    const date = month && dateFrom(...month, day);
+    if (!date || !isNamedBy(reading.rules, date)) return "ambiguous";
+    reading.daysOff.push({ from: date, to: date, dated: true, yearly: false });
+  }
   return undefined;
 }
 
@@ -142,7 +208,7 @@ function interpret(reading: Reading, clauses: Clause[]): ProblemCode | undefined
   const left = withoutOff(reading.rules, clauses);
   if (!left) return "unsupported";
   reading.rules = left;
-  return reconcile(reading, patterns, listed) ?? checkFrequency(reading, clauses);
+  return reconcile(reading, clauses, listed) ?? checkFrequency(reading, clauses);
 }
 
 const cautionsIn = (clauses: Clause[]): ProblemCode[] =>
@@ -165,6 +231,9 @@ export function readRule(text: string, context: DateContext): Reading {
     remarks,
     footnotes,
   };
-  reading.problem = interpret(reading, clauses);
+  reading.problem = interpret(reading, clauses) ?? addMonthDaysOff(reading, clauses, context);
+  // A draft with no rule starts from the dates that were read before the problem.
+  if (reading.problem && clausesOf(clauses, "pattern").length === 0)
+    reading.dates = clausesOf(clauses, "dates").flatMap(({ dates }) => dates);
   return reading;
 }

@@ -1,4 +1,5 @@
-import { ADVICE, BY_REQUEST, GARBAGE, QUALIFIER } from "../vocabulary";
+import { mentionsGarbage } from "../evidence";
+import { ADVICE, BY_REQUEST, QUALIFIER } from "../vocabulary";
 import { has } from "./shape";
 import { type Token, isCore, isKind } from "./tokenize";
 
@@ -12,7 +13,7 @@ function isHarmless(remark: Token[], before: Token | undefined, after: Token | u
   const text = remark.map((token) => (token.glued ? "" : " ") + token.text).join("");
   const isAttached = remark[0]?.glued && isKind(remark[0], "word") && before && isCore(before);
   if (isAttached || (after && isCore(after)) || QUALIFIER.test(text)) return false;
-  if (has(remark, "time") || [ADVICE, GARBAGE, BY_REQUEST].some((words) => words.test(text)))
+  if (has(remark, "time") || ADVICE.test(text) || BY_REQUEST.test(text) || mentionsGarbage(text))
     return true;
   // Unknown words pass in brackets, unless they may be a misread number or weekday.
   return isKind(before, "open") && isKind(after, "close") && !/^.$|[\d日月火水木金土]/.test(text);

@@ -112,6 +112,16 @@ function absorbAfterWords(tokens: Token[]): void {
   }
 }
 
+/** 水を切る and 水に浸す are about water. In 月・水に出す the list shows that it is Wednesday. */
+function absorbObjects(tokens: Token[]): void {
+  for (const [at, token] of tokens.entries()) {
+    if (token.kind !== "letter" || !/^[をに]$/.test(tokens[at + 1]?.text ?? "")) continue;
+    const before = tokens[at - 1];
+    const standsAlone = !before || !(isCore(before) || isKind(tokens[at - 2], "letter", "weekday"));
+    if (standsAlone && isKind(tokens[at + 2], "word")) token.kind = "word";
+  }
+}
+
 /** The "and" of "between April and June" ends a range. */
 function markBetween(tokens: Token[]): void {
   let isBetween = false;
@@ -126,6 +136,7 @@ export function tokenize(text: string): Token[] {
   const tokens = scan(fold(text));
   absorbBeforeWords(tokens);
   absorbAfterWords(tokens);
+  absorbObjects(tokens);
   markBetween(tokens);
   return tokens;
 }

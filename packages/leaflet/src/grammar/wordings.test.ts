@@ -159,11 +159,20 @@ describe("more than four rules", () => {
     expect(types[0].rules).toEqual([only(nth([1, 3], WED), [4, 5, 6])]);
   });
 
-  it("become the dates of the next 12 months, and say so", () => {
-    const district = read("資源 月1:4; 火1:5; 水1:6; 木1:7; 金1:8", "2027-05-10");
+  it("stay rules if no more than four are in force on one day", () => {
+    const { types, problems } = read("資源 月1:4; 火1:5; 水1:6; 木1:7; 金1:8");
+    expect([types[0].rules.length, problems]).toEqual([5, []]);
+  });
+
+  it("otherwise become the dates of the next 12 months, and say so", () => {
+    const district = read("資源 月1:4 5; 火1:4 6; 水1:4 7; 木1:4 8; 金1:4 9", "2027-07-10");
     expect(district.types[0]).toMatchObject({
       rules: [],
-      addedDates: ["2027-06-02", "2027-07-01", "2027-08-06", "2028-04-03", "2028-05-02"],
+      addedDates: [
+        ...["2027-08-05", "2027-09-03", "2028-04-03", "2028-04-04", "2028-04-05", "2028-04-06"],
+        ...["2028-04-07", "2028-05-01", "2028-06-06", "2028-07-05"],
+      ],
+      knownUntil: "2028-07-09",
     });
     expect(codesOf(district)).toEqual(["listed_for_a_year"]);
   });

@@ -57,7 +57,12 @@ describe("a year of dates", () => {
     },
   ])("gives back %j", (schedule) => {
     const district = readBeside(datesOf(schedule));
-    expect(district.types[0]).toEqual({ name: "缶", skipHolidays: false, ...schedule });
+    expect(district.types[0]).toEqual({
+      name: "缶",
+      skipHolidays: false,
+      knownUntil: district.span.to,
+      ...schedule,
+    });
     expect(district).toMatchObject({
       span: { from: "2027-04-01" },
       isWholeYear: true,
@@ -69,7 +74,12 @@ describe("a year of dates", () => {
   it("gives no 5th Tuesday after a year of the first four", () => {
     const dates = datesOf({ rules: [nth([1, 2, 3, 4], TUE)] }, [], "2026-04-01", "2027-03-31");
     const [type] = read(calendarOfDates({ 缶: dates }), "2026-04-01").types;
-    expect(type).toEqual({ name: "缶", rules: [nth([1, 2, 3, 4], TUE)], skipHolidays: false });
+    expect(type).toEqual({
+      name: "缶",
+      rules: [nth([1, 2, 3, 4], TUE)],
+      skipHolidays: false,
+      knownUntil: "2027-03-23",
+    });
   });
 
   it.each([
@@ -118,7 +128,7 @@ describe("dates in a cell", () => {
   });
 
   it("give the input a span only if they cover most of a year", () => {
-    expect(read(table(["2027-06-09", "2027-10-13"]))).not.toHaveProperty("span");
+    expect(read(table(["2027-06-09", "2027-10-13"])).span).toBeUndefined();
     expect(read(table(["2027-04-14", "2028-03-08"]))).toMatchObject({
       span: { from: "2027-04-01", to: "2028-03-31" },
       isWholeYear: true,
@@ -152,7 +162,7 @@ it("keeps exactly the dates of any schedule's calendar feed", () => {
         .map((schedule) => datesOf(schedule, [], "2027-01-01", "2028-04-20"))
         .filter((dates) => dates.length > 0);
       fc.pre(lists.length > 0);
-      const feed = Object.fromEntries(lists.map((dates, at) => [`種類${at}`, dates]));
+      const feed = Object.fromEntries(lists.map((dates, at) => [`資源${at}`, dates]));
       const district = read(calendarOfDates(feed));
       expect(datesByName(district, district.span.from, district.span.to)).toEqual(feed);
       expect(district.problems).toEqual([]);

@@ -1,4 +1,4 @@
-import type { Break } from "@garbage/recurrence";
+import type { Break, IsoDate } from "@garbage/recurrence";
 
 import { type Sheet, addReading, emptySheet } from "../entry";
 import { readRule } from "../grammar/read-rule";
@@ -16,7 +16,10 @@ export const isShared = (lines: Source[]): boolean =>
   lines.some(({ text }) => isTitle(text.trim()));
 
 /** What follows one of the labels, in either language. */
-function after(label: "note" | "breaks" | "added" | "skipped", text: string): string | undefined {
+function after(
+  label: "note" | "breaks" | "added" | "skipped" | "knownUntil",
+  text: string,
+): string | undefined {
   const start = WORDINGS.map((words) => words[label] + words.colon.trim()).find((own) =>
     text.startsWith(own),
   );
@@ -35,7 +38,13 @@ function breakIn(text: string): Break | undefined {
   return from && to && ends.length <= 2 ? { from, to } : undefined;
 }
 
-type Block = { source: Source; name: string; rule: string[]; notes: string[] };
+type Block = {
+  source: Source;
+  name: string;
+  rule: string[];
+  notes: string[];
+  knownUntil?: IsoDate;
+};
 
 /** Reads what `writeLeaflet` wrote. A rule has no colon, so a name may hold any. */
 export function readShared(lines: Source[], today: string): Sheet {
@@ -44,7 +53,9 @@ export function readShared(lines: Source[], today: string): Sheet {
   for (const source of lines) {
     const text = source.text.trim();
     const block = blocks.at(-1);
-    const [note, days] = [after("note", text), after("breaks", text)];
+    const note = after("note", text);
+    const days = after("breaks", text);
+    const end = after("knownUntil", text);
     const colon = Math.max(text.lastIndexOf(":"), text.lastIndexOf("："));
     const isDetail =
       WORDINGS.some((words) => text === words.skipsHolidays) ||
@@ -56,18 +67,22 @@ export function readShared(lines: Source[], today: string): Sheet {
       blocks.push({ source, name, rule: [text.slice(colon + 1)], notes: [] });
     } else if (block && note !== undefined) block.notes.push(unquoted(note));
     else if (block && isDetail) block.rule.push(text);
-    else if (days !== undefined) {
+    else if (block && end !== undefined) {
+      [block.knownUntil] = readRule(tidy(end), { today }).dates;
+      if (!block.knownUntil) sheet.problems.push(problemAt(source, "unreadable"));
+    } else if (days !== undefined) {
       const period = breakIn(days);
       if (period) sheet.breaks.push({ ...period, source });
       else sheet.problems.push(problemAt(source, "unreadable"));
     } else if (text && !isTitle(text)) sheet.problems.push(problemAt(source, "other_text"));
   }
-  for (const { source, name, rule, notes } of blocks) {
+  for (const { source, name, rule, notes, knownUntil } of blocks) {
     const reading = readRule(tidy(rule.join("; ")), { today });
-    addReading(sheet, name, source, {
+    const entry = addReading(sheet, name, source, {
       ...reading,
       remarks: notes.length > 0 ? [notes.join("\n")] : [],
     });
+    if (entry) entry.knownUntil = knownUntil;
   }
   return sheet;
 }

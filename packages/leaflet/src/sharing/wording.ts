@@ -11,6 +11,7 @@ type Wording = {
   skipsHolidays: string;
   added: string;
   skipped: string;
+  knownUntil: string;
   note: string;
   breaks: string;
   yearly: (days: string) => string;
@@ -29,6 +30,7 @@ export const WORDING: Record<Language, Wording> = {
     skipsHolidays: "No collection on public holidays",
     added: "Also",
     skipped: "Except",
+    knownUntil: "Leaflet ends",
     note: "Note",
     breaks: "No collection for any type",
     yearly: (days) => `${days} every year`,
@@ -43,6 +45,7 @@ export const WORDING: Record<Language, Wording> = {
     skipsHolidays: "祝日は休み",
     added: "追加",
     skipped: "除く日",
+    knownUntil: "案内の最終日",
     note: "メモ",
     breaks: "全品目の休み",
     yearly: (days) => `毎年${days}`,

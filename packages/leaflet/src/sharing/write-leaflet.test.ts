@@ -161,7 +161,7 @@ it.each(["ja", "en"])(
     });
     fc.assert(
       fc.property(
-        fc.array(validType, { maxLength: 4 }),
+        fc.uniqueArray(validType, { maxLength: 4, selector: ({ name }) => name }),
         fc.uniqueArray(validBreak, { maxLength: 3, selector: JSON.stringify }),
         fc.constantFrom(...CHAT_APPS),
         fc.constantFrom("2001-01-01", "2027-12-31", "2028-02-29", "2090-06-15"),
@@ -175,3 +175,13 @@ it.each(["ja", "en"])(
     );
   },
 );
+
+it.each(["ja", "en"])("the end of each type's leaflet comes back (%s)", (language) => {
+  const types = [TYPES[0], { ...TYPES[2], knownUntil: "2028-03-31" }];
+  expect(read(writeLeaflet(types, [], language)).types).toEqual(types);
+});
+
+it("keeps both of two types that have one name, and numbers the second", () => {
+  const { types } = read(writeLeaflet([TYPES[2], { ...TYPES[0], name: "電池" }], [], "ja"));
+  expect(types).toEqual([TYPES[2], { ...TYPES[0], name: "電池 2" }]);
+});

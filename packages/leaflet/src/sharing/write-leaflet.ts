@@ -35,7 +35,7 @@ function spokenParts(rule: Rule): Rule[] {
 }
 
 function typeLines(type: LeafletType, language: Language): string[] {
-  const { name, note, skipHolidays } = type;
+  const { name, note, skipHolidays, knownUntil } = type;
   const { rules, addedDates, skippedDates } = plainDaysOf(type);
   const words = WORDING[language];
   const list = (dates: IsoDate[]): string =>
@@ -53,6 +53,7 @@ function typeLines(type: LeafletType, language: Language): string[] {
       ? [words.added + words.colon + list(addedDates)]
       : []),
     ...(skippedDates.length > 0 ? [words.skipped + words.colon + list(skippedDates)] : []),
+    ...(knownUntil ? [words.knownUntil + words.colon + list([knownUntil])] : []),
     ...(note?.split("\n") ?? []).map((line) => words.note + words.colon + quoted(line)),
   ];
   return [`${BULLET} ${quoted(name)}${words.colon}${days}`, ...details.map((line) => `  ${line}`)];

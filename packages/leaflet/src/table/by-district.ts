@@ -1,15 +1,20 @@
-import { type Sheet, addReading, emptySheet } from "../entry";
+import { kindOf } from "@garbage/recurrence";
+
+import { remembering } from "../deferred";
+import { type Sheet, addReading, deferredSheet, emptySheet } from "../entry";
+import { isGarbageName, mentionsGarbage, speaksOfDays } from "../evidence";
 import type { DateContext } from "../grammar/date-context";
 import { type Reading, readRule } from "../grammar/read-rule";
 import { has } from "../grammar/shape";
-import { tokenize } from "../grammar/tokenize";
+import { fold, tokenize } from "../grammar/tokenize";
 import { LEAFLET_LIMITS } from "../leaflet";
-import { bareName } from "../names";
+import { ascending, groupBy, unique } from "../lists";
+import { bareName, placesIn } from "../names";
 import { problemAt } from "../problem";
 import { splitLine } from "../text/split-line";
-import { NOTE_HEADING } from "./headings";
-import { asWeeks, isRuleCell } from "./rows";
-import { type Table, districtNameOf, sharedBy, sharedSheet } from "./table";
+import { NOTE_HEADING, OTHER_HEADING, isBareRuleHeading, isOtherDaysHeading } from "./headings";
+import { type Row, asWeeks, isRuleCell } from "./rows";
+import { type Table, districtNameOf, holidayWordsOf } from "./table";
 
 /** The part of a heading that limits its cells: 資源(第2・4), 枝葉(4月~11月). */
 function ruleIn(heading: string): string {
@@ -43,62 +48,135 @@ const HOW_OFTEN = /(?<=.) ?[(（](?:毎週|[週月][\d１-４]回)[)）]$/;
 const nameIn = (heading: string): string =>
   bareName(heading).replace(HOW_OFTEN, "").replace(LABEL, "");
 
-/** 資源(週) and 資源(曜日) side by side become one column, whose cells are whole rules. */
-function withJoinedHalves(table: Table): Table {
-  const headings = table.header?.cells ?? [];
-  const names = headings.map(nameIn);
-  const pairs = headings.flatMap((heading, weeks) => {
-    const days = [weeks + 1, weeks - 1].find((at) => names[at] === names[weeks]);
-    return LABEL.exec(heading)?.[1]?.endsWith("週") && days !== undefined ? [{ weeks, days }] : [];
-  });
-  const body = table.body.map((row) => {
-    const cells = [...row.cells];
-    for (const { weeks, days } of pairs) {
-      cells[days] = [cells[weeks] && asWeeks(cells[weeks]), cells[days]].filter(Boolean).join(" ");
-      cells[weeks] = "";
+/** A type's rule may take several columns: 資源(週) and 資源(曜日), or two under one merged heading. */
+type TypeColumns = { name: string; columns: number[]; read: (cell: string) => Reading };
+
+/** Beside other types, 家庭 is short for 家庭ごみ. */
+function fullNameOf(name: string, { fullNames }: Table): string {
+  const lacksGarbage = !kindOf(name) && kindOf(`${name}ごみ`);
+  return fullNames.get(name) ?? (lacksGarbage ? `${name}ごみ` : name);
+}
+
+function typesOf(table: Table): TypeColumns[] {
+  const { header, headings, ruleColumns, caption, captionType, context } = table;
+  // One month, or a year, says when the leaflet came out.
+  const isSeason = /^[^年]*\d ?月? ?(?:~|から) ?\d+ ?月[^年]*$/.test(fold(caption));
+  const captionRule = isSeason ? ruleIn(caption) : "";
+  const isWeeks = (column: number): boolean => /週\)?$/.test(headings[column] ?? "");
+  const weekColumns = [...headings.keys()].filter(isWeeks);
+  const types: TypeColumns[] = [];
+  for (const column of ascending([...ruleColumns, ...weekColumns])) {
+    const heading = header?.cells[column] ?? "";
+    const isUnnamed = !heading || isBareRuleHeading(fold(heading));
+    if (header && column >= headings.length) continue;
+    const name = isUnnamed ? captionType : fullNameOf(nameIn(heading), table);
+    const last = types.at(-1);
+    if (name && last?.name === name && last.columns.at(-1) === column - 1 && header) {
+      last.columns[isWeeks(column) ? "unshift" : "push"](column);
+      continue;
     }
-    return { ...row, cells };
-  });
-  const ruleColumns = [...table.ruleColumns, ...pairs.map(({ days }) => days)];
-  return { ...table, body, ruleColumns };
+    const rule = ruleIn(heading) || captionRule;
+    types.push({
+      name,
+      columns: [column],
+      read: remembering((cell) => readCell(cell, rule, context)),
+    });
+  }
+  return types;
+}
+
+/** Columns of garbage vouch for the one beside them, unless its heading names another kind of day. */
+function knownNames(types: TypeColumns[]): Set<string> {
+  const names = types.map(({ name }) => name).filter(Boolean);
+  const garbage = names.filter(isGarbageName);
+  const mayBeType = (name: string): boolean =>
+    !/(?:日|時間|期間|date|days?|time)$/.test(fold(name));
+  return new Set([
+    ...garbage,
+    ...(garbage.length * 2 >= names.length ? names.filter(mayBeType) : []),
+  ]);
+}
+
+/** What a row says outside its types' columns. */
+function addRemarks(sheet: Sheet, row: Row, table: Table, typeColumns: Set<number>): void {
+  const { header, headings, districtColumns, context } = table;
+  for (const column of row.written.keys()) {
+    if (typeColumns.has(column) || districtColumns.includes(column)) continue;
+    const cell = row.cells[column] ?? "";
+    const heading = headings[column] ?? "";
+    const source = { line: row.line, text: `${header?.cells[column] ?? ""} ${cell}` };
+    const words = holidayWordsOf(row, column, table) ?? cell;
+    if (!words || OTHER_HEADING.test(heading)) continue;
+    if (!speaksOfDays(words) && !isRuleCell(words)) {
+      if (column >= headings.length || NOTE_HEADING.test(heading) || mentionsGarbage(cell))
+        sheet.problems.push(problemAt(source, "other_text"));
+      continue;
+    }
+    const { problem, rules, dates, daysOff, skipHolidays } = readRule(words.slice(0, 200), context);
+    const saysOnlyHolidays =
+      !problem &&
+      rules.length + dates.length + daysOff.length === 0 &&
+      !isOtherDaysHeading(heading) &&
+      !mentionsGarbage(words);
+    if (saysOnlyHolidays && skipHolidays !== undefined) sheet.skipHolidays = skipHolidays;
+    else sheet.problems.push(problemAt(source, "unreadable"));
+  }
+}
+
+/** One type's table may list a place once for each of its days. */
+function rowsByPlace(rows: Row[], table: Table): [string, Row[]][] {
+  const named = rows.map((row): [string, Row[]] => [districtNameOf(row, table), [row]]);
+  if (!table.captionType) return named;
+  const mentions = named.flatMap(([name, own]) => placesIn(name).map((place) => ({ place, own })));
+  const byPlace = groupBy(mentions, ({ place }) => place);
+  return byPlace.size === mentions.length
+    ? named
+    : Array.from(byPlace, ([place, all]) => [place, all.flatMap(({ own }) => own)]);
 }
 
 /** A row per district, and a column per type. */
-export function readByDistrict(written: Table): Sheet[] {
-  const table = withJoinedHalves(written);
-  const { body, header, headings, context } = table;
-  const types = new Map(
-    table.ruleColumns
-      .filter((column) => column < headings.length)
-      .map((column) => {
-        const heading = header?.cells[column] ?? "";
-        return [column, { name: nameIn(heading), rule: ruleIn(heading) }];
-      }),
-  );
-  // Most districts share their days with others, and most types with the type beside them.
-  const readings = new Map<string, Reading>();
-  const readingOf = (cell: string, headingRule: string): Reading => {
-    const key = `${headingRule}\n${cell}`;
-    const reading = readings.get(key) ?? readCell(cell, headingRule, context);
-    readings.set(key, reading);
-    return reading;
-  };
-  const unnamed = { name: "", rule: "" };
-  const sheets = body.flatMap((row) => {
-    const sheet = emptySheet(districtNameOf(row, table), "list", context.period);
-    if (row.isUneven) return [{ ...sheet, problems: [problemAt(row, "uneven_row")] }];
-    for (const [column, cell] of row.cells.entries()) {
+export function readByDistrict(table: Table): Sheet[] {
+  const { body, headings, context } = table;
+  const types = typesOf(table);
+  const known = knownNames(types);
+  const typeColumns = new Set(types.flatMap(({ columns }) => columns));
+
+  function cellOf({ cells }: Row, { columns }: TypeColumns): string {
+    const parts = columns.map((column) => {
+      const cell = cells[column] ?? "";
+      return cell && /週\)?$/.test(headings[column] ?? "") ? asWeeks(cell) : cell;
+    });
+    return unique(parts).join(" ").trim();
+  }
+
+  function read(rows: Row[]): Sheet {
+    const sheet = emptySheet("", "list", context.period);
+    const uneven = rows.filter(({ isUneven }) => isUneven);
+    if (uneven.length > 0)
+      return { ...sheet, problems: uneven.map((row) => problemAt(row, "uneven_row")) };
+    for (const type of types) {
+      const { name } = type;
+      const cell = unique(rows.map((row) => cellOf(row, type)))
+        .filter(Boolean)
+        .join("、");
       if (!cell) continue;
-      const type =
-        types.get(column) ?? (column >= headings.length && isRuleCell(cell) ? unnamed : undefined);
-      const source = { line: row.line, text: type?.name ? `${type.name}: ${cell}` : cell };
-      if (type && cell.length > LEAFLET_LIMITS.lineLength)
+      const source = { line: (rows[0] as Row).line, text: name ? `${name}: ${cell}` : cell };
+      if (cell.length > LEAFLET_LIMITS.lineLength)
         sheet.problems.push(problemAt(source, "unreadable"));
-      else if (type) addReading(sheet, type.name, source, readingOf(cell, type.rule));
-      else if ((header && column >= headings.length) || NOTE_HEADING.test(headings[column] ?? ""))
-        sheet.problems.push(problemAt(source, "other_text"));
+      else if (known.has(name) || (!name && isRuleCell(cell)))
+        addReading(sheet, name, source, type.read(cell));
+      else if (isRuleCell(cell))
+        addReading(sheet, name, source, { ...type.read(cell), problem: "unknown_name" });
+      else sheet.problems.push(problemAt(source, "other_text"));
     }
-    return sheet.entries.length + sheet.problems.length > 0 ? [sheet] : [];
-  });
-  return sharedBy(sheets, sharedSheet(table));
+    for (const row of rows) addRemarks(sheet, row, table, typeColumns);
+    return sheet;
+  }
+
+  const rows = body.filter(
+    (row) => row.isUneven || row.cells.some((cell, column) => cell && typeColumns.has(column)),
+  );
+  return rowsByPlace(rows, table).map(([name, own]) =>
+    deferredSheet(name.length < 20 && isBareRuleHeading(fold(name)) ? "" : name, () => read(own)),
+  );
 }

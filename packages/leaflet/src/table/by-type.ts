@@ -1,104 +1,187 @@
-import type { Sheet } from "../entry";
+import { type Sheet, deferredSheet } from "../entry";
+import { isGarbageName, speaksOfDays } from "../evidence";
 import { has } from "../grammar/shape";
 import { fold, isCore, isKind } from "../grammar/tokenize";
 import { groupBy } from "../lists";
-import { bareName } from "../names";
-import type { Line } from "../text/items";
+import { bareName, placesIn } from "../names";
+import type { Line } from "../text/line";
 import { readLines } from "../text/read-text";
 import { isDoubtfulName } from "../text/split-line";
-import { NO_COLLECTION, QUALIFIER } from "../vocabulary";
-import { NOTE_HEADING, OTHER_HEADING, isRuleHeading } from "./headings";
-import { type Row, asLine, asWeeks, filledCells, openingOf } from "./rows";
-import { type Table, districtNameOf, sharedBy, sharedSheet } from "./table";
+import { EVERYWHERE, NO_COLLECTION, OPENING_HOURS, QUALIFIER } from "../vocabulary";
+import {
+  NOTE_HEADING,
+  OTHER_HEADING,
+  isBareRuleHeading,
+  isOtherDaysHeading,
+  isRuleHeading,
+} from "./headings";
+import {
+  type Row,
+  asLine,
+  asWeeks,
+  filledCells,
+  isRuleCell,
+  isWeekdayCell,
+  openingOf,
+} from "./rows";
+import { type Table, districtNameOf, holidayWordsOf } from "./table";
 
-/** A heading such as 4月~11月 or 祝日 is part of what its cells say. */
+/** A heading such as 4月~11月 is part of what its cells say. */
 const isRulePart = (heading: string): boolean =>
-  has(openingOf(heading), "month", "parity", "season", "holiday");
+  has(openingOf(heading), "month", "parity", "season");
 
-/** The row as a name and a rule, without the columns in `ignored`. */
-function lineOf(row: Row, table: Table, ignored: (column: number) => boolean): Line {
+/** What one cell adds to its row's rule, or to its note. */
+function partOf(row: Row, column: number, table: Table): { rule?: string; note?: string } {
   const { header, headings, nameColumn = 0, ruleColumns, districtColumns } = table;
-  const name = row.cells[nameColumn] ?? "";
-  const isText =
-    !header &&
-    (openingOf(name).some(isCore) ||
-      isDoubtfulName(name) ||
-      row.cells.slice(0, nameColumn).some((cell) => /\D/.test(cell)));
-  if (isText || row.isUneven || row.cells.length === 1) return asLine(row);
-  const isNameLast = ruleColumns.every((column) => column < nameColumn);
-  if (isNameLast && NO_COLLECTION.test(fold(name)))
-    return { line: row.line, text: filledCells(row).join(" ") };
-  const [parts, notes]: [string[], string[]] = [[], []];
-  for (const [column, cell] of row.cells.entries()) {
-    const heading = headings[column] ?? "";
-    const isRule = ruleColumns.includes(column);
-    const isElsewhere =
-      column === nameColumn || districtColumns.includes(column) || OTHER_HEADING.test(heading);
-    if (
-      !cell ||
-      isElsewhere ||
-      ignored(column) ||
-      (column < nameColumn && !isRule && !isRuleHeading(heading) && !NOTE_HEADING.test(heading))
-    )
-      continue;
-    const opening = openingOf(cell);
-    const mayQualify = !heading || NOTE_HEADING.test(heading);
-    if (isRulePart(heading)) parts.push(`; ${header?.cells[column]} ${cell};`);
-    else if (/週|week/.test(heading)) parts.push(asWeeks(cell));
-    else if (isRule || isRuleHeading(heading) || !isKind(opening[0], "word")) parts.push(cell);
-    else if (mayQualify && (opening.some(isCore) || QUALIFIER.test(fold(cell))))
-      parts.push(`(${cell})`);
-    else notes.push(cell);
-  }
-  return {
-    line: row.line,
-    text: row.text,
-    cells: { name: bareName(name), rule: parts.join(" "), isNameLast, notes },
-  };
+  const cell = row.cells[column];
+  const heading = headings[column] ?? "";
+  const holidayWords = holidayWordsOf(row, column, table);
+  if (holidayWords) return { rule: `(${holidayWords})` };
+  if (
+    !cell ||
+    column === nameColumn ||
+    districtColumns.includes(column) ||
+    OTHER_HEADING.test(heading)
+  )
+    return {};
+  if (isRulePart(heading)) return { rule: `; ${header?.cells[column]} ${cell};` };
+  const namesDays = speaksOfDays(cell) || (isRuleCell(cell) && !has(openingOf(cell), "word"));
+  if (isOtherDaysHeading(heading))
+    return NO_COLLECTION.test(heading) ? { rule: `(${header?.cells[column]}: ${cell})` } : {};
+  const isRule = ruleColumns.includes(column) || isRuleHeading(heading);
+  if (isRule) return { rule: /週|week/.test(heading) ? asWeeks(cell) : cell };
+  if (NOTE_HEADING.test(heading)) return namesDays ? { rule: `(${cell})` } : { note: cell };
+  if (column < nameColumn) return namesDays ? { rule: cell } : {};
+  if (heading && !namesDays) return { note: cell };
+  const opening = openingOf(cell);
+  if (!isKind(opening[0], "word")) return { rule: cell };
+  const mayQualify = !heading && (opening.some(isCore) || QUALIFIER.test(fold(cell)));
+  return mayQualify ? { rule: `(${cell})` } : { note: cell };
 }
 
-/** A row per type. Districts, if there are any, have a column that names them or a column each. */
-export function readByType(table: Table): Sheet[] {
-  const { body, strays, header, headings, ruleColumns, districtColumns, context } = table;
-  const read = (name: string, lines: Line[]): Sheet[] =>
-    readLines(lines, context).map((sheet) => ({
-      ...sheet,
-      name: sheet.name || name,
-    }));
+/** With no heading of their own, 第1水 beside 第2水 may be the days of two districts. */
+function hasRivalRules({ cells }: Row, { headings, ruleColumns }: Table): boolean {
+  const last = headings.length - 1;
+  // Under one heading for days, they are a rule that a comma has cut in two.
+  if (ruleColumns.every((column) => column <= last) || isBareRuleHeading(headings[last] ?? ""))
+    return false;
+  const rules = cells.filter(
+    (cell) => isRuleCell(cell) && has(openingOf(cell), "weekday", "letter", "short"),
+  );
+  return rules.length > 1 && (last >= 0 || !rules.every(isWeekdayCell));
+}
 
+/** The row as a name and a rule, without the columns in `ignored`. */
+export function lineOf(row: Row, table: Table, ignored = new Set<number>()): Line {
+  const { header, headings, nameColumn = 0, ruleColumns } = table;
+  const { line, text, cells } = row;
+  const name = cells[nameColumn] ?? "";
+  if (row.isUneven) return { line, text, role: "uneven_row" };
+  const isText =
+    !header &&
+    (!isGarbageName(name) ||
+      openingOf(name).some(isCore) ||
+      isDoubtfulName(name) ||
+      cells
+        .slice(0, nameColumn)
+        .some((cell, column) => /\D/.test(cell) && !table.districtColumns.includes(column)));
+  if (isText || cells.length === 1) return asLine(row);
+  if (hasRivalRules(row, table) || OPENING_HOURS.test(fold(text)))
+    return { line, text, role: "ambiguous" };
+  const isNameLast = ruleColumns.every((column) => column < nameColumn);
+  if (NO_COLLECTION.test(fold(name)) && !isGarbageName(name))
+    return { line, text: filledCells(row).join(" ") };
+
+  const isMerged = (column: number): boolean =>
+    Boolean(cells[column]) &&
+    cells[column] === cells[column - 1] &&
+    !ignored.has(column - 1) &&
+    !isRulePart(headings[column] ?? "");
+  const parts = [...row.written.keys()]
+    .filter((column) => !ignored.has(column) && !isMerged(column))
+    .map((column) => partOf(row, column, table));
+  const rule = parts.flatMap((part) => part.rule ?? []).join(" ");
+  const notes = parts.flatMap((part) => part.note ?? []);
+  return { line, text, cells: { name: bareName(name), rule, isNameLast, notes } };
+}
+
+function hasColumnEach({ headings, ruleColumns }: Table): boolean {
   const namesDistrict = (column: number): boolean => {
-    const heading = headings[column];
-    return Boolean(heading) && !isRuleHeading(heading ?? "") && !isRulePart(heading ?? "");
+    const heading = headings[column] ?? "";
+    return heading !== "" && !isBareRuleHeading(heading) && !isRulePart(heading);
   };
-  if (ruleColumns.length > 1 && ruleColumns.every(namesDistrict)) {
-    const sheets = ruleColumns.flatMap((own) => {
-      const isOthers = (column: number): boolean => column !== own && ruleColumns.includes(column);
-      const lines = body
-        .filter(({ cells }) => cells[own])
-        .map((row) => lineOf(row, table, isOthers));
-      return read(header?.cells[own] ?? "", lines);
-    });
-    return sharedBy(sheets, sharedSheet(table));
-  }
+  return ruleColumns.filter(namesDistrict).length > 1;
+}
 
-  const linesOf = (rows: Row[]): Line[] => rows.map((row) => lineOf(row, table, () => false));
+/** If not, its rows are read as lines among the page's text. */
+export const hasDistricts = (table: Table): boolean =>
+  table.districtColumns.length > 0 || hasColumnEach(table);
+
+/** A row may be for several places, or for all. Places that have the same rows are one district. */
+function districtsIn(table: Table): { name: string; own: () => Row[] }[] {
+  // A merged cell names its district in the first of its rows only, and a short row may have lost it.
+  let district = "";
+  const byDistrict = groupBy(
+    table.body,
+    (row) => (district = (!row.isUneven && districtNameOf(row, table)) || district),
+  );
+  const groups = Array.from(byDistrict, ([name, rows], id) => ({ name, rows, id }));
+  const forAll = groups.length > 1 ? groups.filter(({ name }) => EVERYWHERE.test(fold(name))) : [];
+  const mentions = groups
+    .filter((group) => !forAll.includes(group))
+    .flatMap((group) => placesIn(group.name).map((place) => ({ ...group, place })));
+  const places = groupBy(mentions, ({ place }) => place).values();
+  return Array.from(groupBy(places, (own) => own.map(({ id }) => id).join()).values(), (alike) => ({
+    name: alike.map(([first]) => first?.place).join("、"),
+    own: () =>
+      [...(alike[0] ?? []), ...forAll].flatMap(({ rows }) => rows).sort((a, b) => a.line - b.line),
+  }));
+}
+
+/** A row per type. The districts have a column that names them, or a column each. */
+export function readByType(table: Table): Sheet[] {
+  const { body, header, headings, ruleColumns, districtColumns, nameColumn = 0, context } = table;
+  const sheetOf = (name: string, lines: () => Line[]): Sheet =>
+    deferredSheet(name, () => readLines(lines(), () => context).shared);
+
   if (districtColumns.length === 0) {
-    // A line between two rows may speak of the row above it.
-    const isTitle = ({ line }: Row): boolean => line < (header?.line ?? 0);
-    const lines = [...strays.filter((row) => !isTitle(row)).map(asLine), ...linesOf(body)];
-    return sharedBy(
-      read(
-        "",
-        lines.sort((a, b) => a.line - b.line),
-      ),
-      sharedSheet({ ...table, strays: strays.filter(isTitle) }),
+    const columns = ruleColumns.filter((column) => !isBareRuleHeading(headings[column] ?? ""));
+    return Array.from(
+      groupBy(columns, (column) => header?.cells[column] ?? ""),
+      ([name, own]) =>
+        sheetOf(name, () => {
+          const others = new Set(columns.filter((column) => !own.includes(column)));
+          return body
+            .filter(({ cells, isUneven }) => isUneven || own.some((column) => cells[column]))
+            .map((row) => lineOf(row, table, others));
+        }),
     );
   }
-  // A merged cell names its district in the first of its rows only.
-  let district = "";
-  const byDistrict = groupBy(body, (row) => (district = districtNameOf(row, table) || district));
-  return sharedBy(
-    [...byDistrict].flatMap(([name, rows]) => read(name, linesOf(rows))),
-    sharedSheet(table),
+  const rows = body.filter(({ cells }) =>
+    cells.some((cell, column) => cell && !districtColumns.includes(column)),
+  );
+  const nameOf = ({ cells }: Row): string => cells[nameColumn] ?? "";
+  const firstOfEach = Array.from(
+    groupBy(
+      rows.filter(({ isUneven }) => !isUneven),
+      nameOf,
+    ).values(),
+    ([first]) => first as Row,
+  );
+  const withTypes = new Set(rows);
+  return districtsIn(table).map(({ name, own }) =>
+    sheetOf(name, () => {
+      const listed = own().filter((row) => withTypes.has(row));
+      const names = new Set(listed.map(nameOf));
+      const missing = firstOfEach.filter((row) => !names.has(nameOf(row)));
+      return [
+        ...listed.map((row) => lineOf(row, table)),
+        ...missing.map((row): Line => ({
+          line: row.line,
+          text: nameOf(row),
+          role: "district_unsure",
+        })),
+      ];
+    }),
   );
 }

@@ -1,8 +1,15 @@
+import { isGarbageName } from "../evidence";
 import { has } from "../grammar/shape";
 import { fold } from "../grammar/tokenize";
 import { range, unique } from "../lists";
-import { GARBAGE } from "../vocabulary";
-import { DISTRICT_HEADING, NOTE_HEADING, OTHER_HEADING, SUBDISTRICT_HEADING } from "./headings";
+import {
+  DISTRICT_HEADING,
+  NOTE_HEADING,
+  OTHER_HEADING,
+  SUBDISTRICT_HEADING,
+  HOLIDAY_HEADING,
+  isOtherDaysHeading,
+} from "./headings";
 import { type Row, openingOf } from "./rows";
 
 /** `heading` is folded, and `cells` are the filled ones of the first rows. */
@@ -26,20 +33,28 @@ export function mostly({ cells }: Column, test: (cell: string) => boolean): bool
   return cells.length > 0 && cells.filter((cell) => passing.has(cell)).length * 2 >= cells.length;
 }
 
-export const isGarbageCell = (cell: string): boolean => GARBAGE.test(fold(cell.slice(0, 60)));
+export const isGarbageCell = (cell: string): boolean => isGarbageName(cell.slice(0, 60));
 
 export const holdsWords = ({ cells }: Column): boolean =>
   cells.some((cell) => has(openingOf(cell), "word"));
 
 /** Its heading says that it holds neither types nor rules. */
 export const isAside = ({ heading }: Column): boolean =>
-  [OTHER_HEADING, NOTE_HEADING, DISTRICT_HEADING, SUBDISTRICT_HEADING].some((words) =>
-    words.test(heading),
+  isOtherDaysHeading(heading) ||
+  [OTHER_HEADING, NOTE_HEADING, HOLIDAY_HEADING, DISTRICT_HEADING, SUBDISTRICT_HEADING].some(
+    (words) => words.test(heading),
   );
 
+export const hasRepeats = ({ cells }: Column): boolean => unique(cells).length < cells.length;
+
+/** People know their address, and not that it is in route A. An address needs no route beside it. */
 export function districtColumnsOf(columns: Column[]): Column[] {
-  const first = columns.find(({ heading }) => DISTRICT_HEADING.test(heading));
-  return first
-    ? [first, ...columns.filter(({ heading }) => SUBDISTRICT_HEADING.test(heading))]
-    : [];
+  const [first, ...later] = columns.filter(({ heading }) => DISTRICT_HEADING.test(heading));
+  if (!first) return [];
+  const isAddress = /地名|町名|住所/.test(first.heading);
+  return [
+    first,
+    ...later.filter(({ heading }) => !isAddress || heading === first.heading),
+    ...columns.filter(({ heading }) => SUBDISTRICT_HEADING.test(heading)),
+  ];
 }

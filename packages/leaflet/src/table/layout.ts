@@ -1,11 +1,13 @@
+import { mentionsGarbage } from "../evidence";
 import { has } from "../grammar/shape";
 import { fold } from "../grammar/tokenize";
-import { range } from "../lists";
-import { OFFICE, TITLE } from "../vocabulary";
+import { range, unique } from "../lists";
+import { OFFICE, PAGE_DATE, TITLE } from "../vocabulary";
 import {
   type Column,
   columnsOf,
   districtColumnsOf,
+  hasRepeats,
   holdsWords,
   isAside,
   isGarbageCell,
@@ -16,8 +18,10 @@ import {
 import {
   DISTRICT_HEADING,
   NOTE_HEADING,
-  OTHER_HEADING,
   TYPE_HEADING,
+  HOLIDAY_HEADING,
+  isBareRuleHeading,
+  isOtherDaysHeading,
   isRuleHeading,
   namesType,
 } from "./headings";
@@ -34,7 +38,7 @@ type Roles = {
 };
 
 /** `headings` are the header's cells, folded. */
-export type Layout = Roles & { header?: Row; headings: string[]; firstBodyLine: number };
+export type Layout = Roles & { header?: Row; headings: string[]; firstBody: Row };
 
 /** More columns than a town has districts. */
 const WIDEST = 2000;
@@ -44,12 +48,14 @@ function weekLayout(rows: Row[]): Layout | undefined {
   const at = rows.findIndex(({ cells }) => cells.some(isRuleCell));
   const [header, below] = [rows[at], rows[at + 1]];
   if (!header || !below || below.cells.slice(1).some(isRuleCell)) return undefined;
-  const columns = columnsOf(header, [below]).filter(({ heading }) => isWeekdayCell(heading));
+  const columns = columnsOf(header, rows.slice(at + 1)).filter(({ heading }) =>
+    isWeekdayCell(heading),
+  );
   const weekdays = columns.map(({ heading }) => openingOf(heading)[0]?.values[0] ?? 0);
   const isInOrder = weekdays.every(
     (weekday, place) => weekday === ((weekdays[0] ?? 0) + place) % 7,
   );
-  const hasNames = columns.length === 7 || columns.some((column) => mostly(column, isGarbageCell));
+  const hasNames = columns.some((column) => mostly(column, isGarbageCell));
   if (columns.length < 3 || !isInOrder || !hasNames || isGarbageCell(header.cells[0] ?? ""))
     return undefined;
   const ruleColumns = placesOf(columns);
@@ -58,19 +64,19 @@ function weekLayout(rows: Row[]): Layout | undefined {
     rowIs: "week",
     header,
     headings: [],
-    firstBodyLine: below.line,
+    firstBody: below,
     ruleColumns,
     districtColumns,
   };
 }
 
-const knownHeadings = ({ cells }: Row): number =>
+export const knownHeadings = ({ cells }: Row): number =>
   cells
     .map(fold)
     .filter(
       (cell) =>
         namesType(cell) ||
-        isRuleHeading(cell) ||
+        (isRuleHeading(cell) && !isRuleCell(cell)) ||
         DISTRICT_HEADING.test(cell) ||
         TYPE_HEADING.test(cell),
     ).length;
@@ -79,10 +85,12 @@ const knownHeadings = ({ cells }: Row): number =>
 function headerOf(rows: Row[]): Row | undefined {
   const isTitle = (row: Row): boolean =>
     filledCells(row).length < Math.min(3, widthOf(rows)) &&
-    [TITLE, OFFICE].some((words) => words.test(fold(filledCells(row)[0] ?? "")));
+    [TITLE, OFFICE, PAGE_DATE].some((words) => words.test(fold(filledCells(row)[0] ?? "")));
   const firstBody = rows.findIndex(
     (row) =>
-      row.cells.some(isRuleCell) && !isTitle(row) && !TYPE_HEADING.test(fold(row.cells[0] ?? "")),
+      row.cells.some(isRuleCell) &&
+      !isTitle(row) &&
+      ![TYPE_HEADING, DISTRICT_HEADING].some((words) => words.test(fold(row.cells[0] ?? ""))),
   );
   const scoreOf = (row: Row): number => filledCells(row).length + knownHeadings(row);
   return rows
@@ -101,77 +109,96 @@ function districtRoles(columns: Column[], firstRule: Column): Roles {
   // 電池・コード類 is a type, whatever else コード may head.
   const holdsRules = (column: Column): boolean =>
     !NOTE_HEADING.test(column.heading) &&
+    !HOLIDAY_HEADING.test(column.heading) &&
+    !DISTRICT_HEADING.test(column.heading) &&
+    !isOtherDaysHeading(column.heading) &&
     mostly(column, (cell) => isRuleCell(cell) && !isDateCell(cell));
   const types = columns.slice(first).filter((column) => !isAside(column) || holdsRules(column));
   const leading = columns.slice(0, first);
   const named = districtColumnsOf(columns.filter((column) => !types.includes(column)));
-  const likely =
-    leading.find((column) => !OTHER_HEADING.test(column.heading) && holdsWords(column)) ??
-    leading[0];
+  const unnamed = leading.filter((column) => !isAside(column));
+  const [likely = leading[0]] = [...named, ...unnamed.filter(holdsWords)];
+  // Rows of one name are told apart by the columns beside it.
+  const details = likely && hasRepeats(likely) ? unnamed.filter(({ at }) => at > likely.at) : [];
   return {
     rowIs: "district",
     ruleColumns: placesOf(types),
-    districtColumns: placesOf(named.length > 0 || !likely ? named : [likely]),
+    districtColumns: placesOf(likely ? unique([likely, ...named, ...details]) : []),
   };
 }
 
-function rolesOf(columns: Column[], hasHeader: boolean): Roles | undefined {
+/** A table with so many rows of one date each is a calendar, wherever its names stand. */
+const LONG_DIARY = 20;
+
+function rolesOf(columns: Column[], hasHeader: boolean, isOfOneType: boolean): Roles | undefined {
   const rules = columns.filter((column) => !isAside(column) && mostly(column, isRuleCell));
   const [firstRule] = rules;
   if (!firstRule) return undefined;
   const date = rules.find((column) => mostly(column, isDateCell) && !namesType(column.heading));
-  const weekdays = rules.filter((column) => column !== date);
-  const isDiary = date !== undefined && weekdays.every((column) => mostly(column, isWeekdayCell));
+  const isDiary = date && rules.every((column) => column === date || mostly(column, isWeekdayCell));
   if (!isDiary && rules.some(({ heading }) => namesType(heading)))
     return districtRoles(columns, firstRule);
 
-  const districtColumns = placesOf(districtColumnsOf(columns));
   const texts = columns.filter(
     (column) => !rules.includes(column) && !isAside(column) && holdsWords(column),
   );
-  const headed = texts.find(({ heading }) => TYPE_HEADING.test(heading));
+  const headed = texts.find(
+    ({ heading, cells }) =>
+      TYPE_HEADING.test(heading) && (mentionsGarbage(heading) || cells.some(isGarbageCell)),
+  );
   const garbage = texts.filter((column) => mostly(column, isGarbageCell));
   const names = headed ?? garbage[0];
-  if (isDiary && districtColumns.length === 0) {
+  const districts = districtColumnsOf(columns);
+  // A type that comes again and again is listed for each district, with or without a heading.
+  const leading = texts.filter(
+    (column) => column.at < (names?.at ?? 0) && !garbage.includes(column),
+  );
+  const districtColumns = placesOf(
+    districts.length === 0 && names && hasRepeats(names) ? leading : districts,
+  );
+
+  if (isDiary && (names || columns.some(({ heading }) => mentionsGarbage(heading)))) {
+    const isLong = date.cells.length >= LONG_DIARY && date.cells.every(isDateCell);
     const hasColumnEach = hasHeader && !headed && garbage.length > 1;
-    if (hasColumnEach || ((names ?? texts[0])?.at ?? Infinity) > date.at) {
-      return { rowIs: "date", ruleColumns: placesOf([date, ...weekdays]), districtColumns };
+    const isDateFirst = (names?.at ?? Infinity) > date.at;
+    if (isLong || !names || (districtColumns.length === 0 && (hasColumnEach || isDateFirst))) {
+      const ruleColumns = placesOf(unique([date, ...rules]));
+      return { rowIs: "date", ruleColumns, districtColumns };
     }
   }
-  const mayBeTypes =
-    (hasHeader || firstRule.at > 0) && !rules.every(({ heading }) => isRuleHeading(heading));
-  if (!names && mayBeTypes && (districtColumns.length > 0 || rules.length > 1))
-    return districtRoles(columns, firstRule);
-  const nameColumn = (names ?? texts[0])?.at;
-  return nameColumn === undefined
+  if (names)
+    return { rowIs: "type", ruleColumns: placesOf(rules), districtColumns, nameColumn: names.at };
+
+  // The types have no names here, so only a caption or a heading shows that the rows are districts.
+  const [first] = columns;
+  const isLabelled = first?.cells.some((cell) => isBareRuleHeading(fold(cell)));
+  const places = districts.length > 0 || !isOfOneType ? districts : texts.slice(0, 1);
+  return places.length === 0 || isLabelled
     ? undefined
-    : { rowIs: "type", ruleColumns: placesOf(rules), districtColumns, nameColumn };
+    : { rowIs: "district", ruleColumns: placesOf(rules), districtColumns: placesOf(places) };
 }
 
-/** Works from the first rows alone. Undefined if they are no table. */
-export function layoutOf(sample: Row[]): Layout | undefined {
+/** Works from the first rows alone. Undefined if nothing shows that they are a table of garbage. */
+export function layoutOf(sample: Row[], isOfOneType: boolean): Layout | undefined {
   const rows = sample.filter(({ cells }) => cells.length > 1 && cells.length <= WIDEST);
   const week = weekLayout(rows);
   if (week) return week;
   const header = headerOf(rows);
-  const body = rows.filter(({ line }) => line > (header?.line ?? 0));
+  const body = rows.slice(header ? rows.indexOf(header) + 1 : 0);
   const columns = columnsOf(header, body);
   // "Cans: Mon, Thu" is text with a comma in it.
   const isText = (cell: string): boolean =>
     (!header || isGarbageCell(cell) || /[:：]/.test(cell)) &&
     !isRuleCell(cell) &&
     has(openingOf(cell), "weekday", "letter", "ordinal", "th", "date", "day");
-  const isGrid =
-    (header && knownHeadings(header) > 0) ||
-    body.length * 2 > sample.filter(({ line }) => line >= (body[0]?.line ?? 0)).length;
-  if (!isGrid || !body[0] || !columns[0] || mostly(columns[0], isText)) return undefined;
-  const roles = rolesOf(columns, header !== undefined);
+  if (!body[0] || !columns[0] || mostly(columns[0], isText)) return undefined;
+  const roles = rolesOf(columns, header !== undefined, isOfOneType);
   return (
     roles && {
       ...roles,
       header,
       headings: header?.cells.map(fold) ?? [],
-      firstBodyLine: body[0].line,
+      firstBody: body[0],
     }
   );
 }

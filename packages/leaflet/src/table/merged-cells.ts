@@ -2,31 +2,48 @@
 import { has } from "../grammar/shape";
 import { fold } from "../grammar/tokenize";
 import { range } from "../lists";
-import { DISTRICT_HEADING } from "./headings";
-import type { Layout } from "./layout";
-import { type Row, openingOf } from "./rows";
+import { DISTRICT_HEADING, TYPE_HEADING, isBareRuleHeading, namesType } from "./headings";
+import { type Layout, knownHeadings } from "./layout";
+import { type Row, isWeekdayCell, openingOf, withCells } from "./rows";
 
 const namesDays = (cell: string): boolean =>
   has(openingOf(cell), "weekday", "letter", "short", "day", "date", "yearLast", "stamp");
 
-/** A header of two rows becomes one: 資源 above 第2・4 is 資源（第2・4）. */
-export function withOneHeader(rows: Row[]): Row[] {
+/** 資源 above 第2・4 is 資源（第2・4）, and 収集曜日 above 可燃 is 可燃. */
+function joinedHeading(top: string, bottom: string): string {
+  const words = fold(top);
+  const saysLittle = isBareRuleHeading(words) || (TYPE_HEADING.test(words) && !namesType(words));
+  if (!top || top === bottom || saysLittle) return bottom;
+  return `${top}（${bottom.replace(/^[(（](.*)[)）]$/, "$1")}）`;
+}
+
+const MOST_HEADER_ROWS = 4;
+
+/** A header of several rows becomes one. Its first heading reaches down through all of them. */
+export function withOneHeader(rows: Row[], joined = 1): Row[] {
   const districtIn = ({ cells }: Row): number =>
-    cells.length > 1
-      ? cells.findIndex((cell) => cell.length < 20 && DISTRICT_HEADING.test(fold(cell)))
-      : -1;
-  const at = rows.slice(0, 10).findIndex((row) => districtIn(row) >= 0);
-  const [upper, lower] = [rows[at], rows[at + 1]];
-  if (!upper || !lower || lower.cells[districtIn(upper)] || lower.cells.some(namesDays))
+    cells.findIndex((cell) => cell.length < 20 && DISTRICT_HEADING.test(fold(cell)));
+  const first = rows.slice(0, 10).filter(({ cells }) => cells.length > 1);
+  const upper =
+    first.find((row) => districtIn(row) >= 0) ?? first.find((row) => knownHeadings(row) > 0);
+  const at = upper ? rows.indexOf(upper) : -1;
+  const lower = rows[at + 1];
+  if (!upper || !lower || joined === MOST_HEADER_ROWS) return rows;
+  const corner = Math.max(0, districtIn(upper));
+  const goesOn = !lower.cells[corner] || lower.cells[corner] === upper.cells[corner];
+  const hasDays = ({ cells }: Row): boolean =>
+    cells.some((cell) => namesDays(cell) && !namesType(fold(cell)));
+  if (!goesOn || hasDays(upper) || hasDays(lower) || rows[at - 1]?.cells.some(isWeekdayCell))
     return rows;
   let group = "";
   const cells = range(0, Math.max(upper.cells.length, lower.cells.length) - 1).map((column) => {
-    const [top = "", bottom = ""] = [upper.cells[column], lower.cells[column]];
+    const top = upper.cells[column] ?? "";
+    const bottom = lower.cells[column];
     group = top || group;
-    if (!bottom) return top;
-    return group ? `${group}（${bottom.replace(/^[(（](.*)[)）]$/, "$1")}）` : bottom;
+    return bottom ? joinedHeading(group, bottom) : top;
   });
-  return [...rows.slice(0, at), { ...upper, cells, written: cells }, ...rows.slice(at + 2)];
+  const whole = [...rows.slice(0, at), withCells(upper, cells), ...rows.slice(at + 2)];
+  return withOneHeader(whole, joined + 1);
 }
 
 /** A town is named beside the first of its blocks only. */

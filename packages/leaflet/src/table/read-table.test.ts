@@ -145,8 +145,8 @@ describe("other layouts", () => {
       { 可燃: [weekly(MON)], "電池・コード類": [nth([2], WED)] },
     ],
     [
-      "Cans: Mon, Tue, Thu\nToys: 1st, 3rd Wed",
-      { Cans: [weekly(MON, TUE, THU)], Toys: [nth([1, 3], WED)] },
+      "Cans: Mon, Tue, Thu\nPaper: 1st, 3rd Wed",
+      { Cans: [weekly(MON, TUE, THU)], Paper: [nth([1, 3], WED)] },
     ],
     ['地区,"燃やす\nごみ"\n本町,月', { 燃やすごみ: [weekly(MON)] }],
     ["品目,週,曜日\n可燃,毎週,月\n缶,1・3,水", { 可燃: [weekly(MON)], 缶: [nth([1, 3], WED)] }],
@@ -210,10 +210,10 @@ describe("what cannot be read", () => {
     ["an unquoted comma", "地名,可燃,資源\n本町,月,木,水", ["uneven_row"]],
     ["an open quote", '地名,可燃\n東町,火\n本町,"月\n西町,水', ["uneven_row"]],
     ["a cell lost between spaces", "地区 可燃 資源\n東町 火 金\n本町 水", ["uneven_row"]],
-    ["no header", "本町,月 木,水2", ["no_name", "no_name"]],
+    ["no header", "本町,月 木,水2", ["no_name"]],
     ["a date on another weekday", "日付,曜,北\n2027-04-06,水,可燃", ["wrong_weekday"]],
     ["dates in either order", "日付,北\n06/04/2027,可燃", ["ambiguous_date"]],
-    ["a notice for a type", "日付,北\n2028-01-03,収集なし", ["notice"]],
+    ["a notice for a type", "日付,ごみの種類\n2028-01-03,収集なし", ["notice"]],
     ["the weeks of a wall calendar", "月,火,水\n可燃,,缶\n可燃,,びん", ["ambiguous", "ambiguous"]],
   ])("%s gives no type", (_, text, codes) => {
     const district = readAll(text).at(-1);

@@ -1,44 +1,40 @@
-import { type Sheet, emptySheet, withShared } from "../entry";
 import type { DateContext } from "../grammar/date-context";
 import { fold } from "../grammar/tokenize";
-import type { Problem } from "../leaflet";
 import { unique } from "../lists";
-import { problemAt } from "../problem";
-import { readLines } from "../text/read-text";
-import { NO_COLLECTION } from "../vocabulary";
+import { tidy } from "../names";
+import { HOLIDAY_HEADING } from "./headings";
 import type { Layout } from "./layout";
-import { type Row, asLine } from "./rows";
+import type { Row } from "./rows";
 
-/** `body` holds the grid's rows, and `strays` its titles and notices. */
-export type Table = Layout & { body: Row[]; strays: Row[]; context: DateContext };
+/** What the page around a table says of it. */
+export type Setting = {
+  context: DateContext;
+  /** The heading above it, or nothing. */
+  caption: string;
+  /** The type that the caption names, or nothing. */
+  captionType: string;
+  /** What the page's key says that a short name stands for. */
+  fullNames: Map<string, string>;
+};
 
-export const districtNameOf = ({ cells }: Row, { districtColumns }: Table): string =>
-  districtColumns
-    .map((column) => cells[column])
+/** `body` holds the grid's rows, without its titles and notices. */
+export type Table = Layout & Setting & { body: Row[] };
+
+export const districtNameOf = ({ cells }: Row, { districtColumns }: Layout): string =>
+  unique(districtColumns.map((column) => cells[column]))
     .filter(Boolean)
     .join(" ");
 
-/** "Cans are not collected on holidays" gives no days because the grid does, and is no type on request. */
-const aboutTheGrid = (problem: Problem): Problem =>
-  problem.code === "no_rule" && NO_COLLECTION.test(fold(problem.text))
-    ? problemAt(problem, "unreadable")
-    : problem;
+const YES = /^(?:[○◯〇●◎✓✔]|あり|有り?|する|yes|true)$/;
+const NO = /^(?:[×✕x]|なし|無し?|しない|no|false)$/;
 
-/** What the lines around the grid say, for all districts. A type among them belongs to none. */
-export function sharedSheet({ strays, context, firstBodyLine }: Table): Sheet {
-  const sheets = readLines(strays.map(asLine), context);
-  const [shared = emptySheet("", "list")] = sheets;
-  const lost = sheets.flatMap(({ entries }) =>
-    entries.map(({ source }) => problemAt(source, "ambiguous")),
-  );
-  const isTitle = ({ line, code }: Problem): boolean =>
-    line < firstBodyLine && code === "other_text";
-  const problems = [
-    ...unique(sheets.flatMap((sheet) => sheet.problems)).filter((problem) => !isTitle(problem)),
-    ...lost,
-  ];
-  return { ...shared, name: "", entries: [], problems: problems.map(aboutTheGrid) };
+/** A cell under a heading such as 祝日の収集, in words that the grammar reads. */
+export function holidayWordsOf(row: Row, column: number, { headings }: Layout): string | undefined {
+  const heading = headings[column] ?? "";
+  if (!HOLIDAY_HEADING.test(heading)) return undefined;
+  const cell = fold(tidy(row.written[column] ?? ""));
+  if (!YES.test(cell) && !NO.test(cell))
+    return row.cells[column] ? `祝日 ${row.cells[column]}` : "";
+  const asksIfOff = /休[み止業]|除|closed|skip/.test(heading);
+  return YES.test(cell) === asksIfOff ? "祝日を除く" : "祝日も収集";
 }
-
-export const sharedBy = (sheets: Sheet[], shared: Sheet): Sheet[] =>
-  sheets.length > 0 ? sheets.map((sheet) => withShared(sheet, shared)) : [shared];

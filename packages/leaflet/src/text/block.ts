@@ -1,18 +1,18 @@
 import { daysFrom } from "@garbage/recurrence";
 
+import { mentionsGarbage } from "../evidence";
 import { clausesOf } from "../grammar/clause";
 import type { DateContext } from "../grammar/date-context";
 import { type Days, spansNewYear } from "../grammar/dates";
 import { has } from "../grammar/shape";
 import { fold, isCore, isKind, tokenize } from "../grammar/tokenize";
-import type { Source } from "../problem";
-import { GARBAGE } from "../vocabulary";
 import { type RuleItem, hasClause } from "./items";
+import type { Line } from "./line";
 
 /** A type's name with the lines of its rule. */
 export type Block = {
   name: string;
-  source: Source;
+  source: Line;
   context: DateContext;
   /** The months, period or weeks of the heading that it stands under. */
   heading: string;
@@ -22,6 +22,8 @@ export type Block = {
   nameAbove: boolean;
   /** Other types' names stand just above its own. */
   isStacked: boolean;
+  /** The name on the line above may be the type's, and its own only an example. */
+  isUnderName: boolean;
   /** Counts the unread lines before it that could be headings. */
   section: number;
 };
@@ -74,6 +76,7 @@ export function takesDays(block: Block, item: RuleItem): boolean {
 export function isTiedTo(block: Block, item: RuleItem): boolean {
   const last = block.lines.at(-1);
   if (isBracketed(item) || last?.isOpen || !block.hasDays) return true;
+  if (block.heading && hasClause(item.clauses, "monthDaysOff")) return true;
   const isAdjacent =
     last?.source.line === item.source.line - 1 && !/^\s*[※*＊]/.test(item.source.text);
   const isLabelled = item.says === "exceptions" && /^[^:]{1,12}:/.test(fold(item.rule));
@@ -81,11 +84,13 @@ export function isTiedTo(block: Block, item: RuleItem): boolean {
 }
 
 /** Text recognition reads a table by columns, or by rows without its lines. Either parts names from rules. */
-export function isScrambled({ name, source, lines, nameAbove, isStacked }: Block): boolean {
+export function isScrambled(block: Block): boolean {
+  const { name, source, lines, nameAbove, isStacked, isUnderName } = block;
+  if (isUnderName) return true;
   const rules = lines.filter(({ says, isOpen }) => says === "days" && !isOpen);
   const names = fold(name)
     .split(" ")
-    .filter((word) => /[^ -~]/.test(word) && GARBAGE.test(word));
+    .filter((word) => /[^ -~]/.test(word) && mentionsGarbage(word));
   const isRow = ({ rule }: RuleItem): boolean =>
     /[曜日月火水木金土] .*[月火水木金土]/.test(rule.slice(0, 200));
   const standsApart = nameAbove || source.text.startsWith(lines[0]?.rule ?? "");

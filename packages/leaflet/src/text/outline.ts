@@ -1,8 +1,9 @@
-import { fold } from "../grammar/tokenize";
+import { kindOf } from "@garbage/recurrence";
+
+import { emptyEntry, leftOut } from "../entry";
+import { isGarbageName, mentionsGarbage } from "../evidence";
 import type { Problem } from "../leaflet";
-import { shortName } from "../names";
-import { problemAt } from "../problem";
-import { GARBAGE } from "../vocabulary";
+import { type Source, problemAt } from "../problem";
 import {
   type Block,
   isBracketed,
@@ -12,6 +13,7 @@ import {
   saysHowOften,
   takesDays,
 } from "./block";
+import { isHeading } from "./examples";
 import type { Item, NameItem, RuleItem } from "./items";
 
 /** A district's lines. `notices` are those that speak of all its types. */
@@ -19,10 +21,9 @@ export type Section = { name: string; blocks: Block[]; notices: RuleItem[]; prob
 
 /** So many lines above the first type may be a title, whatever they say. */
 const TITLE_LINES = 3;
-const HEADING = /^\s*[【■◆●▼<＜[]/;
 
 const emptySection = (name: string): Section => ({ name, blocks: [], notices: [], problems: [] });
-const isGarbage = ({ name }: NameItem): boolean => GARBAGE.test(fold(name));
+const isGarbage = ({ name }: NameItem): boolean => isGarbageName(name);
 
 /** Takes a text's items in order, and groups them into types and districts. */
 class Outline {
@@ -34,7 +35,10 @@ class Outline {
   private readonly blocksByName = new Map<string, Block>();
   /** Names that wait for a rule. */
   private names: NameItem[] = [];
+  private lastPlace = "";
   private heading = "";
+  /** The heading, until a type stands under it. */
+  private unusedHeading?: Source;
   private unreadNames = 0;
   private typesHaveOwnExceptions = false;
 
@@ -44,7 +48,10 @@ class Outline {
     if (item.is === "rule") {
       if (this.isHeading(item, next)) {
         this.dropNames();
-        [this.heading, this.block] = [item.rule, undefined];
+        this.dropHeading();
+        this.heading = item.rule;
+        this.unusedHeading = item.source;
+        this.block = undefined;
       } else if (!this.addRule(item, isClosing)) notices.push(item);
     } else if (item.is === "name") {
       this.names.push(item);
@@ -62,12 +69,11 @@ class Outline {
     const isOpening = !atEnd && this.districts.length === 0 && this.shared.blocks.length === 0;
     for (const item of this.names) {
       const { name, source, mayBeTitle } = item;
-      if (mayBeTitle || (isOpening && this.names.length <= TITLE_LINES && !isGarbage(item)))
+      if (isOpening && this.names.length <= TITLE_LINES && (mayBeTitle || !mentionsGarbage(name)))
         continue;
-      const draft = { name: shortName(name), rules: [], skipHolidays: false };
       this.section.problems.push(
-        isGarbage(item)
-          ? { ...problemAt(source, "no_rule"), draft }
+        isGarbage(item) && !mayBeTitle
+          ? leftOut(emptyEntry(name, source), "no_rule")
           : problemAt(source, "other_text"),
       );
     }
@@ -75,20 +81,24 @@ class Outline {
     this.names = [];
   }
 
+  dropHeading(): void {
+    if (this.unusedHeading) this.section.problems.push(problemAt(this.unusedHeading, "other_text"));
+  }
+
   private openDistrict(name: string): void {
     this.dropNames();
     this.blocksByName.clear();
     this.block = undefined;
     if (this.section !== this.shared && this.section.blocks.length === 0)
-      this.section.name += ` ${name}`;
+      this.section.name = `${this.lastPlace} ${name}`;
     else this.districts.push((this.section = emptySection(name)));
+    this.lastPlace = name;
   }
 
   /** Whether the line gives its months or its weeks to the types below it. */
   private isHeading(item: RuleItem, next: Item | undefined): boolean {
     const hasName = this.names.some(isGarbage);
-    const standsAsOne =
-      this.heading !== "" || HEADING.test(item.source.text) || (!this.block && !hasName);
+    const standsAsOne = this.heading !== "" || isHeading(item.source) || (!this.block && !hasName);
     if (item.name || !standsAsOne) return false;
     if (item.says === "limits") return !isForAllTypes(item);
     const isAboveType = next?.is === "rule" && next.name !== "";
@@ -111,7 +121,8 @@ class Outline {
     }
     if (isForAllTypes(item) && (isClosing || !block || !isBracketed(item))) return false;
     if (block && isEmptyDay(block, item)) return false;
-    if (names.at(-1)?.mayBeTitle === false) return this.openBlock(item, names.pop());
+    const above = names.at(-1);
+    if (above && !above.mayBeTitle && isGarbage(above)) return this.openBlock(item, names.pop());
     // Between two types a line is about the one above. Below the last it is about all, as a rule.
     const isAmongTypes = item.says !== "nothing" && (!isClosing || this.typesHaveOwnExceptions);
     if (!block || !(isAmongTypes || isTiedTo(block, item))) return false;
@@ -122,7 +133,15 @@ class Outline {
   private openBlock(item: RuleItem, above?: NameItem): true {
     const nameAbove = above !== undefined;
     const isStacked = nameAbove && this.names.some((name) => !name.mayBeTitle && isGarbage(name));
+    const upper = this.names.at(-1);
+    // 資源 above びん is the heading of a group of types.
+    const isUnderName =
+      isStacked &&
+      upper?.source.line === above.source.line - 1 &&
+      !isHeading(above.source) &&
+      (kindOf(upper.name) ?? "recyclables") !== "recyclables";
     this.dropNames();
+    this.unusedHeading = undefined;
     const { name, source } = above ?? item;
     const { heading, unreadNames: section } = this;
     this.block = {
@@ -135,6 +154,7 @@ class Outline {
       hasDays: false,
       nameAbove,
       isStacked,
+      isUnderName,
       section,
     };
     this.section.blocks.push(this.block);
@@ -157,5 +177,6 @@ export function outlineOf(items: Item[]): { shared: Section; districts: Section[
     .lastIndexOf(true);
   for (const [at, item] of items.entries()) outline.add(item, items[at + 1], at > lastDays);
   outline.dropNames(true);
+  outline.dropHeading();
   return outline;
 }

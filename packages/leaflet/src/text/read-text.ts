@@ -1,25 +1,21 @@
-import {
-  type Entry,
-  type Sheet,
-  addBreaks,
-  addCautions,
-  addReading,
-  emptySheet,
-  joinEntries,
-  withShared,
-} from "../entry";
+import { type Entry, type Sheet, addBreaks, addCautions, addReading, emptySheet } from "../entry";
+import { isGarbageName } from "../evidence";
 import { clausesOf } from "../grammar/clause";
 import type { DateContext } from "../grammar/date-context";
 import { type Reading, readRule } from "../grammar/read-rule";
 import { tokenize } from "../grammar/tokenize";
 import { LEAFLET_LIMITS } from "../leaflet";
-import { groupBy } from "../lists";
 import { namesIn } from "../names";
-import { type Source, problemAt } from "../problem";
+import { problemAt } from "../problem";
 import { type Block, areShort, isScrambled } from "./block";
-import { type Line, type RuleItem, hasClause, itemsOf } from "./items";
+import { withExamplesAside } from "./examples";
+import { type RuleItem, hasClause, itemsOf } from "./items";
+import type { Line } from "./line";
+import { withoutMonthGrids } from "./month-grids";
 import { type Section, outlineOf } from "./outline";
 import { withRulesAbove } from "./reorder";
+import { addTypes } from "./same-name";
+import { aboutCollection } from "./subject";
 import { unwrapped } from "./unwrap";
 
 function readUnder(
@@ -64,9 +60,15 @@ function addBlock(sheet: Sheet, block: Block, isOnlyHeading: boolean): Entry[] {
   // 月曜 びん、缶 and 4月6日 びん 缶 are a day with its types, as in a calendar.
   const separators = isOneDay && /[^ -~]/.test(name) ? "、, " : "、,";
   const names = lines[0]?.isNameLast ? namesIn(name, separators) : [];
-  return (names.length > 0 ? names : [name]).flatMap(
-    (own) => addReading(sheet, own, source, reading) ?? [],
-  );
+  return (names.length > 0 ? names : [name]).flatMap((own) => {
+    // A table's column of types vouches for its names.
+    if (!own || block.source.cells || isGarbageName(own))
+      return addReading(sheet, own, source, reading) ?? [];
+    if (rules.length + dates.length > 0 || reading.unfinishedRule)
+      addReading(sheet, own, source, { ...reading, problem: "unknown_name" });
+    else sheet.problems.push(problemAt(source, problem ? "other_text" : "ambiguous"));
+    return [];
+  });
 }
 
 function addNotice(sheet: Sheet, { rule, context, source, clauses }: RuleItem): void {
@@ -81,6 +83,8 @@ function addNotice(sheet: Sheet, { rule, context, source, clauses }: RuleItem): 
     sheet.problems.push(problemAt(source, "other_text"));
   else if (reading.problem || mayBeForOneType)
     sheet.problems.push(problemAt(source, reading.problem ?? "ambiguous"));
+  else if (sheet.skipHolidays !== undefined && reading.skipHolidays === !sheet.skipHolidays)
+    sheet.problems.push(problemAt(source, "contradiction"));
   else {
     addCautions(sheet, reading, source);
     if (closed) sheet.closed.push({ weekdays: closed.weekdays, source });
@@ -89,47 +93,23 @@ function addNotice(sheet: Sheet, { rule, context, source, clauses }: RuleItem): 
   }
 }
 
-function sheetOf({ name, blocks, notices, problems }: Section, context: DateContext): Sheet {
-  const sheet = {
-    ...emptySheet(name, "list", blocks[0]?.context.period ?? context.period),
-    problems,
-  };
+function sheetOf({ name, blocks, notices, problems }: Section): Sheet {
+  const sheet = { ...emptySheet(name, "list", blocks[0]?.context.period), problems };
   for (const notice of notices) addNotice(sheet, notice);
   const isOnlyHeading = blocks.every(({ heading }) => heading === blocks[0]?.heading);
-  const sections = new Map<string, number>();
-  const entries = blocks.flatMap((block) =>
-    addBlock(sheet, block, isOnlyHeading).filter((entry) => {
-      // The unread line between the two may have named another district.
-      const section = sections.get(entry.name) ?? block.section;
-      sections.set(entry.name, section);
-      const isRepeat = section !== block.section && entry.rules.length > 0;
-      if (isRepeat) sheet.problems.push(problemAt(entry.source, "repeated_name"));
-      return !isRepeat;
-    }),
+  const mentions = blocks.flatMap((block) =>
+    addBlock(sheet, block, isOnlyHeading).map((entry) => ({ entry, block })),
   );
-  const alike = groupBy(entries, (entry) => `${entry.skipHolidays === true} ${entry.name}`);
-  return { ...sheet, entries: [...alike.values()].map(joinEntries) };
+  addTypes(sheet, mentions);
+  return sheet;
 }
 
-export function readLines(lines: Line[], context: DateContext): Sheet[] {
-  const outline = outlineOf(withRulesAbove(itemsOf(unwrapped(lines), context)));
-  const shared = sheetOf(outline.shared, context);
-  const districts = outline.districts.map((section) =>
-    withShared(sheetOf(section, context), shared),
-  );
-  // Types above the first district's heading may be every district's or nobody's, so they stand alone.
-  return districts.length === 0 || shared.entries.length > 0 ? [shared, ...districts] : districts;
+/** `shared` has what is said for all districts, and the types that stand under none. */
+export function readLines(
+  lines: Line[],
+  contextAt: (line: number) => DateContext,
+): { shared: Sheet; districts: Sheet[] } {
+  const items = itemsOf(unwrapped(withoutMonthGrids(lines)), contextAt);
+  const outline = outlineOf(withRulesAbove(aboutCollection(withExamplesAside(items))));
+  return { shared: sheetOf(outline.shared), districts: outline.districts.map(sheetOf) };
 }
-
-/** Those that hold more than blanks and the delimiters of an empty row. */
-export function linesOf(text: string): Line[] {
-  const lines: Line[] = [];
-  text.split("\n").forEach((own, at) => {
-    if (/[^\s,;]/.test(own)) lines.push({ line: at + 1, text: own });
-  });
-  return lines;
-}
-
-/** Text costs far more to read than a table's cells, which repeat. */
-export const isTooLong = (lines: Source[]): boolean =>
-  lines.reduce((sum, { text }) => sum + text.length, 0) > LEAFLET_LIMITS.textLength;

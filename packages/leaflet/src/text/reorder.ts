@@ -1,11 +1,10 @@
-import { fold } from "../grammar/tokenize";
-import { GARBAGE } from "../vocabulary";
+import { isGarbageName } from "../evidence";
 import type { Item } from "./items";
 
 const isBareRule = (item: Item): boolean =>
   item.is === "rule" && !item.name && item.says === "days";
 const isGarbage = (item: Item | undefined): boolean =>
-  item?.is === "name" && GARBAGE.test(fold(item.name));
+  item?.is === "name" && isGarbageName(item.name);
 
 /**
  * A name stands on the line above its rule. But lines that start with a rule and end with a name go

@@ -1,7 +1,8 @@
+import { mentionsGarbage } from "../evidence";
 import { has } from "../grammar/shape";
 import { type Token, fold, isCore, isKind, tokenize } from "../grammar/tokenize";
 import { bareName } from "../names";
-import { ADVICE, BY_REQUEST, GARBAGE, NAME_ENDING, QUALIFIER, SENTENCE } from "../vocabulary";
+import { ADVICE, BY_REQUEST, NAME_ENDING, QUALIFIER, SENTENCE } from "../vocabulary";
 
 /** A name and its rule, as written. Either may be empty. */
 export type Piece = { name: string; rule: string; isNameLast?: boolean };
@@ -88,7 +89,7 @@ function runsIntoRule(line: Line, from: number, start: number): boolean {
     start < line.tokens.length &&
     !isParted &&
     /[^ -~]/.test(later.at(-1) ?? "") &&
-    !GARBAGE.test(later.at(-1) ?? "")
+    !mentionsGarbage(later.at(-1) ?? "")
   );
 }
 
@@ -98,7 +99,7 @@ function nameFirst(line: Line): Piece[] {
   const startsEntry = (start: number, end: number): boolean =>
     end < tokens.length &&
     !isKind(tokens[end], "time") &&
-    (GARBAGE.test(fold(textOf(line, start, end))) || isKind(tokens[end - 1], "colon"));
+    (mentionsGarbage(textOf(line, start, end)) || isKind(tokens[end - 1], "colon"));
   const pieces: Piece[] = [];
   for (let at = 0; at < tokens.length;) {
     const start = ruleStart(line, at);
@@ -116,7 +117,7 @@ function ruleFirst(line: Line): Piece[] {
   const { tokens } = line;
   const isName = (start: number, end: number): boolean => {
     const name = fold(nameAt(line, start, end));
-    const isAdvice = ADVICE.test(name) && !GARBAGE.test(name);
+    const isAdvice = ADVICE.test(name) && !mentionsGarbage(name);
     const outside = name.replace(/\(.*/, "");
     return !isAdvice && ![SENTENCE, QUALIFIER, BY_REQUEST].some((words) => words.test(outside));
   };
@@ -156,14 +157,14 @@ export function isDoubtfulName(name: string): boolean {
   const chunks = outside.split(/[ ,、]+/);
   const isDebris = (chunk: string): boolean =>
     /^[\d日月火水木金土]|[第①-⑤]|[^ -~]\d|[月火水木金土]$|^[^a-z&/+-]$/.test(chunk) &&
-    !GARBAGE.test(chunk);
+    !mentionsGarbage(chunk);
   return (
     /[()]|第.?$|[・&+と]$|^[・&+]| and$/.test(outside) ||
-    (/\([^ -~]\)$/.test(folded) && !GARBAGE.test(folded.slice(-3))) ||
+    (/\([^ -~]\)$/.test(folded) && !mentionsGarbage(folded.slice(-3))) ||
     QUALIFIER.test(outside) ||
     BY_REQUEST.test(outside) ||
     SENTENCE.test(outside) ||
-    (afterColon !== undefined && !GARBAGE.test(afterColon)) ||
+    (afterColon !== undefined && !mentionsGarbage(afterColon)) ||
     (chunks.length > 1 && chunks.some(isDebris))
   );
 }

@@ -1,7 +1,8 @@
+import { mentionsGarbage } from "../evidence";
 import { fold, isCore, tokenize } from "../grammar/tokenize";
 import { bareName } from "../names";
-import { GARBAGE, NAME_WRAP } from "../vocabulary";
-import type { Line } from "./items";
+import { NAME_WRAP } from "../vocabulary";
+import type { Line } from "./line";
 
 /** No name or heading is longer. */
 const SHORT = 30;
@@ -18,9 +19,12 @@ function joined(above: string, below: string): string | undefined {
     const [, month, day] = first?.kind === "date" ? first.values : [];
     return month === 12 || (month === 1 && day === 1) ? `${name}: ${below}` : undefined;
   }
-  const isWrapped = NAME_WRAP.test(`${above}\n${below.slice(0, SHORT)}`) && GARBAGE.test(name);
+  const isWrapped =
+    NAME_WRAP.test(`${above}\n${below.slice(0, SHORT)}`) && mentionsGarbage(name + below);
   return isWrapped && !tokenize(name).some(isCore) ? above + below : undefined;
 }
+
+const isPlain = ({ cells, role }: Line): boolean => !cells && (!role || role === "heading");
 
 /** Joins a name that a narrow column has wrapped, and a heading such as 年末年始 to its dates. */
 export function unwrapped(lines: Line[]): Line[] {
@@ -28,7 +32,7 @@ export function unwrapped(lines: Line[]): Line[] {
   for (const line of lines) {
     const above = whole.at(-1);
     const text =
-      above && !above.cells && !line.cells && joined(above.text.trim(), line.text.trim());
+      above && isPlain(above) && isPlain(line) && joined(above.text.trim(), line.text.trim());
     if (text) whole[whole.length - 1] = { line: above.line, text };
     else whole.push(line);
   }

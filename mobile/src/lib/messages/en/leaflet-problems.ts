@@ -36,6 +36,10 @@ export const problems = {
   needs_weeks: "It does not say which weeks of the month. Choose them.",
   no_rule: "No days are given. If it is collected on request, there is nothing to do.",
   no_name: "These days have no garbage type. Give them a name.",
+  unknown_name: "This may not be a garbage type. If it is one, add it.",
+  district_unsure: "It is not certain which days your district has for this. Check the leaflet.",
+  other_year:
+    "The leaflet also names this year, and was read for the current one. Check the dates below.",
   repeated_name: "This type already has other days. If these are for your district, enter them.",
   uneven_row: "This row does not fit the table's columns. Correct it, or enter its days yourself.",
   calendar_not_read:

@@ -1,0 +1,66 @@
+// One name on several lines may be one type, two types, or the same type in two districts.
+import { type Entry, type Sheet, joinEntries, leftOut } from "../entry";
+import { isGarbageName } from "../evidence";
+import { has } from "../grammar/shape";
+import { fold, tokenize } from "../grammar/tokenize";
+import { groupBy, unique } from "../lists";
+import { nameKey } from "../names";
+import { weekdaysOfRule } from "../rules";
+import { ADVICE } from "../vocabulary";
+import type { Block } from "./block";
+
+export type Mention = { entry: Entry; block: Block };
+
+/** The words beside a rule that may say what, or whom, it is for: 金属 or 北部. */
+const labelOf = ({ entry }: Mention): string =>
+  entry.notes.filter((note) => !ADVICE.test(fold(note)) && !has(tokenize(note), "time")).join("、");
+
+const daysOf = ({ entry }: Mention): string => JSON.stringify(entry.rules);
+
+/** 月・木 or 第1・3水 is all of a type's days, where 月 may be one of them. */
+const isWhole = ({ entry, block }: Mention): boolean =>
+  !block.lines[0]?.isNameLast &&
+  entry.rules.every(({ months, from, until }) => !months && !from && !until) &&
+  entry.rules.flatMap(weekdaysOfRule).length > 1;
+
+/** Gives the sheet one entry for each type, and a problem for each line that cannot be joined. */
+export function addTypes(sheet: Sheet, mentions: Mention[]): void {
+  const groups = [...groupBy(mentions, ({ entry }) => nameKey(entry.name)).values()];
+  const types = groups.flatMap((same): Mention[][] => {
+    const labels = groupBy(same, labelOf);
+    if (labels.size === 1 || unique(same.map(daysOf)).length === 1) return [same];
+    if (![...labels.keys()].every((label) => !label || isGarbageName(label))) {
+      if (labels.size === 2 && labels.has("")) return [same];
+      sheet.problems.push(...same.map(({ entry }) => leftOut(entry, "ambiguous")));
+      return [];
+    }
+    return Array.from(labels, ([label, own]) =>
+      own.map(({ entry, block }) => ({
+        entry: label ? { ...entry, name: `${entry.name}（${label}）` } : entry,
+        block,
+      })),
+    );
+  });
+
+  // From the first type that is given all its days a second time, the lines are another district's.
+  const otherDistrict = Math.min(
+    ...types.map((same) => {
+      const [first, ...later] = same.filter(isWhole);
+      const again = first && later.find((own) => daysOf(own) !== daysOf(first));
+      return again?.entry.source.line ?? Infinity;
+    }),
+  );
+  sheet.entries = types.map((same) => {
+    const first = same.find(({ entry }) => entry.rules.length > 0) ?? (same[0] as Mention);
+    const isRepeat = (own: Mention): boolean =>
+      own.entry.rules.length > 0 &&
+      daysOf(own) !== daysOf(first) &&
+      // An unread line between the two may have named another district.
+      (own.block.section !== first.block.section ||
+        own.entry.source.line >= otherDistrict ||
+        (own.entry.skipHolidays === true) !== (first.entry.skipHolidays === true));
+    const repeats = new Set(same.filter(isRepeat));
+    for (const { entry } of repeats) sheet.problems.push(leftOut(entry, "repeated_name"));
+    return joinEntries(same.filter((own) => !repeats.has(own)).map(({ entry }) => entry));
+  });
+}
