@@ -12,6 +12,7 @@ const MAX_CHANGED = 2 * (3 * LIMITS.datesPerList + LIMITS.slipsPerType) + 10;
 type ChangeShape = {
   changed: z.ZodOptional<z.ZodArray<z.ZodString>>;
   changedAt: z.ZodOptional<z.ZodRecord<z.ZodString, typeof instantSchema>>;
+  baseUpdatedAt: z.ZodOptional<typeof instantSchema>;
 };
 
 /** How a body names what its author changed. */
@@ -27,6 +28,9 @@ export function changeShape(isKey: (key: FieldKey) => boolean): ChangeShape {
       .record(key, instantSchema)
       .optional()
       .meta({ description: "When a key was changed, if that was before `updatedAt`" }),
+    baseUpdatedAt: instantSchema
+      .optional()
+      .meta({ description: "The `updatedAt` of the version that the author started from" }),
   };
 }
 
@@ -36,6 +40,10 @@ export const outcomeShape = {
     .array(z.string())
     .optional()
     .meta({ description: "Of an edit that was written in part, the keys that a newer one holds" }),
+  unseen: z
+    .array(z.string())
+    .optional()
+    .meta({ description: "The keys that it wrote over a change made since `baseUpdatedAt`" }),
 };
 
 export const editQuery = z.object({

@@ -23,7 +23,9 @@ function withIds(row: BreaksRow): Omit<BreaksRow, "household_id"> {
 /** Breaks get ids, a year of listed dates gets `knownUntil`, and an edit can be written in part. */
 export const BREAK_IDS: Migration = {
   async up(db) {
-    await sql`alter table edit_receipts add column lost text`.execute(db);
+    await sql`alter table edit_receipts add column conflicts text not null default '{}'`.execute(
+      db,
+    );
     await sql`
       update garbage_types
       set document = json_set(document, '$.knownUntil', document ->> '$.addedDates[#-1]')

@@ -66,8 +66,8 @@ export type Tables = {
     digest: string;
     /** The fields that the edit found, as JSON. */
     previous: string | null;
-    /** The keys that were not written, as JSON. */
-    lost: string | null;
+    /** The keys on which it met another edit, as JSON. */
+    conflicts: string;
   };
   reminder_settings: VersionColumns & {
     user_id: string;

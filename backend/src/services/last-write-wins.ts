@@ -15,6 +15,8 @@ export type Edit<F> = {
   updatedAt?: string;
   /** For several edits sent as one: when each key was changed, if that was before `updatedAt`. */
   changedAt?: Record<FieldKey, string>;
+  /** The `updatedAt` of the version that the author started from. */
+  baseUpdatedAt?: string;
 };
 
 export type EditableRecord<F> = {
@@ -32,6 +34,8 @@ export type Outcome<F> = {
   applied: boolean;
   /** Of an edit that was written in part, the keys that were not. */
   lost?: FieldKey[];
+  /** The keys that it wrote over a change made since `baseUpdatedAt`, even one to the same value. */
+  unseen?: FieldKey[];
   /** What the edit found, if any of it was written, now or when first sent. Null: a deleted record. */
   previous?: F;
 };
@@ -64,13 +68,14 @@ function restamp(stamps: Stamps, newer: Stamps): Stamps {
 }
 
 /**
- * Writes each key of the edit that no newer write has touched. To create, delete or bring back a record is to change all of it.
+ * Writes each key of the edit that no newer write has touched.
+ * To create, delete or bring back a record is to change all of it.
  */
 export async function applyEdit<F extends object | null>(
   tx: Context,
   userId: string,
   { name, householdId, current, save }: EditableRecord<F>,
-  { fields, changed, updatedAt, changedAt = {} }: Edit<F>,
+  { fields, changed, updatedAt, changedAt = {}, baseUpdatedAt }: Edit<F>,
 ): Promise<Outcome<F>> {
   if (changed?.length === 0) return { applied: true };
   const version = current ?? NEVER_WRITTEN;
@@ -93,18 +98,21 @@ export async function applyEdit<F extends object | null>(
       applied:
         keys?.every((key) => lastWritten(stamps, [key]) === stampOf(key)) ??
         lastWritten(stamps) === stamp,
-      lost: resent.lost ? JSON.parse(resent.lost) : undefined,
+      ...JSON.parse(resent.conflicts),
       previous: resent.previous ? JSON.parse(resent.previous) : undefined,
     };
   }
 
   const updated_at = Math.max(stamp, version.updated_at + 1);
-  let lost: FieldKey[] | undefined;
+  const conflicts: Pick<Outcome<F>, "lost" | "unseen"> = {};
   if (keys && current?.fields && fields) {
     const wins = (key: FieldKey): boolean => stampOf(key) > lastWritten(stamps, [key]);
     const won = keys.filter(wins);
     if (won.length === 0) return { applied: false };
-    if (won.length < keys.length) lost = keys.filter((key) => !wins(key));
+    if (won.length < keys.length) conflicts.lost = keys.filter((key) => !wins(key));
+    const seenAt = baseUpdatedAt === undefined ? Infinity : Date.parse(baseUpdatedAt);
+    const unseen = won.filter((key) => (stamps[key] ?? 0) > seenAt);
+    if (unseen.length > 0) conflicts.unseen = unseen;
     const written = restamp(stamps, Object.fromEntries(won.map((key) => [key, stampOf(key)])));
     await save(mergeEdit(current.fields, fields, won), {
       stamps: JSON.stringify(written),
@@ -120,8 +128,8 @@ export async function applyEdit<F extends object | null>(
     household_id: householdId,
     stamp,
     digest,
-    lost: lost ? JSON.stringify(lost) : null,
+    conflicts: JSON.stringify(conflicts),
     previous: current ? JSON.stringify(current.fields) : null,
   });
-  return { applied: !lost, lost, previous: current?.fields };
+  return { applied: !conflicts.lost, ...conflicts, previous: current?.fields };
 }

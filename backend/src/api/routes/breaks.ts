@@ -37,8 +37,8 @@ export function addBreakRoutes(api: Api, ctx: Context, { signedIn }: Guards): vo
       ),
     }),
     async (c) => {
-      const { updatedAt, changed, changedAt, ...fields } = c.req.valid("json");
-      const edit = { fields, updatedAt, changed, changedAt };
+      const { updatedAt, changed, changedAt, baseUpdatedAt, ...fields } = c.req.valid("json");
+      const edit = { fields, updatedAt, changed, changedAt, baseUpdatedAt };
       const result = await writeBreaks(ctx, c.get("caller").userId, c.req.valid("param").id, edit);
       return c.json(editReply(result, c.req.valid("query")), 200);
     },

@@ -29,11 +29,9 @@ const alarmsQuery = z.object({
   morning: timeSchema
     .optional()
     .meta({ description: "HH:mm. Adds an alarm at this time on each collection day" }),
-  evening: eveningTimeSchema
-    .optional()
-    .meta({
-      description: "HH:mm, from 12:00 on. Adds an alarm on the day before each collection day",
-    }),
+  evening: eveningTimeSchema.optional().meta({
+    description: "HH:mm, from 12:00 on. Adds an alarm on the day before each collection day",
+  }),
 });
 
 const streamOf = ({ chunks }: CalendarFile): ReadableStream =>

@@ -56,8 +56,17 @@ export function addTypeRoutes(api: Api, ctx: Context, { signedIn }: Guards): voi
       responses: replies(writeResultSchema),
     }),
     async (c) => {
-      const { householdId, updatedAt, changed, changedAt, ...fields } = c.req.valid("json");
-      const edit = { ...c.req.valid("param"), householdId, updatedAt, changed, changedAt, fields };
+      const { householdId, updatedAt, changed, changedAt, baseUpdatedAt, ...fields } =
+        c.req.valid("json");
+      const edit = {
+        ...c.req.valid("param"),
+        householdId,
+        updatedAt,
+        changed,
+        changedAt,
+        baseUpdatedAt,
+        fields,
+      };
       const result = await writeType(ctx, c.get("caller").userId, edit);
       return c.json(editReply(result, c.req.valid("query")), 200);
     },

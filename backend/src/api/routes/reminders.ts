@@ -44,11 +44,12 @@ export function addReminderRoutes(
       ),
     }),
     async (c) => {
-      const { deviceToken, updatedAt, changed, changedAt, ...fields } = c.req.valid("json");
+      const { deviceToken, updatedAt, changed, changedAt, baseUpdatedAt, ...fields } =
+        c.req.valid("json");
       const result = await saveReminder(
         ctx,
         c.get("caller"),
-        { fields, updatedAt, changed, changedAt },
+        { fields, updatedAt, changed, changedAt, baseUpdatedAt },
         deviceToken,
       );
       return c.json(editReply(result, c.req.valid("query")), 200);

@@ -986,6 +986,11 @@ export interface paths {
                         changedAt?: {
                             [key: string]: string;
                         };
+                        /**
+                         * Format: date-time
+                         * @description The `updatedAt` of the version that the author started from
+                         */
+                        baseUpdatedAt?: string;
                     };
                 };
             };
@@ -1086,6 +1091,11 @@ export interface paths {
                         changedAt?: {
                             [key: string]: string;
                         };
+                        /**
+                         * Format: date-time
+                         * @description The `updatedAt` of the version that the author started from
+                         */
+                        baseUpdatedAt?: string;
                     };
                 };
             };
@@ -1105,6 +1115,8 @@ export interface paths {
                             applied: boolean;
                             /** @description Of an edit that was written in part, the keys that a newer one holds */
                             lost?: string[];
+                            /** @description The keys that it wrote over a change made since `baseUpdatedAt` */
+                            unseen?: string[];
                             previous?: {
                                 breaks: components["schemas"]["Break"][];
                                 collectsAtNewYear: boolean;
@@ -1166,6 +1178,11 @@ export interface paths {
                         changedAt?: {
                             [key: string]: string;
                         };
+                        /**
+                         * Format: date-time
+                         * @description The `updatedAt` of the version that the author started from
+                         */
+                        baseUpdatedAt?: string;
                         deviceToken?: string | null;
                     };
                 };
@@ -1196,6 +1213,8 @@ export interface paths {
                             applied: boolean;
                             /** @description Of an edit that was written in part, the keys that a newer one holds */
                             lost?: string[];
+                            /** @description The keys that it wrote over a change made since `baseUpdatedAt` */
+                            unseen?: string[];
                             previous?: {
                                 enabled: boolean;
                                 time: string;
@@ -1923,6 +1942,8 @@ export interface components {
             applied: boolean;
             /** @description Of an edit that was written in part, the keys that a newer one holds */
             lost?: string[];
+            /** @description The keys that it wrote over a change made since `baseUpdatedAt` */
+            unseen?: string[];
             type: components["schemas"]["GarbageType"] | null;
             previous?: {
                 name: string;

@@ -39,6 +39,8 @@ export const storedEditRecord = z.object({
   updatedAt: z.string(),
   /** Of edits that were joined: when each key was changed, if that was before `updatedAt`. */
   changedAt: z.record(z.string(), z.string()).optional(),
+  /** The `updatedAt` of the newest version that its author knew. */
+  baseUpdatedAt: z.string().optional(),
   /** Its place in the outbox, if that is not `updatedAt`. */
   position: z.string().optional(),
   /** No request has carried it yet, so a later edit may be joined to it. */

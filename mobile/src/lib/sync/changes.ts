@@ -59,11 +59,12 @@ export function overwrittenBy<K extends RecordKind>(
   change: Change<K>,
   found: Side<K>,
   written = keysOf(change),
+  alsoUnseen: FieldKey[] = [],
 ): Change<K> | undefined {
   const after = applyChange(found, change, written);
   const undo: Change<K> = { kind: change.kind, id: change.id, base: after, fields: found };
   const touched = keysOf(undo);
-  const unseen = new Set(changedKeys(change.base, found));
+  const unseen = new Set([...changedKeys(change.base, found), ...alsoUnseen]);
   if (!after || !found) return unseen.size > 0 && touched.length > 0 ? undo : undefined;
 
   // A move that a new pattern has dropped can only come back with the old pattern.

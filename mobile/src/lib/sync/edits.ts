@@ -56,6 +56,7 @@ export async function submit(device: Device, changes: Change[]): Promise<"sent" 
       fields,
       householdId: RECORD_KINDS[kind].belongsTo === "household" ? householdId : null,
       updatedAt: new Date(stamp + index).toISOString(),
+      baseUpdatedAt: RECORD_KINDS[kind].stored(device.state, id)?.updatedAt,
       status: "queued",
       neverSent: true,
     }));

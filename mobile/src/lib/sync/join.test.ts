@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { TYPE_COLORS, plusDays } from "@garbage/recurrence";
 import { describe, expect, test } from "vitest";
 
@@ -55,6 +57,15 @@ describe.each([
   });
 });
 
+test("whoever undoes a skip that another member has since made too is told", async () => {
+  const { mine, theirs } = await family();
+  const skip = { skippedDates: ["2027-01-21"] };
+  await mine.edit("cans", skip);
+  await theirs.edit("cans", skip);
+  await mine.edit("cans", { skippedDates: [] });
+  expect(mine.notices()).toMatchObject([{ status: "replaced", fields: skip }]);
+});
+
 test("each part of a joined edit wins or loses by its own time", async () => {
   const { owner, mine, theirs } = await family();
   await goOffline(mine);
@@ -76,6 +87,8 @@ test("500 unsent edits of one type are one record and one request", async () => 
     addedDates.push(plusDays("2027-02-01", count));
     await mine.edit("cans", { addedDates: [...addedDates] });
     await mine.edit("cans", { note: `Note ${count}` });
+    // As between taps. It lets the client hear that the server has closed an idle connection.
+    await setImmediate();
   }
   expect([...mine.items.keys()].filter((key) => key.includes("outbox"))).toHaveLength(1);
   const methods = [];

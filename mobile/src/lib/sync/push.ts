@@ -18,9 +18,14 @@ async function deliver<K extends RecordKind>(
   device: Device,
   edit: Edit<K>,
 ): Promise<Reply | string> {
-  const { base, updatedAt, changedAt } = edit;
+  const { base, updatedAt, changedAt, baseUpdatedAt } = edit;
   try {
-    const stamps = { updatedAt, changedAt, changed: base ? keysOf(edit) : undefined };
+    const stamps = {
+      updatedAt,
+      changedAt,
+      baseUpdatedAt,
+      changed: base ? keysOf(edit) : undefined,
+    };
     return await RECORD_KINDS[edit.kind].send(device, edit, stamps);
   } catch (error) {
     if (!isFinal(error)) throw error;

@@ -20,7 +20,9 @@ import { isReadable } from "../store/selectors";
 import { adoptAccount, adoptTypes } from "./adopt";
 import type { Reply } from "./settle";
 
-type Stamps = Pick<Edit, "updatedAt" | "changedAt"> & { changed: FieldKey[] | undefined };
+type Stamps = Pick<Edit, "updatedAt" | "changedAt" | "baseUpdatedAt"> & {
+  changed: FieldKey[] | undefined;
+};
 
 type Kind<K extends RecordKind> = {
   /** Unsent edits of a household's record go when the membership does. */
@@ -34,6 +36,7 @@ type Kind<K extends RecordKind> = {
 const outcomeRecord = z.object({
   applied: z.boolean(),
   lost: z.array(z.string()).optional(),
+  unseen: z.array(z.string()).optional(),
   previous: sideRecord.optional(),
 });
 const query = { previous: "true" } as const;

@@ -9,6 +9,8 @@ export type Reply<F = FieldsOf[RecordKind]> = {
   applied: boolean;
   /** Of an edit that was written in part, the keys that were not. */
   lost?: FieldKey[];
+  /** The keys that somebody had written since the author's version, if only to the same value. */
+  unseen?: FieldKey[];
   /** What the edit found, if the server wrote any of it. */
   previous?: F | null;
   /** What now stands. */
@@ -23,6 +25,13 @@ function unlessDoneOver(edit: Edit, notice: Edit, next: Edit | undefined): Edit[
 
 export function settleRefusal(edit: Edit, refusalCode: string, next: Edit | undefined): Edit[] {
   return unlessDoneOver(edit, { ...edit, status: "refused", refusalCode }, next);
+}
+
+/** The author of `next` knew of their own earlier edit. */
+function following({ updatedAt }: Edit, next: Edit): Edit {
+  return (next.baseUpdatedAt ?? updatedAt) < updatedAt
+    ? { ...next, baseUpdatedAt: updatedAt }
+    : next;
 }
 
 const replacedNotice = (edit: Edit, undo: Change | undefined): Edit[] =>
@@ -61,7 +70,7 @@ export function settle(edit: Edit, reply: Reply, next: Edit | undefined): Edit[]
   const redone = new Set(next && (next.fields ? keysOf(next) : keys));
   const passedOn = new Set(keys.filter((key) => redone.has(key) && !changed.has(key)));
   const rest = next
-    ? [{ ...next, base: next.base && mergeFields(next.base, base, [...passedOn]) }]
+    ? [{ ...following(edit, next), base: next.base && mergeFields(next.base, base, [...passedOn]) }]
     : [];
 
   const unmet = new Set(changedKeys(after, fields));
@@ -73,5 +82,9 @@ export function settle(edit: Edit, reply: Reply, next: Edit | undefined): Edit[]
     // One edit can leave both notices.
     position: `${edit.position ?? edit.updatedAt}-lost`,
   };
-  return [...replacedNotice(edit, overwrittenBy(edit, found, written)), lost, ...rest];
+  return [
+    ...replacedNotice(edit, overwrittenBy(edit, found, written, reply.unseen)),
+    lost,
+    ...rest,
+  ];
 }

@@ -166,7 +166,10 @@ class Household {
           survives: shows(this.phones[0].shown(save.id, save.kind)),
           changedKnowingly: this.saves
             .slice(at + 1)
-            .some((later) => isAbout(later) && shows(later.phone === save.phone ? later.base : later.heard)),
+            .some(
+              (later) =>
+                isAbout(later) && shows(later.phone === save.phone ? later.base : later.heard),
+            ),
           told: this.told.some(
             (notice) =>
               isAbout(notice) &&
