@@ -44,7 +44,7 @@ const goesOn = (line: Text, next: Text): boolean =>
   !/曜日?[)）]?$/.test(line.text) &&
   !/^[\p{So}※・•]/u.test(next.text) &&
   Math.abs(line.left - next.left) < 2.5 * line.size &&
-  line.right > next.right - 2.5 * line.size;
+  line.right > next.right - 5 * line.size;
 
 function withSentencesJoined(lines: Text[]): Text[] {
   const free = new Set(lines.toSorted((a, b) => a.top - b.top));

@@ -45,7 +45,9 @@ export const notRead = (page: number): Sheet => ({
 /** Days that were seen and given to no type. */
 const loosePartsOf = ({ problems }: Sheet): number =>
   problems.filter(({ code }) =>
-    ["no_name", "ambiguous", "unreadable", "repeated_name", "uneven_row"].includes(code),
+    ["no_name", "unknown_name", "ambiguous", "unreadable", "repeated_name", "uneven_row"].includes(
+      code,
+    ),
   ).length;
 
 export function readParts(pages: Page[], today: string): Sheet[] {

@@ -101,11 +101,20 @@ export function spelled(line: Text[]): string {
   return words.map((word) => wordOf(word).text).join(" ");
 }
 
+const linesAcross = (characters: Text[]): Text[] =>
+  linesOf(characters).map((line) => ({ ...wordOf(line), text: spelled(line) }));
+
+function linesDown(characters: Text[]): Text[] {
+  // A short number or code stands across its column: 3A over 地 over 区.
+  const squares = runsOf(characters, (a, b) => areBothPlain(a, b) && areOnOneLine(a, b)).map(
+    wordOf,
+  );
+  return linesAcross(squares.map(laidDown));
+}
+
 /** The lines of one cell, whether they run across or down, without the readings printed over kanji. */
 export function linesInCell(characters: Text[]): Text[] {
-  const lines = linesOf(runsDown(characters) ? characters.map(laidDown) : characters).map(
-    (line) => ({ ...wordOf(line), text: spelled(line) }),
-  );
+  const lines = runsDown(characters) ? linesDown(characters) : linesAcross(characters);
   return lines.filter(({ text, size }, at) => {
     const next = lines[at + 1];
     return !(

@@ -116,6 +116,12 @@ describe("months", () => {
     expectExact(await read({ title: "ごみ収集カレンダー", heading: "none" }));
   });
 
+  test("half a year is known up to its end", async () => {
+    const district = await read({ months: [0, 1, 2, 3, 4, 5] });
+    expect(district.problems).toEqual([]);
+    expect(district.types.map(({ knownUntil }) => knownUntil)).toEqual(Array(6).fill("2027-09-30"));
+  });
+
   test("each month may have a page, and its year only beside its number", async () => {
     const pages = [0, 1].flatMap((month) =>
       drawCalendar(YEAR, { title: "", heading: "4", months: [month] }),
