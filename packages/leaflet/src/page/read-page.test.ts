@@ -163,3 +163,8 @@ it("reports a part's problems at the line that it is given", () => {
   );
   expect([sheet.problems[0].line, codesOf(sheet)]).toEqual([7, ["needs_start_date"]]);
 });
+
+it("takes 1・3月 for Mondays only in a table that counts weeks that way", () => {
+  expect(rulesByName(read("地区,紙\n北,1･3月\n南,2･4水"))).toEqual({ 紙: [nth([1, 3], MON)] });
+  expect(read("地区,紙\n北,1･3月\n南,水").types).toEqual([]);
+});

@@ -134,16 +134,25 @@ function rowsByPlace(rows: Row[], table: Table): [string, Row[]][] {
     : Array.from(byPlace, ([place, all]) => [place, all.flatMap(({ own }) => own)]);
 }
 
+/** Alone, 1・3月 may be two months, and 1・3日 two days. In a table that has 1・3水 they count weeks. */
+const countsWeeks = (cell: string, letters: string): boolean =>
+  cell.length < 12 && /^[1-5](?:[・,、.][1-5])* ?.$/.test(fold(cell)) && letters.includes(cell.slice(-1));
+
 /** A row per district, and a column per type. */
 export function readByDistrict(table: Table): Sheet[] {
   const { body, headings, context } = table;
   const types = typesOf(table);
   const known = knownNames(types);
   const typeColumns = new Set(types.flatMap(({ columns }) => columns));
+  let hasWeekCounts: boolean | undefined;
+  const isWeekCount = (cell: string): boolean =>
+    countsWeeks(cell, "月日") &&
+    (hasWeekCounts ??= body.some(({ cells }) => cells.some((own) => countsWeeks(own, "火水木金土"))));
 
   function cellOf({ cells }: Row, { columns }: TypeColumns): string {
     const parts = columns.map((column) => {
       const cell = cells[column] ?? "";
+      if (isWeekCount(cell)) return `第${cell}曜`;
       return cell && /週\)?$/.test(headings[column] ?? "") ? asWeeks(cell) : cell;
     });
     return unique(parts).join(" ").trim();
