@@ -14,6 +14,7 @@ const ENDS_IN_GARBAGE = new RegExp(
 /** Ends the name of something that is about garbage, and is not put out. */
 const TOPIC =
   /(?:について|[会展]|講座|教室|フェア|まつり|イベント|キャンペーン|締め?切り?|お知らせ|[しけて]方|方法|アプリ|券|料金|手数料)$|\b(?:fair|event|workshop|seminar|meeting|deadline|notice|app|fees?|tickets?)\b/;
+const EXAMPLE = /^[(【]?(?:例|見本|e\.g|example)/;
 
 export function mentionsGarbage(text: string): boolean {
   const start = text.slice(0, ENOUGH);
@@ -33,11 +34,20 @@ export function isGarbageName(name: string): boolean {
   if (name.length > ENOUGH) return false;
   const words = fold(name);
   const outside = words.replace(/\([^()]*\)/g, " ").trim();
-  if (DROP_OFF.test(words) || [OFFICE, TOPIC, SENTENCE].some((other) => other.test(outside)))
+  if (
+    EXAMPLE.test(words) ||
+    DROP_OFF.test(words) ||
+    [OFFICE, TOPIC, SENTENCE].some((other) => other.test(outside))
+  )
     return false;
   const english = words.replace(/[^ -~]+/g, ",");
   return endsInKind(name) || ENDS_IN_GARBAGE.test(words) || kindOf(english) !== undefined;
 }
+
+/** Where a table puts its types, any name is one, unless it names an occasion: 雨天時, 予備日. */
+export const mayBeType = (name: string): boolean =>
+  isGarbageName(name) ||
+  !/雨天|(?:[日時]|時間|期間|場合|\b(?:dates?|days?|times?))$/.test(fold(name));
 
 /** Whether it holds more of a schedule than a number, or the 水 of 水を切る. */
 export function speaksOfDays(text: string): boolean {

@@ -2,7 +2,7 @@
 
 /** Words that end the names of types which are of none of the engine's kinds. */
 export const OTHER_GARBAGE =
-  /ごみ|ゴミ|廃棄物|廃品|不[用要]品|有価物|集団回収|日用品|[おオ][むム][つツ]|ふとん|布団|土砂|はがき|ゴム|皮革|革製品|容器|包装|焼却灰|し尿|\b(?:garbage|trash|waste|rubbish|refuse|diapers?)\b/;
+  /ごみ|ゴミ|廃棄物|廃品|不[用要]品|有価物|特定品目|アルミ|集団回収|日用品|[おオ][むム][つツ]|ふとん|布団|土砂|はがき|ゴム|皮革|革製品|容器|包装|焼却灰|し尿|\b(?:garbage|trash|waste|rubbish|refuse|diapers?)\b/;
 
 /** After one of these, a weekday character starts the rule even with no space before it. */
 export const NAME_ENDING =

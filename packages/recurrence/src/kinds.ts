@@ -54,7 +54,7 @@ const TABLE: Stems[] = [
   {
     kind: "food",
     sure: /生ごみ|なまごみ|台所ごみ|厨芥|\b(?:(?:food|kitchen|raw) (?:waste|scraps|garbage)|compost)\b/,
-    short: /\bfood\b/,
+    short: /\b(?:food|organics?)\b/,
   },
   {
     kind: "pet",
@@ -63,7 +63,7 @@ const TABLE: Stems[] = [
   },
   {
     kind: "plastic",
-    sure: /プラス(?:チ|ティ)[ッツ]ク|[硬軟]質プラ|ビニー?ル|発泡スチロール|(?:白色|食品)トレ[イー]|\b(?:plastics?|styrofoam)\b/,
+    sure: /プラス(?:チ|ティ)[ッツ]ク|[硬軟]質プラ|ビニー?ル|発泡スチロール|(?:白色?|食品)トレ[イー]|\b(?:plastics?|styrofoam)\b/,
     short: /プラ|トレ[イー]/,
   },
   {
@@ -86,7 +86,7 @@ const TABLE: Stems[] = [
   { kind: "metal", sure: /金属|金物|鉄くず|\bmetals?\b/, short: /鉄/ },
   {
     kind: "hazardous",
-    sure: /有害|発火性|電池|蛍光[管灯]|水銀|\b(?:hazard\w*|harmful|toxic|dangerous|batter(?:y|ies)|fluorescent)\b/,
+    sure: /有害|発火性|電池|蛍光(?:[管灯]|ランプ)|水銀|\b(?:hazard\w*|harmful|toxic|dangerous|batter(?:y|ies)|fluorescent|light ?bulbs?)\b/,
     short: /危険|ライター|電球/,
   },
   {
@@ -100,7 +100,11 @@ const TABLE: Stems[] = [
     short: /大型/,
   },
   { kind: "appliances", sure: /家電|電[化気]製品|\b(?:appliances?|electronics|e-waste)\b/ },
-  { kind: "recyclables", sure: /資源|\brecycl(?:ables?|ing)\b/, short: /リサイクル|容器包装/ },
+  {
+    kind: "recyclables",
+    sure: /資源|\brecycl(?:ables?|ing)\b/,
+    short: /リサイクル|容器包装|\bresources\b/,
+  },
 ];
 
 /** Words that may stand beside a short stem in a word of garbage. */

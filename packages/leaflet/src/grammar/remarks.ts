@@ -13,6 +13,8 @@ function isHarmless(remark: Token[], before: Token | undefined, after: Token | u
   const text = remark.map((token) => (token.glued ? "" : " ") + token.text).join("");
   const isAttached = remark[0]?.glued && isKind(remark[0], "word") && before && isCore(before);
   if (isAttached || (after && isCore(after)) || QUALIFIER.test(text)) return false;
+  // 日曜に出さないでください forbids the day before it.
+  if (isKind(before, "filler", "topic") && /ないで|ません|禁止/.test(text)) return false;
   if (has(remark, "time") || ADVICE.test(text) || BY_REQUEST.test(text) || mentionsGarbage(text))
     return true;
   // Unknown words pass in brackets, unless they may be a misread number or weekday.

@@ -79,6 +79,13 @@ function listingsOf(tables: PlacedTable[]): Listing[] {
   });
 }
 
+const MOST_LONE_KANJI = 15;
+
+/** Copied from upright writing, text comes a character to a line, and its order cannot be trusted. */
+const isTornApart = (lines: Line[]): boolean =>
+  lines.filter(({ text }) => /^\s*(?![日月火水木金土缶紙布])[一-龠]\s*$/.test(text)).length >
+  MOST_LONE_KANJI;
+
 function sheetsOf({ lines, tables }: Arrangement, years: Years): Sheet[] {
   const text = readLines(lines, years.contextAt);
   const listings = listingsOf(tables).filter(({ sheets }) => sheets.length > 0);
@@ -100,7 +107,9 @@ function sheetsOf({ lines, tables }: Arrangement, years: Years): Sheet[] {
     const problems = all
       .flatMap((sheet) => sheet.problems)
       .filter(({ code }) => code !== "no_rule");
-    shared.isDoubtful = isLittleUnderstood(problems, all.flatMap(({ entries }) => entries).length);
+    shared.isDoubtful =
+      isTornApart(lines) ||
+      isLittleUnderstood(problems, all.flatMap(({ entries }) => entries).length);
     const districts = text.districts.map((sheet) => withShared(sheet, shared));
     // Types above the first district's heading may be every district's or nobody's, so they stand alone.
     return districts.length === 0 || shared.entries.length > 0 ? [shared, ...districts] : districts;

@@ -2,7 +2,7 @@ import { kindOf } from "@garbage/recurrence";
 
 import { remembering } from "../deferred";
 import { type Sheet, addReading, deferredSheet, emptySheet } from "../entry";
-import { isGarbageName, mentionsGarbage, speaksOfDays } from "../evidence";
+import { isGarbageName, mayBeType, mentionsGarbage, speaksOfDays } from "../evidence";
 import type { DateContext } from "../grammar/date-context";
 import { type Reading, readRule } from "../grammar/read-rule";
 import { has } from "../grammar/shape";
@@ -85,12 +85,10 @@ function typesOf(table: Table): TypeColumns[] {
   return types;
 }
 
-/** Columns of garbage vouch for the one beside them, unless its heading names another kind of day. */
+/** Columns of garbage vouch for the one beside them. */
 function knownNames(types: TypeColumns[]): Set<string> {
   const names = types.map(({ name }) => name).filter(Boolean);
   const garbage = names.filter(isGarbageName);
-  const mayBeType = (name: string): boolean =>
-    !/(?:日|時間|期間|date|days?|time)$/.test(fold(name));
   return new Set([
     ...garbage,
     ...(garbage.length * 2 >= names.length ? names.filter(mayBeType) : []),
@@ -136,7 +134,9 @@ function rowsByPlace(rows: Row[], table: Table): [string, Row[]][] {
 
 /** Alone, 1・3月 may be two months, and 1・3日 two days. In a table that has 1・3水 they count weeks. */
 const countsWeeks = (cell: string, letters: string): boolean =>
-  cell.length < 12 && /^[1-5](?:[・,、.][1-5])* ?.$/.test(fold(cell)) && letters.includes(cell.slice(-1));
+  cell.length < 12 &&
+  /^[1-5](?:[・,、.][1-5])* ?.$/.test(fold(cell)) &&
+  letters.includes(cell.slice(-1));
 
 /** A row per district, and a column per type. */
 export function readByDistrict(table: Table): Sheet[] {
@@ -147,7 +147,9 @@ export function readByDistrict(table: Table): Sheet[] {
   let hasWeekCounts: boolean | undefined;
   const isWeekCount = (cell: string): boolean =>
     countsWeeks(cell, "月日") &&
-    (hasWeekCounts ??= body.some(({ cells }) => cells.some((own) => countsWeeks(own, "火水木金土"))));
+    (hasWeekCounts ??= body.some(({ cells }) =>
+      cells.some((own) => countsWeeks(own, "火水木金土")),
+    ));
 
   function cellOf({ cells }: Row, { columns }: TypeColumns): string {
     const parts = columns.map((column) => {

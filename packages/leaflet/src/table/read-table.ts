@@ -51,7 +51,7 @@ const OFFICE_LABEL =
 function isStray(row: Row, { rowIs }: Layout): boolean {
   const [cell = "", ...more] = filledCells(row);
   const label = fold(cell.slice(0, 30)).replace(/\(.*/, "");
-  if (OFFICE_LABEL.test(label) || PAGE_DATE.test(label)) return true;
+  if (OFFICE_LABEL.test(label) || (PAGE_DATE.test(label) && more.length < 2)) return true;
   if (more.length > 0 || row.isUneven) return false;
   if (rowIs === "date") return !isDateCell(cell);
   const isNotice =

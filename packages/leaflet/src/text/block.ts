@@ -96,3 +96,11 @@ export function isScrambled(block: Block): boolean {
   const standsApart = nameAbove || source.text.startsWith(lines[0]?.rule ?? "");
   return (isStacked && rules.length > 1) || (standsApart && names.length > 1 && rules.some(isRow));
 }
+
+/** 5日 可燃ごみ is a calendar's line. With no month above it, and no 毎月, it is not every month's. */
+export const hasLostItsMonth = ({ heading, lines: [first] }: Block): boolean =>
+  !heading &&
+  first?.isNameLast === true &&
+  clausesOf(first.clauses, "pattern").some(
+    ({ rule, monthly }) => rule.kind === "monthlyDate" && !monthly,
+  );

@@ -30,6 +30,8 @@ describe("a name", () => {
     "海の日 7月19日",
     "ごみ減量講座 6月9日",
     "古紙回収業者 水曜",
+    "（例）缶 第1水曜",
+    "種類,収集日\n可燃ごみ,月・木\n雨天時,金",
   ])("that is no garbage gives no type: %s", (line) => {
     const district = below(line);
     expect([rulesByName(district), codesOf(district)]).toEqual([BURNABLE, ["unknown_name"]]);
@@ -97,6 +99,8 @@ describe("a line about holidays", () => {
     "祝日は、収集も搬入も行いません。",
     "祝日のごみ収集はお休みしますので、ご注意ください。",
     "収集日が祝日の場合は収集しません。",
+    "祝日は、ごみ収集及びクリーンセンターは休業します。",
+    "On public holidays, collection and drop-off are closed.",
     "【注意事項】\n祝日は休み",
     "環境課 03-1234-5678\n※祝日は収集しません",
   ])("skips them if it is about collection: %j", (lines) => {
@@ -130,12 +134,17 @@ it.each([
   "缶 第1・3木 5月20日（木） 10月21日（木）",
   "缶 毎週水曜日 4月7日、4月14日",
   "缶 月・木 5月3日",
+  "5日 缶",
   "缶 月～金 9:00～16:00",
   "ごみの持ち込み\n缶 月～金",
   "缶 水・土 ※1日は除く",
 ])("%j gives no type, and says so", (text) => {
   const district = read(text);
   expect([district.types, toCheck(district)]).toEqual([[], ["ambiguous"]]);
+});
+
+it("does not take a forbidden day for a rule", () => {
+  expect(codesOf(read("缶は日曜に出さないでください"))).toEqual(["unreadable"]);
 });
 
 it("takes a day off out of the month that it stands under", () => {
@@ -231,6 +240,10 @@ describe("how much was understood", () => {
   it("is little in every district of such a text", () => {
     const districts = readAll(`A地区\n缶 水\nB地区\n${lines(9, (at) => `${word(at)} 火・金`)}`);
     expect(districts.map(({ isLittleUnderstood }) => isLittleUnderstood)).toEqual([true, true]);
+  });
+
+  it("is little in text that was copied a character to a line", () => {
+    expect(below(lines(20, (at) => word(at)[0])).isLittleUnderstood).toBe(true);
   });
 
   it("is not lessened by a menu, of which only lines with garbage or a date are listed", () => {

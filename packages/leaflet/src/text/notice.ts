@@ -7,7 +7,7 @@ import { COLLECTION, DROP_OFF, OFFICE } from "../vocabulary";
 const ALL =
   "(?:(?:家庭|すべての|全ての)?(?:ごみ|ゴミ)(?:[・とや]資源物?)?|資源物?[・とや](?:ごみ|ゴミ))";
 const SERVICE =
-  "(?:[ァ-ヺー一-龠]{2,12}へ?の)?(?:直接|自己)?(?:持ち?込み?|搬入|窓口|受付)(?:の?(?:受け?付け?|受け?入れ?|業務))?";
+  "(?:[ァ-ヺー一-龠]{2,12}へ?の)?(?:直接|自己)?(?:持ち?込み?|搬入|窓口|受付|[ァ-ヺー一-龠]{2,10}(?:センター|工場))(?:の?(?:受け?付け?|受け?入れ?|業務))?";
 const AND = "(?:[と・やも]|および|及び|ならびに|並びに)";
 
 /** In order, on folded text. */
@@ -21,6 +21,8 @@ const PLAINER: [RegExp, string][] = [
   [/(?:収集|回収)日が(?=祝)/g, ""],
   [/(?<=ます|です|ません)が、?|,? but /g, "。"],
   [/^(?:garbage|trash|waste) (?:is |will be )?/, ""],
+  [/(?<=collection) (?:and|or) (?:drop-?offs?|the office)/g, ""],
+  [/collection (?:is|are) (?=closed|suspended)/g, ""],
   [/(?:also )?collected (?:as usual |even )?on (?=(?:\w+ )?holidays)/g, "including "],
 ];
 

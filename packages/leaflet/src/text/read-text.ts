@@ -1,5 +1,5 @@
 import { type Entry, type Sheet, addBreaks, addCautions, addReading, emptySheet } from "../entry";
-import { isGarbageName } from "../evidence";
+import { isGarbageName, mayBeType } from "../evidence";
 import { clausesOf } from "../grammar/clause";
 import type { DateContext } from "../grammar/date-context";
 import { type Reading, readRule } from "../grammar/read-rule";
@@ -7,7 +7,7 @@ import { tokenize } from "../grammar/tokenize";
 import { LEAFLET_LIMITS } from "../leaflet";
 import { namesIn } from "../names";
 import { problemAt } from "../problem";
-import { type Block, areShort, isScrambled } from "./block";
+import { type Block, areShort, hasLostItsMonth, isScrambled } from "./block";
 import { withExamplesAside } from "./examples";
 import { type RuleItem, hasClause, itemsOf } from "./items";
 import type { Line } from "./line";
@@ -48,7 +48,8 @@ function addBlock(sheet: Sheet, block: Block, isOnlyHeading: boolean): Entry[] {
     return [];
   }
   const reading = readUnder(block.heading, isOnlyHeading, rule, block.context);
-  if (reading.rules.length > 0 && isScrambled(block)) reading.problem = "ambiguous";
+  if (reading.rules.length > 0 && (isScrambled(block) || hasLostItsMonth(block)))
+    reading.problem = "ambiguous";
   reading.remarks.push(...block.notes);
 
   const { problem, rules, dates, daysOff } = reading;
@@ -61,8 +62,7 @@ function addBlock(sheet: Sheet, block: Block, isOnlyHeading: boolean): Entry[] {
   const separators = isOneDay && /[^ -~]/.test(name) ? "、, " : "、,";
   const names = lines[0]?.isNameLast ? namesIn(name, separators) : [];
   return (names.length > 0 ? names : [name]).flatMap((own) => {
-    // A table's column of types vouches for its names.
-    if (!own || block.source.cells || isGarbageName(own))
+    if (!own || (block.source.cells ? mayBeType(own) : isGarbageName(own)))
       return addReading(sheet, own, source, reading) ?? [];
     if (rules.length + dates.length > 0 || reading.unfinishedRule)
       addReading(sheet, own, source, { ...reading, problem: "unknown_name" });
