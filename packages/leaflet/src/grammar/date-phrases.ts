@@ -81,7 +81,8 @@ const daysOff = withDays((days, { tokens }) => {
     return problem("ambiguous");
   if (days.some(({ from, to }) => daysFrom(from, to) > LONGEST_DAYS_OFF))
     return problem("unsupported");
-  const [isNamed, saysYearly] = [has(tokens, "newYear"), has(tokens, "yearly")];
+  const isNamed = has(tokens, "newYear");
+  const saysYearly = has(tokens, "yearly");
   const weekdays = tokens.flatMap((token) =>
     isKind(token, "holiday", "newYear") ? token.values : [],
   );
@@ -105,7 +106,8 @@ const newYearRange = withDays(([days], match) =>
 
 const betweenCollections = withDays(([last, first]) => {
   if (!last || !first) return problem("unreadable");
-  const [from, to] = [plusDays(last.from, 1), plusDays(first.from, -1)];
+  const from = plusDays(last.from, 1);
+  const to = plusDays(first.from, -1);
   const days = { from, to, dated: true, yearly: false };
   const isBreak = from <= to && daysFrom(from, to) < LONGEST_NEW_YEAR && spansNewYear(days);
   return isBreak ? [{ is: "daysOff", days: [days] }] : problem("ambiguous");

@@ -35,7 +35,8 @@ function weekly(match: Match): Clause[] {
 
 function nth(match: Match): Clause[] {
   const { tokens } = match;
-  const [weeks, weekdays] = [weeksOf(tokens), weekdaysOf(tokens)];
+  const weeks = weeksOf(tokens);
+  const weekdays = weekdaysOf(tokens);
   if (weeks.some((n) => n !== LAST_WEEK && (n < 1 || n > 5))) return problem("unreadable");
   if (weeks.length === 0 || weekdays.length === 0) {
     return [{ is: "pattern", rule: { kind: "nthWeekday", weeks, weekdays } }];

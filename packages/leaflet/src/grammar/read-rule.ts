@@ -50,7 +50,8 @@ function withoutWeekdays(rule: Rule, off: { weeks: number[]; weekdays: number[] 
     return [{ ...rule, nthPairs }];
   }
   const { kind: _kind, weekdays, ...limits } = rule;
-  const [whole, thinned] = [weekdays.filter((day) => !isOff(day)), weekdays.filter(isOff)];
+  const whole = weekdays.filter((day) => !isOff(day));
+  const thinned = weekdays.filter(isOff);
   const weeks = range(1, 5).filter(staysIn);
   return [
     ...(whole.length > 0 || weeks.length === 0 ? [{ ...rule, weekdays: whole }] : []),
@@ -184,7 +185,8 @@ function addMonthDaysOff(
 function interpret(reading: Reading, clauses: Clause[]): ProblemCode | undefined {
   const datesOf = (added: boolean): IsoDate[] =>
     clausesOf(clauses, "dates").flatMap((clause) => (clause.added === added ? clause.dates : []));
-  const [listed, added] = [datesOf(false), datesOf(true)];
+  const listed = datesOf(false);
+  const added = datesOf(true);
   const scoped = scopePatterns(clauses);
   const patterns: PatternClause[] =
     typeof scoped === "string" ? clausesOf(clauses, "pattern") : scoped;

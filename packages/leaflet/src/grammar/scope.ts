@@ -57,7 +57,8 @@ function giveWay(usual: PatternClause[], others: PatternClause[]): boolean {
 
 /** Gives each limit to its rules, within one group. False if the wording does not show which. */
 function scopeGroup(runs: Run[]): boolean {
-  const [first, last] = [runs[0], runs.at(-1)];
+  const first = runs[0];
+  const last = runs.at(-1);
   if (!first || !last) return true;
   if (runs.length === 1) return first.limits.length === 0;
   const sides = runs
@@ -67,7 +68,8 @@ function scopeGroup(runs: Run[]): boolean {
     runs.every(
       ({ limits }, at) => limits.length === 0 || apply(runs[at + step]?.patterns ?? [], limits),
     );
-  const [opensWithLimit, endsWithLimit] = [first.limits.length > 0, last.limits.length > 0];
+  const opensWithLimit = first.limits.length > 0;
+  const endsWithLimit = last.limits.length > 0;
 
   if (opensWithLimit && endsWithLimit) {
     return runs.length === 3 && apply(runs[1]?.patterns ?? [], [...first.limits, ...last.limits]);

@@ -67,7 +67,8 @@ export function valuesOf(tokens: Token[], kinds: Kind[], first = 1, last = 31): 
     if (isKind(token, "tilde", "dash", "till", "from")) continues = true;
     if (!isKind(token, ...kinds)) continue;
     const own = token.kind === "month" ? token.values.slice(1) : token.values;
-    const [start, end] = [values.at(-1), own[0] ?? 0];
+    const start = values.at(-1);
+    const end = own[0] ?? 0;
     if (continues && start !== undefined && Math.max(start, end) <= last && end >= first) {
       const after = (value: number): number => (value >= last ? first : value + 1);
       for (let value = after(start); value !== end; value = after(value)) values.push(value);

@@ -94,7 +94,8 @@ function absorbAfterWords(tokens: Token[]): void {
     const next = tokens[end];
     at = end - 1;
     // 枝、木 水曜
-    const [item, then] = [tokens[end + 1], tokens[end + 2]];
+    const item = tokens[end + 1];
+    const then = tokens[end + 2];
     const isListed =
       next?.text === "、" &&
       item?.text === "木" &&

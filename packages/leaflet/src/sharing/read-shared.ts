@@ -34,7 +34,8 @@ function breakIn(text: string): Break | undefined {
       ? undefined
       : daysOff[0]?.from.slice(daysOff[0].dated ? 0 : 5);
   });
-  const [from, to] = [ends[0], ends.at(-1)];
+  const from = ends[0];
+  const to = ends.at(-1);
   return from && to && ends.length <= 2 ? { from, to } : undefined;
 }
 

@@ -14,7 +14,8 @@ import { ascending, groupBy } from "../lists";
 import { BULLET, WORDING, quoted } from "./wording";
 
 function ruleText({ from, until, ...pattern }: Rule, language: Language): string {
-  const [say, words] = [PHRASES[language], WORDING[language]];
+  const say = PHRASES[language];
+  const words = WORDING[language];
   const limits = [
     ...(pattern.kind === "biweekly" ? [words.anchor(say.date(pattern.anchorDate, true))] : []),
     ...(from ? [say.from(say.date(from, true))] : []),
@@ -60,7 +61,8 @@ function typeLines(type: LeafletType, language: Language): string[] {
 }
 
 function breakLine({ from, to }: Break, language: Language): string {
-  const [say, words] = [PHRASES[language], WORDING[language]];
+  const say = PHRASES[language];
+  const words = WORDING[language];
   const [first = "", last = ""] = [from, to].map((end) =>
     isYearly(end) ? say.date(`2000-${end}`, false) : say.date(end, true),
   );

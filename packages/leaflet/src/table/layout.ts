@@ -46,7 +46,8 @@ const WIDEST = 2000;
 /** A row of weekdays in their order, with names below it. */
 function weekLayout(rows: Row[]): Layout | undefined {
   const at = rows.findIndex(({ cells }) => cells.some(isRuleCell));
-  const [header, below] = [rows[at], rows[at + 1]];
+  const header = rows[at];
+  const below = rows[at + 1];
   if (!header || !below || below.cells.slice(1).some(isRuleCell)) return undefined;
   const columns = columnsOf(header, rows.slice(at + 1)).filter(({ heading }) =>
     isWeekdayCell(heading),

@@ -124,7 +124,8 @@ function ruleFirst(line: Line): Piece[] {
   const pieces: Piece[] = [];
   for (let at = 0; at < tokens.length;) {
     const start = nextName(line, at, isName);
-    const [rule, last] = [ruleAt(line, at, start), pieces.at(-1)];
+    const rule = ruleAt(line, at, start);
+    const last = pieces.at(-1);
     const end = Math.max(start + 1, ruleStart(line, start));
     const isTail = start === tokens.length && last !== undefined;
     // In 第2資源 水曜 the first run was part of the name, or the last run has lost its own.
