@@ -7,6 +7,7 @@ import type { Line } from "../text/line";
 import {
   BY_REQUEST,
   COLLECTION,
+  DROP_OFF,
   NO_COLLECTION,
   OPENING_HOURS,
   PAGE_DATE,
@@ -143,6 +144,13 @@ function readMonthGrid(rows: Row[], setting: Setting): TableReading {
   return { lines: [], table, sheets: () => readByDate(table).map(covering) };
 }
 
+/** An office's name above a table of districts only says who issued it. */
+function isUnderOtherDays(caption: string, { districtColumns }: Layout): boolean {
+  if (!isOtherDaysHeading(caption)) return false;
+  if (NO_COLLECTION.test(caption)) return true;
+  return !COLLECTION.test(caption) && (DROP_OFF.test(caption) || districtColumns.length === 0);
+}
+
 /** Takes one table's rows, with any lines of text that interrupt it. */
 export function readTable(written: Row[], setting: Setting): TableReading {
   if (isMonthGrid(written)) return readMonthGrid(written, setting);
@@ -153,10 +161,7 @@ export function readTable(written: Row[], setting: Setting): TableReading {
   const layout = layoutOf(sample, setting.captionType !== "");
   if (!layout) return asText(written);
 
-  const caption = fold(setting.caption);
-  const isOfOtherDays =
-    isOtherDaysHeading(caption) && (!COLLECTION.test(caption) || NO_COLLECTION.test(caption));
-  if (isOfOtherDays) return notRead(rows, "ambiguous");
+  if (isUnderOtherDays(fold(setting.caption), layout)) return notRead(rows, "ambiguous");
 
   const { header, headings, rowIs, firstBody } = layout;
   const start = rows.indexOf(firstBody);

@@ -55,6 +55,8 @@ export type NameItem = Extract<Item, { is: "name" }>;
 
 const NOTE_LABEL = /^(?:メモ|note) ?[:：] ?/i;
 const LIST_NUMBER = /^(?:\(?\d{1,2}[.)] ?|\d{1,2}[ ,]|[①-⑳] ?)/;
+/** Explains how rules are written, with one in quotes for an example. */
+const EXPLANATION = /」について$|」(?:とは、|という意味|の意味|を意味)/;
 /** Enough of a line to tell how it starts. */
 const OPENING = 40;
 
@@ -201,6 +203,7 @@ function partsOf({ text: written, cells, role }: Line, context: DateContext): Pa
     if (OPENING_HOURS.test(aside)) return [{ is: "office" }];
     return isOffice(aside) ? [OTHER_TEXT] : [rulePart({ name: "", rule: text }, [], context)];
   }
+  if (EXPLANATION.test(text)) return [OTHER_TEXT];
   const notice = noticePart(text, context);
   if (notice) return notice;
   const pieces = splitLine(text);
