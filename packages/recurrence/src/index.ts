@@ -27,7 +27,7 @@ export {
   yearOf,
 } from "./iso-date";
 export { KINDS, type Kind, endsInKind, kindOf, kindsOf } from "./kinds";
-export { firstUnknownDay, isListedOn, isUnknownOn, unknownOn } from "./known";
+export { firstUnknownDay, isListedOn, isUnknownOn, unknownDaysBetween, unknownOn } from "./known";
 export { type MonthIndex, dateIn, monthAt, monthGrid, monthIndexOf } from "./month";
 export {
   type Cancellation,

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { firstUnknownDay, hasTooManyRules, isUnknownOn, reminderOn } from ".";
+import { firstUnknownDay, hasTooManyRules, isUnknownOn, reminderOn, unknownDaysBetween } from ".";
 
 const monday = { kind: "weekly", weekdays: [1] };
 const cans = {
@@ -23,6 +23,13 @@ test.each([
 ])("the first unknown day of %s", (_, fields, first) => {
   expect(firstUnknownDay({ ...cans, ...fields })).toBe(first);
   expect(isUnknownOn({ ...cans, ...fields }, "2027-03-31")).toBe(false);
+});
+
+test("the unknown days of a range leave out those that someone has entered", () => {
+  const entered = { ...cans, addedDates: ["2027-04-02"], skippedDates: ["2027-04-03"] };
+  const between = (type) => unknownDaysBetween(type, "2027-03-30", "2027-04-04");
+  expect(between(entered)).toEqual(["2027-04-01", "2027-04-04"]);
+  expect(between({ ...cans, rules: [monday] })).toEqual([]);
 });
 
 test("a day that is not known has a reminder, which names the type apart from what is due", () => {

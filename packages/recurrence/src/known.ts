@@ -8,16 +8,32 @@ import type { Schedule } from "./rule";
 export const isListedOn = ({ rules }: Schedule, date: IsoDate): boolean =>
   !rules.some((rule) => isInForce(rule, date));
 
+/** Returns `isUnknownOn` for one schedule, which goes through its dates once however often it is asked. */
+function unknownTest(schedule: Schedule): (date: IsoDate) => boolean {
+  const { knownUntil, skippedDates = [], movedDates } = schedule;
+  let entered: Set<IsoDate> | undefined;
+  return (date) => {
+    if (!knownUntil || date <= knownUntil || !isListedOn(schedule, date)) return false;
+    entered ??= new Set(
+      [...skippedDates, ...chosenDates(schedule)].filter((day) => day > knownUntil),
+    );
+    return !entered.has(date) && !movedDates?.[date];
+  };
+}
+
 /** The date lies past `knownUntil`, no rule is in force, and nobody has entered anything for it. */
 export function isUnknownOn(schedule: Schedule, date: IsoDate): boolean {
-  const { knownUntil = date, skippedDates, movedDates } = schedule;
-  return (
-    date > knownUntil &&
-    isListedOn(schedule, date) &&
-    !skippedDates?.includes(date) &&
-    !movedDates?.[date] &&
-    !chosenDates(schedule).includes(date)
-  );
+  return unknownTest(schedule)(date);
+}
+
+/** Both ends are included. */
+export function unknownDaysBetween(schedule: Schedule, from: IsoDate, to: IsoDate): IsoDate[] {
+  const isUnknown = unknownTest(schedule);
+  const days: IsoDate[] = [];
+  for (let date = firstUnknownDay(schedule, from); date && date <= to; date = plusDays(date, 1)) {
+    if (isUnknown(date)) days.push(date);
+  }
+  return days;
 }
 
 /** The types that may or may not go out on a date, in the order given. */
@@ -30,7 +46,8 @@ export function firstUnknownDay(schedule: Schedule, from?: IsoDate): IsoDate | u
   const { knownUntil, rules } = schedule;
   if (!knownUntil) return undefined;
   let date = from && from > knownUntil ? from : plusDays(knownUntil, 1);
-  while (!isUnknownOn(schedule, date)) {
+  const isUnknown = unknownTest(schedule);
+  while (!isUnknown(date)) {
     const rule = rules.find((other) => isInForce(other, date));
     if (rule && !rule.until) return undefined;
     date = plusDays(rule?.until ?? date, 1);
