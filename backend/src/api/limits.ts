@@ -1,8 +1,8 @@
 import type { Rate } from "../services/rate-limiter";
 
 /**
- * Of a JSON body. It must hold the largest valid edit of a type: all its rules, dates and moves, a
- * stamp for each day that changed, and text at 12 bytes a code point when escaped.
+ * Of a JSON body. It must hold the largest valid edit of a type: all its rules, dates, moves and
+ * text, and a stamp for each day that changed.
  */
 export const MAX_BODY_BYTES = 256 * 1024;
 

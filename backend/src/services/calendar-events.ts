@@ -1,15 +1,12 @@
 // Which all-day events a household's calendar holds, and what they say. A calendar app asks in no
 // language, so each text is in Japanese and English.
+import { putOutByText } from "@garbage/protocol";
 import {
   type IsoDate,
   type Schedule,
-  dateIn,
   distinctNames,
-  firstUnknownDay,
-  monthAt,
+  monthIndexOf,
   needsYearEndCheck,
-  plusDays,
-  unknownOn,
 } from "@garbage/recurrence";
 
 import { bytesOf, joinWithin } from "./calendar-text";
@@ -35,16 +32,13 @@ export type CalendarType = Schedule & {
   id: string;
   name: string;
   note?: string;
-  /** Its occurrences within the calendar's months. */
+  putOutBy?: string;
+  /** Its occurrences and its unknown days, within the calendar's months. */
   dates: IsoDate[];
+  unknownDates: IsoDate[];
 };
 
-export type Calendar = {
-  householdId: string;
-  /** Month indexes, in order. */
-  months: number[];
-  types: CalendarType[];
-};
+export type Calendar = { householdId: string; today: IsoDate; types: CalendarType[] };
 
 export type CalendarEvent = {
   /** With the date, it makes the UID. */
@@ -64,12 +58,22 @@ const keyOf = (...parts: string[]): string => fingerprint(parts.join(" ")).slice
 const notKnown = (types: CalendarType[]): string =>
   NOT_KNOWN + joinWithin(distinctNames(types), "、", UNKNOWN_NAMES_BYTES);
 
-function* eventsPerType({ householdId, types }: Calendar): Generator<CalendarEvent> {
+/** The earliest of the types' times, if any has one. */
+function deadlineOf(types: CalendarType[]): string | undefined {
+  const [time] = types.flatMap(({ putOutBy }) => putOutBy ?? []).sort();
+  return time && `${putOutByText(time, "ja")} ${putOutByText(time, "en")}`;
+}
+
+const detailsOf = (type: CalendarType): string =>
+  [deadlineOf([type]), type.note].filter(Boolean).join("\n");
+
+function* eventsPerType({ householdId, today, types }: Calendar): Generator<CalendarEvent> {
   for (const [index, type] of types.entries()) {
     const key = keyOf(householdId, type.id);
+    const details = detailsOf(type);
     for (const date of type.dates) {
-      const isUnsure = needsYearEndCheck(type, date);
-      const description = [isUnsure && YEAR_END_CHECK, type.note].filter(Boolean).join("\n");
+      const isUnsure = date >= today && needsYearEndCheck(type, date);
+      const description = [isUnsure && YEAR_END_CHECK, details].filter(Boolean).join("\n");
       yield { key, date, title: type.name, description, due: [index], isUnsure, rings: false };
     }
   }
@@ -78,18 +82,20 @@ function* eventsPerType({ householdId, types }: Calendar): Generator<CalendarEve
 function fitsPerType({ types }: Calendar): boolean {
   // A type's text also stands once in the list of types.
   const sizes = types.map(
-    ({ name, note = "", dates }) =>
-      (dates.length + 1) * (EVENT_BYTES + bytesOf(name + note) * FOLDED),
+    (type) =>
+      (type.dates.length + 1) * (EVENT_BYTES + bytesOf(type.name + detailsOf(type)) * FOLDED),
   );
   return sizes.reduce((sum, size) => sum + size, 0) <= MAX_CALENDAR_BYTES;
 }
 
-function dueByDate(types: CalendarType[]): Map<IsoDate, CalendarType[]> {
-  const days = new Map<IsoDate, CalendarType[]>();
+type TypesByDate = Map<IsoDate, CalendarType[]>;
+
+function byDate(types: CalendarType[], list: "dates" | "unknownDates"): TypesByDate {
+  const days: TypesByDate = new Map();
   for (const type of types) {
-    for (const date of type.dates) {
-      const due = days.get(date);
-      if (due) due.push(type);
+    for (const date of type[list]) {
+      const others = days.get(date);
+      if (others) others.push(type);
       else days.set(date, [type]);
     }
   }
@@ -97,12 +103,19 @@ function dueByDate(types: CalendarType[]): Map<IsoDate, CalendarType[]> {
 }
 
 /** Calendar apps ring with the event's title, so that says all that a reminder must. */
-function* eventsPerDay({ householdId, types }: Calendar): Generator<CalendarEvent> {
+function* eventsPerDay(
+  { householdId, today, types }: Calendar,
+  unknownDays: TypesByDate,
+): Generator<CalendarEvent> {
   const key = keyOf("day", householdId);
-  for (const [date, due] of dueByDate(types)) {
-    const unknown = unknownOn(types, date);
-    const isUnsure = due.some((type) => needsYearEndCheck(type, date));
-    const remarks = [isUnsure && YEAR_END_CHECK, unknown.length > 0 && notKnown(unknown)]
+  for (const [date, due] of byDate(types, "dates")) {
+    const unknown = unknownDays.get(date) ?? [];
+    const isUnsure = date >= today && due.some((type) => needsYearEndCheck(type, date));
+    const remarks = [
+      deadlineOf(due),
+      isUnsure && YEAR_END_CHECK,
+      unknown.length > 0 && notKnown(unknown),
+    ]
       .flatMap((remark) => (remark ? `（${remark}）` : []))
       .join("");
     const title = joinWithin(distinctNames(due), "、", TITLE_BYTES - bytesOf(remarks)) + remarks;
@@ -117,24 +130,28 @@ function* eventsPerDay({ householdId, types }: Calendar): Generator<CalendarEven
  * Says which types are not known, on the day that their dates run out and on the 1st of each later
  * month. The first rings, unless a collection's alarm says it that day.
  */
-function* notices({ householdId, months, types }: Calendar): Generator<CalendarEvent> {
+function* notices(
+  { householdId, types }: Calendar,
+  unknownDays: TypesByDate,
+): Generator<CalendarEvent> {
   const key = keyOf("notice", householdId);
-  for (const month of months) {
-    const first = dateIn(monthAt(month), 1);
-    const next = dateIn(monthAt(month + 1), 1);
-    for (const date of new Set(types.map((type) => firstUnknownDay(type, first)))) {
-      if (!date || date >= next) continue;
-      const unknown = unknownOn(types, date);
-      const isNews = unknownOn(unknown, plusDays(date, -1)).length < unknown.length;
-      const rings = isNews && !types.some(({ dates }) => dates.includes(date));
-      const title = notKnown(unknown);
-      yield { key, date, title, description: ENTER_NEW_DAYS, due: [], isUnsure: false, rings };
-    }
+  let lastMonth: number | undefined;
+  for (const date of [...unknownDays.keys()].sort()) {
+    const unknown = unknownDays.get(date) ?? [];
+    const isNews = unknown.some(({ unknownDates }) => unknownDates[0] === date);
+    if (!isNews && monthIndexOf(date) === lastMonth) continue;
+    lastMonth = monthIndexOf(date);
+    const rings = isNews && !types.some(({ dates }) => dates.includes(date));
+    const title = notKnown(unknown);
+    yield { key, date, title, description: ENTER_NEW_DAYS, due: [], isUnsure: false, rings };
   }
 }
 
 /** An event for each type and date, or one for each date if there are alarms or too many events. */
 export function* eventsOf(calendar: Calendar, hasAlarms: boolean): Generator<CalendarEvent> {
-  yield* !hasAlarms && fitsPerType(calendar) ? eventsPerType(calendar) : eventsPerDay(calendar);
-  yield* notices(calendar);
+  const unknownDays = byDate(calendar.types, "unknownDates");
+  yield* !hasAlarms && fitsPerType(calendar)
+    ? eventsPerType(calendar)
+    : eventsPerDay(calendar, unknownDays);
+  yield* notices(calendar, unknownDays);
 }

@@ -1,12 +1,15 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 
 import {
+  type IsoDate,
   dateIn,
   monthAt,
   monthIndexOf,
+  needsYearEndCheck,
   occurrencesBetween,
   plusDays,
   todayIn,
+  unknownDaysBetween,
 } from "@garbage/recurrence";
 
 import manifest from "../../../package.json" with { type: "json" };
@@ -34,8 +37,7 @@ export type CalendarFile = {
 
 type Snapshot = {
   householdId: string;
-  /** The index of the household's current month. */
-  month: number;
+  today: IsoDate;
   /** When a type or a break was last saved or deleted. */
   changedAt: string;
   types: Awaited<ReturnType<typeof readSchedules>>;
@@ -92,27 +94,29 @@ async function readSnapshot(tx: Context, userId: string): Promise<Snapshot> {
     .executeTakeFirstOrThrow();
   return {
     householdId,
-    month: monthIndexOf(todayIn(timezone, new Date(tx.now()))),
+    today: todayIn(timezone, new Date(tx.now())),
     changedAt: toIso(Math.max(latest ?? 0, Date.parse(breakSetting.updatedAt))),
     types: await readSchedules(tx, householdId),
   };
 }
 
-/** The calendar covers whole months, so it is the same all month. */
 async function* chunksOf(snapshot: Snapshot, alarms: AlarmTimes): AsyncGenerator<Uint8Array> {
-  const { householdId, month, changedAt } = snapshot;
-  const first = month - MONTHS_BACK;
-  const months = Array.from({ length: MONTHS_BACK + 1 + MONTHS_AHEAD }, (_, step) => first + step);
-  const from = dateIn(monthAt(first), 1);
-  const to = plusDays(dateIn(monthAt(first + months.length), 1), -1);
+  const { householdId, today, changedAt } = snapshot;
+  const month = monthIndexOf(today);
+  const from = dateIn(monthAt(month - MONTHS_BACK), 1);
+  const to = plusDays(dateIn(monthAt(month + MONTHS_AHEAD + 1), 1), -1);
 
   const types: CalendarType[] = [];
   for (const type of snapshot.types) {
     await nextTurn();
-    types.push({ ...type, dates: occurrencesBetween(type, from, to, HOLIDAY_DATES) });
+    types.push({
+      ...type,
+      dates: occurrencesBetween(type, from, to, HOLIDAY_DATES),
+      unknownDates: unknownDaysBetween(type, from, to),
+    });
   }
   let chunk = "";
-  for (const piece of writeCalendar({ householdId, months, types }, changedAt, alarms)) {
+  for (const piece of writeCalendar({ householdId, today, types }, changedAt, alarms)) {
     chunk += piece;
     if (chunk.length < CHUNK_LENGTH) continue;
     yield Buffer.from(chunk);
@@ -124,8 +128,11 @@ async function* chunksOf(snapshot: Snapshot, alarms: AlarmTimes): AsyncGenerator
 
 function fileOf(snapshot: Snapshot, alarms: AlarmTimes): CalendarFile {
   const types = snapshot.types.map(({ id, updatedAt }) => [id, updatedAt]);
+  // The calendar is the same all month, except that a year-end day loses its warning once it is past.
+  const isYearEnd = needsYearEndCheck({ rules: [], skipHolidays: false }, snapshot.today);
+  const today = isYearEnd ? snapshot.today : monthIndexOf(snapshot.today);
   // A new release may bring other holidays or other wording.
-  const sources = [manifest.version, { ...snapshot, types }, alarms.morning, alarms.evening];
+  const sources = [manifest.version, { ...snapshot, types, today }, alarms.morning, alarms.evening];
   return { version: fingerprint(JSON.stringify(sources)), chunks: chunksOf(snapshot, alarms) };
 }
 

@@ -15,7 +15,7 @@ const TEXTS = [
 
 test.each(TEXTS)("another parser reads %j back, from lines of 75 octets at most", (text) => {
   const type = { id: "a", name: text, note: text, rules: [], dates: ["2027-02-28"] };
-  const household = { householdId: "home", months: [], types: [type] };
+  const household = { householdId: "home", types: [{ ...type, unknownDates: [] }] };
   const calendar = [...writeCalendar(household, "2027-01-01T00:00:00.123Z", {})].join("");
   const events = Object.values(parseICS(calendar)).filter((part) => part.type === "VEVENT");
   expect(events).toMatchObject([{ summary: text, description: text, datetype: "date" }]);
