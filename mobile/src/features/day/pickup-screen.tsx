@@ -23,8 +23,8 @@ import { useMessages } from "@/lib/messages";
 import { randomId } from "@/lib/platform/random-id";
 import type { Change } from "@/lib/storage/records";
 import { offerUndo } from "@/lib/store/last-action";
-import { leastUsedColor } from "@/lib/store/least-used-color";
 import { useTypes } from "@/lib/store/store";
+import { colorForNewType } from "@/lib/store/type-colors";
 
 import { useOrigin } from "./use-origin";
 
@@ -43,7 +43,7 @@ function PickupForm({ date }: { date: IsoDate }): ReactNode {
   const { data: fields, error } = garbageTypeSchema.safeParse({
     name,
     note,
-    color: leastUsedColor(types),
+    color: colorForNewType(name, types),
     skipHolidays: false,
     rules: [],
     addedDates: [date],

@@ -1,19 +1,28 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { TypeMark } from "@/components/type-mark";
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { SPACE, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
+import { markOf } from "@/lib/store/marks";
+import { useTypes } from "@/lib/store/store";
+import { colorForNewType } from "@/lib/store/type-colors";
 
 import { unusedNames } from "./names";
 
-type Props = { taken: string[]; onChoose: (name: string) => void };
+type Props = { taken: string[]; onChoose: (name: string, color: string) => void };
 
 /** One line that scrolls sideways, so that the rule card stays in view on a small phone. */
 export function CommonNames({ taken, onChoose }: Props): ReactNode {
-  const [t, { well }] = [useMessages(), usePalette()];
-  const offers = unusedNames(t.editor.commonNames, taken);
+  const t = useMessages();
+  const { well } = usePalette();
+  const types = useTypes() ?? [];
+  const offers = unusedNames(t.editor.commonNames, taken).map((parts) => {
+    const name = parts.join(" ");
+    return { parts, name, color: colorForNewType(name, types) };
+  });
   if (offers.length === 0) return null;
   return (
     <ScrollView
@@ -25,14 +34,15 @@ export function CommonNames({ taken, onChoose }: Props): ReactNode {
       style={styles.line}
       contentContainerStyle={styles.chips}
     >
-      {offers.map((parts) => (
+      {offers.map(({ parts, name, color }) => (
         <AppPressable
-          key={parts[0]}
-          aria-label={t.editor.useName(parts.join(" "))}
-          onPress={() => onChoose(parts.join(" "))}
+          key={name}
+          aria-label={t.editor.useName(name)}
+          onPress={() => onChoose(name, color)}
           style={styles.target}
         >
           <View style={[styles.chip, { backgroundColor: well }]}>
+            <TypeMark mark={markOf({ name, color })} size={20} />
             <AppText size="small">{parts[0]}</AppText>
             {parts[1] !== undefined && (
               <AppText size="tiny" tone="muted">
@@ -57,7 +67,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACE.xs,
-    paddingHorizontal: SPACE.md - 2,
-    borderRadius: 8,
+    paddingLeft: 6,
+    paddingRight: SPACE.md,
+    borderRadius: 16,
   },
 });

@@ -7,9 +7,9 @@ import { ActionButton } from "@/components/ui/action-button";
 import { Page } from "@/components/ui/page";
 import { Placeholder } from "@/components/ui/placeholder";
 import { useMessages } from "@/lib/messages";
-import { leastUsedColor } from "@/lib/store/least-used-color";
 import { unreadableTypesOf } from "@/lib/store/selectors";
 import { useDevice, useTypes } from "@/lib/store/store";
+import { colorForNewType } from "@/lib/store/type-colors";
 import {
   type YearOpening,
   closeUnsavedType,
@@ -105,7 +105,7 @@ export function UnsavedTypeScreen(): ReactNode {
 
   const { key, type, breaks, year, onBreaks, resolve } = request;
   const find = (): Subject => ({
-    draft: draftOf({ ...type, color: type.color ?? leastUsedColor(types ?? []) }),
+    draft: draftOf({ ...type, color: type.color ?? colorForNewType("", types ?? []) }),
     breaks,
     others: [],
     savesBreaks: onBreaks !== undefined,

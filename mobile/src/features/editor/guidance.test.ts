@@ -1,4 +1,4 @@
-import { TYPE_COLORS, garbageTypeSchema } from "@garbage/recurrence";
+import { TYPE_COLORS, garbageTypeSchema, kindsOf } from "@garbage/recurrence";
 import { expect, test } from "vitest";
 
 import { en } from "@/lib/messages/en";
@@ -41,7 +41,13 @@ test("a name is taken whatever its width, case and spaces", () => {
 
 test.each([en, ja])("each common name is valid, and offered until it is in use", ({ editor }) => {
   const type = { color: TYPE_COLORS[0], skipHolidays: false, rules: [], addedDates: [TODAY] };
-  for (const name of editor.commonNames.map((parts) => parts.join(" ")))
+  for (const [kind, parts] of Object.entries(editor.commonNames)) {
+    const name = parts.join(" ");
     expect(garbageTypeSchema.parse({ ...type, name }).name).toBe(name);
-  expect(unusedNames(editor.commonNames, ["燃やすごみ"])).toEqual(editor.commonNames.slice(1));
+    expect(kindsOf(name)).toEqual([kind]);
+  }
+  const { burnable: _burnable, glass: _glass, cans: _cans, ...others } = editor.commonNames;
+  expect(unusedNames(editor.commonNames, ["可燃ごみ", "ビン・カン"])).toEqual(
+    Object.values(others),
+  );
 });

@@ -1,3 +1,5 @@
+import { kindsOf } from "@garbage/recurrence";
+
 import { foldName } from "@/lib/store/fold-name";
 
 export function isTaken(name: string, taken: readonly string[]): boolean {
@@ -5,9 +7,13 @@ export function isTaken(name: string, taken: readonly string[]): boolean {
   return taken.some((other) => foldName(other) === wanted);
 }
 
-/** Each offer is a name's parts. One that the household has, whole or by a part, is left out. */
-export function unusedNames(offers: readonly string[][], taken: readonly string[]): string[][] {
-  return offers.filter(
-    (parts) => ![parts.join(" "), ...parts].some((name) => isTaken(name, taken)),
-  );
+/** By kind, each offer is a name's parts. A kind that the household has by any name is left out. */
+export function unusedNames(
+  offers: Record<string, string[]>,
+  taken: readonly string[],
+): string[][] {
+  const kinds = new Set<string>(taken.flatMap((name) => kindsOf(name)));
+  return Object.entries(offers)
+    .filter(([kind]) => !kinds.has(kind))
+    .map(([, parts]) => parts);
 }

@@ -1,4 +1,4 @@
-import { LAST_WEEK, type Limits, type Rule } from "@garbage/recurrence";
+import { LAST_WEEK, type Limits, type Rule, type Kind } from "@garbage/recurrence";
 import { format } from "date-fns/format";
 
 import { weekday } from "./date";
@@ -19,20 +19,20 @@ export const editor = {
   nameTaken: "Another type already has this name.",
   commonTypes: "Common types",
   /** With the Japanese that is on the bag and at the collection point. */
-  commonNames: [
-    ["Burnable", "燃やすごみ"],
-    ["Non-burnable", "燃やさないごみ"],
-    ["Recyclables", "資源"],
-    ["Plastic", "プラスチック"],
-    ["Glass bottles", "びん"],
-    ["Cans", "缶"],
-    ["PET bottles", "ペットボトル"],
-    ["Paper", "古紙"],
-    ["Cardboard", "段ボール"],
-    ["Clothes", "古着"],
-    ["Hazardous", "有害ごみ"],
-    ["Bulky", "粗大ごみ"],
-  ],
+  commonNames: {
+    burnable: ["Burnable", "燃やすごみ"],
+    nonBurnable: ["Non-burnable", "燃やさないごみ"],
+    recyclables: ["Recyclables", "資源"],
+    plastic: ["Plastic", "プラスチック"],
+    glass: ["Glass bottles", "びん"],
+    cans: ["Cans", "缶"],
+    pet: ["PET bottles", "ペットボトル"],
+    paper: ["Paper", "古紙"],
+    cardboard: ["Cardboard", "段ボール"],
+    cloth: ["Clothes", "古着"],
+    hazardous: ["Hazardous", "有害ごみ"],
+    bulky: ["Bulky", "粗大ごみ"],
+  } satisfies Partial<Record<Kind, string[]>>,
   useName: (name: string): string => `Call it ${name}`,
   color: "Color",
   colorUnknown: "Choose one of these colors",
