@@ -133,9 +133,9 @@ test("the sheet words a refusal, stops a move that another member overtook, and 
   await expect(sheet(page)).toContainText(/changed on another device.*Cans.*Not collected/);
   await close(page);
 
-  await turnMonths(page, -1);
-  await expect(dayCell(page, "2026-12-31")).toHaveAccessibleName(/Cans, Check the year-end break$/);
-  await dayCell(page, "2026-12-31").click();
+  await turnMonths(page, 11);
+  await expect(dayCell(page, "2027-12-30")).toHaveAccessibleName(/Cans, Check the year-end break$/);
+  await dayCell(page, "2027-12-30").click();
   await expect(entry(page, "Cans")).toContainText("Check the year-end break");
   await button(page, "Enter the year-end break").click();
   await expect(page).toHaveURL(/\/breaks$/);

@@ -23,9 +23,10 @@ test("dates that have run out are never shown as empty days, and are asked for u
   await expectAccessible(page);
 
   await tab(page, "Calendar");
-  await expect(text(page, "? Dates not known from Jan 6: Glass")).toBeVisible();
+  await expect(text(page, "Dates not known from Jan 6: Glass")).toBeVisible();
   await expect(dayCell(page, "2027-01-05")).toHaveAccessibleName(/Nothing to put out$/);
   await expect(dayCell(page, "2027-01-08")).toHaveAccessibleName(/2027, Dates not known: Glass$/);
+  await expect(dayCell(page, "2027-01-08")).toHaveText("8?");
   await dayCell(page, "2027-01-08").click();
   await expect(sheet(page)).toContainText("Dates not known: Glass");
   await expect(sheet(page)).not.toContainText("Nothing to put out");

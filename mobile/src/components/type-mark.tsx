@@ -7,7 +7,7 @@ import { PICTOGRAMS } from "./pictograms";
 import { IconImage } from "./ui/icon-image";
 import { type Palette, inkOn, presetOf } from "./ui/palettes";
 import { sharedStyle } from "./ui/shared-style";
-import { usePalette } from "./ui/theme";
+import { NO_LAYER, usePalette } from "./ui/theme";
 
 /** A stored colour as the current theme draws it. */
 export function paintOf(color: string, palette: Palette): string {
@@ -15,6 +15,7 @@ export function paintOf(color: string, palette: Palette): string {
 }
 
 const dotStyle = sharedStyle((size: number, backgroundColor: string) => ({
+  ...NO_LAYER,
   width: size,
   height: size,
   alignItems: "center",
@@ -37,17 +38,9 @@ export function TypeMark({ mark, size = 22, faded }: Props): ReactNode {
   const { color, kind, letter } = mark;
   const paint = usePalette((palette) => paintOf(color, palette));
   const ink = inkOn(paint, kind ? "picture" : "text");
-  const margin = Math.round(size * 0.16);
   return (
     <View aria-hidden testID="dot" style={[dotStyle(size, paint), faded && styles.faded]}>
-      {kind && (
-        <IconImage
-          icon={PICTOGRAMS[kind]}
-          size={size - 2 * margin}
-          color={ink}
-          strokeWidth={2.25}
-        />
-      )}
+      {kind && <IconImage icon={PICTOGRAMS[kind]} margin={5.5} color={ink} strokeWidth={2.25} />}
       {letter !== undefined && (
         <Text allowFontScaling={false} style={letterStyle(size, ink)}>
           {letter}

@@ -18,8 +18,8 @@ type Swipes = { [Name in keyof typeof gestures]: FunctionComponent<PropsOf<Name>
 
 /** Until the download is in, arrows still turn the month, and the editor still deletes a type. */
 const WITHOUT_SWIPES: Swipes = {
-  MonthPager: ({ shown, height, renderMonth }) => (
-    <View style={{ height }}>{renderMonth(shown)}</View>
+  MonthPager: ({ shown, width, minHeight, renderMonth }) => (
+    <View style={{ width, minHeight, alignSelf: "center" }}>{renderMonth(shown)}</View>
   ),
   Swipeable: ({ childrenContainerStyle, children }) => (
     <View style={childrenContainerStyle}>{children}</View>

@@ -1,6 +1,6 @@
 import type { MonthIndex } from "@garbage/recurrence";
 import { type ReactNode, useDeferredValue, useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   Easing,
@@ -13,11 +13,14 @@ import { scheduleOnRN } from "react-native-worklets";
 import { SwipeArea } from "@/components/ui/swipe-area";
 import type { CalendarRange } from "@/lib/dates/calendar-range";
 
+import { useOutOfTabOrder } from "./use-out-of-tab-order";
+
 type Props = {
   shown: MonthIndex;
   range: CalendarRange;
   width: number;
-  height: number;
+  /** The pager is as tall as the shown month, and no month is less tall than this. */
+  minHeight: number;
   onChange: (index: MonthIndex) => void;
   renderMonth: (index: MonthIndex) => ReactNode;
 };
@@ -30,30 +33,45 @@ const FLICK_SECONDS = 0.15;
 /** At either end the page follows the finger only a little. */
 const RESISTANCE = 0.2;
 
+type PageProps = { isShown: boolean; style: ViewStyle; children: ReactNode };
+
+/** Only the shown page takes up room, and so gives the pager its height. */
+function Page({ isShown, style, children }: PageProps): ReactNode {
+  const ref = useOutOfTabOrder(!isShown);
+  return (
+    <View
+      ref={ref}
+      testID={isShown ? "shown-month" : undefined}
+      aria-hidden={!isShown}
+      style={[style, !isShown && styles.aside]}
+    >
+      {children}
+    </View>
+  );
+}
+
 /** Three slots in a fixed order: a new month takes over the views of the one that left. */
 function Pages({
   shown,
   range,
   width,
+  minHeight,
   renderMonth,
-}: Omit<Props, "height" | "onChange">): ReactNode {
-  // What nobody can see yet is done after the turn has begun: drawing the next neighbour, and
-  // making the old month `inert`, which keeps a browser's keyboard out but restyles all of it.
+}: Omit<Props, "onChange">): ReactNode {
+  // The next neighbour, which nobody can see yet, is drawn after the turn has begun.
   const middle = useDeferredValue(shown);
   return [middle - 1, middle, middle + 1]
     .map((index) => (index % 3 === shown % 3 ? shown : index))
     .filter((index) => index >= range.first && index <= range.last)
     .sort((a, b) => (a % 3) - (b % 3))
     .map((index) => (
-      <View
+      <Page
         key={index % 3}
-        testID={index === shown ? "shown-month" : undefined}
-        aria-hidden={index !== shown}
-        {...(index !== shown && index !== middle && { inert: true })}
-        style={[styles.page, { width, left: (index - range.first) * width }]}
+        isShown={index === shown}
+        style={{ width, minHeight, marginRight: -width, left: (index - range.first) * width }}
       >
         {renderMonth(index)}
-      </View>
+      </Page>
     ));
 }
 
@@ -62,7 +80,7 @@ export function MonthPager({
   shown,
   range,
   width,
-  height,
+  minHeight,
   onChange,
   renderMonth,
 }: Props): ReactNode {
@@ -99,9 +117,15 @@ export function MonthPager({
   return (
     <SwipeArea>
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View style={[styles.window, { width, height }]}>
-          <Animated.View style={[{ height, width: (last - first + 1) * width }, strip]}>
-            <Pages shown={shown} range={range} width={width} renderMonth={renderMonth} />
+        <View style={[styles.window, { width }]}>
+          <Animated.View style={[styles.strip, { width: (last - first + 1) * width }, strip]}>
+            <Pages
+              shown={shown}
+              range={range}
+              width={width}
+              minHeight={minHeight}
+              renderMonth={renderMonth}
+            />
           </Animated.View>
         </View>
       </GestureDetector>
@@ -110,6 +134,8 @@ export function MonthPager({
 }
 
 const styles = StyleSheet.create({
-  window: { overflow: "hidden" },
-  page: { position: "absolute", top: 0 },
+  window: { alignSelf: "center", overflow: "hidden" },
+  strip: { flexDirection: "row", alignItems: "flex-start" },
+  // Not `position: "absolute"`: a change of that lays the whole page out again.
+  aside: { marginBottom: -100_000 },
 });

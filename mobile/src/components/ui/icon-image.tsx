@@ -1,5 +1,6 @@
 import type { LucideIconData } from "@lucide/icons";
 import { type ElementType, type ReactNode, createElement } from "react";
+import { StyleSheet } from "react-native";
 import { Circle, Ellipse, Line, Path, Polyline, Rect, Svg } from "react-native-svg";
 
 const SHAPES: Record<string, ElementType> = {
@@ -10,22 +11,38 @@ const SHAPES: Record<string, ElementType> = {
   rect: Rect,
 };
 
-type Props = { icon: LucideIconData; size: number; color: string; strokeWidth?: number };
+type Props = {
+  icon: LucideIconData;
+  color: string;
+  strokeWidth?: number;
+  /** Room around the icon, which is 24 wide. */
+  margin?: number;
+};
 
-/** Draws one of Lucide's icons. Every icon and pictogram on screen goes through here. */
-export function IconImage({ icon, size, color, strokeWidth = 2 }: Props): ReactNode {
+/** Fills its parent with one of Lucide's icons. Every icon and pictogram on screen goes through here. */
+export function IconImage({ icon, color, strokeWidth = 2, margin = 0 }: Props): ReactNode {
+  // One element for all paths. Each may begin with a relative move, and so must start from the origin.
+  const paths = icon.node.flatMap(([shape, { d }]) => (shape === "path" ? d : []));
+  const side = 24 + 2 * margin;
   return (
     <Svg
-      width={size}
-      height={size}
-      viewBox="0 0 24 24"
+      width="100%"
+      height="100%"
+      viewBox={`${-margin} ${-margin} ${side} ${side}`}
       fill="none"
       stroke={color}
       strokeWidth={strokeWidth}
       strokeLinecap="round"
       strokeLinejoin="round"
+      style={styles.unclipped}
     >
-      {icon.node.map(([shape, attributes]) => createElement(SHAPES[shape] ?? Path, attributes))}
+      <Path d={paths.join("M0 0")} />
+      {icon.node.map(
+        ([shape, attributes]) => SHAPES[shape] && createElement(SHAPES[shape], attributes),
+      )}
     </Svg>
   );
 }
+
+// An icon stays within its box, and a month of clips is slow to paint.
+const styles = StyleSheet.create({ unclipped: { overflow: "visible" } });

@@ -14,8 +14,8 @@ type Props = { name: IconName; size?: number; tone?: Tone };
 export function Icon({ name, size = 24, tone = "ink" }: Props): ReactNode {
   const color = usePalette((palette) => palette[tone]);
   return (
-    <View aria-hidden>
-      <IconImage icon={ICONS[name]} size={size} color={color} />
+    <View aria-hidden style={{ width: size, height: size }}>
+      <IconImage icon={ICONS[name]} color={color} />
     </View>
   );
 }

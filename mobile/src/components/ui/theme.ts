@@ -1,4 +1,4 @@
-import { Appearance, StyleSheet } from "react-native";
+import { Appearance, Platform, StyleSheet } from "react-native";
 import { create } from "zustand";
 
 import { PALETTES, type Palette } from "./palettes";
@@ -17,3 +17,5 @@ export const HAIRLINE = StyleSheet.hairlineWidth;
 export const TARGET = 48;
 /** On a tablet or a desktop browser, content keeps to a phone's width. */
 export const COLUMN = { width: "100%", maxWidth: 560, alignSelf: "center" } as const;
+/** For what is drawn hundreds of times. A browser would give each a layer of its own to paint. */
+export const NO_LAYER = Platform.select<object>({ web: { position: "static", zIndex: "auto" } });

@@ -1,21 +1,37 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ActionButton } from "@/components/ui/action-button";
 import { Segments } from "@/components/ui/segments";
-import { SPACE } from "@/components/ui/theme";
+import { HAIRLINE, SPACE, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 
+import { useShownMonth } from "./shown-month";
 import type { CalendarView } from "./view-choice";
 
 const VIEWS: CalendarView[] = ["dots", "names"];
 
-type Props = { view: CalendarView; onView: (view: CalendarView) => void; onPrint: () => void };
-
-export function CalendarTools({ view, onView, onPrint }: Props): ReactNode {
-  const { calendar, print } = useMessages();
+function PrintButton(): ReactNode {
+  const { print } = useMessages();
+  const { shown } = useShownMonth();
   return (
-    <View style={styles.tools}>
+    <ActionButton
+      kind="quiet"
+      icon="print"
+      label={print.title}
+      onPress={() => router.navigate(`/print?month=${shown}`)}
+    />
+  );
+}
+
+type Props = { view: CalendarView; onView: (view: CalendarView) => void };
+
+export function CalendarTools({ view, onView }: Props): ReactNode {
+  const { calendar } = useMessages();
+  const { line } = usePalette();
+  return (
+    <View style={[styles.tools, { borderTopColor: line }]}>
       <Segments
         label={calendar.view}
         options={VIEWS.map((value) => ({
@@ -26,13 +42,7 @@ export function CalendarTools({ view, onView, onPrint }: Props): ReactNode {
         value={view}
         onChange={onView}
       />
-      <ActionButton
-        kind="quiet"
-        icon="print"
-        label={print.title}
-        onPress={onPrint}
-        style={styles.print}
-      />
+      <PrintButton />
     </View>
   );
 }
@@ -43,7 +53,9 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
+    paddingLeft: SPACE.lg,
+    paddingVertical: 2,
+    borderTopWidth: HAIRLINE,
   },
   segment: { paddingHorizontal: SPACE.lg },
-  print: { paddingRight: SPACE.xs },
 });

@@ -33,13 +33,16 @@ const sign = (text: string): ReactNode => (
 );
 
 /** What the tints and signs in the shown month mean. */
-export function CueKey({ hasBreak, hasChange, hasCheck }: Cues): ReactNode {
-  const [t, palette] = [useMessages(), usePalette()];
+export function CueKey({ hasHoliday, hasBreak, hasChange, hasCheck }: Cues): ReactNode {
+  const t = useMessages();
+  const palette = usePalette();
   return (
     <View style={styles.key}>
-      <Entry label={t.calendar.holiday} ground={groundOf({ isHoliday: true }, palette)}>
-        <HolidayCorner />
-      </Entry>
+      {hasHoliday && (
+        <Entry label={t.calendar.holiday} ground={groundOf({ isHoliday: true }, palette)}>
+          <HolidayCorner />
+        </Entry>
+      )}
       {hasBreak && <Entry label={t.calendar.break} ground={groundOf({ isBreak: true }, palette)} />}
       {hasChange && <Entry label={t.calendar.changed}>{sign(SIGNS.changed)}</Entry>}
       {hasCheck && (
@@ -54,7 +57,7 @@ export function CueKey({ hasBreak, hasChange, hasCheck }: Cues): ReactNode {
 const styles = StyleSheet.create({
   key: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.md, rowGap: SPACE.xs },
   entry: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: SPACE.xs + 2 },
-  swatch: { width: 18, height: 18, borderWidth: 1, borderRadius: 4, overflow: "hidden" },
+  swatch: { width: 18, height: 18, margin: 1, borderWidth: 1, borderRadius: 4, overflow: "hidden" },
   sign: { fontSize: 13, lineHeight: 16, fontWeight: "700", textAlign: "center" },
   label: { flexShrink: 1 },
 });

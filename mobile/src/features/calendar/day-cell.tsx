@@ -6,14 +6,15 @@ import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText, toneOfDay } from "@/components/ui/app-text";
 import type { Palette } from "@/components/ui/palettes";
 import { sharedStyle } from "@/components/ui/shared-style";
-import { usePalette } from "@/components/ui/theme";
+import { NO_LAYER, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 import { holidayName, unknownText } from "@/lib/messages/wording";
 
-import { DayDots, DayNames } from "./day-contents";
+import { DayContents } from "./day-contents";
 import { type DayFacts, signsOf } from "./day-facts";
-import { CELL_BORDER, type GridLayout, NUMBER_SIZE, layOutDots } from "./grid-layout";
+import { CELL_BORDER, type GridLayout, NUMBER_SIZE, leastDayHeight } from "./grid-layout";
 import { HolidayCorner } from "./holiday-corner";
+import type { CalendarView } from "./view-choice";
 
 type Ground = Partial<Record<"isHoliday" | "isBreak" | "needsCheck" | "isHighlighted", boolean>>;
 
@@ -27,12 +28,26 @@ export function groundOf(ground: Ground, palette: Palette): StyleProp<ViewStyle>
       borderStyle: "dashed",
     },
     ground.isHighlighted && { backgroundColor: palette.accentWash, borderColor: palette.accent },
-    ground.isHoliday && { backgroundColor: palette.holidayWash },
+    ground.isHoliday && { backgroundColor: palette.holidayWash, overflow: "hidden" },
   ];
 }
 
-/** As tall as the disc at any text size, so it needs no view to centre it. */
-const numberStyle = sharedStyle((fontSize: number) => ({ fontSize, lineHeight: NUMBER_SIZE }));
+const RING = 1.5;
+
+/** The number is its own disc, of one size at any text size. */
+const numberStyle = sharedStyle((fontSize: number) => ({
+  ...NO_LAYER,
+  minWidth: NUMBER_SIZE,
+  height: NUMBER_SIZE,
+  marginBottom: 1,
+  borderWidth: RING,
+  borderColor: "transparent",
+  borderRadius: NUMBER_SIZE / 2,
+  fontSize,
+  lineHeight: NUMBER_SIZE - 2 * RING,
+  textAlign: "center",
+}));
+const heightStyle = sharedStyle((dayWidth: number) => ({ minHeight: leastDayHeight(dayWidth) }));
 
 type Props = {
   day: DayFacts;
@@ -41,14 +56,15 @@ type Props = {
   isSelected: boolean;
   highlightId: string | undefined;
   layout: GridLayout;
-  height: number;
+  view: CalendarView;
   onPress: (date: IsoDate) => void;
 };
 
 export function DayCell(props: Props): ReactNode {
-  const { day, isToday, isSelected, highlightId, layout, height } = props;
+  const { day, isToday, isSelected, highlightId, layout, view } = props;
   const { date, due, unknown, holiday, isBreak, needsCheck } = day;
-  const [t, palette] = [useMessages(), usePalette()];
+  const t = useMessages();
+  const palette = usePalette();
   const isHighlighted = due.some(({ id }) => id === highlightId);
   const isHoliday = holiday !== undefined;
   const signs = signsOf(day);
@@ -69,23 +85,22 @@ export function DayCell(props: Props): ReactNode {
       testID={`day-${date}`}
       aria-label={spoken.filter(Boolean).join(t.common.listSeparator)}
       onPress={() => props.onPress(date)}
-      style={[styles.cell, groundOf({ isHoliday, isBreak, needsCheck, isHighlighted }, palette)]}
+      style={[
+        styles.cell,
+        heightStyle(layout.dayWidth),
+        groundOf({ isHoliday, isBreak, needsCheck, isHighlighted }, palette),
+      ]}
     >
       {isHoliday && <HolidayCorner />}
-      {(isToday || isSelected) && (
-        <View
-          style={[
-            styles.disc,
-            isToday && { borderColor: palette.accent },
-            isSelected && { backgroundColor: palette.accent },
-          ]}
-        />
-      )}
       <AppText
         size={isToday || isHighlighted ? "label" : "small"}
         tone={isSelected ? "onAccent" : toneOfDay(props.weekday, isHoliday)}
         allowFontScaling={false}
-        style={numberStyle(layout.numberFont)}
+        style={[
+          numberStyle(layout.numberFont),
+          isToday && { borderColor: palette.accent },
+          isSelected && { backgroundColor: palette.accent, overflow: "hidden" },
+        ]}
       >
         {dayOf(date)}
       </AppText>
@@ -94,15 +109,13 @@ export function DayCell(props: Props): ReactNode {
           {[...signs].join("\n")}
         </AppText>
       )}
-      {layout.names ? (
-        <DayNames due={due} highlightId={highlightId} names={layout.names} />
-      ) : (
-        <DayDots
-          due={due}
-          highlightId={highlightId}
-          {...layOutDots(due.length, layout.dayWidth, height)}
-        />
-      )}
+      <DayContents
+        due={due}
+        isUnknown={unknown.length > 0}
+        highlightId={highlightId}
+        view={view}
+        layout={layout}
+      />
     </AppPressable>
   );
 }
@@ -116,20 +129,10 @@ const styles = StyleSheet.create({
   cell: {
     flex: 1,
     alignItems: "center",
-    paddingTop: 1,
+    paddingVertical: 1,
     borderWidth: CELL_BORDER,
     borderColor: "transparent",
     borderRadius: 8,
-    overflow: "hidden",
-  },
-  disc: {
-    position: "absolute",
-    top: 1,
-    width: NUMBER_SIZE,
-    height: NUMBER_SIZE,
-    borderWidth: 1.5,
-    borderColor: "transparent",
-    borderRadius: NUMBER_SIZE / 2,
   },
   // Just before the number, whatever the day's width.
   signs: {

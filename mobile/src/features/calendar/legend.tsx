@@ -1,54 +1,60 @@
-import type { ReactNode } from "react";
+import { kindText } from "@garbage/protocol";
+import { type ReactNode, memo } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { TypeMark } from "@/components/type-mark";
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { RADIUS, SPACE, usePalette } from "@/components/ui/theme";
-import { linesOf, textWidth } from "@/components/ui/word-breaks";
 import { useMessages } from "@/lib/messages";
 import type { GarbageType } from "@/lib/store/garbage-type";
 
-const [HEIGHT, GAP, PADDING, MARK, FONT] = [44, 6, 10, 13, 14];
-export const LEGEND_ROW = HEIGHT + GAP;
+export const LEGEND_ROW = 44;
+export const LEGEND_MARK = 20;
+export const LEGEND_GAP = 6;
+/** An entry's padding and border, by which the legend is set out to line up with the page. */
+const INSET = 7;
 
-export function legendRowsNeeded(types: GarbageType[], width: number, fontScale: number): number {
-  const entries = types.map(({ name }) =>
-    Math.min(width, textWidth(name) * FONT * fontScale + MARK + GAP + 2 * (PADDING + 1)),
+type OnHighlight = (id: string | undefined) => void;
+type EntryProps = { type: GarbageType; isOn: boolean; onHighlight: OnHighlight };
+
+/** Each month has a list of its own, nearly always of the same entries. */
+const Entry = memo(function Entry({ type, isOn, onHighlight }: EntryProps): ReactNode {
+  const { accent, accentWash } = usePalette();
+  const kind = kindText(type.name, useMessages().language);
+  return (
+    <AppPressable
+      role="checkbox"
+      aria-checked={isOn}
+      onPress={() => onHighlight(isOn ? undefined : type.id)}
+      style={[styles.entry, isOn && { backgroundColor: accentWash, borderColor: accent }]}
+    >
+      <TypeMark mark={type.mark} size={LEGEND_MARK} />
+      <View style={styles.words}>
+        <AppText style={styles.name}>{type.name}</AppText>
+        {kind !== undefined && (
+          <AppText tone="muted" style={styles.kind}>
+            {kind}
+          </AppText>
+        )}
+      </View>
+    </AppPressable>
   );
-  return linesOf(entries, width, GAP);
-}
+});
 
 type Props = {
   types: GarbageType[];
   /** Where there is no room to wrap: this many rows, which scroll sideways. */
   rows: number | undefined;
   highlightId: string | undefined;
-  onHighlight: (id: string | undefined) => void;
+  onHighlight: OnHighlight;
 };
 
 export function Legend({ types, rows, highlightId, onHighlight }: Props): ReactNode {
-  const [t, palette] = [useMessages(), usePalette()];
-  const entries = types.map(({ id, name, mark }) => {
-    const isOn = id === highlightId;
-    const colors = isOn
-      ? { backgroundColor: palette.accentWash, borderColor: palette.accent }
-      : { backgroundColor: palette.surface, borderColor: palette.line };
-    return (
-      <AppPressable
-        key={id}
-        role="checkbox"
-        aria-checked={isOn}
-        onPress={() => onHighlight(isOn ? undefined : id)}
-        style={[styles.entry, colors]}
-      >
-        <TypeMark mark={mark} size={MARK} />
-        <AppText size="small" style={styles.name}>
-          {name}
-        </AppText>
-      </AppPressable>
-    );
-  });
+  const t = useMessages();
+  const entries = types.map((type) => (
+    <Entry key={type.id} type={type} isOn={type.id === highlightId} onHighlight={onHighlight} />
+  ));
 
   return (
     <View role="group" aria-label={t.calendar.legend}>
@@ -68,19 +74,22 @@ export function Legend({ types, rows, highlightId, onHighlight }: Props): ReactN
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: GAP },
-  wrapped: { flexWrap: "wrap" },
+  row: { flexDirection: "row" },
+  wrapped: { flexWrap: "wrap", marginLeft: -INSET, marginRight: -SPACE.md },
   toEdges: { marginHorizontal: -SPACE.lg },
-  scrolled: { flexDirection: "column", gap: GAP, paddingHorizontal: SPACE.lg },
+  scrolled: { flexDirection: "column", paddingHorizontal: SPACE.lg - INSET },
   entry: {
     maxWidth: "100%",
-    minHeight: HEIGHT,
+    minHeight: LEGEND_ROW,
     flexDirection: "row",
     alignItems: "center",
-    gap: GAP,
-    paddingHorizontal: PADDING,
+    gap: LEGEND_GAP,
+    paddingHorizontal: INSET - 1,
     borderWidth: 1,
+    borderColor: "transparent",
     borderRadius: RADIUS,
   },
-  name: { flexShrink: 1 },
+  words: { flexShrink: 1 },
+  name: { fontSize: 13, lineHeight: 18 },
+  kind: { fontSize: 12, lineHeight: 15 },
 });

@@ -1,40 +1,50 @@
 import type { IsoDate, MonthIndex } from "@garbage/recurrence";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
+import { sharedStyle } from "@/components/ui/shared-style";
 import { HAIRLINE, usePalette } from "@/components/ui/theme";
 
 import { BlankCell, DayCell } from "./day-cell";
 import { type CalendarData, weeksOf } from "./day-facts";
-import { type GridLayout, weekHeights } from "./grid-layout";
+import type { GridLayout } from "./grid-layout";
+import type { CalendarView } from "./view-choice";
 
 type Props = {
   index: MonthIndex;
   data: CalendarData;
-  today: IsoDate;
   selected: IsoDate | undefined;
   highlightId: string | undefined;
+  view: CalendarView;
   layout: GridLayout;
   onDayPress: (date: IsoDate) => void;
 };
 
+/** Each week takes what its fullest day needs, and an equal share of what the month has left. */
+const weekStyle = sharedStyle((borderBottomColor: string) => ({
+  flexGrow: 1,
+  flexDirection: "row",
+  borderBottomWidth: HAIRLINE,
+  borderBottomColor,
+}));
+
 export function MonthPage(props: Props): ReactNode {
-  const { index, data, today, selected, highlightId, layout, onDayPress } = props;
+  const { index, data, selected, highlightId, view, layout, onDayPress } = props;
   const { line } = usePalette();
-  const weeks = weeksOf(index, data);
-  return weekHeights(weeks, layout).map((height, row) => (
-    <View key={row} style={[styles.week, { height, borderTopColor: line }]}>
-      {weeks[row]?.map((day, weekday) =>
+  const style = weekStyle(line);
+  return weeksOf(index, data).map((week, row) => (
+    <View key={row} style={style}>
+      {week.map((day, weekday) =>
         day ? (
           <DayCell
             key={weekday}
             day={day}
             weekday={weekday}
-            isToday={day.date === today}
+            isToday={day.date === data.today}
             isSelected={day.date === selected}
             highlightId={highlightId}
+            view={view}
             layout={layout}
-            height={height}
             onPress={onDayPress}
           />
         ) : (
@@ -44,7 +54,3 @@ export function MonthPage(props: Props): ReactNode {
     </View>
   ));
 }
-
-const styles = StyleSheet.create({
-  week: { flexDirection: "row", borderTopWidth: HAIRLINE },
-});

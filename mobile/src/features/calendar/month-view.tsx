@@ -1,89 +1,70 @@
 import { type IsoDate, monthAt } from "@garbage/recurrence";
-import { router, useIsFocused } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { router, useFocusEffect } from "expo-router";
+import { type ReactNode, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { MissingHolidaysNote } from "@/components/missing-holidays-note";
 import { MonthPager } from "@/components/swipes";
-import { Notice } from "@/components/ui/notice";
 import { SPACE } from "@/components/ui/theme";
-import { WeekdayHeader } from "@/components/ui/weekday-header";
 import { ZoneNote } from "@/components/zone-note";
-import { useToday } from "@/lib/dates/clock";
 import { useMessages } from "@/lib/messages";
 
-import { CalendarTools } from "./calendar-tools";
 import { CueKey } from "./cue-key";
-import { type CalendarData, cuesIn, unknownNote, weeksOf } from "./day-facts";
-import { weekHeights } from "./grid-layout";
+import { type CalendarData, cuesIn, legendTypes, unknownNote, weeksOf } from "./day-facts";
 import { Legend } from "./legend";
 import { MonthPage } from "./month-page";
-import { sum } from "./name-lines";
 import { useShownMonth } from "./shown-month";
+import { UnknownNote } from "./unknown-note";
 import { useCalendarLayout } from "./use-calendar-layout";
-import { useCalendarView } from "./view-choice";
+import type { CalendarView } from "./view-choice";
 
 /** The grid, and all that explains it. */
-export function MonthView({ data }: { data: CalendarData }): ReactNode {
+export function MonthView({ data, view }: { data: CalendarData; view: CalendarView }): ReactNode {
   const { shown, range, show } = useShownMonth();
-  const [today, isFocused] = [useToday(), useIsFocused()];
-  const [view, setView] = useCalendarView();
-  const { grid, legendRows } = useCalendarLayout(data.types, view === "names");
+  const { grid, legendRows } = useCalendarLayout(data);
   const [opened, setOpened] = useState<IsoDate>();
   const [legendChoice, setLegendChoice] = useState<string>();
   const highlightId = data.types.find(({ id }) => id === legendChoice)?.id;
-  const weeks = weeksOf(shown, data);
-  const { hasBreak, hasChange, hasCheck } = cuesIn(weeks);
   const unknown = unknownNote(shown, data.types, useMessages());
-  const width = grid.dayWidth * 7;
+  useFocusEffect(useCallback(() => setOpened(undefined), []));
 
   function openDay(date: IsoDate): void {
     setOpened(date);
     router.navigate(`/day/${date}`);
   }
 
-  function openPrint(): void {
-    setOpened(undefined);
-    router.navigate(`/print?month=${shown}`);
-  }
-
-  if (!view) return null;
   return (
     <View style={styles.view}>
-      <View style={[styles.grid, { width }]}>
-        <WeekdayHeader />
-        <MonthPager
-          shown={shown}
-          range={range}
-          width={width}
-          height={Math.round(sum(weekHeights(weeks, grid)))}
-          onChange={show}
-          renderMonth={(index) => (
-            <MonthPage
-              index={index}
-              data={data}
-              today={today}
-              selected={isFocused ? undefined : opened}
-              highlightId={highlightId}
-              layout={grid}
-              onDayPress={openDay}
-            />
-          )}
-        />
-      </View>
-      {unknown !== "" && <Notice text={unknown} />}
+      <MonthPager
+        shown={shown}
+        range={range}
+        width={grid.dayWidth * 7}
+        minHeight={grid.leastHeight}
+        onChange={show}
+        renderMonth={(index) => (
+          <MonthPage
+            index={index}
+            data={data}
+            selected={opened}
+            highlightId={highlightId}
+            view={view}
+            layout={grid}
+            onDayPress={openDay}
+          />
+        )}
+      />
+      {unknown !== "" && <UnknownNote text={unknown} />}
+      <MissingHolidaysNote year={Number(monthAt(shown).year)} />
       <Legend
-        types={data.types}
+        types={legendTypes(shown, data, highlightId)}
         rows={legendRows}
         highlightId={highlightId}
         onHighlight={setLegendChoice}
       />
-      <MissingHolidaysNote year={Number(monthAt(shown).year)} />
-      <CueKey hasBreak={hasBreak} hasChange={hasChange} hasCheck={hasCheck} />
-      <CalendarTools view={view} onView={setView} onPrint={openPrint} />
+      <CueKey {...cuesIn(weeksOf(shown, data))} />
       <ZoneNote />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ view: { gap: SPACE.sm }, grid: { alignSelf: "center" } });
+const styles = StyleSheet.create({ view: { gap: SPACE.xs, marginTop: -SPACE.xs } });

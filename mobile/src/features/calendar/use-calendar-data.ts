@@ -1,3 +1,4 @@
+import { useToday } from "@/lib/dates/clock";
 import { useHolidayBook } from "@/lib/dates/holidays";
 import { breaksOf } from "@/lib/store/selectors";
 import { useDevice, useTypes } from "@/lib/store/store";
@@ -9,5 +10,6 @@ export function useCalendarData(): CalendarData | null {
   const types = useTypes();
   const { breaks } = useDevice(breaksOf);
   const holidays = useHolidayBook();
-  return types && calendarData(types, breaks, holidays);
+  const today = useToday();
+  return types && calendarData(types, breaks, holidays, today);
 }

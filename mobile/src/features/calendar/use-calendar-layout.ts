@@ -1,53 +1,56 @@
+import { monthIndexOf } from "@garbage/recurrence";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { COLUMN, SPACE } from "@/components/ui/theme";
-import type { GarbageType } from "@/lib/store/garbage-type";
+import { COLUMN } from "@/components/ui/theme";
 
-import { CELL_BORDER, type GridLayout, type NameLayout } from "./grid-layout";
-import { LEGEND_ROW, legendRowsNeeded } from "./legend";
-import { nameLines } from "./name-lines";
+import { type CalendarData, legendTypes } from "./day-facts";
+import { CELL_BORDER, type GridLayout } from "./grid-layout";
+import { LEGEND_ROW } from "./legend";
 
-const GRID_MARGIN = SPACE.xs;
-/** The title, the weekdays, the tab bar, and two lines under the legend for a note. */
-const ROOM_AROUND = 208;
-/** The key and the row with Print, which a small phone scrolls to. */
-const ROOM_FOR_TOOLS = 56;
-const MOST_SCROLLING_ROWS = 3;
-const GRID = { least: 308, easy: 360, most: 480 };
+/** The title, the weekdays, the row of tools and the tab bar. */
+const ROOM_AROUND = 200;
+/** The key to holidays and signs, which a small phone scrolls to. */
+const ROOM_FOR_KEY = 64;
+const GRID_HEIGHT = { least: 282, easy: 340, most: 480 };
+const NAME_FONT = { least: 8.5, most: 12 };
+/** A line of a day's name, in em: five Japanese characters, with a little to spare. */
+const NAME_LINE = 5.15;
 
-function nameLayout(types: GarbageType[], dayWidth: number, fontScale: number): NameLayout {
-  const width = dayWidth - 2 * CELL_BORDER;
-  // Four Japanese characters to a line, or three at a large text size.
-  const fontSize = Math.floor(Math.min(12 * fontScale, width / (fontScale > 1.2 ? 3.15 : 4.7)));
-  const size = Math.max(10, fontSize);
-  const names = types.map(({ name }) => name);
-  return { fontSize: size, lineHeight: size + 2, lines: nameLines(names, width / size) };
+const clamp = (value: number, { least, most }: { least: number; most: number }): number =>
+  Math.min(most, Math.max(least, value));
+
+export function useDayWidth(): number {
+  const { width } = useWindowDimensions();
+  return Math.floor((Math.min(width, COLUMN.maxWidth) - 2) / 7);
 }
 
-/** Divides the screen so that the whole month, the legend and a note are in view together. */
-export function useCalendarLayout(
-  types: GarbageType[],
-  showsNames: boolean,
-): { grid: GridLayout; legendRows: number | undefined } {
-  const { width, height, fontScale } = useWindowDimensions();
+type CalendarLayout = {
+  grid: GridLayout;
+  /** Set where a wrapped legend would lie out of the month's sight: it then scrolls sideways. */
+  legendRows: number | undefined;
+};
+
+/** Divides the screen between the month and its legend, in the same way for every month. */
+export function useCalendarLayout(data: CalendarData): CalendarLayout {
+  const { height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  const column = Math.min(width, COLUMN.maxWidth);
-  const dayWidth = Math.floor((column - 2 * GRID_MARGIN) / 7);
+  const dayWidth = useDayWidth();
+  const textScale = Math.min(fontScale, 1.25);
 
   const room = height - top - bottom - ROOM_AROUND;
-  const needed = legendRowsNeeded(types, column - 2 * SPACE.lg, fontScale);
-  const fitting = Math.max(1, Math.floor((room - GRID.least) / LEGEND_ROW));
-  const rows = needed <= fitting ? needed : Math.min(fitting, MOST_SCROLLING_ROWS);
-  const left = room - rows * LEGEND_ROW;
-  const wanted = Math.max(Math.min(left, GRID.easy), left - ROOM_FOR_TOOLS);
+  // About two entries fit a row.
+  const rowsWanted = Math.ceil(legendTypes(monthIndexOf(data.today), data).length / 2);
+  const rowsFitting = Math.max(1, Math.floor((room - GRID_HEIGHT.easy) / LEGEND_ROW));
+  const wraps = rowsWanted <= Math.max(2, rowsFitting);
+  const rows = wraps ? rowsWanted : Math.min(3, rowsFitting);
   return {
     grid: {
       dayWidth,
-      height: Math.min(GRID.most, Math.max(GRID.least, wanted)),
-      numberFont: 14 * Math.min(fontScale, 1.25),
-      names: showsNames ? nameLayout(types, dayWidth, fontScale) : undefined,
+      leastHeight: clamp(room - rows * LEGEND_ROW - ROOM_FOR_KEY, GRID_HEIGHT),
+      numberFont: 14 * textScale,
+      nameFont: clamp((dayWidth - 2 * CELL_BORDER) / NAME_LINE, NAME_FONT) * textScale,
     },
-    legendRows: rows < needed ? rows : undefined,
+    legendRows: wraps ? undefined : rows,
   };
 }

@@ -1,5 +1,6 @@
 // The calendar on paper: one A4 page a month.
-import { type IsoDate, type MonthIndex, dayOf, monthAt } from "@garbage/recurrence";
+import { kindText, putOutByText } from "@garbage/protocol";
+import { type MonthIndex, dayOf, monthAt } from "@garbage/recurrence";
 import { buildLucideSvg } from "@lucide/icons/build";
 import Mustache from "mustache";
 
@@ -8,6 +9,7 @@ import { inkOn } from "@/components/ui/palettes";
 import { SIGNS } from "@/lib/dates/signs";
 import type { Messages } from "@/lib/messages/en";
 import { holidayName, monthName } from "@/lib/messages/wording";
+import type { GarbageType } from "@/lib/store/garbage-type";
 import type { Mark } from "@/lib/store/marks";
 
 import {
@@ -15,48 +17,70 @@ import {
   type DayFacts,
   type Week,
   cuesIn,
+  legendTypes,
   signsOf,
   unknownNote,
   weeksOf,
 } from "../day-facts";
-import { type FittedNames, fitPage } from "./fit";
+import { type Density, densityOf } from "./density";
 import { PARTIALS, TEMPLATE } from "./template";
 
 function markView({ color, kind, letter }: Mark): object {
-  const ink = inkOn(color, kind ? "picture" : "text");
-  return { color, ink, letter, svg: kind && buildLucideSvg(PICTOGRAMS[kind]) };
+  return {
+    paint: color,
+    ink: inkOn(color, kind ? "picture" : "text"),
+    pictogram: kind && buildLucideSvg(PICTOGRAMS[kind], { strokeWidth: 2.25 }),
+    letter,
+  };
 }
 
-const toneOf = (weekday: number): string => ({ 0: "red", 6: "blue" })[weekday] ?? "";
-const namesOf = (day: DayFacts | null): string[] => day?.due.map(({ name }) => name) ?? [];
+const UNKNOWN_MARK = { isUnknown: true, paint: "none", ink: "#000", letter: SIGNS.check };
 
-function dayView(
-  day: DayFacts,
-  weekday: number,
-  fitted: FittedNames | undefined,
-  t: Messages,
-): object {
-  const { date, due, holiday, isBreak } = day;
-  const marks = due.map(({ mark }) => markView(mark));
+const toneOf = (weekday: number): string => ({ 0: "red", 6: "blue" })[weekday] ?? "";
+
+function namesOf(day: DayFacts | null): string[] {
+  const names = day?.due.map(({ name }) => name) ?? [];
+  return day?.unknown.length ? [...names, SIGNS.check] : names;
+}
+
+function dayView(day: DayFacts, weekday: number, density: Density, t: Messages): object {
+  const { date, due, unknown, holiday, isBreak } = day;
+  const entries = due.map(({ name, mark }) => ({ name, mark: markView(mark) }));
+  if (unknown.length > 0) entries.push({ name: "", mark: UNKNOWN_MARK });
+  const hasNames = entries.length <= (density.mostNames ?? Infinity);
   return {
     number: dayOf(date),
     signs: signsOf(day),
     tone: holiday ? "red" : toneOf(weekday),
     ground: [holiday && "holiday", isBreak && "break"].filter(Boolean).join(" "),
     remark: holiday ? holidayName(holiday, t) : isBreak ? t.calendar.break : "",
-    named: fitted?.lines.map((lines, index) => ({
-      ...marks[index],
-      size: fitted.size,
-      text: lines.join("\n"),
-    })),
-    unnamed: fitted ? [] : marks,
+    named: hasNames ? entries : [],
+    bare: hasNames ? [] : entries,
   };
 }
 
+type LegendEntry = { mark: object; name: string; details: string[] };
+
+function legendEntry(type: GarbageType, saysTime: boolean, t: Messages): LegendEntry {
+  const { mark, name, putOutBy, note } = type;
+  const kind = kindText(name, t.language);
+  const time = saysTime && putOutBy && putOutByText(putOutBy, t.language);
+  const details = [kind && `(${kind})`, [time, note].filter(Boolean).join(" · ")];
+  return { mark: markView(mark), name, details: details.flatMap((detail) => detail || []) };
+}
+
+const textOf = ({ name, details }: LegendEntry): string => [name, ...details].join(" ");
+
+/** The time by which all of these must be out, if they have the same one. */
+function sharedTime(types: GarbageType[]): string | undefined {
+  const times = new Set(types.map(({ putOutBy }) => putOutBy));
+  return times.size === 1 ? types[0]?.putOutBy : undefined;
+}
+
 function cueViews(weeks: Week[], t: Messages): object[] {
-  const { hasBreak, hasChange, hasCheck } = cuesIn(weeks);
+  const { hasHoliday, hasBreak, hasChange, hasCheck } = cuesIn(weeks);
   return [
-    weeks.flat().some((day) => day?.holiday) && { ground: "holiday", label: t.calendar.holiday },
+    hasHoliday && { ground: "holiday", label: t.calendar.holiday },
     hasBreak && { ground: "break", label: t.calendar.break },
     hasChange && { label: `${SIGNS.changed} ${t.calendar.changed}` },
     hasCheck && { label: `${SIGNS.check} ${t.checkYearEnd}` },
@@ -67,40 +91,39 @@ function monthView(index: MonthIndex, data: CalendarData, t: Messages): object {
   const weeks = weeksOf(index, data);
   const year = Number(monthAt(index).year);
   const warning = unknownNote(index, data.types, t);
-  const { notes, weeks: fitted } = fitPage(
-    weeks.map((week) => week.map(namesOf)),
-    data.types,
+  const types = legendTypes(index, data);
+  const time = sharedTime(types);
+  const noted = types.filter(({ note }) => note).map((type) => legendEntry(type, !time, t));
+  const plain = types.filter(({ note }) => !note).map((type) => legendEntry(type, !time, t));
+  const density = densityOf({
+    weeks: weeks.map((week) => week.map(namesOf)),
+    noted: noted.map(textOf),
+    plain: plain.map(textOf),
     warning,
-  );
-  const types = data.types.map(({ mark }, at) => ({ ...markView(mark), ...notes.types[at] }));
+  });
   return {
+    ...density,
     title: monthName(index, t),
+    putOutBy: time && putOutByText(time, t.language),
     warning,
-    weeks: fitted.map(({ height, days }, row) => ({
-      height,
-      days: weeks[row]?.map((day, weekday) => (day ? dayView(day, weekday, days[weekday], t) : {})),
+    weeks: weeks.map((week) => ({
+      days: week.map((day, weekday) => (day ? dayView(day, weekday, density, t) : {})),
     })),
     cues: [
       ...cueViews(weeks, t),
       ...(data.holidays.years.has(year) ? [] : [{ label: t.calendar.noHolidays(year) }]),
     ],
-    noteSize: notes.size,
-    isRunOn: notes.isRunOn,
-    noted: types.filter(({ note }) => note),
-    plain: types.filter(({ note }) => !note),
+    noted,
+    plain,
   };
 }
 
-export function pagesHtml(
-  months: MonthIndex[],
-  data: CalendarData,
-  today: IsoDate,
-  t: Messages,
-): string {
+export function pagesHtml(months: MonthIndex[], data: CalendarData, t: Messages): string {
   const view = {
     language: t.language,
     documentTitle: `${t.appName} ${monthName(Math.min(...months), t)}`,
-    asOf: t.print.printedOn(t.date.monthDayYear(today)),
+    asOf: t.print.printedOn(t.date.monthDayYear(data.today)),
+    unknownMark: UNKNOWN_MARK,
     weekdays: [0, 1, 2, 3, 4, 5, 6].map((day) => ({
       name: t.date.weekdayShort(day),
       tone: toneOf(day),

@@ -19,15 +19,16 @@ import { useCalendarData } from "../use-calendar-data";
 import { loadPages } from "./load-pages";
 
 export function PrintSheet(): ReactNode {
-  const [t, data, today] = [useMessages(), useCalendarData(), useToday()];
-  const { first, current, last } = calendarRange(today);
+  const t = useMessages();
+  const data = useCalendarData();
+  const { first, current, last } = calendarRange(useToday());
   const asked = Number.parseInt(useLocalSearchParams<{ month: string }>().month, 10);
   const shown = asked >= first && asked <= last ? asked : current;
   const year = Array.from({ length: 12 }, (_, offset) => current + offset);
 
   const [print] = useAction(async (months: MonthIndex[], calendar: CalendarData) => {
     const pagesHtml = await loadPages();
-    await printHtml(pagesHtml(months, calendar, today, t)).catch(() => showFailure(t.print.failed));
+    await printHtml(pagesHtml(months, calendar, t)).catch(() => showFailure(t.print.failed));
   });
 
   return (
