@@ -14,7 +14,8 @@ import {
   text,
 } from "./support/screens";
 
-const card = (page) => page.getByRole("region", { name: "Does collection stop at New Year?" });
+const QUESTION = "Does collection stop at New Year?";
+const card = (page) => page.getByRole("region", { name: QUESTION });
 const pick = (page, date) => page.getByTestId(`pick-${date}`).click();
 const stored = (person) => async () =>
   (await person.call("GET", "/me")).body.household.breakSetting;
@@ -33,6 +34,8 @@ test("the card waits for 1 December after Later, and Save closes the year's end"
   await owner.put({ rules: weekly(5) });
   await owner.put({ name: "Cans", rules: weekly(0) });
   await town.open(page, owner);
+  await button(page, "No thanks").click();
+  await button(page, QUESTION).click();
   await expect(card(page)).toContainText("Dec 31 – Jan 3");
   await button(page, "Later").click();
   await openOn("2027-11-30");
@@ -63,7 +66,8 @@ test("the card leaves another member's answer alone, and its own can be taken ba
   const member = await town.newMember(owner);
   await owner.put();
   await town.open(page, owner);
-  await expect(card(page)).toBeVisible();
+  await button(page, "No thanks").click();
+  await button(page, QUESTION).click();
   const theirs = [{ from: "12-29", to: "01-04" }];
   await setBreaks(member, theirs);
   await button(page, "Save").click();
@@ -72,6 +76,7 @@ test("the card leaves another member's answer alone, and its own can be taken ba
 
   await setBreaks(member, []);
   await page.reload();
+  await button(page, QUESTION).click();
   await button(page, "Collection goes on").click();
   await expect.poll(stored(owner)).toMatchObject({ breaks: [], collectsAtNewYear: true });
   await tab(page, "Schedules");

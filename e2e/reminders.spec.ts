@@ -78,8 +78,12 @@ test("six tabs keep one stream, which passes on when the leading tab closes", as
   const listening = () => [...streams.values()].filter((one) => !one.isClosed());
 
   await owner.put({ name: "Plastic", rules: weekly(3) });
-  await owner.call("PUT", "/me/reminder", DAILY);
   await town.open(page, owner);
+  await expect(text(page, "reminders come only while the app is open")).toBeVisible();
+  await button(page, "Remind me").click();
+  await expect
+    .poll(async () => (await owner.call("GET", "/me")).body.reminder)
+    .toMatchObject(DAILY);
   for (let count = 1; count < 6; count++) {
     const newest = await context.newPage();
     await newest.goto(`${town.url}/settings`);
@@ -116,8 +120,13 @@ test("a Safari tab on iOS and a page on plain HTTP are told what would help", as
       delete window.Notification;
     }
   });
+  await owner.put();
   await owner.call("PUT", "/me/reminder", DAILY);
   await town.open(page, owner);
+  await expect(text(page, "This browser cannot remind you")).toBeVisible();
+  await expect(button(page, "Remind me")).toBeHidden();
+  await button(page, "Use my calendar").click();
+  await expect(switchNamed(page, "On the morning")).toBeChecked();
   for (const [path, advice] of [
     ["/settings", "Add to Home Screen"],
     ["/settings?plain", "only over HTTPS"],

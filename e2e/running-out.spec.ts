@@ -42,6 +42,7 @@ test("dates that have run out are never shown as empty days, and are asked for u
   await answer(page, "Has ended");
   await expect(today).toContainText("Nothing to put out today");
 
+  await button(page, "No thanks").click();
   await expect(request).toContainText("compare them with the new leaflet");
   await button(request, "Dismiss").click();
   await page.reload();

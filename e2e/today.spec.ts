@@ -1,6 +1,6 @@
 import { expect, japan, test } from "./support/fixtures";
 import { addTypes, monthly, sampleTown, weekly } from "./support/schedules";
-import { button, chips, cutOff, expectAccessible, resume, text } from "./support/screens";
+import { button, chips, cutOff, expectAccessible, resume, tab, text } from "./support/screens";
 
 const region = (page, name) => page.getByRole("region", { name });
 
@@ -26,12 +26,19 @@ test("Today says what is coming, what is missing or added, and asks no leaflet f
   );
   await expect(region(page, "Tomorrow")).toContainText("One-off collection: Burnable");
   await expect(region(page, "Coming up").getByRole("button")).toHaveText([
-    /Paper.*in 12 days.*Mon, Jan 18/,
-    /Glass.*in 14 days.*Wed, Jan 20/,
+    /Wed, Jan 13.*in 7 days.*Burnable/,
+    /Mon, Jan 18.*in 12 days.*Paper/,
+    /Wed, Jan 20.*in 14 days.*Burnable.*Glass/,
   ]);
   await expectAccessible(page);
-  await expect(button(page, "Later")).toBeVisible();
   await expect(region(page, "Time for the new leaflet")).toBeHidden();
+  const newYear = text(page, "Does collection stop at New Year?");
+  await expect(newYear).toBeHidden();
+  await button(page, "No thanks").click();
+  await expect(newYear).toBeVisible();
+  await page.reload();
+  await expect(newYear).toBeVisible();
+  await expect(button(page, "Save")).toBeHidden();
 
   const document = JSON.stringify({ name: "Glass", rules: [{ kind: "lunar" }] });
   await town.db.updateTable("garbage_types").set({ document }).execute();
@@ -39,6 +46,39 @@ test("Today says what is coming, what is missing or added, and asks no leaflet f
   await resume(page);
   await expect(region(page, "Today")).toContainText("Check your town's leaflet");
   await expect(text(page, /Nothing to put out|Next collection/)).toHaveCount(0);
+});
+
+test("Today follows the day, and opens at its top", async ({ town, owner, page }) => {
+  await page.setViewportSize({ width: 375, height: 568 });
+  await addTypes(
+    owner,
+    sampleTown("ja").map((type) => ({ ...type, putOutBy: "08:00" })),
+  );
+  await town.open(page, owner);
+  const heightOf = async (day) => (await chips(page, day).first().boundingBox())?.height;
+  const lead = async () => (await heightOf("Today")) - (await heightOf("Tomorrow"));
+  await expect(region(page, "Today")).toContainText(/Put out by 8:00.*びん・缶Glass, cans/);
+  await expect.poll(lead).toBeGreaterThan(0);
+
+  await town.passTimeUntil(japan("2027-01-06 08:01"));
+  await expect(region(page, "Today")).toContainText(/Was due by 8:00.*びん・缶/);
+  await expect.poll(lead).toBeLessThan(0);
+  await expectAccessible(page);
+
+  const heading = page.getByRole("heading", { name: "Today" });
+  for (const comeBack of [
+    () => tab(page, "Today"),
+    async () => {
+      await tab(page, "Settings");
+      await town.passTimeUntil(japan("2027-01-07 06:00"));
+      await tab(page, "Today");
+    },
+  ]) {
+    await region(page, "Coming up").getByRole("button").last().scrollIntoViewIfNeeded();
+    await expect(heading).not.toBeInViewport();
+    await comeBack();
+    await expect(heading).toBeInViewport({ ratio: 1 });
+  }
 });
 
 test.describe("on a small phone in Japanese", () => {
@@ -70,11 +110,10 @@ test.describe("on a small phone in Japanese", () => {
       for (const chip of [...(await chips(page, "今日").all()), chips(page, "明日")])
         await expect(chip).toBeInViewport({ ratio: 1 });
       const name = region(page, "今日").getByText(names[0], { exact: true });
-      expect(
-        await name.evaluate(
-          (span) => new Set([...span.getClientRects()].map(({ top }) => top)).size,
-        ),
-      ).toBe(1);
+      const lines = await name.evaluate(
+        (box) => box.clientHeight / parseFloat(getComputedStyle(box).lineHeight),
+      );
+      expect(lines).toBe(1);
 
       // No note is lost for want of room: its start shows, and a tap opens the rest.
       const notes = page.getByRole("button", { name: note });

@@ -2,6 +2,7 @@ import { getLocales } from "expo-localization";
 import * as Notifications from "expo-notifications";
 import { act, screen } from "expo-router/testing-library";
 import { defineTask } from "expo-task-manager";
+import { ScrollView } from "react-native";
 
 import { shownOf } from "@/lib/store/selectors";
 import { device } from "@/lib/store/store";
@@ -110,6 +111,43 @@ test.each(["/settings", "/household"])("tapping a reminder opens Today from %s",
   await act(async () => system.tapListeners.forEach((listener) => listener({})));
   await settle();
   expect(app.getPathname()).toBe("/today");
+});
+
+test("Today goes to its top from a reminder, on a new day and on a second tap of its tab", async () => {
+  await launchReminding({ path: "/today" });
+  const { scrollTo } = ScrollView.prototype;
+  const [tabs] = screen.UNSAFE_root.findAll(({ props }) => props.onTabSelected);
+  const { selectedScreenKey } = tabs.props.navStateRequest;
+  const tap = { nativeEvent: { selectedScreenKey, provenance: 1, actionOrigin: "user" } };
+  for (const [step, scrolls] of [
+    [() => resumeAt("2027-01-06 21:00"), 0],
+    [() => resumeAt("2027-01-07 06:00"), 1],
+    [() => act(async () => system.tapListeners.forEach((listener) => listener({}))), 1],
+    [() => act(async () => tabs.props.onTabSelected(tap)), 1],
+  ]) {
+    scrollTo.mockClear();
+    await step();
+    await settle();
+    expect(scrollTo.mock.calls.filter(([{ y }]) => y === 0)).toHaveLength(scrolls);
+  }
+});
+
+test.each([
+  ["08:00", "2027-01-06 07:00"],
+  ["06:30", "2027-01-12 20:00"],
+])("with garbage out by %s, Today offers a reminder at %s, once", async (putOutBy, first) => {
+  await launch({ types: [typeOf("缶", weekly(3), { putOutBy })] });
+  await press("Remind me");
+  expect(firstOf(1)).toEqual([[japan(first), `缶 (Cans)\nPut out by ${putOutBy.slice(1)}`]]);
+  await edit("reminder", "me", { enabled: false, eveningEnabled: false });
+  expect(screen.queryByText("Get a reminder?")).toBeNull();
+});
+
+test("Settings warns when the daily reminder comes after a type must be out", async () => {
+  await launchReminding({ types: [typeOf("Cans", weekly(3), { putOutBy: "08:00" })] });
+  expect(screen.queryByText(/too late/)).toBeNull();
+  await chooseTime(8, 30);
+  expect(screen.getByText(/out by 8:00, so a reminder at 8:30 comes too late/)).toBeOnTheScreen();
 });
 
 test("a reminder that goes off while the app is open shows in it, until it is switched off", async () => {

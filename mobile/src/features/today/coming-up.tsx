@@ -1,87 +1,106 @@
-import { type IsoDate, daysFrom, needsYearEndCheck } from "@garbage/recurrence";
+import { nameWithKind } from "@garbage/protocol";
+import { type IsoDate, daysFrom } from "@garbage/recurrence";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { TypeMark } from "@/components/type-mark";
+import { TypeName } from "@/components/type-name";
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { RowPanel } from "@/components/ui/panel";
 import { SPACE, TARGET } from "@/components/ui/theme";
-import { wholeWords } from "@/components/ui/whole-words";
 import { useMessages } from "@/lib/messages";
 
-import { type NextDate, changeText } from "./outlook";
+import type { Day } from "./outlook";
 import { Region } from "./region";
+import { useIsNarrow } from "./use-narrow";
 
-/** With less room, as under large text, a date beside a name would leave it a letter or two a line. */
-const SIDE_BY_SIDE_WIDTH = 240;
+/** Lines the names up from row to row. A longer date takes what it needs. */
+const DATE_COLUMN = 92;
 
-type RowProps = NextDate & { today: IsoDate; isStacked: boolean };
-
-function NextDateRow({ type, date, today, isStacked }: RowProps): ReactNode {
+function DayRow({ day, today }: { day: Day; today: IsoDate }): ReactNode {
+  const { date, due, yearEndCheck } = day;
   const t = useMessages();
+  const { fontScale } = useWindowDimensions();
+  const isSideBySide = !useIsNarrow();
   const days = daysFrom(today, date);
-  // Beside "in 4 days", a year would only take room from the name.
-  const day = (days < 365 ? t.date.short : t.date.shortWithYear)(date);
+  // Beside "in 4 days", a year would only take room from the names.
+  const when = (days < 365 ? t.date.short : t.date.shortWithYear)(date);
   const distance = t.today.inDays(days);
-  const remark = needsYearEndCheck(type, date) ? t.checkYearEnd : changeText(type, date, today, t);
+  const names = due.map(({ name }) => nameWithKind(name, t.language));
+  const remarks = yearEndCheck ? [yearEndCheck, ...day.remarks] : day.remarks;
   return (
     <AppPressable
-      aria-label={[day, distance, type.name, remark].filter(Boolean).join(t.common.listSeparator)}
+      aria-label={[when, distance, ...names, ...remarks].join(t.common.listSeparator)}
       onPress={() => router.navigate(`/day/${date}?from=today`)}
-      style={styles.row}
+      style={[styles.row, isSideBySide && styles.sideBySide]}
     >
-      <TypeMark mark={type.mark} />
-      <View style={[styles.text, !isStacked && styles.sideBySide]}>
-        <View style={!isStacked && styles.name}>
-          <AppText {...wholeWords(type.name)} />
-          {remark && <AppText size="tiny" tone="muted" {...wholeWords(remark)} />}
+      <View style={isSideBySide ? { minWidth: DATE_COLUMN * fontScale } : styles.dateLine}>
+        <AppText size="label">{when}</AppText>
+        <AppText size="tiny" tone="muted">
+          {distance}
+        </AppText>
+      </View>
+      <View style={[styles.contents, isSideBySide && styles.rest]}>
+        <View style={styles.types}>
+          {due.map((type) => (
+            <View key={type.id} style={styles.type}>
+              <TypeMark mark={type.mark} size={22} />
+              <TypeName name={type.name} kindSize="tiny" />
+            </View>
+          ))}
         </View>
-        <View style={!isStacked && styles.when}>
-          <AppText size="label">{distance}</AppText>
-          <AppText size="tiny" tone="muted">
-            {day}
+        {remarks.map((remark) => (
+          <AppText key={remark} size="tiny" tone="muted">
+            {remark}
           </AppText>
-        </View>
+        ))}
       </View>
     </AppPressable>
   );
 }
 
-type Props = { dates: NextDate[]; today: IsoDate; width: number };
+type Props = { near: Day[]; far: Day[]; today: IsoDate };
 
-export function ComingUp({ dates, today, width }: Props): ReactNode {
+/** The far days stand apart, since the collections between them are not listed. */
+export function ComingUp({ near, far, today }: Props): ReactNode {
   const t = useMessages();
-  if (dates.length === 0) return null;
+  const rowsOf = (days: Day[]): ReactNode => (
+    <RowPanel>
+      {days.map((day) => (
+        <DayRow key={day.date} day={day} today={today} />
+      ))}
+    </RowPanel>
+  );
+  if (near.length === 0) return null;
   return (
     <Region title={t.today.comingUp}>
-      <RowPanel>
-        {dates.map(({ type, date }) => (
-          <NextDateRow
-            key={type.id}
-            type={type}
-            date={date}
-            today={today}
-            isStacked={width < SIDE_BY_SIDE_WIDTH}
-          />
-        ))}
-      </RowPanel>
+      {rowsOf(near)}
+      {far.length > 0 && (
+        <>
+          <AppText role="heading" aria-level={3} size="small" tone="muted" style={styles.further}>
+            {t.today.furtherAhead}
+          </AppText>
+          {rowsOf(far)}
+        </>
+      )}
     </Region>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: TARGET + SPACE.sm,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.md,
+    minHeight: TARGET,
+    gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.sm,
+    paddingVertical: SPACE.sm + 2,
   },
-  text: { flex: 1 },
-  sideBySide: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
-  name: { flex: 1 },
-  when: { maxWidth: "50%", alignItems: "flex-end" },
+  sideBySide: { flexDirection: "row", paddingRight: SPACE.sm },
+  dateLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.sm },
+  contents: { justifyContent: "center", gap: SPACE.xs },
+  rest: { flex: 1 },
+  types: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.md, rowGap: SPACE.xs + 2 },
+  type: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  further: { paddingTop: SPACE.xs },
 });

@@ -1,3 +1,4 @@
+import { clockText, putOutByText } from "@garbage/protocol";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -7,33 +8,28 @@ import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Panel } from "@/components/ui/panel";
 import { RADIUS, SPACE, usePalette } from "@/components/ui/theme";
-import { wholeWords } from "@/components/ui/whole-words";
-import { fittedSize } from "@/components/ui/word-breaks";
 import { useMessages } from "@/lib/messages";
 import { holidayName } from "@/lib/messages/wording";
 import { hasUnreadableTypes } from "@/lib/store/selectors";
 import { useDevice } from "@/lib/store/store";
 
-import { type ChipSize, lineHeightOf } from "./chip-layout";
+import type { ChipSize } from "./chip-sizes";
 import type { Day } from "./outlook";
 import { Region } from "./region";
 import { TypeChips } from "./type-chips";
 
-type Props = { day: Day; isToday?: boolean; size: ChipSize; width: number };
+type Props = { day: Day; isToday?: boolean; leads: boolean; size: ChipSize };
 
-function NothingDue({ day, isToday, size, width }: Props): ReactNode {
+function NothingDue({ day, isToday, leads, size }: Props): ReactNode {
   const { today: t } = useMessages();
   const isKnown = !useDevice(hasUnreadableTypes) && day.unknown.length === 0;
   const nothing = isToday ? t.nothingToday : t.nothingTomorrow;
-  const text = isKnown ? nothing : t.unknown;
-  const font = fittedSize(text, width - SPACE.lg * 2, Math.min(22, size.font[0]), 14);
+  if (isKnown && !leads) return <AppText tone="muted">{nothing}</AppText>;
   return (
     <Panel style={[styles.nothing, { paddingVertical: size.padding[0] + SPACE.xs }]}>
-      <AppText
-        size={isToday ? "title" : "body"}
-        style={{ fontSize: font, lineHeight: lineHeightOf(font) }}
-        {...wholeWords(text)}
-      />
+      <AppText size={leads ? "title" : "body"} style={leads && styles.answer}>
+        {isKnown ? nothing : t.unknown}
+      </AppText>
       {isKnown && day.nextCollection !== undefined && (
         <AppText size="small" tone="muted">
           {day.nextCollection}
@@ -59,8 +55,11 @@ function YearEndLink({ text }: { text: string }): ReactNode {
 }
 
 export function DayPanel(props: Props): ReactNode {
-  const { day, isToday, size, width } = props;
+  const { day, isToday, leads, size } = props;
   const t = useMessages();
+  const time = day.sharedTime;
+  const isOver = isToday && !leads;
+  const restingTone = isOver ? "muted" : "ink";
   const detail = (
     <>
       {!isToday && (
@@ -73,22 +72,33 @@ export function DayPanel(props: Props): ReactNode {
           {holidayName(day.holiday, t)}
         </AppText>
       )}
+      {time !== undefined && (
+        <AppText
+          size={leads ? "label" : "small"}
+          tone={leads ? "ink" : "muted"}
+          style={styles.time}
+        >
+          {isOver ? t.today.putOutBy.passed(clockText(time)) : putOutByText(time, t.language)}
+        </AppText>
+      )}
     </>
   );
   return (
     <Region
       title={isToday ? t.date.today : t.date.tomorrow}
-      tone={isToday ? "accent" : "ink"}
+      tone={leads ? "accent" : restingTone}
       detail={detail}
     >
       {day.due.length === 0 ? (
         <NothingDue {...props} />
       ) : (
-        <TypeChips types={day.due} size={size} width={width} />
+        <TypeChips types={day.due} quiet={day.over} size={size} showsTime={time === undefined} />
       )}
       {day.yearEndCheck !== undefined && <YearEndLink text={day.yearEndCheck} />}
       {day.remarks.map((remark) => (
-        <AppText key={remark} size="small" tone="muted" {...wholeWords(remark)} />
+        <AppText key={remark} size="small" tone="muted">
+          {remark}
+        </AppText>
       ))}
     </Region>
   );
@@ -96,6 +106,8 @@ export function DayPanel(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   nothing: { gap: 2 },
+  answer: { fontSize: 19 },
+  time: { marginLeft: "auto" },
   shrinks: { flexShrink: 1 },
   link: {
     minHeight: 44,

@@ -1,57 +1,100 @@
+import { kindText } from "@garbage/protocol";
 import type { IsoDate } from "@garbage/recurrence";
 import type { ReactNode } from "react";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { MissingHolidaysNote } from "@/components/missing-holidays-note";
+import { SPACE } from "@/components/ui/theme";
 import { decidingHolidayYears } from "@/lib/dates/holiday-book";
 import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
+import type { Messages } from "@/lib/messages/en";
 import type { GarbageType } from "@/lib/store/garbage-type";
 
-import { NOTE_CHIP, type Room, chipSizesFor } from "./chip-layout";
+import { type ChipSize, ROW, sizesToTry } from "./chip-sizes";
 import { ComingUp } from "./coming-up";
 import { DayPanel } from "./day-panel";
-import { outlookOn } from "./outlook";
-import { PromptCards } from "./prompt-cards";
+import { type Day, outlookAt } from "./outlook";
+import { Prompt } from "./prompt";
 import { Region } from "./region";
 import { TypeChips } from "./type-chips";
+import { useFit } from "./use-fit";
+import { useIsNarrow } from "./use-narrow";
 
 type Props = {
   types: GarbageType[];
   today: IsoDate;
-  room: Room;
+  time: string;
+  /** The height that is in view without a scroll. */
+  room: number;
   /** Notices, which come straight after what is due. */
   children: ReactNode;
 };
 
+/** All that decides how tall a day is. */
+function textsOf({ date, holiday, due, over, remarks, yearEndCheck }: Day): unknown[] {
+  const chips = due.map(({ name, note, putOutBy }) => [name, note, putOutBy]);
+  return [date, holiday, chips, over.length, remarks, yearEndCheck];
+}
+
+/** The types that are still to go out, and have more to say than a chip of this size holds. */
+function cutShort({ due, over, sharedTime }: Day, size: ChipSize, t: Messages): GarbageType[] {
+  return due.filter((type) => {
+    const detail = kindText(type.name, t.language) ?? (!sharedTime && type.putOutBy);
+    return !over.includes(type) && ((type.note && !size.hasNote) || (detail && !size.detail));
+  });
+}
+
 /** Today and tomorrow first and whole, then all that can wait for a scroll. */
-export function Days({ types, today, room, children }: Props): ReactNode {
-  const [t, holidays] = [useMessages(), useHolidayBook()];
-  const { today: now, tomorrow: next, comingUp } = outlookOn(today, types, holidays, t);
-  const [nowSize, nextSize] = chipSizesFor(now, next, room);
-  const noted = nowSize.noteLines > 0 ? now.due : [];
-  const shown = nextSize.noteLines > 0 ? [...noted, ...next.due] : noted;
-  const withNotesLeft = [...new Set([...now.due, ...next.due])].filter(
-    (type) => type.note && !shown.includes(type),
-  );
+export function Days({ types, today, time, room, children }: Props): ReactNode {
+  const t = useMessages();
+  const holidays = useHolidayBook();
+  const { width, fontScale } = useWindowDimensions();
+  const outlook = outlookAt(today, time, types, holidays, t);
+  const { tomorrow, leading, comingUp, furtherAhead } = outlook;
+  const todayLeads = leading !== tomorrow;
+
+  const content = [
+    width,
+    fontScale,
+    t.language,
+    todayLeads,
+    textsOf(outlook.today),
+    textsOf(tomorrow),
+  ];
+  const sizes = sizesToTry(todayLeads, leading.due.length, useIsNarrow());
+  const fit = useFit(sizes, room, JSON.stringify(content));
+  const [todaySize, tomorrowSize] = fit.choice;
+  const withMore = new Set([
+    ...cutShort(outlook.today, todaySize, t),
+    ...cutShort(tomorrow, tomorrowSize, t),
+  ]);
+
   const yearsAtStake = new Set([
-    ...types.flatMap((type) => decidingHolidayYears(type, [today, next.date])),
-    ...comingUp.flatMap(({ type, date }) => decidingHolidayYears(type, [date])),
+    ...types.flatMap((type) => decidingHolidayYears(type, [today, tomorrow.date])),
+    ...[...comingUp, ...furtherAhead].flatMap(({ due, date }) =>
+      due.flatMap((type) => decidingHolidayYears(type, [date])),
+    ),
   ]);
   return (
     <>
-      <DayPanel isToday day={now} size={nowSize} width={room.width} />
-      <DayPanel day={next} size={nextSize} width={room.width} />
+      <View key={fit.key} onLayout={fit.onLayout} style={styles.days}>
+        <DayPanel isToday day={outlook.today} leads={todayLeads} size={todaySize} />
+        <DayPanel day={tomorrow} leads={!todayLeads} size={tomorrowSize} />
+      </View>
       {children}
-      {withNotesLeft.length > 0 && (
+      {withMore.size > 0 && (
         <Region title={t.today.notes}>
-          <TypeChips types={withNotesLeft} size={NOTE_CHIP} width={room.width} />
+          <TypeChips types={[...withMore]} size={ROW} showsTime />
         </Region>
       )}
-      <PromptCards types={types} today={today} />
-      <ComingUp dates={comingUp} today={today} width={room.width} />
+      <Prompt types={types} today={today} />
+      <ComingUp near={comingUp} far={furtherAhead} today={today} />
       {[...yearsAtStake].map((year) => (
         <MissingHolidaysNote key={year} year={year} />
       ))}
     </>
   );
 }
+
+const styles = StyleSheet.create({ days: { gap: SPACE.lg } });

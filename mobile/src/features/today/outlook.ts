@@ -1,7 +1,8 @@
 // What Today has to say, worked out from the types. No React.
+import { NOON } from "@garbage/protocol";
 import {
   type IsoDate,
-  daysFrom,
+  dueOn,
   firstUnknownDay,
   needsYearEndCheck,
   nextOccurrences,
@@ -11,41 +12,67 @@ import {
 
 import { type DayAgenda, agendaOn } from "@/lib/dates/day-agenda";
 import type { HolidayBook } from "@/lib/dates/holiday-book";
+import { isOverAt } from "@/lib/dates/put-out-by";
 import type { Messages } from "@/lib/messages/en";
 import { namesOf, nearDay, oneOffText, shortDate } from "@/lib/messages/wording";
 import type { GarbageType } from "@/lib/store/garbage-type";
 
 export type Day = DayAgenda & {
   date: IsoDate;
+  /** The types that were due, and whose time has passed. */
+  over: GarbageType[];
+  /** The "Put out by" time, if all that is due has the same one. */
+  sharedTime: string | undefined;
   /** How the day differs from the usual: what is added, moved or not known, and what is missing and why. */
   remarks: string[];
   /** Set while something is due on a day that may lie in a year-end break. */
   yearEndCheck: string | undefined;
-  /** For a day with nothing due. */
+  /** Only for the day that leads, when it has nothing due. */
   nextCollection: string | undefined;
 };
 
-export type NextDate = { type: GarbageType; date: IsoDate };
-export type Outlook = { today: Day; tomorrow: Day; comingUp: NextDate[] };
+export type Outlook = {
+  today: Day;
+  tomorrow: Day;
+  /** Today, until all its collections are over, and then tomorrow. */
+  leading: Day;
+  /** Collection days after tomorrow, with none left out. */
+  comingUp: Day[];
+  /** The next days of the types that come later still. */
+  furtherAhead: Day[];
+};
 
-/** Soonest first, and in creation order within a day. A type that has ended is left out. */
-function nextDates(types: GarbageType[], from: IsoDate, holidays: HolidayBook): NextDate[] {
-  return types
-    .flatMap((type, order) =>
-      nextOccurrences(type, from, 1, holidays.dates).map((date) => ({ type, date, order })),
-    )
-    .sort((a, b) => daysFrom(b.date, a.date) || a.order - b.order);
+const WEEK = 7;
+
+/** The days on which these types are next collected, in order. */
+function nextDates(types: GarbageType[], from: IsoDate, holidays: HolidayBook): IsoDate[] {
+  const dates = types.flatMap((type) => nextOccurrences(type, from, 1, holidays.dates));
+  return [...new Set(dates)].sort();
 }
 
-/** How the type departs from its pattern on a date, if it does. */
-export function changeText(
-  type: GarbageType,
-  date: IsoDate,
+/**
+ * `near` has every collection day after tomorrow until each type has had its turn, for at most a
+ * week. It always has the first one. `far` has the days of the types that are left.
+ */
+function datesAhead(
   today: IsoDate,
-  t: Messages,
-): string | undefined {
-  const oneOff = oneOffOn(type, date);
-  return oneOff && oneOffText(oneOff, date, today, t);
+  types: GarbageType[],
+  holidays: HolidayBook,
+): Record<"near" | "far", IsoDate[]> {
+  const [first] = nextDates(types, plusDays(today, 2), holidays);
+  if (!first) return { near: [], far: [] };
+  const turns = nextDates(types, today, holidays).filter((date) => date > first);
+  const lastTurn = turns.at(-1) ?? first;
+  const weekEnd = plusDays(today, WEEK);
+  const near = [first];
+  for (
+    let date = plusDays(first, 1);
+    date <= weekEnd && date <= lastTurn;
+    date = plusDays(date, 1)
+  ) {
+    if (dueOn(types, date, holidays.dates).length > 0) near.push(date);
+  }
+  return { near, far: turns.filter((date) => date > weekEnd) };
 }
 
 function yearEndCheckOn(date: IsoDate, due: GarbageType[], t: Messages): string | undefined {
@@ -56,52 +83,80 @@ function yearEndCheckOn(date: IsoDate, due: GarbageType[], t: Messages): string 
     : t.common.labelled(t.checkYearEnd, namesOf(unsure, t));
 }
 
-export function outlookOn(
+function sharedTimeOf(due: GarbageType[]): string | undefined {
+  const time = due[0]?.putOutBy;
+  return due.every(({ putOutBy }) => putOutBy === time) ? time : undefined;
+}
+
+/** A type that is not known may be due, so its time counts. An empty day ends at noon. */
+function isDayOver({ due, unknown }: DayAgenda, time: string): boolean {
+  const types = [...due, ...unknown];
+  return types.length > 0 ? types.every((type) => isOverAt(type, time)) : time >= NOON;
+}
+
+/** `time` is "HH:mm" on the household's clock. */
+export function outlookAt(
   today: IsoDate,
+  time: string,
   types: GarbageType[],
   holidays: HolidayBook,
   t: Messages,
 ): Outlook {
+  const tomorrow = plusDays(today, 1);
+  const leadingDate = isDayOver(agendaOn(today, types, holidays), time) ? tomorrow : today;
+
   function nextCollectionAfter(date: IsoDate): string | undefined {
-    const next = nextDates(types, date, holidays)[0]?.date;
+    const next = nextDates(types, date, holidays)[0];
     if (!next || types.some((type) => (firstUnknownDay(type, date) ?? next) < next))
       return undefined;
     const when = nearDay(next, today, t) ?? shortDate(next, today, t);
     return t.today.nextCollection(when);
   }
 
-  /** Types with the same remark share a line. */
-  function remarksOn(date: IsoDate, { cancelled, unknown }: DayAgenda): string[] {
-    const remarked = types.flatMap((type) => {
-      const reason = cancelled.find((entry) => entry.type === type)?.reason;
-      const label = unknown.includes(type)
-        ? t.calendar.unknown
-        : (changeText(type, date, today, t) ?? (reason && t.cancelled[reason]));
-      return label ? [{ label, name: type.name }] : [];
+  function remarkOn(type: GarbageType, date: IsoDate, agenda: DayAgenda): string | undefined {
+    if (agenda.unknown.includes(type)) return t.calendar.unknown;
+    const oneOff = oneOffOn(type, date);
+    if (oneOff) return oneOffText(oneOff, date, today, t);
+    const reason = agenda.cancelled.find((entry) => entry.type === type)?.reason;
+    return reason && t.cancelled[reason];
+  }
+
+  /** Types with the same remark share a line. A later day's row does not name them all again. */
+  function remarksOn(date: IsoDate, agenda: DayAgenda): string[] {
+    const remarks = types.map((type) => remarkOn(type, date, agenda));
+    return [...new Set(remarks)].flatMap((remark) => {
+      if (!remark) return [];
+      const names = namesOf(
+        types.filter((_, at) => remarks[at] === remark),
+        t,
+      );
+      const isWholeRow = date > tomorrow && names === namesOf(agenda.due, t);
+      return isWholeRow ? remark : t.common.labelled(remark, names);
     });
-    return [...new Set(remarked.map(({ label }) => label))].map((label) =>
-      t.common.labelled(
-        label,
-        namesOf(
-          remarked.filter((one) => one.label === label),
-          t,
-        ),
-      ),
-    );
   }
 
   function dayOf(date: IsoDate): Day {
     const agenda = agendaOn(date, types, holidays);
+    const { due } = agenda;
+    const over = due.filter((type) => date === today && isOverAt(type, time));
     return {
       ...agenda,
       date,
+      over,
+      sharedTime: sharedTimeOf(due),
       remarks: remarksOn(date, agenda),
-      yearEndCheck: yearEndCheckOn(date, agenda.due, t),
-      nextCollection: agenda.due.length === 0 ? nextCollectionAfter(date) : undefined,
+      yearEndCheck: date < leadingDate ? undefined : yearEndCheckOn(date, due, t),
+      nextCollection:
+        due.length === 0 && date === leadingDate ? nextCollectionAfter(date) : undefined,
     };
   }
 
-  const [now, next] = [dayOf(today), dayOf(plusDays(today, 1))];
-  const remaining = types.filter((type) => !now.due.includes(type) && !next.due.includes(type));
-  return { today: now, tomorrow: next, comingUp: nextDates(remaining, today, holidays) };
+  const days = { today: dayOf(today), tomorrow: dayOf(tomorrow) };
+  const { near, far } = datesAhead(today, types, holidays);
+  return {
+    ...days,
+    leading: leadingDate === today ? days.today : days.tomorrow,
+    comingUp: near.map(dayOf),
+    furtherAhead: far.map(dayOf),
+  };
 }

@@ -1,4 +1,4 @@
-// When Today asks its two questions: about the year-end break, and for the new leaflet.
+// When Today asks about the year-end break, and for the new leaflet.
 import {
   type HouseholdBreaks,
   type IsoDate,
@@ -14,6 +14,9 @@ import type { Prompts } from "@/lib/storage/records";
 import type { GarbageType } from "@/lib/store/garbage-type";
 
 const december = (day: string, today: IsoDate): IsoDate => `${comingNewYear(today) - 1}-12-${day}`;
+
+/** From 1 December to 3 January. */
+export const isYearEndNear = (today: IsoDate): boolean => today >= december("01", today);
 
 /**
  * When the card returns after Later: on 1 December. Within December it returns after a week, and by
@@ -33,7 +36,7 @@ export function asksYearEnd(
 ): boolean {
   const year = comingNewYear(today);
   // Whoever enters each year's dates from the leaflet does not have the next ones in January.
-  const isEarly = isNewYearAnswered(setting, year - 1) && today < december("01", today);
+  const isEarly = isNewYearAnswered(setting, year - 1) && !isYearEndNear(today);
   return !isNewYearAnswered(setting, year) && !isEarly && today >= yearEndFrom;
 }
 

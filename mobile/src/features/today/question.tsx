@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Panel } from "@/components/ui/panel";
 import { SPACE } from "@/components/ui/theme";
-import { wholeWords } from "@/components/ui/whole-words";
 
 type Props = { title: string; lines: string[]; children: ReactNode };
 
@@ -17,7 +16,9 @@ export function Question({ title, lines, children }: Props): ReactNode {
           {title}
         </AppText>
         {lines.map((line) => (
-          <AppText key={line} size="small" tone="muted" {...wholeWords(line)} />
+          <AppText key={line} size="small" tone="muted">
+            {line}
+          </AppText>
         ))}
       </View>
       {children}

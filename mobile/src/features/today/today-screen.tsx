@@ -1,6 +1,6 @@
-import { todayIn } from "@garbage/recurrence";
+import { todayIn, wallClockIn } from "@garbage/recurrence";
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FOLDED_TRAY_HEIGHT } from "@/components/edit-notice-tray";
@@ -9,44 +9,47 @@ import { NotLoaded } from "@/components/not-loaded";
 import { SyncNotices } from "@/components/sync-notices";
 import { SyncedPage } from "@/components/synced-page";
 import { AppText } from "@/components/ui/app-text";
-import { COLUMN, SPACE } from "@/components/ui/theme";
-import { fittedSize } from "@/components/ui/word-breaks";
 import { ZoneNote } from "@/components/zone-note";
-import { useMinute, useToday } from "@/lib/dates/clock";
+import { useMinute } from "@/lib/dates/clock";
 import { clockErrorOf } from "@/lib/dates/wrong-clock";
 import { useMessages } from "@/lib/messages";
 import { hasUnreadableTypes, noticesOf, timeZoneOf } from "@/lib/store/selectors";
 import { useDevice, useTypes } from "@/lib/store/store";
 import { useRefreshOnFocus } from "@/lib/sync/refresh";
 
-import type { Room } from "./chip-layout";
 import { ClockNotice } from "./clock-notice";
 import { Days } from "./days";
+import { useIsNarrow } from "./use-narrow";
+import { useOpensAtTop } from "./use-opens-at-top";
 
-/** About what the banner, the title and the tallest tab bar take, and the clock's notice. */
-const [BARS, CLOCK_NOTICE] = [140, 96];
+/** About what the banner, the title and the tallest tab bar take. */
+const BARS = 140;
+const CLOCK_NOTICE = 96;
 
-function useRoom(taken: number): Room {
-  const [{ width, height, fontScale }, { top, bottom }] = [
-    useWindowDimensions(),
-    useSafeAreaInsets(),
-  ];
+/** The height that is in view without a scroll. */
+function useRoom(hasClockNotice: boolean): number {
+  const { height, fontScale } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
   const hasTray = useDevice((state) => noticesOf(state).length > 0);
-  return {
-    width: (Math.min(width, COLUMN.maxWidth) - SPACE.lg * 2) / fontScale,
-    height: (height - top - bottom - BARS - (hasTray ? FOLDED_TRAY_HEIGHT : 0)) / fontScale - taken,
-  };
+  const taken =
+    (hasTray ? FOLDED_TRAY_HEIGHT : 0) + (hasClockNotice ? CLOCK_NOTICE * fontScale : 0);
+  return height - top - bottom - BARS - taken;
 }
 
 export function TodayScreen(): ReactNode {
-  const [t, types, today, now] = [useMessages(), useTypes(), useToday(), useMinute()];
+  const t = useMessages();
+  const types = useTypes();
+  const now = useMinute();
+  const timeZone = useDevice(timeZoneOf);
+  const { date: today, time } = wallClockIn(timeZone, new Date(now));
+  const scrollRef = useOpensAtTop(today);
   useRefreshOnFocus();
   const hasUnreadable = useDevice(hasUnreadableTypes);
   const clockError = useDevice((state) => clockErrorOf(state, now));
   // On the wrong day, all that follows is wrong, so the notice has to come first.
-  const isWrongDay = todayIn(useDevice(timeZoneOf), new Date(now + clockError)) !== today;
-  const room = useRoom(isWrongDay ? CLOCK_NOTICE : 0);
-  const title = t.date.long(today);
+  const isWrongDay = todayIn(timeZone, new Date(now + clockError)) !== today;
+  const room = useRoom(isWrongDay);
+  const isNarrow = useIsNarrow();
   const notices = (
     <>
       {!isWrongDay && <ClockNotice error={clockError} />}
@@ -56,15 +59,16 @@ export function TodayScreen(): ReactNode {
   return (
     <SyncedPage
       title={
-        <AppText size="display" style={{ fontSize: fittedSize(title, room.width, 26, 18) }}>
-          {title}
+        <AppText size="display" style={isNarrow && styles.smallTitle}>
+          {t.date.long(today)}
         </AppText>
       }
+      scrollRef={scrollRef}
       foldsNotices
     >
       {isWrongDay && <ClockNotice error={clockError} />}
       {types !== null && (types.length > 0 || hasUnreadable) ? (
-        <Days types={types} today={today} room={room}>
+        <Days types={types} today={today} time={time} room={room}>
           {notices}
         </Days>
       ) : (
@@ -77,3 +81,5 @@ export function TodayScreen(): ReactNode {
     </SyncedPage>
   );
 }
+
+const styles = StyleSheet.create({ smallTitle: { fontSize: 22 } });

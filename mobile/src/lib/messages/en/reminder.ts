@@ -12,6 +12,7 @@ export const reminder = {
     decline: "No thanks",
     isOn: "The reminder is on. You can change its time in Settings.",
     blocked: "This app is not allowed to notify you.",
+    allow: "Allow notifications",
     notInBrowser: "This browser cannot remind you as it is set up. Your calendar app can.",
     useCalendar: "Use my calendar",
   },

@@ -14,6 +14,7 @@ export const reminder: Messages["reminder"] = {
     decline: "いいえ",
     isOn: "通知をオンにしました。時刻は「設定」で変更できます。",
     blocked: "このアプリは通知を許可されていません。",
+    allow: "通知を許可する",
     notInBrowser: "このブラウザでは今は通知できません。カレンダーアプリなら届きます。",
     useCalendar: "カレンダーで通知",
   },

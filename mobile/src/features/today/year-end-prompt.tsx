@@ -1,3 +1,4 @@
+// Today's question whether collection stops at New Year.
 import {
   type HouseholdBreaks,
   type IsoDate,
@@ -5,28 +6,29 @@ import {
   isNewYearAnswered,
 } from "@garbage/recurrence";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { saveBreaks } from "@/components/save-breaks";
 import { ActionButton } from "@/components/ui/action-button";
+import { AppPressable } from "@/components/ui/app-pressable";
+import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
 import { showToast } from "@/components/ui/overlays/toast";
-import { SPACE } from "@/components/ui/theme";
+import { SPACE, TARGET } from "@/components/ui/theme";
 import { useAction } from "@/components/use-action";
 import { USUAL_YEAR_END, withEdit } from "@/lib/dates/break-list";
 import { useMessages } from "@/lib/messages";
 import { breakText } from "@/lib/messages/wording";
-import type { GarbageType } from "@/lib/store/garbage-type";
 import { breaksOf } from "@/lib/store/selectors";
-import { device, useDevice } from "@/lib/store/store";
+import { device } from "@/lib/store/store";
 import { refreshBriefly } from "@/lib/sync/refresh";
 
-import { CompareCard, NewLeafletCard } from "./leaflet-cards";
-import { asksYearEnd, leafletEndsToCompare, returnAfterLater, runningOut } from "./prompts";
 import { Question } from "./question";
-import { usePrompts } from "./use-prompts";
 
-function YearEndCard({ today, onLater }: { today: IsoDate; onLater: () => void }): ReactNode {
+type Props = { today: IsoDate; onLater: () => void };
+
+export function YearEndCard({ today, onLater }: Props): ReactNode {
   const t = useMessages();
   const say = t.today.yearEnd;
   const [answer, isBusy] = useAction(
@@ -68,34 +70,30 @@ function YearEndCard({ today, onLater }: { today: IsoDate; onLater: () => void }
   );
 }
 
-/** The cards that ask something. They stand below all that is due. */
-export function PromptCards({ types, today }: { types: GarbageType[]; today: IsoDate }): ReactNode {
-  const setting = useDevice(breaksOf);
-  const [prompts, remember] = usePrompts();
-  if (!prompts) return null;
-  const unknown = runningOut(types, today);
-  const ends = unknown.length > 0 ? [] : leafletEndsToCompare(types, prompts, today);
+/** Until December the question is one line, and a tap opens its answers. */
+export function YearEndLine(props: Props): ReactNode {
+  const t = useMessages();
+  const [isOpen, setOpen] = useState(false);
+  if (isOpen) return <YearEndCard {...props} />;
   return (
-    <>
-      {unknown.length > 0 && <NewLeafletCard types={unknown} today={today} />}
-      {asksYearEnd(setting, prompts, today) && (
-        <YearEndCard
-          today={today}
-          onLater={() => remember({ yearEndFrom: returnAfterLater(today) })}
-        />
-      )}
-      {ends[0] && (
-        <CompareCard
-          end={ends[0]}
-          today={today}
-          onSeen={() => remember({ endingsSeen: [...(prompts.endingsSeen ?? []), ...ends] })}
-        />
-      )}
-    </>
+    <AppPressable aria-expanded={false} onPress={() => setOpen(true)} style={styles.line}>
+      <AppText size="small" tone="muted" style={styles.question}>
+        {t.today.yearEnd.title}
+      </AppText>
+      <Icon name="expand" size={20} tone="muted" />
+    </AppPressable>
   );
 }
 
 const styles = StyleSheet.create({
+  line: {
+    minHeight: TARGET,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.xs,
+    marginVertical: -SPACE.sm,
+  },
+  question: { flexShrink: 1 },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
   half: { flexGrow: 1, minWidth: "45%" },
   links: {
