@@ -1,6 +1,18 @@
 import { expect, japan, test } from "./support/fixtures";
 import { addTypes, monthly, sampleTown, weekly } from "./support/schedules";
-import { button, chips, cutOff, expectAccessible, resume, tab, text } from "./support/screens";
+import {
+  button,
+  chips,
+  cutOff,
+  expectAccessible,
+  listRow,
+  openNewType,
+  openType,
+  resume,
+  save,
+  tab,
+  text,
+} from "./support/screens";
 
 const region = (page, name) => page.getByRole("region", { name });
 
@@ -79,6 +91,29 @@ test("Today follows the day, and opens at its top", async ({ town, owner, page }
     await comeBack();
     await expect(heading).toBeInViewport({ ratio: 1 });
   }
+});
+
+test("a time is added in the editor, passes to a new type, and is taken off", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await owner.put({ rules: weekly(3) });
+  await town.open(page, owner);
+  await openType(page, "Burnable");
+  await button(page, "Add a “Put out by” time").click();
+  await page.getByLabel("Minute").selectOption("30");
+  await save(page);
+  await expect(listRow(page, "Burnable")).toContainText("Put out by 8:30");
+  await expect.poll(owner.types).toMatchObject([{ putOutBy: "08:30" }]);
+
+  await openNewType(page);
+  await expect(page.getByLabel("Minute")).toHaveValue("30");
+  await button(page, "Close").click();
+  await openType(page, "Burnable");
+  await button(page, "Remove the time").click();
+  await save(page);
+  await expect.poll(async () => (await owner.types())[0]).not.toHaveProperty("putOutBy");
 });
 
 test.describe("on a small phone in Japanese", () => {

@@ -22,6 +22,7 @@ import { DaysFields } from "./days-fields";
 import type { Draft } from "./draft";
 import { isTaken } from "./names";
 import { PreviewBar } from "./preview-bar";
+import { PutOutByField } from "./put-out-by-field";
 import { SaveButton } from "./save-button";
 import { StrandedQuestion } from "./stranded-question";
 import type { Editor } from "./use-editor";
@@ -143,6 +144,7 @@ export function EditorForm({ editor, scroll, nameRef, onOpenYear }: Props): Reac
             error={textError("note", LIMITS.note)}
             onChangeText={(note) => change({ note })}
           />
+          <PutOutByField value={draft.putOutBy} onChange={(putOutBy) => change({ putOutBy })} />
           {subject.remove && (
             <View>
               <ActionButton kind="quiet" label={t.editor.duplicate} onPress={duplicate} />

@@ -14,6 +14,7 @@ import { useJustSaved } from "@/lib/store/just-saved";
 import { leastUsedColor } from "@/lib/store/least-used-color";
 import { breaksOf, refusedEditOf, typesOf } from "@/lib/store/selectors";
 import { device } from "@/lib/store/store";
+import { usualPutOutBy } from "@/lib/store/usual-time";
 import { dropEdit } from "@/lib/sync/outbox";
 
 import { type Draft, draftOf, duplicateOf, editedFields } from "./draft";
@@ -107,7 +108,9 @@ export function newSubject(returnsTo: Tab, likeId?: string): Subject | undefined
   if (!types || types.length >= LIMITS.typesPerHousehold) return undefined;
   const color = leastUsedColor(types);
   const original = types.find((type) => type.id === likeId);
-  const draft = original ? duplicateOf(fieldsOfType(original), color) : draftOf({ color });
+  const draft = original
+    ? duplicateOf(fieldsOfType(original), color)
+    : draftOf({ color, putOutBy: usualPutOutBy(types) });
   return storedSubject({ draft, base: null, returnsTo });
 }
 

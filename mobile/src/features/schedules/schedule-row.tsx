@@ -1,3 +1,4 @@
+import { putOutByText } from "@garbage/protocol";
 import { type IsoDate } from "@garbage/recurrence";
 import { router } from "expo-router";
 import { type ReactNode, useRef } from "react";
@@ -7,6 +8,7 @@ import type { SwipeableMethods } from "react-native-gesture-handler/ReanimatedSw
 import { confirmAndDelete } from "@/components/delete-type";
 import { Swipeable } from "@/components/swipes";
 import { TypeMark } from "@/components/type-mark";
+import { TypeName } from "@/components/type-name";
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
@@ -29,6 +31,8 @@ export function ScheduleRow({ type, today, isNew }: Props): ReactNode {
     confirmAndDelete(type.id, fieldsOfType(type), t).finally(() => swipeable.current?.close()),
   );
   useAnnouncement(isNew ? t.schedules.saved(type.name) : undefined);
+  const time = type.putOutBy && putOutByText(type.putOutBy, t.language);
+  const summary = [scheduleText(type, today, t), time].filter(Boolean).join(" · ");
   // A screen reader reaches this button in a browser, and the row's "delete" action on a phone.
   const deleteButton = (): ReactNode => (
     <AppPressable
@@ -60,8 +64,8 @@ export function ScheduleRow({ type, today, isNew }: Props): ReactNode {
         >
           <TypeMark mark={type.mark} size={32} />
           <View style={styles.text}>
-            <AppText size="strong">{type.name}</AppText>
-            <AppText size="small">{scheduleText(type, today, t)}</AppText>
+            <TypeName name={type.name} size="strong" />
+            <AppText size="small">{summary}</AppText>
             <NextDate type={type} today={today} />
           </View>
           <Icon name="next" size={20} tone="muted" />

@@ -43,6 +43,7 @@ export function TimeField({ label, value, half, onChange }: TimeFieldProps): Rea
         onChange={({ target }) => onChange(`${hour}:${target.value}`)}
       >
         {options(0, 60 / MINUTE_STEP, MINUTE_STEP)}
+        {Number(minute) % MINUTE_STEP !== 0 && <option>{minute}</option>}
       </select>
     </View>
   );

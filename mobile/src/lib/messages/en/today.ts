@@ -11,7 +11,7 @@ export const today = {
   notes: "Notes",
   putOutBy: {
     label: "Put out by",
-    add: "Add a time to put it out by",
+    add: "Add a “Put out by” time",
     remove: "Remove the time",
     passed: (time: string): string => `Was due by ${time}`,
   },

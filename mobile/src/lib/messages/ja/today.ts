@@ -8,8 +8,8 @@ export const today: Messages["today"] = {
   added: "臨時収集",
   notes: "メモ",
   putOutBy: {
-    label: "出す時刻（まで）",
-    add: "出す時刻を追加",
+    label: "出す期限",
+    add: "何時までに出すかを追加",
     remove: "時刻を削除",
     passed: (time) => `${time}を過ぎました`,
   },
