@@ -1,4 +1,4 @@
-// The start to Today, beside 0.1.0, for `npm run bench`.
+// The start to Today, for `npm run bench`.
 //
 // Playwright only signs in, since it would distort a start twice. Its windows are private, and so keep
 // no compiled code. And its inspector reads every error's stack, which can parse the script again.
@@ -9,11 +9,10 @@ import { chromium } from "@playwright/test";
 import { launch } from "chrome-launcher";
 import devtools from "chrome-remote-interface";
 
-import { againstBaseline } from "../scripts/bench/baseline";
-import { report } from "../scripts/bench/report";
+import { median, report } from "../scripts/bench/report";
 import { findChromium } from "../scripts/chromium";
-import { SETTLE_MS, TYPES, test } from "./support/releases";
-import { inTurns, signedInPage } from "./support/timing";
+import { SETTLE_MS, TYPES, test } from "./support/served-app";
+import { signedInPage } from "./support/timing";
 
 const CPU_SLOWDOWN = 4;
 /** Chromium keeps a script's compiled code once it has seen the script twice. */
@@ -23,7 +22,7 @@ const ROUNDS = 15;
 const NEW_TAB_MS = 500;
 
 async function signedInBrowser(backend, hasWorker) {
-  const userDataDir = test.info().outputPath(new URL(backend.url).port);
+  const userDataDir = test.info().outputPath("profile");
   mkdirSync(userDataDir, { recursive: true });
   const context = await chromium.launchPersistentContext(userDataDir, {
     serviceWorkers: hasWorker ? "allow" : "block",
@@ -51,7 +50,7 @@ function noteWhenTodayShows(hasWorker) {
 }
 
 /** In a new tab, as when someone opens the app. A reload would keep the compiled code in memory. */
-async function timeStart({ browser: { port }, url, hasWorker }) {
+async function timeStart({ port }, url, hasWorker) {
   const { viewport, deviceScaleFactor } = test.info().project.use;
   const target = await devtools.New({ port });
   const { Emulation, Fetch, Page, Runtime } = await devtools({ port, target });
@@ -71,19 +70,18 @@ async function timeStart({ browser: { port }, url, hasWorker }) {
 const STARTS = { "with the service worker": true, "without it, as on plain HTTP": false };
 
 for (const [name, hasWorker] of Object.entries(STARTS)) {
-  test(`the start to Today, ${name}`, async ({ backends }) => {
-    const devices = [];
+  test(`the start to Today, ${name}`, async ({ backend }) => {
+    const browser = await signedInBrowser(backend, hasWorker);
     try {
-      for (const backend of backends) {
-        const browser = await signedInBrowser(backend, hasWorker);
-        devices.push({ browser, url: backend.url, hasWorker });
+      const times = [];
+      for (let round = 0; round < WARM_UPS + ROUNDS; round++) {
+        times.push(await timeStart(browser, backend.url, hasWorker));
       }
-      await inTurns(devices, WARM_UPS, timeStart);
-      report(`Start to Today, CPU slowed ${CPU_SLOWDOWN} times: median milliseconds`, {
-        [name]: againstBaseline(...(await inTurns(devices, ROUNDS, timeStart))),
+      report(`Start to Today, CPU slowed ${CPU_SLOWDOWN} times`, {
+        [name]: { "median milliseconds": median(times.slice(WARM_UPS)) },
       });
     } finally {
-      for (const { browser } of devices) await browser.kill();
+      await browser.kill();
     }
   });
 }

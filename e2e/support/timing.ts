@@ -1,5 +1,4 @@
 // What the browser's benchmarks share. They run on the real clock.
-import { median } from "../../scripts/bench/report";
 import { expect } from "./fixtures";
 import { addTypes } from "./schedules";
 import { button } from "./screens";
@@ -19,15 +18,6 @@ export async function signedInPage(browser, backend, types, household = backend.
   return page;
 }
 
-/** The pages take turns, so that noise hits all alike. Gives each page's median. */
-export async function inTurns(pages, rounds, time) {
-  const samples = pages.map(() => []);
-  for (let round = 0; round < rounds; round++) {
-    for (const [index, page] of pages.entries()) samples[index].push(await time(page, round));
-  }
-  return samples.map((times) => median(times.flat()));
-}
-
 /** Runs in the page. Milliseconds from a click to the end of the first frame with `result` in view. */
 async function clickToFrame(control, result) {
   // A message posted during a frame arrives once it is drawn, before any task that the click queues.
@@ -44,7 +34,8 @@ async function clickToFrame(control, result) {
   // Clicking at the start of a frame leaves no idle wait in the time.
   await new Promise(requestAnimationFrame);
   if (isInView()) throw new Error(`${result} was in view before the click`);
-  const [started, firstFrame] = [performance.now(), frameEnd()];
+  const started = performance.now();
+  const firstFrame = frameEnd();
   control.click();
   let ended = await firstFrame;
   while (!isInView()) ended = await new Promise(requestAnimationFrame).then(frameEnd);
