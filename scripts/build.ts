@@ -39,7 +39,9 @@ async function buildIfStale(
   for (const file of [...SHARED_SOURCES, ...sources].flatMap(filesUnder)) {
     if (!file.includes(".test.")) hash.update(file).update(readFileSync(file));
   }
-  const [digest, folder, stamp] = [hash.digest("hex"), `dist/${name}`, `dist/${name}.sha256`];
+  const digest = hash.digest("hex");
+  const folder = `dist/${name}`;
+  const stamp = `${folder}.sha256`;
   if (existsSync(folder) && existsSync(stamp) && readFileSync(stamp, "utf8") === digest) return;
 
   console.log(`Building ${folder}...`);

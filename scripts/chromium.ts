@@ -13,9 +13,3 @@ export function findChromium(): string | undefined {
   const installed = onPath("chromium", "chromium-browser", "google-chrome");
   return process.env.CHROMIUM_PATH || [...installed, chromium.executablePath()].find(existsSync);
 }
-
-/** The same engine without the browser around it, if there is one and CHROMIUM_PATH is not set. */
-export function findHeadlessShell(): string | undefined {
-  if (process.env.CHROMIUM_PATH) return undefined;
-  return onPath("chromium-headless-shell").find(existsSync);
-}

@@ -1,3 +1,4 @@
+// Runs the steps of `npm test`, prints a line for each, and counts their tests.
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { existsSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
@@ -17,12 +18,6 @@ type Step = {
 
 /** Steps that run in order. */
 export type Lane = Step[];
-
-/**
- * Compilers and renderers make much short-lived garbage. A larger nursery saves a tenth of their
- * time, and one collector thread a little more, since the other lane keeps the other core busy.
- */
-const NODE_OPTIONS = `--max-semi-space-size=64 --v8-pool-size=1 ${process.env.NODE_OPTIONS ?? ""}`;
 
 type Counts = { passed: number; failed: number };
 
@@ -48,7 +43,7 @@ async function runStep({ name, command, report, cwd, env }: Step): Promise<Count
   const child = spawn(`${command} ${reporting?.args ?? ""}`, {
     shell: true,
     cwd,
-    env: { ...process.env, ...EXPO_ENV, NODE_OPTIONS, ...env, ...reporting?.env },
+    env: { ...process.env, ...EXPO_ENV, ...env, ...reporting?.env },
     stdio: ["ignore", "pipe", "pipe"],
   });
   const output: Buffer[] = [];

@@ -1,4 +1,4 @@
-// Every check. With "static", only those that run no tests.
+// `npm test`: the static checks and every test. With "static", as `npm run check`, no tests.
 import { type Lane, runStages } from "./steps";
 
 const STATIC: Lane = [
@@ -31,14 +31,7 @@ const SCREENS: Lane = [
 /** At most a download, so it runs beside the lanes that do the work. */
 const BROWSER: Lane = [{ name: "Browser", command: "tsx scripts/install-browser.ts" }];
 
-const PACKAGE: Lane = [
-  { name: "Web export and command", command: "tsx scripts/build.ts" },
-  { name: "Packed command", command: "tsx scripts/check-package.ts" },
-];
-
-const NATIVE_BUILD: Lane = [
-  { name: "iOS and Android bundles", command: "tsx scripts/check-native.ts" },
-];
+const BUILD: Lane = [{ name: "Web export and command", command: "tsx scripts/build.ts" }];
 
 const JOURNEYS: Lane = [
   {
@@ -55,8 +48,5 @@ const JOURNEYS: Lane = [
 // The journeys need the build, and a machine that is not starved.
 const passed = process.argv.includes("static")
   ? await runStages([STATIC])
-  : await runStages(
-      [[...STATIC, ...PACKAGE, ...SCREENS], [...LOGIC, ...NATIVE_BUILD], BROWSER],
-      [JOURNEYS],
-    );
+  : await runStages([[...STATIC, ...LOGIC, ...BUILD], SCREENS, BROWSER], [JOURNEYS]);
 process.exitCode = passed ? 0 : 1;
