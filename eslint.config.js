@@ -29,11 +29,11 @@ const zones = [
   })),
 ];
 
-const forbid = (files, group, message, importNamePattern) => ({
+const forbid = (files, group, message) => ({
   files,
   ignores: TESTS,
   rules: {
-    "no-restricted-imports": ["error", { patterns: [{ group, message, importNamePattern }] }],
+    "no-restricted-imports": ["error", { patterns: [{ group, message }] }],
   },
 });
 
@@ -73,12 +73,6 @@ export default defineConfig([
   // It loads a font from disk. Only the backend runs the PDF reader.
   { files: ["packages/leaflet/src/pdf/file/pdfium.ts"], rules: { "no-restricted-imports": "off" } },
   forbid([`${API}/services/**`], ["hono", "hono/*", "@hono/*"], "Services know no HTTP."),
-  forbid(
-    [`${APP}/**`],
-    ["react-native-reanimated"],
-    "metro.config.js leaves the ready-made animations and transitions out of the bundle.",
-    "^[A-Z]\\w*(In|Out)([A-Z]\\w*)?$|Transition$|^Layout$",
-  ),
   { files: ["mobile/*.config.js"], languageOptions: { globals: globals.node } },
   { files: ["mobile/test/**"], languageOptions: { globals: globals.jest } },
 ]);
