@@ -89,7 +89,7 @@ test("both follow breaks and one-off dates, and flag a year end that is unanswer
   ]);
 });
 
-test("a body of release 0.1.0 leaves the evening as stored, and an earlier edit of it stands", async () => {
+test("a body without the evening leaves it as stored, and an earlier edit of it stands", async () => {
   const { backend, choose } = await eveningTown({ eveningTime: "２１:１５" });
   const offlineAt = new Date((backend.clock.now += 1000)).toISOString();
   backend.clock.now += 1000;

@@ -138,7 +138,7 @@ async function addDevice(
   }
 }
 
-/** A field that the edit leaves out stays as stored: release 0.1.0 knows no evening reminder. */
+/** A field that the edit leaves out stays as stored. The API makes the evening's optional. */
 export function saveReminder(
   ctx: Context,
   caller: Caller,

@@ -1,5 +1,5 @@
 /**
  * What `/health` reports, and the least that the app accepts of a server that is chosen on a phone.
- * Raise it when the app comes to need a route or field. Release 0.1.0 reports none.
+ * Raise it when the app comes to need a route or field.
  */
 export const API_LEVEL = 3;

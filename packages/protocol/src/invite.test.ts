@@ -16,9 +16,8 @@ test.each([
   [`Join “HAPPY234” with the code ${code}, or open ${link}.\nSent at 7`, { code, serverUrl }],
   [`「http://a.b/join#22222222」に参加。招待コード：${code}${link}よろしく`, { code, serverUrl }],
   [`${serverUrl}/join/?openExternalBrowser=1&utm_source=line#${code}`, { code, serverUrl }],
-  // As release 0.2.0 shared it.
   [`${serverUrl}/join#${code}`, { code, serverUrl }],
-  // As release 0.1.0 shared it.
+  // Messages without a link.
   [`Join “HAPPY234” in Garbage Day with the invite code ${code}`, { code }],
   [`ごみの日アプリで「わが家」に参加してください。招待コード：${code}`, { code }],
   ["Saturday is the day", undefined],
