@@ -22,11 +22,11 @@ export const LAYOUTS = {
   rotate: [0, 90],
 } as const;
 
-export type Layout = { [Part in keyof typeof LAYOUTS]: (typeof LAYOUTS)[Part][number] };
+type Layout = { [Part in keyof typeof LAYOUTS]: (typeof LAYOUTS)[Part][number] };
 
 type Cell = { x: number; top: number; width: number; height: number };
 
-export type CalendarOptions = Partial<Layout> & {
+type CalendarOptions = Partial<Layout> & {
   title?: string;
   /** Lines under the title. */
   key?: string[];

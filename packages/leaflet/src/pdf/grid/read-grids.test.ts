@@ -156,6 +156,14 @@ describe("the text beside the grids", () => {
     ]);
   });
 
+  test("so is one on another type's weekday, and one whose rule is not whole is shown", async () => {
+    const district = await read({ key: ["電池 毎週月曜日", "せん定枝 4月～11月の隔週金曜日"] });
+    expect(district.problems).toMatchObject([
+      { code: "not_in_calendar", draft: { name: "電池", rules: [weekly(MON)] } },
+      { code: "not_in_calendar", text: expect.stringContaining("せん定枝") },
+    ]);
+  });
+
   test("where a rule disagrees, the grid wins and the rule is shown, as is a dated notice", async () => {
     const district = await read({
       key: ["燃やすごみ 毎週火・金曜日", "8月16日の収集は遅れます。"],

@@ -110,14 +110,18 @@ function sheetOf(
   if (isForSeveralDistricts(collections, pageText)) return notRead(wholePage.line);
 
   const period = periodOf(calendar);
-  const unmatched = unmatchedRules(lines, collections.types, period, context.today);
+  const unmatched = unmatchedRules(lines, {
+    types: collections.types,
+    period,
+    today: context.today,
+  });
   // Every town collects it, so its days are given in a way that was not read.
-  const lacksBurnable = ![...collections.types.keys()]
+  const lacksBurnable = ![...collections.types.keys(), ...unmatched.map(({ text }) => text)]
     .flatMap(kindsOf)
     .some((kind) => kind === "burnable" || kind === "food");
   const doubt =
     firstDoubt(calendar, otherPages, collections, context) ??
-    (lacksBurnable && unmatched.length === 0 ? wholePage : undefined);
+    (lacksBurnable ? wholePage : undefined);
   const problems = [
     ...(doubt ? [problemAt(doubt, "calendar_not_read")] : []),
     ...unmatched.slice(0, MOST_NOTICES),

@@ -65,8 +65,10 @@ describe("a table of districts", () => {
     },
   );
 
-  test("a telephone number above it changes nothing", async () => {
-    const paper = titled().text("問い合わせ 環境課 TEL 12-3456", 30, 90, 9);
+  test("a date of issue and a telephone number above it change nothing", async () => {
+    const paper = titled()
+      .text("令和9年3月1日", 600, 60, 9)
+      .text("問い合わせ 環境課 TEL 12-3456", 30, 90, 9);
     expect(await read(drawTable(paper, [HEADER, ...ROWS]))).toEqual(DISTRICTS);
   });
 

@@ -1,8 +1,7 @@
 // The text outside ruled tables: lines, and tables whose columns only line up.
-import type { PagePart } from "../../page/read-page";
 import { boxAround, gapBetween, overlapX, runsOf } from "../box";
 import { type Text, linesOf } from "../text";
-import { NOT_COLLECTED, PROSE, RULE_PART } from "../wording";
+import { PROSE, RULE_PART } from "../wording";
 import type { PlacedPart } from "./ruled";
 
 /** Each phrase stands under one of the line above, and under no other. */
@@ -22,12 +21,6 @@ type Block = [Text[], ...Text[][]];
 
 const isTable = (block: Block): boolean => block.length > 1 && textsOf(block.flat()).some(isRule);
 
-/** A telephone number that happens to stand above a table is not its heading. */
-const linePart = (text: string): PagePart =>
-  /問い?合わ?せ|[☎℡]|\bTEL\b/i.test(text) && !NOT_COLLECTED.test(text)
-    ? { text, role: "other_text" }
-    : { text };
-
 function partsOf(block: Block): PlacedPart[] {
   if (isTable(block)) return [{ ...boxAround(block.flat()), part: { rows: block.map(textsOf) } }];
   // A sentence beside other text is in a column of its own.
@@ -35,7 +28,7 @@ function partsOf(block: Block): PlacedPart[] {
     .flatMap((line) =>
       line.some(({ text }) => PROSE.test(text)) ? line.map((phrase) => [phrase]) : [line],
     )
-    .map((line) => ({ ...boxAround(line), part: linePart(textsOf(line).join(" ")) }));
+    .map((line) => ({ ...boxAround(line), part: { text: textsOf(line).join(" ") } }));
 }
 
 type LooseText = {
