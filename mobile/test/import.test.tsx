@@ -1,16 +1,19 @@
 import { getStringAsync } from "expo-clipboard";
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
+import { launchImageLibraryAsync } from "expo-image-picker";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Alert, Platform, Share } from "react-native";
 
+import { NOTHING_READ } from "@/features/import/source/reading";
 import { typesOf } from "@/lib/store/selectors";
 import { device } from "@/lib/store/store";
 
 import { answer, launch, press, settle, typeOf, weekly } from "./app";
 
-jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
+jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn(), StringFormat: { HTML: "html" } }));
+jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-file-system", () => ({
   File: jest.fn(),
@@ -100,4 +103,74 @@ test("a shared schedule is read from the clipboard, and Back asks before it lose
   expect(screen.getByRole("heading", { name: "Import a leaflet" })).toBeOnTheScreen();
   await press("Back");
   expect([app.getPathname(), Alert.alert.mock.calls.length]).toEqual(["/today", 1]);
+});
+
+test("Paste reads the clipboard's HTML, and is not misled by what a phone gives in its place", async () => {
+  await launchImport();
+  const willPaste = (text, html) =>
+    getStringAsync.mockImplementation(async (options) =>
+      options?.preferredFormat === "html" ? html : text,
+    );
+  willPaste(
+    "缶\t毎週火曜\nびん",
+    `<table><tr><td>缶</td><td rowspan="2">毎週火曜</td></tr><tr><td>びん</td></tr></table>`,
+  );
+  await press("Paste copied text");
+  expect(screen.getByRole("button", { name: /^びん/ })).toHaveTextContent(/Every Tue/);
+
+  await press("Back");
+  willPaste("缶 金曜", Platform.OS === "ios" ? "缶 金曜" : "&#32566; &#37329;&#26332;");
+  await press("Paste copied text");
+  expect(screen.getByRole("button", { name: /^缶/ })).toHaveTextContent(/Every Fri/);
+});
+
+test("a PDF goes to the server with its progress shown, and its page opens above the year", async () => {
+  const sender = {
+    upload: {},
+    open: jest.fn(),
+    setRequestHeader: jest.fn(),
+    send: jest.fn(),
+    abort() {},
+  };
+  global.XMLHttpRequest = jest.fn(() => sender);
+  async function reply(status, body) {
+    Object.assign(sender, { status, responseText: JSON.stringify(body) });
+    await act(async () => sender.onload());
+    await settle();
+  }
+  await launchImport();
+  const bytes = Uint8Array.from(Buffer.from("%PDF-1.7 0"));
+  willPick(bytes);
+  await press("Choose a file");
+  expect(sender.open).toHaveBeenCalledWith(
+    "POST",
+    "http://backend.test/api/v1/households/home/leaflets",
+  );
+  expect(sender.setRequestHeader).toHaveBeenCalledWith("authorization", "Bearer token");
+  expect(sender.send).toHaveBeenCalledWith(bytes);
+  act(() => sender.upload.onprogress({ loaded: 4 }));
+  expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({ now: 40 });
+
+  await reply(429, { code: "pdf_busy" });
+  expect(screen.getByText(/busy with other PDFs/)).toBeOnTheScreen();
+  await press("Try again");
+  const pages = [{ uri: "data:image/jpeg;base64,", width: 1680, height: 2380 }];
+  await reply(200, { leaflet: { districts: [NOTHING_READ] }, pages });
+  await press("Copy the days by hand");
+  expect(screen.getByRole("button", { name: "Hide the leaflet" })).toBeOnTheScreen();
+});
+
+test("photos from the system's picker are shown a page at a time", async () => {
+  await launch({ path: "/import" });
+  const assets = ["a", "b"].map((name) => ({
+    uri: `file:///${name}.jpg`,
+    width: 3000,
+    height: 4000,
+  }));
+  launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets });
+  await press("Choose a photo");
+  await press("Next page");
+  expect(screen.getByLabelText("Page 2 of the leaflet")).toHaveProp("source", {
+    uri: "file:///b.jpg",
+  });
 });

@@ -22,8 +22,12 @@ export const districtOf = (types, more = {}) => ({
   problems: [],
   isWholeYear: true,
   listed: [],
+  silentOnHolidays: [],
+  isLittleUnderstood: false,
   ...more,
 });
+
+export const ticked = (...keys) => ({ ticks: new Map(keys.map((key) => [key, true])) });
 
 export function importInto(household, district, context, choices = {}) {
   const plan = planImport(household, district, { ...NO_CHOICES, ...choices }, context);

@@ -19,7 +19,8 @@ export function createWebApp(root: string): Hono {
           defaultSrc: ["'self'"],
           // React Native for Web writes its styles into the page.
           styleSrc: ["'self'", "'unsafe-inline'"],
-          imgSrc: ["'self'", "data:"],
+          // A photo that the user chooses is shown from a blob: address.
+          imgSrc: ["'self'", "data:", "blob:"],
           objectSrc: ["'none'"],
           baseUri: ["'none'"],
           frameAncestors: ["'none'"],

@@ -2,3 +2,4 @@
 export { default as Swipeable } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 export { MonthPager } from "./month-pager";
+export { ZoomFrame } from "./zoom-frame";

@@ -1,4 +1,4 @@
-export { MonthPager, Swipeable } from "./gestures";
+export { MonthPager, Swipeable, ZoomFrame } from "./gestures";
 
 /** A phone has all its code already. */
 export async function loadSwipes(): Promise<void> {}

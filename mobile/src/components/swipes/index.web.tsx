@@ -24,6 +24,9 @@ const WITHOUT_SWIPES: Swipes = {
   Swipeable: ({ childrenContainerStyle, children }) => (
     <View style={childrenContainerStyle}>{children}</View>
   ),
+  ZoomFrame: ({ children }) => (
+    <View style={{ flex: 1, alignItems: "center", justifyContent: "center" }}>{children}</View>
+  ),
 };
 
 /** Long enough for a stored copy, so that the screen is seldom drawn twice. */
@@ -53,6 +56,10 @@ export function useSwipes(): Swipes {
 
 export function MonthPager(props: PropsOf<"MonthPager">): ReactNode {
   return createElement(useSwipes().MonthPager, props);
+}
+
+export function ZoomFrame(props: PropsOf<"ZoomFrame">): ReactNode {
+  return createElement(useSwipes().ZoomFrame, props);
 }
 
 export function Swipeable(props: PropsOf<"Swipeable">): ReactNode {

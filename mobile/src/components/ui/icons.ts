@@ -15,6 +15,8 @@ import Settings from "@lucide/icons/icons/settings";
 import Sun from "@lucide/icons/icons/sun";
 import Trash from "@lucide/icons/icons/trash";
 import X from "@lucide/icons/icons/x";
+import ZoomIn from "@lucide/icons/icons/zoom-in";
+import ZoomOut from "@lucide/icons/icons/zoom-out";
 
 export const ICONS = {
   today: Sun,
@@ -31,6 +33,8 @@ export const ICONS = {
   remove: Trash,
   more: Ellipsis,
   print: Printer,
+  zoomIn: ZoomIn,
+  zoomOut: ZoomOut,
   hint: Info,
   error: CircleExclamationPoint,
 };

@@ -1,7 +1,7 @@
 import type { District } from "@garbage/leaflet";
-import { router, useNavigation } from "expo-router";
+import { router, useFocusEffect, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useCallback, useEffect, useRef, useState } from "react";
 
 import { confirmDiscard } from "@/components/confirm-discard";
 import { NotLoaded } from "@/components/not-loaded";
@@ -9,44 +9,65 @@ import { IconOnlyButton } from "@/components/ui/icon-only-button";
 import { Page } from "@/components/ui/page";
 import { useMessages } from "@/lib/messages";
 import { useBrowserGuard } from "@/lib/platform/browser-guard";
-import { useTypes } from "@/lib/store/store";
+import { typesOf } from "@/lib/store/selectors";
+import { device, useTypes } from "@/lib/store/store";
+import { copyCalendar } from "@/lib/store/unsaved-type";
 import { useRefreshOnFocus } from "@/lib/sync/refresh";
 
-import { DistrictStep } from "./district-step";
+import { DistrictStep } from "./district/district-step";
 import { type Choices, NO_CHOICES } from "./merge/plan";
-import { ReviewStep } from "./review-step";
-import { SourceStep } from "./source-step";
+import { yearOpeningOf } from "./pages/year-opening";
+import { ReviewStep } from "./review/review-step";
+import type { Reading } from "./source/reading";
+import { type Box, SourceStep, hasTypedText } from "./source/source-step";
 
 const goBack = (): void => router.back();
+const countTypes = (): number => typesOf(device.state)?.length ?? 0;
 
 /** Three steps on one route: the text or file, the district if there are several, and the review. */
 export function ImportScreen(): ReactNode {
-  const [t, types, navigation] = [useMessages(), useTypes(), useNavigation()];
+  const t = useMessages();
+  const types = useTypes();
+  const navigation = useNavigation();
   useRefreshOnFocus();
-  const [text, setText] = useState({ value: "", isTyped: false });
-  const [districts, setDistricts] = useState<District[]>();
+  const [box, setBox] = useState<Box>({ text: "", isTyped: false });
+  const [reading, setReading] = useState<Reading>();
   const [query, setQuery] = useState("");
   const [picked, setPicked] = useState<District>();
   const [choices, setChoices] = useState<Choices>(NO_CHOICES);
-  const [stage, setStage] = useState<"open" | "saving" | "done">("open");
-  const district = districts?.length === 1 ? districts[0] : picked;
+  const [stage, setStage] = useState<"open" | "copying" | "saving" | "done">("open");
+  const district = reading?.districts.length === 1 ? reading.districts[0] : picked;
 
   // Every way back goes one step, and asks first if that would lose the user's work.
-  const hasTyped = text.isTyped && text.value.trim() !== "";
-  const isGuarded = stage !== "done" && (districts !== undefined || hasTyped);
+  const isGuarded =
+    (stage === "open" || stage === "saving") && (reading !== undefined || hasTypedText(box));
   useBrowserGuard(isGuarded, goBack);
   usePreventRemove(isGuarded, async ({ data }) => {
     if (stage === "saving") return;
-    const losesWork = !districts || choices.toggled.size + choices.entered.size > 0;
+    const losesWork = !reading || choices !== NO_CHOICES;
     if (losesWork && !(await confirmDiscard(t))) return;
     setChoices(NO_CHOICES);
     if (picked) setPicked(undefined);
-    else if (districts) setDistricts(undefined);
+    else if (reading) setReading(undefined);
     else navigation.dispatch(data.action);
   });
   useEffect(() => {
     if (stage === "done") router.dismissTo("/calendar");
   }, [stage]);
+
+  // The year view saves each copied type itself. Once it has, there is nothing to come back to.
+  const typesBeforeCopying = useRef(0);
+  function copyByHand(): void {
+    typesBeforeCopying.current = countTypes();
+    setStage("copying");
+    copyCalendar(yearOpeningOf(reading?.pages, district?.span));
+  }
+  useFocusEffect(
+    useCallback(() => {
+      const after = countTypes() > typesBeforeCopying.current ? "done" : "open";
+      setStage((current) => (current === "copying" ? after : current));
+    }, []),
+  );
 
   const back = <IconOnlyButton icon="previous" label={t.common.back} onPress={goBack} />;
   if (!types) {
@@ -56,40 +77,41 @@ export function ImportScreen(): ReactNode {
       </Page>
     );
   }
-  if (district) {
+  if (reading && district) {
     return (
       <ReviewStep
         back={back}
+        reading={reading}
         district={district}
         choices={choices}
         onChoose={setChoices}
         onStage={setStage}
+        onCopyByHand={copyByHand}
       />
     );
   }
-  if (districts) {
+  if (reading) {
     return (
       <DistrictStep
         back={back}
-        districts={districts}
+        districts={reading.districts}
         query={query}
         onQuery={setQuery}
         onPick={setPicked}
+        onCopyByHand={copyByHand}
       />
     );
   }
   return (
     <SourceStep
       back={back}
-      text={text.value}
-      onText={(value, isTyped) => {
-        // The Paste button does not replace what the user has typed.
-        if (isTyped || !hasTyped) setText({ value, isTyped });
-      }}
+      box={box}
+      onBox={(changes) => setBox((current) => ({ ...current, ...changes }))}
       onRead={(read) => {
         setQuery("");
-        setDistricts(read);
+        setReading(read);
       }}
+      onCopyByHand={copyByHand}
     />
   );
 }

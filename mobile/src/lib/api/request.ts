@@ -52,11 +52,36 @@ function errorIn(status: number, body: unknown): Error {
     : new Error(`The backend did not answer (${status})`);
 }
 
+function clientOf(
+  connection: Connection,
+  token: string | undefined,
+  signal: AbortSignal,
+): Client<paths> {
+  return createClient<paths>({
+    baseUrl: connection.serverUrl + API_PATH,
+    fetch: connection.fetch,
+    signal,
+    headers: token ? { authorization: `Bearer ${token}` } : {},
+  });
+}
+
+function dataOf<T>({ data, error, response }: Awaited<ReturnType<Call<T>>>): T {
+  if (!response.ok && response.status !== NOT_MODIFIED) throw errorIn(response.status, error);
+  return data as T;
+}
+
+/**
+ * A call that is given a `signal` may take minutes, as an upload does. It has no time limit, and
+ * says nothing about the line or the server's clock.
+ */
 export async function request<T>(
   connection: Connection,
   token: string | undefined,
   call: Call<T>,
+  signal?: AbortSignal,
 ): Promise<T> {
+  if (signal) return dataOf(await call(clientOf(connection, token, signal)));
+
   const abort = new AbortController();
   let isSlow = false;
   function report(outcome: Reachability): void {
@@ -67,24 +92,18 @@ export async function request<T>(
     setTimeout(() => report("slow"), SLOW_MS),
     setTimeout(() => abort.abort(), TIMEOUT_MS),
   ];
-  const api = createClient<paths>({
-    baseUrl: connection.serverUrl + API_PATH,
-    fetch: connection.fetch,
-    signal: abort.signal,
-    headers: token ? { authorization: `Bearer ${token}` } : {},
-  });
   try {
     const sentAt = connection.now();
-    const { data, error, response } = await call(api);
+    const reply = await call(clientOf(connection, token, abort.signal));
     const roundTrip = connection.now() - sentAt;
-    const serverTime = Number(response.headers.get("server-time"));
+    const serverTime = Number(reply.response.headers.get("server-time"));
     // Any other round trip means that the clock was set, or the app was asleep, meanwhile.
     if (serverTime && roundTrip >= 0 && roundTrip < TIMEOUT_MS) {
       connection.onClockOffset(Math.round(serverTime - sentAt - roundTrip / 2), roundTrip / 2);
     }
-    if (!response.ok && response.status !== NOT_MODIFIED) throw errorIn(response.status, error);
+    const data = dataOf(reply);
     report("answered");
-    return data as T;
+    return data;
   } catch (error) {
     report(isApiError(error) ? "answered" : "unreachable");
     throw error;

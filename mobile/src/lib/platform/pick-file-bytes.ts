@@ -5,7 +5,7 @@ import { Platform } from "react-native";
 export type FileBytes = {
   size: number;
   /** The file's first `count` bytes. */
-  read: (count: number) => Promise<Uint8Array>;
+  read: (count: number) => Promise<Uint8Array<ArrayBuffer>>;
 };
 
 /** On Android the picker would put its copy in a folder that Expo Go may not read. */

@@ -175,14 +175,14 @@ export class Device {
     return this.connection.now() + this.state.clockOffset;
   }
 
-  /** A signed-in request. A 401 ends the session. */
-  async call<T>(call: Call<T>): Promise<T> {
+  /** A signed-in request. A 401 ends the session. For `signal`, see `request`. */
+  async call<T>(call: Call<T>, signal?: AbortSignal): Promise<T> {
     const { session } = this.state;
     if (!session) throw new SessionEnded();
     // Kept, the old offset would date this device's edits in the past, where they lose.
     if (wasSetBack(this.state, this.connection.now())) this.keepClockOffset(0);
     try {
-      const data = await request(this.connection, session.token, call);
+      const data = await request(this.connection, session.token, call, signal);
       if (this.state.session === session) return data;
     } catch (error) {
       if (this.state.session === session) {

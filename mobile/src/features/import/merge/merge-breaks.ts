@@ -31,8 +31,14 @@ type Input = {
   stated: Break[];
   /** Given when the days before it have to stay as they are. */
   span: Span | undefined;
-  toggled: ReadonlySet<string>;
+  /** The days after the span have to stay as they are too. */
+  isSuperseded: boolean;
+  ticks: ReadonlyMap<string, boolean>;
+  /** The stated breaks that are added only if they are ticked. */
+  doubtful: Break[];
 };
+
+export const breakKey = ({ from, to }: Break): string => `break ${from} ${to}`;
 
 const DAILY: Schedule = {
   rules: [{ kind: "weekly", weekdays: [0, 1, 2, 3, 4, 5, 6] }],
@@ -63,7 +69,7 @@ function reachesBack(period: Break, types: Schedule[], start: IsoDate, setting: 
 }
 
 export function mergeBreaks(
-  { own, ownTypes, stated, span, toggled }: Input,
+  { own, ownTypes, stated, span, isSuperseded, ticks, doubtful }: Input,
   { today, holidays }: Pick<Setting, "today" | "holidays">,
 ): { items: BreakItem[]; result: HouseholdBreaks } {
   const turns = (period: Break): Break[] => (span ? turnsOf(period, span) : [period]);
@@ -72,8 +78,9 @@ export function mergeBreaks(
     return sameBreak(a, b) || turns(a).some((turn) => others.some((one) => sameBreak(turn, one)));
   }
   const itemOf = (period: Break, status: BreakItem["status"]): BreakItem => {
-    const key = `break ${period.from} ${period.to}`;
-    const isChosen = status !== "unchanged" && toggled.has(key) === (status === "absent");
+    const key = breakKey(period);
+    const isSure = status === "new" && !doubtful.some((other) => shareTurn(period, other));
+    const isChosen = status !== "unchanged" && (ticks.get(key) ?? isSure);
     return { key, period, status, isChosen };
   };
   const has = (period: Break): boolean =>
@@ -83,12 +90,20 @@ export function mergeBreaks(
   const setting = { today, holidays, breaks: own.breaks };
   const wanted = stated.flatMap((period) => {
     if (!span || has(period)) return period;
+    if (isSuperseded)
+      return turns(period).map((turn) =>
+        has(turn) || turn.to <= span.to ? turn : { ...turn, to: span.to },
+      );
     const isDated = turns(period).some(has) || reachesBack(period, ownTypes, span.from, setting);
     return isDated ? turns(period) : period;
   });
   const since = span && span.from > today ? span.from : today;
+  const isLater = ({ from }: Break): boolean => !!span && !isYearly(from) && from > span.to;
   const absent = own.breaks.filter(
-    (period) => !isOver(period, since) && !stated.some((other) => shareTurn(period, other)),
+    (period) =>
+      !isOver(period, since) &&
+      !isLater(period) &&
+      ![...stated, ...wanted].some((other) => shareTurn(period, other)),
   );
   const items = [
     ...wanted

@@ -1,4 +1,13 @@
-import { LIMITS, TYPE_COLORS, garbageTypeSchema, plusDays, weekdayOf } from "@garbage/recurrence";
+import {
+  LIMITS,
+  TYPE_COLORS,
+  garbageTypeSchema,
+  moveCycle,
+  moveDate,
+  nextOccurrences,
+  plusDays,
+  weekdayOf,
+} from "@garbage/recurrence";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
@@ -8,6 +17,7 @@ import {
   districtOf,
   householdOf,
   importInto,
+  ticked,
 } from "../../../../test/importing";
 
 const YEARS = [2027, 2028, 2029, 2030, 2031];
@@ -66,7 +76,12 @@ function leafletOf(year) {
   );
   return fc
     .tuple(some(type, 4), yearEnd, fc.array(otherBreak, { maxLength: 1 }))
-    .map(([types, first, others]) => districtOf(types, { span, breaks: [first, ...others] }));
+    .map(([types, first, others]) =>
+      districtOf(
+        types.map((fields) => ({ ...fields, knownUntil: span.to })),
+        { span, breaks: [first, ...others] },
+      ),
+    );
 }
 
 test("year after year, a leaflet changes no earlier day, gives exactly its dates, and nothing the second time", () => {
@@ -79,9 +94,7 @@ test("year after year, a leaflet changes no earlier day, gives exactly its dates
         const context = { today: `${year}-03-10`, holidays };
         const { absent } = importInto(household, district, context).plan;
         const ending = absent.filter(({ fields }) => endsAbsent && fields).map(({ key }) => key);
-        const { plan, after } = importInto(household, district, context, {
-          toggled: new Set(ending),
-        });
+        const { plan, after } = importInto(household, district, context, ticked(...ending));
 
         const earlier = [`${year - 1}-03-01`, `${year}-03-31`, holidays];
         expect(collectionsOf(after, ...earlier)).toEqual(collectionsOf(household, ...earlier));
@@ -122,5 +135,68 @@ test("a leaflet with no year replaces the coming dates, and nothing the second t
       expect(importInto(after, second, context).changes).toEqual([]);
     }),
     { seed: 20270615, numRuns: 100 },
+  );
+});
+
+/** The type with some of its days from `since` on moved or slipped, as a person would. */
+function changedByHand(type, since, edits) {
+  return edits.reduce((fields, [edit, after, by]) => {
+    const [date] = nextOccurrences(fields, plusDays(since, after), 1, holidays);
+    const result = date && edit(fields, date, plusDays(date, by), holidays);
+    return result?.ok ? result.fields : fields;
+  }, type);
+}
+const handEdits = fc.array(
+  fc.tuple(fc.constantFrom(moveDate, moveCycle), fc.nat(300), fc.integer({ min: 1, max: 8 })),
+  { maxLength: 6 },
+);
+
+test("any leaflet for this year, opened after next year's, gives its own dates and changes no later day", () => {
+  const context = { today: "2028-03-10", holidays };
+  const years = fc.tuple(leafletOf(2027), leafletOf(2028), leafletOf(2027));
+  fc.assert(
+    fc.property(years, handEdits, ([first, next, again], edits) => {
+      const both = importInto(importInto(householdOf(), first, context).after, next, context).after;
+      const types = both.types.map(({ id, fields }) => ({
+        id,
+        fields: changedByHand(fields, next.span.from, edits),
+      }));
+      const household = { ...both, types };
+      const { plan, after } = importInto(household, again, context);
+      fc.pre(plan.isSuperseded);
+
+      const later = [next.span.from, "2030-12-31", holidays];
+      expect(collectionsOf(after, ...later)).toEqual(collectionsOf(household, ...later));
+      const absent = plan.absent.map(({ own }) => own.id);
+      const imported = { ...after, types: after.types.filter(({ id }) => !absent.includes(id)) };
+      const within = [again.span.from, again.span.to, holidays];
+      expect(collectionsOf(imported, ...within)).toEqual(
+        collections(again.types, again.breaks, ...within),
+      );
+      expect(importInto(after, again, context).changes).toEqual([]);
+    }),
+    { seed: 20280310, numRuns: 40 },
+  );
+});
+
+test("from a chosen start, the leaflet's slipped cycles give exactly its dates", () => {
+  const context = { today: "2027-03-10", holidays };
+  const slips = handEdits.map((edits) => edits.map(([, ...days]) => [moveCycle, ...days]));
+  fc.assert(
+    fc.property(leafletOf(2027), slips, slips, fc.nat(364), (leaflet, theirs, ours, days) => {
+      const { from, to } = leaflet.span;
+      const slipped = (edits) => leaflet.types.map((type) => changedByHand(type, from, edits));
+      const district = { ...leaflet, types: slipped(theirs) };
+      const household = householdOf(slipped(ours), leaflet.breaks);
+      const start = plusDays(from, days);
+      const { after } = importInto(household, district, context, { start });
+
+      const earlier = [from, plusDays(start, -1), holidays];
+      expect(collectionsOf(after, ...earlier)).toEqual(collectionsOf(household, ...earlier));
+      expect(collectionsOf(after, start, to, holidays)).toEqual(
+        collections(district.types, district.breaks, start, to, holidays),
+      );
+    }),
+    { seed: 20270401, numRuns: 60 },
   );
 });

@@ -1,5 +1,5 @@
 // The review's model: what the user has decided so far, and what Save would then do.
-import type { LeafletType } from "@garbage/leaflet";
+import type { LeafletType, Span } from "@garbage/leaflet";
 import type { GarbageTypeFields, HouseholdBreaks, IsoDate } from "@garbage/recurrence";
 
 import type { Difference } from "./compare";
@@ -14,37 +14,65 @@ export type Household = {
   breaks: HouseholdBreaks;
 };
 
+/** What a type has besides its name and its days. */
+export type Details = Partial<Pick<GarbageTypeFields, "color" | "note" | "putOutBy">>;
+
 /** A type that came back from the editor. */
-type Entered = {
+export type Entered = {
   fields: GarbageTypeFields;
   /** The household's type that the editor was opened on, as it then was. */
   own?: OwnType;
   /** What the user changed of these. It holds even if the name pairs the type with the household's. */
-  looks?: Partial<Pick<GarbageTypeFields, "color" | "note">>;
+  details?: Details;
 };
 
 export type Choices = {
-  /** The keys of the items whose default the user has turned round. */
-  toggled: ReadonlySet<string>;
+  /** By an item's key, whether Save acts on it, where the user has said so. */
+  ticks: ReadonlyMap<string, boolean>;
   /** By the key of a type, or of the problem that it was finished from. */
   entered: ReadonlyMap<string, Entered>;
+  /** The keys of the types and problems that have become part of another type. */
+  absorbed: ReadonlySet<string>;
+  /** Accepted in the year view. */
+  breaks: Span[];
+  /** In place of the first day that was read. */
+  start?: IsoDate;
+  /** After a move: nothing of the household's schedule is kept. */
+  replacesAll: boolean;
 };
 
-export const NO_CHOICES: Choices = { toggled: new Set(), entered: new Map() };
+export const NO_CHOICES: Choices = {
+  ticks: new Map(),
+  entered: new Map(),
+  absorbed: new Set(),
+  breaks: [],
+  replacesAll: false,
+};
 
-export type Incoming = LeafletType & { key: string; isListed: boolean; entered?: Entered };
+export type Incoming = {
+  key: string;
+  type: LeafletType;
+  /** The leaflet gives it date by date. */
+  isListed: boolean;
+  isSilentOnHolidays: boolean;
+  entered?: Entered;
+};
 
 export type TypeItem = {
   key: string;
-  /** A type that does not fit, or that this release cannot change, cannot be chosen. */
-  status: "new" | "changed" | "unchanged" | "doesNotFit" | "unreadable";
+  /** Only a new or changed type can be chosen. "unreadable" has the name of one that this release cannot change. */
+  status: "new" | "changed" | "unchanged" | "doesNotFit" | "unreadable" | "nameTaken";
   isChosen: boolean;
+  /** Read beside a calendar that was not read. It can be chosen only from its year view. */
+  isDraft: boolean;
   /** What would be stored. */
   fields: GarbageTypeFields;
+  /** As the leaflet calls it. */
+  givenName: string;
   own?: OwnType;
   /** The first day for which the leaflet decides, or today if that has passed. */
   from: IsoDate;
-  /** Against `own`, from that day on. */
+  /** Against `own`, from today on. */
   difference: Difference;
   /** The one-off dates of `own` that would no longer hold. */
   replacedOneOffs: IsoDate[];
@@ -70,6 +98,9 @@ export type Plan = {
   overruled: IsoDate[];
   /** The leaflet's first day, if that is still to come. */
   startsOn?: IsoDate;
+  /** The household has a later leaflet, which holds past this one's end. */
+  isSuperseded: boolean;
+  replacesAll: boolean;
   /** How many types the household would have. */
   typeCount: number;
 };

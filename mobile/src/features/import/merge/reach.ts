@@ -1,13 +1,16 @@
-// From which day a leaflet speaks, and where it overrules the household's breaks.
+// For which days a leaflet speaks, and where it overrules the household's breaks.
 import type { District, Span } from "@garbage/leaflet";
 import {
   type IsoDate,
   NO_HOLIDAYS,
+  type Rule,
   type Schedule,
   comingNewYear,
+  daysFrom,
   isNewYearAnswered,
   needsYearEndCheck,
   nextOccurrences,
+  plusDays,
   yearOf,
 } from "@garbage/recurrence";
 
@@ -18,11 +21,45 @@ import type { Incoming } from "./plan";
 export const isDated = ({ types, isWholeYear, listed }: District): boolean =>
   isWholeYear || listed.length === types.length;
 
-/** The first day on which the leaflet decides about this type, if it gives such a day. */
-export function startOf(district: District, type: Incoming): IsoDate | undefined {
+/**
+ * The first day on which the leaflet decides about this type, if it gives such a day. The user may
+ * have chosen another. Mere dates say nothing of the days before the leaflet's own start.
+ */
+export function startOf(
+  district: District,
+  { type, isListed }: Incoming,
+  chosen: IsoDate | undefined,
+): IsoDate | undefined {
   const { span } = district;
-  if (!span || !(type.isListed || isDated(district))) return undefined;
-  return nextOccurrences(type, span.from, 1, NO_HOLIDAYS).length > 0 ? span.from : undefined;
+  if (!span || !(isListed || isDated(district))) return undefined;
+  if (nextOccurrences(type, span.from, 1, NO_HOLIDAYS).length === 0) return undefined;
+  return chosen && (chosen > span.from || type.rules.length > 0) ? chosen : span.from;
+}
+
+/** The last such day. */
+export function endOf(district: District, { type, isListed }: Incoming): IsoDate | undefined {
+  return isListed || isDated(district) || type.knownUntil ? district.span?.to : undefined;
+}
+
+function ruleBegunEarlier(rule: Rule, { from }: Span, start: IsoDate): Rule {
+  if (start >= from || (rule.from ?? from) > from) return rule;
+  if (rule.kind !== "biweekly") return { ...rule, from: undefined };
+  const cycle = 7 * (rule.everyWeeks ?? 2);
+  if (daysFrom(from, rule.anchorDate) >= cycle) return rule;
+  const turns = Math.max(0, Math.floor(daysFrom(start, rule.anchorDate) / cycle));
+  return { ...rule, from: undefined, anchorDate: plusDays(rule.anchorDate, -turns * cycle) };
+}
+
+/** The type with the rules that begin with the leaflet running from an earlier `start` instead. */
+export function begunEarlier<T extends Schedule>(type: T, span: Span, start: IsoDate): T {
+  const rules = type.rules.map((rule) => ruleBegunEarlier(rule, span, start));
+  const anchorOf = (rule?: Rule): IsoDate | undefined =>
+    rule?.kind === "biweekly" ? rule.anchorDate : undefined;
+  const slips = Object.entries(type.slips ?? {}).map(([from, slip]) => {
+    const at = type.rules.findIndex((rule) => anchorOf(rule) === slip.anchorDate);
+    return [from, { ...slip, anchorDate: anchorOf(rules[at]) ?? slip.anchorDate }];
+  });
+  return { ...type, rules, slips: Object.fromEntries(slips) };
 }
 
 /**
@@ -30,12 +67,16 @@ export function startOf(district: District, type: Incoming): IsoDate | undefined
  * dates of its own. "Every Monday except 3 May" is silent about the New Year, and so is a list
  * that never misses a day. Neither says that trucks come.
  */
-export function tellsDaysOff({ breaks, problems }: District, type: Incoming, span: Span): boolean {
+export function tellsDaysOff(
+  { breaks, problems }: District,
+  { type, isListed }: Incoming,
+  span: Span,
+): boolean {
   if (problems.some(({ code }) => code === "break_without_dates")) return false;
   const newYears = [comingNewYear(span.from), yearOf(span.to)];
   return (
     newYears.some((year) => isNewYearAnswered({ breaks }, year)) ||
-    (type.skippedDates ?? []).some((date) => type.isListed || needsYearEndCheck(type, date))
+    (type.skippedDates ?? []).some((date) => isListed || needsYearEndCheck(type, date))
   );
 }
 

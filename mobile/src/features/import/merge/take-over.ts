@@ -1,23 +1,15 @@
 // One schedule that has the old dates before a day, and the new ones from it on.
-import {
-  type GarbageTypeFields,
-  type HouseholdBreaks,
-  type IsoDate,
-  LIMITS,
-  type Rule,
-  type Schedule,
-  firstDateOf,
-  garbageTypeSchema,
-  plusDays,
-  withoutPast,
-} from "@garbage/recurrence";
+import { type HouseholdBreaks, type IsoDate, type Schedule, plusDays } from "@garbage/recurrence";
 
 import { calendarStart } from "@/lib/dates/calendar-range";
 
-import { type Setting, datesOf, differenceOf, isSameFrom } from "./compare";
+import { type Setting, datesOf, differenceFrom, differenceOf } from "./compare";
+import { rulesAcross } from "./rules-across";
+
+export const NO_DATES: Schedule = { rules: [], skipHolidays: false };
 
 /** The type with another schedule in place of all of its own. */
-export function withDaysOf(schedule: Schedule, type: GarbageTypeFields): GarbageTypeFields {
+export function withDaysOf<T extends Schedule>(schedule: Schedule, type: T): T {
   const { rules, skipHolidays, addedDates, skippedDates, movedDates, slips, knownUntil } = schedule;
   const days = {
     rules,
@@ -31,81 +23,41 @@ export function withDaysOf(schedule: Schedule, type: GarbageTypeFields): Garbage
   return { ...type, ...days };
 }
 
-const alone = (rule: Rule, { slips }: Schedule): Schedule => ({
-  rules: [rule],
-  slips,
-  skipHolidays: false,
-});
-
-const startsBefore = (rule: Rule, date: IsoDate): boolean =>
-  (firstDateOf(rule, LIMITS.earliestAnchor) ?? date) < date;
-
-/** The schedule without the one-off changes that reach `start` or beyond. */
-function changesBefore(old: Schedule, start: IsoDate): Schedule {
-  const isEarlier = (...dates: IsoDate[]): boolean => dates.every((date) => date < start);
-  const moves = Object.entries(old.movedDates ?? {});
-  const slips = Object.entries(old.slips ?? {});
-  return {
-    ...old,
-    addedDates: old.addedDates?.filter((date) => isEarlier(date)),
-    skippedDates: old.skippedDates?.filter((date) => isEarlier(date)),
-    movedDates: Object.fromEntries(moves.filter(([from, to]) => isEarlier(from, to))),
-    slips: Object.fromEntries(slips.filter(([from, { to }]) => isEarlier(from, to))),
-  };
-}
-
-/** A rule that the new schedule repeats stays in one piece. */
-function rulesAcross(old: Schedule, next: Schedule, start: IsoDate, setting: Setting): Rule[] {
-  const bare = { ...setting, breaks: [] };
-  const going = next.rules
-    .filter((rule) => firstDateOf(rule, start))
-    .map(
-      (rule) =>
-        old.rules.find((other) => isSameFrom(start, alone(other, old), alone(rule, next), bare)) ??
-        (startsBefore(rule, start) ? { ...rule, from: start } : rule),
-    );
-  const ended = old.rules
-    .filter((rule) => !going.includes(rule) && startsBefore(rule, start))
-    .map((rule) =>
-      rule.until && rule.until < start ? rule : { ...rule, until: plusDays(start, -1) },
-    );
-  return [...ended, ...new Set(going)];
-}
-
 /**
- * `next` from `start` on, and before that `old` as far back as the calendar goes. Undefined if a
- * type cannot hold all that.
+ * `next` from `start` on, and before that `old` as far back as the calendar goes. A move belongs
+ * to the side that has its original day, so none is left with only one of its ends.
  */
-export function takeOver(
+export function takeOver<T extends Schedule>(
   old: Schedule,
-  next: GarbageTypeFields,
+  next: T,
   start: IsoDate,
   setting: Setting,
-): GarbageTypeFields | undefined {
-  const earlier = changesBefore(old, start);
+): T {
+  const isEarlier = (date: IsoDate): boolean => date < start;
+  const across = (earlier: IsoDate[] = [], later: IsoDate[] = []): IsoDate[] => [
+    ...earlier.filter(isEarlier),
+    ...later.filter((date) => !isEarlier(date)),
+  ];
+  const movedDates = Object.fromEntries([
+    ...Object.entries(old.movedDates ?? {}).filter(([from]) => isEarlier(from)),
+    ...Object.entries(next.movedDates ?? {}).filter(([from]) => !isEarlier(from)),
+  ]);
   const joined = {
     ...next,
-    rules: rulesAcross(earlier, next, start, setting),
-    addedDates: earlier.addedDates,
-    skippedDates: earlier.skippedDates,
-    movedDates: { ...earlier.movedDates, ...next.movedDates },
-    slips: { ...earlier.slips, ...next.slips },
+    ...rulesAcross(old, next, start, setting),
+    addedDates: across(old.addedDates, next.addedDates),
+    skippedDates: across(old.skippedDates, next.skippedDates),
+    movedDates,
   };
 
-  // A new holiday switch, or a move across `start`, would alter earlier days. Those are put right.
-  const since = calendarStart(setting.today);
+  // A new holiday switch, or a slip across `start`, alters single days. Those are put right.
   const daysBefore = (schedule: Schedule): IsoDate[] =>
-    datesOf(schedule, since, plusDays(start, -1), setting);
-  const { gained, lost } = differenceOf(daysBefore(joined), daysBefore(old));
-  const stated = new Set([...(next.addedDates ?? []), ...(next.skippedDates ?? [])]);
-  const list = (name: "addedDates" | "skippedDates", needed: IsoDate[]): IsoDate[] => [
-    ...[...(joined[name] ?? []), ...needed].filter((date) => !stated.has(date)),
-    ...(next[name] ?? []),
-  ];
-  const exact = {
+    datesOf(schedule, calendarStart(setting.today), plusDays(start, -1), setting);
+  const earlier = differenceOf(daysBefore(joined), daysBefore({ ...old, movedDates }));
+  const later = differenceFrom(start, joined, { ...next, movedDates }, setting);
+  return {
     ...joined,
-    addedDates: list("addedDates", gained),
-    skippedDates: list("skippedDates", lost),
+    addedDates: [...joined.addedDates, ...across(earlier.gained, later.gained)].sort(),
+    skippedDates: [...joined.skippedDates, ...across(earlier.lost, later.lost)].sort(),
   };
-  return garbageTypeSchema.safeParse(withoutPast(exact, since < start ? since : start)).data;
 }

@@ -3,28 +3,73 @@ import { LIMITS } from "@garbage/recurrence";
 import type { Messages } from "../en";
 import { problems } from "./leaflet-problems";
 
+const notLoaded =
+  "この機能はまだダウンロードされていません。一度接続してから、もう一度お試しください。";
+
 export const leaflet: Messages["leaflet"] = {
   open: "自治体の案内から取り込む",
   share: "テキストで送る",
   copied: "収集日をコピーしました。メッセージに貼り付けてください。",
   notShared: "共有もコピーもできませんでした。ブラウザでは、HTTPSの接続が必要です。",
-  notLoaded: "この機能はまだダウンロードされていません。一度接続してから、もう一度お試しください。",
+  notLoaded,
+  copyByHand: "見ながら写す",
   source: {
     title: "案内から取り込む",
     intro:
-      "自治体のページや、カメラで写した紙の案内から収集日をコピーしてください。CSVやカレンダーのファイルも読み取れます。",
-    paste: "コピーした文字を貼り付け",
+      "自治体のPDF・CSV・カレンダーのファイルを選ぶか、ウェブページをコピーしてください。写真は、見ながら写せます。",
     file: "ファイルを選ぶ",
+    paste: "コピーした文字を貼り付け",
+    photo: "写真を選ぶ",
     text: "または、ここに入力",
     example: "燃やすごみ 毎週月・木\n缶 第2・第4水曜",
     read: "この文字を読み取る",
-    private: "読み取りはこの端末で行います。確認するまで保存されません。",
-    noClipboard:
+    tryAgain: "もう一度試す",
+    private:
+      "PDFは世帯のサーバーに送って読み取り、サーバーには残しません。ほかはこの端末だけで扱います。確認するまで保存されません。",
+  },
+  pdf: {
+    sending: "PDFを送信しています",
+    reading: "PDFを読み取っています",
+    private: "世帯のサーバーで読み取ります。サーバーには残しません。",
+  },
+  refusals: {
+    not_loaded: notLoaded,
+    no_clipboard:
       "コピーした文字が見つかりません。収集日をコピーするか、下の欄に貼り付けてください。",
-    fileFailed: "ファイルを開けませんでした。この端末に保存してから、選び直してください。",
-    tooManyTypes: (most) =>
-      `ごみの種類が${most}を超えています。お住まいの地区の部分だけをコピーして、貼り付けてください。`,
-    nothingFound: "収集日が見つかりません。ごみの種類と曜日が書かれた部分をコピーしてください。",
+    file_failed: "ファイルを開けませんでした。この端末に保存してから、選び直してください。",
+    too_many_types:
+      "ごみの種類が100を超えています。お住まいの地区の部分だけをコピーして、貼り付けてください。",
+    nothing_found: "収集日が見つかりません。ごみの種類と曜日が書かれた部分をコピーしてください。",
+    picture_not_shown: "この画像は表示できません。スクリーンショットを撮って、選び直してください。",
+    pdf_offline:
+      "PDFの読み取りには、世帯のサーバーへの接続が必要です。スクリーンショットなら、接続なしで見ながら写せます。",
+    pdf_busy: "サーバーがほかのPDFを読み取っています。1分ほど待ってからお試しください。",
+    pdf_too_often: "短い間に多くのPDFが送られました。10分ほど待ってからお試しください。",
+    pdf_cancelled: "別の画面か端末からPDFが送られたため、こちらは中止しました。",
+    pdf_failed:
+      "今はサーバーで読み取れません。もう一度試すか、スクリーンショットを選んでください。",
+    pdf_old_server:
+      "PDFを読み取るには、世帯のサーバーの更新が必要です。スクリーンショットを選んでください。",
+    pdf_over_proxy_limit:
+      "世帯のサーバーは、この大きさのファイルを受け付けない設定です。スクリーンショットを選んでください。",
+    not_member: "この世帯のメンバーではなくなりました。",
+  },
+  pages: {
+    name: "案内",
+    picture: (page) => `案内の${page}ページ目`,
+    previous: "前のページ",
+    next: "次のページ",
+    zoomIn: "拡大",
+    zoomOut: "縮小",
+    hide: "案内を隠す",
+    show: "案内を表示",
+  },
+  doubt: {
+    photo: "写真は読み取れませんが、見ながら収集日をタップして写せます。",
+    pdf: "このPDFは読み取れませんでしたが、見ながら収集日をタップして写せます。",
+    drafts: "カレンダーの部分を読み取れなかったため、下書きの1年分を見比べてから保存してください。",
+    nothing: "収集日まで読み取れたごみの種類がありません。",
+    little: "ほとんど読み取れなかったため、自動では何も選んでいません。",
   },
   district: {
     title: "地区を選ぶ",
@@ -37,22 +82,49 @@ export const leaflet: Messages["leaflet"] = {
   review: {
     title: "確認して保存",
     starts: (date) => `${date}から始まります。それより前の日は変わりません。`,
+    startsAfterGap: (date) => `${date}から始まります。それまでの収集日はなくなります。`,
+    changeStart: "開始日を変える",
+    start: "この案内を使い始める日",
+    startToday: "今日から使う",
+    startWithin: (first, last) => `${first}から${last}までの日を選んでください。`,
     ends: (date) => `この案内は${date}までです。`,
     ended: (date) => `この案内は${date}で終わっています。新しい案内がないか確かめてください。`,
     allContinued: "その後も、すべて同じ周期で続けます。",
-    continued: (names) => `その後も同じ周期で続けるもの：${names}`,
+    someContinued: "周期のあるものは、その後も続けます。",
+    laterStays: "その後は、登録済みの新しい案内のままです。",
+    mayLack: (count) => `ごみの種類の下に、見てほしい行が${count}件あります。`,
     toCheck: (count) => `確認が必要な行（${count}件）`,
     unused: (count) => `使わなかった行（${count}件）`,
     line: (line) => `${line}行目`,
+    page: (page) => `${page}ページ目`,
+    finishText: (text) => `続きを入力：${text}`,
     finish: "続きを入力",
     finishLine: (line) => `${line}行目の続きを入力`,
     more: (count) => `さらに表示（${count}件）`,
     types: "ごみの種類",
     breaks: "収集の休み",
     absent: "案内に見つからないもの",
-    status: { new: "新規", changed: "変更", unchanged: "変更なし" },
+    status: {
+      new: "新規",
+      changed: "変更",
+      unchanged: "変更なし",
+      extended: "同じ日程",
+      draft: "下書き",
+    },
+    year: "1年分",
+    yearOf: (name) => `1年分を見る：${name}`,
+    addType: "足りない種類を追加",
+    checkDraft: "下書きを見比べる",
+    draftsLeft: (count) => `まだ見比べていない下書き${count}件は保存されません。`,
+    givenName: (name) => `案内での名前：${name}`,
+    knownUntil: (date) => `${date}までの日程`,
+    confirmedUntil: (date) => `${date}まで同じ収集日です`,
+    nameTaken: "同じ名前の種類があり、1つにまとめきれません。タップして名前を変えてください。",
+    replaceAll: "収集日をすべて入れ替える",
+    replaceAllHelp: "引っ越したときに",
+    replacesAll: (count) => `世帯のごみ${count}種類と、メモ・休みを削除します`,
+    saveReplacing: "入れ替えて保存",
     include: (name) => `${name}を取り込む`,
-    leftOut: "取り込みません",
     next: (dates) => `次回：${dates}`,
     was: (summary) => `変更前：${summary}`,
     gained: (dates) => `増える日：${dates}`,

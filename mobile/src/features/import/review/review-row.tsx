@@ -3,22 +3,25 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { TypeMark } from "@/components/type-mark";
+import { TypeName } from "@/components/type-name";
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { SPACE, TARGET, usePalette } from "@/components/ui/theme";
-import { wholeWords } from "@/components/ui/whole-words";
 import { useMessages } from "@/lib/messages";
+import type { Messages } from "@/lib/messages/en";
 import type { Mark } from "@/lib/store/marks";
 
 type Props = {
   name: string;
   mark?: Mark;
   /** Left out in a household's first import, where everything is new. */
-  status?: "new" | "changed" | "unchanged";
+  status?: keyof Messages["leaflet"]["review"]["status"];
   /** Absent where there is nothing to leave out. */
   choice?: { isOn: boolean; toggle: () => void };
   onOpen?: () => void;
+  /** A button at the row's end. */
+  trailing?: ReactNode;
   children?: ReactNode;
 };
 
@@ -27,7 +30,8 @@ function Checkbox({
   isOn,
   toggle,
 }: { name: string } & NonNullable<Props["choice"]>): ReactNode {
-  const [t, { accent, outline }] = [useMessages(), usePalette()];
+  const t = useMessages();
+  const { accent, outline } = usePalette();
   const look = isOn ? { backgroundColor: accent, borderColor: accent } : { borderColor: outline };
   return (
     <AppPressable
@@ -48,35 +52,39 @@ function Checkbox({
 }
 
 /** One of the leaflet's types or breaks. */
-export function ReviewRow({ name, mark, status, choice, onOpen, children }: Props): ReactNode {
-  const [t, { accentWash, cautionWash, well }] = [useMessages(), usePalette()];
+export function ReviewRow({
+  name,
+  mark,
+  status,
+  choice,
+  onOpen,
+  trailing,
+  children,
+}: Props): ReactNode {
+  const t = useMessages();
+  const { accentWash, cautionWash, well } = usePalette();
   const isLeftOut = choice?.isOn === false;
-  const washes = { new: accentWash, changed: cautionWash, unchanged: well };
+  const washes = {
+    new: accentWash,
+    extended: accentWash,
+    changed: cautionWash,
+    draft: cautionWash,
+    unchanged: well,
+  };
   const text = (
     <View style={styles.text}>
       <View style={styles.heading}>
         <View style={styles.title}>
-          {mark && <TypeMark mark={mark} size={16} faded={isLeftOut} />}
-          <AppText
-            size="strong"
-            tone={isLeftOut ? "muted" : "ink"}
-            style={styles.name}
-            {...wholeWords(name)}
-          />
+          {mark && <TypeMark mark={mark} size={24} faded={isLeftOut} />}
+          <TypeName name={name} size="strong" tone={isLeftOut ? "muted" : "ink"} />
         </View>
-        {status && !isLeftOut && (
+        {status && (!isLeftOut || status === "draft") && (
           <View style={[styles.badge, { backgroundColor: washes[status] }]}>
             <AppText size="tiny">{t.leaflet.review.status[status]}</AppText>
           </View>
         )}
       </View>
-      {isLeftOut ? (
-        <AppText size="small" tone="muted">
-          {t.leaflet.review.leftOut}
-        </AppText>
-      ) : (
-        children
-      )}
+      {children}
     </View>
   );
   return (
@@ -91,11 +99,11 @@ export function ReviewRow({ name, mark, status, choice, onOpen, children }: Prop
       {onOpen ? (
         <AppPressable onPress={onOpen} style={styles.body}>
           {text}
-          <Icon name="next" size={20} tone="muted" />
         </AppPressable>
       ) : (
         <View style={styles.body}>{text}</View>
       )}
+      {trailing}
     </View>
   );
 }
@@ -121,6 +129,5 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
   heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.sm },
   title: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: SPACE.sm },
-  name: { flexShrink: 1 },
   badge: { paddingHorizontal: SPACE.sm, paddingVertical: 2, borderRadius: SPACE.sm },
 });

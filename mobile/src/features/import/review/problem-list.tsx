@@ -1,4 +1,4 @@
-import type { Problem, TypeDraft } from "@garbage/leaflet";
+import type { Problem } from "@garbage/leaflet";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -10,33 +10,42 @@ import { Section } from "@/components/ui/panel";
 import { SPACE, TARGET, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 
-import { LongList } from "./long-list";
-import { isAside } from "./read-source";
+import { LongList } from "../long-list";
+import { type Reading, isAside } from "../source/reading";
+import type { DraftLine } from "./draft-opening";
 
 type KeyedProblem = Problem & { key: string };
 
-type Props = { problems: KeyedProblem[]; onFinish: (key: string, draft: TypeDraft) => void };
+type Props = {
+  problems: KeyedProblem[];
+  form: Reading["form"];
+  onFinish: (line: DraftLine) => void;
+};
 
 function ProblemRow({
   problem,
+  form,
   onFinish,
 }: Omit<Props, "problems"> & { problem: KeyedProblem }): ReactNode {
-  const [t, { cautionWash }] = [useMessages(), usePalette()];
+  const t = useMessages();
+  const { cautionWash } = usePalette();
   const { key, line, text, code, draft } = problem;
   const say = t.leaflet.review;
   return (
     <View style={[styles.problem, !isAside(problem) && { backgroundColor: cautionWash }]}>
-      <AppText size="tiny" tone="muted">
-        {say.line(line)}
-      </AppText>
-      <AppText size="label">{text}</AppText>
+      {form !== "webPage" && (
+        <AppText size="tiny" tone="muted">
+          {form === "pdf" ? say.page(line) : say.line(line)}
+        </AppText>
+      )}
+      {text !== "" && <AppText size="label">{text}</AppText>}
       <AppText size="small">{t.leaflet.problems[code]}</AppText>
       {draft && (
         <ActionButton
           kind="quiet"
           label={say.finish}
-          spoken={say.finishLine(line)}
-          onPress={() => onFinish(key, draft)}
+          spoken={form === "text" ? say.finishLine(line) : say.finishText(text)}
+          onPress={() => onFinish({ key, code, draft })}
           style={styles.finish}
         />
       )}
@@ -44,12 +53,12 @@ function ProblemRow({
   );
 }
 
-function ProblemRows({ problems, onFinish, first }: Props & { first: number }): ReactNode {
+function ProblemRows({ problems, first, ...rest }: Props & { first: number }): ReactNode {
   return (
     <LongList
       items={problems}
       first={first}
-      row={(problem) => <ProblemRow key={problem.key} problem={problem} onFinish={onFinish} />}
+      row={(problem) => <ProblemRow key={problem.key} problem={problem} {...rest} />}
     />
   );
 }
@@ -65,8 +74,8 @@ export function ProblemList(props: Props): ReactNode {
   );
 }
 
-/** Advice, addresses and announcements: accounted for, and folded away. */
-export function UnusedLines(props: Props): ReactNode {
+/** Lines that are not worth going through, such as advice and addresses: accounted for, and folded away. */
+export function FoldedLines(props: Props): ReactNode {
   const t = useMessages();
   const [isOpen, setOpen] = useState(false);
   if (props.problems.length === 0) return null;

@@ -5,7 +5,7 @@ import { type IsoDate, NO_HOLIDAYS, nextOccurrences, plusDays } from "@garbage/r
 import type { Messages } from "@/lib/messages/en";
 import { shortDate } from "@/lib/messages/wording";
 
-import type { Plan } from "./merge/plan";
+import type { Plan } from "../merge/plan";
 
 export const MOST_DATES = 3;
 
@@ -18,20 +18,19 @@ export function dateList(dates: IsoDate[], today: IsoDate, t: Messages): string 
   return dates.length > MOST_DATES ? t.leaflet.review.andLater(text) : text;
 }
 
-/** Where the leaflet ends, and which patterns go on past that. */
+/** Where the leaflet ends, and what holds past that. */
 export function spanText({ to }: Span, plan: Plan, today: IsoDate, t: Messages): string {
   const say = t.leaflet.review;
   const kept = plan.types.filter(({ isChosen, status }) => isChosen || status === "unchanged");
-  const names = kept
-    .filter(({ fields }) => nextOccurrences(fields, plusDays(to, 1), 1, NO_HOLIDAYS).length > 0)
-    .map(({ fields }) => fields.name);
-  const continued =
-    names.length === kept.length
-      ? say.allContinued
-      : say.continued(names.join(t.common.listSeparator));
+  const going = kept.filter(
+    ({ fields }) => nextOccurrences(fields, plusDays(to, 1), 1, NO_HOLIDAYS).length > 0,
+  );
+  const continued = going.length === kept.length ? say.allContinued : say.someContinued;
+  const starts = plan.replacesAll ? say.startsAfterGap : say.starts;
+  const after = going.length > 0 ? [continued] : [];
   return [
-    ...(plan.startsOn ? [say.starts(t.date.monthDayYear(plan.startsOn))] : []),
+    ...(plan.startsOn ? [starts(t.date.monthDayYear(plan.startsOn))] : []),
     (to < today ? say.ended : say.ends)(t.date.monthDayYear(to)),
-    ...(names.length > 0 ? [continued] : []),
+    ...(plan.isSuperseded ? [say.laterStays] : after),
   ].join(t.language === "ja" ? "" : " ");
 }

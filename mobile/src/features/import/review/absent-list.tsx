@@ -8,16 +8,10 @@ import { SPACE } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 import { breakText } from "@/lib/messages/wording";
 
-import type { Plan } from "./merge/plan";
+import type { Review } from "./use-review";
 
 /** What the household has and the leaflet does not. It stays unless the user says otherwise. */
-export function AbsentList({
-  plan,
-  toggle,
-}: {
-  plan: Plan;
-  toggle: (key: string) => void;
-}): ReactNode {
+export function AbsentList({ plan, tick }: Pick<Review, "plan" | "tick">): ReactNode {
   const t = useMessages();
   const say = t.leaflet.review;
   const eve = plan.startsOn && t.date.monthDayYear(plusDays(plan.startsOn, -1));
@@ -40,9 +34,8 @@ export function AbsentList({
     <Section title={say.absent}>
       <RowPanel>
         {rows.map(({ key, name, end, isChosen }) => {
-          const [remove, outcome] = end
-            ? [say.end, say.willEnd(end)]
-            : [say.delete, say.willDelete];
+          const remove = end ? say.end : say.delete;
+          const outcome = end ? say.willEnd(end) : say.willDelete;
           const action = isChosen ? say.keep : remove;
           return (
             <Row
@@ -55,7 +48,7 @@ export function AbsentList({
                 kind="quiet"
                 label={action}
                 spoken={say.act(action, name)}
-                onPress={() => toggle(key)}
+                onPress={() => tick(key, !isChosen)}
                 style={{ marginRight: -SPACE.lg }}
               />
             </Row>

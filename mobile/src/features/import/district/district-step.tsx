@@ -3,6 +3,7 @@ import { summarizeSchedule } from "@garbage/recurrence";
 import { type ReactNode, useMemo } from "react";
 import { Keyboard } from "react-native";
 
+import { ActionButton } from "@/components/ui/action-button";
 import { TextBox } from "@/components/ui/fields/text-box";
 import { Page } from "@/components/ui/page";
 import { Placeholder } from "@/components/ui/placeholder";
@@ -10,8 +11,8 @@ import { Row } from "@/components/ui/row";
 import { useToday } from "@/lib/dates/clock";
 import { useMessages } from "@/lib/messages";
 
-import { districtFinder } from "./district-search";
-import { LongList } from "./long-list";
+import { LongList } from "../long-list";
+import { districtFinder } from "./search";
 
 type Props = {
   back: ReactNode;
@@ -19,10 +20,19 @@ type Props = {
   query: string;
   onQuery: (query: string) => void;
   onPick: (district: District) => void;
+  onCopyByHand: () => void;
 };
 
-export function DistrictStep({ back, districts, query, onQuery, onPick }: Props): ReactNode {
-  const [t, today] = [useMessages(), useToday()];
+export function DistrictStep({
+  back,
+  districts,
+  query,
+  onQuery,
+  onPick,
+  onCopyByHand,
+}: Props): ReactNode {
+  const t = useMessages();
+  const today = useToday();
   const say = t.leaflet.district;
   const find = useMemo(() => districtFinder(districts.map(({ name }) => name)), [districts]);
   const found = find(query);
@@ -66,7 +76,9 @@ export function DistrictStep({ back, districts, query, onQuery, onPick }: Props)
       {found.length > 0 ? (
         <LongList key={query} items={found} first={30} row={row} />
       ) : (
-        <Placeholder title={say.none} help={say.noneHelp} />
+        <Placeholder title={say.none} help={say.noneHelp}>
+          <ActionButton kind="quiet" label={t.leaflet.copyByHand} onPress={onCopyByHand} />
+        </Placeholder>
       )}
     </Page>
   );

@@ -1,0 +1,153 @@
+import { type ReactNode, useRef, useState } from "react";
+import { Image, PixelRatio, StyleSheet, View, useWindowDimensions } from "react-native";
+import { useStore } from "zustand";
+
+import { ZoomFrame } from "@/components/swipes";
+import type { Zoom } from "@/components/swipes/zoom-frame";
+import { AppText } from "@/components/ui/app-text";
+import { IconOnlyButton } from "@/components/ui/icon-only-button";
+import { HAIRLINE, RADIUS, SPACE, usePalette } from "@/components/ui/theme";
+import { useMessages } from "@/lib/messages";
+import type { Picture } from "@/lib/platform/pictures";
+
+import type { Pages } from "./pages";
+
+const ZOOM_STEP = 2;
+/** At its largest a page is this many frames wide, so that one month of a poster fills the frame. */
+const WIDEST = 4;
+/** Pixels on the longer side. A phone's camera gives more than its screen can hold in memory. */
+const SHARPEST = 4096;
+
+/** Phones decode a picture at the size of its view. So it is laid out large and shrunk, to stay sharp. */
+function SharpPicture({
+  picture,
+  scale,
+  label,
+}: {
+  picture: Picture;
+  scale: number;
+  label: string;
+}): ReactNode {
+  const { uri, width, height } = picture;
+  const large = Math.min(1, SHARPEST / Math.max(width, height)) / PixelRatio.get();
+  return (
+    <View style={[styles.centered, { width: width * scale, height: height * scale }]}>
+      <Image
+        source={{ uri }}
+        accessible
+        accessibilityLabel={label}
+        accessibilityIgnoresInvertColors
+        resizeMode="contain"
+        style={{
+          width: width * large,
+          height: height * large,
+          transform: [{ scale: scale / large }],
+        }}
+      />
+    </View>
+  );
+}
+
+type Props = {
+  pages: Pages;
+  /** The picture's height, as a share of the window's. */
+  share: number;
+  /** Above the year view it runs from edge to edge, and can be folded away. */
+  isPinned?: boolean;
+};
+
+/** The leaflet itself, a page at a time. */
+export function PageViewer({ pages, share, isPinned }: Props): ReactNode {
+  const t = useMessages();
+  const say = t.leaflet.pages;
+  const { surface, well, line } = usePalette();
+  const { pictures, shown } = useStore(pages);
+  const window = useWindowDimensions();
+  const [width, setWidth] = useState(window.width);
+  const [isFolded, setFolded] = useState(false);
+  const zoom = useRef<Zoom>(null);
+
+  const picture = pictures[shown] as Picture;
+  const height = Math.round(window.height * share);
+  const scale = Math.min(width / picture.width, height / picture.height);
+  const turn = (step: number): void => pages.setState({ shown: shown + step });
+  const hasPager = pictures.length > 1 && !isFolded;
+
+  return (
+    <View
+      style={[
+        isPinned ? styles.pinned : styles.card,
+        { backgroundColor: surface, borderColor: line },
+      ]}
+    >
+      <View style={[styles.frame, { height: isFolded ? 0 : height }]} aria-hidden={isFolded}>
+        <View
+          style={{ height, backgroundColor: well }}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+        >
+          <ZoomFrame key={shown} ref={zoom} maxScale={(WIDEST * width) / (picture.width * scale)}>
+            <SharpPicture picture={picture} scale={scale} label={say.picture(shown + 1)} />
+          </ZoomFrame>
+        </View>
+      </View>
+      <View style={styles.tools}>
+        {hasPager && (
+          <IconOnlyButton
+            icon="previous"
+            label={say.previous}
+            disabled={shown === 0}
+            onPress={() => turn(-1)}
+          />
+        )}
+        <AppText
+          size="small"
+          tone="muted"
+          maxFontSizeMultiplier={1.4}
+          style={!hasPager && styles.name}
+        >
+          {hasPager ? `${shown + 1} / ${pictures.length}` : say.name}
+        </AppText>
+        {hasPager && (
+          <IconOnlyButton
+            icon="next"
+            label={say.next}
+            disabled={shown === pictures.length - 1}
+            onPress={() => turn(1)}
+          />
+        )}
+        <View style={styles.gap} />
+        {!isFolded && (
+          <>
+            <IconOnlyButton
+              icon="zoomOut"
+              label={say.zoomOut}
+              onPress={() => zoom.current?.zoomBy(1 / ZOOM_STEP)}
+            />
+            <IconOnlyButton
+              icon="zoomIn"
+              label={say.zoomIn}
+              onPress={() => zoom.current?.zoomBy(ZOOM_STEP)}
+            />
+          </>
+        )}
+        {isPinned && (
+          <IconOnlyButton
+            icon={isFolded ? "expand" : "collapse"}
+            label={isFolded ? say.show : say.hide}
+            onPress={() => setFolded(!isFolded)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderWidth: HAIRLINE, borderRadius: RADIUS, overflow: "hidden" },
+  pinned: { borderTopWidth: HAIRLINE, borderBottomWidth: HAIRLINE },
+  frame: { overflow: "hidden" },
+  centered: { alignItems: "center", justifyContent: "center" },
+  tools: { flexDirection: "row", alignItems: "center", marginVertical: -2 },
+  name: { flexShrink: 1, paddingLeft: SPACE.lg },
+  gap: { flex: 1 },
+});

@@ -1,0 +1,29 @@
+import { launchImageLibraryAsync } from "expo-image-picker";
+import { Image } from "react-native";
+
+/** Its size is in pixels. */
+export type Picture = { uri: string; width: number; height: number };
+
+/** One for each month. */
+const MOST_PHOTOS = 12;
+
+/** Opens the system's photo picker, which needs no permission. A browser gives no size to a photo that it cannot show. */
+export async function pickPhotos(): Promise<Picture[] | undefined> {
+  const { assets } = await launchImageLibraryAsync({
+    allowsMultipleSelection: true,
+    orderedSelection: true,
+    selectionLimit: MOST_PHOTOS,
+  });
+  return assets?.map(({ uri, width, height }) => ({ uri, width, height }));
+}
+
+/** A picture that this device cannot show has no size. */
+export function pictureAt(uri: string): Promise<Picture> {
+  return new Promise((resolve) => {
+    Image.getSize(
+      uri,
+      (width, height) => resolve({ uri, width, height }),
+      () => resolve({ uri, width: 0, height: 0 }),
+    );
+  });
+}
