@@ -26,9 +26,13 @@ export type GarbageType = GarbageTypeFields & {
 
 type Row = Selectable<Tables["garbage_types"]>;
 
-const fieldsOf = (row: Row): GarbageTypeFields | null => JSON.parse(row.document ?? "null");
+/** Only a write needs the stamps, which can be as large as the document. */
+const TYPE_COLUMNS = ["id", "household_id", "document", "updated_at", "updated_by"] as const;
+type TypeRow = Pick<Row, (typeof TYPE_COLUMNS)[number]>;
 
-function typeOf(row: Row): GarbageType | null {
+const fieldsOf = (row: TypeRow): GarbageTypeFields | null => JSON.parse(row.document ?? "null");
+
+function typeOf(row: TypeRow): GarbageType | null {
   const fields = fieldsOf(row);
   const { id, household_id: householdId, updated_at, updated_by: updatedBy } = row;
   return fields && { id, householdId, ...fields, updatedAt: toIso(updated_at), updatedBy };
@@ -42,7 +46,7 @@ function findRow({ db }: Context, id: string): Promise<Row | undefined> {
 export async function readTypes({ db }: Context, householdId: string): Promise<GarbageType[]> {
   const rows = await db
     .selectFrom("garbage_types")
-    .selectAll()
+    .select(TYPE_COLUMNS)
     .where("household_id", "=", householdId)
     .where("document", "is not", null)
     .orderBy("position")

@@ -287,7 +287,12 @@ test.each([
     { name: "びん、缶", rules: [{ kind: "nthWeekday", nthPairs: [{ n: -1, weekday: 3 }] }] },
     { name: "🗑 A, B; C", rules: [{ kind: "biweekly", weekdays: [2], anchorDate: "2027-01-05" }] },
     { name: "枝（雨天中止）", rules: [{ kind: "monthlyDate", monthDays: [31], months: [5, 7] }] },
-    { name: "Listed", note: "Book", rules: [], addedDates: ["2027-01-02", "2027-06-17"] },
+    {
+      name: "Listed",
+      note: 'Book;by="phone":1',
+      rules: [],
+      addedDates: ["2027-01-02", "2027-06-17"],
+    },
     { name: "Moved", rules: weekly(5), addedDates: ["2027-03-06"], skippedDates: ["2027-03-05"] },
   ];
   for (const type of types) expect((await owner.put(type)).status).toBe(200);
