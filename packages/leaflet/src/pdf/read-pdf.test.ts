@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { MON, SEED, THU, WED, codesOf, nth, rulesByName, weekly } from "../../test/helpers";
 import { drawCalendar } from "../../test/pdf/draw-calendar";
 import { drawTable } from "../../test/pdf/draw-table";
-import { districtsOf } from "../../test/pdf/read";
+import { SMALL, districtsOf } from "../../test/pdf/read";
 import { sampleYear } from "../../test/pdf/sample-year";
 import { Paper, writePdf } from "../../test/pdf/write-pdf";
 import { PDF_LIMITS } from "../leaflet";
@@ -71,7 +71,10 @@ test("a page whose text lies on its side is drawn upright", async () => {
 const FUZZ = { seed: SEED, numRuns: 10 };
 
 test("a file with spoiled bytes gives a leaflet that can be saved", async () => {
-  const file = writePdf(drawCalendar(sampleYear(), { months: [0, 1] }), { isCompressed: false });
+  const file = writePdf(drawCalendar(sampleYear(), { months: [0, 1] }), {
+    ...SMALL,
+    isCompressed: false,
+  });
   // The file's structure is at its two ends.
   const place = fc.oneof(
     fc.nat(900),

@@ -66,10 +66,13 @@ const FONT = `<< /Type /Font /Subtype /Type0 /BaseFont /HeiseiKakuGo-W5 /Encodin
   /FontDescriptor << /Type /FontDescriptor /FontName /HeiseiKakuGo-W5 /Flags 4 /ItalicAngle 0
   /FontBBox [0 -120 1000 880] /Ascent 880 /Descent -120 /CapHeight 700 /StemV 80 >> >>] >>`;
 
+/** `scale` shrinks the pages with all that is on them. */
+type FileOptions = { isLocked?: boolean; isCompressed?: boolean; scale?: number };
+
 function pageObjects(
   { width, height, posture, commands }: Paper,
   number: number,
-  isCompressed: boolean,
+  { isCompressed = true, scale = 1 }: FileOptions,
 ): string[] {
   const { turns = 0, rotate = 0 } = posture;
   const matrix = [
@@ -78,8 +81,10 @@ function pageObjects(
     `-1 0 0 -1 ${width} ${height}`,
     `0 -1 1 0 0 ${width}`,
   ][turns];
-  const size = turns % 2 === 0 ? `${width} ${height}` : `${height} ${width}`;
-  const content = `${matrix} cm\n${commands.join("\n")}`;
+  const size = (turns % 2 === 0 ? [width, height] : [height, width])
+    .map((side) => side * scale)
+    .join(" ");
+  const content = `${scale} 0 0 ${scale} 0 0 cm ${matrix} cm\n${commands.join("\n")}`;
   const stream = isCompressed ? deflateSync(content).toString("latin1") : content;
   return [
     `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 ${size}] /Rotate ${rotate}
@@ -91,16 +96,13 @@ function pageObjects(
 /** No password opens it. */
 const LOCK = `/ID [<01> <01>] /Encrypt << /Filter /Standard /V 1 /R 2 /P -1 /O <${"01".repeat(32)}> /U <${"02".repeat(32)}> >>`;
 
-export function writePdf(
-  papers: Paper[],
-  { isLocked = false, isCompressed = true } = {},
-): Buffer<ArrayBuffer> {
+export function writePdf(papers: Paper[], options: FileOptions = {}): Buffer<ArrayBuffer> {
   const numberOf = (at: number): number => 4 + 2 * at;
   const objects = [
     "<< /Type /Catalog /Pages 2 0 R >>",
     `<< /Type /Pages /Count ${papers.length} /Kids [${papers.map((_, at) => `${numberOf(at)} 0 R`).join(" ")}] >>`,
     FONT,
-    ...papers.flatMap((paper, at) => pageObjects(paper, numberOf(at), isCompressed)),
+    ...papers.flatMap((paper, at) => pageObjects(paper, numberOf(at), options)),
   ];
   let file = "%PDF-1.4\n";
   let table = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
@@ -108,6 +110,6 @@ export function writePdf(
     table += `${String(file.length).padStart(10, "0")} 00000 n \n`;
     file += `${at + 1} 0 obj\n${object}\nendobj\n`;
   }
-  const trailer = `trailer\n<< /Size ${objects.length + 1} /Root 1 0 R ${isLocked ? LOCK : ""} >>`;
+  const trailer = `trailer\n<< /Size ${objects.length + 1} /Root 1 0 R ${options.isLocked ? LOCK : ""} >>`;
   return Buffer.from(`${file}${table}${trailer}\nstartxref\n${file.length}\n%%EOF\n`, "latin1");
 }

@@ -10,6 +10,8 @@ export type DrawnPage = { picture: Picture; characters: Character[] };
 /** An A3 sheet at 145 dots an inch. A file of many pages shares `PIXELS_PER_FILE` among them. */
 const PIXELS_PER_PAGE = 4_000_000;
 const PIXELS_PER_FILE = 48_000_000;
+/** 216 dots an inch. A small page gains nothing from more. */
+const PIXELS_PER_POINT = 3;
 /** The largest picture that every phone can show. */
 const LONGEST_SIDE = 4096;
 
@@ -33,6 +35,7 @@ function viewOf(pdf: Pdfium, page: number, text: number, pixels: number): View {
   const across = pdf.FPDF_GetPageWidthF(page);
   const down = pdf.FPDF_GetPageHeightF(page);
   const scale = Math.min(
+    PIXELS_PER_POINT,
     Math.sqrt(pixels / (across * down)),
     LONGEST_SIDE / Math.max(across, down),
   );
