@@ -4,6 +4,7 @@ import type { District, Leaflet, LeafletContext, Problem, RefusalCode } from "./
 import { groupBy } from "./lists";
 import { nameAndNote, nameKey, numberedApart } from "./names";
 import { isLittleUnderstood, listedProblems, withoutEchoes } from "./problem";
+import { withPutOutTimes } from "./put-out-by";
 import { type Route, routeOf, soundRules } from "./route";
 
 type Workings = Omit<District, "name" | "sample">;
@@ -69,10 +70,13 @@ function workingsOf(sheet: Sheet, route: Route): Workings {
     !draft || taken.has(nameKey(draft.name))
       ? problem
       : { ...problem, draft: { ...draft, skipHolidays: draft.skipHolidays ?? sheet.skipHolidays } };
-  const problems = withoutEchoes([...sheet.problems, ...route.problems], typeNames);
+  const { types, read } = withPutOutTimes(route.types, sheet);
+  const unread = sheet.problems.filter((problem) => !read.has(problem));
+  const problems = withoutEchoes([...unread, ...route.problems], typeNames);
   const dates = sheet.dating === "calendar" ? sheet.entries.flatMap((entry) => entry.dates) : [];
   return {
     ...route,
+    types,
     problems: listedProblems(problems).map(withUsableDraft),
     isLittleUnderstood:
       sheet.isDoubtful || isLittleUnderstood(problems, typeNames.length + dates.length),

@@ -21,6 +21,8 @@ export type Entry = {
   skipHolidays?: boolean;
   /** Where the input says it of this type alone. */
   knownUntil?: IsoDate;
+  /** Only the app's own text gives it apart from the notes. */
+  putOutBy?: string;
   notes: string[];
 };
 

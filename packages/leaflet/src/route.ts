@@ -90,6 +90,7 @@ function addTypes(route: Route, sheet: Sheet, context: LeafletContext): void {
     const { data } = garbageTypeSchema.safeParse({
       ...nameAndNote(entry.name, entry.notes, names[at]),
       color: TYPE_COLORS[0],
+      ...(entry.putOutBy ? { putOutBy: entry.putOutBy } : {}),
       ...rest,
       ...(addedDates.length > 0 ? { addedDates } : {}),
       ...(skippedDates.length > 0 ? { skippedDates } : {}),

@@ -144,6 +144,7 @@ export const pageOf = (layout) =>
           name: type,
           skipHolidays: false,
           rules: [own.cells[y][x].rule],
+          putOutBy: layout === "a table per type" ? "08:00" : undefined,
         })),
       })),
     }));

@@ -28,7 +28,6 @@ export {
   type ReminderSetting,
   eveningTimeSchema,
   reminderSettingSchema,
-  timeSchema,
   withTrueEvening,
 } from "./reminder";
 export {

@@ -1,15 +1,5 @@
+import { timeSchema } from "@garbage/recurrence";
 import * as z from "zod";
-
-/** "HH:mm" on the household's clock. */
-export const timeSchema = z
-  .string()
-  .overwrite((text) =>
-    text
-      .normalize("NFKC")
-      .trim()
-      .replace(/^\d:/, (hour) => `0${hour}`),
-  )
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, "invalid");
 
 export const NOON = "12:00";
 

@@ -80,5 +80,6 @@ export {
 export { LIMITS } from "./validation/limits";
 export { ruleSchema } from "./validation/rule";
 export { singleLine, textLength } from "./validation/text";
+export { timeSchema } from "./validation/time";
 export { comingNewYear, isNewYearAnswered, needsYearEndCheck, touchesYearEnd } from "./year-end";
 export { instantIn, todayIn, wallClockIn } from "./zone";

@@ -1,6 +1,7 @@
 import { ReadableStream as NodeStream } from "node:stream/web";
 
-import { eveningTimeSchema, timeSchema } from "@garbage/protocol";
+import { eveningTimeSchema } from "@garbage/protocol";
+import { timeSchema } from "@garbage/recurrence";
 import { createRoute, z } from "@hono/zod-openapi";
 import { etag } from "hono/etag";
 

@@ -31,7 +31,7 @@ test("the time for putting out is tidied, merged beside another's edit, and take
   for (const putOutBy of ["24:00", "8:60", "8", ""]) {
     const { status, body } = await owner.put({ putOutBy }, "t");
     expect(status).toBe(422);
-    expect(JSON.stringify(body)).toContain('{"path":"putOutBy","code":"invalid_time"}');
+    expect(JSON.stringify(body)).toContain('{"path":"putOutBy","code":"invalid"}');
   }
   await owner.put({ changed: ["putOutBy"], updatedAt: at(-1) }, "t");
   expect((await owner.types())[0]).not.toHaveProperty("putOutBy");

@@ -1,4 +1,4 @@
-import type { Break, IsoDate } from "@garbage/recurrence";
+import { type Break, type IsoDate, timeSchema } from "@garbage/recurrence";
 
 import { type Sheet, addReading, emptySheet } from "../entry";
 import { readRule } from "../grammar/read-rule";
@@ -17,7 +17,7 @@ export const isShared = (lines: Source[]): boolean =>
 
 /** What follows one of the labels, in either language. */
 function after(
-  label: "note" | "breaks" | "added" | "skipped" | "knownUntil",
+  label: "note" | "breaks" | "added" | "skipped" | "knownUntil" | "putOutBy",
   text: string,
 ): string | undefined {
   const start = WORDINGS.map((words) => words[label] + words.colon.trim()).find((own) =>
@@ -45,6 +45,7 @@ type Block = {
   rule: string[];
   notes: string[];
   knownUntil?: IsoDate;
+  putOutBy?: string;
 };
 
 /** Reads what `writeLeaflet` wrote. A rule has no colon, so a name may hold any. */
@@ -57,6 +58,7 @@ export function readShared(lines: Source[], today: string): Sheet {
     const note = after("note", text);
     const days = after("breaks", text);
     const end = after("knownUntil", text);
+    const time = after("putOutBy", text);
     const colon = Math.max(text.lastIndexOf(":"), text.lastIndexOf("："));
     const isDetail =
       WORDINGS.some((words) => text === words.skipsHolidays) ||
@@ -71,19 +73,22 @@ export function readShared(lines: Source[], today: string): Sheet {
     else if (block && end !== undefined) {
       [block.knownUntil] = readRule(tidy(end), { today }).dates;
       if (!block.knownUntil) sheet.problems.push(problemAt(source, "unreadable"));
+    } else if (block && time !== undefined) {
+      block.putOutBy = timeSchema.safeParse(time).data;
+      if (!block.putOutBy) sheet.problems.push(problemAt(source, "unreadable"));
     } else if (days !== undefined) {
       const period = breakIn(days);
       if (period) sheet.breaks.push({ ...period, source });
       else sheet.problems.push(problemAt(source, "unreadable"));
     } else if (text && !isTitle(text)) sheet.problems.push(problemAt(source, "other_text"));
   }
-  for (const { source, name, rule, notes, knownUntil } of blocks) {
+  for (const { source, name, rule, notes, ...details } of blocks) {
     const reading = readRule(tidy(rule.join("; ")), { today });
     const entry = addReading(sheet, name, source, {
       ...reading,
       remarks: notes.length > 0 ? [notes.join("\n")] : [],
     });
-    if (entry) entry.knownUntil = knownUntil;
+    if (entry) Object.assign(entry, details);
   }
   return sheet;
 }

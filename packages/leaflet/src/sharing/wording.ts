@@ -12,6 +12,7 @@ type Wording = {
   added: string;
   skipped: string;
   knownUntil: string;
+  putOutBy: string;
   note: string;
   breaks: string;
   yearly: (days: string) => string;
@@ -31,6 +32,7 @@ export const WORDING: Record<Language, Wording> = {
     added: "Also",
     skipped: "Except",
     knownUntil: "Leaflet ends",
+    putOutBy: "Put out by",
     note: "Note",
     breaks: "No collection for any type",
     yearly: (days) => `${days} every year`,
@@ -46,6 +48,7 @@ export const WORDING: Record<Language, Wording> = {
     added: "追加",
     skipped: "除く日",
     knownUntil: "案内の最終日",
+    putOutBy: "出す期限",
     note: "メモ",
     breaks: "全品目の休み",
     yearly: (days) => `毎年${days}`,

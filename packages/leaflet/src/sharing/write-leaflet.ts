@@ -36,7 +36,7 @@ function spokenParts(rule: Rule): Rule[] {
 }
 
 function typeLines(type: LeafletType, language: Language): string[] {
-  const { name, note, skipHolidays, knownUntil } = type;
+  const { name, note, putOutBy, skipHolidays, knownUntil } = type;
   const { rules, addedDates, skippedDates } = plainDaysOf(type);
   const words = WORDING[language];
   const list = (dates: IsoDate[]): string =>
@@ -55,6 +55,7 @@ function typeLines(type: LeafletType, language: Language): string[] {
       : []),
     ...(skippedDates.length > 0 ? [words.skipped + words.colon + list(skippedDates)] : []),
     ...(knownUntil ? [words.knownUntil + words.colon + list([knownUntil])] : []),
+    ...(putOutBy ? [words.putOutBy + words.colon + putOutBy] : []),
     ...(note?.split("\n") ?? []).map((line) => words.note + words.colon + quoted(line)),
   ];
   return [`${BULLET} ${quoted(name)}${words.colon}${days}`, ...details.map((line) => `  ${line}`)];

@@ -87,6 +87,7 @@ describe("names and rules", () => {
     expect(read("可燃ごみ\n（生ごみ、紙くず）\n月・木曜日の朝8時まで（指定袋）").types).toEqual([
       {
         name: "可燃ごみ",
+        putOutBy: "08:00",
         note: "生ごみ、紙くず\n朝8時まで\n指定袋",
         skipHolidays: false,
         rules: [weekly(MON, THU)],

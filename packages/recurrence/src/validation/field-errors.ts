@@ -10,7 +10,6 @@ const FIELD_ERROR_CODES = [
   "too_many",
   "out_of_range",
   "invalid_date",
-  "invalid_time",
   "anchor_weekday",
   "end_before_start",
   "anchor_after_end",

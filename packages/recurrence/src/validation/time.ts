@@ -9,4 +9,4 @@ export const timeSchema = z
       .trim()
       .replace(/^\d:/, (hour) => `0${hour}`),
   )
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, "invalid_time");
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, "invalid");
