@@ -7,11 +7,14 @@ import { PROSE, RULE_PART, isTypeName } from "../wording";
 import { unwrapped } from "../wrapped-names";
 import type { Cell } from "./cells";
 
+/** Breaks at which no phrase ends, however short the line. 水曜 over 日 is not Sunday as well. */
+const MID_PHRASE = /[、，・･～〜第毎隔-]\n|\n曜|曜\n日(?!曜)|\n資源$/;
+
 function runsOn(line: Text, next: Text, cell: Cell): boolean {
   // 4/10 over 4/24 is two dates, and 第1 over 3 is no 13th.
   if (/[\w。]$/.test(line.text) && /^\w/.test(next.text)) return false;
   if (line.text.endsWith("。") || /^[\p{So}※]/u.test(next.text)) return false;
-  if (/[、，・･～〜-]$/.test(line.text) || next.text === "資源") return true;
+  if (MID_PHRASE.test(`${line.text}\n${next.text}`)) return true;
   return (
     ![line.text, next.text].every(isTypeName) && widthOf(line) + 1.5 * line.size > widthOf(cell)
   );

@@ -72,6 +72,11 @@ describe("a table of districts", () => {
     expect(await read(drawTable(paper, [HEADER, ...ROWS]))).toEqual(DISTRICTS);
   });
 
+  test("the end of a wrapped 曜日 is no Sunday", async () => {
+    const rows = ROWS.map((row) => row.map((cell) => cell.replace("曜日", "曜\n日")));
+    expect(await read(drawTable(titled(), [HEADER, ...rows]))).toEqual(DISTRICTS);
+  });
+
   test("a merged cell holds for each of its rows", async () => {
     const rows = ROWS.with(2, ROWS[2].with(1, FROM_ABOVE));
     expect(await read(drawTable(titled(), [HEADER, ...rows]))).toEqual(DISTRICTS);
