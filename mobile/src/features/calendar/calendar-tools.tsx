@@ -7,28 +7,16 @@ import { Segments } from "@/components/ui/segments";
 import { HAIRLINE, SPACE, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 
-import { useShownMonth } from "./shown-month";
+import { getShownMonth, useCalendarRange } from "./shown-month";
 import type { CalendarView } from "./view-choice";
 
 const VIEWS: CalendarView[] = ["dots", "names"];
 
-function PrintButton(): ReactNode {
-  const { print } = useMessages();
-  const { shown } = useShownMonth();
-  return (
-    <ActionButton
-      kind="quiet"
-      icon="print"
-      label={print.title}
-      onPress={() => router.navigate(`/print?month=${shown}`)}
-    />
-  );
-}
-
 type Props = { view: CalendarView; onView: (view: CalendarView) => void };
 
 export function CalendarTools({ view, onView }: Props): ReactNode {
-  const { calendar } = useMessages();
+  const { calendar, print } = useMessages();
+  const range = useCalendarRange();
   const { line } = usePalette();
   return (
     <View style={[styles.tools, { borderTopColor: line }]}>
@@ -42,7 +30,12 @@ export function CalendarTools({ view, onView }: Props): ReactNode {
         value={view}
         onChange={onView}
       />
-      <PrintButton />
+      <ActionButton
+        kind="quiet"
+        icon="print"
+        label={print.title}
+        onPress={() => router.navigate(`/print?month=${getShownMonth(range)}`)}
+      />
     </View>
   );
 }

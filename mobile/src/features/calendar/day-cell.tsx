@@ -12,7 +12,7 @@ import { holidayName, unknownText } from "@/lib/messages/wording";
 
 import { DayContents } from "./day-contents";
 import { type DayFacts, signsOf } from "./day-facts";
-import { CELL_BORDER, type GridLayout, NUMBER_SIZE, leastDayHeight } from "./grid-layout";
+import { CELL_BORDER, type GridLayout, MARK_GAP, NUMBER_SIZE, leastDayHeight } from "./grid-layout";
 import { HolidayCorner } from "./holiday-corner";
 import type { CalendarView } from "./view-choice";
 
@@ -34,12 +34,12 @@ export function groundOf(ground: Ground, palette: Palette): StyleProp<ViewStyle>
 
 const RING = 1.5;
 
-/** The number is its own disc, of one size at any text size. */
-const numberStyle = sharedStyle((fontSize: number) => ({
+/** The number is its own disc, of one size at any text size. Its margins give it a row to itself. */
+const numberStyle = sharedStyle((fontSize: number, dayWidth: number) => ({
   ...NO_LAYER,
   minWidth: NUMBER_SIZE,
   height: NUMBER_SIZE,
-  marginBottom: 1,
+  marginHorizontal: (dayWidth - NUMBER_SIZE) / 2 - 2 * CELL_BORDER,
   borderWidth: RING,
   borderColor: "transparent",
   borderRadius: NUMBER_SIZE / 2,
@@ -97,7 +97,7 @@ export function DayCell(props: Props): ReactNode {
         tone={isSelected ? "onAccent" : toneOfDay(props.weekday, isHoliday)}
         allowFontScaling={false}
         style={[
-          numberStyle(layout.numberFont),
+          numberStyle(layout.numberFont, layout.dayWidth),
           isToday && { borderColor: palette.accent },
           isSelected && { backgroundColor: palette.accent, overflow: "hidden" },
         ]}
@@ -128,8 +128,13 @@ export function BlankCell(): ReactNode {
 const styles = StyleSheet.create({
   cell: {
     flex: 1,
-    alignItems: "center",
-    paddingVertical: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "flex-start",
+    justifyContent: "center",
+    gap: MARK_GAP,
+    paddingTop: 1,
+    paddingBottom: 0.5,
     borderWidth: CELL_BORDER,
     borderColor: "transparent",
     borderRadius: 8,

@@ -4,7 +4,7 @@ export const NUMBER_SIZE = 24;
 export const CELL_BORDER = 1;
 export const MARK_GAP = 1.5;
 /** Keeps one day's marks well clear of the next day's. */
-export const MARK_MARGIN = 2;
+const MARK_MARGIN = 2;
 const LARGEST_MARK = 26;
 
 export type GridLayout = {

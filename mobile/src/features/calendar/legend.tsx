@@ -1,6 +1,7 @@
 import { kindText } from "@garbage/protocol";
 import { type ReactNode, memo } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { shallow } from "zustand/shallow";
 
 import { TypeMark } from "@/components/type-mark";
 import { AppPressable } from "@/components/ui/app-pressable";
@@ -18,8 +19,7 @@ const INSET = 7;
 type OnHighlight = (id: string | undefined) => void;
 type EntryProps = { type: GarbageType; isOn: boolean; onHighlight: OnHighlight };
 
-/** Each month has a list of its own, nearly always of the same entries. */
-const Entry = memo(function Entry({ type, isOn, onHighlight }: EntryProps): ReactNode {
+function Entry({ type, isOn, onHighlight }: EntryProps): ReactNode {
   const { accent, accentWash } = usePalette();
   const kind = kindText(type.name, useMessages().language);
   return (
@@ -40,7 +40,7 @@ const Entry = memo(function Entry({ type, isOn, onHighlight }: EntryProps): Reac
       </View>
     </AppPressable>
   );
-});
+}
 
 type Props = {
   types: GarbageType[];
@@ -50,7 +50,16 @@ type Props = {
   onHighlight: OnHighlight;
 };
 
-export function Legend({ types, rows, highlightId, onHighlight }: Props): ReactNode {
+/** Each month has a list of its own, nearly always of the same types. */
+const isSame = ({ types: before, ...a }: Props, { types: after, ...b }: Props): boolean =>
+  shallow(before, after) && shallow(a, b);
+
+export const Legend = memo(function Legend({
+  types,
+  rows,
+  highlightId,
+  onHighlight,
+}: Props): ReactNode {
   const t = useMessages();
   const entries = types.map((type) => (
     <Entry key={type.id} type={type} isOn={type.id === highlightId} onHighlight={onHighlight} />
@@ -71,7 +80,7 @@ export function Legend({ types, rows, highlightId, onHighlight }: Props): ReactN
       )}
     </View>
   );
-}
+}, isSame);
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },

@@ -7,10 +7,12 @@ import { IconOnlyButton } from "@/components/ui/icon-only-button";
 import { TARGET } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 
-import { useShownMonth } from "./shown-month";
+import { getShownMonth, showMonth, useCalendarRange, useShownMonth } from "./shown-month";
 
 export function MonthControls(): ReactNode {
-  const { shown, range, show } = useShownMonth();
+  const range = useCalendarRange();
+  const shown = useShownMonth();
+  const turn = (step: number): void => showMonth(getShownMonth(range) + step, range);
   const { calendar } = useMessages();
   return (
     <>
@@ -19,9 +21,9 @@ export function MonthControls(): ReactNode {
         tone="accent"
         label={calendar.previous}
         disabled={shown <= range.first}
-        onPress={() => show(shown - 1)}
+        onPress={() => turn(-1)}
       />
-      <AppPressable onPress={() => show(range.current)} style={styles.today}>
+      <AppPressable onPress={() => showMonth(range.current, range)} style={styles.today}>
         <AppText size="strong" tone="accent" maxFontSizeMultiplier={1.25}>
           {calendar.toToday}
         </AppText>
@@ -31,7 +33,7 @@ export function MonthControls(): ReactNode {
         tone="accent"
         label={calendar.next}
         disabled={shown >= range.last}
-        onPress={() => show(shown + 1)}
+        onPress={() => turn(1)}
       />
     </>
   );

@@ -7,7 +7,8 @@ import { useMessages } from "@/lib/messages";
 
 import { useShownMonth } from "./shown-month";
 
-const [CONTROLS_WIDTH, TITLE_WIDTH] = [175, 150];
+const CONTROLS_WIDTH = 175;
+const TITLE_WIDTH = 150;
 
 function Year({ text }: { text: string }): ReactNode {
   return (
@@ -18,7 +19,8 @@ function Year({ text }: { text: string }): ReactNode {
 }
 
 export function MonthTitle(): ReactNode {
-  const [t, { shown }] = [useMessages(), useShownMonth()];
+  const t = useMessages();
+  const shown = useShownMonth();
   const { width, fontScale } = useWindowDimensions();
   const first = dateIn(monthAt(shown), 1);
   const [yearBefore, month, yearAfter] = t.date.monthTitle(first, width / fontScale < 390);

@@ -13,14 +13,15 @@ import { CueKey } from "./cue-key";
 import { type CalendarData, cuesIn, legendTypes, unknownNote, weeksOf } from "./day-facts";
 import { Legend } from "./legend";
 import { MonthPage } from "./month-page";
-import { useShownMonth } from "./shown-month";
+import { showMonth, useCalendarRange, useShownMonth } from "./shown-month";
 import { UnknownNote } from "./unknown-note";
 import { useCalendarLayout } from "./use-calendar-layout";
 import type { CalendarView } from "./view-choice";
 
 /** The grid, and all that explains it. */
 export function MonthView({ data, view }: { data: CalendarData; view: CalendarView }): ReactNode {
-  const { shown, range, show } = useShownMonth();
+  const range = useCalendarRange();
+  const shown = useShownMonth();
   const { grid, legendRows } = useCalendarLayout(data);
   const [opened, setOpened] = useState<IsoDate>();
   const [legendChoice, setLegendChoice] = useState<string>();
@@ -40,7 +41,7 @@ export function MonthView({ data, view }: { data: CalendarData; view: CalendarVi
         range={range}
         width={grid.dayWidth * 7}
         minHeight={grid.leastHeight}
-        onChange={show}
+        onChange={(index) => showMonth(index, range)}
         renderMonth={(index) => (
           <MonthPage
             index={index}

@@ -10,14 +10,20 @@ const useChosenMonth = create<MonthIndex | undefined>(() => undefined);
 
 export const forgetShownMonth = (): void => useChosenMonth.setState(undefined, true);
 
-type ShownMonth = { shown: MonthIndex; range: CalendarRange; show: (index: MonthIndex) => void };
+const shownWithin = ({ first, current, last }: CalendarRange, chosen = current): MonthIndex =>
+  Math.min(last, Math.max(first, chosen));
 
-export function useShownMonth(): ShownMonth {
-  const range = calendarRange(useToday());
-  const chosen = useChosenMonth();
-  return {
-    shown: Math.min(range.last, Math.max(range.first, chosen ?? range.current)),
-    range,
-    show: (index) => useChosenMonth.setState(index === range.current ? undefined : index, true),
-  };
+export const useCalendarRange = (): CalendarRange => calendarRange(useToday());
+
+export function useShownMonth(): MonthIndex {
+  return shownWithin(useCalendarRange(), useChosenMonth());
+}
+
+/** For a button's handler, so that the button need not be drawn anew for each month. */
+export function getShownMonth(range: CalendarRange): MonthIndex {
+  return shownWithin(range, useChosenMonth.getState());
+}
+
+export function showMonth(index: MonthIndex, range: CalendarRange): void {
+  useChosenMonth.setState(index === range.current ? undefined : index, true);
 }
