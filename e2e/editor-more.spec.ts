@@ -244,3 +244,18 @@ test("a full type makes room from its past", async ({ town, owner, page }) => {
     .poll(async () => (await owner.types())[0].addedDates)
     .toEqual([...addedDates.slice(1), "2027-01-08"].sort());
 });
+
+test("a common name brings its kind's colour, unless one has been chosen", async ({
+  town,
+  owner,
+  page,
+}) => {
+  await town.open(page, owner);
+  await openNewType(page);
+  await button(page, "Call it Plastic プラスチック").click();
+  await expect(option(page, "Yellow")).toBeChecked();
+  await option(page, "Purple").click();
+  await page.getByLabel("Name").fill("");
+  await button(page, "Call it Cans 缶").click();
+  await expect(option(page, "Purple")).toBeChecked();
+});

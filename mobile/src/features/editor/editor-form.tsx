@@ -62,6 +62,7 @@ export function EditorForm({ editor, scroll, nameRef, onOpenYear }: Props): Reac
   const { subject, schedule, questions, change, errorAt, remove } = editor;
   const draft: ShownDraft = editor.draft;
   const isNew = !subject.typeId && !subject.breaks;
+  const keepsColor = subject.typeId !== undefined || draft.color !== subject.draft.color;
   const taken = subject.others.map(({ name }) => name);
 
   function textError(path: string, limit: number): string | undefined {
@@ -99,7 +100,10 @@ export function EditorForm({ editor, scroll, nameRef, onOpenYear }: Props): Reac
               onChangeText={(name) => change({ name })}
             />
             {draft.name === "" && (
-              <CommonNames taken={taken} onChoose={(name) => change({ name })} />
+              <CommonNames
+                taken={taken}
+                onChoose={(name, color) => change(keepsColor ? { name } : { name, color })}
+              />
             )}
           </View>
           <ColorPicker

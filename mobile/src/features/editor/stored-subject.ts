@@ -11,9 +11,9 @@ import { causeText } from "@/lib/messages/wording";
 import { randomId } from "@/lib/platform/random-id";
 import { type GarbageType, fieldsOfType } from "@/lib/store/garbage-type";
 import { useJustSaved } from "@/lib/store/just-saved";
-import { leastUsedColor } from "@/lib/store/least-used-color";
 import { breaksOf, refusedEditOf, typesOf } from "@/lib/store/selectors";
 import { device } from "@/lib/store/store";
+import { colorForNewType } from "@/lib/store/type-colors";
 import { usualPutOutBy } from "@/lib/store/usual-time";
 import { dropEdit } from "@/lib/sync/outbox";
 
@@ -106,7 +106,7 @@ function storedSubject({ draft: opened, typeId, base, returnsTo }: Opened): Subj
 export function newSubject(returnsTo: Tab, likeId?: string): Subject | undefined {
   const types = typesOf(device.state);
   if (!types || types.length >= LIMITS.typesPerHousehold) return undefined;
-  const color = leastUsedColor(types);
+  const color = colorForNewType("", types);
   const original = types.find((type) => type.id === likeId);
   const draft = original
     ? duplicateOf(fieldsOfType(original), color)
