@@ -44,12 +44,13 @@ function LateTimeNotice({ hasEvening }: { hasEvening: boolean }): ReactNode {
   const { enabled, time } = useReminderSetting();
   const types = useTypes() ?? [];
   const missed = timeMissedAt(types, useToday(), time);
-  if (missed && (enabled || !hasEvening)) {
+  if (missed && enabled) {
     return <Notice text={t.reminder.tooLate(clockText(time), clockText(missed))} />;
   }
   // Some towns collect at night.
-  const isAfterTruck = types.length > 0 ? types.some((type) => isOverAt(type, time)) : time >= NOON;
-  return isAfterTruck && !hasEvening && <Notice text={t.settings.lateDailyTime(time)} />;
+  const isStillInTime = types.length > 0 && !types.some((type) => isOverAt(type, time));
+  if (time < NOON || isStillInTime || hasEvening) return null;
+  return <Notice text={t.settings.lateDailyTime(time)} />;
 }
 
 export function ReminderSection(): ReactNode {

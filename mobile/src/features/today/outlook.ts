@@ -1,5 +1,5 @@
 // What Today has to say, worked out from the types. No React.
-import { NOON } from "@garbage/protocol";
+import { NOON, nameWithKind } from "@garbage/protocol";
 import {
   type IsoDate,
   dueOn,
@@ -126,10 +126,13 @@ export function outlookAt(
     const remarks = types.map((type) => remarkOn(type, date, agenda));
     return [...new Set(remarks)].flatMap((remark) => {
       if (!remark) return [];
-      const names = namesOf(
-        types.filter((_, at) => remarks[at] === remark),
-        t,
-      );
+      const names = types
+        .filter((_, at) => remarks[at] === remark)
+        // A type that is due has its kind on its chip.
+        .map((type) =>
+          agenda.due.includes(type) ? type.name : nameWithKind(type.name, t.language),
+        )
+        .join(t.common.listSeparator);
       const isWholeRow = date > tomorrow && names === namesOf(agenda.due, t);
       return isWholeRow ? remark : t.common.labelled(remark, names);
     });

@@ -38,7 +38,7 @@ export const editor = {
   colorUnknown: "Choose one of these colors",
   colors: ["Red", "Blue", "Green", "Yellow", "Purple", "Sky blue", "Orange", "Gray"],
   note: "Note (optional)",
-  notePlaceholder: "Sorting rule, bag, time…",
+  notePlaceholder: "Sorting rule, bag…",
   rule: (position: number): string => `Rule ${position}`,
   addRule: "Add another rule",
   addFirstRule: "Add a rule",

@@ -32,7 +32,7 @@ export const editor: Messages["editor"] = {
   colorUnknown: "この中から色を選んでください",
   colors: ["赤", "青", "緑", "黄", "紫", "水色", "オレンジ", "グレー"],
   note: "メモ（任意）",
-  notePlaceholder: "分別方法、指定袋、出す時間 など",
+  notePlaceholder: "分別方法、指定袋 など",
   rule: (position) => `ルール${position}`,
   addRule: "ルールを追加",
   addFirstRule: "ルールを追加",
