@@ -13,9 +13,9 @@ const BAG = `
   <path d="M49 28C39 28 32 22 33 14C42 13 49 19 49 28Z"/><path d="M51 28C61 28 68 22 67 14C58 13 51 19 51 28Z"/>`;
 const dots = (fills: readonly (string | undefined)[]): string => `
   <circle cx="41" cy="55" r="6.5" fill="${fills[0]}"/>
-  <rect x="53" y="49" width="12" height="12" rx="2" fill="${fills[1]}"/>
-  <path d="M35 77V73A8 8 0 0 1 43 65H47V69A8 8 0 0 1 39 77Z" fill="${fills[2]}"/>
-  <rect x="53.5" y="65.5" width="11" height="11" rx="1.5" transform="rotate(45 59 71)" fill="${fills[3]}"/>`;
+  <circle cx="59" cy="55" r="6.5" fill="${fills[1]}"/>
+  <circle cx="41" cy="71" r="6.5" fill="${fills[2]}"/>
+  <circle cx="59" cy="71" r="6.5" fill="${fills[3]}"/>`;
 
 const COLORED = `<g fill="${canvas}">${BAG}</g>${dots(types)}`;
 const MONO = `<mask id="m"><g fill="#fff">${BAG}</g>${dots(Array(4).fill("#000"))}</mask><rect width="100" height="100" fill="#fff" mask="url(#m)"/>`;

@@ -36,7 +36,7 @@ type Props = { mark: Mark; size?: number; faded?: boolean };
 /** A garbage type's dot. Its picture says what goes out, so no one has to go by colour. */
 export function TypeMark({ mark, size = 22, faded }: Props): ReactNode {
   const { color, kind, letter } = mark;
-  const paint = usePalette((palette) => paintOf(color, palette));
+  const paint = paintOf(color, usePalette());
   const ink = inkOn(paint, kind ? "picture" : "text");
   return (
     <View aria-hidden testID="dot" style={[dotStyle(size, paint), faded && styles.faded]}>
