@@ -20,7 +20,7 @@ import { ColorPicker } from "./color-picker";
 import { CommonNames } from "./common-names";
 import { DaysFields } from "./days-fields";
 import type { Draft } from "./draft";
-import { isTaken } from "./names";
+import { isTaken, rename } from "./names";
 import { PreviewBar } from "./preview-bar";
 import { PutOutByField } from "./put-out-by-field";
 import { SaveButton } from "./save-button";
@@ -62,7 +62,6 @@ export function EditorForm({ editor, scroll, nameRef, onOpenYear }: Props): Reac
   const { subject, schedule, questions, change, errorAt, remove } = editor;
   const draft: ShownDraft = editor.draft;
   const isNew = !subject.typeId && !subject.breaks;
-  const keepsColor = subject.typeId !== undefined || draft.color !== subject.draft.color;
   const taken = subject.others.map(({ name }) => name);
 
   function textError(path: string, limit: number): string | undefined {
@@ -100,10 +99,7 @@ export function EditorForm({ editor, scroll, nameRef, onOpenYear }: Props): Reac
               onChangeText={(name) => change({ name })}
             />
             {draft.name === "" && (
-              <CommonNames
-                taken={taken}
-                onChoose={(name, color) => change(keepsColor ? { name } : { name, color })}
-              />
+              <CommonNames taken={taken} onChoose={(name, color) => rename(editor, name, color)} />
             )}
           </View>
           <ColorPicker

@@ -10,6 +10,7 @@ import { useMessages } from "@/lib/messages";
 
 import { CloseButton } from "./close-button";
 import { type Draft, withSchedule } from "./draft";
+import { rename } from "./names";
 import { SaveButton } from "./save-button";
 import type { Editor } from "./use-editor";
 import { YearHeader } from "./year-header";
@@ -50,7 +51,7 @@ export function YearStep({
         taken={subject.others.map(({ name }) => name)}
         nameError={nameError && t.textError(nameError, LIMITS.typeName)}
         nameRef={nameRef}
-        onName={(name) => change({ name })}
+        onName={(name, color?: string) => rename(editor, name, color)}
         leading={
           isOverForm ? (
             <IconOnlyButton icon="previous" label={t.common.back} onPress={onForm} />
