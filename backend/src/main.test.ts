@@ -45,9 +45,11 @@ test("every acknowledged write outlives kill -9 under load", async () => {
 });
 
 test("a backup of a busy server restores whole, and SIGTERM stops a server cleanly", async () => {
-  const [folder, restored] = [scratchFolder(), scratchFolder()];
+  const folder = scratchFolder();
+  const restored = scratchFolder();
   const server = await serveFrom(folder);
-  const [owner, busy] = [await server.newOwner(), await server.newOwner()];
+  const owner = await server.newOwner();
+  const busy = await server.newOwner();
   await owner.put({ name: "びん・缶" });
   const types = await owner.types();
 
@@ -78,7 +80,9 @@ test("the voice command links and asks with the generated secret", async () => {
 });
 
 test("an operator's mistake gets one line that says what to do", async () => {
-  const [running, newer, damaged] = [scratchFolder(), scratchFolder(), scratchFolder()];
+  const running = scratchFolder();
+  const newer = scratchFolder();
+  const damaged = scratchFolder();
   const { port } = await serveFrom(running);
   const future = await openDatabase(join(newer, "schedule.db"), {
     ...MIGRATIONS,

@@ -26,7 +26,7 @@ export type ServerOptions = {
   maxHouseholds?: number;
   /** The folder of the app's web export. Without it, only the API is served. */
   webRoot?: string;
-  // Tests and benchmarks replace these. No setting does.
+  // This and the options below are for tests and benchmarks. No setting changes them.
   now?: () => number;
   identify?: Identify;
   rates?: Partial<Rates>;

@@ -8,7 +8,10 @@ import { backendForTest } from "./setup";
 export const japan = (dayAndTime) => Date.parse(`2027-01-${dayAndTime.replace(" ", "T")}+09:00`);
 const SETTING = { enabled: true, time: "07:00", remindWhenEmpty: false, deviceToken: "web:a" };
 
-/** The routes write the settings. The server ticks once, at its start, and then only the test does. */
+/**
+ * Settings go through the API. The server ticks once at its start, and after that only `tickAt`
+ * does.
+ */
 export async function town(household) {
   const backend = await backendForTest({ tickMs: 3_600_000 });
   const logs = [];

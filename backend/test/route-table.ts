@@ -9,7 +9,8 @@ const updatedAt = new Date(START).toISOString();
 
 export async function furnish(backend) {
   const owner = await backend.newOwner();
-  const [member, sibling] = [await backend.newMember(owner), await backend.newMember(owner)];
+  const member = await backend.newMember(owner);
+  const sibling = await backend.newMember(owner);
   const stranger = await backend.newOwner();
   await owner.put({ updatedAt: new Date(START - 1).toISOString() }, "cans");
   const link = (await owner.call("POST", "/voice-links")).body;

@@ -36,7 +36,7 @@ type AppOptions = GuardOptions & {
   maxHouseholds: number | undefined;
 };
 
-/** Sets the headers of every API reply, and logs the route's pattern: never its values. */
+/** Sets the headers of every API reply. Logs the route's pattern, never the path's values. */
 function stampAndLog(ctx: Context, log: Logger): MiddlewareHandler<ApiEnv> {
   return async (c, next) => {
     const started = performance.now();
@@ -59,8 +59,8 @@ function stampAndLog(ctx: Context, log: Logger): MiddlewareHandler<ApiEnv> {
 const countAndLimit = bodyLimit({ maxSize: MAX_BODY_BYTES });
 
 /**
- * Hono's check opens the body as a web stream, which a declared length can spare. Left unread, that
- * stream would also stall the connection for the client's next request.
+ * Checks Content-Length if there is one, and counts bytes only otherwise. Hono's counter opens the
+ * body as a web stream, which stalls the client's next request if it is left unread.
  */
 const limitBody: MiddlewareHandler = (c, next) => {
   const declared = c.req.header("content-length");
@@ -77,7 +77,7 @@ function createApi(ctx: Context, options: AppOptions): Api {
   });
   api.use(stampAndLog(ctx, options.log));
   const guards = createGuards(ctx, options);
-  // It has a limit of its own, so it comes before that of JSON bodies.
+  // A PDF has its own, larger size limit, so its route is added before the JSON limit.
   addLeafletRoute(api, new PdfReader(ctx, options.pdfLimits), guards);
   api.on(["POST", "PUT", "PATCH"], "*", limitBody);
 
@@ -99,7 +99,7 @@ function createApi(ctx: Context, options: AppOptions): Api {
       scheme: "bearer",
     });
   }
-  // Written at the first request, which most servers never get.
+  // Built on the first request for it, which most servers never get.
   let document: object | undefined;
   api.get("/openapi.json", guards.anyone.middleware, (c) => {
     document ??= api.getOpenAPI31Document({

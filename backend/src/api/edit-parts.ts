@@ -6,7 +6,7 @@ import { z } from "@hono/zod-openapi";
 import type { Outcome } from "../services/last-write-wins";
 import { instantSchema } from "./schemas";
 
-/** Every day of a full type can leave, and as many others can come. */
+/** One edit may remove every date of a full type and add as many new ones. */
 const MAX_CHANGED = 2 * (3 * LIMITS.datesPerList + LIMITS.slipsPerType) + 10;
 
 type ChangeShape = {
@@ -15,7 +15,7 @@ type ChangeShape = {
   baseUpdatedAt: z.ZodOptional<typeof instantSchema>;
 };
 
-/** How a body names what its author changed. */
+/** The fields of a request body that say what the edit changed, and when. */
 export function changeShape(isKey: (key: FieldKey) => boolean): ChangeShape {
   const key = z.string().refine(isKey, "invalid");
   return {

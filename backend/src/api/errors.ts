@@ -33,7 +33,7 @@ const STATUS: Record<ServiceErrorCode, ContentfulStatusCode> = {
   rate_limited: 429,
 };
 
-/** What Hono refuses before a route sees the request. */
+/** The replies to a body that Hono refuses before a route sees it, by status. */
 const UNREADABLE: Record<number, { code: string; message: string }> = {
   400: { code: "malformed_json", message: "The body is not valid JSON" },
   413: { code: "too_large", message: `The body is larger than ${MAX_BODY_BYTES} bytes` },

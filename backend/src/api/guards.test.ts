@@ -24,7 +24,8 @@ test("the default limits leave room for 30 new accounts and 300 requests in a mi
 
 test("one user past the limit does not hold up another", async () => {
   const backend = await backendForTest({ rates: { signedIn: { count: 1, seconds: 60 } } });
-  const [busy, other] = [await backend.signUp(), await backend.signUp()];
+  const busy = await backend.signUp();
+  const other = await backend.signUp();
   await busy.call("GET", "/me");
   expect(await busy.call("GET", "/me")).toMatchObject({
     status: 429,

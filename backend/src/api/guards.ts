@@ -1,3 +1,4 @@
+// The middleware that decides who may call a route, and how often.
 import { timingSafeEqual } from "node:crypto";
 
 import type { HttpBindings } from "@hono/node-server";
@@ -12,7 +13,7 @@ import type { Rates } from "./limits";
 
 export type ApiEnv = { Bindings: HttpBindings; Variables: { caller: Caller } };
 
-/** Spread into a route: its middleware, and the matching line of the OpenAPI document. */
+/** Spread into a route's definition: its middleware, and its OpenAPI security entry. */
 type Guard = { middleware: MiddlewareHandler<ApiEnv>; security: Record<string, string[]>[] };
 
 export type Guards = {
@@ -29,7 +30,10 @@ function bearerOf(c: HonoContext): string {
   return /^bearer +(\S+)$/i.exec(c.req.header("authorization") ?? "")?.[1] ?? "";
 }
 
-/** Each trusted proxy appends its peer to X-Forwarded-For. Entries before those are the client's own. */
+/**
+ * The client's address. Each trusted proxy appends its peer to X-Forwarded-For. Earlier entries
+ * were written by the client, and cannot be trusted.
+ */
 function addressOf(c: HonoContext<ApiEnv>, trustedProxies: number): string {
   const forwarded = c.req.header("x-forwarded-for")?.split(",") ?? [];
   const hops = [...forwarded, c.env.incoming.socket.remoteAddress ?? ""];

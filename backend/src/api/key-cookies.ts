@@ -11,8 +11,8 @@ const KEY_BYTES = 16;
 const MAX_AGE_SECONDS = 400 * 24 * 60 * 60;
 
 /**
- * Over HTTPS, the `__Host-` prefix stops a neighbouring subdomain from planting a key. Browsers
- * accept it only on the path "/", but the pad stays on the narrow one.
+ * Over HTTPS, the `__Host-` prefix stops a neighbouring subdomain from planting a key. That prefix
+ * forces the path "/", so the pad uses `__Secure-` and keeps its narrow path.
  */
 function cookieOptions(isHttps: boolean): Record<"encryptedKey" | "pad", CookieOptions> {
   const shared = { path: KEY_COOKIES.path, sameSite: "Strict", maxAge: MAX_AGE_SECONDS } as const;
@@ -36,7 +36,9 @@ export function writeKeyCookies(c: Context, key: string, isHttps: boolean): void
   setCookie(c, KEY_COOKIES.pad, pad, options.pad);
 }
 
-/** An encrypted key whose pad is gone has been forgotten, and the reply deletes it too. */
+/**
+ * The app forgets a key by deleting its pad. If the pad is gone, this deletes the key's cookie too.
+ */
 export function readKeyCookies(c: Context, isHttps: boolean): string | undefined {
   const options = cookieOptions(isHttps);
   const encryptedKey = getCookie(c, KEY_COOKIES.encryptedKey, options.encryptedKey.prefix);

@@ -1,8 +1,8 @@
 import type { Rate } from "../services/rate-limiter";
 
 /**
- * Of a JSON body. It must hold the largest valid edit of a type: all its rules, dates, moves and
- * text, and a stamp for each day that changed.
+ * The limit of a JSON body. It must hold the largest valid edit of a type: all its rules, dates,
+ * moves and text, and a stamp for each day that changed.
  */
 export const MAX_BODY_BYTES = 256 * 1024;
 
@@ -13,7 +13,7 @@ export const RATES = {
   anonymous: { count: 1200, seconds: 60 },
   /** Per user, or per assistant user on the voice routes. */
   signedIn: { count: 1200, seconds: 60 },
-  /** Calendars written per user, for their feed and for files apart. */
+  /** Calendars written per user. Feed requests and file downloads are counted separately. */
   calendars: { count: 60, seconds: 600 },
   /** PDFs sent per user. */
   pdfs: { count: 20, seconds: 600 },

@@ -35,7 +35,7 @@ export class ReminderStreams implements ReminderTransport {
     });
   }
 
-  /** Tabs hand the stream over, and can overlap. Only the newest is told, so the device hears once. */
+  /** Two tabs can both have a stream open for a moment. Only the newest gets the reminder. */
   private streamOf({ userId, token }: Device): SSEStreamingApi | undefined {
     return this.byUser.get(userId)?.findLast((listener) => listener.token === token)?.stream;
   }

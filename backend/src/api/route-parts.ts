@@ -1,3 +1,4 @@
+// Helpers that describe a route's JSON body and replies for OpenAPI.
 import type { OpenAPIHono } from "@hono/zod-openapi";
 import type { ZodType } from "zod";
 

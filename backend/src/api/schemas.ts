@@ -5,7 +5,7 @@ export const idSchema = z.string().regex(/^[\w-]{1,64}$/, "invalid");
 export const idParams = z.object({ id: idSchema });
 export const instantSchema = z.iso.datetime({ offset: true });
 
-/** A name that another system chose, such as a device token: any text that SQLite stores whole. */
+/** An id that another system chose, such as a device token: any text that SQLite stores intact. */
 export const opaqueSchema = z
   .string()
   .min(1, "required")

@@ -12,7 +12,7 @@ export function createWebApp(root: string): Hono {
   return new Hono()
     .use(
       secureHeaders({
-        // HTTPS, and so this header, is the proxy's business.
+        // The proxy in front provides HTTPS, so it also sets this header.
         strictTransportSecurity: false,
         xFrameOptions: "DENY",
         contentSecurityPolicy: {

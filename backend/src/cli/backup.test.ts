@@ -29,7 +29,8 @@ test("a backup that runs out of space leaves no file", async () => {
 });
 
 test("a backup that cannot be made says which file is at fault", async () => {
-  const [DATA_DIR, target] = [releasedFolder(), scratchFolder()];
+  const DATA_DIR = releasedFolder();
+  const target = scratchFolder();
   const into = (path) => ["backup", join(target, path)];
   await expectRefusal(into("missing/copy.db"), { DATA_DIR }, /Cannot write.*writable folder/);
   writeFileSync(join(DATA_DIR, "schedule.db"), "not a database ".repeat(100));
@@ -57,7 +58,8 @@ test("a daily backup is made once a day, and older ones go only after it is whol
 test.each(["SIGINT", "SIGTERM", "SIGHUP", "SIGKILL"])(
   "a backup that %s interrupts leaves nothing that passes for one",
   async (signal) => {
-    const [DATA_DIR, target] = [releasedFolder(), scratchFolder()];
+    const DATA_DIR = releasedFolder();
+    const target = scratchFolder();
     // The lock holds the backup at its start until the signal has been sent.
     const holder = new Sqlite(join(DATA_DIR, "schedule.db"));
     holder.exec("pragma locking_mode = exclusive; begin exclusive");
@@ -141,7 +143,8 @@ test("a killed restore into a new folder starts no empty server either", async (
 });
 
 test("restore takes a crashed folder's database with the log beside it", async () => {
-  const [crashed, DATA_DIR] = [scratchFolder(), join(scratchFolder(), "new")];
+  const crashed = scratchFolder();
+  const DATA_DIR = join(scratchFolder(), "new");
   const server = await serveFrom(crashed);
   const owner = await server.newOwner();
   await owner.put({ name: "Latest" });
@@ -162,8 +165,10 @@ test("a file of release 0.1.0 restores over a damaged database", async () => {
 });
 
 test("restore changes nothing when the file is no whole backup, or the database is open", async () => {
-  const [DATA_DIR, folder] = [releasedFolder(), scratchFolder()];
-  const [database, file] = [join(DATA_DIR, "schedule.db"), join(folder, "copy.db")];
+  const DATA_DIR = releasedFolder();
+  const folder = scratchFolder();
+  const database = join(DATA_DIR, "schedule.db");
+  const file = join(folder, "copy.db");
   const whole = readFileSync(RELEASED);
   const refuses = (advice) => expectRefusal(["restore", file], { DATA_DIR }, advice);
 

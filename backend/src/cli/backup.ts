@@ -43,7 +43,9 @@ export async function backup(settings: Settings, file: string): Promise<void> {
   console.log(`Backup written to ${destination}`);
 }
 
-/** Writes today's backup unless `folder` has it. Only then does it delete all but `keep` of them. */
+/**
+ * Writes today's backup unless `folder` has it. After a new backup, keeps only the newest `keep`.
+ */
 export async function dailyBackup(settings: Settings, folder: string, keep: string): Promise<void> {
   if (!/^[1-9]\d*$/.test(keep)) {
     throw new OperatorError("Give --keep a number of daily backups, as in: --keep 14");

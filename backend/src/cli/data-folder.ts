@@ -1,3 +1,4 @@
+// Locks and opens the server's data folder, and turns each failure into advice for the operator.
 import {
   accessSync,
   constants,
@@ -68,7 +69,7 @@ export function lockDataFolder(settings: Settings): () => void {
   }
 }
 
-/** A restore moves the old database away before the new one arrives, and can be killed between. */
+/** A restore moves the old database away, then renames the new one. It may be killed in between. */
 function refuseUnfinishedRestore(settings: Settings): void {
   if (hasDatabase(settings)) return;
   const leftovers = readdirSync(settings.DATA_DIR).filter(
@@ -86,7 +87,7 @@ export async function openDataFolder(settings: Settings): Promise<Db> {
   const file = databaseFile(settings);
   try {
     createPrivately(file);
-    // SQLite gives new companions the database's mode, but a crash may have left older ones.
+    // SQLite gives new -wal and -shm files the database's mode, but a crash may have left old ones.
     makePrivate(file, `${file}-wal`, `${file}-shm`);
     return await openDatabase(file);
   } catch (error) {

@@ -61,7 +61,7 @@ async function appoint(ctx: Context, wanted: string, household?: string): Promis
   console.log("The old owner is still a member. Remove them in the app if their key is lost.");
 }
 
-/** Without an account, lists them all. */
+/** The `new-owner` command. Without an account, it lists them all. */
 export async function newOwner(
   settings: Settings,
   account: string,

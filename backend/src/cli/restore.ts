@@ -42,11 +42,12 @@ function setAside(file: string, aside: string): void {
   try {
     if (existsSync(file)) mergeLog(file);
   } catch (error) {
-    // Any other failure is likely the reason for this restore.
+    // Ignore any other failure: a damaged database is probably why this restore is being run.
     if (storageFaultOf(error) === "locked") throw openElsewhere(file);
   }
   rmSync(`${file}-shm`, { force: true });
-  // The database goes first. Left without its log, it would open with writes missing.
+  // Move the database before its log. Left behind without the log, it would open with writes
+  // missing.
   for (const suffix of ["", "-wal", "-journal"].filter((end) => existsSync(file + end))) {
     makePrivate(file + suffix);
     renameSync(file + suffix, aside + suffix);

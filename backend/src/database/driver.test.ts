@@ -41,7 +41,8 @@ test("writes wait for another program's lock, and reads go on meanwhile", async 
 
 test("a lock that stays fails writes and the health check, and no failure outlives it", async () => {
   const { backend, otherProgram } = await backendOnDisk();
-  const [owner, leaver] = [await backend.newOwner(), await backend.newOwner()];
+  const owner = await backend.newOwner();
+  const leaver = await backend.newOwner();
   expect((await backend.call("GET", "/health")).status).toBe(200);
   const attempt = () =>
     Promise.all([

@@ -74,7 +74,7 @@ export class LibsqlDriver extends SqliteDriver {
 
   override async destroy(): Promise<void> {
     try {
-      // Closing would do this, but libsql puts that off while a statement is still in memory.
+      // Closing would do this, but libsql delays the close while any statement is still in memory.
       this.sqlite.exec("pragma wal_checkpoint(truncate)");
     } catch {
       // The log stays, and the next start reads it.

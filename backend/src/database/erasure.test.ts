@@ -87,10 +87,8 @@ test.each([
 test("what tells a deleted account's devices so holds no trace of whose it was", async () => {
   const { backend, folder } = await backendOnDisk();
   const { owner, traces } = await settle(backend, "<owner>");
-  const [tablet, signedOut] = [
-    await backend.signUp("Unused", owner.key),
-    await backend.signUp("Unused", owner.key),
-  ];
+  const tablet = await backend.signUp("Unused", owner.key);
+  const signedOut = await backend.signUp("Unused", owner.key);
   await signedOut.call("DELETE", "/auth/session");
   await owner.call("DELETE", `/me?household=${owner.householdId}`);
   const answers = await Promise.all(
@@ -185,7 +183,8 @@ test("a rewrite that fails gives its space back, and is not tried again for an h
 
 test("what a deletion under release 0.1.0 left behind goes at the first start", async () => {
   const folder = releasedFolder();
-  const [id, name] = ["id-of-the-deleted-member", "Name of the deleted member"];
+  const id = "id-of-the-deleted-member";
+  const name = "Name of the deleted member";
   const old = new Sqlite(join(folder, "schedule.db"));
   old.exec(`
     insert into users values ('${id}', 'subject', '${name}', 0);

@@ -11,7 +11,7 @@ const REWRITE_EVERY_MS = 60 * 60_000;
 
 /** Call in the transaction that deletes, so that a crash cannot lose the erasure. */
 export async function requestErasure(tx: Db): Promise<void> {
-  // The latest request stands for all before it.
+  // One erasure clears all earlier deletions too, so only the latest request is kept.
   await tx.deleteFrom("pending_erasures").execute();
   await tx.insertInto("pending_erasures").defaultValues().execute();
 }
@@ -80,13 +80,13 @@ export class Eraser {
     private readonly now: () => number,
   ) {}
 
-  /** Nobody is waiting yet, so a file of any size can be rewritten. */
+  /** No request is waiting yet, so a file of any size can be rewritten. */
   beforeServing(): Promise<void> {
     return this.finish(Infinity);
   }
 
   tick(): Promise<void> {
-    // The clock may have been put back.
+    // The absolute value, because the clock may have been put back.
     const isDue = Math.abs(this.now() - this.triedAt) >= REWRITE_EVERY_MS;
     return this.finish(isDue ? MAX_BYTES_WHILE_SERVING : 0);
   }

@@ -1,4 +1,4 @@
-// Work on whole database files, each through a short-lived connection of its own.
+// Operations on whole database files, each through a short-lived connection of its own.
 import Sqlite from "libsql";
 
 import { MIGRATIONS } from "./migrations";

@@ -4,7 +4,9 @@ import { type Migration, sql } from "kysely";
 
 type BreaksRow = { household_id: string; document: string; stamps: string };
 
-/** Until now a break was stamped under the month in which it ends, with December as January. */
+/**
+ * The key under which 0.2.0 stamped a break: the month in which it ends, with December as January.
+ */
 const oldKeyOf = ({ to }: Break): string => `breaks.${to.slice(-5, -3).replace("12", "01")}`;
 
 function withIds(row: BreaksRow): Omit<BreaksRow, "household_id"> {

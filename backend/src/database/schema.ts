@@ -7,7 +7,7 @@ type Flag = 0 | 1;
 
 export type Role = "owner" | "member";
 
-/** What every record that devices edit offline has. */
+/** The columns shared by all records that devices edit offline. */
 export type VersionColumns = {
   /** When each field was last written, as JSON. "*" stands for all that are not named. */
   stamps: string;
@@ -25,14 +25,14 @@ export type Tables = {
     departure: string | null;
   };
   sessions: { token_hash: string; user_id: string; created_at: Instant };
-  /** Sessions that ended with their account. A row tells nothing of whose it was. */
+  /** The sessions of deleted accounts. A row does not say whose it was. */
   deleted_sessions: { token_hash: string };
   households: {
     id: string;
     name: string;
     timezone: string;
     created_at: Instant;
-    /** The time of the latest deletion whose tombstone is gone. */
+    /** The time of the latest type deletion whose tombstone was dropped. See tombstones.ts. */
     forgotten_until: Instant | null;
   };
   memberships: { user_id: string; household_id: string; role: Role; joined_at: Instant };
@@ -60,13 +60,15 @@ export type Tables = {
     user_id: string;
     household_id: string | null;
     record: string;
-    /** The edit's own stamp, and the one that it counted as. */
+    /**
+     * `sent` is the edit's own `updatedAt`. `stamp` is the same, or its arrival if that is earlier.
+     */
     sent: Instant;
     stamp: Instant;
     digest: string;
-    /** The fields that the edit found, as JSON. */
+    /** The record's fields before the edit, as JSON. */
     previous: string | null;
-    /** The keys on which it met another edit, as JSON. */
+    /** The `lost` and `unseen` keys of the edit's outcome, as JSON. */
     conflicts: string;
   };
   reminder_settings: VersionColumns & {
@@ -74,7 +76,7 @@ export type Tables = {
     enabled: Flag;
     time: string;
     remind_when_empty: Flag;
-    /** When `enabled` or `time` last changed. An earlier reminder time was never asked for. */
+    /** When `enabled` or `time` last changed. No reminder that was due before this is sent. */
     timed_at: Instant;
     evening_enabled: Generated<Flag>;
     evening_time: Generated<string>;
@@ -85,13 +87,13 @@ export type Tables = {
     served_at: Generated<Instant>;
   };
   device_tokens: { user_id: string; token: string; session_hash: string; created_at: Instant };
-  /** The ledger that makes each reminder once a day. */
+  /** The reminders that were sent, so that none is sent twice in a day. */
   reminder_sends: {
     user_id: string;
     kind: ReminderKind;
     /** The date that was announced. */
     date: string;
-    /** The clock has since shown an earlier date, so this day may not have come yet. */
+    /** Set if the clock has since gone back before this day, so the day may not have come yet. */
     doubted: Generated<Flag>;
   };
   speaker_links: {

@@ -52,8 +52,9 @@ export function renameUser(ctx: Context, userId: string, displayName: string): P
 }
 
 /**
- * Everything of the user's goes by cascade. So does the household of an owner who is alone, unless
- * `confirmed`, the household that the user agreed to lose, is given and is not that one.
+ * Deletes the user and, by cascade, all their data. An owner who is the only member loses the
+ * household too. `confirmed` is the household that the user agreed to lose: if it is given and is
+ * not theirs, the deletion is refused.
  */
 export async function deleteAccount(
   ctx: Context,
@@ -68,7 +69,8 @@ export async function deleteAccount(
       if (confirmed !== undefined && confirmed !== id) throw new ServiceError("not_confirmed");
       await tx.db.deleteFrom("households").where("id", "=", id).execute();
     }
-    // A client that confirms also understands `account_deleted`, which it needs if this reply is lost.
+    // Keep the token hashes, so that other devices are told `account_deleted`. The caller's own is
+    // kept only if it sent `confirmed`, which shows that it understands that code.
     const sessions = tx.db
       .selectFrom("sessions")
       .select("token_hash")

@@ -35,7 +35,7 @@ async function readVersion(
     : { ...NEVER_WRITTEN, fields: NO_BREAKS };
 }
 
-/** For use cases that have already checked access. */
+/** Checks no access: the caller must have done that. */
 export async function readBreaks(ctx: Context, householdId: string): Promise<BreakSetting> {
   const { fields, updated_at } = await readVersion(ctx, householdId);
   return { ...fields, updatedAt: toIso(updated_at) };

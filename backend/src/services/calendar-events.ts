@@ -1,5 +1,5 @@
-// Which all-day events a household's calendar holds, and what they say. A calendar app asks in no
-// language, so each text is in Japanese and English.
+// Which all-day events a household's calendar holds, and what they say. A calendar app does not say
+// which language it wants, so each text is in Japanese and English.
 import { putOutByText } from "@garbage/protocol";
 import {
   type IsoDate,
@@ -16,15 +16,15 @@ const YEAR_END_CHECK = "年末年始の休みを確認してください。Check
 const NOT_KNOWN = "収集日不明 Days not known: ";
 const ENTER_NEW_DAYS = "新しい収集日をアプリに入力してください。Enter the new days in the app.";
 
-/** A little under what the app's own import takes. */
+/** A little under the largest file that the app's own import accepts. */
 const MAX_CALENDAR_BYTES = 2_000_000;
-/** A type's event without its name and note. */
+/** The size of one event, not counting the type's name and note. */
 const EVENT_BYTES = 210;
-/** Folding adds 3 bytes to a line, which holds at least 71. */
+/** iCalendar folds long lines, which adds up to 3 bytes for every 71. */
 const FOLDED = 74 / 71;
-/** A day's text. With every day this full, a calendar still stays under 2 MiB. */
+/** The most text on one day. With every day this full, a calendar still stays under 2 MiB. */
 const DAY_BYTES = 2700;
-/** A day has its title up to three times: once of its own, and once in each alarm. */
+/** A day's title is written up to three times: in the event, and in each of two alarms. */
 const TITLE_BYTES = DAY_BYTES / 3;
 const UNKNOWN_NAMES_BYTES = 300;
 
@@ -49,7 +49,7 @@ export type CalendarEvent = {
   /** The types that go out, as indexes into the calendar's. A notice has none. */
   due: number[];
   isUnsure: boolean;
-  /** It carries the alarms, if the reader has asked for any. */
+  /** Whether the event gets the alarms, if the subscriber has asked for any. */
   rings: boolean;
 };
 
@@ -80,7 +80,7 @@ function* eventsPerType({ householdId, today, types }: Calendar): Generator<Cale
 }
 
 function fitsPerType({ types }: Calendar): boolean {
-  // A type's text also stands once in the list of types.
+  // Plus one, because the file's list of types repeats each type's text.
   const sizes = types.map(
     (type) =>
       (type.dates.length + 1) * (EVENT_BYTES + bytesOf(type.name + detailsOf(type)) * FOLDED),
@@ -102,7 +102,7 @@ function byDate(types: CalendarType[], list: "dates" | "unknownDates"): TypesByD
   return days;
 }
 
-/** Calendar apps ring with the event's title, so that says all that a reminder must. */
+/** An alarm shows only the event's title, so the title has all that a reminder must say. */
 function* eventsPerDay(
   { householdId, today, types }: Calendar,
   unknownDays: TypesByDate,
@@ -127,8 +127,9 @@ function* eventsPerDay(
 }
 
 /**
- * Says which types are not known, on the day that their dates run out and on the 1st of each later
- * month. The first rings, unless a collection's alarm says it that day.
+ * Events that name the types whose dates are not known: one on the day that the dates run out, and
+ * one on the 1st of each later month. Only the first has alarms, and only on a day with no
+ * collection, since a collection's alarm already names those types.
  */
 function* notices(
   { householdId, types }: Calendar,

@@ -31,7 +31,7 @@ const CHUNK_LENGTH = 8 * 1024;
 export type CalendarFile = {
   /** Changes whenever the bytes do. */
   version: string;
-  /** They are written only as they are read, so a caller that needs just `version` pays nothing. */
+  /** Generated only as they are read, so a caller that needs just `version` pays nothing. */
   chunks: AsyncIterable<Uint8Array>;
 };
 
@@ -53,7 +53,9 @@ export async function findFeedSecret({ db }: Context, userId: string): Promise<s
   return feed?.secret;
 }
 
-/** Ends the user's last feed. The new one goes with their membership, by cascade. */
+/**
+ * Replaces the user's feed, if they have one. A feed is deleted with the membership, by cascade.
+ */
 export function createFeed(ctx: Context, userId: string): Promise<string> {
   return inTransaction(ctx, async (tx) => {
     await requireMember(tx, userId);

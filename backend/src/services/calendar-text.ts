@@ -7,7 +7,7 @@ const escapesIn = (text: string): number => text.match(/[\\;,\n]/g)?.length ?? 0
 export const bytesOf = (text: string): number => Buffer.byteLength(text) + escapesIn(text);
 
 function shorten(text: string, room: number): string {
-  // The first test spares measuring all of a text that is far too long.
+  // Test the length first, to avoid measuring a text that is far too long.
   if (text.length <= room && bytesOf(text) <= room) return text;
   // Backslashes take at most half of the room.
   const backslashes = Math.min(escapesIn(text.slice(0, room)), Math.ceil(room / 2));

@@ -18,7 +18,7 @@ export function findCaller(ctx: Context, token: string): Promise<Caller | undefi
   return callerOfSession(ctx, fingerprint(token));
 }
 
-/** Whether a token that opens no session was one of an account that has been deleted. */
+/** Whether the token belonged to an account that has since been deleted. */
 export async function endedWithAccount({ db }: Context, token: string): Promise<boolean> {
   const row = await db
     .selectFrom("deleted_sessions")

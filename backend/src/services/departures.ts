@@ -6,7 +6,9 @@ import { type Context, toIso } from "./context";
 export const departureSchema = z
   .object({
     householdId: z.string(),
-    /** Tells this membership from a later one of the same household that a restore has undone. */
+    /**
+     * Identifies the membership, since the user may have joined the same household more than once.
+     */
     joinedAt: z.iso.datetime(),
     reason: z.enum(["left", "removed", "deletedByUser", "deletedByOwner"]),
   })

@@ -53,7 +53,7 @@ export async function dropReplacedTypes(tx: Context, userId: string): Promise<vo
     .set({ previous: null })
     .where((eb) => eb("household_id", "in", [present, last]).or("household_id", "in", writtenIn))
     .where("record", "like", "type %")
-    // This one says only that the edit found the type deleted.
+    // "null" only records that the type was deleted at the time. It holds nobody's words.
     .where("previous", "!=", "null")
     .execute();
 }

@@ -1,9 +1,9 @@
 import { type StorageFault, storageFaultOf } from "../database/storage-fault";
 import { type Context, inTransaction } from "./context";
 
-/** Anyone may ask for the health, so this is the most often that asking syncs the disk. */
+/** Anyone may call /health, so it writes to the disk at most this often. */
 const PROBE_EVERY_MS = 5000;
-/** More than a request writes, so that the probe does not fit where a save does not. */
+/** Larger than any save, so the probe fails on a disk that is too full for a save. */
 const PROBE_BYTES = 128 * 1024;
 
 const OUTAGES: Record<StorageFault, string> = {
@@ -24,7 +24,7 @@ export class HealthCheck {
 
   constructor(private readonly ctx: Context) {}
 
-  /** Throws what a write would throw. Taking the lock alone touches no disk. */
+  /** Makes a real write and throws if it fails. Taking the lock alone would not touch the disk. */
   check(): Promise<void> {
     return inTransaction(this.ctx, async ({ db }) => {
       if (performance.now() - this.probedAt < PROBE_EVERY_MS) return;

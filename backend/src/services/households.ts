@@ -36,7 +36,7 @@ export const householdSchema = z
 
 export type Household = z.output<typeof householdSchema>;
 
-/** For use cases that have already checked access. */
+/** Checks no access: the caller must have done that. */
 export async function readHousehold(ctx: Context, id: string): Promise<Household> {
   const { db } = ctx;
   const { name, timezone, created_at } = await db
@@ -140,7 +140,7 @@ async function requireListed(tx: Context, householdId: string, memberId: string)
  */
 export async function handOver(tx: Context, id: string, newOwnerId: string): Promise<Household> {
   const memberships = tx.db.updateTable("memberships").where("household_id", "=", id);
-  // All are set, because libsql 0.5.29 crashes on an update that finds the owner by a bound role.
+  // Demote everyone first: libsql 0.5.29 crashes on an update that selects by a bound `role`.
   await memberships.set({ role: "member" }).execute();
   await memberships.set({ role: "owner" }).where("user_id", "=", newOwnerId).execute();
   await tx.db
@@ -169,7 +169,7 @@ export function transferOwnership(
   });
 }
 
-/** Leaving, when `memberId` is the caller. */
+/** The owner removes a member. If `memberId` is the caller's own, the caller leaves. */
 export function removeMember(
   ctx: Context,
   userId: string,

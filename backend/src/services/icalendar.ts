@@ -4,7 +4,7 @@ import ICAL from "ical.js";
 
 import { type Calendar, type CalendarEvent, eventsOf } from "./calendar-events";
 
-// The library leaves the space that starts a folded line out of its count, and 75 octets is the most.
+// A line may have 75 octets, and the library does not count the space that starts a folded line.
 ICAL.foldLength = 74;
 
 /** `readLeaflet` knows its own files by this. */
@@ -53,7 +53,7 @@ function componentOf(event: CalendarEvent, changedAt: string, triggers: string[]
     ["dtstart", {}, "date", event.date],
     ["dtend", {}, "date", plusDays(event.date, 1)],
     text("summary", event.title),
-    // Or the whole day would count as busy.
+    // Without this, the whole day would show as busy.
     text("transp", "TRANSPARENT"),
   ];
   if (event.description) properties.push(text("description", event.description));

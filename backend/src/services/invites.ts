@@ -78,7 +78,7 @@ export function withdrawInvite(
       .where("code", "=", tidyCode(code))
       .returning("used_at")
       .executeTakeFirst();
-    // The refusal rolls the delete back.
+    // Throwing rolls the delete back.
     if (invite && invite.used_at !== null) throw new ServiceError("invite_used");
   });
 }

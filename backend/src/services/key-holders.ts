@@ -3,7 +3,7 @@ import { type Context, inReadTransaction } from "./context";
 
 type KeyHolder = { userId: string; displayName: string; isOwner: boolean };
 
-/** Whose account a key would open, without opening it. `subject` is what `Identify` made of the key. */
+/** Finds the account of a key without signing in. `subject` is the result of `Identify`. */
 export function findKeyHolder(ctx: Context, subject: string): Promise<KeyHolder | undefined> {
   return inReadTransaction(ctx, async (tx) => {
     const user = await tx.db

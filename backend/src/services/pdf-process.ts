@@ -1,5 +1,6 @@
-// Reads one PDF and ends. `pdf-reader.ts` starts it, with limits on its time and memory.
-// The file comes on standard input. Standard output gets the reply's JSON, or the code of a refusal.
+// A child process that reads one PDF and exits. `pdf-reader.ts` starts it, with limits on its time
+// and memory. The file comes on standard input. Standard output gets the reply's JSON, or the code
+// of a refusal.
 import { buffer } from "node:stream/consumers";
 import { Worker } from "node:worker_threads";
 
@@ -12,7 +13,8 @@ import type { PagePicture } from "./pdf-reader";
 
 const [today = "", timeLimitMs] = process.argv.slice(2);
 
-// If the server is killed, nothing else would stop an endless file. This thread is too busy for a timer.
+// A watchdog, in case the server dies and cannot enforce the time limit. It needs a thread of its
+// own, because reading the PDF blocks this one.
 new Worker(`setTimeout(() => process.kill(process.pid, "SIGKILL"), ${2 * Number(timeLimitMs)})`, {
   eval: true,
   execArgv: [],

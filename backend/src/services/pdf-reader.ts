@@ -14,7 +14,7 @@ import { readHousehold } from "./households";
 import { ServiceError } from "./service-error";
 
 const PROCESS_LIMITS = {
-  /** Of one file, once it is its turn. */
+  /** The time limit for one file, not counting its wait in the queue. */
   timeMs: 30_000,
   /** WebAssembly's memory, where the file and its pages are. */
   wasmMegabytes: 512,
@@ -37,13 +37,13 @@ export const pagePictureSchema = z
 
 export type PagePicture = z.output<typeof pagePictureSchema>;
 
-/** The file is asked for only once its sender is known to be a member, and there is room for it. */
+/** `receive` is called only once the sender is known to be a member and the queue has room. */
 type Upload = { receive: (signal: AbortSignal) => Promise<Buffer>; signal: AbortSignal };
 
 /** `{ leaflet, pages }` as JSON. It can be many megabytes, so the server passes it on unparsed. */
 type Reply = Buffer<ArrayBuffer>;
 
-/** It lies beside this file, both in the source and in the bundled command. */
+/** The child's script lies beside this file, both in the source and in the bundled command. */
 const SCRIPT = fileURLToPath(new URL(`pdf-process${extname(import.meta.url)}`, import.meta.url));
 
 const WASM_PAGES_PER_MEGABYTE = 16;
@@ -75,7 +75,7 @@ function runProcess(
     timeout: limits.timeMs,
     maxBuffer: limits.replyMegabytes * 1024 * 1024,
     encoding: "buffer",
-    // The server's own environment holds its secrets.
+    // Empty, because the server's own environment holds its secrets.
     env: {},
   } as const;
   return new Promise((resolve, reject) => {
@@ -93,7 +93,7 @@ function runProcess(
 export class PdfReader {
   private readonly limits: PdfProcessLimits;
   private readonly queue: Queue;
-  /** By user. */
+  /** The file that each user has under way, by user id. */
   private readonly held = new Map<string, AbortController>();
 
   constructor(

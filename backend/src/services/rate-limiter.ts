@@ -23,7 +23,10 @@ export class RateLimiter {
     }
   }
 
-  /** Counts only wrong guesses. It pays first, so that parallel guesses cannot pass the limit. */
+  /**
+   * Counts only wrong guesses. Each guess is counted first and refunded if it was right, so that
+   * parallel guesses cannot pass the limit.
+   */
   async guess<T>(key: string, attempt: () => Promise<T>): Promise<T> {
     await this.consume(key);
     let wrong = false;

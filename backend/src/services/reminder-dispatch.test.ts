@@ -63,7 +63,8 @@ test("each browser hears once, phones not at all, and nobody who switched it off
   const { backend, owner, tickAt, choose } = await town();
   await choose({ deviceToken: "local:phone" });
   await choose({ deviceToken: "web:b" });
-  const [off, gone] = [await backend.newMember(owner), await backend.newMember(owner)];
+  const off = await backend.newMember(owner);
+  const gone = await backend.newMember(owner);
   await choose({ enabled: false }, off);
   await choose({}, gone);
   await gone.call("DELETE", `/households/${owner.householdId}/members/${gone.id}`);
@@ -86,7 +87,8 @@ test("one failing user does not stop the others, and is tried again", async () =
 
 test("a tick reads no row of users who are not due", async () => {
   const { backend, tickAt } = await town();
-  const [queries, rows] = [[], []];
+  const queries = [];
+  const rows = [];
   const watched = backend.db.withPlugin({
     transformQuery: ({ node, queryId }) => (
       queries.push(backend.db.getExecutor().compileQuery(node, queryId)),

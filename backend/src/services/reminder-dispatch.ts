@@ -1,3 +1,4 @@
+// Sends each user's reminders to their open browsers on time. Phones schedule their own.
 import { setImmediate as yieldToRequests } from "node:timers/promises";
 
 import {
@@ -69,7 +70,7 @@ export class ReminderDispatcher {
     await this.visit(userId).catch((err: unknown) => this.log.error({ err }, "reminder failed"));
   }
 
-  /** Makes due at once the users whose times were worked out while the clock ran ahead. */
+  /** After the clock is put back, revisits the users whose stored times now lie in the future. */
   private async followClockBack(): Promise<void> {
     const { db } = this.ctx;
     for (const column of [...Object.values(TIMED_AT_COLUMNS), "served_at"] as const) {
@@ -79,7 +80,7 @@ export class ReminderDispatcher {
       if (!(await ahead.limit(1).executeTakeFirst())) continue;
       await db
         .updateTable("reminder_settings")
-        // The true moment is unknown. An early one risks a needless reminder, not a missed one.
+        // The true time is unknown. Guess early: a needless reminder is better than a missed one.
         .set({ [column]: now - GRACE_MS, next_at: now })
         .where(column, ">", now)
         .execute();
@@ -95,7 +96,7 @@ export class ReminderDispatcher {
       await this.sendIfDue(recipient, servedAt);
       return { userId, servedAt, nextAt: nextSlotAt(recipient, servedAt) };
     } catch (error) {
-      // It would fail everyone alike. They all stay due for the next tick.
+      // A storage fault would hit every user, so stop. They all stay due for the next tick.
       if (storageFaultOf(error)) throw error;
       this.log.error({ err: error }, "reminder failed");
       return { userId, servedAt, nextAt: servedAt + RETRY_MS };
@@ -143,7 +144,7 @@ export class ReminderDispatcher {
     }
   }
 
-  /** Leaves alone a user who chose a new time while the batch was being served. */
+  /** Stores when to visit each user next, except one who chose a new time during the batch. */
   private advance(visits: Visit[], batchAt: number): Promise<void> {
     return inTransaction(this.ctx, async ({ db }) => {
       for (const { userId, servedAt, nextAt } of visits) {

@@ -1,4 +1,5 @@
-// The dates that each user was told of. It makes each reminder once a day, whatever the clock does.
+// Records which dates each user was reminded of, so that each reminder is sent once, even if the
+// server's clock jumps.
 import {
   type Announced,
   NONE_ANNOUNCED,
@@ -12,11 +13,14 @@ import type { Expression, ExpressionBuilder, SqlBool } from "kysely";
 import type { Tables } from "../database/schema";
 import { type Context, inTransaction } from "./context";
 
-/** Counted in entries and not by age, or a clock that jumps ahead would drop the true today. */
+/** A count of entries, not an age: a clock that jumps ahead would make today's entry look old. */
 const EARLIER_DAYS_KEPT = 7;
 const ON_TIME_MS = 60_000;
 
-/** Marks entries made after `today`. Either the clock ran ahead then, or it is behind now. */
+/**
+ * Marks the entries for days after `today` as doubted. Either the clock was ahead when they were
+ * made, or it is behind now.
+ */
 export async function doubtLaterDays(
   { db }: Context,
   userId: string,
@@ -38,9 +42,11 @@ export async function doubtLaterDays(
 }
 
 /**
- * Enters the slot. False if it is there already, unless the entry is doubted and the reminder is on
- * time: a clock that had run ahead reaches the day again by ticking, while one that had fallen
- * behind jumps back to some moment after the true reminder.
+ * Records that a reminder is being sent. Returns false if it was sent already.
+ *
+ * A doubted entry is ignored if the reminder is due this very minute. A clock that was ahead and
+ * has been corrected reaches that minute in the normal way, and the true reminder is still owed. A
+ * clock that was behind jumps past it when corrected, and the reminder was really sent.
  */
 export function claimSlot(
   ctx: Context,
@@ -83,7 +89,7 @@ export async function releaseSlot(
     .execute();
 }
 
-/** A doubted date is left out, since it can be announced again. */
+/** The last date announced by each kind. Doubted dates are left out, as they may be sent again. */
 export async function readAnnounced({ db }: Context, userId: string): Promise<Announced> {
   const entries = await db
     .selectFrom("reminder_sends")

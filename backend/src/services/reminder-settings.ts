@@ -105,8 +105,9 @@ export async function rescheduleReminder(
   userId: string,
   kinds: readonly ReminderKind[] = REMINDER_KINDS,
 ): Promise<void> {
-  const [recipient, now] = [await findRecipient(ctx, userId), ctx.now()];
-  // A visit that is owed still happens: the other reminder may be just due, or waiting for a retry.
+  const recipient = await findRecipient(ctx, userId);
+  const now = ctx.now();
+  // Never postpone the next visit: the other reminder may be just due, or waiting for a retry.
   const owedAt = Math.max(recipient?.next_at ?? Infinity, now + 1);
   await ctx.db
     .updateTable("reminder_settings")
@@ -138,7 +139,7 @@ async function addDevice(
   }
 }
 
-/** A field that the edit leaves out stays as stored. The API makes the evening's optional. */
+/** A field that the edit leaves out stays as stored. The API makes the evening fields optional. */
 export function saveReminder(
   ctx: Context,
   caller: Caller,

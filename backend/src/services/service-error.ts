@@ -32,7 +32,7 @@ export type ServiceErrorCode = keyof typeof MESSAGES;
 
 type Details = { message?: string; fields?: FieldError[]; retryAfterSeconds?: number };
 
-/** A use case's "no". The API layer gives each code its HTTP status. */
+/** A request that a service refuses. The API layer gives each code its HTTP status. */
 export class ServiceError extends Error {
   constructor(
     readonly code: ServiceErrorCode,

@@ -22,7 +22,10 @@ export const identifyByAccountKey: Identify = (credential) => {
   });
 };
 
-/** Anyone can make an account, so a server that is closed to strangers keeps only the latest. */
+/**
+ * Deletes the oldest accounts that have never been in a household. Anyone can make one, even on a
+ * server that limits households.
+ */
 async function dropOldNewcomers({ db }: Context, signingIn: string): Promise<void> {
   const older = db
     .selectFrom("users")
@@ -36,7 +39,10 @@ async function dropOldNewcomers({ db }: Context, signingIn: string): Promise<voi
   await db.deleteFrom("users").where("id", "in", older).execute();
 }
 
-/** A browser that is cleared never signs out. A session that gets reminders is the last to go. */
+/**
+ * Deletes the user's oldest sessions past the limit, since a browser that is cleared never signs
+ * out. Sessions that get reminders are deleted last.
+ */
 async function makeRoomForSession({ db }: Context, userId: string): Promise<void> {
   const reminded = db
     .selectFrom("device_tokens")
@@ -94,7 +100,7 @@ export function signIn(
   });
 }
 
-/** The session's device tokens go with it. */
+/** Also deletes the session's device tokens, by cascade. */
 export async function signOut({ db }: Context, { sessionHash }: Caller): Promise<void> {
   await db.deleteFrom("sessions").where("token_hash", "=", sessionHash).execute();
 }

@@ -82,12 +82,14 @@ export function revokeSpeakerLink(ctx: Context, userId: string, id: string): Pro
       .returning("household_id")
       .executeTakeFirst();
     if (!link) throw new ServiceError("not_found", { message: "There is no such speaker link" });
-    // The refusal rolls the delete back.
+    // Throwing rolls the delete back.
     if (link.household_id !== householdId) throw new ServiceError("not_member");
   });
 }
 
-/** An assistant user has one link: a right code replaces the last, a wrong one leaves it. */
+/**
+ * An assistant user has one link. A right code replaces it, and a wrong code leaves it as it is.
+ */
 export function redeemLinkCode(ctx: Context, assistantUserId: string, code: string): Promise<void> {
   return inTransaction(ctx, async ({ db, now }) => {
     await db.deleteFrom("speaker_links").where("assistant_user_id", "=", assistantUserId).execute();

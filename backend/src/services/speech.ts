@@ -1,3 +1,4 @@
+// What a speaker says when it is asked about today's or tomorrow's garbage.
 import { nameWithKind } from "@garbage/protocol";
 import {
   distinctNames,

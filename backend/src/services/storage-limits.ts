@@ -4,11 +4,13 @@
  */
 export const STORAGE_LIMITS = {
   tombstonesPerHousehold: 200,
-  /** A device sends one edit at a time, so these two cover a user's edits from their other devices. */
+  /**
+   * A device resends only its last edit. The rest is room for edits from the user's other devices.
+   */
   receiptsPerUser: 100,
   receiptsPerUserAndRecord: 20,
   sessionsPerUser: 100,
-  /** Used or not. */
+  /** Counts used and unused invites alike. */
   invitesPerHousehold: 50,
   speakersPerHousehold: 50,
   /** Accounts that have never been in a household, on a server that limits households. */

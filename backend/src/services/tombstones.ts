@@ -6,7 +6,7 @@ import type { Context } from "./context";
 import { writtenWholeAt } from "./last-write-wins";
 import { STORAGE_LIMITS } from "./storage-limits";
 
-/** What stands for an id that has no row. Undefined if the household has forgotten nothing. */
+/** The tombstone of any id that has no row. Undefined if the household has dropped none. */
 export async function sharedTombstone(
   { db }: Context,
   householdId: string,

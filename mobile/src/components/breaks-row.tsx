@@ -13,11 +13,9 @@ import { Row } from "./ui/row";
 
 /** The way to the household's breaks, with the next of them. */
 export function BreaksRow(): ReactNode {
-  const [t, today, { breaks, collectsAtNewYear }] = [
-    useMessages(),
-    useToday(),
-    useDevice(breaksOf),
-  ];
+  const t = useMessages();
+  const today = useToday();
+  const { breaks, collectsAtNewYear } = useDevice(breaksOf);
   const [next, ...others] = inOrder(breaks, today).map((period) => breakText(period, t));
   const none = collectsAtNewYear ? t.conflicts.labels.collectsAtNewYear : t.breaks.none;
   return (

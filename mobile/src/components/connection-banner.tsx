@@ -28,7 +28,9 @@ function messageOf(
 
 /** Its room is always kept, so that it neither moves nor covers anything when it comes. */
 export function ConnectionBanner(): ReactNode {
-  const [t, { cautionWash }, isFocused] = [useMessages(), usePalette(), useIsFocused()];
+  const t = useMessages();
+  const { cautionWash } = usePalette();
+  const isFocused = useIsFocused();
   const { width, fontScale } = useWindowDimensions();
   const text = useDevice((state) => messageOf(state, t));
   useAnnouncement(isFocused ? text : undefined);

@@ -19,7 +19,9 @@ const SHARE_OF_WINDOW = 0.35;
 type Props = { startsFolded?: boolean };
 
 function Tray({ edits, startsFolded }: Props & { edits: Edit[] }): ReactNode {
-  const [t, { surface, line }, { height }] = [useMessages(), usePalette(), useWindowDimensions()];
+  const t = useMessages();
+  const { surface, line } = usePalette();
+  const { height } = useWindowDimensions();
   const [isOpen, setOpen] = useState(!startsFolded);
   return (
     <View style={{ backgroundColor: surface, borderColor: line, borderTopWidth: HAIRLINE }}>

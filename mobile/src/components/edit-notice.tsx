@@ -24,7 +24,8 @@ export function EditNotice({ edit }: { edit: Edit }): ReactNode {
   });
   // A type goes by the name that the author knew it by.
   const subject = subjectOf(edit.status === "replaced" ? edit : inverseOf(edit), t);
-  const [effect, details] = [effectOf(edit), describeChange(edit, t)];
+  const effect = effectOf(edit);
+  const details = describeChange(edit, t);
   const discard = { label: common.discard, onPress: drop };
   const seen = { label: common.ok, onPress: drop };
 

@@ -17,7 +17,9 @@ export function showFailure(text: string): void {
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
 ): [run: (...args: Args) => void, busy: boolean] {
-  const [t, queryClient, mutationKey] = [useMessages(), useQueryClient(), [useId()]];
+  const t = useMessages();
+  const queryClient = useQueryClient();
+  const mutationKey = [useId()];
   const { mutate, isPending } = useMutation({
     mutationKey,
     mutationFn: (args: Args) => action(...args),

@@ -1,5 +1,5 @@
 /**
- * What `/health` reports, and the least that the app accepts of a server that is chosen on a phone.
- * Raise it when the app comes to need a route or field.
+ * The API's version, which `/health` reports. A phone refuses to switch to a server with a lower
+ * one. Raise it when the app comes to need a new route or field.
  */
 export const API_LEVEL = 3;

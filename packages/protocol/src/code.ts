@@ -1,6 +1,6 @@
 /**
- * A code as people type it, in plain capitals: any case, full-width, and with spaces or any of
- * the dashes that a Japanese keyboard puts on the hyphen key.
+ * Normalises a typed code to plain capitals. It accepts any case, full-width letters, spaces, and
+ * every dash that a Japanese keyboard puts on the hyphen key.
  */
 export function tidyCode(text: string): string {
   return text

@@ -14,16 +14,17 @@ const LINK = new RegExp(
 );
 
 /**
- * The code is in the fragment, which a browser never sends, so no server or proxy logs it. The query
- * makes LINE open the phone's browser: an account made in LINE's own would stay in there.
+ * The code is in the fragment, which a browser never sends, so no server or proxy logs it. The
+ * query makes LINE open the phone's browser, since an account made in LINE's built-in one is stuck
+ * there.
  */
 export function inviteLink(serverUrl: string, code: string): string {
   return `${serverUrl}/join?openExternalBrowser=1#${code}`;
 }
 
 /**
- * The invitation in a typed code, a link, or a whole shared message. The last one counts, since a
- * message starts with the household's name, which can look like either.
+ * Finds the invitation in a typed code, a link, or a whole shared message. The last match counts,
+ * since a message starts with the household's name, which can look like a code or a link.
  */
 export function readInvitation(text: string): Invitation | undefined {
   const typed = tidyCode(text);

@@ -11,7 +11,7 @@ const KINDS = {
   evening: { switchField: "eveningEnabled", timeField: "eveningTime", daysAhead: 1 },
 } as const;
 
-/** The stream's event for each. A listener for `reminder` hears only of today's garbage. */
+/** The name of each kind's server-sent event. */
 export const REMINDER_EVENTS: Record<ReminderKind, string> = {
   daily: "reminder",
   evening: "evening-reminder",

@@ -3,7 +3,10 @@ import * as z from "zod";
 
 export const NOON = "12:00";
 
-/** Whoever sets an evening to 00:00 means the coming midnight, but it would go off a day earlier. */
+/**
+ * From noon on. A user who picks 00:00 means the coming midnight, but it would go off a day
+ * earlier.
+ */
 export const eveningTimeSchema = timeSchema.refine((time) => time >= NOON, "out_of_range");
 
 /** Release 0.2.0 stored any hour for the evening. One before noon counts as the default. */

@@ -25,8 +25,8 @@ const ENGLISH_KINDS: Record<Kind, string> = {
 const JAPANESE = /[ぁ-ゖァ-ヺー一-龠々]+/g;
 
 /**
- * What a Japanese name holds, for a reader of English: "Glass, cans" for びん・缶. Undefined in
- * Japanese, when unsure, and when the name says so itself.
+ * The English gloss of a Japanese name: "Glass, cans" for びん・缶. Undefined if `language` is
+ * Japanese, the kind is not known, or the name already says it in English.
  */
 export function kindText(name: string, language: Language): string | undefined {
   if (language !== "en") return undefined;
@@ -42,7 +42,7 @@ export function kindText(name: string, language: Language): string | undefined {
   return words.join(", ").replace(/^./, (first) => first.toUpperCase());
 }
 
-/** "燃やすごみ (Burnable)", or the name alone where `kindText` has nothing to say. */
+/** "燃やすごみ (Burnable)", or the name alone if it has no gloss. */
 export function nameWithKind(name: string, language: Language): string {
   const kind = kindText(name, language);
   return kind ? `${name} (${kind})` : name;

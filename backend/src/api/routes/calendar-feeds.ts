@@ -119,7 +119,7 @@ export function addCalendarFeedRoutes(
       return c.body(streamOf(calendar), 200, {
         ...AS_CALENDAR,
         ETag: `"${calendar.version}"`,
-        // The reader may keep a copy to ask about. A proxy may not.
+        // A calendar app may cache this and revalidate it. A shared proxy may not.
         "Cache-Control": "private, no-cache",
         "X-Robots-Tag": "noindex",
       });

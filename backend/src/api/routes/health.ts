@@ -6,7 +6,7 @@ import { HealthCheck } from "../../services/health";
 import type { Guards } from "../guards";
 import { type Api, replies } from "../route-parts";
 
-/** Add it before the other routes, since it watches them fail. */
+/** Call this before adding the other routes, since its middleware records their failures. */
 export function addHealthRoute(api: Api, ctx: Context, { anyone }: Guards): void {
   const health = new HealthCheck(ctx);
   api.use(async (c, next) => {

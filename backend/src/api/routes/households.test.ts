@@ -49,7 +49,8 @@ test("one of several racers gets the code", async () => {
 test("wrong, used and expired codes get one answer", async () => {
   const backend = await backendForTest();
   const owner = await backend.newOwner();
-  const [used, expired] = [await owner.invite(), await owner.invite()];
+  const used = await owner.invite();
+  const expired = await owner.invite();
   backend.clock.now += WEEK - 1;
   expect((await (await backend.signUp()).join(used)).status).toBe(200);
   const late = await backend.signUp();

@@ -58,7 +58,8 @@ export function addHouseholdRoutes(
       responses: replies(householdSchema),
     }),
     async (c) => {
-      const [{ id }, { name }] = [c.req.valid("param"), c.req.valid("json")];
+      const { id } = c.req.valid("param");
+      const { name } = c.req.valid("json");
       return c.json(await renameHousehold(ctx, c.get("caller").userId, id, name), 200);
     },
   );
@@ -88,7 +89,8 @@ export function addHouseholdRoutes(
       responses: replies(householdSchema),
     }),
     async (c) => {
-      const [{ id }, { userId }] = [c.req.valid("param"), c.req.valid("json")];
+      const { id } = c.req.valid("param");
+      const { userId } = c.req.valid("json");
       return c.json(await transferOwnership(ctx, c.get("caller").userId, id, userId), 200);
     },
   );

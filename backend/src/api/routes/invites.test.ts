@@ -10,14 +10,13 @@ const withdraw = (owner, code) => owner.call("POST", `${invitesOf(owner)}/withdr
 
 test("the owner sees the codes that still work, and withdraws one", async () => {
   const backend = await backendForTest();
-  const [owner, neighbour] = [await backend.newOwner(), await backend.newOwner()];
+  const owner = await backend.newOwner();
+  const neighbour = await backend.newOwner();
   await owner.invite();
   backend.clock.now += 7 * 86_400_000 - 1;
-  const [used, withdrawn, open] = [
-    await owner.invite(),
-    await owner.invite(),
-    await owner.invite(),
-  ];
+  const used = await owner.invite();
+  const withdrawn = await owner.invite();
+  const open = await owner.invite();
   backend.clock.now += 1;
   await (await backend.signUp()).join(used);
 
@@ -33,7 +32,8 @@ test("the owner sees the codes that still work, and withdraws one", async () => 
 test("a join that is sent again succeeds, but only for that member and while they are one", async () => {
   const backend = await backendForTest();
   const owner = await backend.newOwner();
-  const [member, other] = [await backend.signUp(), await backend.newMember(owner)];
+  const member = await backend.signUp();
+  const other = await backend.newMember(owner);
   const remove = ({ id }) => owner.call("DELETE", `/households/${owner.householdId}/members/${id}`);
   const code = await owner.invite();
   const first = await member.join(`Join us: ${inviteLink(backend.url, code)}`);

@@ -67,7 +67,8 @@ export function addInviteRoutes(api: Api, ctx: Context, { signedIn, limiters }: 
       responses: EMPTY_REPLY,
     }),
     async (c) => {
-      const [{ id }, { code }] = [c.req.valid("param"), c.req.valid("json")];
+      const { id } = c.req.valid("param");
+      const { code } = c.req.valid("json");
       await withdrawInvite(ctx, c.get("caller").userId, id, code);
       return c.body(null, 204);
     },

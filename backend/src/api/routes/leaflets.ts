@@ -44,7 +44,7 @@ export function addLeafletRoute(api: Api, reader: PdfReader, { signedIn, limiter
       }),
     ),
   });
-  // `api.openapi` wants a reply that it serialises itself, and this one is JSON already.
+  // Not `api.openapi`, which serialises the reply itself. This reply is JSON text already.
   api.openAPIRegistry.registerPath(route);
   api.post(route.getRoutingPath(), signedIn.middleware, async (c) => {
     const { userId } = c.get("caller");

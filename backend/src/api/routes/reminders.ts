@@ -77,7 +77,7 @@ export function addReminderRoutes(
       return streamSSE(c, async (stream) => {
         await Promise.all([
           streams.hold(caller, c.req.valid("query").deviceToken, stream),
-          // A sign-out just after the token was checked found no stream to close yet.
+          // Check the session again: a sign-out since the token check could not close this stream.
           requireSession(ctx, caller).then(
             () => dispatcher.serve(caller.userId),
             () => stream.abort(),

@@ -61,9 +61,11 @@ const ROW = 44;
 /** A month to tap days in. */
 export function MonthPicker(props: Props): ReactNode {
   const { label, today, min, max, opensAt, chosen, multiple, onDayPress, lookOf } = props;
-  const [t, palette] = [useMessages(), usePalette()];
+  const t = useMessages();
+  const palette = usePalette();
   const [wanted, setWanted] = useState(() => monthIndexOf(opensAt ?? today));
-  const [first, last] = [monthIndexOf(min), monthIndexOf(max)];
+  const first = monthIndexOf(min);
+  const last = monthIndexOf(max);
   const shown = Math.min(last, Math.max(first, wanted));
 
   function renderDay(date: IsoDate, weekday: number): ReactNode {

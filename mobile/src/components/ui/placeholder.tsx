@@ -27,7 +27,8 @@ export function Placeholder({ title, help, picture, children }: Props): ReactNod
 }
 
 export function Loading(): ReactNode {
-  const [t, { muted }] = [useMessages(), usePalette()];
+  const t = useMessages();
+  const { muted } = usePalette();
   return (
     <ActivityIndicator accessibilityLabel={t.common.loading} color={muted} style={styles.box} />
   );

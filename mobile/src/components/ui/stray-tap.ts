@@ -18,7 +18,9 @@ export function noteSystemTap(): void {
 export function isStrayTap(control: string, spot: Spot | undefined): boolean {
   // A keyboard or a screen reader presses without pointing.
   if (spot?.pageX === undefined) return false;
-  const [{ pageX, pageY }, first, time] = [spot, last, Date.now()];
+  const { pageX, pageY } = spot;
+  const first = last;
+  const time = Date.now();
   last = { time, control, spot: { pageX, pageY } };
   if (!first || first.control === control || Math.abs(time - first.time) > DOUBLE_TAP_MS)
     return false;

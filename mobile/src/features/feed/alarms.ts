@@ -7,5 +7,7 @@ export function withAlarms(url: string, { morning, evening }: Alarms): string {
   return query.length > 0 ? `${url}?${query.join("&")}` : url;
 }
 
-/** A calendar app subscribes to this. From an https:// address it would import the days once. */
+/**
+ * A calendar app subscribes to a webcal: address. From https: it would import the days only once.
+ */
 export const asWebcal = (url: string): string => url.replace(/^https?:/, "webcal:");

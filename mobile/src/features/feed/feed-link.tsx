@@ -17,7 +17,7 @@ import { useFeedLink } from "./use-feed-link";
 
 type Props = {
   alarms: Alarms;
-  /** The link is about to leave the app with these alarms. */
+  /** Called when the user subscribes to the link or shares it. */
   onUse: () => void;
 };
 

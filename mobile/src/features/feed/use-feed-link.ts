@@ -43,7 +43,7 @@ export function useFeedLink(): FeedLink {
     url: path && device.connection.serverUrl + path,
     failed: isError,
     reload: () => refetch(),
-    // A link that another device has made meanwhile is shown, not ended without a question.
+    // Check first: another device may have made a link, and a new one would silently end it.
     create: () =>
       change(
         readFeed().then((feed) => feed.path ?? createFeed()),

@@ -24,7 +24,10 @@ import { CAN_CHOOSE_SERVER } from "@/lib/api/server-url";
 import { useMessages } from "@/lib/messages";
 import { device, useDevice, useServerUrl } from "@/lib/store/store";
 
-/** Anyone can write a link, so its server hears nothing from this device until the user agrees. */
+/**
+ * Asks before switching. Anyone can write a link, so its server is not contacted until the user
+ * agrees.
+ */
 function SwitchServer({ url }: { url: string }): ReactNode {
   const t = useMessages();
   const current = useServerUrl();
@@ -60,7 +63,7 @@ function SwitchServer({ url }: { url: string }): ReactNode {
   );
 }
 
-/** Hands the code to the Join form, which comes next or after sign-in. */
+/** Stores the code for the Join form, which opens next or after sign-in. */
 function PassCodeOn({ code }: { code: string }): ReactNode {
   useEffect(() => void holdInviteCode(device, code).then(openFirstScreen), [code]);
   return <Loading />;

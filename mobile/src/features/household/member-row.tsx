@@ -61,7 +61,7 @@ export function MemberRow({ household, member, canManage }: Props): ReactNode {
     };
     if (!(await showDialog(question))) return;
     if (await reachesMember(removeMember(device, household.id, userId))) return;
-    // The question said that unused codes stop working.
+    // The member had left already, but the dialog promised that unused codes stop working.
     await withdrawOpenInvites(device, household.id);
     await queryClient.invalidateQueries({ queryKey: ["invites"] });
   });

@@ -18,7 +18,7 @@ const REFRESH_MS = 15_000;
 export function useInvites({ id, members }: Household): Invites {
   const queryClient = useQueryClient();
   const params = { path: { id } };
-  // A join uses a code up and a removal revokes it, so either takes the old list off the screen.
+  // The members are in the key, because a join or a removal ends codes and outdates the list.
   const queryKey = ["invites", id, members.map(({ userId }) => userId)];
   const { data = [], isError } = useQuery({
     queryKey,

@@ -15,9 +15,10 @@ import { useMessages } from "@/lib/messages";
 import { endText, monthAndDay, nearDay, shortDate } from "@/lib/messages/wording";
 import type { GarbageType } from "@/lib/store/garbage-type";
 
-/** A type's next date with any reason to doubt it, or else that it has ended. */
+/** A type's next date with any warning about it, or that its dates have ended or are not known. */
 export function NextDate({ type, today }: { type: GarbageType; today: IsoDate }): ReactNode {
-  const [t, holidays] = [useMessages(), useHolidayBook()];
+  const t = useMessages();
+  const holidays = useHolidayBook();
   const dates = nextOccurrences(type, today, 1, holidays.dates);
   const years = decidingHolidayYears(type, dates);
   useHolidayYears(years);

@@ -25,7 +25,8 @@ import { NextDate } from "./next-date";
 type Props = { type: GarbageType; today: IsoDate; isNew: boolean };
 
 export function ScheduleRow({ type, today, isNew }: Props): ReactNode {
-  const [t, palette] = [useMessages(), usePalette()];
+  const t = useMessages();
+  const palette = usePalette();
   const swipeable = useRef<SwipeableMethods>(null);
   const [remove] = useAction(() =>
     confirmAndDelete(type.id, fieldsOfType(type), t).finally(() => swipeable.current?.close()),

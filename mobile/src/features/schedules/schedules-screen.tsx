@@ -27,7 +27,8 @@ import { ScheduleRow } from "./schedule-row";
 import { useNewRow } from "./use-new-row";
 
 function AddButton({ isFull }: { isFull: boolean }): ReactNode {
-  const [t, { accent }] = [useMessages(), usePalette()];
+  const t = useMessages();
+  const { accent } = usePalette();
   const explainLimit = (): void =>
     void showDialog({
       title: t.schedules.limitTitle,
@@ -47,7 +48,9 @@ function AddButton({ isFull }: { isFull: boolean }): ReactNode {
 
 export function SchedulesScreen(): ReactNode {
   useSwipes();
-  const [t, types, today] = [useMessages(), useTypes(), useToday()];
+  const t = useMessages();
+  const types = useTypes();
+  const today = useToday();
   useRefreshOnFocus();
   const { newId, rowRef, scrollRef, contentRef } = useNewRow();
   const unreadable = useDevice(unreadableTypesOf);

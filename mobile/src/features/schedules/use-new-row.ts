@@ -13,7 +13,7 @@ type NewRow = Omit<ScrollToView, "scrollToFirst"> & {
   rowRef: RefObject<View | null>;
 };
 
-/** A new type goes last, often below the fold. Its row is scrolled to, and is new for a moment. */
+/** Scrolls to a type that was just added, since it comes last, and tints its row for a moment. */
 export function useNewRow(): NewRow {
   const { scrollToFirst, ...refs } = useScrollToView();
   const rowRef = useRef<View>(null);

@@ -11,14 +11,17 @@ import { isOwner } from "@/lib/store/selectors";
 import { device, useDevice } from "@/lib/store/store";
 import { useStored } from "@/lib/store/use-stored";
 
-/** Undefined until storage has been read. */
+/** Whether the user has seen their account key. Undefined until storage has been read. */
 function useKeySeen(): [isSeen: boolean | undefined, markSeen: () => void] {
   const userId = useDevice((state) => state.session?.userId ?? "");
   const [seenBy, keep] = useStored(device.storage, STORAGE_KEYS.keySeenBy);
   return [seenBy === undefined ? undefined : seenBy === userId, () => keep(userId)];
 }
 
-/** Once, since a household whose owner has lost the key can never invite or remove anyone. */
+/**
+ * Asks the owner, once, to save the account key. If it is lost, nobody can invite or remove
+ * members.
+ */
 export function OwnerKeyOffer(): ReactNode {
   const t = useMessages();
   const key = useAccountKey();

@@ -1,4 +1,4 @@
-// What the system has to allow before a reminder can come, and the ways there.
+// Says that the system blocks reminders, and how to allow them.
 import type { ReactNode } from "react";
 
 import { Notice } from "@/components/ui/notice";

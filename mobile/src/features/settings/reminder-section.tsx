@@ -23,7 +23,7 @@ import { ReminderStatus } from "./reminder-status";
 
 type SwitchField = "enabled" | "eveningEnabled";
 
-/** Follows whichever note says that the app cannot remind, or only while it is open. */
+/** Offers calendar alarms instead, where the app cannot remind, or only while it is open. */
 function CalendarAlarmRow(): ReactNode {
   const t = useMessages().settings;
   return (
@@ -47,7 +47,7 @@ function LateTimeNotice({ hasEvening }: { hasEvening: boolean }): ReactNode {
   if (missed && enabled) {
     return <Notice text={t.reminder.tooLate(clockText(time), clockText(missed))} />;
   }
-  // Some towns collect at night.
+  // Some towns collect at night, so an afternoon reminder can still be in time.
   const isStillInTime = types.length > 0 && !types.some((type) => isOverAt(type, time));
   if (time < NOON || isStillInTime || hasEvening) return null;
   return <Notice text={t.settings.lateDailyTime(time)} />;
@@ -57,7 +57,7 @@ export function ReminderSection(): ReactNode {
   const t = useMessages();
   const setting = useReminderSetting();
   const { status } = useRegistration();
-  // The setting is the account's. This device also needs its own permission.
+  // The setting belongs to the account, but each device also needs its own permission.
   const isOn = (field: SwitchField): boolean => setting[field] && status === "registered";
   const { openExactAlarms } = systemSettings;
   const { change, switchOn } = useReminderChanges();

@@ -14,12 +14,14 @@ import { useDevice } from "@/lib/store/store";
 
 function nextReminderAt(state: DeviceState, now: number): number | undefined {
   const announced = [announcedHere(state, now)];
-  // What the server has sent to one browser, it sends to no other that day.
+  // Once the server has sent a reminder to one browser, it sends it to no other that day.
   if (pushGateway.sentByServer && state.account) announced.push(state.account.reminder.announced);
   return planReminders(state, now, announced, 1).reminders[0]?.at;
 }
 
-/** A phone announces the schedule it last saw, so the last sync stands beside the next reminder. */
+/**
+ * Shows the next reminder and the last sync, since a phone reminds from the schedule it last saw.
+ */
 export function ReminderStatus({ isOn }: { isOn: boolean }): ReactNode {
   const t = useMessages();
   const now = useMinute();

@@ -1,4 +1,4 @@
-// Loaded with the app, so that its listener comes before the router's.
+// Imported here for its side effect: its listener must be added before the router's.
 import "@/lib/platform/browser-guard";
 import { QueryClientProvider } from "@tanstack/react-query";
 import * as SplashScreen from "expo-splash-screen";
@@ -30,7 +30,7 @@ import { useRevocations } from "./use-revocations";
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Work that goes on whichever screen is open. */
+/** Draws nothing. Runs the background work that goes on whichever screen is open. */
 function Upkeep(): null {
   useSyncLoop();
   useHolidayYears(calendarYears(useToday()));

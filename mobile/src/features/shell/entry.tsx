@@ -1,3 +1,4 @@
+// The index route: waits until the account is known, then opens the right first screen.
 import { useFocusEffect } from "expo-router";
 import { type ReactNode, useCallback } from "react";
 

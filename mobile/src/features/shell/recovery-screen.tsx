@@ -11,11 +11,12 @@ import { device, useDevice } from "@/lib/store/store";
 import { queryClient } from "@/lib/sync/refresh";
 
 /**
- * Shown after a rendering error. The outbox lives outside React, so it is untouched. The app's
- * dialogs went with the rest of it, so this screen asks its own questions.
+ * Shown after a rendering error. The outbox lives outside React, so it is untouched. The dialog
+ * host was unmounted with the app, so this screen asks for confirmation itself.
  */
 export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactNode {
-  const [{ recovery: t, common }, { canvas }] = [useMessages(), usePalette()];
+  const { recovery: t, common } = useMessages();
+  const { canvas } = usePalette();
   const [isAsking, setAsking] = useState(false);
   const mayHaveEdits = useDevice(({ loaded, outbox }) => !loaded || outbox.length > 0);
 

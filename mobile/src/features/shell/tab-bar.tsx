@@ -16,7 +16,8 @@ const SYMBOLS = {
 } as const;
 
 export function TabBar(): ReactNode {
-  const [t, { accent, accentWash, surface }] = [useMessages(), usePalette()];
+  const t = useMessages();
+  const { accent, accentWash, surface } = usePalette();
   return (
     <NativeTabs
       tintColor={accent}

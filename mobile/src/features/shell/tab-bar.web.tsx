@@ -11,7 +11,7 @@ import { useMessages } from "@/lib/messages";
 
 import { TABS } from "./tabs";
 
-/** A tab in the background stays mounted. Undisplayed, it is also out of the keyboard's reach. */
+/** A background tab stays mounted. `display: none` keeps the keyboard focus out of it. */
 function WhileCurrent({
   routeKey,
   children,
@@ -23,9 +23,10 @@ function WhileCurrent({
   return <View style={{ flex: 1, display: isCurrent ? "flex" : "none" }}>{children}</View>;
 }
 
-/** In a browser, native tabs would float over the content. */
+/** A browser gets JavaScript tabs, since native tabs would float over the content there. */
 export function TabBar(): ReactNode {
-  const [t, { line }] = [useMessages(), usePalette()];
+  const t = useMessages();
+  const { line } = usePalette();
   // The bar pads itself by the safe area, within the height that it is given.
   const { bottom } = useSafeAreaInsets();
   const toneOf = (focused: boolean): "accent" | "muted" => (focused ? "accent" : "muted");
@@ -36,7 +37,7 @@ export function TabBar(): ReactNode {
       )}
       screenOptions={{
         headerShown: false,
-        // In a browser each page pads itself by the safe area too, so that part goes under the bar.
+        // Each page also pads itself by the safe area. Tuck that padding under the bar.
         sceneStyle: { marginBottom: -bottom },
         tabBarLabelPosition: "below-icon",
         tabBarStyle: { ...COLUMN, height: 58 + bottom, borderTopColor: line },

@@ -9,7 +9,7 @@ const RETRY_MS = 30_000;
 async function updateKeyCookie(): Promise<null> {
   const { session, lastSession, server } = device.state;
   if (lastSession?.endedBy === "deletion") forgetKeyCookie();
-  // Reading has the server delete the part of a forgotten key that scripts cannot.
+  // Reading makes the server delete a forgotten key's HttpOnly cookie, which scripts cannot do.
   await (session ? renewKeyCookie(device) : readKeyCookie(server));
   return null;
 }

@@ -24,7 +24,9 @@ function openToday(): void {
 
 /** Keeps this device's reminders in step with the schedule, the setting and the permission. */
 export function useReminders(): void {
-  const [t, types, setting] = [useMessages(), useTypes(), useDevice(useShallow(reminderOf))];
+  const t = useMessages();
+  const types = useTypes();
+  const setting = useDevice(useShallow(reminderOf));
   const holidays = useDevice((state) => state.holidaysByYear);
   const registration = useRegistration();
   const token = registration.status === "registered" ? registration.token : undefined;
@@ -41,7 +43,7 @@ export function useReminders(): void {
     return onForeground(() => void checkRegistration());
   }, []);
 
-  // The check at launch and at each resume renews the reminders too, by way of `registration`.
+  // `registration` is a new object at launch and at each resume, so this also runs then.
   useEffect(() => {
     if (registration.status !== "unknown") reconcileReminders().catch(markBlocked);
   }, [types, setting, holidays, registration, t]);

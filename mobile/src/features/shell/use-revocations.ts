@@ -5,7 +5,7 @@ import { device } from "@/lib/store/store";
 
 const RETRY_MS = 30_000;
 
-/** Finishes a sign-out that was made offline: on launch, resume and reconnect, and meanwhile. */
+/** Tells the server of a sign-out made offline: on launch, resume and reconnect, and on a timer. */
 export function useRevocations(): void {
   useQuery({
     queryKey: ["revocations"],

@@ -9,7 +9,7 @@ import { useDevice } from "@/lib/store/store";
 
 import type { SignIn } from "./use-sign-in";
 
-/** Offers a copy of the key before it goes. */
+/** Removes the account from this device, after offering a copy of its key. */
 export function ForgetStep({ forget }: SignIn): ReactNode {
   const t = useMessages();
   const key = useAccountKey();

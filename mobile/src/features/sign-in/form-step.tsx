@@ -1,3 +1,4 @@
+// Picks the form for each step of sign-in after the first.
 import type { ReactNode } from "react";
 
 import { KeyOffer, useAccountKey } from "@/components/key-copy";

@@ -14,7 +14,8 @@ import { StartStep } from "./start-step";
 import { useSignIn } from "./use-sign-in";
 
 export function SignInScreen(): ReactNode {
-  const [t, signIn] = [useMessages(), useSignIn()];
+  const t = useMessages();
+  const signIn = useSignIn();
   return (
     <Page>
       <View style={styles.intro}>

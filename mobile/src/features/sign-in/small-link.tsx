@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 
-/** For the ways in that few people need, so that Sign in stays the one button. */
+/** A small link for a rare way to sign in, so that Sign in stays the only button. */
 export function SmallLink({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
   return (
     <AppPressable onPress={onPress} style={styles.link}>

@@ -14,7 +14,7 @@ import { device, useDevice, useServerUrl } from "@/lib/store/store";
 import { SmallLink } from "./small-link";
 import type { SignIn } from "./use-sign-in";
 
-/** A self-hosted address cannot open the app by itself, so the browser passes the invite on. */
+/** Shows a waiting invite. A self-hosted link cannot open the phone app, so a browser offers to. */
 function InviteNotice(): ReactNode {
   const t = useMessages();
   const server = useServerUrl();

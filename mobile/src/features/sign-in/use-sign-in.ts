@@ -18,8 +18,8 @@ import { foldName } from "@/lib/store/fold-name";
 import { device } from "@/lib/store/store";
 
 /**
- * Two more steps ask for a name: "renew", for a stored key that the server has no account for, and
- * "returning", which first offers the account that only the browser's cookies still hold.
+ * Besides "name", two steps ask for a name. "renew" follows a stored key that the server has no
+ * account for. "returning" first offers the account that the browser's cookies still hold.
  */
 type Step = "start" | "name" | "renew" | "returning" | "key" | "server" | "forget";
 
@@ -78,7 +78,7 @@ export function useSignIn(): SignIn {
     return false;
   }
 
-  /** Undefined, with the failure shown, if the server could not be asked. */
+  /** The account in the browser's cookies, or null. Undefined, with the error shown, on failure. */
   async function recall({
     server,
     signal,
@@ -112,7 +112,8 @@ export function useSignIn(): SignIn {
     const account = await recall(attempt);
     if (account === undefined) return;
     if (account === null) return setStep("name");
-    // A member who makes a second account by mistake can be invited again. An owner cannot.
+    // Sign an owner straight in. A member who makes a second account by mistake can be invited
+    // again, but an owner cannot.
     if (account.isOwner) return openAccount(attempt, account.key);
     setRemembered(account);
     setStep("returning");

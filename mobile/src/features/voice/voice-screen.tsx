@@ -20,7 +20,7 @@ import { useSpeakerLinks } from "./use-speaker-links";
 const LONGEST_NAME = 32;
 const KEPT = 8;
 
-/** What the assistant calls the speaker: whole if a person chose it, both ends of a vendor's id. */
+/** A speaker's name on screen. A long id, such as a vendor makes, is cut to its two ends. */
 function shortName(assistantUserId: string): string {
   const characters = [...assistantUserId];
   return characters.length > LONGEST_NAME

@@ -17,7 +17,7 @@ export function describeLoss(
   const isDropped = (edit: Edit): boolean => leaving === "account" || edit.householdId !== null;
   const unsent = state.outbox.filter((edit) => isDropped(edit) && isUnsent(edit));
   const toReview = noticesOf(state).filter((edit) => isDropped(edit) && !isUnsent(edit));
-  // A type goes by the name that the user gave it, as in the notices.
+  // Name each type as the user last saw it, as the edit notices do.
   const subjects = new Set(
     [...unsent, ...toReview].map((edit) =>
       subjectOf(edit.status === "replaced" ? edit : inverseOf(edit), t),

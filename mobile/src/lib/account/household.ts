@@ -14,7 +14,7 @@ async function change(device: Device, call: Call<Household | undefined>): Promis
     });
     await dismissRemoval(device);
   } catch (error) {
-    // The device's picture was out of date: a reply was lost, or another device got there first.
+    // The device's data was out of date: a reply was lost, or another device got there first.
     if (isApiError(error) && [403, 404, 409].includes(error.status)) await pull(device);
     throw error;
   }
@@ -32,7 +32,7 @@ export async function joinHousehold(device: Device, code: string): Promise<void>
   try {
     await change(device, (api) => api.POST("/households/join", { body: { code } }));
   } catch (error) {
-    // The form goes on showing a spent code beside its error, but the next launch does not.
+    // Drop a spent code from storage only, so that the form still shows it beside the error.
     if (isApiError(error, "code_not_valid") && code === device.state.inviteCode)
       await device.storage.remove(STORAGE_KEYS.inviteCode);
     throw error;
@@ -67,7 +67,7 @@ export function removeMember(device: Device, id: string, userId: string): Promis
   });
 }
 
-/** What a removal does besides, for when the member had already left. */
+/** Removing a member withdraws the open invites. This does so when the member had already left. */
 export async function withdrawOpenInvites(device: Device, id: string): Promise<void> {
   const open = await device.call((api) =>
     api.GET("/households/{id}/invites", { params: params(id) }),

@@ -7,7 +7,7 @@ import type { RememberedAccount } from "./key-cookie";
 
 const isHttps = window.location.protocol === "https:";
 
-/** These requests say nothing about whether the schedule is up to date. */
+/** A connection whose requests do not change the app's online or offline state. */
 const quietly = (connection: Connection): Connection => ({ ...connection, onReachable: () => {} });
 
 /** Needs no network: the key cannot be read without the pad that this deletes. */
@@ -20,7 +20,7 @@ export async function renewKeyCookie(device: Device): Promise<void> {
   const { session, server } = device.state;
   const key = await server.accountKey.read();
   if (!session || !key) return;
-  // For unsent edits, which no cookie holds. Plain HTTP has no such request.
+  // Ask the browser to keep localStorage too, for unsent edits. Plain HTTP lacks this API.
   navigator.storage?.persist().catch(() => {});
   try {
     await request(quietly(server.connection), session.token, (api) =>

@@ -3,7 +3,7 @@ import { foldName } from "../store/fold-name";
 
 type Member = Household["members"][number];
 
-/** Where several members have one name, this one's place among them by the time of joining. */
+/** Numbers the members who share a name, in the order they joined. Undefined for a unique name. */
 export function namesakeNumber(members: Member[], member: Member): number | undefined {
   const order = ({ joinedAt, userId }: Member): string => joinedAt + userId;
   const name = foldName(member.displayName);

@@ -32,7 +32,8 @@ test.each([
   "https://other.example/api/v1",
   `Join “Home” with the code AB23CD45:\n${inviteLink(OTHER, "AB23CD45")}`,
 ])("the address %j is found, and the check carries no token", async (typed) => {
-  const [{ mine }, { heard, network }] = [await family(), await otherServer()];
+  const { mine } = await family();
+  const { heard, network } = await otherServer();
   mine.network = network;
   expect(await checkServer(mine.device, typed)).toEqual({ url: OTHER });
   expect(heard.join()).not.toMatch(/authorization/i);
@@ -62,10 +63,8 @@ test.each([
 );
 
 test("each server keeps its own key, session and unsent edits, and hears of no other's", async () => {
-  const [{ backend, member, mine, onServer }, { other, heard, network }] = [
-    await family(),
-    await otherServer(),
-  ];
+  const { backend, member, mine, onServer } = await family();
+  const { other, heard, network } = await otherServer();
   const { token } = mine.device.state.session;
   mine.network = NETWORK.down;
   await mine.save("paper", "Paper");
@@ -101,10 +100,8 @@ test("each server keeps its own key, session and unsent edits, and hears of no o
 });
 
 test("a switch in the middle of a sign-in or a push sends nothing to the new server", async () => {
-  const [{ backend, owner, mine, onServer }, { heard, network }] = [
-    await family(),
-    await otherServer(),
-  ];
+  const { backend, owner, mine, onServer } = await family();
+  const { heard, network } = await otherServer();
   const switchingAfterReply = (phone) => async (request) => {
     const response = await network(request);
     await switchServer(phone.device, OTHER);
@@ -144,10 +141,8 @@ test("what 0.1.0 stored belongs to the built-in server", async () => {
 });
 
 test("a build with another built-in server stays with the account, and sends that server none of it", async () => {
-  const [{ backend, member, mine, onServer }, { other, heard, network }] = [
-    await family(),
-    await otherServer(),
-  ];
+  const { backend, member, mine, onServer } = await family();
+  const { other, heard, network } = await otherServer();
   const { token } = mine.device.state.session;
   mine.network = NETWORK.down;
   await mine.save("paper", "Paper");
@@ -198,7 +193,8 @@ test.each([
 
 test("a link's code waits through a restart and sign-in, until the user is in a household", async () => {
   const backend = await backendForTest();
-  const [phone, person] = [await newPhone(backend), await backend.signUp()];
+  const phone = await newPhone(backend);
+  const person = await backend.signUp();
   const code = await (await backend.newOwner()).invite();
   await holdInviteCode(phone.device, code);
   await phone.restart();

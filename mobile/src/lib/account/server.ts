@@ -8,7 +8,7 @@ import { readState } from "../store/load";
 
 export type ServerProblem = "malformed" | "insecure" | "unreachable" | "notOurs" | "tooOld";
 
-/** An address as people type or paste it, in one spelling. HTTPS, unless it says otherwise. */
+/** Normalises a typed or pasted server address. The scheme defaults to HTTPS. */
 export function tidyAddress(text: string): string | undefined {
   const typed =
     readInvitation(text)?.serverUrl ??
@@ -29,7 +29,7 @@ export const isSameServer = (a: string, b: string): boolean => tidyAddress(a) ==
 /** How a server is named on screen. */
 export const serverName = (url: string): string => url.replace(/^https:\/\//, "");
 
-/** Sends no key or token. */
+/** Checks that `url` is a server of this app, and new enough. Sends no key or token. */
 async function problemAt(device: Device, url: string): Promise<ServerProblem | undefined> {
   let status: number | undefined;
   const health = await request(device.serverAt(url).connection, undefined, (api) => {
@@ -40,7 +40,7 @@ async function problemAt(device: Device, url: string): Promise<ServerProblem | u
   return status === undefined || status === 429 || status >= 500 ? "unreachable" : "notOurs";
 }
 
-/** The address to keep, once the server there has answered as it should. */
+/** Checks a typed server address, and returns the URL to store or what is wrong with it. */
 export async function checkServer(
   device: Device,
   text: string,
@@ -56,7 +56,9 @@ export async function checkServer(
   return problem ? { problem } : { url };
 }
 
-/** The last server's key, session and unsent edits stay stored, and are taken up on return. */
+/**
+ * The previous server's key, session and unsent edits stay stored, in case the user switches back.
+ */
 export async function switchServer(device: Device, url: string): Promise<void> {
   if (url === device.connection.serverUrl) return;
   const state = await readState(device.serverAt(url));

@@ -16,7 +16,8 @@ test.each(["/auth/session", "/me"])(
   "cancelling while %s is slow leaves no session or key",
   async (path) => {
     const backend = await backendForTest();
-    const [phone, cancel] = [await newPhone(backend), new AbortController()];
+    const phone = await newPhone(backend);
+    const cancel = new AbortController();
     phone.network = (request) => {
       if (request.url.endsWith(path)) cancel.abort();
       return fetch(request);

@@ -9,12 +9,15 @@ import { adoptAccount } from "../sync/adopt";
 import { dropInviteCode } from "./server";
 import { revokeToken } from "./sign-out";
 
-/** One try at signing in. Its key goes to `server` alone, whichever is in use by then. */
+/**
+ * One try at signing in. The key goes only to `server`, even if the user switches servers
+ * meanwhile.
+ */
 export type Attempt = { server: Server; signal?: AbortSignal };
 
 /**
- * The key replaces the device's own only once it has opened an account. Whatever this same user
- * left unsent on the device is taken up again.
+ * The key replaces the device's stored one only once it has opened an account. Any edits that this
+ * user left unsent on the device are loaded again.
  */
 export async function signIn(
   device: Device,
@@ -71,7 +74,7 @@ export async function signUp(
 ): Promise<void> {
   const { draftKey, accountKey } = attempt.server;
   const draft = await draftKey.read();
-  // The two are alike if the app was closed in the middle of the last sign-up.
+  // The draft equals the account key if the app was closed in the middle of the last sign-up.
   const key = draft && draft !== (await accountKey.read()) ? draft : newKey;
   await draftKey.write(key);
   await signIn(device, key, displayName, attempt);

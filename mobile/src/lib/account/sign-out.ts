@@ -40,7 +40,7 @@ export async function signOut(device: Device): Promise<void> {
 export async function forgetAccount(device: Device): Promise<void> {
   const { storage, accountKey, draftKey } = device.state.server;
   forgetKeyCookie();
-  // A session that the server ended has left its data here, for the user's return.
+  // If the server ended the session, the user's data was kept in case they signed in again.
   if (device.state.lastSession?.endedBy === "server") {
     for (const folder of Object.values(USER_ROOTS)) await storage.removeFolder(folder);
   }
@@ -63,7 +63,7 @@ export async function deleteAccount(
     await device.call((api) => api.DELETE("/me", { params: { query } }));
     await device.endSession("deletion");
   } catch (error) {
-    // An earlier try, whose reply was lost, or a sync that overtook this one.
+    // Already deleted: an earlier try's reply was lost, or a sync noticed the deletion first.
     if (device.state.lastSession?.endedBy === "deletion") return;
     if (isApiError(error) && error.status === 409) await pull(device);
     throw error;

@@ -9,7 +9,7 @@ export const NOT_MODIFIED = 304;
 const SLOW_MS = 3000;
 const TIMEOUT_MS = 12_000;
 
-/** The backend answered, and its answer is no. Any other error means "try again later". */
+/** The backend refused the request. Any other kind of error means "try again later". */
 export class ApiError extends Error {
   constructor(
     readonly status: number,
@@ -44,7 +44,10 @@ export type Connection = {
   onClockOffset: (offset: number, margin: number) => void;
 };
 
-/** A gateway or a Wi-Fi sign-in page can answer in the backend's place, but not with its error codes. */
+/**
+ * Only a reply with an error code is an `ApiError`. Any other may be a gateway's or a Wi-Fi sign-in
+ * page's.
+ */
 function errorIn(status: number, body: unknown): Error {
   const code = (body as { code?: unknown } | null | undefined)?.code;
   return status < 500 && typeof code === "string"
@@ -71,8 +74,8 @@ function dataOf<T>({ data, error, response }: Awaited<ReturnType<Call<T>>>): T {
 }
 
 /**
- * A call that is given a `signal` may take minutes, as an upload does. It has no time limit, and
- * says nothing about the line or the server's clock.
+ * Calls the backend, and reports whether it was reachable and what its clock says. A call with a
+ * `signal`, such as an upload, may take minutes, so it has no time limit and reports neither.
  */
 export async function request<T>(
   connection: Connection,
@@ -97,7 +100,7 @@ export async function request<T>(
     const reply = await call(clientOf(connection, token, abort.signal));
     const roundTrip = connection.now() - sentAt;
     const serverTime = Number(reply.response.headers.get("server-time"));
-    // Any other round trip means that the clock was set, or the app was asleep, meanwhile.
+    // A round trip outside this range means that the clock was set, or the app slept, meanwhile.
     if (serverTime && roundTrip >= 0 && roundTrip < TIMEOUT_MS) {
       connection.onClockOffset(Math.round(serverTime - sentAt - roundTrip / 2), roundTrip / 2);
     }

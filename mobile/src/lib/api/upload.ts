@@ -1,4 +1,4 @@
-/** A `fetch` that sends `bytes` as the body and tells what share has gone, which fetch itself cannot. */
+/** A `fetch` that sends `bytes` as the body and reports progress, which fetch itself cannot. */
 export function uploading(
   bytes: Uint8Array<ArrayBuffer>,
   onProgress: (share: number) => void,

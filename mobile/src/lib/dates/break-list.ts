@@ -10,7 +10,7 @@ import {
   turnOfBreak,
 } from "@garbage/recurrence";
 
-/** When most towns stop. It is offered, and never assumed. */
+/** The days on which most towns stop. The app offers this break, but never assumes it. */
 export const USUAL_YEAR_END: Break = { from: "12-31", to: "01-03" };
 
 /** Without `old` it adds a break, and without `next` it deletes one. */
@@ -37,7 +37,9 @@ export function coversNewYear(breaks: readonly Break[], today: IsoDate): boolean
   return isNewYearAnswered({ breaks: [...breaks] }, comingNewYear(today));
 }
 
-/** A break over New Year becomes the household's answer about it. No break is listed twice. */
+/**
+ * Applies an edit, and lists no break twice. A new break over New Year clears `collectsAtNewYear`.
+ */
 export function withEdit(setting: HouseholdBreaks, { old, next }: BreakEdit): HouseholdBreaks {
   const others = setting.breaks.filter((period) => !sameBreak(period, old));
   if (!next || others.some((period) => sameBreak(period, next)))

@@ -18,7 +18,8 @@ export function calendarDays(today: IsoDate): { min: IsoDate; max: IsoDate } {
 
 export function calendarYears(today: IsoDate): number[] {
   const { first, last } = calendarRange(today);
-  const [from, to] = [Number(monthAt(first).year), Number(monthAt(last).year)];
+  const from = Number(monthAt(first).year);
+  const to = Number(monthAt(last).year);
   return Array.from({ length: to - from + 1 }, (_, offset) => from + offset);
 }
 

@@ -34,7 +34,8 @@ export function useMinute(): number {
 
 /** The household's date, whatever zone the device is in. */
 export function useToday(): IsoDate {
-  const [timeZone, minute] = [useDevice(timeZoneOf), useMinute()];
-  // Asking Intl about a zone is slow, and the compiler does not keep a string by itself.
+  const timeZone = useDevice(timeZoneOf);
+  const minute = useMinute();
+  // Asking Intl about a zone is slow, and React Compiler does not memoise a string result.
   return useMemo(() => todayIn(timeZone, new Date(minute)), [timeZone, minute]);
 }

@@ -1,3 +1,4 @@
+// The public holidays that the device has cached, indexed for look-up.
 import { type IsoDate, type Schedule, yearOf } from "@garbage/recurrence";
 import { createSelector } from "reselect";
 

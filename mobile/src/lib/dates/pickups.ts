@@ -6,7 +6,9 @@ import {
   nextOccurrences,
 } from "@garbage/recurrence";
 
-/** Dates that come from no rule and no leaflet, and that all lie before `day`. */
+/**
+ * Whether the type is a one-off pickup (dates, but no rule or leaflet) that is over before `day`.
+ */
 export function isPastPickup(type: Schedule, day: IsoDate): boolean {
   return (
     isListed(type) && !type.knownUntil && nextOccurrences(type, day, 1, NO_HOLIDAYS).length === 0

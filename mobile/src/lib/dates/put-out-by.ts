@@ -4,11 +4,11 @@ import { type IsoDate, NO_HOLIDAYS, type Schedule, nextOccurrences } from "@garb
 
 type Timed = { putOutBy?: string };
 
-/** Once its time has passed, or from noon for a type without one. */
+/** A collection is over once its time has passed, or from noon if it has no time. */
 export const isOverAt = ({ putOutBy }: Timed, time: string): boolean =>
   putOutBy ? time > putOutBy : time >= NOON;
 
-/** The earliest time of a type that is still collected, if a reminder at `time` is too late for it. */
+/** The earliest put-out time that a reminder at `time` is too late for, ignoring ended types. */
 export function timeMissedAt(
   types: readonly (Schedule & Timed)[],
   today: IsoDate,

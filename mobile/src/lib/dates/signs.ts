@@ -1,2 +1,2 @@
-/** What marks a day that was changed, and one whose collections are in doubt. */
+/** The signs on a calendar day that was changed, and on one whose collections are in doubt. */
 export const SIGNS = { changed: "*", check: "?" };

@@ -1,2 +1,2 @@
-/** A phone has no reload, and the router's own guard covers its Back gesture. */
+/** Does nothing on a phone, which has no reload. The router's own guard covers Back. */
 export function useBrowserGuard(_hasUnsavedInput: boolean, _onBack: () => void): void {}

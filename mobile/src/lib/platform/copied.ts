@@ -11,5 +11,5 @@ export async function readClipboard(): Promise<Copied> {
   return html !== text && html.includes("<") ? { text, html } : { text };
 }
 
-/** A phone's text box does not tell what is pasted into it. */
+/** Does nothing on a phone, whose text box has no paste event. */
 export function usePaste(_onPaste: (copied: Copied) => void): void {}

@@ -1,4 +1,4 @@
 import type { Messages } from "../messages/en";
 
-/** A phone app has no document. */
+/** Does nothing on a phone, which has no HTML document. */
 export function useDocumentLanguage(_t: Messages): void {}

@@ -1,4 +1,4 @@
-/** On a phone each `AppPressable` does this, with `isStrayTap`. */
+/** Does nothing on a phone, where each `AppPressable` ignores stray taps itself. */
 export function guardDoubleTaps(): () => void {
   return () => {};
 }

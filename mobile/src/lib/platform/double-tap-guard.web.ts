@@ -15,8 +15,8 @@ function isStray(first: Click, second: Click): boolean {
 }
 
 /**
- * The first half of a double tap can change the screen, close a dialog or remove a row. The second
- * must not work whatever has come to lie under the finger. Returns the way to stop.
+ * Ignores the second half of a double tap if the first has changed what lies under the finger, such
+ * as by closing a dialog or removing a row. Returns a function that stops it.
  */
 export function guardDoubleTaps(): () => void {
   let first: Click | undefined;

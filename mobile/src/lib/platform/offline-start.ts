@@ -1,2 +1,2 @@
-/** A phone has the app's files already. */
+/** Does nothing on a phone, which has the app's files already. */
 export function prepareOfflineStart(): void {}

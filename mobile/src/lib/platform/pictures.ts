@@ -4,10 +4,13 @@ import { Image } from "react-native";
 /** Its size is in pixels. */
 export type Picture = { uri: string; width: number; height: number };
 
-/** One for each month. */
+/** Enough for a leaflet with a page for each month. */
 const MOST_PHOTOS = 12;
 
-/** Opens the system's photo picker, which needs no permission. A browser gives no size to a photo that it cannot show. */
+/**
+ * Opens the system's photo picker, which needs no permission. In a browser, a photo that cannot be
+ * shown comes back with a size of 0.
+ */
 export async function pickPhotos(): Promise<Picture[] | undefined> {
   const { assets } = await launchImageLibraryAsync({
     allowsMultipleSelection: true,
@@ -17,7 +20,7 @@ export async function pickPhotos(): Promise<Picture[] | undefined> {
   return assets?.map(({ uri, width, height }) => ({ uri, width, height }));
 }
 
-/** A picture that this device cannot show has no size. */
+/** Measures a picture. One that this device cannot show gets a size of 0. */
 export function pictureAt(uri: string): Promise<Picture> {
   return new Promise((resolve) => {
     Image.getSize(

@@ -1,2 +1,2 @@
-/** A phone has all its code already. */
+/** Does nothing on a phone, which has all its code already. */
 export function usePreload(_load: () => Promise<unknown>): void {}

@@ -29,7 +29,8 @@ export async function printHtml(html: string): Promise<void> {
   document.body.append(pages);
   window.print();
 
-  // Browsers on phones return at once, and go on reading the pages while their dialog is open.
+  // On a phone, print() returns while its dialog still reads the pages. Remove them at the next
+  // input.
   function removePages(): void {
     pages.remove();
     title.remove();

@@ -12,10 +12,12 @@ import { reconcileReminders } from "./local-schedule";
 const TASK = "refresh-reminders";
 const INTERVAL_MINUTES = 6 * 60;
 
-/** iOS starts JavaScript only for a window, so a background launch of an ended app runs no task. */
+/**
+ * iOS starts JavaScript only when the app has a window, so the task stops once the app is ended.
+ */
 export const TASK_ENDS_WITH_APP: boolean = Platform.OS === "ios";
 
-// Picks up other members' edits and moves the window of reminders on while the app is not in use.
+// While the app is not in use, fetches other members' edits and schedules further reminders.
 TaskManager.defineTask(TASK, async () => {
   await loadLanguage();
   await load(device);

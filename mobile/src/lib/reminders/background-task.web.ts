@@ -1,4 +1,4 @@
-/** A browser has no task, and Settings has a note of its own for that. */
+/** A browser has no background task. Settings shows a different note there. */
 export const TASK_ENDS_WITH_APP: boolean = false;
 
 /** A closed tab runs nothing. */

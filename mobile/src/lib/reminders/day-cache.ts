@@ -1,3 +1,4 @@
+// Stores which reminders this device has scheduled or shown, so that no date is announced twice.
 import {
   type Announced,
   NONE_ANNOUNCED,
@@ -31,7 +32,7 @@ export function announcedHere(state: DeviceState, now: number): Announced {
   const last = (kind: ReminderKind, before: IsoDate | null): IsoDate | null => {
     const date =
       dayCache.days.findLast((day) => day.kind === kind && day.at <= now)?.date ?? before;
-    // A later one was announced while the clock ran ahead, and still needs its true reminder.
+    // A future date was announced while the clock ran ahead, and still needs its true reminder.
     return date !== null && date <= announcedDate(kind, today) ? date : null;
   };
   return {

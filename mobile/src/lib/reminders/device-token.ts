@@ -3,7 +3,7 @@ import type { Device } from "../store/device";
 import { reminderOf } from "../store/selectors";
 import { adoptAccount } from "../sync/adopt";
 
-/** Adds this device to the user's others. It changes nothing of the setting. */
+/** Registers this device for the user's reminders, without changing the setting. */
 export async function sendDeviceToken(device: Device, deviceToken: string): Promise<void> {
   const body = { ...reminderOf(device.state), changed: [], deviceToken };
   const { deviceTokens } = reminderRecord.parse(

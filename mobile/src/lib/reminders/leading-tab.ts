@@ -1,9 +1,9 @@
 import { onForeground } from "../platform/foreground";
 
 /**
- * Runs `work` in one of a browser's tabs at a time, and aborts its signal when this tab's turn ends.
- * A tab that comes into view takes over, since a phone freezes the others with their locks held.
- * Returns the way to stop.
+ * Runs `work` in one of a browser's tabs at a time, and aborts its signal when this tab's turn
+ * ends. A tab that comes into view takes over, since a phone freezes the others with their locks
+ * held. Returns a function that stops it.
  */
 export function inLeadingTab(name: string, work: (signal: AbortSignal) => void): () => void {
   let turn = new AbortController();

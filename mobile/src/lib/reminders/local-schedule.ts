@@ -1,3 +1,4 @@
+// Schedules a phone's reminders as local notifications, so that they go off with no network.
 import { type ReminderKind, kindsOn } from "@garbage/protocol";
 import type { IsoDate } from "@garbage/recurrence";
 import * as Notifications from "expo-notifications";
@@ -12,7 +13,10 @@ import { CHANNEL_ID, pushGateway } from "./push-gateway";
 import type { ReceivedReminder } from "./push-gateway.types";
 import { wordReminder } from "./wording";
 
-/** iOS rounds a date down to the second and throws if that has passed, so the nearest are left be. */
+/**
+ * Reminders this close are not rescheduled: iOS rounds a date down to the second, and throws if
+ * that has passed.
+ */
 const MARGIN_MS = 5000;
 const LAST_CALL_ID = "open-the-app";
 
@@ -41,7 +45,10 @@ const lastCallAt = (at: number): Request => ({
   content: currentMessages().reminder.lastCall,
 });
 
-/** The user did not sign out, and may not know. Silence would pass for a day with nothing due. */
+/**
+ * After the server ends a session, swaps the reminders for one that asks to open the app. The user
+ * may not know of the sign-out, and would take silence for a day with nothing due.
+ */
 async function askToReturn({ dayCache }: DeviceState, now: number): Promise<void> {
   await Notifications.cancelAllScheduledNotificationsAsync();
   const next = dayCache?.days.find(({ at }) => at > now);
@@ -98,8 +105,8 @@ let lastRun: Promise<void> = Promise.resolve();
 let isWaiting = false;
 
 /**
- * Makes the phone's pending notifications match the device's state. Runs one at a time, and all
- * who ask while a run is waiting for its turn share that run.
+ * Makes the phone's pending notifications match the device's state. Runs never overlap, and all
+ * calls made during one run share the next.
  */
 export function reconcileReminders(): Promise<void> {
   if (isWaiting) return lastRun;

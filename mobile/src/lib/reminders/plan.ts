@@ -1,3 +1,4 @@
+// Works out the coming reminders from the device's state: when each goes off, and what it names.
 import {
   type Announced,
   type ReminderSlot,
@@ -13,7 +14,9 @@ import type { GarbageType } from "../store/garbage-type";
 import { hasUnreadableTypes, reminderOf, timeZoneOf, typesOf } from "../store/selectors";
 
 const WINDOW_DAYS = 60;
-/** iOS keeps 64: these, one that asks to open the app, and one of each kind that is just going off. */
+/**
+ * iOS keeps 64 notifications. This leaves room for "open the app" and one of each kind going off.
+ */
 const MOST_PENDING = 60;
 
 const STRETCH_DAYS = 14;
@@ -24,7 +27,9 @@ export type Plan = {
   runsOutAt: number | null;
 };
 
-/** Works out a stretch of days at a time: each question to the engine reads all listed dates. */
+/**
+ * Looks up what is due, two weeks at a time, since each call to the engine reads all listed dates.
+ */
 function dueLookup(
   types: GarbageType[],
   holidays: ReadonlySet<IsoDate>,
@@ -51,7 +56,7 @@ export function planReminders(
   const types = typesOf(state);
   const timeZone = timeZoneOf(state);
   const end = plusDays(todayIn(timeZone, new Date(now)), WINDOW_DAYS);
-  // Silence says that nothing is due, and a type that this release cannot read may be.
+  // Silence means that nothing is due, but a type that this release cannot read may be due.
   const remindWhenEmpty = setting.remindWhenEmpty || hasUnreadableTypes(state);
 
   const reminders: Plan["reminders"] = [];

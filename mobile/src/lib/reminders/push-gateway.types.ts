@@ -10,13 +10,13 @@ export type Obstacle = "plainHttp" | "notOnHomeScreen" | "noNotifications";
 export type PushGateway = {
   /** Asks for permission if need be. Resolves to this device's token, or null when it is denied. */
   register(): Promise<string | null>;
-  /** Calls `handler` for a reminder that arrives while the app is open. Returns the way to stop. */
+  /** Calls `handler` for a reminder that arrives while the app is open. The result unsubscribes. */
   onReceive(handler: (reminder: ReceivedReminder) => void): () => void;
-  /** Calls `handler` when the user taps a reminder. Returns the way to stop. */
+  /** Calls `handler` when the user taps a reminder. The result unsubscribes. */
   onOpen(handler: () => void): () => void;
   /** Never prompts. */
   permission(): Promise<Permission>;
-  /** The server sends each reminder once to all such devices, and only while the app is open. */
+  /** True in a browser: the server sends each reminder, and only while the app is open. */
   sentByServer: boolean;
   obstacle: Obstacle | null;
 };

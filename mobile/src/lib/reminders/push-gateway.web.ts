@@ -24,7 +24,9 @@ function findObstacle(): Obstacle | null {
   return "standalone" in navigator && !navigator.standalone ? "notOnHomeScreen" : "noNotifications";
 }
 
-/** Phones' browsers notify only through a service worker. Where none may run, the page does it. */
+/**
+ * Phone browsers notify only through a service worker. Without one, the page notifies by itself.
+ */
 async function showNotification({ title, body }: ReceivedReminder): Promise<void> {
   const registration = await navigator.serviceWorker?.getRegistration();
   const options = { body, icon: "/icon-192.png" };
@@ -42,14 +44,15 @@ function tellOpened(): void {
 // The service worker's one message says that a notification was tapped.
 navigator.serviceWorker?.addEventListener("message", tellOpened);
 
-/** The built-in EventSource cannot send a bearer token. */
+/** Uses the eventsource package, since the built-in EventSource cannot send a bearer token. */
 async function openStream(): Promise<EventSource> {
   const query = new URLSearchParams({ deviceToken: await deviceToken() });
   return new EventSource(`${device.connection.serverUrl}${API_PATH}/me/reminder/stream?${query}`, {
     async fetch(url, init) {
       const authorization = `Bearer ${device.state.session?.token}`;
       const response = await fetch(url, { ...init, headers: { ...init.headers, authorization } });
-      // An error status would end the stream for good, such as a proxy's during a restart.
+      // Throw, so that it reconnects. An error status, such as a proxy's 502, would end it for
+      // good.
       if (!response.ok) throw new Error(`The stream was refused with ${response.status}`);
       return response;
     },
@@ -61,7 +64,7 @@ export const pushGateway: PushGateway = {
     return (await Notification.requestPermission()) === "granted" ? deviceToken() : null;
   },
 
-  // A browser has six connections to a server for all its tabs, so one tab listens for them all.
+  // All tabs share six connections to a server, so one tab listens and tells the others.
   onReceive(handler) {
     function hear(sent: SentReminder): ReceivedReminder {
       const announced = { ...announcedHere(device.state, Date.now()), [sent.kind]: sent.date };

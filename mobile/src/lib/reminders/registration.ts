@@ -10,7 +10,7 @@ export type Registration =
   /** Permission is denied, or registering or scheduling failed. */
   | { status: "blocked" };
 
-/** Each check leaves a new object, whether or not its outcome is new. */
+/** Whether this device may show reminders. Every check sets a new object, so effects run again. */
 export const useRegistration = create<Registration>(() => ({ status: "unknown" }));
 
 export function markBlocked(): void {

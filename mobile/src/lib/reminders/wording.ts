@@ -7,7 +7,10 @@ import type { ReceivedReminder } from "./push-gateway.types";
 const joined = (names: string[], t: Messages): string =>
   names.map((name) => nameWithKind(name, t.language)).join("・");
 
-/** A line for each time, the earliest first. It names its types unless it holds for them all. */
+/**
+ * One "put out by" line for each time, earliest first. It names its types unless all share the
+ * time.
+ */
 function timeLines(due: SentReminder["due"], t: Messages): string[] {
   const times = new Set(due.flatMap(({ putOutBy }) => putOutBy ?? []));
   return [...times].sort().map((time) => {
@@ -18,7 +21,9 @@ function timeLines(due: SentReminder["due"], t: Messages): string[] {
   });
 }
 
-/** `unreadable` are the types that whoever worked the reminder out could give no dates to. */
+/**
+ * A reminder's title and body. `unreadable` lists the types whose dates this release cannot read.
+ */
 export function wordReminder(
   { kind, due, checkYearEnd, unknown }: SentReminder,
   t: Messages,

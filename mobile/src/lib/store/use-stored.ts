@@ -9,7 +9,8 @@ export function useStored<T>(
   storage: JsonStorage,
   entry: StorageKey<T>,
 ): [value: T | null | undefined, keep: (value: T) => void] {
-  const [queryClient, queryKey] = [useQueryClient(), ["stored", useServerUrl(), entry.key]];
+  const queryClient = useQueryClient();
+  const queryKey = ["stored", useServerUrl(), entry.key];
   const { data } = useQuery({ queryKey, queryFn: () => storage.read(entry), gcTime: 0 });
   function keep(value: T): void {
     queryClient.setQueryData(queryKey, value);

@@ -17,7 +17,8 @@ export function DateField({
   invalid,
   onChange,
 }: DateFieldProps): ReactNode {
-  const [t, palette] = [useMessages(), usePalette()];
+  const t = useMessages();
+  const palette = usePalette();
   const [unfolded, setUnfolded] = useState(false);
   const picker = {
     mode: "date",
