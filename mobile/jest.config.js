@@ -1,31 +1,38 @@
 const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
+/** They come as ES modules only, so Babel must compile them too. The last five are htmlparser2's. */
+const ES_MODULES = [
+  "@lucide",
+  "htmlparser2",
+  "dom-serializer",
+  "domelementtype",
+  "domhandler",
+  "domutils",
+  "entities",
+];
+
+/** Metro bundles these from their source. In the builds that Jest finds, Babel misses worklets. */
+const SOURCES = {
+  "^react-native-reanimated$": "react-native-reanimated/src",
+  "^react-native-gesture-handler$": "react-native-gesture-handler/src",
+  "^react-native-gesture-handler/jest-utils$": "react-native-gesture-handler/src/jestUtils",
+  "^react-native-gesture-handler/ReanimatedSwipeable$":
+    "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+};
+
 // Files that end in .test.tsx run here, once as each phone. Those in .test.ts run under Vitest.
 module.exports = {
-  testTimeout: 120_000,
+  // With an empty cache, the first test of a run waits while Babel compiles the whole app.
+  testTimeout: 300_000,
   projects: ["ios", "android"].map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/**/*.test.tsx"],
-    moduleNameMapper: {
-      "^@/(.*)$": "<rootDir>/src/$1",
-      // As in metro.config.js: date-fns-tz would load 300 modules for this one.
-      "^date-fns$": "date-fns/getDefaultOptions",
-      // Metro and Reanimated's own mock take its source. Jest would load the build as well.
-      "^react-native-reanimated$": "react-native-reanimated/src",
-      // It is installed inside Expo Router, where jest.mock in native-mocks.js cannot find it.
-      "^@expo/ui/jetpack-compose$": "<rootDir>/test/no-toolbars.js",
-    },
+    moduleNameMapper: SOURCES,
     setupFiles: ["react-native-gesture-handler/jestSetup"],
-    setupFilesAfterEnv: ["<rootDir>/test/native-mocks.js", "<rootDir>/test/react-overhead.js"],
-    transform: { "\\.m?[jt]sx?$": ["<rootDir>/test/jest-transformer.js", { platform }] },
-    // The icons, and htmlparser2 with what it needs, come as ES modules only.
+    setupFilesAfterEnv: ["<rootDir>/test/native-mocks.js"],
+    transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace(
-        "(?!(",
-        "(?!(@lucide|htmlparser2|dom(elementtype|handler|utils|-serializer)|entities|",
-      ),
+      pattern.replace("(?!(", `(?!(${ES_MODULES.join("|")}|`),
     ),
-    // Reading a global is slow in Jest's sandbox, and React reads these for every element.
-    sandboxInjectedGlobals: ["Array", "Error", "Math", "Object", "Reflect"],
   })),
 };
