@@ -69,7 +69,7 @@ await buildIfStale(
     await run(`expo export --platform web --output-dir ../${folder}`, {
       cwd: "mobile",
       env: EXPO_ENV,
-      // Its standard output lists every asset. Errors go to the other.
+      // Hide standard output, which lists every asset. Errors still show.
       stdio: ["ignore", "ignore", "inherit"],
     });
     console.log("  Compressing it");

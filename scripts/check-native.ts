@@ -11,7 +11,7 @@ if (!hasHermesCompiler) flags.push("--no-bytecode");
 await run(`npm exec --no -- expo export ${flags.join(" ")}`, {
   cwd: "mobile",
   env: EXPO_ENV,
-  // Its standard output lists every asset. Errors go to the other.
+  // Hide standard output, which lists every asset. Errors still show.
   stdio: ["ignore", "ignore", "inherit"],
 });
 console.log("The app bundles for iOS and Android.");

@@ -3,7 +3,10 @@ import { once } from "node:events";
 
 export type ServerProcess = { url: string; child: ChildProcess; output: () => string };
 
-/** Starts a server that prints its address first. It ends with this process, and its failure ends this one. */
+/**
+ * Starts a server and waits for it to print its address. The server is killed when this process
+ * exits, and this process exits if the server fails.
+ */
 export async function startServerProcess(
   command: string,
   args: string[],

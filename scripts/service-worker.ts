@@ -6,7 +6,9 @@ import { build } from "esbuild";
 
 import { HASHED_FILE } from "../backend/src/api/web-app";
 
-/** Compressed twins, what only an install reads, and the worker itself. */
+/**
+ * Not cached for offline use: compressed copies, files read only at install, and the worker itself.
+ */
 const NOT_KEPT =
   /\.(gz|br)$|^\/(metadata\.json|service-worker\.js|icon-512\.png|apple-touch-icon\.png)$/;
 

@@ -21,7 +21,7 @@ export type Lane = Step[];
 
 type Counts = { passed: number; failed: number };
 
-/** Vitest writes Jest's form. */
+/** The JSON report of Jest or Vitest, or else of Playwright. */
 type Report =
   | { numPassedTests: number; numFailedTests: number }
   | { stats: { expected: number; unexpected: number } };

@@ -28,7 +28,7 @@ const SCREENS: Lane = [
   },
 ];
 
-/** At most a download, so it runs beside the lanes that do the work. */
+/** At most a download, so it can run beside the two busy lanes. */
 const BROWSER: Lane = [{ name: "Browser", command: "tsx scripts/install-browser.ts" }];
 
 const BUILD: Lane = [{ name: "Web export and command", command: "tsx scripts/build.ts" }];

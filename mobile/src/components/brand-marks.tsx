@@ -9,7 +9,7 @@ import { SPACE } from "./ui/theme";
 
 const SHOWN: Kind[] = ["burnable", "nonBurnable", "recyclables", "plastic", "pet"];
 
-/** The app's one illustration: a row of its own dots. */
+/** The app's only illustration: a row of garbage type dots. */
 export function BrandMarks(): ReactNode {
   return (
     <View aria-hidden style={{ flexDirection: "row", gap: SPACE.sm, marginBottom: SPACE.sm }}>

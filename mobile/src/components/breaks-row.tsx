@@ -11,7 +11,7 @@ import { useDevice } from "@/lib/store/store";
 import { RowPanel } from "./ui/panel";
 import { Row } from "./ui/row";
 
-/** The way to the household's breaks, with the next of them. */
+/** A row that shows the household's next break, and opens the list of breaks. */
 export function BreaksRow(): ReactNode {
   const t = useMessages();
   const today = useToday();

@@ -14,7 +14,7 @@ import { useAnnouncement } from "./ui/use-announcement";
 
 const LINE = 16;
 const LARGEST_TEXT = 1.6;
-/** What the longest message needs to stand on one line. */
+/** The width that the longest message needs to fit on one line. */
 const MESSAGE_WIDTH = 310;
 
 function messageOf(
@@ -26,7 +26,7 @@ function messageOf(
   return queued > 0 ? sync.offlineWithEdits(queued) : sync.offline;
 }
 
-/** Its room is always kept, so that it neither moves nor covers anything when it comes. */
+/** The offline banner. Its height is always reserved, so nothing moves when it appears. */
 export function ConnectionBanner(): ReactNode {
   const t = useMessages();
   const { cautionWash } = usePalette();

@@ -46,7 +46,7 @@ function Tray({ edits, startsFolded }: Props & { edits: Edit[] }): ReactNode {
   );
 }
 
-/** Edits that met others. It stands below the scrolling content, so it is always in view. */
+/** Lists the user's edits that conflicted or were refused. It stays in view below the content. */
 export function EditNoticeTray(props: Props): ReactNode {
   const edits = useDevice(noticesOf);
   return edits.length > 0 && <Tray {...props} edits={edits} />;

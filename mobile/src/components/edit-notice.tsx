@@ -22,7 +22,7 @@ export function EditNotice({ edit }: { edit: Edit }): ReactNode {
   const [apply] = useAction(async () => {
     if (await saveChanges([edit], t)) await dropEdit(device, edit);
   });
-  // A type goes by the name that the author knew it by.
+  // Name the type as the author last saw it, in case someone has renamed it.
   const subject = subjectOf(edit.status === "replaced" ? edit : inverseOf(edit), t);
   const effect = effectOf(edit);
   const details = describeChange(edit, t);

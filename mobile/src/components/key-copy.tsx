@@ -16,7 +16,7 @@ const inGroups = (key: string): string => key.toUpperCase().replace(/.{4}(?!$)/g
 
 export const ACCOUNT_KEY_QUERY = "account-key";
 
-/** Read ahead of any tap, since a browser copies only in the moment of one. */
+/** Reads the key in advance, since a browser allows copying only during a tap. */
 export function useAccountKey(): string | null | undefined {
   const { accountKey, connection } = useDevice((state) => state.server);
   const userId = useDevice((state) => state.session?.userId);
@@ -50,11 +50,11 @@ export function KeyPanel({ accountKey }: { accountKey: string }): ReactNode {
 type OfferProps = {
   accountKey: string;
   text: string;
-  /** The user has copied the key, or turned the offer down. Without it, the offer stays. */
+  /** Called when the user copies the key or declines. Without it, the offer has no Close button. */
   onAnswered?: () => void;
 };
 
-/** Where copying fails, it shows the key instead. */
+/** Offers to copy the account key. If copying fails, it shows the key instead. */
 export function KeyOffer({ accountKey, text, onAnswered }: OfferProps): ReactNode {
   const t = useMessages();
   const [isShown, setShown] = useState(false);

@@ -18,7 +18,7 @@ async function shareSchedule(t: Messages): Promise<void> {
   const leaflet = await loadLeaflet().catch(() => undefined);
   if (!leaflet) return showFailure(t.leaflet.notLoaded);
   const { state } = device;
-  // A neighbour could not tell that a type was missing.
+  // Refuse to share part of a schedule: a neighbour could not tell that a type was missing.
   const unreadable = unreadableTypesOf(state);
   if (unreadable.length > 0) return showFailure(t.sync.unreadable(namesOf(unreadable, t)));
   const text = leaflet.writeLeaflet(typesOf(state) ?? [], breaksOf(state).breaks, t.language);
@@ -27,7 +27,7 @@ async function shareSchedule(t: Messages): Promise<void> {
   if (outcome === "copied") showToast(t.leaflet.copied);
 }
 
-/** The schedule's way in from a town's leaflet, and its way out to a neighbour. */
+/** The rows that import a town's leaflet, and share the schedule with a neighbour. */
 export function LeafletActions(): ReactNode {
   const t = useMessages();
   const [share] = useAction(() => shareSchedule(t));

@@ -8,7 +8,7 @@ import { useStored } from "@/lib/store/use-stored";
 
 import { Notice } from "./ui/notice";
 
-/** The server makes a household and its first member in one step. */
+/** A founder joins within this time of the household's creation, since both are one request. */
 const FOUNDING_MS = 1000;
 
 function isFounder({ members, createdAt }: Household, userId: string): boolean {
@@ -28,7 +28,7 @@ function RoleNotice({ household, userId }: { household: Household; userId: strin
     if (!isOwner && (knownRole === null || knownRole === "owner")) keepRole("member");
   }, [isOwner, knownRole, keepRole]);
 
-  // A device that was signed out at the time has no earlier role to compare with.
+  // With no stored role to compare, any owner but the founder must have been handed the household.
   const wasMember = knownRole === null ? !isFounder(household, userId) : knownRole === "member";
   if (!isOwner || !wasMember) return null;
   return (

@@ -7,7 +7,7 @@ import { refresh } from "@/lib/sync/refresh";
 import { ActionButton } from "./ui/action-button";
 import { Loading, Placeholder } from "./ui/placeholder";
 
-/** For a device that has nothing stored yet. It must never pass for an empty schedule. */
+/** Shown until the first sync, so that "not loaded yet" never looks like an empty schedule. */
 export function NotLoaded(): ReactNode {
   const t = useMessages();
   const failed = useDevice((state) => state.offline || state.stale);

@@ -39,7 +39,7 @@ export function OneFieldForm({
   const text = typed ?? initial ?? "";
   const [error, setError] = useState<string>();
   const [submit, busy] = useAction(async () => {
-    // It would cover a toast.
+    // The keyboard would cover a toast.
     Keyboard.dismiss();
     const problem = (await onSubmit(text)) ?? undefined;
     setError(problem);

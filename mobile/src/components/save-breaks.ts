@@ -7,7 +7,7 @@ import { device } from "@/lib/store/store";
 import { saveChanges } from "./save-changes";
 import { showFailure } from "./use-action";
 
-/** Resolves to whether they were saved. If not, the user has been told, or has said no. */
+/** Resolves to whether the breaks were saved. If not, the user has seen why, or has cancelled. */
 export async function saveBreaks(
   base: HouseholdBreaks,
   fields: HouseholdBreaks,
@@ -15,7 +15,7 @@ export async function saveBreaks(
 ): Promise<boolean> {
   const id = device.state.account?.household?.id;
   if (!id) throw new ApiError(403, "not_member");
-  // Each break has been checked at its own fields, which leaves only their number.
+  // The form has validated each break, so the only possible error is too many of them.
   if (!breaksSchema.safeParse(fields.breaks).success) {
     showFailure(t.breaks.limit);
     return false;

@@ -19,8 +19,8 @@ function confirmOverwrite(change: Change, undo: Change, t: Messages): Promise<bo
 }
 
 /**
- * How screens save. `base` is what the user was looking at: if the device has since heard of a
- * change that this would overwrite, it asks first. Resolves to false if the user says no.
+ * Screens save through this. Each change's `base` is what the user was looking at. If a sync has
+ * since brought a change that this would overwrite, it asks first, and resolves to false on a no.
  */
 export async function saveChanges<K extends RecordKind>(
   changes: Change<K>[],

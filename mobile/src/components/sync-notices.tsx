@@ -28,7 +28,7 @@ function RemovalNotice(): ReactNode {
   );
 }
 
-/** Without it, a day on which only such a type is due would pass for an empty one. */
+/** Names the types that this release cannot read. Otherwise their days would look empty. */
 export function UnreadableNotice(): ReactNode {
   const t = useMessages();
   const types = useDevice(unreadableTypesOf);

@@ -20,7 +20,10 @@ import { SPACE, usePalette } from "./ui/theme";
 import { useAnnouncement } from "./ui/use-announcement";
 import { useAction } from "./use-action";
 
-/** Resolves to false if the user says no. */
+/**
+ * Undoes the action, except parts that someone has changed since. Resolves to false if the user
+ * cancels.
+ */
 async function takeBack(action: Undoable, t: Messages): Promise<boolean> {
   const say = t.sync.undo;
   await refreshBriefly();
@@ -43,7 +46,7 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** It has no timer: the user checks the calendar first, and that takes as long as it takes. */
+/** Offers Undo. It has no timer, so the user can check the calendar first. */
 export function UndoBar({ action, onDone, style }: Props): ReactNode {
   const t = useMessages();
   const { accentWash } = usePalette();

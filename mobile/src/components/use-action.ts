@@ -7,7 +7,7 @@ import { failureText } from "@/lib/messages/wording";
 
 import { hideToast, showToast } from "./ui/overlays/toast";
 
-/** How every failed action is told: a toast to read, and a buzz for whoever has looked away. */
+/** Reports a failed action with a toast, and a vibration for a user who has looked away. */
 export function showFailure(text: string): void {
   void notificationAsync(NotificationFeedbackType.Error);
   showToast(text);
@@ -23,7 +23,7 @@ export function useAction<Args extends unknown[]>(
   const { mutate, isPending } = useMutation({
     mutationKey,
     mutationFn: (args: Args) => action(...args),
-    // What an earlier try was told is no longer true.
+    // A toast from an earlier try is out of date.
     onMutate: hideToast,
     onError: (error) => showFailure(failureText(error, t)),
   });

@@ -11,11 +11,14 @@ type FormState = {
   isChanged: boolean;
   isSaving: boolean;
   isDone: boolean;
-  /** Given while the form shows a second step, which is all that Back then closes. */
+  /** Set while the form shows a second step. Back then calls this instead of leaving. */
   stepBack?: () => void;
 };
 
-/** Asks before any way out of a changed form, and leaves once it is done. `close` is its Close button. */
+/**
+ * Asks before the user leaves a changed form, and calls `leave` once the form is done. `close` is
+ * the handler of its Close button.
+ */
 export function useLeaveGuard(
   { isChanged, isSaving, isDone, stepBack }: FormState,
   leave: () => void,
@@ -27,7 +30,7 @@ export function useLeaveGuard(
 
   useBrowserGuard(isGuarded, close);
   usePreventRemove(isGuarded, async ({ data }) => {
-    // The save decides within a second whether the form closes.
+    // Ignore Back during a save, which closes the form or shows an error within a second.
     if (isSaving) return;
     if (stepBack) stepBack();
     else if (await confirmDiscard(t)) navigation.dispatch(data.action);

@@ -15,7 +15,9 @@ import { showFailure, useAction } from "./use-action";
 
 type Change = (changes: Partial<ReminderSetting>) => void;
 
-/** Asks once on each phone, since expo-notifications does not tell whether they are allowed. */
+/**
+ * Offers exact alarms once on each phone, since expo-notifications cannot tell if they are allowed.
+ */
 async function offerExactAlarms({ settings }: Messages): Promise<void> {
   const { openExactAlarms } = systemSettings;
   if (!openExactAlarms || (await device.sharedStorage.read(SHARED_KEYS.exactAlarmsOffered))) return;

@@ -1,7 +1,9 @@
 export { MonthPager, Swipeable, ZoomFrame } from "./gestures";
 
-/** A phone has all its code already. */
+/** Does nothing on a phone, which has all its code already. */
 export async function loadSwipes(): Promise<void> {}
 
-/** For the top of a screen that has swipes. In a browser, the screen waits a moment for their code. */
+/**
+ * Call at the top of a screen that has swipes. In a browser, it suspends briefly for their code.
+ */
 export function useSwipes(): void {}

@@ -16,7 +16,9 @@ import type * as gestures from "./gestures";
 type PropsOf<Name extends keyof typeof gestures> = ComponentProps<(typeof gestures)[Name]>;
 type Swipes = { [Name in keyof typeof gestures]: FunctionComponent<PropsOf<Name>> };
 
-/** Until the download is in, arrows still turn the month, and the editor still deletes a type. */
+/**
+ * Stand-ins until the download arrives. Arrows still turn the month, and the editor still deletes.
+ */
 const WITHOUT_SWIPES: Swipes = {
   MonthPager: ({ shown, width, minHeight, renderMonth }) => (
     <View style={{ width, minHeight, alignSelf: "center" }}>{renderMonth(shown)}</View>
@@ -29,7 +31,7 @@ const WITHOUT_SWIPES: Swipes = {
   ),
 };
 
-/** Long enough for a stored copy, so that the screen is seldom drawn twice. */
+/** Long enough to load a cached copy, so that the screen is seldom drawn twice. */
 const WAIT_MS = 1000;
 
 const useLoaded = create<{ swipes?: Swipes }>(() => ({}));

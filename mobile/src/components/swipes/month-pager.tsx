@@ -50,7 +50,9 @@ function Page({ isShown, style, children }: PageProps): ReactNode {
   );
 }
 
-/** Three slots in a fixed order: a new month takes over the views of the one that left. */
+/**
+ * Renders three months in slots keyed by `index % 3`, so a new month reuses the old one's views.
+ */
 function Pages({
   shown,
   range,
@@ -58,7 +60,7 @@ function Pages({
   minHeight,
   renderMonth,
 }: Omit<Props, "onChange">): ReactNode {
-  // The next neighbour, which nobody can see yet, is drawn after the turn has begun.
+  // Deferred, so the new off-screen neighbour is drawn after the slide has begun.
   const middle = useDeferredValue(shown);
   return [middle - 1, middle, middle + 1]
     .map((index) => (index % 3 === shown % 3 ? shown : index))
@@ -85,7 +87,7 @@ export function MonthPager({
   renderMonth,
 }: Props): ReactNode {
   const { first, last } = range;
-  // Pages lie at their distance from the first month, so a month change never moves one.
+  // Counted in pages from the first month, so no page moves on the strip when the month changes.
   const position = useSharedValue(shown - first);
 
   useEffect(() => {
@@ -136,6 +138,6 @@ export function MonthPager({
 const styles = StyleSheet.create({
   window: { alignSelf: "center", overflow: "hidden" },
   strip: { flexDirection: "row", alignItems: "flex-start" },
-  // Not `position: "absolute"`: a change of that lays the whole page out again.
+  // Takes no height. Switching to `position: "absolute"` would lay the whole page out again.
   aside: { marginBottom: -100_000 },
 });

@@ -5,7 +5,7 @@ import { useMessages } from "@/lib/messages";
 
 import { IconOnlyButton } from "./icon-only-button";
 
-/** It names its destination, since a screen that was opened by a link has only Today behind it. */
+/** Takes its destination as `to`, since a screen opened by a link has only Today behind it. */
 export function BackButton({ to }: { to: Href }): ReactNode {
   const t = useMessages();
   return (

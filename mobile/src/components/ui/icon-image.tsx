@@ -21,7 +21,8 @@ type Props = {
 
 /** Fills its parent with one of Lucide's icons. Every icon and pictogram on screen goes through here. */
 export function IconImage({ icon, color, strokeWidth = 2, margin = 0 }: Props): ReactNode {
-  // One element for all paths. Each may begin with a relative move, and so must start from the origin.
+  // All paths are joined into one element. "M0 0" between them resets the origin for relative
+  // moves.
   const paths = icon.node.flatMap(([shape, { d }]) => (shape === "path" ? d : []));
   const side = 24 + 2 * margin;
   return (
@@ -44,5 +45,5 @@ export function IconImage({ icon, color, strokeWidth = 2, margin = 0 }: Props): 
   );
 }
 
-// An icon stays within its box, and a month of clips is slow to paint.
+// Clipping is not needed, and is slow to paint for a month full of icons.
 const styles = StyleSheet.create({ unclipped: { overflow: "visible" } });

@@ -11,7 +11,7 @@ import { COLUMN, SPACE, TARGET, usePalette } from "./theme";
 export type PageScroll = KeyboardAwareScrollViewRef;
 
 export type PageProps = {
-  /** Above the title, in place of the room there. It must keep one height, shown or not. */
+  /** Shown above the title, in place of the padding there. Its height must never change. */
   banner?: ReactNode;
   title?: ReactNode;
   /** Before the title. A page that has one gets a smaller title. */
@@ -63,7 +63,7 @@ export function Page({
   );
   const lift = floating ? FLOATING_ROOM : 0;
   return (
-    // A provider of its own measures this page: a modal has none above it, and a tab may be inset already.
+    // Each page has its own provider: a modal has none above it, and a tab may be inset already.
     <SafeAreaProvider>
       <SafeAreaView role="main" style={[styles.fill, { backgroundColor: canvas }]}>
         <View style={[styles.fill, COLUMN]}>

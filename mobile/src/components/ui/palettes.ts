@@ -95,7 +95,7 @@ function luminanceOf(paint: string): number {
 
 const LEAST_CONTRAST = { text: 4.5, picture: 3 };
 
-/** White where that has the contrast that WCAG asks for, and otherwise black, which then has it. */
+/** The ink for a background: white if that has the contrast WCAG asks for, and otherwise black. */
 export function inkOn(paint: string, what: keyof typeof LEAST_CONTRAST = "text"): string {
   const withWhite = 1.05 / (luminanceOf(paint) + 0.05);
   return withWhite >= LEAST_CONTRAST[what] ? "#FFFFFF" : "#000000";

@@ -12,7 +12,7 @@ type Props = {
   tone?: Tone;
   /** Makes the whole row a button. */
   onPress?: () => void;
-  /** For a row whose control is reached by itself: a tap on the text works it too. */
+  /** For a row with its own control, such as a switch: lets a tap on the text work it too. */
   onLabelPress?: () => void;
   /** The row leads to another screen. */
   leadsOn?: boolean;

@@ -1,4 +1,5 @@
-// The first half of a double tap can take its control away, and leave another under the finger.
+// Guards against double taps: the first tap can remove its control and leave another under the
+// finger.
 
 /** About what both systems count as a double tap. */
 const DOUBLE_TAP_MS = 350;
@@ -7,7 +8,7 @@ const SAME_SPOT = 12;
 
 type Spot = { pageX: number; pageY: number };
 
-/** A tap in the system's own dialog has no control or spot that the app knows. */
+/** The last tap. One in a system dialog has no known control or spot. */
 let last: { time: number; control?: string; spot?: Spot } | undefined;
 
 export function noteSystemTap(): void {

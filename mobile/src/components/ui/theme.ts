@@ -17,5 +17,5 @@ export const HAIRLINE = StyleSheet.hairlineWidth;
 export const TARGET = 48;
 /** On a tablet or a desktop browser, content keeps to a phone's width. */
 export const COLUMN = { width: "100%", maxWidth: 560, alignSelf: "center" } as const;
-/** For what is drawn hundreds of times. A browser would give each a layer of its own to paint. */
+/** For views drawn hundreds of times. Without it, a browser paints each as a separate layer. */
 export const NO_LAYER = Platform.select<object>({ web: { position: "static", zIndex: "auto" } });

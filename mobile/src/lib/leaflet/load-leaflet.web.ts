@@ -1,6 +1,6 @@
 import type { LeafletPackage } from "./load-leaflet";
 
-/** The reader is a download of its own, apart from the app's first. */
+/** In a browser the reader is a separate download, which keeps the first visit small. */
 export function loadLeaflet(): Promise<LeafletPackage> {
   return import("@garbage/leaflet");
 }

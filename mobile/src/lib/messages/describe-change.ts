@@ -1,4 +1,4 @@
-// A change in words, for notices and questions about edits that met another.
+// Describes a change in words, for the notices and dialogs about conflicting edits.
 import { type DayField, clockText, keyOfBreak } from "@garbage/protocol";
 import {
   type Break,
@@ -20,11 +20,13 @@ type Line = [label: string, value: string | boolean | undefined];
 
 const MOST_DATES = 6;
 
-/** Two versions of a cycle may differ in nothing but their weeks, which a summary leaves out. */
+/** Adds a cycle's first date, or two cycles on alternate weeks would have the same summary. */
 const withFirstDate = (rule: Rule): Rule =>
   rule.kind === "biweekly" ? { ...rule, from: firstDateOf(rule, rule.anchorDate) } : rule;
 
-/** Takes a line for every field, so that a new one cannot go undescribed. */
+/**
+ * The lines of the fields that changed. The type demands a line for every field, so none is missed.
+ */
 function changedLines<F>(change: Change, lines: Record<Exclude<keyof F, DayField>, Line>): Line[] {
   const keys = keysOf(change);
   return Object.entries<Line>(lines).flatMap(([key, line]) => (keys.includes(key) ? [line] : []));
@@ -118,7 +120,7 @@ const WORDING: { [K in RecordKind]: Wording<K> } = {
   },
 };
 
-/** What the change leads to: a line for each thing that it changes. A delete has none. */
+/** One line for each field that the change touches, with its new value. A delete has none. */
 export function describeChange<K extends RecordKind>(change: Change<K>, t: Messages): string[] {
   if (!change.fields) return [];
   if (change.kind === "type" && !isUnderstood(change.fields as unknown)) return [t.sync.updateApp];
@@ -130,7 +132,7 @@ export function describeChange<K extends RecordKind>(change: Change<K>, t: Messa
     );
 }
 
-/** The record that the change is about. */
+/** The name of the record that the change is about. */
 export function subjectOf<K extends RecordKind>(change: Change<K>, t: Messages): string {
   return WORDING[change.kind].subject(change, t);
 }

@@ -35,7 +35,7 @@ function setLanguage(language: Language | null): void {
   updateMessages();
 }
 
-/** Comes before anything is worded: the first screen, or a reminder planned in the background. */
+/** Call before any text is shown: the first screen, or a reminder planned in the background. */
 export async function loadLanguage(): Promise<void> {
   setLanguage(await storage.read(SHARED_KEYS.language));
 }

@@ -74,7 +74,9 @@ export function unknownText(types: readonly { name: string }[], t: Messages): st
   return t.common.labelled(t.calendar.unknown, namesOf(types, t));
 }
 
-/** Which types are not known on some day of a range: a line for each day from which that holds. */
+/**
+ * Names the types whose dates are not known in a range, one line for each day on which that starts.
+ */
 export function unknownLines(
   types: readonly (Schedule & { name: string })[],
   from: IsoDate,
@@ -99,7 +101,7 @@ export function monthName(index: MonthIndex, t: Messages): string {
   return t.date.monthTitle(dateIn(monthAt(index), 1), false).join("");
 }
 
-/** A break that comes once has its year. */
+/** A break's days in words, with the year unless it repeats every year. */
 export function breakText({ from, to }: Break, t: Messages): string {
   // A leap year gives every "MM-DD" a real date.
   const say = (end: string): string =>
@@ -122,7 +124,7 @@ export function refusalText(code: string | undefined, t: Messages): string | und
   return Object.entries(t.failure.byCode).find(([known]) => known === code)?.[1];
 }
 
-/** Undefined unless the app knows just what went wrong. */
+/** The message for an error whose exact cause is known. Otherwise undefined. */
 export function causeText(error: unknown, t: Messages): string | undefined {
   if (error instanceof StorageError) return t.failure.storage;
   return isApiError(error) ? refusalText(error.code, t) : undefined;

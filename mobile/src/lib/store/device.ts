@@ -21,7 +21,7 @@ import {
   storageOfServer,
 } from "../storage/server-storage";
 
-/** One server, and what the device keeps for it. Work that spans a wait holds on to its own. */
+/** One server's connection and storage. Async work keeps a reference, since the user may switch. */
 export type Server = ServerStorage & { connection: Connection };
 
 export type UserState = {
@@ -35,7 +35,7 @@ export type UserState = {
 };
 
 export type DeviceState = UserState & {
-  /** All the other state is this server's, and changes with it in one step. */
+  /** The server in use. All other state belongs to it, and is replaced with it in one step. */
   server: Server;
   /** Stored data has been read. */
   loaded: boolean;
@@ -57,12 +57,12 @@ export const SIGNED_OUT: UserState = {
   lastSession: null,
 };
 
-/** The user signed out while a request was under way, so its reply is nobody's. */
+/** The user signed out while a request was under way, so its reply is discarded. */
 class SessionEnded extends Error {}
 
 /**
- * Prompt answers in a row that end "offline". A sync is two requests, so a line that answers only
- * one of them, or is quick only now and then, does not make the banner come and go.
+ * How many quick answers in a row end "offline". A sync is two requests, so a connection that
+ * answers only one of them, or is quick only now and then, does not make the banner flicker.
  */
 const ANSWERS_TO_RECOVER = { unreachable: 2, slow: 4 };
 
@@ -78,9 +78,9 @@ export class Device {
   readonly sharedStorage: JsonStorage;
   /** Counts writes, this tab's and others'. A read that was under way during one may be out of date. */
   revision = 0;
-  /** The last push in line. Pushes run one at a time, so edits arrive in order. */
+  /** The last push in the queue. Pushes run one at a time, so edits arrive in order. */
   lastPush: Promise<void> = Promise.resolve();
-  /** What the last complete pull left in the state, and the server's tag for it. */
+  /** What the last complete pull left in the state, and its ETag. */
   lastPull?: { tag?: string; account: Account | null; types?: Snapshot["types"] };
   private answersNeeded = 0;
   private firstUrl: string;
@@ -113,7 +113,7 @@ export class Device {
     return this.serverAt((await sharedStorage.read(SHARED_KEYS.chosenServer)) ?? builtInUrl);
   }
 
-  /** It is not in use until it is in the state. */
+  /** Builds the `Server` for a URL, without switching to it. */
   serverAt(url: string): Server {
     const { storage, secrets, fetch, now } = this.platform;
     const server: Server = {
@@ -179,7 +179,7 @@ export class Device {
   async call<T>(call: Call<T>, signal?: AbortSignal): Promise<T> {
     const { session } = this.state;
     if (!session) throw new SessionEnded();
-    // Kept, the old offset would date this device's edits in the past, where they lose.
+    // The clock was corrected. The old offset would stamp edits in the past, and they would lose.
     if (wasSetBack(this.state, this.connection.now())) this.keepClockOffset(0);
     try {
       const data = await request(this.connection, session.token, call, signal);
@@ -201,7 +201,7 @@ export class Device {
     return data;
   }
 
-  /** When the server has merely lost the session, the user's data stays stored for their return. */
+  /** Signs out and deletes the user's data. If the server ended the session, the data is kept. */
   async endSession(endedBy: LastSession["endedBy"]): Promise<void> {
     const { userId, state } = this;
     const { storage, accountKey } = state.server;

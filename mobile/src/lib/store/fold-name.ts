@@ -1,6 +1,6 @@
 const KATAKANA_TO_HIRAGANA = "ア".charCodeAt(0) - "あ".charCodeAt(0);
 
-/** A name without what two spellings of it differ in: width, case, kana and spaces. */
+/** Normalises a name for comparison, ignoring width, case, katakana or hiragana, and spaces. */
 export function foldName(name: string): string {
   // On iOS, NFKC widens ｺﾞ but leaves its voicing mark apart.
   const composed = name.normalize("NFKC").normalize("NFC");

@@ -52,7 +52,9 @@ export async function readState(server: Server): Promise<DeviceState> {
   };
 }
 
-/** A device stays with the server of its account, whichever a later build has built in. */
+/**
+ * Remembers the account's server, so that a later build with another default does not switch away.
+ */
 export function stayWith(device: Device, { connection }: Server): Promise<void> {
   return device.sharedStorage.cache(SHARED_KEYS.chosenServer, connection.serverUrl);
 }
@@ -60,10 +62,10 @@ export function stayWith(device: Device, { connection }: Server): Promise<void> 
 /** Reads stored data. It never touches the network. */
 export async function load(device: Device): Promise<void> {
   const state = await readState(await device.storedServer());
-  // The background task and the first screen can both ask. The slower must not undo newer state.
+  // The background task and the first screen can both load. The slower must not undo newer state.
   if (device.state.loaded) return;
   device.set(state);
-  // Release 0.1.0 signed in without noting where.
+  // Release 0.1.0 did not store which server it had signed in to.
   if (state.session) await stayWith(device, state.server);
 }
 
@@ -99,11 +101,11 @@ function keepingNewer(stored: UserState, held: UserState): UserState {
   };
 }
 
-/** Takes up what another browser tab has stored: its sign-in or sign-out, and its edits. */
+/** Loads what another browser tab has stored: its sign-in or sign-out, and its edits. */
 export async function reread(device: Device): Promise<void> {
   const before = device.state.outbox;
   const stored = await readStoredUser(device.state.server);
-  // An edit that was made here during the read is not in what was read.
+  // This tab made an edit during the read, which the result lacks. Read again.
   if (device.state.outbox !== before) return reread(device);
   device.store.setState((state) =>
     replaceEqualDeep(state, { ...state, ...keepingNewer(stored, state) }),

@@ -8,7 +8,7 @@ type Named = { name: string; color: string };
 
 const SPACE_OR_PUNCTUATION = /^[\s\p{P}]/u;
 
-/** The first character that says something: the 町 of 【町内会】. */
+/** The first character that is not a space or punctuation: the 町 of 【町内会】. */
 function initialOf(name: string): string | undefined {
   const characters = [...splitGraphemes(name.normalize("NFKC").toUpperCase())];
   return characters.find((character) => !SPACE_OR_PUNCTUATION.test(character)) ?? characters[0];

@@ -1,4 +1,4 @@
-// The recovery screen's ways out. Neither touches the account key or the session.
+// Clears stored data for the recovery screen. The account key and the session are kept.
 import { STORAGE_KEYS, outboxFolder, userFolder } from "../storage/keys";
 import type { Device } from "./device";
 
@@ -6,7 +6,9 @@ import type { Device } from "./device";
 const FETCHED =
   /^v1\/(holidays\/|(clock-offset|day-cache)$|users\/[^/]+\/(account|households\/[^/]+\/types)$)/;
 
-/** The next `load` starts afresh. It reads storage itself, since loading may be what failed. */
+/**
+ * Makes the next `load` start afresh. It does not rely on loaded state, as loading may have failed.
+ */
 export async function forgetStoredData(
   device: Device,
   { unsentEdits }: { unsentEdits: "keep" | "discard" },

@@ -1,4 +1,4 @@
-// What screens and reminders read: the server's last word, with this device's unsent edits on top.
+// What screens and reminders read: the last data from the server, with unsent edits applied.
 import {
   DEFAULT_REMINDER,
   NO_BREAKS,
@@ -106,7 +106,7 @@ const sortedTypesOf = createSelector([typeFieldsOf, householdOf], (byId, househo
   };
 });
 
-/** What an edit or a reply leaves as it was stays the same object, and so is not drawn again. */
+/** The last result. Unchanged types keep their identity, so they are not drawn again. */
 let lastTypes: GarbageType[] | null = null;
 
 /** In creation order. Null until they have been fetched once: unknown is not the same as none. */
@@ -118,12 +118,12 @@ export const typesOf: (state: DeviceState) => GarbageType[] | null = createSelec
   },
 );
 
-/** Types that a newer server holds more of than this release understands. They get no dates. */
+/** Types with fields from a newer server that this release cannot read. They get no dates. */
 export function unreadableTypesOf(state: DeviceState): { id: string; name: string }[] {
   return sortedTypesOf(state).unknown;
 }
 
-/** While there is one, no day is known to be empty. */
+/** While a type is unreadable, no day can be shown as empty. */
 export const hasUnreadableTypes = (state: DeviceState): boolean =>
   unreadableTypesOf(state).length > 0;
 
@@ -133,7 +133,7 @@ const SHOWN: { [K in RecordKind]: (state: DeviceState, id: string) => FieldsOf[K
   breaks: breaksOf,
 };
 
-/** The fields that the device shows for a record, which is where a change to it starts. */
+/** A record's fields as the device shows them now. Use this as the `base` of a change. */
 export function shownOf<K extends RecordKind>(
   state: DeviceState,
   { kind, id }: Pick<Change<K>, "kind" | "id">,
@@ -161,7 +161,7 @@ export function isOwner({ account }: DeviceState): boolean {
   return account !== null && account.household?.ownerId === account.user.id;
 }
 
-/** How many records the edits touch. Five turns of one time picker are one change to a person. */
+/** How many records the edits touch. Five edits of one reminder count as one change to the user. */
 export function countRecords(edits: Edit[]): number {
   return new Set(edits.map(({ kind, id }) => `${kind} ${id}`)).size;
 }

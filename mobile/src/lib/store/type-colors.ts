@@ -31,7 +31,7 @@ export const usualColorOf = (kind: Kind): string => USUAL[kind][0];
 
 type Colored = { color: string };
 
-/** Its kind's usual colour, unless the household uses another less. The name may be empty. */
+/** The colour that the household uses least, preferring the usual ones of the name's kind. */
 export function colorForNewType(name: string, others: readonly Colored[]): string {
   const kind = kindOf(name);
   const uses = (color: string): number => others.filter((type) => type.color === color).length;
@@ -39,7 +39,7 @@ export function colorForNewType(name: string, others: readonly Colored[]): strin
   return preferred.reduce((best, next) => (uses(next) < uses(best) ? next : best));
 }
 
-/** By name. The commonest kinds choose first, so burnable is red wherever a leaflet lists it. */
+/** A colour for each name. The commonest kinds choose first, so burnable is red in any leaflet. */
 export function colorsForNewTypes(
   names: readonly string[],
   others: readonly Colored[],

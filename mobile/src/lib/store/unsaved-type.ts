@@ -14,19 +14,23 @@ export type UnfinishedType = Partial<Omit<GarbageTypeFields, "rules">> & {
   rules?: readonly UnfinishedRule[];
 };
 
-/** Has the editor open on its year view. */
+/** Opens the editor on its year view. */
 export type YearOpening = {
   /** A day of the first month. Without one, the year is this fiscal year. */
   from?: IsoDate;
-  /** Stays above the months from type to type, such as a picture of the leaflet. It sets its own height. */
+  /**
+   * Shown above the months for every type, such as a picture of the leaflet. It sets its own
+   * height.
+   */
   above?: ReactNode;
 };
 
 type Options = {
   year?: YearOpening;
   /**
-   * Gets the New Year breaks that the user accepted, just before the fields, which have no skips for
-   * those days. Add each with `withBreak`. Without this, no break is offered.
+   * Called with the New Year breaks that the user accepted, just before the editor resolves. The
+   * fields have no skips for those days, so add each with `withBreak`. Without this, no break is
+   * offered.
    */
   onBreaks?: (periods: Span[]) => void;
 };
@@ -59,7 +63,9 @@ export function editUnsavedType(
   });
 }
 
-/** For the editor, once it has gone. A request that already has its fields keeps them. */
+/**
+ * The editor calls this when it closes. A request that has resolved with fields is not affected.
+ */
 export function closeUnsavedType(request: Request): void {
   request.resolve();
   if (useUnsavedType.getState().request === request)
@@ -68,7 +74,7 @@ export function closeUnsavedType(request: Request): void {
 
 export const useCopiedCalendar = create<{ opening?: YearOpening }>(() => ({}));
 
-/** Opens the year view on a new type. This one, and each that follows it, is saved to the household. */
+/** Opens the year view to copy a paper calendar. Each type made there is saved to the household. */
 export function copyCalendar(opening: YearOpening = {}): void {
   useCopiedCalendar.setState({ opening });
   router.navigate("/schedule/new");

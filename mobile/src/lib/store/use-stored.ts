@@ -4,7 +4,7 @@ import type { JsonStorage } from "../storage/json-storage";
 import type { StorageKey } from "../storage/keys";
 import { useServerUrl } from "./store";
 
-/** A small record of the device's own. Undefined until it has been read, and null if there is none. */
+/** Reads and writes one stored record. It is undefined until read, and null if there is none. */
 export function useStored<T>(
   storage: JsonStorage,
   entry: StorageKey<T>,

@@ -1,4 +1,4 @@
-/** The "Put out by" time that most of the types have, and of two as common the earlier. */
+/** The commonest "Put out by" time among the types. In a tie, the earlier one. */
 export function usualPutOutBy(types: readonly { putOutBy?: string }[]): string | undefined {
   const times = types.flatMap(({ putOutBy }) => putOutBy ?? []);
   const countOf = (time: string): number => times.filter((other) => other === time).length;

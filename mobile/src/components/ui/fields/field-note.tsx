@@ -8,10 +8,10 @@ import { useAnnouncement } from "../use-announcement";
 
 type Props = { kind: "error" | "hint"; children: string };
 
-/** A form that provides this learns where its errors stand, and can scroll to the first. */
+/** A form that provides this set collects its error views, so that it can scroll to the first. */
 export const ErrorViews = createContext<Set<View> | undefined>(undefined);
 
-/** One line that stands at a field: what is wrong, or what is easy to get wrong. */
+/** One line under a field: an error, or a hint. */
 export function FieldNote({ kind, children }: Props): ReactNode {
   const isError = kind === "error";
   const tone = isError ? "error" : "muted";

@@ -15,7 +15,7 @@ type Props = {
 
 export function SwitchRow({ label, detail, value, onChange, disabled }: Props): ReactNode {
   const { switchOn, switchThumb, outline } = usePalette();
-  // React Native for Web colours the thumb of a switch that is on by a prop of its own.
+  // React Native for Web has a separate prop for the thumb's colour when the switch is on.
   const thumb = { thumbColor: switchThumb, activeThumbColor: switchThumb };
   return (
     <Row

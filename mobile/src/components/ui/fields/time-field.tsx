@@ -7,7 +7,7 @@ import { usePalette } from "../theme";
 import { PickerButton } from "./picker-button";
 import { MINUTE_STEP, type TimeFieldProps, hoursOf } from "./picker-props";
 
-/** The Date only carries the two numbers. On this day no zone changes its clock. */
+/** The Date only carries the hour and minute. No zone changes its clock on this day. */
 const dateAt = (hours: number, minutes: number): Date => new Date(2001, 0, 10, hours, minutes);
 
 export function TimeField({ label, value, half, onChange }: TimeFieldProps): ReactNode {
@@ -19,7 +19,8 @@ export function TimeField({ label, value, half, onChange }: TimeFieldProps): Rea
     value: dateAt(Number(value.slice(0, 2)), Number(value.slice(3))),
     onValueChange(_event: unknown, date: Date) {
       const minutes = date.getMinutes() - (date.getMinutes() % MINUTE_STEP);
-      // Android's dial offers every hour. For an evening, its 8 means 20.
+      // Android's dial offers all 24 hours. Fold them into the allowed half, so 8 becomes 20 for an
+      // evening.
       const hours = first + (date.getHours() % count);
       onChange(`${twoDigits(hours)}:${twoDigits(minutes)}`);
     },

@@ -18,7 +18,7 @@ export type SheetProps = {
   children: ReactNode;
 };
 
-/** A header that stays, then one scroll view: the two children that a native sheet can size. */
+/** A fixed header, then one scroll view. A native sheet can size only this pair of children. */
 export function SheetContent(props: SheetProps & { overTitle?: ReactNode }): ReactNode {
   const { title, onClose, onBack, page, overTitle, children } = props;
   const t = useMessages();

@@ -38,7 +38,7 @@ export function Sheet(props: SheetProps): ReactNode {
 const styles = StyleSheet.create({
   // Reversed, so that the sheet comes first for the keyboard and sits at the bottom.
   screen: { flex: 1, flexDirection: "column-reverse" },
-  // A toast stands on the sheet's upper edge, where it hides nothing that it is about.
+  // Puts a toast on the sheet's upper edge, where it hides none of the sheet.
   above: { height: 0, marginBottom: -SPACE.sm },
   sheet: {
     flexShrink: 1,
