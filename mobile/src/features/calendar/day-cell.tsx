@@ -18,7 +18,9 @@ import type { CalendarView } from "./view-choice";
 
 type Ground = Partial<Record<"isHoliday" | "isBreak" | "needsCheck" | "isHighlighted", boolean>>;
 
-/** Later cues win. A break's dashed edge needs no colour, and shows on a holiday too. */
+/**
+ * A day's background and border. Later entries win. A break's dashed edge shows on a holiday too.
+ */
 export function groundOf(ground: Ground, palette: Palette): StyleProp<ViewStyle> {
   return [
     ground.needsCheck && { backgroundColor: palette.cautionWash },
@@ -34,7 +36,9 @@ export function groundOf(ground: Ground, palette: Palette): StyleProp<ViewStyle>
 
 const RING = 1.5;
 
-/** The number is its own disc, of one size at any text size. Its margins give it a row to itself. */
+/**
+ * The number's text is also its disc. Wide margins give it a row to itself in the wrapping cell.
+ */
 const numberStyle = sharedStyle((fontSize: number, dayWidth: number) => ({
   ...NO_LAYER,
   minWidth: NUMBER_SIZE,
@@ -120,7 +124,7 @@ export function DayCell(props: Props): ReactNode {
   );
 }
 
-/** A day of another month. With a day's border, it takes exactly a day's share of the week. */
+/** A day of another month. It has a day's border, so that it is exactly as wide. */
 export function BlankCell(): ReactNode {
   return <View style={styles.cell} />;
 }

@@ -17,11 +17,11 @@ type Props = {
   layout: GridLayout;
 };
 
-/** A month can hold hundreds. Most keep their place from one month to the next. */
+/** Memoised: a month can hold hundreds, and most are unchanged from one month to the next. */
 const Mark = memo(TypeMark);
 const Name = memo(DayName);
 
-/** A place in the grid often holds the same weekly types as in the month drawn there before. */
+/** Compares `due` item by item, since a cell often has the same weekly types in the next month. */
 const isSame = (a: Props, b: Props): boolean =>
   a.isUnknown === b.isUnknown &&
   a.highlightId === b.highlightId &&

@@ -95,7 +95,9 @@ export function legendTypes(
   return data.types.filter((type) => type.id === highlightId || isCurrent(type));
 }
 
-/** Says whose dates run out in or before the month, unless all do on one day. Empty if none do. */
+/**
+ * The note on which types' dates run out by this month, or "". If all do on one day, it names none.
+ */
 export function unknownNote(index: MonthIndex, types: GarbageType[], t: Messages): string {
   const month = monthAt(index);
   const first = dateIn(month, 1);

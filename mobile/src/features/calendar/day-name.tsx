@@ -32,7 +32,10 @@ const TEXT_PROPS = {
   allowFontScaling: false,
 } as const;
 
-/** Japanese may break anywhere. A long word of a list, and ごみ after one, read better on a new line. */
+/**
+ * Where to start a new line: before a long word in a list, and before a final ごみ after one. Left
+ * alone, Japanese text may break anywhere.
+ */
 const NEW_LINE = /(?<=[・、])(?=[^・、]{4})|(?<=[^・、\s]{4})(?=(?:ごみ|ゴミ)$)/;
 
 type Props = { name: string; color: string; fontSize: number; faded: boolean };

@@ -22,7 +22,7 @@ export function markSize(count: number, dayWidth: number): number {
   return Math.min(LARGEST_MARK, Math.floor(room / columns));
 }
 
-/** Room for a number and one row of marks, so that a week with nothing due is as tall as most. */
+/** Room for a number and one row of marks, so that an empty week is as tall as a usual one. */
 export function leastDayHeight(dayWidth: number): number {
   return NUMBER_SIZE + markSize(1, dayWidth) + 2 * CELL_BORDER + 2;
 }

@@ -13,7 +13,7 @@ import type { GarbageType } from "@/lib/store/garbage-type";
 export const LEGEND_ROW = 44;
 export const LEGEND_MARK = 20;
 export const LEGEND_GAP = 6;
-/** An entry's padding and border, by which the legend is set out to line up with the page. */
+/** An entry's padding and border. The legend is widened by this, to line up with the page. */
 const INSET = 7;
 
 type OnHighlight = (id: string | undefined) => void;
@@ -50,7 +50,9 @@ type Props = {
   onHighlight: OnHighlight;
 };
 
-/** Each month has a list of its own, nearly always of the same types. */
+/**
+ * Compares `types` item by item, since each month has a new array of nearly always the same types.
+ */
 const isSame = ({ types: before, ...a }: Props, { types: after, ...b }: Props): boolean =>
   shallow(before, after) && shallow(a, b);
 

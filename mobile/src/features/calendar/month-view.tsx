@@ -18,7 +18,7 @@ import { UnknownNote } from "./unknown-note";
 import { useCalendarLayout } from "./use-calendar-layout";
 import type { CalendarView } from "./view-choice";
 
-/** The grid, and all that explains it. */
+/** The month grid, with its legend, key and notes. */
 export function MonthView({ data, view }: { data: CalendarData; view: CalendarView }): ReactNode {
   const range = useCalendarRange();
   const shown = useShownMonth();

@@ -1,4 +1,5 @@
-// Kept outside the screen's state, so that a turn redraws the title and the grid, not the page.
+// The month that the calendar shows. It is kept outside the screen's state, so that a change
+// redraws only the title and the grid.
 import type { MonthIndex } from "@garbage/recurrence";
 import { create } from "zustand";
 
@@ -19,7 +20,9 @@ export function useShownMonth(): MonthIndex {
   return shownWithin(useCalendarRange(), useChosenMonth());
 }
 
-/** For a button's handler, so that the button need not be drawn anew for each month. */
+/**
+ * Reads without subscribing, so that a button's handler can use it with no redraw on each month.
+ */
 export function getShownMonth(range: CalendarRange): MonthIndex {
   return shownWithin(range, useChosenMonth.getState());
 }

@@ -27,7 +27,10 @@ export function useDayWidth(): number {
 
 type CalendarLayout = {
   grid: GridLayout;
-  /** Set where a wrapped legend would lie out of the month's sight: it then scrolls sideways. */
+  /**
+   * Set if a wrapped legend would not fit on screen. It then has this many rows, and scrolls
+   * sideways.
+   */
   legendRows: number | undefined;
 };
 

@@ -1,6 +1,6 @@
-// Chooses how small a month must be set to stay on one page. Lengths are in points.
-// The printer's browser breaks the lines, but Android runs no script there that could ask it how
-// tall they came out. So room is allowed for the worst case, in which every character is full-width.
+// Chooses the text sizes that keep a month on one page. Lengths are in points. The page cannot
+// measure itself, since Android runs no script when printing. So this estimates the worst case, in
+// which every character is full-width.
 import { textLength } from "@garbage/recurrence";
 
 /** A little less than A4 within margins of 10 mm. */
@@ -14,7 +14,7 @@ export const WARNING_SIZE = 10;
 /** In em. */
 export const LINE = 1.3;
 export const MARK = { size: 1.25, gap: 0.15 };
-/** A mark that stands above its name, and one that stands for it. */
+/** The size of a mark above its name, and of a mark with no name. */
 export const LARGE_MARK = 24;
 export const BARE_MARK = 11;
 
