@@ -65,7 +65,8 @@ test("a Shift_JIS file from the system's picker is saved offline, once, and undo
   await settle();
   expect(app.getPathname()).toBe("/calendar");
   expect(typesOf(device.state)).toMatchObject([{ name: "缶", rules: weekly(2) }]);
-  fireEvent.press(screen.getAllByRole("button", { name: "Undo" })[0]);
+  // Today has the bar too, and comes first.
+  fireEvent.press(screen.getAllByRole("button", { name: "Undo" })[1]);
   await settle();
   expect(names()).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { deferring } from "./deferred";
 import { type Entry, type Sheet, byName, emptySheet, isList, joinEntries, leftOut } from "./entry";
 import type { District, Leaflet, LeafletContext, Problem, RefusalCode } from "./leaflet";
 import { groupBy } from "./lists";
-import { nameAndNote, nameKey, numberedApart } from "./names";
+import { nameAndNote, numberedApart } from "./names";
 import { isLittleUnderstood, listedProblems, withoutEchoes } from "./problem";
 import { withPutOutTimes } from "./put-out-by";
 import { type Route, routeOf, soundRules } from "./route";
@@ -64,10 +64,8 @@ function routeFinder(context: LeafletContext): (sheet: Sheet) => Route {
 
 function workingsOf(sheet: Sheet, route: Route): Workings {
   const typeNames = route.types.map(({ name }) => name);
-  const taken = new Set(typeNames.map(nameKey));
-  const withUsableDraft = ({ draft, ...problem }: Problem): Problem =>
-    // Finished in the editor, it would be a second type of that name.
-    !draft || taken.has(nameKey(draft.name))
+  const withHolidaysInDraft = ({ draft, ...problem }: Problem): Problem =>
+    !draft
       ? problem
       : { ...problem, draft: { ...draft, skipHolidays: draft.skipHolidays ?? sheet.skipHolidays } };
   const { types, read } = withPutOutTimes(route.types, sheet);
@@ -77,7 +75,7 @@ function workingsOf(sheet: Sheet, route: Route): Workings {
   return {
     ...route,
     types,
-    problems: listedProblems(problems).map(withUsableDraft),
+    problems: listedProblems(problems).map(withHolidaysInDraft),
     isLittleUnderstood:
       sheet.isDoubtful || isLittleUnderstood(problems, typeNames.length + dates.length),
   };

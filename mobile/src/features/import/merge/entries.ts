@@ -67,7 +67,10 @@ export function withEntry(
   const isRenamed = entry.name !== types.find(({ key }) => key === opening.key)?.fields.name;
   const twin = types.find(
     ({ key, fields }) =>
-      isRenamed && key !== opening.key && foldName(fields.name) === foldName(entry.name),
+      isRenamed &&
+      key !== opening.key &&
+      key !== opening.absorbs &&
+      foldName(fields.name) === foldName(entry.name),
   );
   // The days of a row that the user has left out stay out.
   const isKept = twin && !twin.isDraft && (twin.isChosen || twin.status === "unchanged");

@@ -4,9 +4,10 @@ import { useStore } from "zustand";
 
 import { ZoomFrame } from "@/components/swipes";
 import type { Zoom } from "@/components/swipes/zoom-frame";
+import { ActionButton } from "@/components/ui/action-button";
 import { AppText } from "@/components/ui/app-text";
 import { IconOnlyButton } from "@/components/ui/icon-only-button";
-import { HAIRLINE, RADIUS, SPACE, usePalette } from "@/components/ui/theme";
+import { HAIRLINE, RADIUS, SPACE, TARGET, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 import type { Picture } from "@/lib/platform/pictures";
 
@@ -50,16 +51,15 @@ function SharpPicture({
 
 type Props = {
   pages: Pages;
-  /** The picture's height, as a share of the window's. */
+  /** Its height, as a share of the window's. */
   share: number;
-  /** Above the year view it runs from edge to edge, and can be folded away. */
+  /** Above the year view, height is scarce: the buttons stand beside the page, and one folds it away. */
   isPinned?: boolean;
 };
 
 /** The leaflet itself, a page at a time. */
 export function PageViewer({ pages, share, isPinned }: Props): ReactNode {
-  const t = useMessages();
-  const say = t.leaflet.pages;
+  const say = useMessages().leaflet.pages;
   const { surface, well, line } = usePalette();
   const { pictures, shown } = useStore(pages);
   const window = useWindowDimensions();
@@ -68,75 +68,88 @@ export function PageViewer({ pages, share, isPinned }: Props): ReactNode {
   const zoom = useRef<Zoom>(null);
 
   const picture = pictures[shown] as Picture;
-  const height = Math.round(window.height * share);
+  const height = Math.max(3 * TARGET, Math.round(window.height * share));
   const scale = Math.min(width / picture.width, height / picture.height);
-  const turn = (step: number): void => pages.setState({ shown: shown + step });
-  const hasPager = pictures.length > 1 && !isFolded;
-
-  return (
+  const frame = (
     <View
-      style={[
-        isPinned ? styles.pinned : styles.card,
-        { backgroundColor: surface, borderColor: line },
-      ]}
+      style={[styles.frame, isPinned && styles.fill, { height, backgroundColor: well }]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
-      <View style={[styles.frame, { height: isFolded ? 0 : height }]} aria-hidden={isFolded}>
-        <View
-          style={{ height, backgroundColor: well }}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-        >
-          <ZoomFrame key={shown} ref={zoom} maxScale={(WIDEST * width) / (picture.width * scale)}>
-            <SharpPicture picture={picture} scale={scale} label={say.picture(shown + 1)} />
-          </ZoomFrame>
+      <ZoomFrame key={shown} ref={zoom} maxScale={(WIDEST * width) / (picture.width * scale)}>
+        <SharpPicture picture={picture} scale={scale} label={say.picture(shown + 1)} />
+      </ZoomFrame>
+    </View>
+  );
+  const turn = (step: number): void => pages.setState({ shown: shown + step });
+  const pager = pictures.length > 1 && (
+    <>
+      <IconOnlyButton
+        icon="previous"
+        label={say.previous}
+        disabled={shown === 0}
+        onPress={() => turn(-1)}
+      />
+      <AppText size="small" tone="muted" maxFontSizeMultiplier={1.4}>
+        {`${shown + 1}/${pictures.length}`}
+      </AppText>
+      <IconOnlyButton
+        icon="next"
+        label={say.next}
+        disabled={shown === pictures.length - 1}
+        onPress={() => turn(1)}
+      />
+    </>
+  );
+  const zoomButtons = (
+    <>
+      <IconOnlyButton
+        icon="zoomIn"
+        label={say.zoomIn}
+        onPress={() => zoom.current?.zoomBy(ZOOM_STEP)}
+      />
+      <IconOnlyButton
+        icon="zoomOut"
+        label={say.zoomOut}
+        onPress={() => zoom.current?.zoomBy(1 / ZOOM_STEP)}
+      />
+    </>
+  );
+  const colors = { backgroundColor: surface, borderColor: line };
+
+  if (!isPinned) {
+    return (
+      <View style={[styles.card, colors]}>
+        {frame}
+        <View style={styles.row}>
+          {pager || (
+            <AppText size="small" tone="muted" style={styles.name}>
+              {say.name}
+            </AppText>
+          )}
+          <View style={styles.fill} />
+          {zoomButtons}
         </View>
       </View>
-      <View style={styles.tools}>
-        {hasPager && (
-          <IconOnlyButton
-            icon="previous"
-            label={say.previous}
-            disabled={shown === 0}
-            onPress={() => turn(-1)}
-          />
-        )}
-        <AppText
-          size="small"
-          tone="muted"
-          maxFontSizeMultiplier={1.4}
-          style={!hasPager && styles.name}
-        >
-          {hasPager ? `${shown + 1} / ${pictures.length}` : say.name}
-        </AppText>
-        {hasPager && (
-          <IconOnlyButton
-            icon="next"
-            label={say.next}
-            disabled={shown === pictures.length - 1}
-            onPress={() => turn(1)}
-          />
-        )}
-        <View style={styles.gap} />
-        {!isFolded && (
-          <>
-            <IconOnlyButton
-              icon="zoomOut"
-              label={say.zoomOut}
-              onPress={() => zoom.current?.zoomBy(1 / ZOOM_STEP)}
-            />
-            <IconOnlyButton
-              icon="zoomIn"
-              label={say.zoomIn}
-              onPress={() => zoom.current?.zoomBy(ZOOM_STEP)}
-            />
-          </>
-        )}
-        {isPinned && (
-          <IconOnlyButton
-            icon={isFolded ? "expand" : "collapse"}
-            label={isFolded ? say.show : say.hide}
-            onPress={() => setFolded(!isFolded)}
-          />
-        )}
+    );
+  }
+  return (
+    <View style={[styles.pinned, colors]}>
+      {isFolded && (
+        <ActionButton
+          kind="quiet"
+          icon="expand"
+          label={say.show}
+          onPress={() => setFolded(false)}
+        />
+      )}
+      {/* It stays mounted, to keep its zoom. */}
+      <View style={[styles.row, isFolded && styles.hidden]}>
+        <View style={styles.centered}>{pager}</View>
+        {frame}
+        <View>
+          {zoomButtons}
+          <IconOnlyButton icon="collapse" label={say.hide} onPress={() => setFolded(true)} />
+        </View>
       </View>
     </View>
   );
@@ -144,10 +157,11 @@ export function PageViewer({ pages, share, isPinned }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { borderWidth: HAIRLINE, borderRadius: RADIUS, overflow: "hidden" },
-  pinned: { borderTopWidth: HAIRLINE, borderBottomWidth: HAIRLINE },
+  pinned: { borderTopWidth: HAIRLINE, borderBottomWidth: HAIRLINE, marginBottom: SPACE.xs },
   frame: { overflow: "hidden" },
+  row: { flexDirection: "row", alignItems: "center" },
   centered: { alignItems: "center", justifyContent: "center" },
-  tools: { flexDirection: "row", alignItems: "center", marginVertical: -2 },
   name: { flexShrink: 1, paddingLeft: SPACE.lg },
-  gap: { flex: 1 },
+  fill: { flex: 1 },
+  hidden: { display: "none" },
 });

@@ -43,6 +43,17 @@ test("a line's note joins the household's, whose holiday switch stays", () => {
   ).toMatchObject([{ name: "びん", note: "青いかご\nふたを外す", skipHolidays: true }]);
 });
 
+test("a line about a type that was read becomes part of it", () => {
+  expect(
+    finished("びん 毎週月曜\n缶 毎週火曜\nびん 隔週土", startingOn("2027-01-16")).saved,
+  ).toMatchObject([{ name: "びん", rules: [weekly(1), { kind: "biweekly" }] }, { name: "缶" }]);
+});
+
+test("other days for the same name take the place of the first", () => {
+  const { saved } = finished("びん 毎週月・木曜\n缶 毎週火曜\nびん 毎週火・金曜", (type) => type);
+  expect(saved).toMatchObject([{ name: "缶" }, { name: "びん", rules: [weekly(2, 5)] }]);
+});
+
 test("a line that is given another type's name joins it, or is held back if it cannot", () => {
   const named = (rules) => (type) => ({ ...type, name: "缶", rules });
   const text = "缶 毎週火曜\nびん 隔週土";

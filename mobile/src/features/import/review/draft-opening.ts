@@ -3,6 +3,7 @@ import type { ProblemCode, TypeDraft } from "@garbage/leaflet";
 
 import { colorForNewType } from "@/lib/store/type-colors";
 import type { UnfinishedRule } from "@/lib/store/unsaved-type";
+import { usualPutOutBy } from "@/lib/store/usual-time";
 
 import { type Opening, joinedNotes } from "../merge/entries";
 import { namesake } from "../merge/match";
@@ -38,28 +39,29 @@ export function draftOpeningOf({ key, code, draft }: DraftLine, plan: Plan): Ope
 
   if (row && code !== "repeated_name") {
     const { fields, own } = row;
-    const others = (dates: string[] = []): string[] =>
+    const unnamed = (dates: string[] = []): string[] =>
       dates.filter((date) => !addedDates.includes(date) && !skippedDates.includes(date));
     const type = {
       ...fields,
       note: joinedNotes(fields.note, draft.note),
       skipHolidays: draft.skipHolidays ?? fields.skipHolidays,
       rules: [...fields.rules, ...rules],
-      addedDates: [...others(fields.addedDates), ...addedDates].sort(),
-      skippedDates: [...others(fields.skippedDates), ...skippedDates].sort(),
+      addedDates: [...unnamed(fields.addedDates), ...addedDates].sort(),
+      skippedDates: [...unnamed(fields.skippedDates), ...skippedDates].sort(),
     };
     return { key: row.key, type, own, details: fields, absorbs: key };
   }
 
-  const staying = plan.absent.filter(({ isChosen }) => !isChosen).map(({ own }) => own.fields);
-  const household = row?.own?.fields ?? namesake(plan.replacesAll ? [] : staying, name);
+  const staying = plan.replacesAll ? [] : plan.absent.map(({ own }) => own.fields);
+  const household = row?.own?.fields ?? namesake(staying, name);
+  const others = [...staying, ...plan.types.map(({ fields }) => fields)];
   const isEmpty = rules.length + addedDates.length === 0;
   const type = {
     name,
-    color:
-      (row?.fields ?? household)?.color ??
-      colorForNewType(name, [...staying, ...plan.types.map(({ fields }) => fields)]),
+    color: (row?.fields ?? household)?.color ?? colorForNewType(name, others),
     note: joinedNotes(household?.note, draft.note),
+    // A note may name a time of its own.
+    putOutBy: household?.putOutBy ?? (draft.note ? undefined : usualPutOutBy(others)),
     skipHolidays: draft.skipHolidays ?? household?.skipHolidays ?? false,
     rules: isEmpty ? [{ kind: "weekly" as const, from: plan.startsOn }] : rules,
     addedDates,

@@ -101,8 +101,8 @@ export function useReview({ reading, district, choices, onChoose, onStage }: Rev
     if (!fields) return;
     const row = plan.types.find(({ key }) => key === opening.key);
     const isUntouched = row && !opening.absorbs && changedKeys(row.fields, fields).length === 0;
-    if (isUntouched && !row.isDraft) return tick(row.key, true);
-    onChoose((all) => withEntry(all, plan, opening, fields));
+    if (!isUntouched || row.isDraft) onChoose((all) => withEntry(all, plan, opening, fields));
+    else if (!row.isChosen) tick(row.key, true);
   }
 
   function addType(): void {

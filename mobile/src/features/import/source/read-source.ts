@@ -39,16 +39,19 @@ function readOnDevice(
   return districts.some(hasContent) ? { form: "text", districts } : { refusal: "nothing_found" };
 }
 
-/** The HTML shows which cells are merged. The text is read if there is none, or it is turned down. */
+/**
+ * Only the HTML shows which cells of a table are merged. The text is read if the HTML is turned
+ * down, or has neither a table nor a type, as when it only wraps a calendar file from an editor.
+ */
 export function readCopied(
-  { text, html }: Copied,
+  { text, html = "" }: Copied,
   context: LeafletContext,
 ): Promise<Reading | Refusal> {
   return withReader(async (reader) => {
-    const page = html ? readOnDevice(html, reader, context) : undefined;
-    return page && "districts" in page
-      ? { ...page, form: "webPage" }
-      : readOnDevice(text, reader, context);
+    const page = readOnDevice(html, reader, context);
+    const isUseful =
+      "districts" in page && (/<table/i.test(html) || page.districts[0]?.types.length !== 0);
+    return isUseful ? { ...page, form: "webPage" } : readOnDevice(text, reader, context);
   });
 }
 

@@ -120,7 +120,7 @@ export const leaflet: Messages["leaflet"] = {
     knownUntil: (date) => `${date}までの日程`,
     confirmedUntil: (date) => `${date}まで同じ収集日です`,
     nameTaken: "同じ名前の種類があり、1つにまとめきれません。タップして名前を変えてください。",
-    replaceAll: "収集日をすべて入れ替える",
+    replaceAll: "すべて入れ替える",
     replaceAllHelp: "引っ越したときに",
     replacesAll: (count) => `世帯のごみ${count}種類と、メモ・休みを削除します`,
     saveReplacing: "入れ替えて保存",
