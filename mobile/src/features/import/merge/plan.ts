@@ -18,7 +18,7 @@ export type Household = {
 export type Details = Partial<Pick<GarbageTypeFields, "color" | "note" | "putOutBy">>;
 
 /** A type that came back from the editor. */
-export type Entered = {
+type Entered = {
   fields: GarbageTypeFields;
   /** The household's type that the editor was opened on, as it then was. */
   own?: OwnType;

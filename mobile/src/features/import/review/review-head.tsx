@@ -22,15 +22,17 @@ type Props = { reading: Reading; district: District; hasTypes: boolean };
 
 export function ReviewHead({ reading, district, hasTypes }: Props): ReactNode {
   const t = useMessages();
+  // With nothing read beside it, a lone name may be any words on the page.
+  const hasName = district.name !== "" && (hasTypes || reading.districts.length > 1);
   return (
     <>
-      {district.name !== "" && (
+      {hasName && (
         <AppText size="strong" numberOfLines={3}>
           {district.name}
         </AppText>
       )}
       {district.isLittleUnderstood && <Notice text={doubtText(district, reading, t)} />}
-      {reading.pages && <PageViewer pages={reading.pages} share={hasTypes ? 0.22 : 0.5} />}
+      {reading.pages && <PageViewer pages={reading.pages} share={hasTypes ? 0.22 : 0.48} />}
     </>
   );
 }
