@@ -8,6 +8,7 @@ import { usePreload } from "@/lib/platform/preload";
 import { useRefreshOnFocus } from "@/lib/sync/refresh";
 
 import { CalendarTools } from "./calendar-tools";
+import { WeekdayRow } from "./grid/weekday-row";
 import { MonthControls } from "./month-controls";
 import { MonthTitle } from "./month-title";
 import { MonthView } from "./month-view";
@@ -15,7 +16,6 @@ import { loadPages } from "./print/load-pages";
 import { forgetShownMonth } from "./shown-month";
 import { useCalendarData } from "./use-calendar-data";
 import { useCalendarView } from "./view-choice";
-import { WeekdayRow } from "./weekday-row";
 
 export function CalendarScreen(): ReactNode {
   useSwipes();

@@ -9,12 +9,12 @@ import { SPACE } from "@/components/ui/theme";
 import { ZoneNote } from "@/components/zone-note";
 import { useMessages } from "@/lib/messages";
 
-import { CueKey } from "./cue-key";
 import { type CalendarData, cuesIn, legendTypes, unknownNote, weeksOf } from "./day-facts";
-import { Legend } from "./legend";
-import { MonthPage } from "./month-page";
+import { MonthPage } from "./grid/month-page";
+import { CueKey } from "./legend/cue-key";
+import { Legend } from "./legend/legend";
+import { UnknownNote } from "./legend/unknown-note";
 import { showMonth, useCalendarRange, useShownMonth } from "./shown-month";
-import { UnknownNote } from "./unknown-note";
 import { useCalendarLayout } from "./use-calendar-layout";
 import type { CalendarView } from "./view-choice";
 

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN } from "@/components/ui/theme";
 
 import { type CalendarData, legendTypes } from "./day-facts";
-import { CELL_BORDER, type GridLayout } from "./grid-layout";
-import { LEGEND_ROW } from "./legend";
+import { CELL_BORDER, type GridLayout } from "./grid/grid-layout";
+import { LEGEND_ROW } from "./legend/legend";
 
 /** The title, the weekdays, the row of tools and the tab bar. */
 const ROOM_AROUND = 200;

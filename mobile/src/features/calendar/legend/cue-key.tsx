@@ -6,9 +6,9 @@ import { SPACE, usePalette } from "@/components/ui/theme";
 import { SIGNS } from "@/lib/dates/signs";
 import { useMessages } from "@/lib/messages";
 
-import { groundOf } from "./day-cell";
-import type { Cues } from "./day-facts";
-import { HolidayCorner } from "./holiday-corner";
+import type { Cues } from "../day-facts";
+import { groundOf } from "../grid/day-cell";
+import { HolidayCorner } from "../grid/holiday-corner";
 
 type EntryProps = { label: string; ground?: StyleProp<ViewStyle>; children?: ReactNode };
 

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { HAIRLINE, usePalette } from "@/components/ui/theme";
 import { WeekdayHeader } from "@/components/ui/weekday-header";
 
-import { useDayWidth } from "./use-calendar-layout";
+import { useDayWidth } from "../use-calendar-layout";
 
 /** As wide as the grid, which scrolls beneath it. */
 export function WeekdayRow(): ReactNode {

@@ -10,11 +10,11 @@ import { NO_LAYER, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 import { holidayName, unknownText } from "@/lib/messages/wording";
 
+import { type DayFacts, signsOf } from "../day-facts";
+import type { CalendarView } from "../view-choice";
 import { DayContents } from "./day-contents";
-import { type DayFacts, signsOf } from "./day-facts";
 import { CELL_BORDER, type GridLayout, MARK_GAP, NUMBER_SIZE, leastDayHeight } from "./grid-layout";
 import { HolidayCorner } from "./holiday-corner";
-import type { CalendarView } from "./view-choice";
 
 type Ground = Partial<Record<"isHoliday" | "isBreak" | "needsCheck" | "isHighlighted", boolean>>;
 

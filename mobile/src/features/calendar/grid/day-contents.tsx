@@ -4,10 +4,10 @@ import { type ReactNode, memo } from "react";
 import { TypeMark } from "@/components/type-mark";
 import type { GarbageType } from "@/lib/store/garbage-type";
 
+import type { CalendarView } from "../view-choice";
 import { DayName } from "./day-name";
 import { type GridLayout, markSize } from "./grid-layout";
 import { UnknownMark } from "./unknown-mark";
-import type { CalendarView } from "./view-choice";
 
 type Props = {
   due: readonly GarbageType[];

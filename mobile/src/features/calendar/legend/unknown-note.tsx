@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { SPACE } from "@/components/ui/theme";
 
+import { UnknownMark } from "../grid/unknown-mark";
 import { LEGEND_GAP, LEGEND_MARK } from "./legend";
-import { UnknownMark } from "./unknown-mark";
 
 /** The legend's first entry in a month that has days marked "?": which types, and from when. */
 export function UnknownNote({ text }: { text: string }): ReactNode {

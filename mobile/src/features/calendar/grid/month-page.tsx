@@ -5,10 +5,10 @@ import { View } from "react-native";
 import { sharedStyle } from "@/components/ui/shared-style";
 import { HAIRLINE, usePalette } from "@/components/ui/theme";
 
+import { type CalendarData, weeksOf } from "../day-facts";
+import type { CalendarView } from "../view-choice";
 import { BlankCell, DayCell } from "./day-cell";
-import { type CalendarData, weeksOf } from "./day-facts";
 import type { GridLayout } from "./grid-layout";
-import type { CalendarView } from "./view-choice";
 
 type Props = {
   index: MonthIndex;
