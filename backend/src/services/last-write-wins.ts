@@ -1,5 +1,5 @@
 // How every record that devices edit offline is written: types, breaks and the reminder setting.
-import { type FieldKey, mergeEdit } from "@garbage/protocol";
+import { type FieldKey, keysToWrite, mergeEdit } from "@garbage/protocol";
 
 import type { VersionColumns } from "../database/schema";
 import type { Context } from "./context";
@@ -36,7 +36,7 @@ export type Outcome<F> = {
   lost?: FieldKey[];
   /** The keys that it wrote over a change made since `baseUpdatedAt`, even one to the same value. */
   unseen?: FieldKey[];
-  /** What the edit found, if any of it was written, now or when first sent. Null: a deleted record. */
+  /** What the edit found, if any of it was written, now or when first sent. Null: no record. */
   previous?: F;
 };
 
@@ -106,16 +106,16 @@ export async function applyEdit<F extends object | null>(
   const updated_at = Math.max(stamp, version.updated_at + 1);
   const conflicts: Pick<Outcome<F>, "lost" | "unseen"> = {};
   if (keys && current?.fields && fields) {
-    const wins = (key: FieldKey): boolean => stampOf(key) > lastWritten(stamps, [key]);
-    const won = keys.filter(wins);
+    const newer = keys.filter((key) => stampOf(key) > lastWritten(stamps, [key]));
+    const won = keysToWrite(current.fields, fields, keys, newer);
     if (won.length === 0) return { applied: false };
-    if (won.length < keys.length) conflicts.lost = keys.filter((key) => !wins(key));
+    const written: Stamps = Object.fromEntries(won.map((key) => [key, stampOf(key)]));
+    if (won.length < keys.length) conflicts.lost = keys.filter((key) => !(key in written));
     const seenAt = baseUpdatedAt === undefined ? Infinity : Date.parse(baseUpdatedAt);
     const unseen = won.filter((key) => (stamps[key] ?? 0) > seenAt);
     if (unseen.length > 0) conflicts.unseen = unseen;
-    const written = restamp(stamps, Object.fromEntries(won.map((key) => [key, stampOf(key)])));
     await save(mergeEdit(current.fields, fields, won), {
-      stamps: JSON.stringify(written),
+      stamps: JSON.stringify(restamp(stamps, written)),
       updated_at,
     });
   } else {
@@ -129,7 +129,7 @@ export async function applyEdit<F extends object | null>(
     stamp,
     digest,
     conflicts: JSON.stringify(conflicts),
-    previous: current ? JSON.stringify(current.fields) : null,
+    previous: JSON.stringify(current?.fields ?? null),
   });
   return { applied: !conflicts.lost, ...conflicts, previous: current?.fields };
 }

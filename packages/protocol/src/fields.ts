@@ -4,6 +4,7 @@ import {
   type HouseholdBreaks,
   type Schedule,
   isIsoDate,
+  isNamed,
   withoutStrandedChanges,
 } from "@garbage/recurrence";
 import stringify from "fast-json-stable-stringify";
@@ -116,4 +117,26 @@ export function mergeEdit<F extends object>(found: F, edited: F, keys: readonly 
   return isSchedule(merged) && isSchedule(found) && isSchedule(edited)
     ? withoutStrandedChanges([found, edited], merged)
     : merged;
+}
+
+/**
+ * Of the `keys` of an edit, `won` are newer than what it finds. A new pattern or slip clears the days
+ * that it makes needless. If it loses, those lose with it: the pattern that stands still needs them.
+ */
+export function keysToWrite<F extends object>(
+  found: F,
+  edited: F,
+  keys: readonly FieldKey[],
+  won: FieldKey[],
+): FieldKey[] {
+  if (won.length === keys.length || !isSchedule(found) || !isSchedule(edited)) return won;
+  const meant = mergeFields(found, edited, keys);
+  const patternOf = ({ rules, slips }: Schedule): object => ({ rules, slips });
+  const unmet = changedKeys(patternOf(meant), patternOf(mergeFields(found, edited, won)));
+  if (unmet.length === 0) return won;
+
+  const entered = partsOf(edited);
+  const isNeeded = (day: string): boolean =>
+    found.slips?.[day] !== undefined || isNamed(found, day) !== isNamed(meant, day);
+  return won.filter((key) => !isIsoDate(key) || entered.has(key) || !isNeeded(key));
 }

@@ -10,6 +10,7 @@ export {
   changedKeys,
   isBreakKey,
   keyOfBreak,
+  keysToWrite,
   mergeEdit,
   mergeFields,
 } from "./fields";

@@ -1,4 +1,4 @@
-import { moveDate, occurrencesBetween } from "@garbage/recurrence";
+import { moveCycle, moveDate, occurrencesBetween, withoutStranded } from "@garbage/recurrence";
 import { expect, test } from "vitest";
 
 import { weekly } from "../../../../backend/test/client";
@@ -71,4 +71,36 @@ test("whoever's new pattern drops the other's move is told, and can put both bac
   ]);
   await mine.actOnNotice();
   expect(await week()).toEqual([13, 14]);
+});
+
+test("a new pattern that loses leaves the old one's moves and skips standing", async () => {
+  const first = (type) => ({ ...move(11, 13)(type), skippedDates: [january(14)] });
+  const repattern = (type) => withoutStranded(type, { ...type, ...fridays() });
+  const withSaturdays = () => ({ rules: weekly(1, 4, 6) });
+  const { mine, week } = await meet(withSaturdays, repattern, "older", first);
+  expect(await week()).toEqual([13, 16]);
+  await mine.actOnNotice();
+  expect([await week(), mine.outbox()]).toEqual([[15], []]);
+});
+
+test("a pattern that loses leaves the listed dates that it stood for", async () => {
+  const first = () => ({ rules: [], addedDates: [january(15), january(22)] });
+  const asPattern = () => ({ ...fridays(), addedDates: [] });
+  const { week } = await meet(() => ({ rules: weekly(2) }), asPattern, "older", first);
+  expect(await week()).toEqual([12, 15]);
+});
+
+test("an Undo stands although the pattern that was sent with it loses", async () => {
+  const first = () => ({ skippedDates: [january(11)] });
+  const both = () => ({ rules: weekly(1, 5), skippedDates: [] });
+  const { week, told } = await meet(() => ({ rules: weekly(1, 6) }), both, "older", first);
+  expect([await week(), told]).toEqual([[11, 16], [["lost", "Days: Mon & Fri"]]]);
+});
+
+test("a slip that loses leaves the move that it would have replaced", async () => {
+  const rules = [{ kind: "biweekly", weekdays: [1], anchorDate: "2026-12-28" }];
+  const first = () => ({ rules, movedDates: { [january(11)]: january(13) } });
+  const slip = (type) => moveCycle(type, "2026-12-28", january("04")).fields;
+  const { week } = await meet(() => ({ skippedDates: ["2026-12-28"] }), slip, "older", first);
+  expect(await week()).toEqual([13]);
 });
