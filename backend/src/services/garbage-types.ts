@@ -80,6 +80,15 @@ function validated(fields: GarbageTypeFields): GarbageTypeFields {
   return mergeFields(data, data, []);
 }
 
+/** Days that a whole write leaves out stay as stored, and listed dates keep their `knownUntil`. */
+function withStoredDays(sent: GarbageTypeFields, stored: GarbageTypeFields): GarbageTypeFields {
+  const keepsListedDates = stored.addedDates && !sent.addedDates;
+  const kept = Object.entries(stored).filter(
+    ([name]) => name in DAY_FIELDS || (name === "knownUntil" && keepsListedDates),
+  );
+  return { ...Object.fromEntries(kept), ...sent };
+}
+
 /** Saves the type, or deletes it. `type` is what now stands, whichever write won. */
 export function writeType(
   ctx: Context,
@@ -98,11 +107,8 @@ export function writeType(
       ? { ...row, fields: fieldsOf(row) }
       : await sharedTombstone(tx, householdId);
 
-    // Days that a whole write leaves out stay as stored.
-    const days = Object.entries((!edit.changed && current?.fields) || {}).filter(
-      ([name]) => name in DAY_FIELDS,
-    );
-    const fields = edit.fields && validated({ ...Object.fromEntries(days), ...edit.fields });
+    const kept = edit.changed ? null : current?.fields;
+    const fields = edit.fields && validated(kept ? withStoredDays(edit.fields, kept) : edit.fields);
 
     const outcome = await applyEdit(
       tx,

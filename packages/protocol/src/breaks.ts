@@ -11,15 +11,16 @@ export const NEW_YEAR_ID = "new-year";
 
 /**
  * Gives each break without an id one, made of its dates, so that every device gives the same.
- * A new break over New Year becomes the answer, and an earlier answer stays as an ordinary break.
+ * A yearly break stays the answer about New Year. Otherwise a new break over New Year becomes the
+ * answer, and an earlier year's stays as an ordinary break.
  */
 export function withBreakIds({ breaks, collectsAtNewYear }: HouseholdBreaks): HouseholdBreaks {
   const overNewYear = breaks
     .filter(touchesYearEnd)
     .sort((a, b) => (a.from + a.to < b.from + b.to ? 1 : -1));
   const goesOn = collectsAtNewYear && !overNewYear.some(({ from }) => isYearly(from));
-  const answer =
-    overNewYear.find(({ id }) => !id) ?? overNewYear.find(({ id }) => id === NEW_YEAR_ID);
+  const held = overNewYear.find(({ id }) => id === NEW_YEAR_ID);
+  const answer = held && isYearly(held.from) ? held : (overNewYear.find(({ id }) => !id) ?? held);
 
   const taken = new Set(breaks.map(({ id }) => id));
   function idOf(period: Break): string {

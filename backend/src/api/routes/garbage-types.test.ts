@@ -176,6 +176,16 @@ test("a date list that is left out stays, and an empty one clears it", async () 
   expect([type.addedDates, type.skippedDates]).toEqual([undefined, lists.skippedDates]);
 });
 
+test("listed dates that are left out keep the end of their leaflet", async () => {
+  const { owner } = await ownerAndMember();
+  const listed = { rules: [], addedDates: ["2027-02-02"] };
+  await owner.put({ ...listed, knownUntil: "2027-03-31", updatedAt: at(-9) }, "t");
+  const renamed = await owner.put({ name: "Lamps", rules: [], updatedAt: at(-8) }, "t");
+  expect(renamed.body.type.knownUntil).toBe("2027-03-31");
+  const ended = await owner.put({ ...listed, updatedAt: at(-7) }, "t");
+  expect(ended.body.type.knownUntil).toBeUndefined();
+});
+
 test("two edits that would leave a type with no rule and no date are not merged", async () => {
   const { owner, member } = await ownerAndMember();
   const addedDates = ["2027-02-02"];

@@ -4,6 +4,7 @@ import { expect, test } from "vitest";
 import { weekly } from "../../../../backend/test/client";
 import { family } from "../../../test/family";
 import { NETWORK, newPhone } from "../../../test/phone";
+import { withEdit } from "../dates/break-list";
 import { describeChange } from "../messages/describe-change";
 import { en } from "../messages/en";
 import { sendDeviceToken } from "../reminders/device-token";
@@ -267,4 +268,47 @@ test("an edit that lost to a delete is not forgotten when the author's next one 
   };
   await mine.sync();
   expect(told(mine)).toEqual([["lost", "Name: Tins", "Note: Caps off"]]);
+});
+
+test("a new type whose reply was lost is not called replaced when another member adds to it", async () => {
+  const { mine, theirs } = await family();
+  mine.network = NETWORK.losesReplies;
+  await mine.save("glass", "Glass");
+  await theirs.sync();
+  await theirs.edit("glass", { skippedDates: ["2027-01-18"] });
+  await mine.reconnect();
+  expect([mine.shown("glass").skippedDates, mine.outbox()]).toEqual([["2027-01-18"], []]);
+});
+
+test("a break that is added beside the yearly New Year break leaves a change to that alone", async () => {
+  const { owner, mine, theirs } = await family();
+  const edit = (phone, change) =>
+    phone.edit(owner.householdId, withEdit(phone.shown("", "breaks"), change), { kind: "breaks" });
+  await edit(mine, { next: { from: "12-31", to: "01-03" } });
+  await theirs.sync();
+  const longer = { from: "12-29", to: "01-03" };
+  const once = { from: "2028-01-03", to: "2028-01-05" };
+  await edit(theirs, { old: theirs.shown("", "breaks").breaks[0], next: longer });
+  await edit(mine, { next: once });
+  expect([mine.shown("", "breaks").breaks, mine.outbox()]).toMatchObject([[longer, once], []]);
+});
+
+test("an edit that loses while storage is full is told of, and holds up no other", async () => {
+  const { mine, theirs, onServer } = await family();
+  mine.network = NETWORK.down;
+  await mine.save("cans", "Tins");
+  await mine.save("glass", "Glass");
+  await theirs.save("cans", "Metal");
+  const { multiSet } = mine.storage;
+  mine.storage.multiSet = () => Promise.reject(new Error("Disk full"));
+  await mine.reconnect();
+  expect([mine.names(), await onServer(), mine.outbox()]).toEqual([
+    ["Metal", "Glass"],
+    ["Metal", "Glass"],
+    ["Tins lost"],
+  ]);
+  mine.storage.multiSet = multiSet;
+  await mine.restart();
+  await mine.sync();
+  expect([mine.names(), mine.outbox()]).toEqual([["Metal", "Glass"], ["Tins lost"]]);
 });

@@ -4,7 +4,7 @@ import { TYPE_COLORS, plusDays } from "@garbage/recurrence";
 import { describe, expect, test } from "vitest";
 
 import { family } from "../../../test/family";
-import { NETWORK } from "../../../test/phone";
+import { NETWORK, newPhone } from "../../../test/phone";
 
 /** The phone has found out that it is offline, so it tries no edit. */
 async function goOffline(phone) {
@@ -77,6 +77,19 @@ test("each part of a joined edit wins or loses by its own time", async () => {
   await mine.restart();
   expect(await owner.types()).toMatchObject([{ color: TYPE_COLORS[2], name: "Tins" }]);
   expect(mine.outbox().sort()).toEqual(["Metal replaced", "Tins lost"]);
+});
+
+test.each([
+  ["joined", { skippedDates: ["2027-01-18", "2027-01-21"] }],
+  ["undone", { skippedDates: undefined }],
+])("a tab that slept sends an edit as another tab has since %s it", async (_, later) => {
+  const { backend, owner, mine } = await family();
+  await goOffline(mine);
+  await mine.edit("cans", { skippedDates: ["2027-01-18"] });
+  const tab = await newPhone(backend, { items: mine.items });
+  await mine.edit("cans", later);
+  await tab.sync();
+  expect([(await owner.types())[0].skippedDates, tab.outbox()]).toEqual([later.skippedDates, []]);
 });
 
 test("500 unsent edits of one type are one record and one request", async () => {

@@ -18,23 +18,30 @@ function replaceInMemory(device: Device, old: Edit[], edits: Edit[]): void {
   device.set({ outbox: outbox.sort((a, b) => (editKey(a) < editKey(b) ? -1 : 1)) });
 }
 
+type StorageStep = (edits: Edit[]) => Promise<void>;
+
+/** The signed-in user's stored edits. It stays that user's if they sign out during a write. */
+function storedOutbox({ userId, storage }: Device): Record<"write" | "remove", StorageStep> {
+  const entryOf = (edit: Edit): StorageKey<Edit> => STORAGE_KEYS.edit(userId, edit);
+  return {
+    write: (edits) => storage.writeAll(edits.map((edit) => [entryOf(edit), edit])),
+    remove: (edits) => storage.remove(...edits.map(entryOf)),
+  };
+}
+
 /**
  * Puts the edits in the place of the old ones, all or none. They show at once, so that the next tap
  * builds on them, and are taken back if storage refuses any.
  */
 export async function replaceEdits(device: Device, old: Edit[], edits: Edit[]): Promise<void> {
-  const { userId, state, storage } = device;
-  const entryOf = (edit: Edit): StorageKey<Edit> => STORAGE_KEYS.edit(userId, edit);
-  const write = (all: Edit[]): Promise<void> =>
-    storage.writeAll(all.map((edit) => [entryOf(edit), edit]));
-  const remove = (all: Edit[]): Promise<void> => storage.remove(...all.map(entryOf));
-
+  const { session } = device.state;
+  const { write, remove } = storedOutbox(device);
   replaceInMemory(device, old, edits);
   try {
     await write(edits);
     await remove(without(old, edits));
   } catch (cause) {
-    if (device.state.session === state.session) replaceInMemory(device, edits, old);
+    if (device.state.session === session) replaceInMemory(device, edits, old);
     await remove(without(edits, old))
       .then(() => write(old))
       .catch(() => {});
@@ -45,11 +52,26 @@ export async function replaceEdits(device: Device, old: Edit[], edits: Edit[]): 
 export const dropEdit = (device: Device, edit: Edit): Promise<void> =>
   replaceEdits(device, [edit], []);
 
-/** From now on nothing is joined to the edit. A full disk does not hold it back. */
-export async function markSent(device: Device, { neverSent, ...edit }: Edit): Promise<Edit> {
-  if (neverSent) {
-    replaceInMemory(device, [], [edit]);
-    await device.storage.cache(STORAGE_KEYS.edit(device.userId, edit), edit);
-  }
+/**
+ * Records how far the sending of edits has come. A full disk does not hold that back: the old edits
+ * then stay stored, and get the same answer again after a restart.
+ */
+export async function noteProgress(device: Device, old: Edit[], edits: Edit[]): Promise<void> {
+  const { write, remove } = storedOutbox(device);
+  replaceInMemory(device, old, edits);
+  await write(edits)
+    .then(() => remove(without(old, edits)))
+    .catch(() => {});
+}
+
+/** From now on nothing is joined to the edit. Null if another tab has sent it or taken it back. */
+export async function markSent(device: Device, queued: Edit): Promise<Edit | null> {
+  if (!queued.neverSent) return queued;
+  const marked = ({ neverSent: _, ...edit }: Edit): Edit => edit;
+  replaceInMemory(device, [], [marked(queued)]);
+  // Another tab may have joined more to it than this one has heard of.
+  const stored = await device.storage.read(STORAGE_KEYS.edit(device.userId, queued));
+  const edit = stored && marked(stored.updatedAt > queued.updatedAt ? stored : queued);
+  await noteProgress(device, [queued], edit ? [edit] : []);
   return edit;
 }

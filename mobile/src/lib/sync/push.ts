@@ -3,7 +3,7 @@ import type { Edit, RecordKind } from "../storage/records";
 import type { Device } from "../store/device";
 import { isQueued } from "../store/selectors";
 import { keysOf, sameRecord } from "./changes";
-import { markSent, replaceEdits, sameEdit } from "./outbox";
+import { markSent, noteProgress, sameEdit } from "./outbox";
 import { pull } from "./pull";
 import { RECORD_KINDS } from "./record-kinds";
 import { type Reply, settle, settleRefusal } from "./settle";
@@ -44,7 +44,7 @@ async function pushEdit(device: Device, edit: Edit): Promise<void> {
   if (!first || !sameEdit(first, edit)) return;
   const left =
     typeof answer === "string" ? settleRefusal(edit, answer, next) : settle(edit, answer, next);
-  await replaceEdits(
+  await noteProgress(
     device,
     next ? [edit, next] : [edit],
     left.filter((one) => keysOf(one).length > 0),
@@ -53,7 +53,8 @@ async function pushEdit(device: Device, edit: Edit): Promise<void> {
 
 async function drain(device: Device): Promise<void> {
   for (let edit; (edit = device.state.outbox.find(isQueued));) {
-    await pushEdit(device, await markSent(device, edit));
+    const marked = await markSent(device, edit);
+    if (marked) await pushEdit(device, marked);
   }
 }
 
