@@ -195,7 +195,8 @@ test("Sundays and holidays are red, Saturdays blue, and today says so", async ({
   page,
 }) => {
   await openCalendar({ town, owner, page });
-  const [red, blue] = ["rgb(174, 42, 28)", "rgb(31, 87, 174)"];
+  const red = "rgb(174, 42, 28)";
+  const blue = "rgb(31, 87, 174)";
   for (const [day, color] of [
     ["09", blue],
     ["10", red],

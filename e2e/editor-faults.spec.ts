@@ -1,4 +1,4 @@
-// A form and a list that say what is true, on a small phone and under hasty fingers.
+// The editor and the list on a small phone, under double taps and failed saves.
 import { expect, test } from "./support/fixtures";
 import { addTypes, biweekly, monthly, sameDayTypes, weekly } from "./support/schedules";
 import {

@@ -1,4 +1,4 @@
-// What the editor tells of a rule while it is entered: its next dates, hints, and dates to start on.
+// What the editor shows about a rule as it is entered: its next dates, hints, and start dates.
 
 import { setBreaks } from "./support/calendar";
 import { expect, test } from "./support/fixtures";

@@ -190,7 +190,8 @@ test("a refresh that finds nothing new is one empty reply, and renders nothing",
   }
   await refresh();
 
-  const [before, requests] = [await renders(), []];
+  const before = await renders();
+  const requests = [];
   page.on("request", (request) => request.url().includes("/api/") && requests.push(request));
   expect([await refresh(), requests.length, await renders()]).toEqual([304, 1, before]);
   await owner.put({ name: "Cans" });

@@ -2,7 +2,7 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
-// Both are written into transformed files, and Metro's cache would otherwise keep the old values.
+// Both values are inlined in transformed files, so Metro's cache must change when they do.
 config.cacheVersion = JSON.stringify([require("./app.json"), process.env.EXPO_PUBLIC_SERVER_URL]);
 
 // Metro's own minifier would add about 35 kB to a browser's first visit.

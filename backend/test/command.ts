@@ -23,7 +23,8 @@ export function launch(
     ? ["sh", "-c", `ulimit -f ${maxFileBytes / 512}; exec "$@"`, "sh"]
     : [];
   const loader = script.endsWith(".ts") ? ["--import", "tsx"] : [];
-  const [command, ...words] = [...limit, process.execPath, ...loader, script, ...args];
+  const commandLine = [...limit, process.execPath, ...loader, script, ...args];
+  const [command, ...words] = commandLine;
   const child = spawn(command, words, {
     env: { ...process.env, PORT: "0", LOG_LEVEL: "error", ...env },
   });

@@ -59,7 +59,7 @@ test("losing the network shows the banner at once, and losing only the internet 
   expect(screen.queryByText(/You are offline/)).toBeNull();
   act(() => report({ isConnected: false }));
   expect(screen.getAllByText(/You are offline/)).not.toEqual([]);
-  // The server still answers, which counts for more.
+  // The server still answers, so the app does not count as offline.
   await settle();
   expect(screen.queryByText(/You are offline/)).toBeNull();
 });

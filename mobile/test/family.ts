@@ -9,7 +9,7 @@ export async function family({ skew = 0 } = {}) {
   const theirs = await (await newPhone(backend)).signIn(owner);
   const onServer = async () => (await owner.types()).map(({ name }) => name);
   const remove = (phone) => phone.edit("cans", null);
-  /** Gives the next refresh something to fetch. */
+  /** Edits the type, so that the next refresh has something to fetch. */
   const makeNews = () => theirs.edit("cans", { note: `Note ${backend.clock.now}` });
   return { makeNews, backend, owner, member, mine, theirs, onServer, remove };
 }

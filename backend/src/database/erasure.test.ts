@@ -22,7 +22,7 @@ function readableIn(folder, texts) {
   return texts.filter((text) => bytes.includes(text));
 }
 
-/** An owner with something in every table. Returns the texts that tell of them. */
+/** Makes an owner with rows in every table. Returns the texts that would identify them. */
 async function settle(backend, tag) {
   const owner = await backend.newOwner({ name: `Home ${tag}` }, `Name ${tag}`);
   await owner.put({ name: `Old ${tag}`, updatedAt: "2027-01-01T00:00:00Z" }, `type-${owner.id}`);

@@ -33,7 +33,7 @@ async function household(options = {}) {
   };
 }
 
-/** As a parser reads them that shares no code with the writer. */
+/** The events as read by a parser that shares no code with the writer. */
 const eventsIn = (calendar) =>
   Object.values(parseICS(calendar))
     .filter(({ type }) => type === "VEVENT")

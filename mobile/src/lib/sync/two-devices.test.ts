@@ -176,7 +176,7 @@ class Household {
               shows(notice.fields) &&
               (notice.status === "replaced" || notice.phone === save.phone),
           ),
-          // With the change that it took back, it came to nothing.
+          // The edit and the one that it undid were joined, and cancelled out.
           tookOwnBack: this.saves
             .slice(0, at)
             .some(

@@ -1,30 +1,15 @@
 import type { ReactNode } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { SPACE, usePalette } from "@/components/ui/theme";
+import { SwatchEntry, SwatchKey } from "@/components/ui/swatch-key";
+import { usePalette } from "@/components/ui/theme";
 import { SIGNS } from "@/lib/dates/signs";
 import { useMessages } from "@/lib/messages";
 
 import type { Cues } from "../day-facts";
 import { groundOf } from "../grid/day-cell";
 import { HolidayCorner } from "../grid/holiday-corner";
-
-type EntryProps = { label: string; ground?: StyleProp<ViewStyle>; children?: ReactNode };
-
-function Entry({ label, ground, children }: EntryProps): ReactNode {
-  const { line } = usePalette();
-  return (
-    <View style={styles.entry}>
-      <View aria-hidden style={[styles.swatch, { borderColor: line }, ground]}>
-        {children}
-      </View>
-      <AppText size="tiny" tone="muted" style={styles.label}>
-        {label}
-      </AppText>
-    </View>
-  );
-}
 
 const sign = (text: string): ReactNode => (
   <AppText allowFontScaling={false} style={styles.sign}>
@@ -36,28 +21,41 @@ const sign = (text: string): ReactNode => (
 export function CueKey({ hasHoliday, hasBreak, hasChange, hasCheck }: Cues): ReactNode {
   const t = useMessages();
   const palette = usePalette();
+  const swatch = [styles.swatch, { borderColor: palette.line }];
   return (
-    <View style={styles.key}>
+    <SwatchKey>
       {hasHoliday && (
-        <Entry label={t.calendar.holiday} ground={groundOf({ isHoliday: true }, palette)}>
+        <SwatchEntry
+          label={t.calendar.holiday}
+          swatch={[swatch, groundOf({ isHoliday: true }, palette)]}
+        >
           <HolidayCorner />
-        </Entry>
+        </SwatchEntry>
       )}
-      {hasBreak && <Entry label={t.calendar.break} ground={groundOf({ isBreak: true }, palette)} />}
-      {hasChange && <Entry label={t.calendar.changed}>{sign(SIGNS.changed)}</Entry>}
+      {hasBreak && (
+        <SwatchEntry
+          label={t.calendar.break}
+          swatch={[swatch, groundOf({ isBreak: true }, palette)]}
+        />
+      )}
+      {hasChange && (
+        <SwatchEntry label={t.calendar.changed} swatch={swatch}>
+          {sign(SIGNS.changed)}
+        </SwatchEntry>
+      )}
       {hasCheck && (
-        <Entry label={t.checkYearEnd} ground={groundOf({ needsCheck: true }, palette)}>
+        <SwatchEntry
+          label={t.checkYearEnd}
+          swatch={[swatch, groundOf({ needsCheck: true }, palette)]}
+        >
           {sign(SIGNS.check)}
-        </Entry>
+        </SwatchEntry>
       )}
-    </View>
+    </SwatchKey>
   );
 }
 
 const styles = StyleSheet.create({
-  key: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.md, rowGap: SPACE.xs },
-  entry: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: SPACE.xs + 2 },
   swatch: { width: 18, height: 18, margin: 1, borderWidth: 1, borderRadius: 4, overflow: "hidden" },
   sign: { fontSize: 13, lineHeight: 16, fontWeight: "700", textAlign: "center" },
-  label: { flexShrink: 1 },
 });
