@@ -14,11 +14,13 @@ type Props = Pick<TextProps, "size" | "tone" | "style"> & {
 };
 
 /** A garbage type's name. In English a Japanese one has its kind beside it, or below for want of room. */
-export function TypeName({ name, kindSize = "small", ...text }: Props): ReactNode {
+export function TypeName({ name, kindSize = "small", style, ...text }: Props): ReactNode {
   const kind = kindText(name, useMessages().language);
   return (
     <View style={styles.line}>
-      <AppText {...text}>{name}</AppText>
+      <AppText {...text} style={[styles.name, style]}>
+        {name}
+      </AppText>
       {kind !== undefined && (
         <AppText size={kindSize} tone="muted">
           {kind}
@@ -29,6 +31,8 @@ export function TypeName({ name, kindSize = "small", ...text }: Props): ReactNod
 }
 
 const styles = StyleSheet.create({
+  // A browser would let one long word run past the edge.
+  name: { maxWidth: "100%" },
   line: {
     flexShrink: 1,
     flexDirection: "row",
