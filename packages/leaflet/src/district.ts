@@ -1,5 +1,7 @@
 import { deferring } from "./deferred";
 import { type Entry, type Sheet, byName, emptySheet, isList, joinEntries, leftOut } from "./entry";
+import { withFootnotesApplied } from "./footnotes";
+import { withLabelsResolved } from "./labelled-names";
 import type { District, Leaflet, LeafletContext, Problem, RefusalCode } from "./leaflet";
 import { groupBy } from "./lists";
 import { nameAndNote, numberedApart } from "./names";
@@ -97,7 +99,8 @@ export function leafletOf(read: Sheet[] | RefusalCode, context: LeafletContext):
     withWorkings(
       withSample({ name: written.name }, () => sampleOf(written)),
       () => {
-        const sheet = withDistinctNames(written);
+        const named = withDistinctNames(withLabelsResolved(written));
+        const sheet = withFootnotesApplied(named, context.today);
         return workingsOf(sheet, findRoute(sheet));
       },
     ),

@@ -44,10 +44,12 @@ export function isGarbageName(name: string): boolean {
   return endsInKind(name) || ENDS_IN_GARBAGE.test(words) || kindOf(english) !== undefined;
 }
 
-/** Where a table puts its types, any name is one, unless it names an occasion: 雨天時, 予備日. */
+const OCCASION =
+  /雨天|(?:[日時]|時間|期間|場合|清掃|登録|配布|相談|[検健]診|注射|点検|訓練|\b(?:dates?|days?|times?))$/;
+
+/** Where a table puts its types, any name is one, unless it names an occasion: 予備日, 一斉清掃. */
 export const mayBeType = (name: string): boolean =>
-  isGarbageName(name) ||
-  !/雨天|(?:[日時]|時間|期間|場合|\b(?:dates?|days?|times?))$/.test(fold(name));
+  isGarbageName(name) || ![OCCASION, TOPIC].some((other) => other.test(fold(name)));
 
 /** Whether it holds more of a schedule than a number, or the 水 of 水を切る. */
 export function speaksOfDays(text: string): boolean {

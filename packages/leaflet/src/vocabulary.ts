@@ -26,6 +26,8 @@ export const EVERYWHERE =
 export const PLACE =
   /^(?!(?:収集|対象|お住まいの)?地?区$|(?:収集|対象)地域$).+(?:地区|地域|区域|コース|ブロック|エリア|丁目|[町区])\d*(?: ?\([^()]*\))?$|^(?:地区|地域|コース)[ :]?\w|^(?:district|area|zone|route)\b|\b(?:district|area|zone|chome)$/;
 
+export const SIDE_OF_TOWN = /^(?:[東西南北中]{1,2}[部側]?|中央|山間部|市街地)$/;
+
 /** A page's own date looks like a rule, and is none. */
 export const PAGE_DATE =
   /更新|発行|作成|掲載|公開|改[訂定]|現在|\b(?:updated|published|issued|exported|created)\b/;
@@ -43,6 +45,8 @@ export const OPENING_HOURS =
   /(?:[時分半]|:\d\d|\d ?a\.?m\.?) ?(?:~|-|から|to) ?(?:正午|午後 ?[0-6](?!\d)|1[2-9] ?[:時]|(?:12|[1-6])(?::\d\d)? ?p\.?m)/;
 
 export const COLLECTION = /収集|回収|ごみ出し|\b(?:collect|pick-?up)/;
+
+export const HOWEVER = /^[※ ]*(?:ただし|但し|however)/;
 
 /** Says that some days are not as usual. */
 export const CHANGE =

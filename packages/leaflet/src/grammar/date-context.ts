@@ -61,13 +61,16 @@ export function withoutFiscalYear(text: string): string {
 export const withoutPeriod = (title: string): string =>
   title.replace(MONTHS, " ").replace(FISCAL_YEARS, " ");
 
+function monthIn(text: string): Span | null {
+  const [year = 0, month = 0] = yearFirst(text);
+  return wholeMonth(year, month);
+}
+
 /** The period of a title: 令和9年度, or 令和9年4月~令和10年3月. */
 export function periodIn(title: string): Span | undefined {
   const [, first = "", last = ""] = MONTHS.exec(fold(title)) ?? [];
-  const [start, end] = [first, last].map((text) => {
-    const [year = 0, month = 0] = yearFirst(text);
-    return wholeMonth(year, month);
-  });
+  const start = monthIn(first);
+  const end = monthIn(last);
   const isYear = start && end && yearFrom(start.from).to === end.to;
   return isYear ? { from: start.from, to: end.to } : fiscalYearIn(title);
 }

@@ -164,7 +164,7 @@ export const DATE_PHRASES = compilePhrases([
   { shape: "DATE (topic | colon) comma? DATE moved | DATE moved DATE", read: moved },
 
   // 祝日・年末年始を除く, 年末年始(12/31~1/3)は休み, no collection from Dec 31 to Jan 3
-  { shape: "FEASTS (yearly? DAYS (and? (holiday | newYear))* topic? comma? newYear?)? off", read: daysOff },
+  { shape: "FEASTS (yearly? DAYS (SEP? newYear DAYS)* (and? (holiday | newYear))* topic? comma? newYear?)? off", read: daysOff },
   { shape: "yearly? DAYS (and holiday | and? newYear)* topic? comma? newYear? off", read: daysOff },
   { shape: "newYear? except colon? (WEEKDAY comma? (?= DATE))? (DAY_OFF (SEP | colon)?)* DAY_OFF yearly?", read: daysOff },
   { shape: "newYear? off topic? yearly? DAYS", read: daysOff },

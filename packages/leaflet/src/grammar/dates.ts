@@ -52,7 +52,9 @@ function writtenRanges(tokens: Token[], context: DateContext): WrittenRange[] | 
       if (continues && open?.last) return "unreadable";
       if (continues && open) open.last = date;
       else ranges.push({ first: date });
-      [previous, weekdayBefore, continues] = [date, undefined, false];
+      previous = date;
+      weekdayBefore = undefined;
+      continues = false;
     }
   }
   return ranges;

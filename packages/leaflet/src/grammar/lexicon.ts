@@ -33,6 +33,8 @@ const SUNDAY = `日(?:曜日?)?${AND}`;
 const WEEKEND = `土(?:曜日?)?${AND}${SUNDAY}`;
 const HOLIDAY = "(?:国民の)?祝(?:祭|・?休(?![み止業]))?日?(?:[・、や]?(?:振替休日|休日|祭日))?";
 const OR_HOLIDAYS = ",? (?:and|or|&) (?:public |national )?holidays";
+/** The end of 曜日 after a line break, which is neither Sunday nor the start of 日用品. */
+const WRAPPED_DAY = " 日(?! 曜|の出|よう|(?![月火水木金土第])[一-龠])";
 const COUNT_EN = "(?:once|twice|(?:\\d|three|four|five|six) times)";
 
 /** The place of a word's first letters among `stems`. */
@@ -111,7 +113,7 @@ const ROWS: Row[] = [
   ["newYear", "年末|年始|お?正月(?:三が日)?|三が日|お盆(?:期間)?|(?:year[- ]end(?: (?:and|&) |/))?new[- ]year(?:'?s)?(?: (?:holidays?|break|period))?|year[- ]end(?: holidays?)?"],
   ["holiday", `${HOLIDAY}|振替休日|(?:(?:public|national) )?holidays?`],
   ["season", "[春夏秋冬](?:期間|季間|[期季場])|winter|summer|spring|autumn"],
-  ["weekday", `[${LETTERS}](?: 曜 日|(?: ?曜|よう)(?:日(?!曜)|び)?)`, weekdayIn],
+  ["weekday", `[${LETTERS}](?: 曜 日|(?: ?曜|よう)(?:日(?!曜)|${WRAPPED_DAY}|び)?)`, weekdayIn],
   ["weekday", WEEKDAY_EN, (text) => [among("sun mon tue wed thu fri sat", text)]],
   ["short", `[${LETTERS}][1-5](?![\\d/回時]|[月日](?![1-5](?!\\d)))`, (text) => [...weekdayIn(text), ...numbersIn(text)]],
   ["letter", `[${LETTERS}]`, weekdayIn],
@@ -130,7 +132,7 @@ const ROWS: Row[] = [
   ["collected", `${COLLECT}を?(?:します|行います|(?:し|行っ)て(?:い|おり)ます|あり(?:ます)?)|(?<=祝日[ :は]?)${COLLECT}(?![^;)])`],
   ["label", `の?(?:${COLLECT}(?:曜日|日程|(?:予定|実施|指定)日?|スケジュール|日)?|曜日)|の(?:日程|予定日?|実施日)|の日(?![曜用])|(?:(?:is|are) )?collected|(?:collection|pick-?up)(?: days?| dates?| schedule)?`],
   ["filler", "(?<=ます|です|ません)が|のみ|だけ|限定|の間|の?期間|のため|通年|年間|原則|各|です|します|しています|いたします|行います|行っています|となります|になります|ただし|但し|なお|[のにを#\"]|only|on|in|of|the|is|are|during|for|all year(?: round)?|year[- ]round|days?"],
-  ["footnote", "[*※] ?\\d{1,2}(?![\\d/月日~・,-])"],
+  ["footnote", "[*※] ?\\d{1,2}(?![\\d/月日~・,-]|[週回]目)"],
   ["colon", "[・.]{2,}|[…‥]+|[:=|→⇒]"],
   ["and", "および|及び|ならびに|並びに|[・/&+と]|and"],
   ["comma", "[,、]"],

@@ -54,11 +54,17 @@ export function parse(text: string, context: DateContext): Parsed {
 
   for (let at = 0; at < tokens.length;) {
     const token = tokens[at] as Token;
-    let [length, best] = [0, PHRASES[0]];
+    if (replacesDays(token, tokens[at + 1], clauses)) {
+      clauses.push(...problem("ambiguous"));
+      break;
+    }
+    let length = 0;
+    let best = PHRASES[0];
     for (const phrase of PHRASES) {
       phrase.shape.lastIndex = at;
       if (phrase.shape.test(spelled) && phrase.shape.lastIndex - at > length) {
-        [length, best] = [phrase.shape.lastIndex - at, phrase];
+        length = phrase.shape.lastIndex - at;
+        best = phrase;
       }
     }
     if (length > 0 && best) {
@@ -79,6 +85,12 @@ function isLink(token: Token, next: Token | undefined): boolean {
   if (token.kind === "dash") return !token.glued;
   return isKind(token, "and", "extra") && next !== undefined;
 }
+
+/** 第1水→第2水 is a change of days, and does not say when. */
+const replacesDays = (token: Token, next: Token | undefined, before: Clause[]): boolean =>
+  /[→⇒]/.test(token.text) &&
+  next !== undefined &&
+  before.some(({ is }) => is === "pattern" || is === "dates");
 
 function reasonFor(tokens: Token[], text: string): ProblemCode {
   if (!tokens.some(isCore) && !/[\d日月火水木金土]/.test(fold(text))) return "no_rule";

@@ -115,7 +115,7 @@ export const PATTERN_PHRASES = compilePhrases([
   // 毎月第1・3水曜, last Friday of the month
   { shape: `(monthly | every)? comma? ${NTH} monthly?`, read: nth },
   // 水曜(第1・3)
-  { shape: "monthly? WEEKDAYS WEEKS week? (?! SEP? (WEEK | WEEKDAY | month | day) | week | topic? off)", read: nth },
+  { shape: "monthly? WEEKDAYS WEEKS week? (?! SEP? (WEEK | WEEKDAY | month | day) | tilde month | week | topic? off)", read: nth },
   // 隔週(第1・3)水曜
   { shape: `cycle ${NTH} | ${NTH} cycle`, read: fortnightlyNth },
   // 水1, 水1・3

@@ -60,7 +60,7 @@ function withoutWeekdays(rule: Rule, off: { weeks: number[]; weekdays: number[] 
 }
 
 /** Null if the rules cannot hold what is left. */
-function withoutOff(rules: Rule[], clauses: Clause[]): Rule[] | null {
+export function withoutOff(rules: Rule[], clauses: Clause[]): Rule[] | null {
   const monthsOff = clausesOf(clauses, "monthsOff").flatMap(({ months }) => months);
   let left = rules.map((rule) => {
     const months = (rule.months ?? ALL_MONTHS).filter((month) => !monthsOff.includes(month));

@@ -8,6 +8,8 @@ export type Look = {
   isUnseen: boolean;
   isMenu: boolean;
   isLink: boolean;
+  /** The id of the element that a tap on it opens. */
+  target?: string;
   isHeading: boolean;
   isRaised: boolean;
   keepsSpaces: boolean;
@@ -38,15 +40,19 @@ const BLOCKS = setOf(
 export const endsLine = (name: string): boolean =>
   BLOCKS.has(name) || HEADINGS.has(name) || MENUS.has(name);
 
-export function lookOf(name: string, attributes: Attributes, outer: Look): Look {
+const targetOf = (attributes: Attributes): string | undefined =>
+  attributes["aria-controls"] ?? /^#(.+)/.exec(attributes.href ?? "")?.[1];
+
+/** A panel is a tab or a section that a tap would show, so it is read even while it is closed. */
+export function lookOf(name: string, attributes: Attributes, outer: Look, isPanel: boolean): Look {
   const { style = "", role = "", hidden, href } = attributes;
-  // A closed tab or section holds another district's days, which a tap would show.
-  const isFolded = role === "tabpanel" || hidden === "until-found";
+  const isFolded = isPanel || hidden === "until-found";
   const isHidden = !isFolded && (hidden !== undefined || UNSEEN_STYLE.test(style));
   return {
     isUnseen: outer.isUnseen || UNSEEN.has(name) || isHidden,
     isMenu: outer.isMenu || MENUS.has(name) || MENU_ROLES.has(role),
-    isLink: outer.isLink || (name === "a" && href !== undefined),
+    isLink: outer.isLink || (name === "a" && href !== undefined) || "aria-controls" in attributes,
+    target: targetOf(attributes) ?? outer.target,
     isHeading: outer.isHeading || HEADINGS.has(name),
     isRaised: outer.isRaised || name === "sup",
     keepsSpaces:

@@ -3,10 +3,11 @@ import { Parser } from "htmlparser2";
 
 import { isGarbageName, mentionsGarbage } from "../evidence";
 import { has } from "../grammar/shape";
-import { tokenize } from "../grammar/tokenize";
+import { fold, tokenize } from "../grammar/tokenize";
 import { LEAFLET_LIMITS } from "../leaflet";
 import { tidy } from "../names";
 import type { PagePart } from "../page/read-page";
+import { PLACE } from "../vocabulary";
 import { type Attributes, type Look, PLAIN, endsLine, lookOf } from "./elements";
 import { type Cell, filledGrid } from "./grid";
 
@@ -34,6 +35,10 @@ const statesRule = (text: string): boolean =>
   has(tokenize(tidy(text.slice(0, 200))), "weekday", "letter") &&
   !/\d[月/]\d/.test(text);
 
+const LONGEST_LABEL = 100;
+
+const isPlace = (text: string): boolean => text.length < LONGEST_LABEL && PLACE.test(fold(text));
+
 class PageBuilder {
   readonly page: PagePart[] = [];
   isTooLong = false;
@@ -41,6 +46,10 @@ class PageBuilder {
   private readonly looks: Look[] = [];
   private readonly tables: OpenTable[] = [];
   private readonly budget = { cells: 0 };
+  /** The text of each tab, by the id of its panel. */
+  private readonly tabs = new Map<string, string>();
+  /** The heading that the last panel was given from its tab. */
+  private tabHeading?: PagePart;
   private line = {
     text: "",
     pictures: [] as string[],
@@ -54,7 +63,8 @@ class PageBuilder {
   }
 
   open(name: string, attributes: Attributes): void {
-    this.looks.push(lookOf(name, attributes, this.look));
+    const isPanel = this.openPanel(name, attributes);
+    this.looks.push(lookOf(name, attributes, this.look, isPanel));
     this.isTooLong ||= this.looks.length > LEAFLET_LIMITS.nesting;
     if (this.look.isUnseen) return;
     if (endsLine(name)) this.endLine();
@@ -82,8 +92,10 @@ class PageBuilder {
   }
 
   addText(text: string): void {
-    const { isUnseen, isRaised, keepsSpaces } = this.look;
+    const { isUnseen, isRaised, keepsSpaces, target } = this.look;
     if (isUnseen) return;
+    if (target)
+      this.tabs.set(target, `${this.tabs.get(target) ?? ""}${text.trim()}`.slice(0, LONGEST_LABEL));
     const spaced = keepsSpaces ? text : text.replace(/[ \t\n\f]+/g, " ");
     // Raised, the 1 of 水¹ is a footnote's mark, and not the first Wednesday.
     this.line.text += isRaised ? spaced.replace(/^[(（]?(\d+)[)）]?$/, " ※$1") : spaced;
@@ -104,6 +116,21 @@ class PageBuilder {
     while (this.tables.length > 0) this.endTable();
   }
 
+  /** Whether the element is a tab's panel or a district's section. A panel is headed by its tab. */
+  private openPanel(name: string, { id = "", role }: Attributes): boolean {
+    const isTab = role === "tabpanel";
+    if (this.look.isUnseen || !(isTab || /^(?:div|section|dd)$/.test(name))) return false;
+    this.endLine();
+    const above = this.parts.at(-1);
+    const heading = above && "text" in above && above.role === "heading" ? above.text : "";
+    const text = this.tabs.get(id) ?? "";
+    if (text && text !== heading && (isTab || isPlace(text))) {
+      this.tabHeading = { text, role: "heading" };
+      this.parts.push(this.tabHeading);
+    }
+    return isTab || isPlace(text) || isPlace(heading);
+  }
+
   private noteLook(): void {
     const { line, look } = this;
     line.isHeading ||= look.isHeading;
@@ -120,6 +147,9 @@ class PageBuilder {
         : `${written} ${pictures.join("、")}`.trim();
     this.line = { text: "", pictures: [], isHeading: false, isMenu: true, isLink: true };
     if (!text) return;
+    const above = this.parts.at(-1);
+    const repeatsTab = above && above === this.tabHeading && "text" in above && text === above.text;
+    if (repeatsTab) return;
     if (isMenu || (isLink && !isHeading && !statesRule(text)))
       this.parts.push({ text, role: "other_text" });
     else this.parts.push(isHeading ? { text, role: "heading" } : { text });

@@ -27,7 +27,8 @@ function scheduleOf(
   { holidays }: LeafletContext,
 ): Schedule {
   const named = occurrencesBetween({ ...pattern, breaks }, span.from, span.to, holidays);
-  const [isNamed, isDue] = [new Set(named), new Set(dates)];
+  const isNamed = new Set(named);
+  const isDue = new Set(dates);
   return {
     ...pattern,
     addedDates: dates.filter((date) => !isNamed.has(date)),
@@ -60,7 +61,8 @@ function findBreaks(days: Day[], lists: IsoDate[][], schedules: (Schedule | unde
     const off = stretch.filter(
       (date) => missed.has(date) || (isNewYear && /-(?:12-31|01-0[1-3])$/.test(date)),
     );
-    const [from, to] = [off[0] as IsoDate, off.at(-1) as IsoDate];
+    const from = off[0] as IsoDate;
+    const to = off.at(-1) as IsoDate;
     const isBreak = isNewYear || (stopped.length > 1 && types.length > 1);
     return isBreak && daysFrom(from, to) < LONGEST_BREAK ? [{ from, to }] : [];
   });

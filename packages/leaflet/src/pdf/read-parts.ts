@@ -4,7 +4,7 @@ import { type PagePart, readPage } from "../page/read-page";
 import { problemAt } from "../problem";
 import type { Page } from "./page";
 import { layoutOf } from "./table/layout";
-import { isTypeName } from "./wording";
+import { RULE_PART, isTypeName } from "./wording";
 
 /** A table that goes on in the next column or on the next page may not repeat its header. */
 function withHeadersRepeated(parts: PagePart[]): PagePart[] {
@@ -50,6 +50,13 @@ const loosePartsOf = ({ problems }: Sheet): number =>
     ),
   ).length;
 
+/** A stray line with pieces of several rules is the rest of a table's wrapped cells. */
+const isMiscut = ({ problems }: Sheet): boolean =>
+  problems.some(
+    ({ code, text }) =>
+      code === "unknown_name" && text.split(" ").filter((word) => RULE_PART.test(word)).length > 2,
+  );
+
 export function readParts(pages: Page[], today: string): Sheet[] {
   const layouts = pages.map(layoutOf);
   const read = readPage(withHeadersRepeated(layouts.flatMap(({ parts }) => parts)), today);
@@ -67,9 +74,12 @@ export function readParts(pages: Page[], today: string): Sheet[] {
   const tangled = pages.find(
     (_, at) => layouts[at]?.hasBrokenTable || (!isTable && layouts[at]?.isTangled),
   );
+  const hasMiscutColumns = sheets.some(isMiscut);
   return sheets.map((sheet) => {
     const doubted =
-      withCalendar ?? tangled ?? (!isTable && loosePartsOf(sheet) > 0 ? pages[0] : undefined);
+      withCalendar ??
+      tangled ??
+      (hasMiscutColumns || (!isTable && loosePartsOf(sheet) > 0) ? pages[0] : undefined);
     const others = sheet.problems.filter(({ code }) => code !== "calendar_not_read");
     return doubted
       ? { ...sheet, problems: [...notRead(doubted.number).problems, ...others] }

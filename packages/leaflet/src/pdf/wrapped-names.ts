@@ -15,6 +15,7 @@ function isWrapped(start: string, next: string, wholeNames: string[]): boolean {
   if (isOpen(start)) return true;
   if (NOT_COLLECTED.test(start) || NOT_COLLECTED.test(next)) return false;
   if (NAME_START.test(start) || NAME_END.test(next)) return true;
+  if (start === "大型" && /^(?:[可不]燃|金属)/.test(next)) return true;
   const ownKinds = [...kindsOf(start), ...kindsOf(next)];
   const kinds = kindsOf(start + next);
   if (kinds.some((kind) => !ownKinds.includes(kind))) return true;

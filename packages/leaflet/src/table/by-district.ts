@@ -34,8 +34,19 @@ function ruleIn(heading: string): string {
   return has(tokenize(rule), ...kinds) ? rule : "";
 }
 
-function readCell(cell: string, headingRule: string, context: DateContext): Reading {
+function readCell(
+  cell: string,
+  heading: string,
+  headingRule: string,
+  context: DateContext,
+): Reading {
   const alone = readRule(cell, context);
+  // 第1・3 under 缶（水曜日）
+  const [weekday, ...more] = tokenize(heading.slice(0, 200)).filter(
+    ({ kind }) => kind === "weekday" || kind === "letter",
+  );
+  if (alone.problem === "needs_weekday" && weekday && more.length === 0 && !headingRule)
+    return readRule(`${cell} ${weekday.text}`, context);
   if (!headingRule || alone.problem) return alone;
   const joined = readRule(`${headingRule} ${cell}`, context);
   // A cell that gives its own weeks or dates may only repeat its heading.
@@ -61,7 +72,9 @@ function typesOf(table: Table): TypeColumns[] {
   const { header, headings, ruleColumns, caption, captionType, context } = table;
   // One month, or a year, says when the leaflet came out.
   const isSeason = /^[^年]*\d ?月? ?(?:~|から) ?\d+ ?月[^年]*$/.test(fold(caption));
-  const captionRule = isSeason ? ruleIn(caption) : "";
+  const saysWeeks =
+    captionType && has(tokenize(caption), "ordinal", "cycle", "parity", "frequency");
+  const captionRule = isSeason || saysWeeks ? ruleIn(caption) : "";
   const isWeeks = (column: number): boolean => /週\)?$/.test(headings[column] ?? "");
   const weekColumns = [...headings.keys()].filter(isWeeks);
   const types: TypeColumns[] = [];
@@ -79,7 +92,7 @@ function typesOf(table: Table): TypeColumns[] {
     types.push({
       name,
       columns: [column],
-      read: remembering((cell) => readCell(cell, rule, context)),
+      read: remembering((cell) => readCell(cell, heading, rule, context)),
     });
   }
   return types;

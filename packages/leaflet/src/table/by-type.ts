@@ -3,11 +3,11 @@ import { isGarbageName, speaksOfDays } from "../evidence";
 import { has } from "../grammar/shape";
 import { fold, isCore, isKind } from "../grammar/tokenize";
 import { groupBy } from "../lists";
-import { bareName, placesIn } from "../names";
+import { bareName, placesIn, tidy } from "../names";
 import type { Line } from "../text/line";
 import { readLines } from "../text/read-text";
 import { isDoubtfulName } from "../text/split-line";
-import { EVERYWHERE, NO_COLLECTION, OPENING_HOURS, QUALIFIER } from "../vocabulary";
+import { EVERYWHERE, NAME_WRAP, NO_COLLECTION, OPENING_HOURS, QUALIFIER } from "../vocabulary";
 import {
   NOTE_HEADING,
   OTHER_HEADING,
@@ -30,6 +30,13 @@ import { type Table, districtNameOf, holidayWordsOf } from "./table";
 const isRulePart = (heading: string): boolean =>
   has(openingOf(heading), "month", "parity", "season");
 
+/** 第1・3 of the heading 収集日（第1・3週）, and nothing of 第1自治会. */
+function weeksIn(heading: string): string {
+  const tokens = openingOf(heading);
+  if (has(tokens, "word") || !has(tokens, "ordinal", "cycle")) return "";
+  return tokens.map(({ text }) => text).join("");
+}
+
 /** What one cell adds to its row's rule, or to its note. */
 function partOf(row: Row, column: number, table: Table): { rule?: string; note?: string } {
   const { header, headings, nameColumn = 0, ruleColumns, districtColumns } = table;
@@ -49,6 +56,8 @@ function partOf(row: Row, column: number, table: Table): { rule?: string; note?:
   if (isOtherDaysHeading(heading))
     return NO_COLLECTION.test(heading) ? { rule: `(${header?.cells[column]}: ${cell})` } : {};
   const isRule = ruleColumns.includes(column) || isRuleHeading(heading);
+  const weeks = isRule && !has(openingOf(cell), "ordinal", "th", "every") && weeksIn(heading);
+  if (weeks) return { rule: `; ${weeks} ${cell};` };
   if (isRule) return { rule: /週|week/.test(heading) ? asWeeks(cell) : cell };
   if (NOTE_HEADING.test(heading)) return namesDays ? { rule: `(${cell})` } : { note: cell };
   if (column < nameColumn) return namesDays ? { rule: cell } : {};
@@ -71,11 +80,17 @@ function hasRivalRules({ cells }: Row, { headings, ruleColumns }: Table): boolea
   return rules.length > 1 && (last >= 0 || !rules.every(isWeekdayCell));
 }
 
-/** The row as a name and a rule, without the columns in `ignored`. */
-export function lineOf(row: Row, table: Table, ignored = new Set<number>()): Line {
+/** The brackets of 缶（第1・3） or 剪定枝（4月～11月） are part of the rule. */
+function nameAndLimits(cell: string): { name: string; limits: string[] } {
+  const limits = (
+    cell.slice(0, 200).match(/[(（][^(（)）]*[)）]|(?<= )[週月年][\d０-９]回$/g) ?? []
+  ).filter(speaksOfDays);
+  return { name: bareName(limits.reduce((rest, limit) => rest.replace(limit, ""), cell)), limits };
+}
+
+function lineOf(row: Row, name: string, table: Table, ignored: Set<number>): Line {
   const { header, headings, nameColumn = 0, ruleColumns } = table;
   const { line, text, cells } = row;
-  const name = cells[nameColumn] ?? "";
   if (row.isUneven) return { line, text, role: "uneven_row" };
   const isText =
     !header &&
@@ -100,9 +115,33 @@ export function lineOf(row: Row, table: Table, ignored = new Set<number>()): Lin
   const parts = [...row.written.keys()]
     .filter((column) => !ignored.has(column) && !isMerged(column))
     .map((column) => partOf(row, column, table));
-  const rule = parts.flatMap((part) => part.rule ?? []).join(" ");
+  const type = nameAndLimits(name);
+  if (has(openingOf(type.name), "ordinal", "cycle", "parity", "month", "frequency"))
+    return { line, text, role: "ambiguous" };
+  const rule = [...parts.flatMap((part) => part.rule ?? []), ...type.limits].join(" ");
   const notes = parts.flatMap((part) => part.note ?? []);
-  return { line, text, cells: { name: bareName(name), rule, isNameLast, notes } };
+  return { line, text, cells: { name: type.name, rule, isNameLast, notes } };
+}
+
+/**
+ * The row as a name and a rule, without the columns in `ignored`. Beside a day, each line of the
+ * name's cell may be a type of its own.
+ */
+export function linesOfRow(row: Row, table: Table, ignored = new Set<number>()): Line[] {
+  const { header, nameColumn = 0, ruleColumns } = table;
+  const stacked = (row.written[nameColumn] ?? "")
+    .slice(0, 500)
+    .split(NAME_WRAP)
+    .join("")
+    .split("\n")
+    .map(tidy);
+  const areTypes =
+    header &&
+    stacked.length > 1 &&
+    ruleColumns.every((column) => column < nameColumn) &&
+    stacked.every((name) => isGarbageName(name) && !/^[(（※]/.test(name));
+  const names = areTypes ? stacked : [row.cells[nameColumn] ?? ""];
+  return names.map((name) => lineOf(row, name, table, ignored));
 }
 
 function hasColumnEach({ headings, ruleColumns }: Table): boolean {
@@ -153,7 +192,7 @@ export function readByType(table: Table): Sheet[] {
           const others = new Set(columns.filter((column) => !own.includes(column)));
           return body
             .filter(({ cells, isUneven }) => isUneven || own.some((column) => cells[column]))
-            .map((row) => lineOf(row, table, others));
+            .flatMap((row) => linesOfRow(row, table, others));
         }),
     );
   }
@@ -175,7 +214,7 @@ export function readByType(table: Table): Sheet[] {
       const names = new Set(listed.map(nameOf));
       const missing = firstOfEach.filter((row) => !names.has(nameOf(row)));
       return [
-        ...listed.map((row) => lineOf(row, table)),
+        ...listed.flatMap((row) => linesOfRow(row, table)),
         ...missing.map((row): Line => ({
           line: row.line,
           text: nameOf(row),

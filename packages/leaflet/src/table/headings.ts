@@ -19,7 +19,10 @@ export const OTHER_HEADING =
 
 export const HOLIDAY_HEADING = /^(?:祝祭?日|祝・?休日|(?:\w+ ){0,2}holidays?)(?!.*[(])/;
 
-/** Its days are those of an office, or days without collection. */
+const BOOKING_OR_SPARE =
+  /(?<!要|事前|[ ※])(?:申し?込み?|予約)(?:日|期間)?$|締め?切|〆|期限|予備日|^雨天/;
+
+/** Its days are those of an office or a booking, or days without collection. */
 export const isOtherDaysHeading = (heading: string): boolean => {
   const outside = heading.replace(/\([^()]*\)/g, "");
   return (
@@ -27,6 +30,7 @@ export const isOtherDaysHeading = (heading: string): boolean => {
     [
       OFFICE,
       DROP_OFF,
+      BOOKING_OR_SPARE,
       /休[み止業]|運休|年末|年始|\b(?:closed|closure|suspen\w+|no collection)\b/,
     ].some((words) => words.test(outside))
   );

@@ -2,7 +2,7 @@ import { mentionsGarbage } from "../evidence";
 import { has } from "../grammar/shape";
 import { fold } from "../grammar/tokenize";
 import { range, unique } from "../lists";
-import { OFFICE, PAGE_DATE, TITLE } from "../vocabulary";
+import { OFFICE, PAGE_DATE, PLACE, SIDE_OF_TOWN, TITLE } from "../vocabulary";
 import {
   type Column,
   columnsOf,
@@ -48,7 +48,8 @@ function weekLayout(rows: Row[]): Layout | undefined {
   const at = rows.findIndex(({ cells }) => cells.some(isRuleCell));
   const header = rows[at];
   const below = rows[at + 1];
-  if (!header || !below || below.cells.slice(1).some(isRuleCell)) return undefined;
+  const isOnlyRule = (cell: string): boolean => isRuleCell(cell) && !mentionsGarbage(cell);
+  if (!header || !below || below.cells.slice(1).some(isOnlyRule)) return undefined;
   const columns = columnsOf(header, rows.slice(at + 1)).filter(({ heading }) =>
     isWeekdayCell(heading),
   );
@@ -128,6 +129,9 @@ function districtRoles(columns: Column[], firstRule: Column): Roles {
   };
 }
 
+const isPlaceCell = (cell: string): boolean =>
+  [PLACE, SIDE_OF_TOWN].some((words) => words.test(fold(cell.slice(0, 60))));
+
 /** A table with so many rows of one date each is a calendar, wherever its names stand. */
 const LONG_DIARY = 20;
 
@@ -151,11 +155,12 @@ function rolesOf(columns: Column[], hasHeader: boolean, isOfOneType: boolean): R
   const names = headed ?? garbage[0];
   const districts = districtColumnsOf(columns);
   // A type that comes again and again is listed for each district, with or without a heading.
-  const leading = texts.filter(
-    (column) => column.at < (names?.at ?? 0) && !garbage.includes(column),
+  const unheaded = texts.filter(
+    (column) =>
+      (column.at < (names?.at ?? 0) || mostly(column, isPlaceCell)) && !garbage.includes(column),
   );
   const districtColumns = placesOf(
-    districts.length === 0 && names && hasRepeats(names) ? leading : districts,
+    districts.length === 0 && names && hasRepeats(names) ? unheaded : districts,
   );
 
   if (isDiary && (names || columns.some(({ heading }) => mentionsGarbage(heading)))) {

@@ -15,14 +15,14 @@ import {
 } from "../vocabulary";
 import { readByDate } from "./by-date";
 import { readByDistrict } from "./by-district";
-import { hasDistricts, lineOf, readByType } from "./by-type";
+import { hasDistricts, linesOfRow, readByType } from "./by-type";
 import { readByWeek } from "./by-week";
 import { NOTE_HEADING, isOtherDaysHeading, namesType } from "./headings";
 import { type Layout, layoutOf } from "./layout";
 import { withOneHeader, withTownsCarriedDown } from "./merged-cells";
 import { isMonthGrid, listedDays } from "./month-grid";
 import { withMonthsJoined } from "./months";
-import { withBlocksStacked, withDistrictsDown, withWholeDates } from "./reshape";
+import { withBlocksStacked, withDistrictsDown, withMarksAsRules, withWholeDates } from "./reshape";
 import { type Row, asLine, filledCells, isDateCell, isRuleCell } from "./rows";
 import type { Setting, Table } from "./table";
 
@@ -154,7 +154,8 @@ function isUnderOtherDays(caption: string, { districtColumns }: Layout): boolean
 /** Takes one table's rows, with any lines of text that interrupt it. */
 export function readTable(written: Row[], setting: Setting): TableReading {
   if (isMonthGrid(written)) return readMonthGrid(written, setting);
-  const dated = withMonthsJoined(withWholeDates(withBlocksStacked(written)), setting.context);
+  const plain = withWholeDates(withBlocksStacked(withMarksAsRules(written)));
+  const dated = withMonthsJoined(plain, setting.context);
   if (!dated) return notRead(written, "calendar_not_read");
   const rows = withOneHeader(setting.captionType ? withDistrictsDown(dated) : dated);
   const sample = rows.filter(({ cells }) => cells.length > 1).slice(0, SAMPLE_ROWS);
@@ -186,8 +187,8 @@ export function readTable(written: Row[], setting: Setting): TableReading {
   };
   if (rowIs === "type" && !hasDistricts(table)) {
     // A line between two rows may speak of the row above it.
-    const lines = placed.map((own) =>
-      own.isBody ? lineOf(checked(own.row), table) : asLine(own.row),
+    const lines = placed.flatMap((own) =>
+      own.isBody ? linesOfRow(checked(own.row), table) : asLine(own.row),
     );
     return { lines, table };
   }

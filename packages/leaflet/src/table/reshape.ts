@@ -2,16 +2,18 @@
 import { isGarbageName } from "../evidence";
 import { fold } from "../grammar/tokenize";
 import { range } from "../lists";
+import { saysHowOften } from "../text/block";
 import { widthOf } from "./columns";
 import { isBareRuleHeading } from "./headings";
 import { knownHeadings } from "./layout";
-import { type Row, filledCells, isRuleCell, withCells } from "./rows";
+import { type Row, filledCells, isRuleCell, isWeekdayCell, withCells } from "./rows";
 
 /** The same columns twice across the page become one long table. */
 export function withBlocksStacked(rows: Row[]): Row[] {
   const at = rows.slice(0, 10).findIndex((row) => knownHeadings(row) > 1);
   const header = rows[at];
-  if (!header) return rows;
+  // Under a row of weekdays, a name comes twice because it is collected twice a week.
+  if (!header || rows.slice(0, at).some((row) => row.cells.some(isWeekdayCell))) return rows;
   const { cells } = header;
   // Each block may give its first column a heading of its own.
   const width = cells.indexOf(cells[1] ?? "", 2) - 1;
@@ -33,6 +35,34 @@ export function withBlocksStacked(rows: Row[]): Row[] {
     }),
   );
   return [...rows.slice(0, at), withCells(header, cells.slice(0, width)), ...blocks];
+}
+
+const MARK = /^[○〇◯●]$/;
+
+/** A row per type, with ○ or 第1・3 under its weekdays, becomes the type and its rule. */
+export function withMarksAsRules(rows: Row[]): Row[] {
+  const [header, ...body] = rows;
+  const weekdays = header?.cells.slice(1) ?? [];
+  if (!header || weekdays.length < 5 || !weekdays.every(isWeekdayCell)) return rows;
+  const marks = body
+    .flatMap(({ cells }) => cells.slice(1))
+    .filter((cell) => cell && !saysHowOften(cell.slice(0, 48)));
+  // Two different marks have a key, which may give each its own weeks.
+  const isPlain =
+    marks.every((mark) => MARK.test(mark) && mark === marks[0]) &&
+    body.every(
+      ({ cells, written }) =>
+        isGarbageName(cells[0] ?? "") && written.length === header.cells.length,
+    );
+  if (!isPlain) return rows;
+  const types = body.map((row) => {
+    const [name = "", ...cells] = row.cells;
+    const rules = cells.flatMap((cell, at) =>
+      cell ? `${cell.replace(MARK, "毎週")} ${weekdays[at]}` : [],
+    );
+    return withCells(row, [name, rules.join("; ")]);
+  });
+  return [withCells(header, ["種類", "収集日"]), ...types];
 }
 
 /** No table that is read on its side has more rows or columns. */

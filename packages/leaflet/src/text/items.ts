@@ -163,7 +163,10 @@ function noticePart(text: string, context: DateContext): Part[] | undefined {
   const part = rulePart({ name: "", rule }, [], context);
   const isRead = !hasClause(part.clauses, "problem");
   const namesType = ({ name }: Piece): boolean => isGarbageName(name) && !ALL_GARBAGE.test(name);
-  if (splitLine(rule).some(namesType)) return undefined;
+  const named = splitLine(rule).find(namesType);
+  // In 祝日は休みですが、可燃ごみは収集します the type is the exception to the days off.
+  const isExempt = named?.isNameLast && named.rule.includes("。");
+  if (named) return isExempt ? problem("ambiguous") : undefined;
   if (isRead && part.says === "exceptions" && !mentionsGarbage(rule)) return [part];
   const mayChangeDays =
     has(tokenize(rule), "holiday", "newYear") &&

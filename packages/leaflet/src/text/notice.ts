@@ -1,8 +1,8 @@
 // Towns wrap what they say of holidays and the New Year in politeness, and join their offices to it.
 // This takes off only what cannot change the meaning. The grammar must still read all that is left.
-import { speaksOfDays } from "../evidence";
+import { namesOneKind, speaksOfDays } from "../evidence";
 import { fold } from "../grammar/tokenize";
-import { COLLECTION, DROP_OFF, OFFICE } from "../vocabulary";
+import { COLLECTION, DROP_OFF, HOWEVER, OFFICE } from "../vocabulary";
 
 const ALL =
   "(?:(?:家庭|すべての|全ての)?(?:ごみ|ゴミ)(?:[・とや]資源物?)?|資源物?[・とや](?:ごみ|ゴミ))";
@@ -18,6 +18,7 @@ const PLAINER: [RegExp, string][] = [
   [new RegExp(`${SERVICE}${AND}(収集|回収)(?:ともに?|も)?`, "g"), "$1"],
   [/(?:ので)?、?ご(?:注意|了承|協力|理解)(?:ください|下さい|願います)/g, ""],
   [/(?:について|につきまして|期間中|の期間)(?=[はも])|原則として|基本的に/g, ""],
+  [/(?<=祝.{0,30})\(振替休日[をも]?含(?:む|みます)\)/g, ""],
   [/(?:収集|回収)日が(?=祝)/g, ""],
   [/(?<=ます|です|ません)が、?|,? but /g, "。"],
   [/^(?:garbage|trash|waste) (?:is |will be )?/, ""],
@@ -25,6 +26,12 @@ const PLAINER: [RegExp, string][] = [
   [/collection (?:is|are) (?=closed|suspended)/g, ""],
   [/(?:also )?collected (?:as usual |even )?on (?=(?:\w+ )?holidays)/g, "including "],
 ];
+
+/** A sentence with no days may still say whom the others are for: ただし可燃ごみは収集します. */
+const limitsOthers = (sentence: string): boolean =>
+  namesOneKind(sentence)
+    ? !/ください|下さい/.test(sentence)
+    : HOWEVER.test(sentence) && COLLECTION.test(sentence);
 
 /** The sentences of a line that speak of collection days, in their plainest words. */
 export function plainNotice(text: string): string {
@@ -35,7 +42,10 @@ export function plainNotice(text: string): string {
     .filter((sentence) => {
       if (COLLECTION.test(sentence)) isOfOffice = false;
       else isOfOffice ||= OFFICE.test(sentence) || DROP_OFF.test(sentence);
-      return !isOfOffice && (speaksOfDays(sentence) || /休|除|ません|\bnot?\b/.test(sentence));
+      return (
+        !isOfOffice &&
+        (speaksOfDays(sentence) || limitsOthers(sentence) || /休|除|ません|\bnot?\b/.test(sentence))
+      );
     })
     .join("。");
 }

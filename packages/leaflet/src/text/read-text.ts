@@ -8,13 +8,14 @@ import { LEAFLET_LIMITS } from "../leaflet";
 import { namesIn } from "../names";
 import { problemAt } from "../problem";
 import { type Block, areShort, hasLostItsMonth, isScrambled } from "./block";
+import { withDistrictHeadings } from "./district-headings";
 import { withExamplesAside } from "./examples";
 import { type RuleItem, hasClause, itemsOf } from "./items";
 import type { Line } from "./line";
 import { withoutMonthGrids } from "./month-grids";
 import { type Section, outlineOf } from "./outline";
 import { withRulesAbove } from "./reorder";
-import { addTypes } from "./same-name";
+import { addTypes, isLabel } from "./same-name";
 import { aboutCollection } from "./subject";
 import { unwrapped } from "./unwrap";
 
@@ -77,6 +78,7 @@ function addNotice(sheet: Sheet, { rule, context, source, clauses }: RuleItem): 
   const mayBeForOneType =
     hasClause(clauses, "limits", "monthsOff", "dates") ||
     !areShort(reading.daysOff) ||
+    reading.remarks.some(isLabel) ||
     Boolean(closed?.weeks.length) ||
     more.length > 0;
   if (clauses.length === 0 || reading.problem === "no_rule")
@@ -110,6 +112,7 @@ export function readLines(
   contextAt: (line: number) => DateContext,
 ): { shared: Sheet; districts: Sheet[] } {
   const items = itemsOf(unwrapped(withoutMonthGrids(lines)), contextAt);
-  const outline = outlineOf(withRulesAbove(aboutCollection(withExamplesAside(items))));
+  const relevant = aboutCollection(withExamplesAside(items));
+  const outline = outlineOf(withRulesAbove(withDistrictHeadings(relevant)));
   return { shared: sheetOf(outline.shared), districts: outline.districts.map(sheetOf) };
 }

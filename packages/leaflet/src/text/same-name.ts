@@ -6,14 +6,16 @@ import { fold, tokenize } from "../grammar/tokenize";
 import { groupBy, unique } from "../lists";
 import { nameKey } from "../names";
 import { weekdaysOfRule } from "../rules";
-import { ADVICE } from "../vocabulary";
+import { ADVICE, EVERYWHERE } from "../vocabulary";
 import type { Block } from "./block";
 
 export type Mention = { entry: Entry; block: Block };
 
-/** The words beside a rule that may say what, or whom, it is for: 金属 or 北部. */
-const labelOf = ({ entry }: Mention): string =>
-  entry.notes.filter((note) => !ADVICE.test(fold(note)) && !has(tokenize(note), "time")).join("、");
+/** Whether words beside a rule may say what, or whom, it is for: 金属 or 北部. */
+export const isLabel = (note: string): boolean =>
+  !ADVICE.test(fold(note)) && !EVERYWHERE.test(note) && !has(tokenize(note), "time");
+
+const labelOf = ({ entry }: Mention): string => entry.notes.filter(isLabel).join("、");
 
 const daysOf = ({ entry }: Mention): string => JSON.stringify(entry.rules);
 
@@ -28,7 +30,9 @@ export function addTypes(sheet: Sheet, mentions: Mention[]): void {
   const groups = [...groupBy(mentions, ({ entry }) => nameKey(entry.name)).values()];
   const types = groups.flatMap((same): Mention[][] => {
     const labels = groupBy(same, labelOf);
-    if (labels.size === 1 || unique(same.map(daysOf)).length === 1) return [same];
+    const areLists = same.every(({ entry }) => entry.dates.length > 1);
+    const haveOneRule = !areLists && unique(same.map(daysOf)).length === 1;
+    if (labels.size === 1 || haveOneRule) return [same];
     if (![...labels.keys()].every((label) => !label || isGarbageName(label))) {
       if (labels.size === 2 && labels.has("")) return [same];
       sheet.problems.push(...same.map(({ entry }) => leftOut(entry, "ambiguous")));

@@ -5,10 +5,19 @@ import { fold } from "../grammar/tokenize";
 import type { ProblemCode } from "../leaflet";
 import { COLLECTION, DROP_OFF, OPENING_HOURS, SENTENCE } from "../vocabulary";
 import { isBracketed, isForAllTypes } from "./block";
+import { isHeading } from "./examples";
 import type { Item, RuleItem } from "./items";
 
-/** "unknown" follows a heading or a sentence that may or may not have changed the subject. */
-type Subject = "collection" | "office" | "drop-off" | "unknown";
+/**
+ * Under "drop-off", which includes the garbage of businesses, a type's days are not the household's.
+ * "unknown" follows a heading or a sentence that may or may not have changed the subject.
+ */
+type Subject = "collection" | "office" | "drop-off" | "other service" | "unknown";
+
+/** Collections that have days off of their own. */
+const OTHER_SERVICE =
+  /粗大|大型|し尿|[く汲]み?取|浄化槽|ふれあい|動物|死体|(?:集団|拠点)回収|\b(?:bulky|oversized?)\b/;
+const BUSINESS = /^事業(?:系|者)|^(?:business|commercial)\b/;
 
 /** A heading that stays with the subject. */
 const REMARKS =
@@ -19,12 +28,20 @@ const namesGarbage = (item: Item | undefined): boolean =>
 
 function subjectAfter(item: Item, subject: Subject): Subject {
   const words = fold(item.source.text.slice(0, 300));
+  const opensSection = isHeading(item.source) || words.endsWith("について");
+  if (opensSection && item.is !== "rule" && item.is !== "office") {
+    if (BUSINESS.test(words)) return "drop-off";
+    if (OTHER_SERVICE.test(words)) return "other service";
+  }
+  const givesDays = item.is === "rule" && item.says === "days";
+  const endsService = givesDays || (opensSection && item.is !== "office" && !REMARKS.test(words));
+  if (subject === "other service" && endsService) return "collection";
   if (item.is === "title" || item.is === "place") return "collection";
   if (item.is === "office") {
     const isSentence = SENTENCE.test(words) && !OPENING_HOURS.test(words);
     if (isSentence) return subject === "collection" ? "unknown" : subject;
-    const isHeading = DROP_OFF.test(words) && !/\d|曜|[~:※]/.test(words);
-    return isHeading || subject === "drop-off" ? "drop-off" : "office";
+    const headsDropOff = DROP_OFF.test(words) && !/\d|曜|[~:※]/.test(words);
+    return headsDropOff || subject === "drop-off" ? "drop-off" : "office";
   }
   if (item.is !== "name" && (item.is !== "rule" || !item.name)) return subject;
   if (item.source.cells || namesGarbage(item)) {
@@ -44,6 +61,7 @@ function doubtOf(
   const saysCollection = COLLECTION.test(fold(item.source.text.slice(0, 300)));
   if (item.name) return subject === "drop-off" && !saysCollection ? "ambiguous" : undefined;
   if (item.says === "limits" && !isBracketed(item)) return undefined;
+  if (subject === "other service" && item.says === "exceptions") return "ambiguous";
   if (!saysCollection) {
     const headsTypes = item.says === "days" && below?.is === "name" && namesGarbage(below);
     if (subject === "drop-off" || (subject === "office" && !headsTypes)) return "other_text";

@@ -1,7 +1,7 @@
-import { mentionsGarbage } from "../evidence";
+import { mentionsGarbage, namesOneKind, speaksOfDays } from "../evidence";
 import { fold, isCore, tokenize } from "../grammar/tokenize";
 import { bareName } from "../names";
-import { NAME_WRAP } from "../vocabulary";
+import { COLLECTION, HOWEVER, NAME_WRAP, NO_COLLECTION } from "../vocabulary";
 import type { Line } from "./line";
 
 /** No name or heading is longer. */
@@ -9,9 +9,19 @@ const SHORT = 30;
 const DAYS_OFF_HEADING =
   /^(?:年末・?年始の?)?(?:(?:収集|回収)の?)?(?:休止(?:日|期間)|お?休み)$|^年末・?年始$/;
 
+/** ただし月曜日は収集します, or ※可燃ごみは通常どおり収集します. */
+function makesException(line: string): boolean {
+  if (!COLLECTION.test(line) || /年末|\d/.test(line)) return false;
+  const isCollected = /(?:は、?|[どと]おり|通り)(?:収集|回収)します/.test(line);
+  return HOWEVER.test(line) || (isCollected && namesOneKind(line) && !speaksOfDays(line));
+}
+
 /** What the two lines say as one, if the first means nothing without the second. */
 function joined(above: string, below: string): string | undefined {
+  if (above.endsWith("曜") && /^日(?![ぁ-ヺ一-龠])/.test(below)) return above + below;
   if (above.length > SHORT) return undefined;
+  if (above.includes("祝") && NO_COLLECTION.test(above) && makesException(fold(below)))
+    return `${above.replace(/。$/, "")}。${below}`;
   const name = bareName(above);
   if (DAYS_OFF_HEADING.test(fold(name))) {
     // Days off at another time of the year may be for one type or for all.

@@ -66,6 +66,10 @@ function firstDoubt(
   return isDoubtful ? { line: calendar.pages[0].number, text: "" } : undefined;
 }
 
+/** 乾電池は不燃ごみの日に names a type that the days do not. */
+const sharesADay = ({ text }: Source): boolean =>
+  /は.+(?:の|と同じ)日に/.test(text) && kindsOf(text).length > 1;
+
 const isNotice = ({ text }: Source): boolean =>
   DATE.test(text) &&
   (/収集|回収/.test(text) ||
@@ -125,7 +129,10 @@ function sheetOf(
   const problems = [
     ...(doubt ? [problemAt(doubt, "calendar_not_read")] : []),
     ...unmatched.slice(0, MOST_NOTICES),
-    ...[...lines.filter(isNotice), ...daysPassedOver(collections)]
+    ...[
+      ...lines.filter((line) => isNotice(line) || sharesADay(line)),
+      ...daysPassedOver(collections),
+    ]
       .slice(0, MOST_NOTICES)
       .map((line) => problemAt(line, "notice")),
   ];

@@ -153,3 +153,34 @@ describe("a table of months by types", () => {
     expect(district.problems).toEqual([]);
   });
 });
+
+test("a table of months may have the districts under each type", async () => {
+  const rows = [
+    ["月", "缶", FROM_LEFT],
+    [FROM_ABOVE, "北部", "南部"],
+    ["4月", "7", "14"],
+    ["5月", "5", "12"],
+    ["6月", "2", "9"],
+  ];
+  const districts = await districtsOf([drawTable(titled(), rows)]);
+  expect(districts.map((district) => [district.name, datesByName(district)])).toEqual([
+    ["北部", { 缶: ["2027-04-07", "2027-05-05", "2027-06-02"] }],
+    ["南部", { 缶: ["2027-04-14", "2027-05-12", "2027-06-09"] }],
+  ]);
+
+  rows[1] = [FROM_ABOVE, "山手", "港"];
+  const [unsure] = await districtsOf([drawTable(titled(), rows)]);
+  expect(unsure.types).toEqual([]);
+});
+
+test("columns that touch, with no lines between them, give only a draft", async () => {
+  const rows = [
+    ["地区", "可燃ごみ", "缶", "古紙"],
+    ["北野", "月・木", "第1・3水曜日", "第2金曜日"],
+    ["南原", "火・金", "第2・4水曜日", "第1木曜日"],
+    ["本町", "火・金", "第1・3水曜日", "第3木曜日"],
+  ];
+  const paper = drawTable(titled(), rows, { width: 32, height: 44, isRuled: false });
+  for (const district of await districtsOf([paper]))
+    expect(codesOf(district)).toContain("calendar_not_read");
+});
