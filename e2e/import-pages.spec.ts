@@ -11,6 +11,9 @@ import { tapDays } from "./support/year";
 
 test.use({ permissions: ["clipboard-read", "clipboard-write"] });
 
+/** The server gives a PDF 30 s. A journey must not give up sooner. */
+const PDF_READ = { timeout: 45_000 };
+
 test.beforeEach(async ({ town, owner, page }) => {
   await town.open(page, owner);
   await button(page, "Import from your town's leaflet").click();
@@ -35,7 +38,7 @@ test("a PDF waits for a slow server, can be cancelled, and is compared with its 
   page,
 }) => {
   await choosePdf(page, writePdf([new Paper()], { isLocked: true }));
-  await expect(text(page, "needs a password")).toBeVisible();
+  await expect(text(page, "needs a password")).toBeVisible(PDF_READ);
 
   const year = sampleYear();
   const pdf = writePdf(drawCalendar(year, { monthsPerPage: 6 }));
@@ -54,7 +57,7 @@ test("a PDF waits for a slow server, can be cancelled, and is compared with its 
   await page.unroute("**/leaflets");
   await button(page, "Try again").click();
 
-  await button(page, "Next page").click({ timeout: 45_000 });
+  await button(page, "Next page").click(PDF_READ);
   const widthOfPage = async () => (await picture(page, 2).boundingBox()).width;
   const whole = await widthOfPage();
   await button(page, "Zoom in").click();
@@ -84,7 +87,7 @@ test("rules beside an unread calendar are saved only from the year view", async 
   for (let day = 0; day < 365; day++)
     paper.fill(30 + (day % 21) * 36, 100 + Math.floor(day / 21) * 50, 12, 9, "0 0 0");
   await choosePdf(page, writePdf([paper]));
-  await expect(text(page, "The calendar could not be read")).toBeVisible({ timeout: 45_000 });
+  await expect(text(page, "The calendar could not be read")).toBeVisible(PDF_READ);
   await expect(button(page, "Save")).toBeHidden();
 
   await toggle(page, "Import 燃やすごみ").click();

@@ -1,4 +1,4 @@
-import { readFileSync, readdirSync } from "node:fs";
+import { readFileSync, readdirSync, writeFileSync } from "node:fs";
 
 import { expect, test } from "./support/fixtures";
 import { addTypes, nth, sameDayTypes, weekly } from "./support/schedules";
@@ -33,9 +33,10 @@ async function paste(page, words) {
 async function chooseFile(page, content) {
   const chooser = page.waitForEvent("filechooser");
   await button(page, /^(Choose a file|ファイルを選ぶ)$/).click();
-  await (
-    await chooser
-  ).setFiles({ name: "town", mimeType: "text/csv", buffer: Buffer.from(content) });
+  // A large buffer is slow to reach the browser, and a path is not.
+  const path = test.info().outputPath("town");
+  writeFileSync(path, content);
+  await (await chooser).setFiles(path);
 }
 
 async function openImport(page, [schedules, open] = ["Schedules", OPEN]) {
