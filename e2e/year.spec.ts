@@ -31,6 +31,7 @@ test("a few taps give the year, its break and its slip, and the next types follo
   await expect(page.getByRole("dialog")).toContainText("Save only 2 days?");
   await answer(page, "Keep editing");
 
+  await option(page, "Year").click();
   await button(page, "No: 2nd & 4th Wed").click();
   await expect(smallMonth(page, "2026-05")).toHaveAccessibleName("May 2026: 13, 27");
   await button(page, "Undo").click();
@@ -38,7 +39,7 @@ test("a few taps give the year, its break and its slip, and the next types follo
   await tapDays(page, "2026-12-30");
   await button(page, "Use: New Year break").click();
   await tapDays(page, "2027-01-06");
-  await button(page, "Use: The cycle goes on from Jan 6").click();
+  await button(page, "Use: Cycle slips to Jan 6").click();
   await expect(yearFooter(page)).toContainText("26 days · 2 exceptions");
   await button(page, "Save and next type").click();
 
@@ -51,6 +52,7 @@ test("a few taps give the year, its break and its slip, and the next types follo
   await button(page, "Call it Burnable 燃やすごみ").click();
   await tapDays(page, "2026-04-02", "2026-04-06");
   await button(page, "Use: Mon & Thu").click();
+  await option(page, "Year").click();
   await expect(smallMonth(page, "2026-12")).toHaveAccessibleName(/24, 28$/);
   await save(page);
 

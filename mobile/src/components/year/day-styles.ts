@@ -3,9 +3,8 @@
 import type { TextStyle, ViewStyle } from "react-native";
 
 import { paintOf } from "../type-mark";
-import { PALETTES, type Palette, lineOf } from "../ui/palettes";
+import { PALETTES, type Palette, inkOn, lineOf } from "../ui/palettes";
 import { sharedStyle } from "../ui/shared-style";
-import { inkOn } from "./ink";
 import type { DayState } from "./year-days";
 
 /** Two hex digits of opacity. */

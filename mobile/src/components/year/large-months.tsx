@@ -1,6 +1,6 @@
 import { type IsoDate, type MonthIndex, dateIn, monthAt, monthGrid } from "@garbage/recurrence";
 import { type ReactNode, useMemo } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { useMessages } from "@/lib/messages";
 import { oneOffText } from "@/lib/messages/wording";
@@ -13,6 +13,8 @@ import type { YearFacts } from "./year-days";
 import { monthsFrom } from "./year-span";
 
 const TITLE_HEIGHT = 40;
+/** The bars above and below the list take at least this much of the window. */
+const LEAST_BARS = 200;
 
 type DayProps = { facts: YearFacts; onPress: (date: IsoDate) => void };
 
@@ -66,6 +68,11 @@ export function LargeMonths({ first, opensAt, facts, onPress }: Props): ReactNod
     () => months.map((month) => TITLE_HEIGHT + monthGrid(month).length * DAY_HEIGHT),
     [months],
   );
+  // Room for the last month to open at the top, like any other.
+  const paddingBottom = Math.max(
+    SPACE.lg,
+    useWindowDimensions().height - LEAST_BARS - (heights.at(-1) ?? 0),
+  );
   return (
     <>
       <View style={[styles.sides, styles.weekdays, { borderBottomColor: line }]}>
@@ -87,7 +94,7 @@ export function LargeMonths({ first, opensAt, facts, onPress }: Props): ReactNod
         windowSize={3}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={[styles.sides, styles.list]}
+        contentContainerStyle={[styles.sides, { paddingBottom }]}
       />
     </>
   );
@@ -96,7 +103,6 @@ export function LargeMonths({ first, opensAt, facts, onPress }: Props): ReactNod
 const styles = StyleSheet.create({
   sides: { paddingHorizontal: SPACE.xs + 2 },
   weekdays: { borderBottomWidth: HAIRLINE },
-  list: { paddingBottom: SPACE.lg },
   title: {
     height: TITLE_HEIGHT,
     justifyContent: "flex-end",

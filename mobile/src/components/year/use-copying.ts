@@ -56,11 +56,9 @@ type Options = {
   input: YearInput;
   context: CopyContext;
   onChange: (input: YearInput) => void;
-  /** An offer has filled in the year for a type that had no pattern. */
-  onFilled: () => void;
 };
 
-export function useCopying({ typeKey, input, context, onChange, onFilled }: Options): Copying {
+export function useCopying({ typeKey, input, context, onChange }: Options): Copying {
   const t = useMessages();
   const { schedule } = input;
   const { year, today, holidays } = context;
@@ -120,9 +118,7 @@ export function useCopying({ typeKey, input, context, onChange, onFilled }: Opti
     const { account } = offer;
     const next = offer.lostMoves.length > 0 ? await withMovesDecided(offer) : offer.taken;
     if (account.kind === "break") return step(next, opened, [...input.newBreaks, account.period]);
-    if (account.kind === "sameDays") return step(next, next.schedule);
-    if (offer.fillsIn) onFilled();
-    return step(next, opened);
+    return step(next, account.kind === "sameDays" ? next.schedule : opened);
   }
 
   const { previous } = progress;

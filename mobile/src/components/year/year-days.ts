@@ -18,6 +18,7 @@ export type DayState = "off" | "due" | "offered" | "leaving";
 export type YearDays = {
   dueDates: IsoDate[];
   stateOn: (date: IsoDate) => DayState;
+  hasOffered: boolean;
   /** The year's days that depart from the pattern. */
   departures: Map<IsoDate, OneOff>;
   /** The day that an offer asks about. */
@@ -40,6 +41,7 @@ export function yearDaysOf(
       if (due.has(date)) return offered.has(date) ? "due" : "leaving";
       return offered.has(date) ? "offered" : "off";
     },
+    hasOffered: [...offered].some((date) => !due.has(date)),
     departures: new Map([...oneOffsOf(schedule)].filter(([date]) => from <= date && date <= to)),
     asked: suggestion?.rival?.date,
   };

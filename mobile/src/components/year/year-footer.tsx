@@ -1,4 +1,4 @@
-import type { Offer, Suggestion } from "@garbage/patterns";
+import type { Offer } from "@garbage/patterns";
 import { type Schedule, isListedOn } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -37,13 +37,13 @@ function statusOf(
 }
 
 /**
- * The offer that going on to the next type takes along, since its days are in view and would
- * otherwise be lost unnoticed. A question needs its answer, and a break concerns other types too.
+ * The offer that going on to the next type takes along: the one that the type was just begun for.
+ * Any other changes days that are there already, and needs a tap of its own.
  */
-function offerInView(suggestion: Suggestion | undefined): Offer | undefined {
+function offerInView({ suggestion, undo }: Copying, { dueDates }: YearDays): Offer | undefined {
   if (!suggestion || suggestion.rival) return undefined;
-  const { kind } = suggestion.offer.account;
-  return kind === "break" || kind === "noPattern" ? undefined : suggestion.offer;
+  const { offer } = suggestion;
+  return dueDates.length === 0 || (offer.fillsIn && undo) ? offer : undefined;
 }
 
 type Props = {
@@ -60,7 +60,7 @@ export function YearFooter({ schedule, days, copying, error, onNext }: Props): R
   const t = useMessages();
   const { surface, line } = usePalette();
   const { suggestion, undo } = copying;
-  const inView = offerInView(suggestion);
+  const inView = offerInView(copying, days);
   const [title, detail] = statusOf(schedule, days, copying, t);
   return (
     <ScrollView

@@ -29,6 +29,12 @@ export function YearKey({ facts }: { facts: YearFacts }): ReactNode {
         label={t.year.collected}
         look={[styles.round, discStyle("due", facts.color, scheme)]}
       />
+      {facts.hasOffered && (
+        <Entry
+          label={t.year.offered}
+          look={[styles.round, discStyle("offered", facts.color, scheme)]}
+        />
+      )}
       {facts.departures.size > 0 && (
         <Entry label={t.year.departs} look={groundStyle("departure", scheme)} />
       )}

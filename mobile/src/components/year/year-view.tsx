@@ -50,7 +50,7 @@ type Place = {
   zoom: Zoom;
   /** The month that opens large. */
   month?: MonthIndex;
-  /** The month of the first tap, where the next type is copied from too. */
+  /** The month in which an empty year was begun, where the next type is copied from too. */
   begunAt?: MonthIndex;
 };
 
@@ -76,7 +76,6 @@ export function YearView(props: Props): ReactNode {
     input,
     context,
     onChange,
-    onFilled: () => go({ zoom: "year" }),
   });
   const breakDays = useMemo(() => breakDaysIn(year, schedule.breaks), [year, schedule.breaks]);
   const days = yearDaysOf(schedule, copying.suggestion, year, holidays);
@@ -88,7 +87,7 @@ export function YearView(props: Props): ReactNode {
   const tap = useStableCallback((date: IsoDate) => {
     Keyboard.dismiss();
     const month = monthIndexOf(date);
-    go({ month, begunAt: place.begunAt ?? month });
+    go({ month, begunAt: hasDays ? place.begunAt : month });
     copying.tap(date);
   });
   const { month = first } = place;

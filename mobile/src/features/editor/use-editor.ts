@@ -115,6 +115,7 @@ export function useEditor(
     today,
     holidays.dates,
   );
+  if (isUrgent && unanswered.length === 0) setUrgent(false);
   // A rule that is being changed strands its moves only for a moment.
   const isAsking = isUrgent || schedule.rules.length === draft.rules.length;
 

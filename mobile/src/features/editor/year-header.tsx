@@ -6,7 +6,7 @@ import { AppText } from "@/components/ui/app-text";
 import { FieldNote } from "@/components/ui/fields/field-note";
 import { RADIUS, SPACE, TARGET, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
-import { markOfColor } from "@/lib/store/marks";
+import { markOf } from "@/lib/store/marks";
 
 import { CommonNames } from "./common-names";
 import type { Draft } from "./draft";
@@ -41,7 +41,7 @@ export function YearHeader({
       <View style={styles.bar}>
         {leading}
         <View style={styles.title}>
-          <TypeMark mark={markOfColor(draft.color)} size={18} />
+          <TypeMark mark={markOf(draft)} size={24} />
           {isNaming ? (
             <TextInput
               ref={nameRef}
@@ -63,7 +63,13 @@ export function YearHeader({
               ]}
             />
           ) : (
-            <AppText role="heading" size="strong" maxFontSizeMultiplier={1.4} style={styles.name}>
+            <AppText
+              role="heading"
+              numberOfLines={3}
+              size="strong"
+              maxFontSizeMultiplier={1.4}
+              style={styles.name}
+            >
               {draft.name}
             </AppText>
           )}

@@ -9,7 +9,7 @@ import {
   weekdayOf,
 } from "@garbage/recurrence";
 
-import type { Day } from "../days";
+import { type Day, isWithin } from "../days";
 import { type Pattern, findPattern } from "../find-pattern";
 import { sizeOf } from "../fit";
 import type { CopyContext } from "./copy";
@@ -133,6 +133,22 @@ function slips({ schedule, evidence, context, exceptions }: Situation): Candidat
   });
 }
 
+function withoutSlips({ schedule, evidence }: Situation): Candidate[] {
+  const { rules, skipHolidays } = schedule;
+  const all = Object.entries(schedule.slips ?? {});
+  return all
+    .filter(([from]) => isWithin(evidence.span, from))
+    .map((slip) => ({
+      account: { kind: "pattern", rules: evidence.rules, skipHolidays },
+      pattern: {
+        rules,
+        skipHolidays,
+        slips: Object.fromEntries(all.filter((other) => other !== slip)),
+      },
+      leastSaving: 2,
+    }));
+}
+
 /** The latest corrections, at which new days may have begun. */
 const STARTS_TRIED = 6;
 /** New days must name and mend this many in all, which one moved day does not. */
@@ -168,6 +184,14 @@ function wholeList({ schedule, evidence, context, exceptions }: Situation): Cand
 
 /** The plainest first. */
 export function candidatesOf(situation: Situation): Candidate[] {
-  const sources = [otherHolidays, withoutFifthWeek, otherRules, slips, laterChanges, wholeList];
+  const sources = [
+    otherHolidays,
+    withoutFifthWeek,
+    otherRules,
+    withoutSlips,
+    slips,
+    laterChanges,
+    wholeList,
+  ];
   return sources.flatMap((source) => source(situation));
 }

@@ -47,10 +47,11 @@ export function evidenceOf(copy: Copy, context: CopyContext): Evidence | undefin
 
   const due = new Set(dueDates);
   const checked = new Set(copy.checked);
-  const days = daysOf({ from: span.from, to: year.to }).filter(
+  const lastDay =
+    [span.to, ...copy.checked.filter((date) => date <= year.to)].sort().at(-1) ?? span.to;
+  const days = daysOf({ from: span.from, to: lastDay }).filter(
     ({ date }) => date <= span.to || checked.has(date),
   );
-  const lastDay = days.at(-1)?.date ?? span.to;
   return {
     span,
     days,

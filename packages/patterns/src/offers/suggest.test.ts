@@ -60,6 +60,11 @@ describe("the first taps", () => {
     });
   });
 
+  it("lead to a question about a later day, if the two differ on one", () => {
+    expect(after({}, "01-12 01-26").rival.date).toBe("2027-04-07");
+    expect(after({}, "10-08 10-22").rival.date).toBe("2027-11-05");
+  });
+
   it("may start today, in the middle of a month", () => {
     expect(said(after({}, "10-20 10-27", { today: "2027-10-18" }))).toEqual(["Every Wed"]);
   });
@@ -147,6 +152,13 @@ describe("corrections", () => {
     [cycle(3, "2027-04-07"), "08-11 08-12"],
   ])("of %j on %s stay exceptions", (rule, list) => {
     expect(said(after({ rules: [rule] }, list))).toBeUndefined();
+  });
+
+  it("take a slip back", () => {
+    const rules = [cycle(3, "2027-04-07")];
+    const slips = { "2027-12-29": { to: "2028-01-05", anchorDate: "2027-04-07" } };
+    const { schedule } = after({ rules, slips }, "12-29 01-05").offer.taken;
+    expect([schedule.slips, datesOf(schedule)]).toEqual([{}, datesOf({ rules })]);
   });
 
   it("offer to give up a pattern that is wrong more often than right", () => {

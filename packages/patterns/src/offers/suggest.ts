@@ -132,20 +132,24 @@ function* newYearBreak(copy: Copy, context: CopyContext): Generator<Offer> {
   yield offerOf({ kind: "break", period }, next, copy, context);
 }
 
-function firstDifference(some: IsoDate[], others: IsoDate[]): IsoDate | undefined {
-  let at = 0;
-  while (at < some.length && some[at] === others[at]) at += 1;
-  return [some[at], others[at]].sort()[0];
+/** The resident goes forwards, so a day before `since` is asked about only if no later one differs. */
+function dayToAskAbout(some: IsoDate[], others: IsoDate[], since = ""): IsoDate | undefined {
+  const shared = new Set(some.filter((date) => others.includes(date)));
+  const differing = [...some, ...others].filter((date) => !shared.has(date)).sort();
+  return differing.find((date) => date > since) ?? differing[0];
 }
 
 /** The first offer, with the next one that gives other days. Once it is turned down, so are its rivals. */
-function suggestionAmong(groups: Iterable<Offer>[], { declined }: Copy): Suggestion | undefined {
+function suggestionAmong(
+  groups: Iterable<Offer>[],
+  { declined, checked }: Copy,
+): Suggestion | undefined {
   let first: Offer | undefined;
   for (const offers of groups) {
     for (const offer of offers) {
       if (declined.includes(keyOf(offer.account))) break;
       first ??= offer;
-      const date = firstDifference(first.dates, offer.dates);
+      const date = dayToAskAbout(first.dates, offer.dates, checked.at(-1));
       if (date) return { offer: first, rival: { offer, date } };
     }
   }

@@ -38,7 +38,7 @@ export const year: Messages["year"] = {
     return removed > 0 ? `${removed}回を外します` : "日付はそのままです";
   },
   orTap: "違うなら日付をタップ",
-  forEveryType: (period) => `${period}、全種類。`,
+  forEveryType: (period) => `${period}は全種類休み。`,
   alsoStops: (names) => `${names}も休みになります。`,
   take: "使う",
   decline: "使わない",
