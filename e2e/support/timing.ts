@@ -41,7 +41,8 @@ async function clickToFrame(control, result) {
   while (!isInView()) ended = await new Promise(requestAnimationFrame).then(frameEnd);
 
   await new Promise((resolve) => setTimeout(resolve, 50));
-  await new Promise((resolve) => requestIdleCallback(resolve));
+  // Chromium can go without an idle period until something draws another frame.
+  await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
   return ended - started;
 }
 
