@@ -4,7 +4,7 @@ import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 
-const TESTS = ["**/*.test.*", "**/test/**", "e2e/**"];
+const TESTS = ["**/*.test.*", "**/test/**", "e2e/**", "scripts/bench/browser/**"];
 const APP = "mobile/src";
 const API = "backend/src";
 

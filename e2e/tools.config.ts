@@ -4,8 +4,10 @@ import journeys from "../playwright.config";
 
 // Drives the app for `npm run screenshots` and `npm run bench`, which are not tests.
 export default defineConfig(journeys, {
-  testDir: ".",
-  testMatch: ["screenshots.ts", "*timings.ts"],
+  projects: [
+    { name: "screenshots", testDir: ".", testMatch: "screenshots.ts" },
+    { name: "bench", testDir: "../scripts/bench/browser", testMatch: "*-timings.ts" },
+  ],
   outputDir: "../test-results",
   workers: 1,
   timeout: 300_000,
