@@ -239,6 +239,31 @@ test("a whole day is skipped or moved at once, and undone as one", async ({
   await expectDots(page, "2027-01", [12, 12, 12, 14]);
 });
 
+test("a whole day spares a booked pickup, and names a type that a holiday takes back", async ({
+  town,
+  owner,
+  page,
+}) => {
+  const movedDates = { "2027-01-11": "2027-01-12" };
+  await openCalendar({ town, owner, page }, [
+    { name: "Cans", rules: monthly(11), skipHolidays: true, movedDates },
+    { name: "Paper", rules: monthly(12) },
+    { name: "Sofa", rules: [], addedDates: ["2027-01-12"] },
+  ]);
+  await dayCell(page, "2027-01-12").click();
+  await button(page, "Change the whole day").click();
+  await choose(page, "Nothing is collected");
+  await expect(sheet(page)).toContainText("“Cans, Paper” skipped on this day. “Sofa” stays");
+  await button(page, "Undo all").click();
+
+  await button(page, "Change the whole day").click();
+  await choose(page, "Move everything to another day Cans, Paper, Sofa");
+  await page.getByTestId("pick-2027-01-11").click();
+  await expect(sheet(page)).toContainText(
+    "“Paper, Sofa” moved to Mon, Jan 11. “Cans” is back on Mon, Jan 11, when it is not collected.",
+  );
+});
+
 test("a listed type's added and skipped dates can be undone", async ({ town, owner, page }) => {
   const addedDates = ["2027-01-08", "2027-01-20"];
   await openCalendar({ town, owner, page }, [{ name: "Lamps", rules: [], addedDates }]);

@@ -21,7 +21,8 @@ import { closeForm, useBreakForm } from "./use-break-form";
 const ENDS: End[] = ["from", "to"];
 
 export function BreakFormScreen(): ReactNode {
-  const [t, today] = [useMessages(), useToday()];
+  const t = useMessages();
+  const today = useToday();
   const { old, draft, change, problem, save, isSaving, remove } = useBreakForm(
     useLocalSearchParams<Record<End, string>>(),
     today,

@@ -21,7 +21,9 @@ import { useDevice } from "@/lib/store/store";
 import { useRefreshOnFocus } from "@/lib/sync/refresh";
 
 export function BreaksScreen(): ReactNode {
-  const [t, today, setting] = [useMessages(), useToday(), useDevice(breaksOf)];
+  const t = useMessages();
+  const today = useToday();
+  const setting = useDevice(breaksOf);
   useRefreshOnFocus();
   const { breaks, collectsAtNewYear } = setting;
   const [setCollects] = useAction((value: boolean) =>
@@ -31,7 +33,8 @@ export function BreaksScreen(): ReactNode {
 
   function kindOf(period: Break): string {
     if (isYearly(period.from)) return t.breaks.yearly;
-    const [first, last] = [t.date.year(period.from), t.date.year(period.to)];
+    const first = t.date.year(period.from);
+    const last = t.date.year(period.to);
     const years = first === last ? first : t.date.range(first, last);
     return t.common.labelled(isOver(period, today) ? t.breaks.over : t.breaks.once, years);
   }

@@ -33,8 +33,11 @@ import { useOrigin } from "./use-origin";
 type Props = { date: IsoDate; types: GarbageType[]; edits: DayEdits };
 
 function DayList({ date, types, edits }: Props): ReactNode {
-  const [origin, isAllKnown] = [useOrigin(), !useDevice(hasUnreadableTypes)];
-  const [t, holidays, { breaks }] = [useMessages(), useHolidayBook(), useDevice(breaksOf)];
+  const origin = useOrigin();
+  const isAllKnown = !useDevice(hasUnreadableTypes);
+  const t = useMessages();
+  const holidays = useHolidayBook();
+  const { breaks } = useDevice(breaksOf);
   const agenda = agendaOn(date, types, holidays);
   const entries = dayEntries(date, types, agenda, useToday());
   const period = breakOn(breaks, date);
@@ -96,7 +99,9 @@ function DayList({ date, types, edits }: Props): ReactNode {
 }
 
 function Question({ step, date, types, edits }: Props & { step: Step }): ReactNode {
-  const [t, today, holidays] = [useMessages(), useToday(), useHolidayBook()];
+  const t = useMessages();
+  const today = useToday();
+  const holidays = useHolidayBook();
   const titled = (text: string, answers: ReactNode): ReactNode => (
     <>
       <AppText role="heading" aria-level={3} size="strong">
@@ -134,7 +139,9 @@ function Question({ step, date, types, edits }: Props & { step: Step }): ReactNo
 }
 
 function SheetOfDay({ date }: { date: IsoDate }): ReactNode {
-  const [t, types, today] = [useMessages(), useTypes(), useToday()];
+  const t = useMessages();
+  const types = useTypes();
+  const today = useToday();
   const edits = useDayEdits(date, types ?? []);
   const origin = useOrigin();
   const { step } = edits;

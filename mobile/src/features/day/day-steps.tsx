@@ -22,7 +22,7 @@ import { namesOf, shortDate } from "@/lib/messages/wording";
 import type { GarbageType } from "@/lib/store/garbage-type";
 
 import type { WholeDay } from "./day-entries";
-import type { DayAction, DayEdits } from "./use-day-edits";
+import type { DayAction, DayEdits, TypeEdit } from "./use-day-edits";
 import { useOrigin } from "./use-origin";
 
 export type StepProps = { date: IsoDate; types: GarbageType[]; edits: DayEdits };
@@ -84,19 +84,27 @@ export function WholeDayStep({
   const holidays = useHolidayBook().dates;
   const say = t.calendar.wholeDay;
 
+  // A type needs a rule or a date, so a booked pickup cannot be skipped.
+  const skipDay: TypeEdit = (type) => cancelDate(type, date, holidays);
+  const spared = day.due.filter((type) => {
+    const result = skipDay(type);
+    return !result.ok && result.reason === "last_date";
+  });
+  const skippable = day.due.filter((type) => !spared.includes(type));
+
+  function skip(): void {
+    const skipped = t.calendar.skippedHere(namesOf(skippable, t));
+    const text = spared.length > 0 ? `${skipped}\n${say.spared(namesOf(spared, t))}` : skipped;
+    edits.apply({ types: skippable, edit: skipDay, notice: { text, undoLabel: say.undo } });
+  }
+
   const choice = (label: string, types: GarbageType[], onPress: () => void): ReactNode =>
     types.length > 0 && (
       <Row label={label} tone="accent" detail={namesOf(types, t)} onPress={onPress} />
     );
   return (
     <RowPanel>
-      {choice(say.skip, day.due, () =>
-        edits.apply({
-          types: day.due,
-          edit: (type) => cancelDate(type, date, holidays),
-          notice: { text: t.calendar.skippedHere(namesOf(day.due, t)), undoLabel: say.undo },
-        }),
-      )}
+      {choice(say.skip, skippable, skip)}
       {choice(say.move, day.movable, () => edits.setStep({ kind: "move", types: day.movable }))}
       {choice(say.undo, day.changed, () =>
         edits.apply({

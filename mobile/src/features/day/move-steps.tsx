@@ -31,6 +31,8 @@ type MoveMaker = (
   to: IsoDate,
   edit: TypeEdit,
   say: (names: string, day: string) => string,
+  /** The types that are only skipped, since they go out on the new day anyway. */
+  skipped?: GarbageType[],
 ) => DayAction;
 
 /** The action of a move, with a notice that says what really becomes of each type. */
@@ -38,12 +40,19 @@ function useMove({ types, edits }: StepProps): MoveMaker {
   const t = useMessages();
   const today = useToday();
   const holidays = useHolidayBook().dates;
-  return (to, edit, say) => {
-    const result = edits.preview({ types, edit });
-    const day = shortDate(to, today, t);
+  return (to, edit, say, skipped = []) => {
+    const result = edits.preview({ types: types.filter((type) => !skipped.includes(type)), edit });
+    const moved = result.ok ? result.fields : [];
+    const due = moved.filter((type) => occursOn(type, to, holidays));
     // Back on its own day, a holiday or a break takes it away again.
-    const isOff = result.ok && !result.fields.some((type) => occursOn(type, to, holidays));
-    const text = (isOff ? t.calendar.movedHome : say)(namesOf(types, t), day);
+    const off = moved.filter((type) => !due.includes(type));
+    const day = shortDate(to, today, t);
+    const sentences = [
+      due.length > 0 && say(namesOf(due, t), day),
+      skipped.length > 0 && t.calendar.onlySkipped(namesOf(skipped, t)),
+      off.length > 0 && t.calendar.movedHome(namesOf(off, t), day),
+    ];
+    const text = sentences.filter(Boolean).join("\n");
     return { types, edit, notice: { text, undoLabel: t.calendar.undoMove } };
   };
 }
@@ -87,17 +96,7 @@ export function MoveStep(props: StepProps): ReactNode {
       there.some(({ id }) => id === type.id)
         ? cancelDate(type, date, holidays.dates)
         : moveDate(type, date, to, holidays.dates);
-    const moving = namesOf(
-      types.filter((type) => !there.includes(type)),
-      t,
-    );
-    edits.apply(
-      moveTo(to, edit, (_, day) =>
-        there.length > 0
-          ? t.calendar.movedInPart(moving, day, namesOf(there, t))
-          : t.calendar.moved(moving, day),
-      ),
-    );
+    edits.apply(moveTo(to, edit, t.calendar.moved, there));
   }
 
   return (

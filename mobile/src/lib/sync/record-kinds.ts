@@ -59,7 +59,8 @@ export const RECORD_KINDS: { [K in RecordKind]: Kind<K> } = {
       const held = device.state.snapshot?.types.find((type) => type.id === id);
       if (held && !isReadable(held, device.state.account?.household))
         throw new ApiError(426, "update_required");
-      const [path, householdId] = [{ id }, required(edit.householdId)];
+      const path = { id };
+      const householdId = required(edit.householdId);
       const reply = await device.write((api) =>
         fields
           ? api.PUT("/types/{id}", {
@@ -77,10 +78,8 @@ export const RECORD_KINDS: { [K in RecordKind]: Kind<K> } = {
             })
           : api.DELETE("/types/{id}", { params: { path, query: { ...query, updatedAt } } }),
       );
-      const [outcome, type] = [
-        outcomeIn<FieldsOf["type"]>(reply),
-        storedTypeRecord.nullable().parse(reply.type),
-      ];
+      const outcome = outcomeIn<FieldsOf["type"]>(reply);
+      const type = storedTypeRecord.nullable().parse(reply.type);
       const types = device.state.snapshot?.types;
       if (types) {
         // A map keeps a known type in its place, and puts a new one last.
@@ -101,7 +100,8 @@ export const RECORD_KINDS: { [K in RecordKind]: Kind<K> } = {
       const reply = await device.write((api) =>
         api.PUT("/households/{id}/breaks", { params: { path: { id }, query }, body }),
       );
-      const [{ account }, breakSetting] = [device.state, breakSettingRecord.parse(reply)];
+      const { account } = device.state;
+      const breakSetting = breakSettingRecord.parse(reply);
       if (account?.household?.id === id) {
         await adoptAccount(device, {
           ...account,
@@ -120,7 +120,8 @@ export const RECORD_KINDS: { [K in RecordKind]: Kind<K> } = {
       const reply = await device.write((api) =>
         api.PUT("/me/reminder", { params: { query }, body }),
       );
-      const [{ account }, reminder] = [device.state, reminderRecord.parse(reply)];
+      const { account } = device.state;
+      const reminder = reminderRecord.parse(reply);
       if (account) await adoptAccount(device, { ...account, reminder });
       return { ...outcomeIn(reply), current: reminderFieldsRecord.parse(reply) };
     },

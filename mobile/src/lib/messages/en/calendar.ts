@@ -44,15 +44,17 @@ export const calendar = {
     `“${name}” moved to ${day}, with all later ones.`,
   movedUntil: (name: string, day: string, end: string): string =>
     `“${name}” moved to ${day}, with later ones until ${end}.`,
-  movedInPart: (names: string, day: string, others: string): string =>
-    `“${names}” moved to ${day}. “${others}” goes out then anyway, and is only skipped here.`,
+  onlySkipped: (names: string): string =>
+    `“${names}” goes out then anyway, and is only skipped here.`,
   movedHome: (name: string, day: string): string =>
-    `The move is taken back. “${name}” is not collected on ${day}.`,
+    `“${name}” is back on ${day}, when it is not collected.`,
   skippedHere: (names: string): string => `“${names}” skipped on this day.`,
   wholeDay: {
     title: "Change the whole day",
     skip: "Nothing is collected",
     move: "Move everything to another day",
+    spared: (names: string): string =>
+      `“${names}” stays, since this is its only date. Move it or delete it.`,
     undo: "Undo all",
     undone: "This day’s changes are undone.",
   },

@@ -43,14 +43,15 @@ export const calendar: Messages["calendar"] = {
   moved: (name, day) => `「${name}」を${day}に移しました。`,
   movedWithLater: (name, day) => `「${name}」を${day}に移し、以降の回もずらしました。`,
   movedUntil: (name, day, end) => `「${name}」を${day}に移し、${end}までの回もずらしました。`,
-  movedInPart: (names, day, others) =>
-    `「${names}」を${day}に移しました。「${others}」はその日も収集日のため、この日を収集なしにしました。`,
-  movedHome: (name, day) => `移動を取り消しました。${day}に「${name}」の収集はありません。`,
+  onlySkipped: (names) => `「${names}」はその日も収集日のため、この日を収集なしにしました。`,
+  movedHome: (name, day) => `「${name}」を元の${day}に戻しました。その日の収集はありません。`,
   skippedHere: (names) => `この日の「${names}」を収集なしにしました。`,
   wholeDay: {
     title: "まとめて変更",
     skip: "すべて収集なしにする",
     move: "すべて別の日に移す",
+    spared: (names) =>
+      `「${names}」は収集日がこの日だけのため、残しています。別の日に移すか、削除してください。`,
     undo: "すべて元に戻す",
     undone: "この日の変更を取り消しました。",
   },
