@@ -9,7 +9,7 @@ test("on plain HTTP an invite is copied, and its link joins through sign-in", as
 }) => {
   await owner.put();
   const withdrawn = await owner.invite();
-  // What a page on plain HTTP lacks.
+  // Remove the APIs that a page on plain HTTP lacks.
   await page.addInitScript(() => {
     delete Navigator.prototype.share;
     delete Navigator.prototype.clipboard;

@@ -42,7 +42,7 @@ function findRow({ db }: Context, id: string): Promise<Row | undefined> {
   return db.selectFrom("garbage_types").selectAll().where("id", "=", id).executeTakeFirst();
 }
 
-/** For use cases that have already checked access. */
+/** Checks no access: the caller must have done that. */
 export async function readTypes({ db }: Context, householdId: string): Promise<GarbageType[]> {
   const rows = await db
     .selectFrom("garbage_types")
@@ -64,7 +64,7 @@ export async function listTypes(
   return readTypes(ctx, householdId);
 }
 
-/** The types with the household's breaks, which is what dates come from. It checks no access. */
+/** The types with the household's breaks, ready for the engine. Checks no access. */
 export async function readSchedules(
   ctx: Context,
   householdId: string,
@@ -76,7 +76,7 @@ export async function readSchedules(
 function validated(fields: GarbageTypeFields): GarbageTypeFields {
   const { data, error } = garbageTypeSchema.safeParse(fields);
   if (error) throw invalidRequest(error);
-  // The merge leaves out a date list that is empty.
+  // Merging a type with itself drops its empty date lists.
   return mergeFields(data, data, []);
 }
 
@@ -89,7 +89,7 @@ function withStoredDays(sent: GarbageTypeFields, stored: GarbageTypeFields): Gar
   return { ...Object.fromEntries(kept), ...sent };
 }
 
-/** Saves the type, or deletes it. `type` is what now stands, whichever write won. */
+/** Saves the type, or deletes it. `type` is what is stored afterwards, whichever write won. */
 export function writeType(
   ctx: Context,
   userId: string,

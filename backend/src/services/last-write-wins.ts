@@ -30,11 +30,11 @@ export type EditableRecord<F> = {
 };
 
 export type Outcome<F> = {
-  /** The edit stands: no newer write has touched what it changed. */
+  /** True if no newer write has touched anything that the edit changed. */
   applied: boolean;
-  /** Of an edit that was written in part, the keys that were not. */
+  /** If the edit was written in part: the keys that lost to a newer write. */
   lost?: FieldKey[];
-  /** The keys that it wrote over a change made since `baseUpdatedAt`, even one to the same value. */
+  /** The keys that overwrote a change made since `baseUpdatedAt`, even one to the same value. */
   unseen?: FieldKey[];
   /** What the edit found, if any of it was written, now or when first sent. Null: no record. */
   previous?: F;
@@ -45,7 +45,9 @@ type Stamps = Record<FieldKey, number>;
 export const NEVER_WRITTEN: VersionColumns = { stamps: "{}", updated_at: 0 };
 
 const EVERY_FIELD = "*";
-/** Dates that come and go leave stamps behind. Past this many, the oldest share one. */
+/**
+ * A date that is removed keeps its stamp. Past this many stamps, the oldest are merged into "*".
+ */
 const MAX_STAMPS = 2000;
 
 export function writtenWholeAt(stamp: number): VersionColumns {
@@ -68,8 +70,8 @@ function restamp(stamps: Stamps, newer: Stamps): Stamps {
 }
 
 /**
- * Writes each key of the edit that no newer write has touched.
- * To create, delete or bring back a record is to change all of it.
+ * Writes each key of the edit that no newer write has touched. Creating, deleting or restoring a
+ * record counts as changing every key.
  */
 export async function applyEdit<F extends object | null>(
   tx: Context,

@@ -13,7 +13,7 @@ type Props = Pick<TextProps, "size" | "tone" | "style"> & {
   kindSize?: TextProps["size"];
 };
 
-/** A garbage type's name. In English a Japanese one has its kind beside it, or below for want of room. */
+/** A garbage type's name. In English, a Japanese name is followed by its gloss. */
 export function TypeName({ name, kindSize = "small", style, ...text }: Props): ReactNode {
   const kind = kindText(name, useMessages().language);
   return (

@@ -12,8 +12,8 @@ import stringify from "fast-json-stable-stringify";
 import { NEW_YEAR_ID, withBreakIds } from "./breaks";
 
 /**
- * What one member can change beside another: a field's name, an original day, "break:" and a
- * break's id, or `NEW_YEAR_KEY`.
+ * The smallest part of a record that is merged on its own: a field's name, a date (for a move, the
+ * original date), "break:" and a break's id, or `NEW_YEAR_KEY`.
  */
 export type FieldKey = string;
 
@@ -25,7 +25,7 @@ export const keyOfBreak = ({ id }: Break): FieldKey =>
 export const isBreakKey = (key: FieldKey): boolean =>
   key === NEW_YEAR_KEY || key.startsWith(BREAK_PREFIX);
 
-/** The fields that hold something for each of many days, as a list of them or a map from them. */
+/** The fields that are merged date by date. Each is a list of dates, or a map keyed by date. */
 export const DAY_FIELDS = {
   addedDates: "list",
   skippedDates: "list",
@@ -37,7 +37,10 @@ export type DayField = keyof typeof DAY_FIELDS;
 
 type Parts = Map<FieldKey, unknown>;
 
-/** Under a day stands all that any field holds for it, such as `{ movedDates: "2027-01-13" }`. */
+/**
+ * Splits a record by `FieldKey`. A date maps to its entries, such as `{ movedDates: "2027-01-13"
+ * }`.
+ */
 function partsOf(record: object | null): Parts {
   const {
     breaks = [],
@@ -70,7 +73,7 @@ function breaksFrom(parts: Parts): HouseholdBreaks {
   };
 }
 
-/** A field that holds no day is left out. */
+/** The reverse of `partsOf`. Empty date fields are left out. */
 function fieldsFrom(parts: Parts): object {
   const fields = [...parts].filter(([key]) => !isIsoDate(key));
   const days = [...parts.keys()].filter(isIsoDate).sort();
@@ -109,8 +112,8 @@ export function mergeFields<F extends object>(target: F, source: F, keys: readon
 const isSchedule = (record: object): record is Schedule => "rules" in record;
 
 /**
- * What an edit of the `keys` makes of the record that it finds. If one member moved a day that
- * another's new pattern no longer has, the move goes: it would be a second collection.
+ * Applies the `keys` of `edited` to the stored record, `found`. If one member moved a date that
+ * another's new pattern no longer has, the move is dropped: it would be an extra collection.
  */
 export function mergeEdit<F extends object>(found: F, edited: F, keys: readonly FieldKey[]): F {
   const merged = mergeFields(found, edited, keys);

@@ -32,13 +32,13 @@ export function breakOf({ from, to, yearly }: BreakDraft): Break {
   return yearly ? withoutYears({ from, to }) : { from, to };
 }
 
-/** A tap this near to a break is about that break. */
+/** A tap within these distances of a break adjusts it. One farther away starts a new break. */
 const DAYS_BEFORE = 31;
 const DAYS_AFTER = 7;
 
 /**
- * A tap just past the last day extends the break, whichever end is being chosen. A first day at
- * another time of year starts over as a one-day break.
+ * Applies a tap on a day. A tap just past the last day extends the break, whichever end is being
+ * chosen. A first day at another time of year starts over as a one-day break.
  */
 export function withDay(draft: BreakDraft, end: End, date: IsoDate): BreakDraft {
   if (end === "to") return { ...draft, to: date };

@@ -2,13 +2,13 @@
 
 export type ChipSize = {
   name: { fontSize: number; lineHeight: number };
-  /** Of the kind and the time. Null leaves them out. */
+  /** The text size of the kind and the time. Null leaves them out. */
   detail: "strong" | "small" | "tiny" | null;
   mark: number;
   padding: [vertical: number, horizontal: number];
   /** Between chips. */
   gap: number;
-  /** Such chips take a row each. The others stand side by side. */
+  /** Chips that show a note take a row each. The others stand side by side. */
   hasNote: boolean;
 };
 
@@ -60,10 +60,10 @@ const TOMORROW_LEADS: DaySizes[] = [
   [BARE, BARE],
 ];
 
-/** More than this many large chips would shout. */
+/** More large chips than this would crowd the screen. */
 const MOST_LARGE = 3;
 
-/** The roomiest first. `count` is of the types on the day that leads. */
+/** The sizes to try, largest first. `count` is the number of types on the emphasised day. */
 export function sizesToTry(todayLeads: boolean, count: number, isNarrow: boolean): DaySizes[] {
   const sizes = todayLeads ? TODAY_LEADS : TOMORROW_LEADS;
   return isNarrow || count > MOST_LARGE ? sizes.filter((pair) => !pair.includes(LARGE)) : sizes;

@@ -63,7 +63,7 @@ function DayRow({ day, today }: { day: Day; today: IsoDate }): ReactNode {
 
 type Props = { near: Day[]; far: Day[]; today: IsoDate };
 
-/** The far days stand apart, since the collections between them are not listed. */
+/** The coming collection days. `far` has its own heading, since days between those are left out. */
 export function ComingUp({ near, far, today }: Props): ReactNode {
   const t = useMessages();
   const rowsOf = (days: Day[]): ReactNode => (

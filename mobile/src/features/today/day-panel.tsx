@@ -1,3 +1,4 @@
+// Today's or tomorrow's section. The day that `leads` is the emphasised one: see outlook.ts.
 import { clockText, putOutByText } from "@garbage/protocol";
 import { router } from "expo-router";
 import type { ReactNode } from "react";

@@ -15,7 +15,7 @@ import { type ChipSize, ROW, sizesToTry } from "./chip-sizes";
 import { ComingUp } from "./coming-up";
 import { DayPanel } from "./day-panel";
 import { type Day, outlookAt } from "./outlook";
-import { Prompt } from "./prompt";
+import { Prompt } from "./prompts/prompt";
 import { Region } from "./region";
 import { TypeChips } from "./type-chips";
 import { useFit } from "./use-fit";
@@ -37,7 +37,7 @@ function textsOf({ date, holiday, due, over, remarks, yearEndCheck }: Day): unkn
   return [date, holiday, chips, over.length, remarks, yearEndCheck];
 }
 
-/** The types that are still to go out, and have more to say than a chip of this size holds. */
+/** The types still to go out whose note, kind or time does not fit on a chip of this size. */
 function cutShort({ due, over, sharedTime }: Day, size: ChipSize, t: Messages): GarbageType[] {
   return due.filter((type) => {
     const detail = kindText(type.name, t.language) ?? (!sharedTime && type.putOutBy);
@@ -45,7 +45,7 @@ function cutShort({ due, over, sharedTime }: Day, size: ChipSize, t: Messages): 
   });
 }
 
-/** Today and tomorrow first and whole, then all that can wait for a scroll. */
+/** Today and tomorrow, sized to fit the screen, and below them all that can wait for a scroll. */
 export function Days({ types, today, time, room, children }: Props): ReactNode {
   const t = useMessages();
   const holidays = useHolidayBook();

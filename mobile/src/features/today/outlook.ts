@@ -12,7 +12,7 @@ import {
 
 import { type DayAgenda, agendaOn } from "@/lib/dates/day-agenda";
 import type { HolidayBook } from "@/lib/dates/holiday-book";
-import { isOverAt } from "@/lib/dates/put-out-by";
+import { isOverAt, sharedTimeOf } from "@/lib/dates/put-out-by";
 import type { Messages } from "@/lib/messages/en";
 import { namesOf, nearDay, oneOffText, shortDate } from "@/lib/messages/wording";
 import type { GarbageType } from "@/lib/store/garbage-type";
@@ -34,7 +34,7 @@ export type Day = DayAgenda & {
 export type Outlook = {
   today: Day;
   tomorrow: Day;
-  /** Today, until all its collections are over, and then tomorrow. */
+  /** The emphasised day: today until all its collections are over, and then tomorrow. */
   leading: Day;
   /** Collection days after tomorrow, with none left out. */
   comingUp: Day[];
@@ -51,8 +51,8 @@ function nextDates(types: GarbageType[], from: IsoDate, holidays: HolidayBook): 
 }
 
 /**
- * `near` has every collection day after tomorrow until each type has had its turn, for at most a
- * week. It always has the first one. `far` has the days of the types that are left.
+ * The days after tomorrow to list. `near` has every collection day until each type has appeared, up
+ * to a week ahead, and always the first. `far` has the next days of the remaining types.
  */
 function datesAhead(
   today: IsoDate,
@@ -81,11 +81,6 @@ function yearEndCheckOn(date: IsoDate, due: GarbageType[], t: Messages): string 
   return unsure.length === due.length
     ? t.checkYearEnd
     : t.common.labelled(t.checkYearEnd, namesOf(unsure, t));
-}
-
-function sharedTimeOf(due: GarbageType[]): string | undefined {
-  const time = due[0]?.putOutBy;
-  return due.every(({ putOutBy }) => putOutBy === time) ? time : undefined;
 }
 
 /** A type that is not known may be due, so its time counts. An empty day ends at noon. */

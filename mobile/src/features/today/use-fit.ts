@@ -3,7 +3,7 @@ import type { LayoutChangeEvent } from "react-native";
 
 type Fit<T> = {
   choice: T;
-  /** For the view that shows the choice. A new view is measured even if it is just as tall. */
+  /** A key for the measured view. Remounting it fires `onLayout` even if its height is the same. */
   key: string;
   onLayout: (event: LayoutChangeEvent) => void;
 };

@@ -13,7 +13,7 @@ export function useOpensAtTop(today: IsoDate): RefObject<PageScroll | null> {
   const [reminderTaps, setReminderTaps] = useState(0);
   useEffect(() => pushGateway.onOpen(() => setReminderTaps((count) => count + 1)), []);
 
-  // A browser cannot scroll a page that is hidden, and Today shows a frame after its focus.
+  // Wait a frame: a browser cannot scroll a hidden page, and Today shows one frame after its focus.
   const visit = `${today} ${reminderTaps}`;
   const lastVisit = useRef(visit);
   useFocusEffect(

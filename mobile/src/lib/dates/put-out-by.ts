@@ -21,3 +21,9 @@ export function timeMissedAt(
   });
   return missed.sort()[0];
 }
+
+/** The time by which all of these types must be out, if they have the same one. */
+export function sharedTimeOf(types: readonly Timed[]): string | undefined {
+  const time = types[0]?.putOutBy;
+  return types.every(({ putOutBy }) => putOutBy === time) ? time : undefined;
+}

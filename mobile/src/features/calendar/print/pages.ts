@@ -6,6 +6,7 @@ import Mustache from "mustache";
 
 import { PICTOGRAMS } from "@/components/pictograms";
 import { inkOn } from "@/components/ui/palettes";
+import { sharedTimeOf } from "@/lib/dates/put-out-by";
 import { SIGNS } from "@/lib/dates/signs";
 import type { Messages } from "@/lib/messages/en";
 import { holidayName, monthName } from "@/lib/messages/wording";
@@ -71,12 +72,6 @@ function legendEntry(type: GarbageType, saysTime: boolean, t: Messages): LegendE
 
 const textOf = ({ name, details }: LegendEntry): string => [name, ...details].join(" ");
 
-/** The time by which all of these must be out, if they have the same one. */
-function sharedTime(types: GarbageType[]): string | undefined {
-  const times = new Set(types.map(({ putOutBy }) => putOutBy));
-  return times.size === 1 ? types[0]?.putOutBy : undefined;
-}
-
 function cueViews(weeks: Week[], t: Messages): object[] {
   const { hasHoliday, hasBreak, hasChange, hasCheck } = cuesIn(weeks);
   return [
@@ -92,7 +87,7 @@ function monthView(index: MonthIndex, data: CalendarData, t: Messages): object {
   const year = Number(monthAt(index).year);
   const warning = unknownNote(index, data.types, t);
   const types = legendTypes(index, data);
-  const time = sharedTime(types);
+  const time = sharedTimeOf(types);
   const noted = types.filter(({ note }) => note).map((type) => legendEntry(type, !time, t));
   const plain = types.filter(({ note }) => !note).map((type) => legendEntry(type, !time, t));
   const density = densityOf({

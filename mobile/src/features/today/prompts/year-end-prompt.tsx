@@ -33,7 +33,7 @@ export function YearEndCard({ today, onLater }: Props): ReactNode {
   const say = t.today.yearEnd;
   const [answer, isBusy] = useAction(
     async (edit: (current: HouseholdBreaks) => HouseholdBreaks) => {
-      // The card is on every member's phone, and dates that one of them has typed in beat the usual ones.
+      // Sync first: another member may have entered the real dates, which must not be overwritten.
       await refreshBriefly();
       const current = breaksOf(device.state);
       if (isNewYearAnswered(current, comingNewYear(today))) return showToast(say.answered);

@@ -19,7 +19,7 @@ import { ReminderOffer } from "./reminder-offer";
 import { usePrompts } from "./use-prompts";
 import { YearEndCard, YearEndLine } from "./year-end-prompt";
 
-/** The one thing that Today asks, the most pressing first. It stands below all that is due. */
+/** Shows at most one question on Today, the most urgent, below all that is due. */
 export function Prompt({ types, today }: { types: GarbageType[]; today: IsoDate }): ReactNode {
   const breaks = useDevice(breaksOf);
   const [prompts, remember] = usePrompts();

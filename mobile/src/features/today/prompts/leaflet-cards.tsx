@@ -47,7 +47,7 @@ function TypeAnswers({ type, today }: { type: GarbageType; today: IsoDate }): Re
   );
 }
 
-/** It cannot be dismissed: it goes once each type has new dates or has ended. */
+/** Asks for the new leaflet. It cannot be dismissed until each type has new dates or has ended. */
 export function NewLeafletCard({
   types,
   today,

@@ -19,11 +19,12 @@ const december = (day: string, today: IsoDate): IsoDate => `${comingNewYear(toda
 export const isYearEndNear = (today: IsoDate): boolean => today >= december("01", today);
 
 /**
- * When the card returns after Later: on 1 December. Within December it returns after a week, and by
- * the 28th. From then on the types that are due carry the question themselves.
+ * When the card returns after Later: on 1 December, or within December after a week but by the
+ * 28th. After that it waits a year, since each due type then shows its own year-end warning.
  */
 export function returnAfterLater(today: IsoDate): IsoDate {
-  const [first, last] = [december("01", today), december("28", today)];
+  const first = december("01", today);
+  const last = december("28", today);
   if (today < first) return first;
   if (today >= last) return `${comingNewYear(today)}-12-01`;
   return plusDays(today, Math.min(7, daysFrom(today, last)));
@@ -35,7 +36,7 @@ export function asksYearEnd(
   today: IsoDate,
 ): boolean {
   const year = comingNewYear(today);
-  // Whoever enters each year's dates from the leaflet does not have the next ones in January.
+  // A household that enters the break year by year cannot know the next one yet. Ask in December.
   const isEarly = isNewYearAnswered(setting, year - 1) && !isYearEndNear(today);
   return !isNewYearAnswered(setting, year) && !isEarly && today >= yearEndFrom;
 }
@@ -43,7 +44,7 @@ export function asksYearEnd(
 /** A new leaflet comes about this many days before the old one ends. */
 export const LEAFLET_LEAD_DAYS = 31;
 
-/** The types whose dates have run out, or soon will. Only new dates or their end settle that. */
+/** The types whose dates have run out, or soon will. */
 export function runningOut(types: GarbageType[], today: IsoDate): GarbageType[] {
   return types.filter((type) => {
     const unknown = firstUnknownDay(type, today);
@@ -51,7 +52,7 @@ export function runningOut(types: GarbageType[], today: IsoDate): GarbageType[] 
   });
 }
 
-/** The last days of the leaflets that a pattern goes on past, and that this device has yet to mention. */
+/** Leaflet ends that are near or past, where a rule goes on and the user has not yet been told. */
 export function leafletEndsToCompare(
   types: GarbageType[],
   { endingsSeen = [] }: Prompts,

@@ -22,12 +22,14 @@ import { Question } from "./question";
 type Props = { types: GarbageType[]; today: IsoDate; onAnswered: () => void };
 type Offer = { lines: string[]; label: string; onPress: () => void };
 
-/** What the user has on elsewhere. Otherwise the morning, unless that would come too late. */
+/**
+ * The kind that is on for the user's other devices. Otherwise the daily one, unless it is too late.
+ */
 function kindToOffer(setting: ReminderSetting, types: GarbageType[], today: IsoDate): ReminderKind {
   return kindsOn(setting)[0] ?? (timeMissedAt(types, today, setting.time) ? "evening" : "daily");
 }
 
-/** The best way to a reminder that this device has. */
+/** What to offer on this device: the app's reminder, the system's settings, or a calendar alarm. */
 function useOffer({ types, today, onAnswered }: Props): Offer {
   const t = useMessages();
   const say = t.reminder.offer;
