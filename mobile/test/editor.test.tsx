@@ -94,6 +94,14 @@ test("going back from the year view leads to the form", async () => {
   expect(app.getPathname()).toBe("/schedule/Cans");
 });
 
+test("a cycle's card says where it has slipped to", async () => {
+  const anchorDate = "2026-12-18";
+  const slips = { "2027-01-01": { to: "2027-01-09", anchorDate } };
+  const type = typeOf("Cans", [{ kind: "biweekly", weekdays: [5], anchorDate }], { slips });
+  await launch({ path: "/schedule/Cans", types: [type] });
+  expect(screen.getByText(/^Fri, Jan 1 was moved to Sat, Jan 9/)).toBeOnTheScreen();
+});
+
 test("an unknown colour shows its error, and saves once one is chosen", async () => {
   await launch({
     path: "/schedule/Cans",
@@ -167,7 +175,7 @@ test("the date picker opens on the stored day, and closing it changes nothing", 
 test("leaving a changed form asks with the system's dialog, by Close or by going back", async () => {
   const app = await launch({ path: "/schedules", types: [typeOf("Cans", weekly(4))] });
   for (const leave of [() => press("Close"), () => (act(() => router.back()), settle())]) {
-    await press(/^Cans/);
+    await press("Every Thu");
     fireEvent.changeText(screen.getByLabelText("Name"), "Tins");
     Alert.alert.mockClear();
     await leave();

@@ -4,6 +4,7 @@ import {
   type Schedule,
   isIsoDate,
   nextOccurrences,
+  oneOffsOf,
   summarize,
 } from "@garbage/recurrence";
 import { type ReactNode, useState } from "react";
@@ -44,22 +45,30 @@ const DAYS_FIELD: { [Kind in Rule["kind"]]: keyof Patterns[Kind] } = {
   biweekly: "weekdays",
 };
 
+type NoteProps = { rule: Rule; schedule: Schedule; today: IsoDate };
+
 /** A rule that begins later lies beyond the preview, so its card shows how it starts. */
-function FirstDate({
-  rule,
-  schedule,
-  today,
-}: {
-  rule: Rule;
-  schedule: Schedule;
-  today: IsoDate;
-}): ReactNode {
+function FirstDate({ rule, schedule, today }: NoteProps): ReactNode {
   const [t, holidays] = [useMessages(), useHolidayBook()];
   if (!rule.from || rule.from <= today) return null;
   const alone = { ...schedule, rules: [rule], addedDates: [], movedDates: {} };
   const [first] = nextOccurrences(alone, rule.from, 1, holidays.dates);
   return (
     first && <FieldNote kind="hint">{t.editor.firstDate(shortDate(first, today, t))}</FieldNote>
+  );
+}
+
+/** The card shows a cycle's first weeks and weekday, which no longer hold after a slip. */
+function LatestSlip({ rule, schedule, today }: NoteProps): ReactNode {
+  const t = useMessages();
+  const alone = { rules: [rule], slips: schedule.slips, skipHolidays: false };
+  const latest = [...oneOffsOf(alone).values()].at(-1);
+  if (latest?.kind !== "cycle") return null;
+  const { from, to } = latest.move;
+  return (
+    <FieldNote kind="hint">
+      {t.editor.slipped(shortDate(from, today, t), shortDate(to, today, t))}
+    </FieldNote>
   );
 }
 
@@ -117,6 +126,7 @@ export function RuleCard({ position, places, schedule, onRemove, ...props }: Pro
         </AppPressable>
       </View>
       {finished && <FirstDate rule={finished} schedule={schedule} today={today} />}
+      {finished && <LatestSlip rule={finished} schedule={schedule} today={today} />}
       {hint !== undefined && <FieldNote kind="hint">{hint}</FieldNote>}
       {wantsMore && <RuleOptions {...props} onSplit={onSplit && split} />}
     </Panel>

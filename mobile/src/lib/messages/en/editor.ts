@@ -94,6 +94,8 @@ export const editor = {
   endBeforeStart: "The last day is before the first",
   fromDay: (date: string): string => `From ${date}`,
   firstDate: (date: string): string => `First collection: ${date}`,
+  slipped: (from: string, to: string): string =>
+    `${from} was moved to ${to}, and the cycle goes on from there.`,
   laterChange: "New days from…",
   laterChangeHelp: "Days before that date stay as they are.",
   changeOn: (date: string): string => `New days from ${date}`,

@@ -83,6 +83,7 @@ export const editor: Messages["editor"] = {
   endBeforeStart: "最後の日が、最初の日より前になっています",
   fromDay: (date) => `${date}から`,
   firstDate: (date) => `初回は${date}です。`,
+  slipped: (from, to) => `${from}を${to}に移し、以降はその日から数えます。`,
   laterChange: "途中から収集日が変わる",
   laterChangeHelp: "選んだ日より前は、今のままです。",
   changeOn: (date) => `${date}から収集日を変える`,
