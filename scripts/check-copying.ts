@@ -1,5 +1,6 @@
 // npx tsx scripts/check-copying.ts FOLDER: counts the taps with which a simulated resident copies each
-// type of the calendars in FOLDER/expected.json. docs/patterns.md describes that file.
+// type of the calendars in FOLDER/expected.json. It fails unless each type ends with exactly its days.
+// The file is { "calendars": [Calendar] }, with `dates` like { "Cans": "2026-04-08 2026-04-22" }.
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 

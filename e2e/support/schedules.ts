@@ -30,7 +30,7 @@ export function sampleTown(language: "en" | "ja") {
     {
       name: say("Burnable", "燃やすごみ"),
       rules: weekly(1, 4),
-      note: say("Drain food waste. Out by 8:00.", "生ごみは水を切って、朝8時までに"),
+      note: say("Drain food waste. Tie the bag.", "生ごみは水を切って、指定の袋に"),
     },
     {
       name: say("Plastic", "プラスチック"),
