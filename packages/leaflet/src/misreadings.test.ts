@@ -40,6 +40,15 @@ describe("a plain rule", () => {
     [table("種類|月|火|水|木|金", "缶|○||第1・3||", "布||○|||"), [weekly(MON), nth([1, 3], WED)]],
     [table("種類|収集日（第1・3週）", "缶|水", "布|木"), [nth([1, 3], WED)]],
     [`<h2>缶（第1・3）</h2>${table("地区|収集日", "北野|水", "南原|木")}`, [nth([1, 3], WED)]],
+    [
+      table("種類|収集月|収集日", "缶|6・12|第1水", "布|4|第2水"),
+      [{ ...nth([1], WED), months: [6, 12] }],
+    ],
+    [table("種類|収集日", "布|月", "缶 (1st and 3rd)|Wed"), [nth([1, 3], WED)]],
+    [
+      `<h2>偶数月の収集</h2>${withCans("第1水")}`,
+      [{ ...nth([1], WED), months: [2, 4, 6, 8, 10, 12] }],
+    ],
   ])("is read from %j", (input, rules) => {
     expect(rulesByName(read(input)).缶).toEqual(rules);
   });
@@ -51,8 +60,11 @@ describe("a plain rule", () => {
     });
   });
 
-  it("may have its weekday in the heading", () => {
-    const { types } = read(table("地区|可燃ごみ|缶（水曜日）", "北野|月・木|第1・3"));
+  it.each([
+    table("地区|可燃ごみ|缶（水曜日）", "北野|月・木|第1・3"),
+    table("地区|毎週|第1・3週", "地区|可燃ごみ|缶", "北野|月・木|水"),
+  ])("may have one half in the header of %j", (page) => {
+    const { types } = read(page);
     expect(types[1].rules).toEqual([nth([1, 3], WED)]);
   });
 
@@ -70,6 +82,10 @@ describe("a plain rule", () => {
 it.each([
   withCans("第1水→第2水"),
   "可燃ごみ 月・木\n缶 火⇒金",
+  table("種類|収集日", "可燃ごみ|月・木", "剪定枝※冬期休止|水"),
+  table("地区|可燃ごみ|有害ごみ（年4回）", "北野|月・木|第1水"),
+  table("地区|可燃ごみ|缶（第1・3）びん（第2・4）", "北野|月・木|水"),
+  table("地区|可燃ごみ|缶", "北野|月・木|水", "回数|週2回|月2回"),
   table("種類|収集日", "可燃ごみ（週2回）|月・木", "缶（月2回）|水"),
   "可燃ごみ 月・木\n缶 北部 水\n缶 南部 金",
   "可燃ごみ 月・木\n缶（A地区） 水\n缶（B地区） 金",

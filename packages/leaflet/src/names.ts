@@ -77,7 +77,7 @@ export const nameKey = (name: string): string =>
     .replace(/\s/g, "")
     .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - 0x60));
 
-export const shortName = (name: string): string => shorten(name, LIMITS.typeName);
+const shortName = (name: string): string => shorten(name, LIMITS.typeName);
 
 /** The start that they share, and then each from the word in which they first differ. */
 function toldApart(names: string[]): string[] {

@@ -38,6 +38,7 @@ test.each([
   ["燃やすごみ 月・木 朝8時まで\nびん 水", "08:00 -"],
   ["燃やすごみ 月・木\n朝8時まで\nびん 水", "08:00 -"],
   ["燃やすごみ 月・木\n朝8時まで\nびん 水\n朝7時半まで", "08:00 07:30"],
+  ["燃やすごみ 月・木\n朝8時までに出してください。\nびん 水", "08:00 -"],
   [`${TWO}\n朝8時まで`, "08:00 08:00"],
   [`●資源物・ごみは、朝8時までにお出しください。\n${TWO}`, "08:00 08:00"],
   [`ごみは8時30分までに出してください。\n${TWO}（朝7時まで）`, "08:30 07:00"],
@@ -47,6 +48,11 @@ test.each([
   ["Burnable: Mon, Thu\nCans: Wed\nPut out your garbage by 8:30 a.m.", "08:30 08:30"],
   ["種類,収集日,時間\n燃やすごみ,月・木,朝8時まで\nびん,水,7時30分まで", "08:00 07:30"],
 ])("the types of %j must be out by %s", (text, times) => expect(timesIn(text)).toBe(times));
+
+test("a note that says only the time is left out", () => {
+  const { types } = read("缶 月（朝8時まで）\nびん 水（朝8時までにかごへ）");
+  expect(types.map(({ note }) => note)).toEqual([undefined, "朝8時までにかごへ"]);
+});
 
 test("a line that gave the time is not reported as passed over", () => {
   expect(read(`${TWO}\nごみは朝8時までに出してください。`).problems).toEqual([]);

@@ -42,11 +42,19 @@ function statementsOf({ problems, entries }: Sheet, types: LeafletType[]): State
     const isFootnote = bare.length === 1 && line > lastLine;
     return above === undefined || isFootnote ? statement : { ...statement, names: [above] };
   });
-  const sentences = timed
-    .filter(({ line }) => PUTS_OUT.test(fold(line.text)))
-    .map((statement) => ({ ...statement, names: namedIn(statement.line.text, types) }));
-  return [...underTypes, ...sentences];
+  const sentences = timed.filter(({ line }) => PUTS_OUT.test(fold(line.text)));
+  const typeAbove = ({ line }: Problem): string | undefined =>
+    entries.filter(({ source }) => source.line < line).at(-1)?.name;
+  // If one sentence stands between two types, each that names no garbage is for the type above it.
+  const areAmongTypes = sentences.some(({ line }) => line.line < lastLine && typeAbove(line));
+  const placed = sentences.map(({ line, times }): Statement => {
+    const above = areAmongTypes && !ALL_GARBAGE.test(line.text) && typeAbove(line);
+    return { line, times, names: namedIn(line.text, types) ?? (above ? [above] : undefined) };
+  });
+  return [...underTypes, ...placed];
 }
+
+const repeatsTime = (line: string): boolean => isOnlyDeadline(line) && deadlinesIn(line).length > 0;
 
 /**
  * A type's own time beats the one for all garbage, and a type that is given two has none. `read` are
@@ -75,7 +83,12 @@ export function withPutOutTimes(
       const saysMore = /。./.test(line.text) || speaksOfDays(line.text);
       if (line.code === "other_text" && !saysMore) read.add(line);
     }
-    return { ...type, putOutBy };
+    const { note: written = "", ...rest } = type;
+    const note = written
+      .split("\n")
+      .filter((line) => !repeatsTime(line))
+      .join("\n");
+    return note ? { ...rest, note, putOutBy } : { ...rest, putOutBy };
   });
   return { types: timed, read };
 }

@@ -12,13 +12,22 @@ import { ascending, groupBy, unique } from "../lists";
 import { bareName, placesIn } from "../names";
 import { problemAt } from "../problem";
 import { splitLine } from "../text/split-line";
-import { NOTE_HEADING, OTHER_HEADING, isBareRuleHeading, isOtherDaysHeading } from "./headings";
-import { type Row, asWeeks, isRuleCell } from "./rows";
+import {
+  MONTHS_HEADING,
+  NOTE_HEADING,
+  OTHER_HEADING,
+  isBareRuleHeading,
+  isOtherDaysHeading,
+} from "./headings";
+import { type Row, asMonths, asWeeks, isRuleCell } from "./rows";
 import { type Table, districtNameOf, holidayWordsOf } from "./table";
 
 /** The part of a heading that limits its cells: 資源(第2・4), 枝葉(4月~11月). */
 function ruleIn(heading: string): string {
-  const rule = splitLine(heading.slice(0, 200))[0]?.rule ?? "";
+  // The two limits of 缶（第1・3）びん（第2・4） fit no one rule, so its cells are reported.
+  const rule = unique(splitLine(heading.slice(0, 200)).map((piece) => piece.rule))
+    .filter(Boolean)
+    .join(" or ");
   const kinds = [
     "ordinal",
     "th",
@@ -49,12 +58,14 @@ function readCell(
     return readRule(`${cell} ${weekday.text}`, context);
   if (!headingRule || alone.problem) return alone;
   const joined = readRule(`${headingRule} ${cell}`, context);
+  if (joined.problem === "contradiction") return joined;
   // A cell that gives its own weeks or dates may only repeat its heading.
   return joined.problem && alone.rules.every(({ kind }) => kind !== "weekly") ? alone : joined;
 }
 
 /** The end of a heading that says what its cells hold, and is no part of the type's name. */
-const LABEL = /(?<=.)[ _の]?[(（]?(収集日|(?:収集)?(?<![\d日月火水木金土毎隔])(?:週|曜日))[)）]?$/;
+const LABEL =
+  /(?<=.)[ _の]?[(（]?(収集[日月]|(?:収集)?(?<![\d日月火水木金土毎隔])(?:週|曜日))[)）]?$/;
 const HOW_OFTEN = /(?<=.) ?[(（](?:毎週|[週月][\d１-４]回)[)）]$/;
 const nameIn = (heading: string): string =>
   bareName(heading).replace(HOW_OFTEN, "").replace(LABEL, "");
@@ -72,9 +83,9 @@ function typesOf(table: Table): TypeColumns[] {
   const { header, headings, ruleColumns, caption, captionType, context } = table;
   // One month, or a year, says when the leaflet came out.
   const isSeason = /^[^年]*\d ?月? ?(?:~|から) ?\d+ ?月[^年]*$/.test(fold(caption));
-  const saysWeeks =
-    captionType && has(tokenize(caption), "ordinal", "cycle", "parity", "frequency");
-  const captionRule = isSeason || saysWeeks ? ruleIn(caption) : "";
+  const saysWeeks = captionType && has(tokenize(caption), "ordinal", "frequency");
+  const captionRule =
+    isSeason || saysWeeks || has(tokenize(caption), "cycle", "parity") ? ruleIn(caption) : "";
   const isWeeks = (column: number): boolean => /週\)?$/.test(headings[column] ?? "");
   const weekColumns = [...headings.keys()].filter(isWeeks);
   const types: TypeColumns[] = [];
@@ -167,6 +178,7 @@ export function readByDistrict(table: Table): Sheet[] {
   function cellOf({ cells }: Row, { columns }: TypeColumns): string {
     const parts = columns.map((column) => {
       const cell = cells[column] ?? "";
+      if (cell && MONTHS_HEADING.test(headings[column] ?? "")) return asMonths(cell);
       if (isWeekCount(cell)) return `第${cell}曜`;
       return cell && /週\)?$/.test(headings[column] ?? "") ? asWeeks(cell) : cell;
     });

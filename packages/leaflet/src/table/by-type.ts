@@ -7,8 +7,16 @@ import { bareName, placesIn, tidy } from "../names";
 import type { Line } from "../text/line";
 import { readLines } from "../text/read-text";
 import { isDoubtfulName } from "../text/split-line";
-import { EVERYWHERE, NAME_WRAP, NO_COLLECTION, OPENING_HOURS, QUALIFIER } from "../vocabulary";
 import {
+  BY_REQUEST,
+  EVERYWHERE,
+  NAME_WRAP,
+  NO_COLLECTION,
+  OPENING_HOURS,
+  QUALIFIER,
+} from "../vocabulary";
+import {
+  MONTHS_HEADING,
   NOTE_HEADING,
   OTHER_HEADING,
   isBareRuleHeading,
@@ -18,6 +26,7 @@ import {
 import {
   type Row,
   asLine,
+  asMonths,
   asWeeks,
   filledCells,
   isRuleCell,
@@ -52,6 +61,7 @@ function partOf(row: Row, column: number, table: Table): { rule?: string; note?:
   )
     return {};
   if (isRulePart(heading)) return { rule: `; ${header?.cells[column]} ${cell};` };
+  if (MONTHS_HEADING.test(heading)) return { rule: `(${asMonths(cell)})` };
   const namesDays = speaksOfDays(cell) || (isRuleCell(cell) && !has(openingOf(cell), "word"));
   if (isOtherDaysHeading(heading))
     return NO_COLLECTION.test(heading) ? { rule: `(${header?.cells[column]}: ${cell})` } : {};
@@ -65,7 +75,9 @@ function partOf(row: Row, column: number, table: Table): { rule?: string; note?:
   const opening = openingOf(cell);
   if (!isKind(opening[0], "word")) return { rule: cell };
   const mayQualify = !heading && (opening.some(isCore) || QUALIFIER.test(fold(cell)));
-  return mayQualify ? { rule: `(${cell})` } : { note: cell };
+  return mayQualify || has(opening, "ordinal", "cycle", "parity")
+    ? { rule: `(${cell})` }
+    : { note: cell };
 }
 
 /** With no heading of their own, 第1水 beside 第2水 may be the days of two districts. */
@@ -80,11 +92,14 @@ function hasRivalRules({ cells }: Row, { headings, ruleColumns }: Table): boolea
   return rules.length > 1 && (last >= 0 || !rules.every(isWeekdayCell));
 }
 
+const isLimit = (words: string): boolean =>
+  (speaksOfDays(words) || has(openingOf(words), "th")) && !BY_REQUEST.test(words);
+
 /** The brackets of 缶（第1・3） or 剪定枝（4月～11月） are part of the rule. */
 function nameAndLimits(cell: string): { name: string; limits: string[] } {
   const limits = (
-    cell.slice(0, 200).match(/[(（][^(（)）]*[)）]|(?<= )[週月年][\d０-９]回$/g) ?? []
-  ).filter(speaksOfDays);
+    cell.slice(0, 200).match(/[(（][^(（)）]*[)）]|(?<= )[週月年][\d０-９]回$|※.*/g) ?? []
+  ).filter(isLimit);
   return { name: bareName(limits.reduce((rest, limit) => rest.replace(limit, ""), cell)), limits };
 }
 

@@ -11,6 +11,10 @@ export const SUBDISTRICT_HEADING = /^(?:丁目|番地?|街区|小字|chome|block
 export const TYPE_HEADING =
   /種類|種別|品目$|分別|区分|^(?:ごみ|ゴミ|名称|名前)$|\b(?:type|category|kind|item|name)s?\b|^(?:garbage|waste)$/;
 
+export const COUNTS_HEADING = /^(?:収集|回収)?(?:回数|頻度)$/;
+
+export const MONTHS_HEADING = /(?:収集|回収)月\)?$/;
+
 export const NOTE_HEADING = /備考|注意|メモ|摘要|\b(?:notes?|remarks?|comments?)\b/;
 
 /** Holds neither a type nor a rule, whatever its cells look like. */

@@ -2,7 +2,14 @@
 import { has } from "../grammar/shape";
 import { fold } from "../grammar/tokenize";
 import { range } from "../lists";
-import { DISTRICT_HEADING, TYPE_HEADING, isBareRuleHeading, namesType } from "./headings";
+import { saysHowOften } from "../text/block";
+import {
+  COUNTS_HEADING,
+  DISTRICT_HEADING,
+  TYPE_HEADING,
+  isBareRuleHeading,
+  namesType,
+} from "./headings";
 import { type Layout, knownHeadings } from "./layout";
 import { type Row, isWeekdayCell, openingOf, withCells } from "./rows";
 
@@ -11,6 +18,7 @@ const namesDays = (cell: string): boolean =>
 
 /** 資源 above 第2・4 is 資源（第2・4）, and 収集曜日 above 可燃 is 可燃. */
 function joinedHeading(top: string, bottom: string): string {
+  if (saysHowOften(top) && namesType(fold(bottom))) return `${bottom}（${top}）`;
   const words = fold(top);
   const saysLittle = isBareRuleHeading(words) || (TYPE_HEADING.test(words) && !namesType(words));
   if (!top || top === bottom || saysLittle) return bottom;
@@ -44,6 +52,24 @@ export function withOneHeader(rows: Row[], joined = 1): Row[] {
   });
   const whole = [...rows.slice(0, at), withCells(upper, cells), ...rows.slice(at + 2)];
   return withOneHeader(whole, joined + 1);
+}
+
+/** A row such as 収集回数, with 週2回 and 隔週 in the types' columns, becomes part of the header. */
+export function withCountsInHeader(rows: Row[]): Row[] {
+  const counts = rows.find(({ cells }) => COUNTS_HEADING.test(cells[0] ?? ""));
+  const header =
+    counts &&
+    rows
+      .slice(0, 10)
+      .find(({ cells }) => cells.length > 1 && cells.slice(1).map(fold).some(namesType));
+  if (!header || !counts.cells.slice(1).some(saysHowOften)) return rows;
+  const cells = header.cells.map((cell, column) => {
+    const count = counts.cells[column];
+    return count && saysHowOften(count) ? `${cell}（${count}）` : cell;
+  });
+  return rows
+    .filter((row) => row !== counts)
+    .map((row) => (row === header ? withCells(row, cells) : row));
 }
 
 /** A town is named beside the first of its blocks only. */

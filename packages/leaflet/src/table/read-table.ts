@@ -19,7 +19,7 @@ import { hasDistricts, linesOfRow, readByType } from "./by-type";
 import { readByWeek } from "./by-week";
 import { NOTE_HEADING, isOtherDaysHeading, namesType } from "./headings";
 import { type Layout, layoutOf } from "./layout";
-import { withOneHeader, withTownsCarriedDown } from "./merged-cells";
+import { withCountsInHeader, withOneHeader, withTownsCarriedDown } from "./merged-cells";
 import { isMonthGrid, listedDays } from "./month-grid";
 import { withMonthsJoined } from "./months";
 import { withBlocksStacked, withDistrictsDown, withMarksAsRules, withWholeDates } from "./reshape";
@@ -157,7 +157,9 @@ export function readTable(written: Row[], setting: Setting): TableReading {
   const plain = withWholeDates(withBlocksStacked(withMarksAsRules(written)));
   const dated = withMonthsJoined(plain, setting.context);
   if (!dated) return notRead(written, "calendar_not_read");
-  const rows = withOneHeader(setting.captionType ? withDistrictsDown(dated) : dated);
+  const rows = withCountsInHeader(
+    withOneHeader(setting.captionType ? withDistrictsDown(dated) : dated),
+  );
   const sample = rows.filter(({ cells }) => cells.length > 1).slice(0, SAMPLE_ROWS);
   const layout = layoutOf(sample, setting.captionType !== "");
   if (!layout) return asText(written);

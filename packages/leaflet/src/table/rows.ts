@@ -97,9 +97,14 @@ export function isRuleCell(cell: string): boolean {
   );
 }
 
+const isOnlyNumbers = (cell: string): boolean =>
+  openingOf(cell).every((token) => isKind(token, "number", "and", "comma"));
+
+/** Under the heading 収集月, "6・12" is 6・12月. */
+export const asMonths = (cell: string): string => (isOnlyNumbers(cell) ? `${cell}月` : cell);
+
 /** Under the heading 週, "1・3" is 第1・3. */
-export const asWeeks = (cell: string): string =>
-  openingOf(cell).every((token) => isKind(token, "number", "and", "comma")) ? `第${cell}` : cell;
+export const asWeeks = (cell: string): string => (isOnlyNumbers(cell) ? `第${cell}` : cell);
 
 export function isWeekdayCell(cell: string): boolean {
   const tokens = openingOf(cell);

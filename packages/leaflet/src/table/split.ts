@@ -1,7 +1,7 @@
 // Finds where one table ends and the next begins, among rows that a page or a file runs together.
 import { isGarbageName } from "../evidence";
 import { fold } from "../grammar/tokenize";
-import { DISTRICT_HEADING, TYPE_HEADING, isBareRuleHeading } from "./headings";
+import { COUNTS_HEADING, DISTRICT_HEADING, TYPE_HEADING, isBareRuleHeading } from "./headings";
 import { knownHeadings } from "./layout";
 import {
   type Row,
@@ -36,7 +36,10 @@ function startsTable(row: Row, table: Row[], between: Row[]): boolean {
   if (between.length === 0) {
     const isApart = row.line > last.line + lineCountOf(last.text);
     if (row.text === first.text || !isHeader(row, isApart)) return false;
-    // The second row of a header is no new one.
+    const [label = ""] = row.cells;
+    const sharesCorner = table.length === 1 && label === first.cells[0];
+    if (!isApart && (sharesCorner || COUNTS_HEADING.test(label))) return false;
+    // A header may have several rows, so only one below the body starts a new table.
     const hasBody =
       table.length > 3 || last.cells.some(isRuleCell) || first.cells.some(isMonthCell);
     return hasBody || (isApart && row.written.length !== first.written.length);
