@@ -1,3 +1,4 @@
+// The last step of reading: turns each sheet into a district, when its types are first asked for.
 import { deferring } from "./deferred";
 import { type Entry, type Sheet, byName, emptySheet, isList, joinEntries, leftOut } from "./entry";
 import { withFootnotesApplied } from "./footnotes";

@@ -1,3 +1,4 @@
+// What every reader produces: a sheet for each district, with an entry for each type.
 import { type Break, type IsoDate, LIMITS, type Rule } from "@garbage/recurrence";
 
 import { deferring } from "./deferred";

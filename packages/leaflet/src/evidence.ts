@@ -5,7 +5,7 @@ import { has } from "./grammar/shape";
 import { fold, tokenize } from "./grammar/tokenize";
 import { DROP_OFF, OFFICE, OTHER_GARBAGE, SENTENCE } from "./vocabulary";
 
-/** A text's start is enough to tell. */
+/** Only this many characters of a text are examined, which bounds the work. */
 const ENOUGH = 300;
 
 const ENDS_IN_GARBAGE = new RegExp(

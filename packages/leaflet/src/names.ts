@@ -1,3 +1,4 @@
+// Cleans, compares and shortens the names of types and places.
 import { LIMITS } from "@garbage/recurrence";
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 

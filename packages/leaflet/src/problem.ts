@@ -1,3 +1,4 @@
+// Chooses which unread lines the review shows, and judges whether enough was understood.
 import { kindsOf } from "@garbage/recurrence";
 
 import { mentionsGarbage, speaksOfDays } from "./evidence";
@@ -15,7 +16,7 @@ export function problemAt({ line, text }: Source, code: ProblemCode): Problem {
   return { line, text: shorten(text.trim(), QUOTED_LENGTH), code };
 }
 
-/** Nobody checks more lines than this. */
+/** The review lists at most this many problems, and says that there are more. */
 const MOST_LISTED = 60;
 /** A short text may have a line or two that the reader passed over. More are a page's furniture. */
 const MOST_UNRELATED = 5;

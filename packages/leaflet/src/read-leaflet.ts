@@ -6,7 +6,7 @@ import { isHtml, partsOfHtml } from "./html/read-html";
 import type { Leaflet, LeafletContext, RefusalCode } from "./leaflet";
 import { readPage } from "./page/read-page";
 
-/** The grammar would take it for September. */
+/** Excel may start a CSV with "sep=,", which the grammar would read as September. */
 const EXCEL_HINT = /^"?sep=.*/i;
 /** These end a line of text, but not a line of a calendar. */
 const LINE_SEPARATORS = /[\u2028\u2029]/g;

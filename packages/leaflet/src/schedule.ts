@@ -44,7 +44,7 @@ export function writtenSchedule(entry: Entry, sheet: Sheet): Schedule {
   };
 }
 
-/** The schedule within what a type can hold, and what that cost. */
+/** The schedule cut to a type's limits, and the problem to report if that lost any days. */
 export function fitted(
   schedule: Schedule,
   { today, holidays }: LeafletContext,

@@ -1,3 +1,4 @@
+// Works out which period a sheet's dates cover.
 import {
   type IsoDate,
   dayOf,
@@ -18,7 +19,7 @@ export const isShort = ({ from, to }: Span): boolean => daysFrom(from, to) < NEA
 
 const monthOf = (date: IsoDate): Span => wholeMonth(yearOf(date), monthNumberOf(date)) as Span;
 
-/** A list tells its whole fiscal year if it has most of one, and otherwise whole months. */
+/** A list of dates covers the fiscal year if it spans most of one, and otherwise whole months. */
 function spanOfList(first: IsoDate, last: IsoDate): Span {
   const year = yearOf(first);
   const isFiscalYear = /-0[45]-/.test(first) && last >= `${year + 1}-02` && last < `${year + 1}-04`;

@@ -1,3 +1,4 @@
+// Parses an iCalendar file's events, and keeps the latest revision of each.
 import { type IsoDate, isIsoDate } from "@garbage/recurrence";
 import ICAL from "ical.js";
 

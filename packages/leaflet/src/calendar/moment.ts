@@ -8,7 +8,7 @@ export type Moment = {
   isWholeDay: boolean;
   /** Minutes ahead of UTC. */
   offset?: number;
-  /** Worked out at once for a zone whose offset is not known. */
+  /** The day in Japan, for a zone that has no single offset. */
   zonedDay?: IsoDate;
 };
 
@@ -18,7 +18,7 @@ export type Zones = Map<string, number[]>;
 const JAPAN = /tokyo|japan|^jst|(?<!etc\/gmt)\+0?9(?::?00)?(?![:\d])/i;
 const JAPAN_OFFSET = 9 * 60;
 const DAY = 24 * 60;
-/** No real zone has had more. */
+/** A limit on the offsets of one zone, which no real zone reaches. */
 const MOST_OFFSETS = 12;
 
 export function zonesIn(text: string): Zones {

@@ -1,3 +1,4 @@
+// Turns an iCalendar file's events into one district's types and their days.
 import { type IsoDate, LIMITS } from "@garbage/recurrence";
 
 import { type DayTitle, readDayTitle } from "../day-title";
@@ -49,7 +50,7 @@ function daysOf(
     dates.every(isHeld) ? undefined : ("invalid_date" as const),
   ];
   const rules = series.flatMap((one) => one.rules);
-  // Such as every 30 February.
+  // An event may have no day at all, as when it repeats every 30 February.
   if (rules.length + own.length === 0 && !codes.some(Boolean)) codes.push("invalid_date");
   for (const code of codes) if (code) sheet.problems.push(problemAt(event.source, code));
   return {

@@ -1,3 +1,4 @@
+// Translates an event's RRULE into the engine's rules, or expands it into dates.
 import {
   type IsoDate,
   LAST_WEEK,

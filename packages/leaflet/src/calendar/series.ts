@@ -1,3 +1,4 @@
+// Works out a repeating event's days in Japan, within a limit on the work.
 import {
   type IsoDate,
   LIMITS,
@@ -78,7 +79,7 @@ function limited(rules: Rule[], repeat: Repeat, event: CalendarEvent, { seen }: 
       .filter((rule) => firstDateOf(rule, first))
       .map((rule) => startingOn(rule, first, seen)),
     dates: [],
-    // Calendars disagree on whether such a start is itself an occurrence.
+    // Calendars disagree on whether a start that the rule does not name is an occurrence.
     problem:
       datesOfRules(rules, { from: first, to: first }).length === 0 ? "wrong_weekday" : undefined,
   };

@@ -1,3 +1,4 @@
+// The meanings that the grammar can give a phrase.
 import type { Rule } from "@garbage/recurrence";
 
 import type { ProblemCode, RuleLimits, UnfinishedRule } from "../leaflet";

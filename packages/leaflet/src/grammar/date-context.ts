@@ -1,3 +1,4 @@
+// Finds the year and the date order that the input implies.
 import { type IsoDate, dateIn, isIsoDate, monthAt, plusDays, twoDigits } from "@garbage/recurrence";
 
 import type { Span } from "../leaflet";

@@ -1,3 +1,4 @@
+// The phrases that give dates, periods and days off.
 import { daysFrom, monthNumberOf, plusDays, yearOf } from "@garbage/recurrence";
 
 import type { RuleLimits } from "../leaflet";

@@ -1,3 +1,4 @@
+// Gives written dates their years, and checks them against their weekdays.
 import { type IsoDate, weekdayOf, yearOf } from "@garbage/recurrence";
 
 import type { ProblemCode, Span } from "../leaflet";

@@ -1,3 +1,4 @@
+// Matches a line's tokens against the phrases, and gives their clauses.
 import type { ProblemCode } from "../leaflet";
 import { type Clause, problem } from "./clause";
 import type { DateContext } from "./date-context";

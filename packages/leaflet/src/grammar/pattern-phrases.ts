@@ -1,3 +1,4 @@
+// The phrases that state a repeating pattern.
 import { LAST_WEEK } from "@garbage/recurrence";
 
 import type { UnfinishedRule } from "../leaflet";

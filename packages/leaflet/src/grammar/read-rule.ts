@@ -1,3 +1,4 @@
+// Combines a line's clauses into rules, dates and days off, and checks that they agree.
 import {
   type IsoDate,
   NO_HOLIDAYS,

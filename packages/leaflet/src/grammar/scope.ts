@@ -1,3 +1,4 @@
+// Decides which of a line's patterns a limit such as 偶数月 belongs to.
 import { weekdayOf } from "@garbage/recurrence";
 
 import type { ProblemCode } from "../leaflet";

@@ -1,3 +1,4 @@
+// Compiles the shapes of phrases, and takes values out of the tokens that they match.
 import type { Clause } from "./clause";
 import type { DateContext } from "./date-context";
 import { CORE_KINDS, type Kind, OTHER_KINDS } from "./lexicon";

@@ -1,3 +1,4 @@
+// Cuts a line into tokens, and tells a weekday from the same character in a name.
 import { NAME_ENDING } from "../vocabulary";
 import { CORE_KINDS, type Kind, LEXICON } from "./lexicon";
 
@@ -67,7 +68,7 @@ const isLink = (token: Token): boolean => token.text === "・" || token.text ===
 const isParticle = (token: Token): boolean =>
   /^(?:[はとのにをも各休毎]|でも|から|だけ)$/.test(token.text);
 
-/** 木・枝, はがき, "except bottles": what leans on the word after it is part of that word. */
+/** 木・枝, はがき, "except bottles": a token that is attached to the word after it is part of that word. */
 function absorbBeforeWords(tokens: Token[]): void {
   let leans = false;
   for (let at = tokens.length - 1; at >= 0; at -= 1) {

@@ -1,3 +1,4 @@
+// Reads text and tables into sheets, whether they come from a paste, a web page or a PDF.
 import type { IsoDate } from "@garbage/recurrence";
 
 import { type Sheet, deferredSheet, leftOut, withShared } from "../entry";
@@ -142,7 +143,7 @@ function sheetsOf({ lines, tables }: Arrangement, years: Years): Sheet[] {
   return mergeListings(all).map((sheet) => withShared(sheet, shared));
 }
 
-/** "Cans are not collected on holidays" gives no days because a table does, and is no type on request. */
+/** Beside a table, "Cans are not collected on holidays" is a note, and not a type that lacks days. */
 const aboutTheTables = (problem: Problem): Problem =>
   problem.code === "no_rule" && NO_COLLECTION.test(fold(problem.text))
     ? problemAt(problem, "unreadable")

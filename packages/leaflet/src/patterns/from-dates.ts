@@ -1,3 +1,4 @@
+// Replaces a district's lists of dates with patterns and breaks that give the same days.
 import { type Day, type Pattern, daysOf, findPattern, isLong } from "@garbage/patterns";
 import {
   type Break,

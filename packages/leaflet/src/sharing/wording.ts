@@ -1,3 +1,4 @@
+// The fixed words of the app's shared text, which its writer and its reader both use.
 import type { Language } from "@garbage/recurrence";
 
 type Wording = {

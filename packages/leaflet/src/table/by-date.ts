@@ -21,7 +21,7 @@ import { NOTE_HEADING, OTHER_HEADING, TYPE_HEADING, namesType } from "./headings
 import type { Row } from "./rows";
 import { type Table, districtNameOf } from "./table";
 
-/** In a column that is headed by a type. */
+/** In a type's column, marks a day on which it is collected. */
 const TICK = /^[○◯〇●◎✓✔1]$/;
 /** A name that comes this often among garbage is a type, whatever it is. */
 const REGULAR = 4;

@@ -81,7 +81,7 @@ function fullNameOf(name: string, { fullNames }: Table): string {
 
 function typesOf(table: Table): TypeColumns[] {
   const { header, headings, ruleColumns, caption, captionType, context } = table;
-  // One month, or a year, says when the leaflet came out.
+  // Only a range of months is a season. One month, or a year, is the date of issue.
   const isSeason = /^[^年]*\d ?月? ?(?:~|から) ?\d+ ?月[^年]*$/.test(fold(caption));
   const saysWeeks = captionType && has(tokenize(caption), "ordinal", "frequency");
   const captionRule =
@@ -109,7 +109,7 @@ function typesOf(table: Table): TypeColumns[] {
   return types;
 }
 
-/** Columns of garbage vouch for the one beside them. */
+/** An unknown name counts as a type if at least half of the columns name garbage. */
 function knownNames(types: TypeColumns[]): Set<string> {
   const names = types.map(({ name }) => name).filter(Boolean);
   const garbage = names.filter(isGarbageName);

@@ -1,3 +1,4 @@
+// Reads a table with a row per type, by turning each row into a line for the text reader.
 import { type Sheet, deferredSheet } from "../entry";
 import { isGarbageName, speaksOfDays } from "../evidence";
 import { has } from "../grammar/shape";

@@ -1,3 +1,4 @@
+// Judges what a column holds, from its heading and its first cells.
 import { isGarbageName } from "../evidence";
 import { has } from "../grammar/shape";
 import { fold } from "../grammar/tokenize";
@@ -47,7 +48,7 @@ export const isAside = ({ heading }: Column): boolean =>
 
 export const hasRepeats = ({ cells }: Column): boolean => unique(cells).length < cells.length;
 
-/** People know their address, and not that it is in route A. An address needs no route beside it. */
+/** The columns that make up a district's name. If the first is an address, a route is left out. */
 export function districtColumnsOf(columns: Column[]): Column[] {
   const [first, ...later] = columns.filter(({ heading }) => DISTRICT_HEADING.test(heading));
   if (!first) return [];

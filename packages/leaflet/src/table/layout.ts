@@ -1,3 +1,4 @@
+// Finds a table's header, and decides what its rows and columns stand for.
 import { mentionsGarbage } from "../evidence";
 import { has } from "../grammar/shape";
 import { fold } from "../grammar/tokenize";
@@ -103,7 +104,7 @@ function headerOf(rows: Row[]): Row | undefined {
     );
 }
 
-/** The columns that are no types come first. Some that a town adds at the end are known by their headings. */
+/** Types start at the first column of rules. Later columns that are no types are told by their headings. */
 function districtRoles(columns: Column[], firstRule: Column): Roles {
   const isNamed = (column: Column): boolean =>
     column.at > 0 && !isAside(column) && namesType(column.heading);

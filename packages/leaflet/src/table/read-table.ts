@@ -1,3 +1,4 @@
+// Brings a table into a plain shape, and hands it to the reader for its layout.
 import { type Sheet, deferredSheet } from "../entry";
 import { mentionsGarbage, speaksOfDays } from "../evidence";
 import { fold } from "../grammar/tokenize";

@@ -1,3 +1,4 @@
+// Makes tidy rows of a table's records, and tells what a cell holds.
 import Papa from "papaparse";
 
 import { remembering } from "../deferred";

@@ -1,3 +1,4 @@
+// Decides which lines of a text belong to the type above them.
 import { daysFrom } from "@garbage/recurrence";
 
 import { mentionsGarbage } from "../evidence";

@@ -1,3 +1,4 @@
+// Classifies each line of a text as a rule, a name, a place, a title or something else.
 import { isGarbageName, mentionsGarbage, speaksOfDays } from "../evidence";
 import { type Clause, clausesOf, isFinished } from "../grammar/clause";
 import { type DateContext, periodIn, withoutFiscalYear } from "../grammar/date-context";

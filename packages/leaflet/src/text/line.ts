@@ -3,7 +3,7 @@ import type { Source } from "../problem";
 import type { Piece } from "./split-line";
 
 export type Line = Source & {
-  /** Of a table's row, whose cells have already told name from rule. */
+  /** Set for a table's row, whose cells already part the name from the rule. */
   cells?: Piece & { notes: string[] };
   /**
    * What the page around the line shows it to be. A "table" stands in for one that is read by
@@ -14,7 +14,7 @@ export type Line = Source & {
   isAmongTables?: boolean;
 };
 
-/** Those that hold more than blanks and the delimiters of an empty row. */
+/** The lines that hold more than blanks and the delimiters of an empty row. */
 export function linesOf(text: string): Line[] {
   const lines: Line[] = [];
   text.split("\n").forEach((own, at) => {

@@ -1,3 +1,4 @@
+// Reads lines of text into sheets: it classifies them, groups them by type, and reads each rule.
 import { type Entry, type Sheet, addBreaks, addCautions, addReading, emptySheet } from "../entry";
 import { isGarbageName, mayBeType } from "../evidence";
 import { clausesOf } from "../grammar/clause";

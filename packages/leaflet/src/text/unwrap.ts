@@ -36,7 +36,7 @@ function joined(above: string, below: string): string | undefined {
 
 const isPlain = ({ cells, role }: Line): boolean => !cells && (!role || role === "heading");
 
-/** Joins a name that a narrow column has wrapped, and a heading such as 年末年始 to its dates. */
+/** Joins a wrapped name or weekday, a heading such as 年末年始 to its dates, and days off to their exception. */
 export function unwrapped(lines: Line[]): Line[] {
   const whole: Line[] = [];
   for (const line of lines) {

@@ -92,7 +92,7 @@ function latticeAround(week: Word[], all: NumbersByValue): Lattice | undefined {
 }
 
 export function latticesOf(all: NumbersByValue): Lattice[] {
-  // Days of the months before and after may fill a grid's blanks, but never start a week with these.
+  // A week that starts on the 9th to the 22nd holds no day of a neighbouring month.
   const weeks = range(9, 22)
     .flatMap((day) => all.get(day) ?? [])
     .map((first) => weekFrom(first, all))

@@ -149,7 +149,7 @@ export function dateGrids(
     const isCurrent = first <= now + 12 && Math.max(...months) > now - 12;
     const evidence =
       named.filter((year) => agreesWith(year, months)).length + Number(first - 1 === previous);
-    // It outweighs one year that is named in passing, as in "since 2020".
+    // The current year counts for more than a year named once in passing, as in "since 2020".
     return evidence + (mayBeAssumed && isCurrent ? 1.5 : 0);
   }
 
