@@ -26,7 +26,10 @@ function namedIn(text: string, types: LeafletType[]): string[] | undefined {
   return named.length + kinds.length > 0 ? named : undefined;
 }
 
-function statementsOf({ problems, entries }: Sheet, types: LeafletType[]): Statement[] {
+function statementsOf(
+  { name: district, problems, entries }: Sheet,
+  types: LeafletType[],
+): Statement[] {
   const timed = problems.flatMap((line) => {
     const times = deadlinesIn(line.text);
     return times.length > 0 ? { line, times } : [];
@@ -43,8 +46,11 @@ function statementsOf({ problems, entries }: Sheet, types: LeafletType[]): State
     return above === undefined || isFootnote ? statement : { ...statement, names: [above] };
   });
   const sentences = timed.filter(({ line }) => PUTS_OUT.test(fold(line.text)));
+  // Between tables of districts, a sentence may as well belong to the table below it.
   const typeAbove = ({ line }: Problem): string | undefined =>
-    entries.filter(({ source }) => source.line < line).at(-1)?.name;
+    district
+      ? nameAt.get(line - 1)
+      : entries.filter(({ source }) => source.line < line).at(-1)?.name;
   // If one sentence stands between two types, each that names no garbage is for the type above it.
   const areAmongTypes = sentences.some(({ line }) => line.line < lastLine && typeAbove(line));
   const placed = sentences.map(({ line, times }): Statement => {
@@ -53,8 +59,6 @@ function statementsOf({ problems, entries }: Sheet, types: LeafletType[]): State
   });
   return [...underTypes, ...placed];
 }
-
-const repeatsTime = (line: string): boolean => isOnlyDeadline(line) && deadlinesIn(line).length > 0;
 
 /**
  * A type's own time beats the one for all garbage, and a type that is given two has none. `read` are
@@ -83,12 +87,8 @@ export function withPutOutTimes(
       const saysMore = /。./.test(line.text) || speaksOfDays(line.text);
       if (line.code === "other_text" && !saysMore) read.add(line);
     }
-    const { note: written = "", ...rest } = type;
-    const note = written
-      .split("\n")
-      .filter((line) => !repeatsTime(line))
-      .join("\n");
-    return note ? { ...rest, note, putOutBy } : { ...rest, putOutBy };
+    const { note = "", ...rest } = type;
+    return { ...(noted.length > 0 && isOnlyDeadline(note) ? rest : type), putOutBy };
   });
   return { types: timed, read };
 }
