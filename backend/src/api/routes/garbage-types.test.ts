@@ -212,7 +212,8 @@ test("the largest valid edit fits the body limit, and a date's stamp outlives ma
   await owner.put({ updatedAt: at(-99) }, "t");
   let before = [];
   for (const [turn, year] of [2030, 2040, 2050].entries()) {
-    const [addedDates, skippedDates] = [days(year), days(year + 2)];
+    const addedDates = days(year);
+    const skippedDates = days(year + 2);
     const moved = days(year + 4);
     const changed = [...before, ...addedDates, ...skippedDates, ...moved, "name", "note", "rules"];
     const edit = {

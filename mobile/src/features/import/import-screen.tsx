@@ -55,7 +55,7 @@ export function ImportScreen(): ReactNode {
     if (stage === "done") router.dismissTo("/calendar");
   }, [stage]);
 
-  // The year view saves each copied type itself. Once it has, there is nothing to come back to.
+  // The year view saves each copied type itself. If it has saved any, the import is done.
   const typesBeforeCopying = useRef(0);
   function copyByHand(): void {
     typesBeforeCopying.current = countTypes();

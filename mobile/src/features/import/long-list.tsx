@@ -12,7 +12,7 @@ type Props<T> = { items: T[]; first: number; row: (item: T) => ReactNode };
 export function LongList<T>({ items, first, row }: Props<T>): ReactNode {
   const t = useMessages();
   const [count, setCount] = useState(first);
-  // The button would take the room of the one row that it hides.
+  // Never hide just one row: the button would take as much room.
   const shown = items.length > count + 1 ? items.slice(0, count) : items;
   return (
     <RowPanel>

@@ -1,4 +1,4 @@
-// Japanese addresses, as residents write their own and as towns list a district's.
+// Parses Japanese addresses: a resident's own, and the areas that a town lists for a district.
 import { foldName } from "@/lib/store/fold-name";
 
 const KANJI_DIGITS = "一二三四五六七八九";
@@ -6,7 +6,7 @@ const KANJI_NUMBER = /([一二三四五六七八九])?十([一二三四五六七
 const digitOf = (kanji: string | undefined): number =>
   kanji ? KANJI_DIGITS.indexOf(kanji) + 1 : 0;
 
-/** One spelling for all the usual ones. 丁目 becomes 丁, and 番地 becomes 番. */
+/** Normalises an address: kanji numerals become digits, 丁目 becomes 丁, and 番地 becomes 番. */
 export function foldAddress(text: string): string {
   return foldName(text)
     .replace(KANJI_NUMBER, (all, tens?: string, ones?: string) =>
@@ -25,10 +25,15 @@ type Numbers = number[];
 
 type Range = { first: Numbers; last: Numbers };
 
-/** A place with the numbers of it that a district has. Without ranges, it has the whole place. */
+/**
+ * A place, and the ranges of its numbers that are in a district. No ranges means the whole place.
+ */
 export type Area = { place: string; ranges: Range[] };
 
-/** The numbers in 三本松, 一番町 and 北1条 are part of the name. Made wide, no `\d` finds them. */
+/**
+ * The numbers in 三本松, 一番町 and 北1条 are part of the name. They are made full-width to hide
+ * them from `\d`.
+ */
 const NUMBER_IN_NAME = /(?<![\d丁番-])\d+(?=番[町丁]|丁の|(?![丁番号以])[一-龠]|[のけつ][一-龠])/g;
 const withNamesWhole = (folded: string): string =>
   folded.replace(NUMBER_IN_NAME, (digits) =>
@@ -58,9 +63,9 @@ const PLACE_AND_NUMBERS = /([^\d,、・()~/-]+)\(?((?:\d+[丁番号]?[,、・.~-
 
 export type Extent = {
   areas: Area[];
-  /** It is what other districts leave of its places, as in それ以外の粟野. */
+  /** The district is whatever other districts leave of its places, as in それ以外の粟野. */
   isRemainder: boolean;
-  /** It has only a part of something, and does not say which. */
+  /** The name says "part of" (一部), and not which part. */
   isVague: boolean;
 };
 
@@ -74,7 +79,7 @@ export function extentOf(foldedName: string): Extent {
     withNamesWhole(plain).matchAll(PLACE_AND_NUMBERS),
     ([, place = "", list = ""]): Area => {
       if (!isRemainder) return { place, ranges: rangesOf(list) };
-      // Its narrowest numbers may be the ones that it leaves out.
+      // In a remainder, the narrowest numbers may be the excluded ones, so keep only the 丁目.
       const isWithinBlocks = /丁\d/.test(list) || foldedName.includes("丁(");
       const blocks = rangesOf(isWithinBlocks ? list : "").map(({ first, last }) => ({
         first: first.slice(0, 1),
@@ -106,7 +111,7 @@ export function shorterForms(folded: string): string[] {
   return [0, ...ends.filter((end) => end > 1 && end < place)].map((end) => folded.slice(end));
 }
 
-/** Zero if they agree as far as both go. */
+/** Compares two addresses' numbers. Zero if they agree as far as the shorter one goes. */
 function compare(a: Numbers, b: Numbers): number {
   return a.map((number, at) => number - (b[at] ?? number)).find(Boolean) ?? 0;
 }

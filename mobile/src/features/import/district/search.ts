@@ -14,7 +14,9 @@ type Entry = Extent & { at: number; name: string };
 
 const POSTCODE = /^\s*(?:〒\s*\d{3}\D?\d{4}|\d{3}[-‐−ー]\d{4}|〒)/;
 
-/** From the closest likeness to the loosest. 初富 means 東初富 only if no district has 初富 itself. */
+/**
+ * Ways to match a place, strictest first. 初富 finds 東初富 only if no district has 初富 itself.
+ */
 const LIKENESSES: ((listed: string, typed: string) => boolean)[] = [
   (listed, typed) => listed === typed,
   (listed, typed) => listed.includes(typed),
@@ -26,7 +28,7 @@ function holding(entries: Entry[], { place, numbers }: Address): Entry[] {
   const isLike = LIKENESSES.find((test) =>
     entries.some(({ areas }) => areas.some((area) => test(area.place, place))),
   );
-  // A number alone does not find every district that has none.
+  // A query that is only a number must not match the districts that list no numbers.
   const isMeant = (area: Area): boolean =>
     Boolean(isLike?.(area.place, place)) && (place !== "" || area.ranges.length > 0);
   const answersOf = ({ areas }: Entry): string[] =>
@@ -52,7 +54,7 @@ function matching(entries: Entry[], term: string): Entry[] {
   return [];
 }
 
-/** Gives the places of the names that match a query. Names are taken apart only once. */
+/** Returns a search that gives the indexes of the matching names. Names are parsed only once. */
 export function districtFinder(names: string[]): (query: string) => number[] {
   const entries = names.map(foldAddress).map((name, at) => ({ at, name, ...extentOf(name) }));
   return (typed) => {

@@ -1,3 +1,4 @@
+// Turns an import plan into the changes that Save stores.
 import { changedKeys, mergeFields } from "@garbage/protocol";
 import { LIMITS } from "@garbage/recurrence";
 
@@ -6,7 +7,7 @@ import { effectOf, keysOf } from "@/lib/sync/changes";
 
 import type { Plan } from "./plan";
 
-/** The server counts types as they arrive, so room is made before it is taken. */
+/** Deletes go first, since the server checks the limit on types as each change arrives. */
 const ORDER = ["delete", "update", "create"];
 
 /** What Save stores. New types' ids are `batchId`, a random one, with their place in the plan. */

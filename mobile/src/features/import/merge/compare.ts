@@ -37,7 +37,8 @@ function namedDates(schedule: Schedule): IsoDate[] {
 }
 
 export function differenceOf(before: IsoDate[], after: IsoDate[]): Difference {
-  const [had, has] = [new Set(before), new Set(after)];
+  const had = new Set(before);
+  const has = new Set(after);
   return {
     gained: after.filter((date) => !had.has(date)),
     lost: before.filter((date) => !has.has(date)),
@@ -58,7 +59,10 @@ export function differenceFrom(
   return differenceOf(datesOf(before, from, to, setting), datesOf(after, from, to, setting));
 }
 
-/** The holiday switch counts by itself, since the holidays that would show it may not be loaded. */
+/**
+ * Whether two schedules agree from a day on. `skipHolidays` must match too, since the holidays that
+ * would show a difference may not be loaded.
+ */
 export function isSameFrom(from: IsoDate, a: Schedule, b: Schedule, setting: Setting): boolean {
   if (a.skipHolidays !== b.skipHolidays && a.rules.length > 0 && b.rules.length > 0) return false;
   const { gained, lost } = differenceFrom(from, a, b, setting);

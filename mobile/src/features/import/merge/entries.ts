@@ -1,4 +1,4 @@
-// What a type that comes back from the editor does to the review. No two rows get one name.
+// Puts a type that comes back from the editor into the review. No two rows get the same name.
 import { changedKeys, mergeFields } from "@garbage/protocol";
 import {
   type GarbageTypeFields,
@@ -19,7 +19,7 @@ export type Opening = {
   key: string;
   type: UnfinishedType;
   own?: OwnType;
-  /** Those that count as untouched, where `type` already has some from the leaflet. */
+  /** The details to compare with, to find the user's changes. They default to those of `type`. */
   details?: Details;
   /** The key of a line or row that the outcome takes the place of. */
   absorbs?: string;
@@ -57,7 +57,10 @@ function joined(
   }).data;
 }
 
-/** Fields with another row's name join that row. If the two are more than a type holds, both rows stay. */
+/**
+ * Stores the edited type. Renamed like another row, it joins that row, unless one type cannot hold
+ * both.
+ */
 export function withEntry(
   choices: Choices,
   { types }: Plan,

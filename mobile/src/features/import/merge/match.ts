@@ -1,4 +1,4 @@
-// Which of the household's types a leaflet's name means. A doubtful pair is no pair.
+// Pairs a leaflet's types with the household's by name. In doubt, it does not pair them.
 import { type Kind, kindOf, kindsOf } from "@garbage/recurrence";
 
 import { foldName } from "@/lib/store/fold-name";
@@ -9,7 +9,7 @@ const JAPANESE = /[ぁ-ゖァ-ヶ一-龠]/;
 const ENGLISH_FIRST = /^([a-z][a-z &,'-]*?)[\s/(:]+([^a-z\s].*?|PET.*?)\)?$/i;
 const ENGLISH_LAST = /^(.*?[^a-z\s])[\s/(:]+([a-z][a-z &,'-]*)\)?$/i;
 
-/** Of a name that says one thing in both languages, its Japanese half. Any other name stays whole. */
+/** The Japanese half of a name that says the same in both languages. Any other name stays whole. */
 function withoutTranslation(name: string): string {
   const plain = name.normalize("NFKC");
   const [, ...halves] = ENGLISH_FIRST.exec(plain) ?? ENGLISH_LAST.exec(plain) ?? [];
@@ -19,7 +19,7 @@ function withoutTranslation(name: string): string {
   return japanese && kind && kindsOf(japanese).includes(kind) ? japanese : name;
 }
 
-/** All bare words for these mean the same. That is not so for paper, which 新聞 and 雑誌 both are. */
+/** Kinds whose plain names all mean the same thing. Not paper, say: 新聞 and 雑誌 differ. */
 const ONE_THING: Kind[] = ["burnable", "food", "pet", "cans", "cardboard", "bulky"];
 const NOT_BURNABLE = /燃|burn|combust/;
 const ENDING = /ごみ|ゴミ|[物類]$|ボトル$|\b(?:garbage|trash|waste|bottles?)$/g;
@@ -30,14 +30,15 @@ function bareKindOf(name: string): Kind | undefined {
   const [kind, ...others] = kindsOf(word);
   if (!kind || others.length > 0) return undefined;
   const isOneThing = kind === "nonBurnable" ? NOT_BURNABLE.test(word) : ONE_THING.includes(kind);
-  // If the kind is still there without the first or last character or word, that says something more.
+  // If the kind is still found without the first or last character or word, that part is a
+  // qualifier.
   const saysMore = [/^(?:[a-z]+|.)/, /(?:[a-z]+|.)$/].some(
     (end) => kindOf(word.replace(end, "")) === kind,
   );
   return isOneThing && !saysMore ? kind : undefined;
 }
 
-/** The same for two names of one thing. */
+/** A key that is equal for two names that mean the same. */
 function meaningOf(name: string): string {
   const short = withoutTranslation(name);
   return bareKindOf(short) ?? foldName(short);

@@ -29,7 +29,7 @@ type Input = {
   own: HouseholdBreaks;
   ownTypes: Schedule[];
   stated: Break[];
-  /** Given when the days before it have to stay as they are. */
+  /** The leaflet's span. Given if the days before it have to stay as they are. */
   span: Span | undefined;
   /** The days after the span have to stay as they are too. */
   isSuperseded: boolean;

@@ -1,4 +1,5 @@
-// Past a leaflet's end its pattern is only a guess. What the household has for those days wins.
+// Keeps what the household has for the days after a leaflet's end, where its pattern is only a
+// guess.
 import {
   type IsoDate,
   type Schedule,
@@ -17,8 +18,8 @@ import { takeOver, withDaysOf } from "./take-over";
 type Limit = { end: IsoDate; isSuperseded: boolean };
 
 /**
- * The first day after `end` from which the type has a schedule of its own: from a later leaflet,
- * or by a rule that starts or ends there.
+ * The first day after `end` from which the household's type has its own schedule: from a later
+ * leaflet, or by a rule that starts or ends there.
  */
 function resumesOn(old: Schedule, { end, isSuperseded }: Limit): IsoDate | undefined {
   const hasLaterList = plainDaysOf(old).addedDates.some(
@@ -73,7 +74,7 @@ export function keepingLaterDays<T extends Schedule>(
   const goesOn = old.rules.some((rule) => resumed && firstDateOf(rule, resumed));
   const later = goesOn ? old : { ...old, skipHolidays: next.skipHolidays };
   const days = resumed ? takeOver(changed, later, resumed, setting) : changed;
-  // Next year's days are there already, and nothing says where they end.
+  // The household has next year's days already, with no known end.
   const isOpenEnded = !old.knownUntil && resumed === plusDays(limit.end, 1);
   const ends = isOpenEnded ? [] : [old.knownUntil, next.knownUntil];
   const knownUntil = ends.filter(Boolean).sort().at(-1);

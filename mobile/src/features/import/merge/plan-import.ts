@@ -1,3 +1,4 @@
+// Works out what importing a district would do to a household. Start here to read this folder.
 import type { District } from "@garbage/leaflet";
 import {
   type GarbageTypeFields,
@@ -45,7 +46,9 @@ function incomingOf(district: District, { entered, absorbed, start }: Choices): 
   return [...all.values()].filter(({ key }) => !absorbed.has(key));
 }
 
-/** By key. A type that was opened in the editor keeps its partner, whatever it is now called. */
+/**
+ * The household's type for each incoming key. One that was opened in the editor keeps its partner.
+ */
 function partnersOf(
   household: Household,
   incoming: Incoming[],
@@ -64,7 +67,10 @@ function partnersOf(
   );
 }
 
-/** Taking a type away must leave the days before the leaflet as they are, so it may only end. */
+/**
+ * The type ended before the leaflet's start, which keeps its days until then. Null if it can be
+ * deleted.
+ */
 function endedBefore(
   { fields }: OwnType,
   start: IsoDate | undefined,
@@ -192,7 +198,9 @@ function planMerge(
   };
 }
 
-/** A first import, with everything else deleted. With no type to take its place, nothing is. */
+/**
+ * Plans a first import, and deletes everything else. If no new type is chosen, nothing is deleted.
+ */
 function planReplacement(
   household: Household,
   district: District,

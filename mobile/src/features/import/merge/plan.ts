@@ -22,22 +22,22 @@ type Entered = {
   fields: GarbageTypeFields;
   /** The household's type that the editor was opened on, as it then was. */
   own?: OwnType;
-  /** What the user changed of these. It holds even if the name pairs the type with the household's. */
+  /** The details that the user changed. They override those of a paired household type. */
   details?: Details;
 };
 
 export type Choices = {
-  /** By an item's key, whether Save acts on it, where the user has said so. */
+  /** The user's ticks and unticks, by item key. */
   ticks: ReadonlyMap<string, boolean>;
   /** By the key of a type, or of the problem that it was finished from. */
   entered: ReadonlyMap<string, Entered>;
   /** The keys of the types and problems that have become part of another type. */
   absorbed: ReadonlySet<string>;
-  /** Accepted in the year view. */
+  /** Breaks accepted in the year view. */
   breaks: Span[];
-  /** In place of the first day that was read. */
+  /** The start that the user chose in place of the leaflet's own. */
   start?: IsoDate;
-  /** After a move: nothing of the household's schedule is kept. */
+  /** For a household that has moved house: nothing of its schedule is kept. */
   replacesAll: boolean;
 };
 
@@ -63,7 +63,10 @@ export type TypeItem = {
   /** Only a new or changed type can be chosen. "unreadable" has the name of one that this release cannot change. */
   status: "new" | "changed" | "unchanged" | "doesNotFit" | "unreadable" | "nameTaken";
   isChosen: boolean;
-  /** Read beside a calendar that was not read. It can be chosen only from its year view. */
+  /**
+   * The leaflet has a calendar that could not be read, so the type must be checked in the year
+   * view.
+   */
   isDraft: boolean;
   /** What would be stored. */
   fields: GarbageTypeFields;
@@ -83,7 +86,7 @@ export type AbsentItem = {
   own: OwnType;
   /** Whether Save takes it away. */
   isChosen: boolean;
-  /** The type as it ends on the eve of the leaflet. Null if it would be deleted. */
+  /** The type, ended on the day before the leaflet starts. Null if it would be deleted. */
   fields: GarbageTypeFields | null;
 };
 

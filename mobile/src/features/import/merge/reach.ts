@@ -1,4 +1,4 @@
-// For which days a leaflet speaks, and where it overrules the household's breaks.
+// Which days a leaflet decides, and where it overrules the household's breaks.
 import type { District, Span } from "@garbage/leaflet";
 import {
   type IsoDate,
@@ -17,13 +17,16 @@ import {
 import { type Setting, datesOf, differenceOf } from "./compare";
 import type { Incoming } from "./plan";
 
-/** Whether the span holds for every type. Some months' dates say nothing of the rules beside them. */
+/**
+ * Whether the span applies to every type. A few months of listed dates do not limit other types'
+ * rules.
+ */
 export const isDated = ({ types, isWholeYear, listed }: District): boolean =>
   isWholeYear || listed.length === types.length;
 
 /**
- * The first day on which the leaflet decides about this type, if it gives such a day. The user may
- * have chosen another. Mere dates say nothing of the days before the leaflet's own start.
+ * The first day that the leaflet decides for this type, if it has one. The user may have `chosen`
+ * another, but a type with no rules cannot start before the leaflet does.
  */
 export function startOf(
   district: District,
@@ -36,7 +39,7 @@ export function startOf(
   return chosen && (chosen > span.from || type.rules.length > 0) ? chosen : span.from;
 }
 
-/** The last such day. */
+/** The last day that the leaflet decides for this type, if it has one. */
 export function endOf(district: District, { type, isListed }: Incoming): IsoDate | undefined {
   return isListed || isDated(district) || type.knownUntil ? district.span?.to : undefined;
 }
@@ -50,7 +53,7 @@ function ruleBegunEarlier(rule: Rule, { from }: Span, start: IsoDate): Rule {
   return { ...rule, from: undefined, anchorDate: plusDays(rule.anchorDate, -turns * cycle) };
 }
 
-/** The type with the rules that begin with the leaflet running from an earlier `start` instead. */
+/** Moves the start of the rules that begin with the leaflet back to an earlier `start`. */
 export function begunEarlier<T extends Schedule>(type: T, span: Span, start: IsoDate): T {
   const rules = type.rules.map((rule) => ruleBegunEarlier(rule, span, start));
   const anchorOf = (rule?: Rule): IsoDate | undefined =>
@@ -80,7 +83,7 @@ export function tellsDaysOff(
   );
 }
 
-/** The type's dates in the span, by the leaflet's own breaks, that the household's would take away. */
+/** The dates on which the leaflet collects the type, but the household's breaks would cancel it. */
 export function datesInOwnBreaks(
   type: Schedule,
   { from, to }: Span,

@@ -70,7 +70,7 @@ function partBefore(pattern: Pattern, start: IsoDate): Pattern[] {
   return [{ rule: ended, slips: slipsBefore(pattern, start) }];
 }
 
-/** "New days from" holds only for a rule that stands right after the one that it ends. */
+/** Puts each rule that takes over right after the one that it ends, as `takesOver` requires. */
 function inTakeOverOrder(rules: Rule[]): Rule[] {
   const ordered: Rule[] = [];
   for (const rule of rules) {

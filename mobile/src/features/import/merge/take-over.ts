@@ -1,4 +1,4 @@
-// One schedule that has the old dates before a day, and the new ones from it on.
+// Joins two schedules into one, with the old dates before a day and the new ones from it on.
 import { type HouseholdBreaks, type IsoDate, type Schedule, plusDays } from "@garbage/recurrence";
 
 import { calendarStart } from "@/lib/dates/calendar-range";
@@ -8,7 +8,7 @@ import { rulesAcross } from "./rules-across";
 
 export const NO_DATES: Schedule = { rules: [], skipHolidays: false };
 
-/** The type with another schedule in place of all of its own. */
+/** `type` with all its schedule fields replaced by those of `schedule`. */
 export function withDaysOf<T extends Schedule>(schedule: Schedule, type: T): T {
   const { rules, skipHolidays, addedDates, skippedDates, movedDates, slips, knownUntil } = schedule;
   const days = {
@@ -50,7 +50,8 @@ export function takeOver<T extends Schedule>(
     movedDates,
   };
 
-  // A new holiday switch, or a slip across `start`, alters single days. Those are put right.
+  // A new holiday switch, or a slip across `start`, changes single days. Add or skip dates to fix
+  // them.
   const daysBefore = (schedule: Schedule): IsoDate[] =>
     datesOf(schedule, calendarStart(setting.today), plusDays(start, -1), setting);
   const earlier = differenceOf(daysBefore(joined), daysBefore({ ...old, movedDates }));

@@ -1,3 +1,4 @@
+// Merges one of a leaflet's types into the household's type of the same name.
 import { changedKeys } from "@garbage/protocol";
 import {
   type GarbageTypeFields,
@@ -16,7 +17,9 @@ import { keepingLaterDays } from "./past-the-end";
 import type { Incoming, OwnType, TypeItem } from "./plan";
 import { NO_DATES, takeOver, withDaysOf } from "./take-over";
 
-/** A type's new field must be sorted here: does it stay as the household has it, or follow the leaflet? */
+/**
+ * Fails to compile when a type gains a field. Decide below whether an import keeps or replaces it.
+ */
 type Sorted = Handled<
   GarbageTypeFields,
   "name" | "color" | "note" | "putOutBy" | (keyof Schedule & keyof GarbageTypeFields)
@@ -30,11 +33,13 @@ type Place = {
   /** The first and last day for which the leaflet decides, if it gives them. */
   start: IsoDate | undefined;
   end: IsoDate | undefined;
-  /** Up to here the household has a later leaflet, if it has one. */
+  /** The last day of a later leaflet that the household has, if any. */
   laterLeafletUntil: IsoDate | undefined;
 };
 
-/** Nor do dates say anything of holidays, if their pattern never meets one. */
+/**
+ * Whether the leaflet leaves holidays open. A list of dates does if its pattern never falls on one.
+ */
 function isSilentOnHolidays(incoming: Incoming, { start, end }: Place, setting: Setting): boolean {
   const { type, isListed, entered } = incoming;
   if (entered) return false;
@@ -45,7 +50,9 @@ function isSilentOnHolidays(incoming: Incoming, { start, end }: Place, setting: 
   return count(true) === count(false);
 }
 
-/** The leaflet's type, with all that it leaves to the household but the days before its start. */
+/**
+ * The leaflet's type with the household's details and later days. `merged` adds the earlier days.
+ */
 function proposed(incoming: Incoming, place: Place, setting: Setting): GarbageTypeFields {
   const { type, entered } = incoming;
   const { defaults, end, laterLeafletUntil } = place;
@@ -70,7 +77,8 @@ function proposed(incoming: Incoming, place: Place, setting: Setting): GarbageTy
 function merged(incoming: Incoming, place: Place, setting: Setting): GarbageTypeFields | undefined {
   const { entered } = incoming;
   const { own, start } = place;
-  // The editor showed the outcome, unless a new name has since paired it with another type.
+  // The user has seen and edited the merged type, unless a new name has since paired it with
+  // another.
   if (entered && entered.own === own) return entered.fields;
 
   const next = proposed(incoming, place, setting);

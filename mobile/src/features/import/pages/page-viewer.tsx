@@ -19,7 +19,10 @@ const WIDEST = 4;
 /** Pixels on the longer side. A phone's camera gives more than its screen can hold in memory. */
 const SHARPEST = 4096;
 
-/** Phones decode a picture at the size of its view. So it is laid out large and shrunk, to stay sharp. */
+/**
+ * Phones decode a picture at the size of its view. To stay sharp, this is laid out large and scaled
+ * down.
+ */
 function SharpPicture({
   picture,
   scale,

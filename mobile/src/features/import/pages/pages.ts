@@ -2,7 +2,9 @@ import { type StoreApi, createStore } from "zustand/vanilla";
 
 import type { Picture } from "@/lib/platform/pictures";
 
-/** The review and the year view are two screens, and stay on the same page. */
+/**
+ * The leaflet's pictures. It is a store, so that the review and the year view show the same page.
+ */
 export type Pages = StoreApi<{ pictures: Picture[]; shown: number }>;
 
 export const pagesOf = (pictures: Picture[]): Pages => createStore(() => ({ pictures, shown: 0 }));

@@ -5,7 +5,7 @@ import type { YearOpening } from "@/lib/store/unsaved-type";
 import { PageViewer } from "./page-viewer";
 import type { Pages } from "./pages";
 
-/** The year view on the leaflet's own twelve months, under its page. */
+/** Opens the year view on the leaflet's twelve months, with its picture above them. */
 export function yearOpeningOf(pages: Pages | undefined, span: Span | undefined): YearOpening {
   return { from: span?.from, above: pages && <PageViewer pages={pages} share={0.26} isPinned /> };
 }

@@ -74,7 +74,7 @@ export function ProblemList(props: Props): ReactNode {
   );
 }
 
-/** Lines that are not worth going through, such as advice and addresses: accounted for, and folded away. */
+/** The lines that were not used, such as advice and addresses. They are folded away. */
 export function FoldedLines(props: Props): ReactNode {
   const t = useMessages();
   const [isOpen, setOpen] = useState(false);

@@ -21,7 +21,7 @@ import { TypeRow } from "./type-row";
 import { type ReviewProps, useReview } from "./use-review";
 import { dateList } from "./wording";
 
-/** When little was understood, a few lines can still be put right one by one. More are folded away. */
+/** If little was understood, up to this many problem lines are shown. More are all folded away. */
 const MOST_DOUBTFUL_LINES = 3;
 const FIRST_DOUBTFUL_TYPES = 12;
 
@@ -40,7 +40,7 @@ export function ReviewStep({ back, onCopyByHand, ...props }: Props): ReactNode {
   const showsStatus = ownCount > 0 && !plan.replacesAll;
   const isUntouchedDoubt = isLittleUnderstood && !plan.types.some(({ isChosen }) => isChosen);
 
-  // The sentence at the top speaks for a calendar that was not read.
+  // `ReviewHead` reports a calendar that was not read, so it gets no line here.
   const lines = district.problems
     .map((problem, at) => ({ ...problem, key: `problem ${at}` }))
     .filter(({ key }) => !choices.entered.has(key) && !choices.absorbed.has(key))

@@ -19,7 +19,7 @@ export function StartField({ start, latest, onChange }: Props): ReactNode {
   const say = t.leaflet.review;
   const today = useToday();
   const [isOpen, setOpen] = useState(false);
-  // A date that is being typed passes through impossible ones.
+  // An out-of-range value stays here, since a date passes through such values as it is typed.
   const [unusable, setUnusable] = useState<IsoDate>();
   if (!isOpen) {
     return (

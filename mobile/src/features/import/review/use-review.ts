@@ -38,7 +38,7 @@ export type ReviewProps = {
 
 type EditorView = "form" | "year";
 
-/** The choices on which every type's outcome rests. */
+/** The choices that change the plan of every type. */
 type Basis = Partial<Pick<Choices, "start" | "replacesAll">>;
 
 export type Review = {
@@ -71,7 +71,7 @@ export function useReview({ reading, district, choices, onChoose, onStage }: Rev
     () => planImport(household, district, choices, { today, holidays }),
     [household, district, choices, today, holidays],
   );
-  // From Save on, the household has the new types, and every row would turn to "Unchanged".
+  // The plan is frozen at Save. Otherwise every row would turn to "Unchanged" as the types arrive.
   const [saved, setSaved] = useState<Plan>();
   const plan = saved ?? live;
 
@@ -79,7 +79,10 @@ export function useReview({ reading, district, choices, onChoose, onStage }: Rev
     if (!saved) onChoose((all) => ({ ...all, ticks: new Map(all.ticks).set(key, isOn) }));
   }
 
-  /** What came back from the editor has the old basis worked into it, and cannot follow a new one. */
+  /**
+   * Changes the basis. Edits made in the editor include the old one, so it asks before dropping
+   * them.
+   */
   async function rebase(basis: Basis): Promise<void> {
     if (saved) return;
     const entries = [...choices.entered.values()];

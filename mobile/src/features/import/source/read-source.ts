@@ -10,9 +10,9 @@ import { device } from "@/lib/store/store";
 import { type Reading, type Refusal, isAside, readingOfPhotos } from "./reading";
 import { type Sending, sendPdf } from "./send-pdf";
 
-/** Up to here the user can choose among them. More are several districts read as one. */
+/** A result with more types than this is taken to be several districts read as one. */
 const MOST_TYPES = 100;
-/** Enough to tell a PDF or a picture by. */
+/** Enough bytes to recognise a PDF or a picture. */
 const HEAD_BYTES = 2000;
 
 const hasContent = ({ types, breaks, problems }: District): boolean =>
@@ -31,7 +31,7 @@ function readOnDevice(
   context: LeafletContext,
 ): Reading | Refusal {
   const { districts } = readLeaflet(input, context);
-  // A district is worked out when it is first looked into, so the first stands for all.
+  // Districts are parsed lazily, so check only the first.
   const [first] = districts;
   const refusal = REFUSAL_CODES.find((code) => code === first?.problems[0]?.code);
   if (refusal) return { refusal };

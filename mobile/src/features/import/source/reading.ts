@@ -1,4 +1,4 @@
-// What comes of a text, a file or photos.
+// The result of reading a text, a file or photos.
 import type { District, Problem, ProblemCode } from "@garbage/leaflet";
 
 import type { Messages } from "@/lib/messages/en";
@@ -7,7 +7,7 @@ import type { Picture } from "@/lib/platform/pictures";
 import { type Pages, pagesOf } from "../pages/pages";
 
 export type Reading = {
-  /** In a PDF a problem's `line` is its page. In a web page it is nothing that a person could count. */
+  /** In a PDF, a problem's `line` is its page. In a web page it means nothing to the user. */
   form: "text" | "webPage" | "pdf" | "photo";
   districts: District[];
   pages?: Pages;

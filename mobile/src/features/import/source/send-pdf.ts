@@ -31,7 +31,7 @@ const BY_CODE: Record<string, Refusal["refusal"]> = {
   too_large: "pdf_old_server",
 };
 
-/** Has the household's server read a PDF and draw its pages. */
+/** Sends a PDF to the household's server, which reads it and draws its pages. */
 export async function sendPdf(
   device: Device,
   bytes: Uint8Array<ArrayBuffer>,

@@ -25,10 +25,10 @@ type Props = {
   onCopyByHand: () => void;
 };
 
-/** Pasted text goes into the box, to be corrected there. Nobody corrects a whole town's table. */
+/** Pasted text up to this length goes into the box, where it can be corrected. */
 const LONGEST_EDITABLE = 20_000;
 
-/** These say nothing against the file itself. */
+/** Failures that are not the file's fault. */
 const WORTH_ANOTHER_TRY: Refusal["refusal"][] = [
   "pdf_offline",
   "pdf_busy",
@@ -39,7 +39,7 @@ const WORTH_ANOTHER_TRY: Refusal["refusal"][] = [
 
 export const hasTypedText = ({ text, isTyped }: Box): boolean => isTyped && text.trim() !== "";
 
-/** The pasted HTML stands for the text until that is changed. */
+/** What to read: the pasted HTML, unless the user has edited the text since. */
 function contentOf({ text, pasted }: Box): Copied {
   const plain = (value: string): string => value.replace(/\r/g, "").trim();
   return pasted && plain(pasted.text) === plain(text) ? pasted : { text };

@@ -1,4 +1,4 @@
-// The ways in: one at a time, each ending in a reading or a refusal.
+// Runs the ways to give a leaflet (paste, file, photo or typed text), one at a time.
 import { useEffect, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
