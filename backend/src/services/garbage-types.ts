@@ -80,7 +80,10 @@ function validated(fields: GarbageTypeFields): GarbageTypeFields {
   return mergeFields(data, data, []);
 }
 
-/** Days that a whole write leaves out stay as stored, and listed dates keep their `knownUntil`. */
+/**
+ * For an edit with no `changed`: date fields that it leaves out keep their stored values, and
+ * stored listed dates keep their `knownUntil`.
+ */
 function withStoredDays(sent: GarbageTypeFields, stored: GarbageTypeFields): GarbageTypeFields {
   const keepsListedDates = stored.addedDates && !sent.addedDates;
   const kept = Object.entries(stored).filter(

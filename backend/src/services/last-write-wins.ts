@@ -36,7 +36,7 @@ export type Outcome<F> = {
   lost?: FieldKey[];
   /** The keys that overwrote a change made since `baseUpdatedAt`, even one to the same value. */
   unseen?: FieldKey[];
-  /** What the edit found, if any of it was written, now or when first sent. Null: no record. */
+  /** The record before the edit, if any of the edit was written. Null if there was none. */
   previous?: F;
 };
 

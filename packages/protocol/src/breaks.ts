@@ -10,9 +10,9 @@ export const NO_BREAKS: HouseholdBreaks = { breaks: [], collectsAtNewYear: false
 export const NEW_YEAR_ID = "new-year";
 
 /**
- * Gives each break without an id one, made of its dates, so that every device gives the same.
- * A yearly break stays the answer about New Year. Otherwise a new break over New Year becomes the
- * answer, and an earlier year's stays as an ordinary break.
+ * Gives an id to each break that lacks one. The id is made of its dates, so every device makes the
+ * same. A yearly break keeps `NEW_YEAR_ID`. Otherwise a new break over New Year takes that id, and
+ * an earlier year's gets an ordinary one.
  */
 export function withBreakIds({ breaks, collectsAtNewYear }: HouseholdBreaks): HouseholdBreaks {
   const overNewYear = breaks

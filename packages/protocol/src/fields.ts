@@ -123,8 +123,8 @@ export function mergeEdit<F extends object>(found: F, edited: F, keys: readonly 
 }
 
 /**
- * Of the `keys` of an edit, `won` are newer than what it finds. A new pattern or slip clears the days
- * that it makes needless. If it loses, those lose with it: the pattern that stands still needs them.
+ * The keys to write, given those that `won` by their stamps. A new pattern or slip also clears the
+ * dates that it makes needless. If it loses, those are not cleared: the stored pattern needs them.
  */
 export function keysToWrite<F extends object>(
   found: F,

@@ -20,10 +20,13 @@ export function isStrayTap(control: string, spot: Spot | undefined): boolean {
   // A keyboard or a screen reader presses without pointing.
   if (spot?.pageX === undefined) return false;
   const { pageX, pageY } = spot;
-  const first = last;
+  const previous = last;
   const time = Date.now();
   last = { time, control, spot: { pageX, pageY } };
-  if (!first || first.control === control || Math.abs(time - first.time) > DOUBLE_TAP_MS)
+  if (!previous || previous.control === control || Math.abs(time - previous.time) > DOUBLE_TAP_MS)
     return false;
-  return !first.spot || Math.hypot(pageX - first.spot.pageX, pageY - first.spot.pageY) <= SAME_SPOT;
+  return (
+    !previous.spot ||
+    Math.hypot(pageX - previous.spot.pageX, pageY - previous.spot.pageY) <= SAME_SPOT
+  );
 }

@@ -37,11 +37,11 @@ function namedDates(schedule: Schedule): IsoDate[] {
 }
 
 export function differenceOf(before: IsoDate[], after: IsoDate[]): Difference {
-  const had = new Set(before);
-  const has = new Set(after);
+  const oldDates = new Set(before);
+  const newDates = new Set(after);
   return {
-    gained: after.filter((date) => !had.has(date)),
-    lost: before.filter((date) => !has.has(date)),
+    gained: after.filter((date) => !oldDates.has(date)),
+    lost: before.filter((date) => !newDates.has(date)),
   };
 }
 
