@@ -22,6 +22,10 @@ const HALF_RULES: ProblemCode[] = [
   "needs_start_date",
   "other_text",
 ];
+/** Each note is compared with every type. Past these limits, notes are only reported. */
+const MOST_NOTES = 50;
+const MOST_TYPES = 100;
+
 const FIFTH_WEEKDAY = /^[※*]? ?(第5([日月火水木金土])曜.*(?:収集|回収).*)/;
 const LESS_THAN_WEEKLY = /隔週|交互|月に?[12]回/;
 
@@ -83,11 +87,13 @@ function narrowed(entry: Entry, clauses: Clause[]): Entry | undefined {
 
 /** A weekly type that a note says comes less often, without saying when, becomes a draft. */
 export function withFootnotesApplied(sheet: Sheet, today: IsoDate): Sheet {
-  if (sheet.dating !== "list") return sheet;
+  if (sheet.dating !== "list" || sheet.entries.length > MOST_TYPES) return sheet;
   let { entries } = sheet;
+  let applied = 0;
   const problems = sheet.problems.flatMap((problem): Problem[] => {
     const note = noteIn(problem, entries);
-    if (!note) return [problem];
+    if (!note || applied === MOST_NOTES) return [problem];
+    applied += 1;
     const { about, words } = note;
     const { clauses, remarks } = parse(words, { today, period: sheet.period });
     const stated = remarks.length > 0 ? [] : clauses.filter(({ is }) => is !== "frequency");

@@ -54,6 +54,11 @@ test("a note that says only the time is left out", () => {
   expect(types.map(({ note }) => note)).toEqual([undefined, "朝8時までにかごへ"]);
 });
 
+test("hundreds of lines with a time give none", () => {
+  const lines = "\nごみは朝8時までに出してください。".repeat(200);
+  expect(timesIn(TWO + lines)).toBe("- -");
+});
+
 test("a line that gave the time is not reported as passed over", () => {
   expect(read(`${TWO}\nごみは朝8時までに出してください。`).problems).toEqual([]);
 });

@@ -12,6 +12,9 @@ const PUTS_OUT = /出[しすせ]|[排搬]出|\b(?:put|take|set|place|leave|be)\b
 /** Garbage as such, and not the end of a name like 燃やすごみ. */
 const ALL_GARBAGE = /(?:^|[^ぁ-ヺー一-龠]|[とやの]|家庭)(?:ごみ|ゴミ)/;
 
+/** Each is compared with every type, so a text with more only has them reported. */
+const MOST_TIMED_LINES = 50;
+
 /** A line of the leaflet that gives a time. Without `names`, it speaks of all garbage. */
 type Statement = { line: Problem; times: string[]; names?: string[] };
 
@@ -34,6 +37,7 @@ function statementsOf(
     const times = deadlinesIn(line.text);
     return times.length > 0 ? { line, times } : [];
   });
+  if (timed.length > MOST_TIMED_LINES) return [];
   const bare = timed.filter(({ line }) => isOnlyDeadline(line.text));
   const nameAt = new Map(entries.map(({ source, name }) => [source.line, name]));
   const lastLine = entries.at(-1)?.source.line ?? 0;
