@@ -1,5 +1,5 @@
 import { type IsoDate, type MonthIndex, dateIn, monthAt, monthGrid } from "@garbage/recurrence";
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode, memo, useMemo } from "react";
 import { FlatList, StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { useMessages } from "@/lib/messages";
@@ -9,7 +9,7 @@ import { AppText } from "../ui/app-text";
 import { HAIRLINE, SPACE, usePalette } from "../ui/theme";
 import { WeekdayHeader } from "../ui/weekday-header";
 import { BlankDay, DAY_HEIGHT, LargeDay } from "./large-day";
-import type { YearFacts } from "./year-days";
+import { type YearFacts, showAlike } from "./year-days";
 import { monthsFrom } from "./year-span";
 
 const TITLE_HEIGHT = 40;
@@ -18,45 +18,53 @@ const LEAST_BARS = 200;
 
 type DayProps = { facts: YearFacts; onPress: (date: IsoDate) => void };
 
-function LargeMonth({ month, facts, onPress }: DayProps & { month: MonthIndex }): ReactNode {
-  const t = useMessages();
-  const [before, name, after] = t.date.monthTitle(dateIn(monthAt(month), 1), false);
+type MonthProps = DayProps & { month: MonthIndex };
 
-  function renderDay(date: IsoDate | null, weekday: number): ReactNode {
-    if (!date) return <BlankDay key={weekday} />;
-    const oneOff = facts.departures.get(date);
+const LargeMonth = memo(
+  function LargeMonth({ month, facts, onPress }: MonthProps): ReactNode {
+    const t = useMessages();
+    const [before, name, after] = t.date.monthTitle(dateIn(monthAt(month), 1), false);
+
+    function renderDay(date: IsoDate | null, weekday: number): ReactNode {
+      if (!date) return <BlankDay key={weekday} />;
+      const oneOff = facts.departures.get(date);
+      return (
+        <LargeDay
+          key={weekday}
+          date={date}
+          weekday={weekday}
+          state={facts.stateOn(date)}
+          color={facts.color}
+          holiday={facts.holidays.byDate.get(date)}
+          departure={oneOff && oneOffText(oneOff, date, facts.today, t)}
+          isBreak={facts.breakDays.has(date)}
+          isAsked={date === facts.asked}
+          isToday={date === facts.today}
+          onPress={onPress}
+        />
+      );
+    }
+
     return (
-      <LargeDay
-        key={weekday}
-        date={date}
-        weekday={weekday}
-        state={facts.stateOn(date)}
-        color={facts.color}
-        holiday={facts.holidays.byDate.get(date)}
-        departure={oneOff && oneOffText(oneOff, date, facts.today, t)}
-        isBreak={facts.breakDays.has(date)}
-        isAsked={date === facts.asked}
-        isToday={date === facts.today}
-        onPress={onPress}
-      />
-    );
-  }
-
-  return (
-    <View>
-      <View style={styles.title}>
-        <AppText role="heading" aria-level={2} size="strong" maxFontSizeMultiplier={1.5}>
-          {before + name + after}
-        </AppText>
-      </View>
-      {monthGrid(month).map((week, row) => (
-        <View key={row} style={styles.week}>
-          {week.map(renderDay)}
+      <View>
+        <View style={styles.title}>
+          <AppText role="heading" aria-level={2} size="strong" maxFontSizeMultiplier={1.5}>
+            {before + name + after}
+          </AppText>
         </View>
-      ))}
-    </View>
-  );
-}
+        {monthGrid(month).map((week, row) => (
+          <View key={row} style={styles.week}>
+            {week.map(renderDay)}
+          </View>
+        ))}
+      </View>
+    );
+  },
+  (old, next) =>
+    old.month === next.month &&
+    old.onPress === next.onPress &&
+    showAlike(next.month, old.facts, next.facts),
+);
 
 type Props = DayProps & { first: MonthIndex; opensAt: MonthIndex };
 

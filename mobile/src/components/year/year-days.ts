@@ -2,10 +2,12 @@
 import type { Span, Suggestion } from "@garbage/patterns";
 import {
   type IsoDate,
+  type MonthIndex,
   NO_HOLIDAYS,
   type OneOff,
   type Schedule,
   cancellationsBetween,
+  monthGrid,
   occurrencesBetween,
   oneOffsOf,
 } from "@garbage/recurrence";
@@ -64,3 +66,14 @@ export type YearFacts = YearDays & {
   holidays: HolidayBook;
   breakDays: Set<IsoDate>;
 };
+
+/** Whether a month needs no drawing again. One with a departure always does. */
+export function showAlike(month: MonthIndex, old: YearFacts, next: YearFacts): boolean {
+  const isAlikeOn = (date: IsoDate | null): boolean =>
+    !date ||
+    (old.stateOn(date) === next.stateOn(date) &&
+      old.departures.get(date) === next.departures.get(date) &&
+      (date === old.asked) === (date === next.asked));
+  const shared = ["color", "today", "holidays", "breakDays"] as const;
+  return shared.every((key) => old[key] === next[key]) && monthGrid(month).flat().every(isAlikeOn);
+}

@@ -1,5 +1,5 @@
 import { type IsoDate, type MonthIndex, dateIn, monthAt } from "@garbage/recurrence";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { calendarRange } from "@/lib/dates/calendar-range";
@@ -79,7 +79,7 @@ function StartPicker({
 type Props = StartProps & { zoom: Zoom; onZoom: (zoom: Zoom) => void };
 
 /** Which twelve months are shown, and how large. */
-export function YearToolbar({ zoom, onZoom, ...start }: Props): ReactNode {
+export const YearToolbar = memo(function YearToolbar({ zoom, onZoom, ...start }: Props): ReactNode {
   const t = useMessages();
   const [isPicking, setPicking] = useState(false);
   const { from, to } = spanFrom(start.first);
@@ -111,7 +111,7 @@ export function YearToolbar({ zoom, onZoom, ...start }: Props): ReactNode {
       {isPicking && <StartPicker {...start} onDone={() => setPicking(false)} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toolbar: { paddingLeft: SPACE.md, paddingRight: SPACE.lg, paddingBottom: SPACE.sm },

@@ -90,6 +90,7 @@ export function YearView(props: Props): ReactNode {
     go({ month, begunAt: hasDays ? place.begunAt : month });
     copying.tap(date);
   });
+  const setZoom = useStableCallback((zoom: Zoom) => go({ zoom }));
   const { month = first } = place;
 
   /** Faint days can pass for entered ones, so leaving them out needs a yes. */
@@ -127,7 +128,7 @@ export function YearView(props: Props): ReactNode {
         today={today}
         onStart={onStart}
         zoom={place.zoom}
-        onZoom={(zoom) => go({ zoom })}
+        onZoom={setZoom}
       />
       {place.zoom === "month" ? (
         <LargeMonths
