@@ -8,7 +8,7 @@ import { setBreaks } from "./support/calendar";
 import { entry } from "./support/day-sheet";
 import { expect, japan, test } from "./support/fixtures";
 import { addTypes, sampleTown } from "./support/schedules";
-import { button, dayCell, listRow, shownMonth, tab, text } from "./support/screens";
+import { button, dayCell, listRow, option, shownMonth, tab, text } from "./support/screens";
 import { smallMonth, tapDays } from "./support/year";
 
 const [RED, BLUE, GREEN, YELLOW, , SKY, ORANGE] = TYPE_COLORS;
@@ -88,6 +88,7 @@ for (const language of ["en", "ja"]) {
       await capture(page, "copy");
 
       await offer.click();
+      await option(page, say("Year", "年")).click();
       await expect(smallMonth(page, "2028-03")).toBeVisible();
       await capture(page, "year");
     });
