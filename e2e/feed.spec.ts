@@ -50,7 +50,7 @@ test("Settings leads a browser to the calendar's alarms, which the link and the 
   await town.open(page, owner);
   await tab(page, "Settings");
   await page.getByRole("button", { name: /^Let your calendar app remind you/ }).click();
-  await expect(page.getByRole("switch", { name: "On the morning" })).toBeChecked();
+  await expect(page.getByRole("switch", { name: "In the morning" })).toBeChecked();
   await page.getByRole("switch", { name: "The evening before" }).click();
   const hour = page.getByRole("group", { name: "Evening alarm" }).getByLabel("Hour");
   await expect(hour.locator("option").first()).toHaveText("12");

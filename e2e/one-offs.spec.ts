@@ -174,7 +174,7 @@ test("a slip asks about a day that was moved, and its Undo brings the move back"
   await openCalendar({ town, owner, page }, [{ name: "Paper", rules: biweekly(4, "2027-01-07") }]);
   await change(page, "2027-01-21", "Paper", "Move to another day");
   await page.getByTestId("pick-2027-01-07").click();
-  await expect(sheet(page)).toContainText("It is already collected on that day.");
+  await expect(sheet(page)).toContainText("That is already one of its collection days.");
   await button(page, "Back").click();
   await page.getByTestId("pick-2027-01-22").click();
   await choose(page, "Only this one");
@@ -226,7 +226,7 @@ test("a whole day is skipped or moved at once, and undone as one", async ({
   const day = (number) => page.getByTestId(`pick-2027-01-${number}`);
   await expect(day(11)).toHaveAccessibleName(/Coming of Age Day$/);
   await expect(day(29)).toHaveAccessibleName(/Collection break$/);
-  await expect(day(14)).toHaveAccessibleName(/Already collected$/);
+  await expect(day(14)).toHaveAccessibleName(/Collection day$/);
   await day(14).click();
   await expect(sheet(page)).toContainText(
     "“Paper, Lamps” moved to Thu, Jan 14. “Cans” goes out then anyway",

@@ -126,7 +126,7 @@ test("a Safari tab on iOS and a page on plain HTTP are told what would help", as
   await expect(text(page, "This browser cannot remind you")).toBeVisible();
   await expect(button(page, "Remind me")).toBeHidden();
   await button(page, "Use my calendar").click();
-  await expect(switchNamed(page, "On the morning")).toBeChecked();
+  await expect(switchNamed(page, "In the morning")).toBeChecked();
   for (const [path, advice] of [
     ["/settings", "Add to Home Screen"],
     ["/settings?plain", "only over HTTPS"],

@@ -58,11 +58,11 @@ test("Subscribe opens a webcal link with the chosen alarms, and an evening is af
   const open = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
   const replies = { "GET /me/calendar-feed": { path: "/secret" } };
   await launch({ path: "/feed", replies, reminder: { time: "06:45", eveningTime: "05:00" } });
-  await flip("On the morning", true);
+  await flip("In the morning", true);
   await flip("The evening before", true);
   expect(shownLink()).toBe("http://backend.test/secret?morning=06:45&evening=20:00");
   await chooseTime(9, 30, /^Evening alarm/);
-  await flip("On the morning", false);
+  await flip("In the morning", false);
   await press("Subscribe");
   expect(open).toHaveBeenLastCalledWith("webcal://backend.test/secret?evening=21:30");
 

@@ -128,7 +128,7 @@ export function useEditor(
         return setDone(true);
       }
       // Offline, the save has already said what became of it.
-      if (!device.state.offline) showToast(t.year.saved(valid.name));
+      if (!device.state.offline) showToast(t.schedules.saved(valid.name));
       setCurrent({ subject: next, round: round + 1 });
       setDraft(next.draft);
       onNext();

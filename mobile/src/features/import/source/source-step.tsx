@@ -73,7 +73,7 @@ export function SourceStep({ back, box, onBox, onRead, onCopyByHand }: Props): R
       onPress={() => start(own)}
     />
   );
-  const again = { label: say.tryAgain, onPress: () => start("sameFile") };
+  const again = { label: t.common.retry, onPress: () => start("sameFile") };
   const byHand = { label: t.leaflet.copyByHand, onPress: onCopyByHand };
   const failure = refusal && (
     <Notice

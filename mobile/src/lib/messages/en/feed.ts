@@ -1,7 +1,7 @@
 export const feed = {
   title: "Calendar feed",
   alarms: "Alarms in your calendar app",
-  alarm: { morning: "On the morning", evening: "The evening before" },
+  alarm: { morning: "In the morning", evening: "The evening before" },
   alarmTime: { morning: "Morning alarm", evening: "Evening alarm" },
   alarmsHelp:
     "Choose these before you subscribe. To change them later, remove the calendar from that app and subscribe again.",

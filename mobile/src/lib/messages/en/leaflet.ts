@@ -23,7 +23,6 @@ export const leaflet = {
     text: "Or enter the text here",
     example: "Burnable: Mon and Thu\nCans: 2nd and 4th Wed",
     read: "Read this text",
-    tryAgain: "Try again",
     private:
       "A PDF is sent to your household's server, which reads it and keeps nothing. Anything else stays on this device. Nothing is saved until you have checked it.",
   },

@@ -13,8 +13,8 @@ export const calendar: Messages["calendar"] = {
   unknownFrom: (day) => `${day}以降は未登録`,
   highlighted: "強調表示中",
   noHolidays: (shown) => `${shown}年の祝日を取得できないため、祝日なしとして表示しています。`,
-  break: "収集休み",
-  breakOf: (days) => `収集休み：${days}`,
+  break: "収集の休み",
+  breakOf: (days) => `収集の休み：${days}`,
   enterBreak: "年末年始の休みを設定",
   changed: "臨時の変更",
   view: "表示方法",
@@ -84,7 +84,7 @@ export const calendar: Messages["calendar"] = {
 
 export const print: Messages["print"] = {
   title: "印刷",
-  help: "A4用紙1枚に1か月分。ごみの名前、祝日、収集休み、メモが入ります。",
+  help: "A4用紙1枚に1か月分。ごみの名前、祝日、収集の休み、メモが入ります。",
   year: "今月から12か月分",
   failed: "印刷画面を開けませんでした。もう一度お試しください。",
   printedOn: (day) => `${day}時点`,

@@ -51,7 +51,7 @@ export const failure: Messages["failure"] = {
     already_in_household: "すでに世帯に参加しています。",
     household_limit:
       "このサーバーでは、これ以上世帯を作成できません。家族から招待コードをもらってください。",
-    owner_cannot_leave: "先に他のメンバーをオーナーにするか、世帯を削除してください。",
+    owner_cannot_leave: "先にほかのメンバーをオーナーにするか、世帯を削除してください。",
     not_confirmed:
       "削除していません。あなたが世帯のオーナーになったため、世帯も一緒に削除されることになります。",
     invite_used: "このコードは、すでに参加に使われています。",

@@ -12,22 +12,23 @@ export const conflicts: Messages["conflicts"] = {
   stranded: (what) => `${what}の収集日が変わったため、次の内容は反映できません：`,
   applyAgain: "もう一度反映",
   replaced: {
-    create: (what) => `他のメンバーか端末が変更した${what}を削除しました。削除前の内容：`,
-    update: (what) => `他のメンバーか端末による${what}への変更を上書きしました。上書き前の内容：`,
-    delete: (what) => `${what}は他のメンバーか端末が削除していましたが、今回の変更で復活しました。`,
+    create: (what) => `ほかのメンバーか端末が変更した${what}を削除しました。削除前の内容：`,
+    update: (what) => `ほかのメンバーか端末による${what}への変更を上書きしました。上書き前の内容：`,
+    delete: (what) =>
+      `${what}はほかのメンバーか端末が削除していましたが、今回の変更で復活しました。`,
   },
   putBack: "元に戻す",
   deleteAgain: "もう一度削除",
   keepMine: "このままにする",
   doubled: (what) =>
-    `${what}の同じ収集日を、他のメンバーか端末が別の日に振り替えていたため、両方の日が保存されました。あなたの振替先：`,
+    `${what}の同じ収集日を、ほかのメンバーか端末が別の日に振り替えていたため、両方の日が保存されました。あなたの振替先：`,
   confirm: {
     create: { title: "それでも削除しますか？", action: "削除" },
     update: { title: "新しい変更を上書きしますか？", action: "上書き" },
     delete: { title: "復活させますか？", action: "復活させる" },
   },
-  changedMeanwhile: (what) => `他のメンバーか端末が${what}を変更しました。現在の内容：`,
-  deletedMeanwhile: (what) => `他のメンバーか端末が${what}を削除しました。`,
+  changedMeanwhile: (what) => `ほかのメンバーか端末が${what}を変更しました。現在の内容：`,
+  deletedMeanwhile: (what) => `ほかのメンバーか端末が${what}を削除しました。`,
   labels: {
     note: "メモ",
     rules: "収集日",

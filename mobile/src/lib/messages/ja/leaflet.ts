@@ -23,7 +23,6 @@ export const leaflet: Messages["leaflet"] = {
     text: "または、ここに入力",
     example: "燃やすごみ 毎週月・木\n缶 第2・第4水曜",
     read: "この文字を読み取る",
-    tryAgain: "もう一度試す",
     private:
       "PDFは世帯のサーバーに送って読み取り、サーバーには残しません。ほかはこの端末だけで扱います。確認するまで保存されません。",
   },
@@ -89,8 +88,8 @@ export const leaflet: Messages["leaflet"] = {
     startWithin: (first, last) => `${first}から${last}までの日を選んでください。`,
     ends: (date) => `この案内は${date}までです。`,
     ended: (date) => `この案内は${date}で終わっています。新しい案内がないか確かめてください。`,
-    allContinued: "その後も、すべて同じ周期で続けます。",
-    someContinued: "周期のあるものは、その後も続けます。",
+    allContinued: "その後も、すべて同じルールで続けます。",
+    someContinued: "ルールのあるものは、その後も続けます。",
     laterStays: "その後は、登録済みの新しい案内のままです。",
     mayLack: (count) => `ごみの種類の下に、見てほしい行が${count}件あります。`,
     toCheck: (count) => `確認が必要な行（${count}件）`,

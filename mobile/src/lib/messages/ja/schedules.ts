@@ -7,7 +7,7 @@ export const schedules: Messages["schedules"] = {
   ended: (date) => `${date}で終了`,
   noDates: "収集される日がありません",
   mayBeHoliday: (year) => `${year}年の祝日を取得できないため、休みの可能性があります`,
-  saved: (name) => `${name}を保存しました`,
+  saved: (name) => `「${name}」を保存しました`,
   skipsHolidays: "祝日は休み",
   limitTitle: "これ以上追加できません",
   deleteNamed: (name) => `${name}を削除`,

@@ -3,7 +3,7 @@ import type { Messages } from "../en";
 export const today: Messages["today"] = {
   nothingToday: "今日出せるごみはありません",
   nothingTomorrow: "明日出せるごみはありません",
-  unknown: "地域の収集カレンダーで確認",
+  unknown: "自治体の案内で確認",
   nextCollection: (when) => `次の収集：${when}`,
   added: "臨時収集",
   notes: "メモ",
@@ -17,11 +17,11 @@ export const today: Messages["today"] = {
   furtherAhead: "さらに先",
   inDays: (days) => `${days}日後`,
   addFirst: "ごみの種類を登録しましょう",
-  addFirstHelp: "地域の収集案内をご用意ください。",
+  addFirstHelp: "自治体の案内（収集カレンダー）をご用意ください。",
   yearEnd: {
     title: "年末年始の収集は休みですか？",
     body: (days) => `毎年${days}は収集なし`,
-    help: "日付は地域の案内でご確認ください。",
+    help: "日付は自治体の案内でご確認ください。",
     change: "変更",
     goesOn: "年末年始も収集あり",
     later: "あとで",
@@ -29,7 +29,7 @@ export const today: Messages["today"] = {
     answered: "ほかの端末で回答済みです。「収集日」の「収集の休み」をご覧ください。",
   },
   leaflet: {
-    title: "新しい収集カレンダーの時期です",
+    title: "新しい収集案内の時期です",
     enter: "新しい日程を入力",
     byType: "種類ごとに",
     pick: "収集日を選ぶ",
@@ -37,7 +37,7 @@ export const today: Messages["today"] = {
     endedTitle: (name) => `「${name}」の収集は終了しましたか？`,
     endedBody: (day) => `世帯の全員の画面で、${day}以降は収集なしになります。`,
     compare: (day) =>
-      `登録した収集カレンダーは${day}までです。その先は同じ規則で表示するので、新しいカレンダーと見比べてください。`,
+      `登録した案内は${day}までです。その先は同じルールで表示するので、新しい案内と見比べてください。`,
     dismiss: "閉じる",
   },
   clock: {
