@@ -302,3 +302,16 @@ test("the leaflet's time fills an empty one, and a new type without one takes th
   const { types } = importInto(household, district, march).after;
   expect(types.map(({ fields }) => fields.putOutBy)).toEqual(["07:30", "08:00", "08:00", "07:30"]);
 });
+
+test("a corrected list that stops a day sooner is the same year's, so the old days do not return", () => {
+  const household = householdOf([{ ...weekly("Cans", 3), knownUntil: "2027-03-31" }]);
+  const types = [weekly("Cans", 2), weekly("Paper", 1)];
+  const district = districtOf(
+    types.map((type) => ({ ...type, knownUntil: "2027-03-30" })),
+    { span: { from: "2026-04-01", to: "2027-03-30" } },
+  );
+  const { plan, after } = importInto(household, district, march);
+  const later = ["2027-03-31", "2027-04-30", holidays];
+  expect(collectionsOf(after, ...later)).toEqual(collectionsOf(householdOf(types), ...later));
+  expect(plan.isSuperseded).toBe(false);
+});

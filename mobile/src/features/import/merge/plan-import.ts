@@ -5,6 +5,7 @@ import {
   type IsoDate,
   garbageTypeSchema,
   nextOccurrences,
+  plusDays,
 } from "@garbage/recurrence";
 
 import { foldName } from "@/lib/store/fold-name";
@@ -20,6 +21,9 @@ import { NO_DATES, takeOver, withDaysOf } from "./take-over";
 import { typeItemOf } from "./type-item";
 
 type Context = Pick<Setting, "today" | "holidays">;
+
+/** A list stops at its last collection, so two editions of one year can end this far apart. */
+const SAME_END_DAYS = 7;
 
 const typeKey = (at: number): string => `type ${at}`;
 
@@ -106,7 +110,7 @@ function planMerge(
   );
   const laterLeafletUntil = [...partners.values()]
     .map((own) => own?.fields.knownUntil)
-    .filter((date) => span && date && date > span.to)
+    .filter((date) => span && date && date > plusDays(span.to, SAME_END_DAYS))
     .sort()[0];
   const isSuperseded = laterLeafletUntil !== undefined;
 
