@@ -167,7 +167,7 @@ test("after a move, next year's leaflet replaces everything from today, and can 
   await paste(page, "令和9年度 ごみ収集日\n缶 毎週木曜");
   await page.getByRole("switch", { name: "Replace my whole schedule" }).click();
   await expect(text(page, "no collection days until then")).toBeVisible();
-  await button(page, "Change the start").click();
+  await button(page, /^Change the start \(Apr 1, 20\d\d\)$/).click();
   await page.getByLabel("Use the leaflet from").fill("2029-01-01");
   await expect(text(page, "to Mar 31, 2028.")).toBeVisible();
   await button(page, "Start today").click();

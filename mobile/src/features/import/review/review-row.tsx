@@ -75,7 +75,7 @@ export function ReviewRow({
     <View style={styles.text}>
       <View style={styles.heading}>
         <View style={styles.title}>
-          {mark && <TypeMark mark={mark} size={24} faded={isLeftOut} />}
+          {mark && <TypeMark mark={mark} faded={isLeftOut} />}
           <TypeName name={name} size="strong" tone={isLeftOut ? "muted" : "ink"} />
         </View>
         {status && (!isLeftOut || status === "draft") && (
@@ -127,7 +127,13 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.sm,
   },
   text: { flex: 1, gap: 2 },
-  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.sm },
-  title: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACE.sm,
+    rowGap: SPACE.xs,
+  },
+  title: { flexShrink: 1, flexDirection: "row", alignItems: "flex-start", gap: SPACE.sm },
   badge: { paddingHorizontal: SPACE.sm, paddingVertical: 2, borderRadius: SPACE.sm },
 });

@@ -25,7 +25,7 @@ export function StartField({ start, latest, onChange }: Props): ReactNode {
     return (
       <ActionButton
         kind="quiet"
-        label={say.changeStart}
+        label={say.changeStart(t.date.monthDayYear(start))}
         onPress={() => setOpen(true)}
         style={styles.closed}
       />

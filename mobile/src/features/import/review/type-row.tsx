@@ -83,7 +83,7 @@ function changeLines(item: TypeItem, today: IsoDate, t: Messages): string[] {
     ];
   }
   const { knownUntil } = fields;
-  return knownUntil && knownUntil !== own.fields.knownUntil
+  return knownUntil && isExtended(item)
     ? [say.confirmedUntil(t.date.monthDayYear(knownUntil))]
     : [say.sameComingDays];
 }

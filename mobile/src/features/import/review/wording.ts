@@ -31,6 +31,7 @@ export function spanText({ to }: Span, plan: Plan, today: IsoDate, t: Messages):
   return [
     ...(plan.startsOn ? [starts(t.date.monthDayYear(plan.startsOn))] : []),
     (to < today ? say.ended : say.ends)(t.date.monthDayYear(to)),
+    ...(to < today && !plan.isSuperseded ? [say.lookForNewer] : []),
     ...(plan.isSuperseded ? [say.laterStays] : after),
   ].join(t.language === "ja" ? "" : " ");
 }

@@ -82,13 +82,13 @@ export const leaflet = {
     starts: (date: string): string => `Starts on ${date}. Earlier days stay as they are.`,
     startsAfterGap: (date: string): string =>
       `Starts on ${date}, with no collection days until then.`,
-    changeStart: "Change the start",
+    changeStart: (date: string): string => `Change the start (${date})`,
     start: "Use the leaflet from",
     startToday: "Start today",
     startWithin: (first: string, last: string): string => `Choose a day from ${first} to ${last}.`,
     ends: (date: string): string => `The leaflet ends on ${date}.`,
-    ended: (date: string): string =>
-      `This leaflet ended on ${date}. Check whether your town has a newer one.`,
+    ended: (date: string): string => `This leaflet ended on ${date}.`,
+    lookForNewer: "Check whether your town has a newer one.",
     allContinued: "Every pattern is continued past that.",
     someContinued: "Types with a pattern are continued past that.",
     laterStays: "You have a newer one, and its days stay as they are.",
