@@ -38,6 +38,7 @@ test("a day is skipped, moved and added offline, and each is undone where it sho
   await expectAccessible(page);
   await page.getByTestId("pick-2027-01-27").click();
   await expect(sheet(page)).toContainText("“Cans” moved to Wed, Jan 27.");
+  await expect(button(sheet(page), /^Undo/)).toHaveCount(1);
   await close(page);
 
   await dayCell(page, "2027-01-04").click();

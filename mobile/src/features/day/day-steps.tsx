@@ -10,11 +10,15 @@ import {
 } from "@garbage/recurrence";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { TypeMark } from "@/components/type-mark";
+import { TypeName } from "@/components/type-name";
+import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { RowPanel } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
+import { SPACE } from "@/components/ui/theme";
 import { useToday } from "@/lib/dates/clock";
 import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
@@ -61,9 +65,10 @@ export function AddStep({ date, types, edits }: StepProps): ReactNode {
   return (
     <RowPanel>
       {types.map((type) => (
-        <Row key={type.id} label={type.name} onPress={() => add(type)}>
+        <AppPressable key={type.id} onPress={() => add(type)} style={styles.type}>
           <TypeMark mark={type.mark} size={20} />
-        </Row>
+          <TypeName name={type.name} />
+        </AppPressable>
       ))}
       <Row
         leadsOn
@@ -153,3 +158,7 @@ export function LostMovesStep({ action, moves, edits }: LostMovesProps): ReactNo
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  type: { flexDirection: "row", alignItems: "center", gap: SPACE.md, padding: SPACE.lg },
+});

@@ -34,6 +34,9 @@ export function TypeEntry({ entry, date, edits, onOpen }: Props): ReactNode {
   // An extra date is taken away by Undo.
   const canSkip = isDue && oneOff?.kind !== "added";
   const detail = isDue ? type.note : cancelledBy && t.cancelled[cancelledBy];
+  // While the bar above offers to undo this type's change, the row does not offer it too.
+  const undoable = edits.undoable?.changes ?? [];
+  const isInUndoBar = undoable.length === 1 && undoable[0]?.id === type.id;
 
   const types = [type];
 
@@ -97,7 +100,7 @@ export function TypeEntry({ entry, date, edits, onOpen }: Props): ReactNode {
           <AppText size="small" style={styles.oneOffText}>
             {`${SIGNS.changed} ${oneOffText(oneOff, date, today, t)}`}
           </AppText>
-          <ActionButton kind="quiet" label={t.calendar.undo} onPress={undo} />
+          {!isInUndoBar && <ActionButton kind="quiet" label={t.calendar.undo} onPress={undo} />}
         </View>
       )}
       {canChange && isOpen && (
@@ -132,6 +135,7 @@ const styles = StyleSheet.create({
   struck: { textDecorationLine: "line-through" },
   more: { width: TARGET, height: TARGET + 6, alignItems: "center", justifyContent: "center" },
   oneOff: {
+    minHeight: TARGET,
     flexDirection: "row",
     alignItems: "center",
     marginTop: -SPACE.lg,

@@ -30,9 +30,7 @@ export function SheetContent(props: SheetProps & { overTitle?: ReactNode }): Rea
   return (
     <>
       <View collapsable={false} style={[styles.header, !onBack && styles.indented]}>
-        {onBack && (
-          <IconOnlyButton icon="previous" tone="accent" label={t.common.back} onPress={onBack} />
-        )}
+        {onBack && <IconOnlyButton icon="previous" label={t.common.back} onPress={onBack} />}
         <AppText
           role="heading"
           aria-level={2}
