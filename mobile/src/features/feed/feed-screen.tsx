@@ -35,6 +35,7 @@ export function FeedScreen(): ReactNode {
   );
   return (
     <Page title={t.title} leading={<BackButton to="/settings" />}>
+      <AppText tone="muted">{t.intro}</AppText>
       <AlarmChoice alarms={alarms} suggested={suggested} onChange={setAlarms} />
       <Section title={t.link}>
         <FeedLink alarms={alarms} onUse={() => setAlarms(alarms)} />

@@ -80,10 +80,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACE.md,
     padding: SPACE.md,
-    paddingLeft: SPACE.lg,
   },
-  text: { flex: 1, gap: 2 },
+  // No gap before the arrow, so that "Next: Tomorrow (Wed, May 26)" fits the smallest phone.
+  text: { flex: 1, gap: 2, marginLeft: SPACE.md },
   delete: { width: 88, alignItems: "center", justifyContent: "center" },
 });

@@ -79,7 +79,7 @@ export function ComingUp({ near, far, today }: Props): ReactNode {
       {rowsOf(near)}
       {far.length > 0 && (
         <>
-          <AppText role="heading" aria-level={3} size="small" tone="muted" style={styles.further}>
+          <AppText role="heading" aria-level={3} size="label" tone="muted" style={styles.further}>
             {t.today.furtherAhead}
           </AppText>
           {rowsOf(far)}

@@ -1,12 +1,13 @@
 export const feed = {
   title: "Calendar feed",
+  intro: "See your collection days in your calendar app or Home Assistant.",
   alarms: "Alarms in your calendar app",
   alarm: { morning: "In the morning", evening: "The evening before" },
   alarmTime: { morning: "Morning alarm", evening: "Evening alarm" },
   alarmsHelp:
     "Choose these before you subscribe. To change them later, remove the calendar from that app and subscribe again.",
   link: "Link",
-  linkHelp: "Shows collection days in your calendar app or Home Assistant, and follows changes.",
+  linkHelp: "A calendar that uses the link follows later changes.",
   create: "Create link",
   howTo:
     "Or enter this address in your calendar app. Anyone who has it can read your garbage types and notes.",

@@ -2,13 +2,14 @@ import type { Messages } from "../en";
 
 export const feed: Messages["feed"] = {
   title: "カレンダー連携",
+  intro: "カレンダーアプリやHome Assistantに収集日を表示します。",
   alarms: "カレンダーアプリの通知",
   alarm: { morning: "当日の朝", evening: "前日の夜" },
   alarmTime: { morning: "朝の時刻", evening: "夜の時刻" },
   alarmsHelp:
     "登録する前に選んでください。あとで変えるには、カレンダーアプリから削除して登録し直します。",
   link: "リンク",
-  linkHelp: "カレンダーアプリやHome Assistantに収集日を表示します。変更も反映されます。",
+  linkHelp: "リンクで登録すると、その後の変更も反映されます。",
   create: "リンクを作成",
   howTo:
     "このURLをカレンダーアプリに入力しても登録できます。URLを知っている人は誰でも、ごみの種類とメモを見られます。",
