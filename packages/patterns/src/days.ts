@@ -9,7 +9,7 @@ export const isWithin = ({ from, to }: Span, date: IsoDate): boolean => from <= 
 export type Day = {
   date: IsoDate;
   month: number;
-  /** Towns stop at the New Year whatever their patterns, so a day off there says nothing of them. */
+  /** Towns stop at the New Year whatever their patterns, so a day off there counts against none. */
   isYearEnd: boolean;
   /** The ids of the candidate patterns that name this day. */
   candidates: number[];
@@ -46,7 +46,7 @@ export function daysOf({ from, to }: Span): Day[] {
 }
 
 export type Tally = {
-  /** By candidate: the due days that it names, less the other days that it names. */
+  /** By candidate id: the due days that it names, minus the other days that it names. */
   scores: Int32Array;
   /** By candidate: the first due day that it names. */
   firstHits: IsoDate[];

@@ -19,14 +19,17 @@ import { slippedCycle } from "./slipped-cycle";
 export type Pattern = Pick<Schedule, "rules" | "skipHolidays" | "slips">;
 type Trial = Pattern & { exceptions: number; cost: number };
 
-/** So many dates make a long list. Half as many do, if they are spread over most of a year. */
+/** This many dates make a long list. Half as many do, if they are spread over most of a year. */
 const LONG_LIST = 11;
 const MOST_OF_A_YEAR = 240;
 const SHORTEST_STRETCH = 49;
 const DATES_PER_EXCEPTION = 3;
 const EXCEPTIONS_PER_YEAR = 12;
 const DATES_PER_NAMED_DAY = 4;
-/** In exceptions. A plainer pattern wins unless the other saves more than this. */
+/**
+ * The cost of each complication, in exceptions. A plainer pattern wins unless it has that many
+ * more.
+ */
 const PRICES = { anyException: 1, holidays: 1.5, limit: 2.5, slip: 2.5, change: 4.5 };
 
 export function isLong(dates: IsoDate[]): boolean {
@@ -35,7 +38,7 @@ export function isLong(dates: IsoDate[]): boolean {
   return stretch >= (dates.length >= LONG_LIST ? SHORTEST_STRETCH : MOST_OF_A_YEAR);
 }
 
-/** A list too short to bear out many named days gets the pattern that names few. */
+/** The closest fit. If the list is too short to support that many named days, a simpler one. */
 function bestFit(days: Day[], due: Set<IsoDate>): Fit {
   const tally = tallyOf(days, due);
   const closest = fit(tally, ANY_PATTERN);
@@ -85,8 +88,8 @@ function changingFits(days: Day[], due: Set<IsoDate>): Fit[] {
 }
 
 /**
- * The pattern that ascending `dates` follow on `days`, if they are many and regular enough.
- * A list that no type could hold takes the nearest pattern, however poor.
+ * The pattern that ascending `dates` follow on `days`, if they are many and regular enough. A list
+ * too long for a type to store gets the nearest pattern, however poor.
  */
 export function findPattern(
   dates: IsoDate[],

@@ -18,7 +18,7 @@ export type FitOptions = {
   triesMonthDays: boolean;
   /** The score that a weekday, Nth weekday or day of the month needs to be named. */
   leastScore: number;
-  /** What naming one costs, in exceptions. */
+  /** The cost of naming each such day, in exceptions. */
   price: number;
 };
 

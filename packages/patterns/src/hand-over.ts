@@ -1,6 +1,6 @@
 import { type IsoDate, type Rule, plusDays } from "@garbage/recurrence";
 
-/** "New days from" a date: each old rule ends on its eve, and is followed by a new one that takes over. */
+/** Ends each old rule on the day before `from`, and follows it with a new rule that takes over. */
 export function handOver(oldRules: Rule[], newRules: Rule[], from: IsoDate): Rule[] {
   const until = plusDays(from, -1);
   const paired = oldRules.flatMap((old, at): Rule[] => {

@@ -13,7 +13,7 @@ function runsOf(dates: IsoDate[], gaps: number[], length: number): IsoDate[][] {
   return runs.filter((run) => run.length >= LEAST_RUN);
 }
 
-/** The cycle that ascending dates follow, if it goes over to other weeks on the way. */
+/** Finds a cycle with slips: ascending dates that shift to other weeks part of the way through. */
 export function slippedCycle(dates: IsoDate[]): Pick<Schedule, "rules" | "slips"> | undefined {
   const gaps = dates.slice(1).map((date, at) => daysFrom(dates[at] as IsoDate, date));
   const length = [...gaps].sort((a, b) => a - b)[Math.floor(gaps.length / 2)] ?? 0;
@@ -28,7 +28,7 @@ export function slippedCycle(dates: IsoDate[]): Pick<Schedule, "rules" | "slips"
     const lastTurn = runs[at]?.at(-1) as IsoDate;
     const to = run[0] as IsoDate;
     const gap = daysFrom(lastTurn, to);
-    // Another weekday is a change of days.
+    // A shift to another weekday is a new pattern, not a slip.
     if (gap % 7 !== 0) return undefined;
     if (gap % length !== 0) slips[plusDays(lastTurn, length)] = { to, anchorDate };
   }

@@ -17,7 +17,7 @@ export function breakDaysOf(breaks: readonly Break[]): (month: MonthIndex) => Da
       continue;
     }
     const first = yearlyKeyOf(from);
-    // One that spans New Year ends twelve months on.
+    // A break that spans New Year ends in the next year.
     const last = yearlyKeyOf(to) + (to < from ? keyAt(12, 0) : 0);
     for (let month = monthOfKey(first); month <= monthOfKey(last); month += 1) {
       everyYear[month % 12] = (everyYear[month % 12] ?? 0) | daysWithin(month, first, last);
@@ -36,7 +36,10 @@ export function breakOn(breaks: readonly Break[], date: IsoDate): Break | undefi
   return breaks.find((period) => (breakDaysOf([period])(month) & only(dayOf(date))) !== 0);
 }
 
-/** A break in full dates. For a yearly one, its first turn that has not ended before `date`. */
+/**
+ * A break as full dates. For a yearly break, this is the first year's that has not ended before
+ * `date`.
+ */
 export function turnOfBreak({ from, to }: Break, date: IsoDate): Break {
   if (!isYearly(from)) return { from, to };
   for (let year = yearOf(date) - 1; ; year += 1) {
@@ -50,7 +53,10 @@ export function turnOfBreak({ from, to }: Break, date: IsoDate): Break {
   }
 }
 
-/** Types as the engine needs them. Each side joins here once, so no surface can forget a break. */
+/**
+ * Adds the household's breaks to each type. App and backend each call this in one place, so that no
+ * screen or reminder can forget a break.
+ */
 export function withBreaks<T extends object>(
   types: readonly T[],
   { breaks, collectsAtNewYear }: HouseholdBreaks,

@@ -64,6 +64,7 @@ export {
   type RuleBase,
   type Schedule,
   type Slip,
+  weekRank,
 } from "./rule";
 export { hasTooManyRules, withoutRule } from "./rule-list";
 export { type Language, PHRASES, WEEKDAY_NAMES } from "./summary/phrases";

@@ -1,4 +1,4 @@
-// What a garbage type's name says is collected, in Japanese or English. Nothing of this is stored.
+// Works out a garbage type's kind from its name, in Japanese or English. Kinds are never stored.
 
 export const KINDS = [
   "burnable",
@@ -24,11 +24,13 @@ export const KINDS = [
 export type Kind = (typeof KINDS)[number];
 
 type Stems = {
-  /** Null for words that hold a stem and mean something else. */
+  /** Null for words that contain another row's stem but mean something else, such as 紙おむつ. */
   kind: Kind | null;
-  /** These count wherever they stand. */
+  /** Stems that count anywhere in a name. */
   sure: RegExp;
-  /** These are also parts of other words (草加, プラザ), so they count only in a word of garbage. */
+  /**
+   * Stems that also occur in other words (草加, プラザ). They count only beside stems and `FILLER`.
+   */
   short?: RegExp;
 };
 
@@ -107,7 +109,7 @@ const TABLE: Stems[] = [
   },
 ];
 
-/** Words that may stand beside a short stem in a word of garbage. */
+/** Words that may stand beside a short stem, as 空き and 類 do in 空きかん類. */
 const FILLER =
   /ごみ|もの|くず|など|回収|収集|の日|容器|包装|製品|飲料|飲食|食品|食用|アルミ|スチール|シュレッダー|マーク|品目|キャップ|その他|複雑|透明|[無茶]色|空き?|あき|生き|刈り?|[類物等古廃雑製用系容色木庭のなとや\d]|\b(?:waste|garbage|trash|items?|empty|used|and|day)\b/;
 
@@ -127,7 +129,7 @@ const FILLERS = new RegExp(hiragana(FILLER.source), "g");
 const ENDING = new RegExp(`(?:${STEM.source}|${FILLERS.source})[a-z]?$`);
 const EXCLUDED =
   /\([^()]{0,40}(?:以外|除く|不可)\)|[^\s・、,()]{1,20}(?:以外|を除く)|\b(?:except|excluding|other than|no) [^()]*/g;
-/** English words of one name stay together, so that "can" in a sentence is no kind. */
+/** English words joined by spaces are one word here, so the "can" of a sentence is not a kind. */
 const WORD = /[a-z\dぁ-ゖー一-龠々]+(?:[ -]+(?=[a-z]|ぼとる)[a-z\dぁ-ゖー一-龠々]+)*/g;
 
 const isAllGarbage = (word: string): boolean =>
@@ -142,7 +144,7 @@ function kindsOfWord(word: string): Kind[] {
   const kinds = groups.flatMap((group) =>
     group % 2 === 0 || countsShort ? (TABLE[Math.floor(group / 2)]?.kind ?? []) : [],
   );
-  // プラスチック資源 is plastic, and no second thing.
+  // A specific kind wins over "recyclables": プラスチック資源 is only plastic.
   const particular = kinds.filter((kind) => kind !== "recyclables");
   return particular.length > 0 ? particular : kinds;
 }

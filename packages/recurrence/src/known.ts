@@ -1,14 +1,14 @@
-// Days past the end of a leaflet. Not known is not the same as not due.
+// Finds the days after a leaflet's end, on which the app cannot know whether a type is due.
 import { type IsoDate, plusDays } from "./iso-date";
 import { isInForce } from "./patterns";
 import { chosenDates } from "./reach";
 import type { Schedule } from "./rule";
 
-/** No rule speaks for the date, so the type's dates there are the schedule, not changes to one. */
+/** Whether no rule is in force on the date. Added dates there are the schedule, not exceptions. */
 export const isListedOn = ({ rules }: Schedule, date: IsoDate): boolean =>
   !rules.some((rule) => isInForce(rule, date));
 
-/** Returns `isUnknownOn` for one schedule, which goes through its dates once however often it is asked. */
+/** `isUnknownOn` for many dates of one schedule. It reads the schedule's dates only once. */
 function unknownTest(schedule: Schedule): (date: IsoDate) => boolean {
   const { knownUntil, skippedDates = [], movedDates } = schedule;
   let entered: Set<IsoDate> | undefined;

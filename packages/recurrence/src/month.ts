@@ -26,7 +26,9 @@ const CYCLE_MONTHS = 400 * 12;
 const CYCLE_FIRST_YEAR = 2000;
 const CYCLE_FIRST_WEEKDAY = getDay(new Date(CYCLE_FIRST_YEAR, 0, 1, 12));
 
-/** The days before each month of a cycle, then all its days. With these a search needs no `Date`. */
+/**
+ * The days before each month of the 400 years, and last their total. A search then needs no `Date`.
+ */
 const DAYS_BEFORE = [0];
 for (let month = 0, days = 0; month < CYCLE_MONTHS; month += 1) {
   days += daysInMonth(CYCLE_FIRST_YEAR + Math.floor(month / 12), (month % 12) + 1);

@@ -1,3 +1,4 @@
+// The engine's queries: on which dates a schedule is due.
 import { breakDaysOf, breakOn } from "./breaks";
 import { type DayKey, LAST_KEY, dayOfKey, daysWithin, keyAt, keyOf, monthOfKey } from "./day-key";
 import { type DaySet, earliestOf, only, span, withoutEarliest } from "./day-set";
@@ -26,7 +27,7 @@ function checkedKeyOf(date: IsoDate): DayKey {
   return keyOf(date);
 }
 
-/** The listed dates within a range, in any order, at their month's distance from the first. */
+/** Groups the dates within a range by month. Index 0 is the month of `first`. */
 function daysByMonth(dates: IsoDate[], first: DayKey, last: DayKey): (DaySet | undefined)[] {
   const months: (DaySet | undefined)[] = [];
   for (const date of dates) {
@@ -111,7 +112,7 @@ const patternAlone = ({ rules, slips }: Schedule): Schedule => ({
   skipHolidays: false,
 });
 
-/** Whether a rule gives the date, be it due or not. */
+/** Whether a rule names the date, even if a holiday, break or skip cancels it. */
 export function isNamed(schedule: Schedule, date: IsoDate): boolean {
   return occursOn(patternAlone(schedule), date, NO_HOLIDAYS);
 }

@@ -1,4 +1,4 @@
-// What a person did to each day of a type, and taking it back.
+// Lists the one-off changes to a type's days (added, skipped, moved or slipped), and undoes them.
 import { withoutSlip } from "./edits/cycles";
 import { backHome } from "./edits/dates";
 import { cleared, movesOf } from "./edits/day";
@@ -11,12 +11,12 @@ import { slipsOf } from "./slips";
 
 export type OneOff = { kind: "added" | "skipped" } | { kind: "moved" | "cycle"; move: Move };
 
-/** Its dates are the schedule itself, not changes to one. */
+/** Whether the type has no rules, and so is only a list of dates. */
 export const isListed = ({ rules }: Schedule): boolean => rules.length === 0;
 
 /**
- * Each day on which the type departs from its pattern. A move or slip stands on both its days.
- * Of several changes to one day, the one that decides whether it is due is given.
+ * Each day on which the type departs from its pattern. A move or slip is listed under both its
+ * days. If a day has several changes, it gets the one that decides whether it is due.
  */
 export function oneOffsOf(schedule: Schedule): Map<IsoDate, OneOff> {
   const { rules, slips, addedDates = [], skippedDates = [] } = schedule;
@@ -25,7 +25,7 @@ export function oneOffsOf(schedule: Schedule): Map<IsoDate, OneOff> {
     oneOffs.set(move.from, { kind: "cycle", move }).set(move.to, { kind: "cycle", move });
   }
   for (const date of skippedDates) {
-    // A slip can leave a skip with nothing to skip.
+    // After a slip, the rules may no longer name a skipped day. Such a skip is not listed.
     if (isListedOn(schedule, date) || isNamed(schedule, date))
       oneOffs.set(date, { kind: "skipped" });
   }

@@ -68,7 +68,7 @@ const daySetOf = (days: number[]): DaySet => days.reduce((set, day) => set | onl
 export const isAmong = (months: Limits["months"], month: MonthIndex): boolean =>
   months?.includes((month % 12) + 1) ?? true;
 
-/** Whether the rule speaks for the date, if only to say that it is out of season. */
+/** Whether the date lies between the rule's `from` and `until`. Its months are not checked. */
 export const isInForce = ({ from, until }: Limits, date: IsoDate): boolean =>
   (from ?? date) <= date && date <= (until ?? date);
 
@@ -93,7 +93,7 @@ export function patternOf(rule: Rule): Pattern {
     isAmong(months, month.index) ? pattern(month) & daysWithin(month.index, first, last) : 0;
 }
 
-/** Over the years each day of the year falls on every weekday, and in every week of a cycle. */
+/** The days of a month that the rule names in at least one year. */
 function possibleDays(rule: Rule, monthLength: number): DaySet {
   switch (rule.kind) {
     case "weekly":
@@ -106,7 +106,9 @@ function possibleDays(rule: Rule, monthLength: number): DaySet {
   }
 }
 
-/** The days that a rule names in some year's month of this name and length, its period aside. */
+/**
+ * `possibleDays` within the rule's months and the month's length. It ignores `from` and `until`.
+ */
 export function possibleDaysIn(rule: Rule, month: MonthIndex): DaySet {
   if (!isAmong(rule.months, month)) return 0;
   const { length } = monthAt(month);

@@ -6,7 +6,9 @@ import { LIMITS } from "./validation/limits";
 
 export type PlainDays = { rules: Rule[]; addedDates: IsoDate[]; skippedDates: IsoDate[] };
 
-/** The same days as rules and two lists, for a format that knows no moves or slips. */
+/**
+ * Rewrites a schedule as rules, added dates and skipped dates, for formats with no moves or slips.
+ */
 export function plainDaysOf(schedule: Schedule): PlainDays {
   const { addedDates = [], skippedDates = [], movedDates = {} } = schedule;
   const { rules, restarts } = slippedRules(schedule);

@@ -1,3 +1,4 @@
+// Works out the first and last day on which a schedule can be due, so that every search ends.
 import { breakDaysOf, isYearly } from "./breaks";
 import { type DayKey, FIRST_KEY, LAST_KEY, keyOf } from "./day-key";
 import type { DaySet } from "./day-set";
@@ -7,15 +8,15 @@ import { periodOf, possibleDaysIn } from "./patterns";
 import type { Handled, Rule, Schedule } from "./rule";
 import { slipsOf } from "./slips";
 
-/** A common year and a leap year's February: every month that there is, by name and length. */
+/** The twelve months of a common year, and a leap year's February. */
 const KINDS_OF_MONTH = [
   ...Array.from({ length: 12 }, (_, month) => 2001 * 12 + month),
   2004 * 12 + 1,
 ];
 
 /**
- * Whether a rule would keep giving dates if it had no end. Only its months and the days closed
- * every year can stop that: holidays, skipped dates and the other breaks run out.
+ * Whether a rule would keep giving dates if it had no end. Only its months and yearly breaks can
+ * stop that, since holidays, skipped dates and one-time breaks run out.
  */
 export function recurs(rule: Rule, closedDays: (month: MonthIndex) => DaySet = () => 0): boolean {
   return KINDS_OF_MONTH.some((month) => (possibleDaysIn(rule, month) & ~closedDays(month)) !== 0);

@@ -5,7 +5,10 @@ import { isAmong, periodOf } from "./patterns";
 import type { Rule, RuleBase } from "./rule";
 import { LIMITS } from "./validation/limits";
 
-/** The count can only rise where a rule starts, or where one of the twelve months after that does. */
+/**
+ * The most rules in force on one day. It checks only the days on which the count can rise: each
+ * rule's start, and the 1st of the twelve months after it.
+ */
 function mostRulesAtOnce(rules: readonly Rule[]): number {
   const spans = rules.map((rule) => ({ ...periodOf(rule), months: rule.months }));
   const countOn = (day: DayKey): number =>
@@ -34,7 +37,7 @@ export function withTrueTakeOvers<R extends RuleBase>(rules: readonly R[]): R[] 
   });
 }
 
-/** Removing new days takes the change back: the rule that they ended goes on in their place. */
+/** Removes a rule. If it had taken over from the rule before it, that rule goes on in its place. */
 export function withoutRule<R extends RuleBase>(rules: readonly R[], index: number): R[] {
   const removed = rules[index];
   return rules.flatMap((rule, at): R[] => {

@@ -13,8 +13,8 @@ export const weekRank = (n: number): number => (n === LAST_WEEK ? 6 : n);
 export type Limits = { months?: number[]; from?: IsoDate; until?: IsoDate };
 
 /**
- * `takesOver` marks "new days from" for the rule before it in the list, which ends on the eve of
- * `from`. It changes no date. It lets `withoutRule` take the change back.
+ * `takesOver` marks a rule that replaces the one before it in the list ("New days from"). That one
+ * ends the day before `from`. The flag changes no date. It lets `withoutRule` take the change back.
  */
 export type RuleBase = Limits & { takesOver?: true };
 
@@ -31,7 +31,10 @@ export type BiweeklyRule = Extract<Rule, { kind: "biweekly" }>;
 
 export const cycleWeeksOf = (rule: BiweeklyRule): number => rule.everyWeeks ?? 2;
 
-/** Days without collection. Both "MM-DD": every year, and may span New Year. Both dates: once. */
+/**
+ * Days without collection. With "MM-DD" ends it is yearly, and may span New Year. With full dates
+ * it happens once.
+ */
 export type Break = { id?: string; from: string; to: string };
 
 export type HouseholdBreaks = { breaks: Break[]; collectsAtNewYear: boolean };
@@ -39,28 +42,30 @@ export type HouseholdBreaks = { breaks: Break[]; collectsAtNewYear: boolean };
 /** From the day that the schedule names, to the day of collection. */
 export type Move = { from: IsoDate; to: IsoDate };
 
-/** A cycle stops at one of its turns, and runs on from `to`. */
+/** A shift of a biweekly rule: it stops at one of its dates, and continues from `to`. */
 export type Slip = {
   to: IsoDate;
   /** Tells which of the biweekly rules slips. */
   anchorDate: IsoDate;
-  /** The moves, and as null the skips, that gave way to the slip. Undoing it brings them back. */
+  /**
+   * The moves and skips (null) that the slip replaced, by original day. Undoing it restores them.
+   */
   replaced?: Record<IsoDate, IsoDate | null>;
 };
 
 export type Schedule = {
   rules: Rule[];
   skipHolidays: boolean;
-  /** Due, whatever else holds. */
+  /** Always due, even on a holiday or in a break. */
   addedDates?: IsoDate[];
   skippedDates?: IsoDate[];
   /** Each move under its original day. The key counts as skipped, and the value as added. */
   movedDates?: Record<IsoDate, IsoDate>;
-  /** Each slip under the turn at which it begins. */
+  /** Each slip, under the date that was moved. */
   slips?: Record<IsoDate, Slip>;
   /** The last day that the leaflet covered. It changes no date: see `isUnknownOn`. */
   knownUntil?: IsoDate;
-  /** The household's, as is `collectsAtNewYear`. `withBreaks` joins both to a type. */
+  /** This and `collectsAtNewYear` belong to the household. `withBreaks` adds both to a type. */
   breaks?: Break[];
   collectsAtNewYear?: boolean;
 };
@@ -68,7 +73,8 @@ export type Schedule = {
 export type Holidays = ReadonlySet<IsoDate>;
 
 /**
- * `T`, for as long as `Fields` names all its fields. Code that takes one apart asks for this type,
- * so that a new field stops it from compiling until someone has decided what it means there.
+ * `T` if `Fields` names all its fields, and otherwise `never`. A function that must consider every
+ * field takes this type, so that adding a field stops it from compiling until it has been reviewed.
+ * Each such function lists the fields itself, on purpose.
  */
 export type Handled<T, Fields extends keyof T> = keyof T extends Fields ? T : never;

@@ -1,4 +1,4 @@
-// Turns a schedule's slips into plain rules, so that the four patterns stay all that gives a date.
+// Turns a schedule's slips into plain rules, so that every date still comes from the four patterns.
 import { type IsoDate, plusDays, weekdayOf } from "./iso-date";
 import { isInForce } from "./patterns";
 import type { BiweeklyRule, Move, Rule, Schedule } from "./rule";
@@ -15,7 +15,7 @@ export function slipsOf(rule: Rule, slips: Schedule["slips"]): Move[] {
     .sort((a, b) => (startOfSlip(a) + a.from < startOfSlip(b) + b.from ? -1 : 1));
 }
 
-/** A cycle in stretches, each up to the next slip. No slip depends on another, so each can go alone. */
+/** Splits a cycle into one rule per stretch between slips. Any slip can be removed on its own. */
 function stretchesOf(cycle: BiweeklyRule, slips: Move[]): Rule[] {
   const restarts = slips.map(({ to }): Rule => ({
     ...cycle,

@@ -3,7 +3,7 @@ import { type IsoDate, yearOf } from "./iso-date";
 import { chosenDates } from "./reach";
 import type { Break, HouseholdBreaks, Schedule } from "./rule";
 
-/** The six days on which towns may stop, none of them a public holiday but 1 January. */
+/** The six days on which towns may stop. Only 1 January is a public holiday. */
 const YEAR_END = ["12-29", "12-30", "12-31", "01-01", "01-02", "01-03"];
 
 const yearEndDays = (newYear: number): IsoDate[] =>
@@ -22,7 +22,7 @@ export function isNewYearAnswered(
   return collectsAtNewYear || yearEndDays(year).some((date) => breakOn(breaks, date));
 }
 
-/** Whether the break answers any New Year. */
+/** Whether the break covers any day from 29 December to 3 January. */
 export function touchesYearEnd(period: Break): boolean {
   const anyStart = isYearly(period.from) ? `2000-${period.from}` : period.from;
   return isNewYearAnswered({ breaks: [period] }, comingNewYear(anyStart));

@@ -47,7 +47,8 @@ export function rruleSetDates(
   to: string,
   holidays: Holidays,
 ): string[] {
-  const [start, end] = [toInstant(from), toInstant(to)];
+  const start = toInstant(from);
+  const end = toInstant(to);
   const named = new RRuleSet(true);
   for (const rule of schedule.rules) {
     // rrule looks at `until` only when it finds a date, so a rule with none would run to 9999.

@@ -36,7 +36,7 @@ export const dueNumberStyle = sharedStyle(
 
 export type Ground = "holiday" | "break" | "departure" | "asked";
 
-/** Of several cues, the one that asks most of the reader. */
+/** The background of a day with several cues: the one that most needs attention. */
 export function groundOf(cues: Record<Ground, boolean>): Ground | undefined {
   return (["asked", "departure", "break", "holiday"] as const).find((ground) => cues[ground]);
 }

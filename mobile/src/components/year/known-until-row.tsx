@@ -17,7 +17,9 @@ type Props = {
   onChange: (knownUntil: IsoDate | undefined) => void;
 };
 
-/** Where the leaflet ends, which the resident can put at the year's end or clear. */
+/**
+ * Shows the last day that the leaflet covers, with buttons to set it to the year's end or clear it.
+ */
 export function KnownUntilRow({ knownUntil, yearEnd, isListed, onChange }: Props): ReactNode {
   const t = useMessages();
   const extend = (!knownUntil || knownUntil < yearEnd) && (

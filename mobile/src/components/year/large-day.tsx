@@ -15,7 +15,7 @@ import type { DayState } from "./year-days";
 export const DAY_HEIGHT = 44;
 const DISC = 34;
 
-/** Plain values, so that a tap draws only the days that it changes. */
+/** All props are plain values, so that a tap redraws only the days that it changes. */
 type Props = {
   date: IsoDate;
   weekday: number;

@@ -43,7 +43,10 @@ export type Copying = {
 
 type Progress = {
   copy: Copy;
-  /** The days before this year was begun, from which `knownUntil` follows. Absent once it is set by hand. */
+  /**
+   * The schedule before this year was edited, to work out `knownUntil`. Absent once that is set by
+   * hand.
+   */
   opened: Schedule | undefined;
   /** The first day of the year that `opened` is for. */
   yearFrom: IsoDate;
@@ -51,7 +54,7 @@ type Progress = {
 };
 
 type Options = {
-  /** A new one starts afresh, on another type. */
+  /** When this changes, the state is reset for another type. */
   typeKey: number;
   input: YearInput;
   context: CopyContext;
@@ -99,7 +102,7 @@ export function useCopying({ typeKey, input, context, onChange }: Options): Copy
     step(retried.fields, opened);
   }
 
-  /** A moved day whose original day the new pattern lacks stays, unless the resident drops it. */
+  /** Asks whether to keep each moved day whose original day the new pattern lacks. */
   async function withMovesDecided({ taken, lostMoves }: Offer): Promise<Copy> {
     const dates = [...new Set(lostMoves.map(({ to }) => to))];
     const isDropped = await showDialog({

@@ -35,7 +35,7 @@ export function yearDaysOf(
 ): YearDays {
   const dueDates = occurrencesBetween(schedule, from, to, holidays.dates);
   const due = new Set(dueDates);
-  // Another type's days are only a guess until a day is tapped, and would be in the way of that tap.
+  // Show an offer's days only once a day is tapped. Before that they would be in the way.
   const offered = suggestion && due.size > 0 ? new Set(suggestion.offer.dates) : due;
   return {
     dueDates,

@@ -37,8 +37,8 @@ function statusOf(
 }
 
 /**
- * The offer that going on to the next type takes along: the one that the type was just begun for.
- * Any other changes days that are there already, and needs a tap of its own.
+ * The offer that "next type" accepts first: the one that fills in the type just begun. Any other
+ * changes days that are there already, and needs a tap of its own.
  */
 function offerInView({ suggestion, undo }: Copying, { dueDates }: YearDays): Offer | undefined {
   if (!suggestion || suggestion.rival) return undefined;
@@ -55,7 +55,7 @@ type Props = {
   onNext: ((offer?: Offer) => void) | undefined;
 };
 
-/** Stays below the months: how the days stand, or what the app offers. */
+/** The footer below the months: the current offer, or else a summary of the days. */
 export function YearFooter({ schedule, days, copying, error, onNext }: Props): ReactNode {
   const t = useMessages();
   const { surface, line } = usePalette();

@@ -10,7 +10,7 @@ export function fiscalYearOf(today: IsoDate): MonthIndex {
   return month - ((month - APRIL) % 12);
 }
 
-/** The year that starts in the month of `date`. If that year is over, the like one that holds today. */
+/** The year that starts in the month of `date`, moved on by whole years if it is already over. */
 export function yearStartingAt(date: IsoDate, today: IsoDate): MonthIndex {
   const first = monthIndexOf(date);
   return first + 12 * Math.max(0, Math.floor((monthIndexOf(today) - first) / 12));

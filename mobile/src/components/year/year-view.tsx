@@ -93,7 +93,7 @@ export function YearView(props: Props): ReactNode {
   const setZoom = useStableCallback((zoom: Zoom) => go({ zoom }));
   const { month = first } = place;
 
-  /** Faint days can pass for entered ones, so leaving them out needs a yes. */
+  /** An offer's faint days can look entered, so ask before saving without them. */
   async function unlessUnfilled(save: () => void): Promise<void> {
     const question = {
       title: t.year.saveOnly(days.dueDates.length),

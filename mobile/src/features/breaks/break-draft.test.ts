@@ -4,10 +4,8 @@ import { inOrder, withEdit } from "@/lib/dates/break-list";
 
 import { breakOf, draftOf, problemOf, withDay } from "./break-draft";
 
-const [yearEnd, summer] = [
-  { from: "12-31", to: "01-03" },
-  { from: "08-13", to: "08-15" },
-];
+const yearEnd = { from: "12-31", to: "01-03" };
+const summer = { from: "08-13", to: "08-15" };
 
 test.each([
   [yearEnd, "2027-01-02", "2026-12-31", "2027-01-03"],

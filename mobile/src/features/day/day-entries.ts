@@ -18,8 +18,8 @@ export type DayEntry = {
 };
 
 /**
- * Every type that the day sheet has something to say about. What a holiday or a break takes away
- * comes last. A one-off change moves no row, so the next tap finds its row where it was.
+ * The day sheet's rows. Types that a holiday or a break cancels come last. A one-off change does
+ * not reorder them, so the next tap finds its row where it was.
  */
 export function dayEntries(
   date: IsoDate,

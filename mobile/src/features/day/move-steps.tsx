@@ -35,7 +35,7 @@ type MoveMaker = (
   skipped?: GarbageType[],
 ) => DayAction;
 
-/** The action of a move, with a notice that says what really becomes of each type. */
+/** Builds the action for a move, with a notice that says where the collection ends up. */
 function useMove({ types, edits }: StepProps): MoveMaker {
   const t = useMessages();
   const today = useToday();
@@ -44,7 +44,7 @@ function useMove({ types, edits }: StepProps): MoveMaker {
     const result = edits.preview({ types: types.filter((type) => !skipped.includes(type)), edit });
     const moved = result.ok ? result.fields : [];
     const due = moved.filter((type) => occursOn(type, to, holidays));
-    // Back on its own day, a holiday or a break takes it away again.
+    // If it is moved back to its original day, a holiday or a break there cancels it again.
     const off = moved.filter((type) => !due.includes(type));
     const day = shortDate(to, today, t);
     const sentences = [
@@ -83,14 +83,15 @@ export function MoveStep(props: StepProps): ReactNode {
       isBreak,
       hasDot: due.length > 0,
       note: notes.filter(Boolean).join(t.common.listSeparator) || undefined,
-      // A whole cycle can slip onto its own next turn. One date would only vanish there.
+      // A whole cycle can slip onto its own next date. A single date moved there would just be
+      // lost.
       disabled: day === date || (due.length === types.length && !areCycles),
     };
   }
 
   function choose(to: IsoDate): void {
     if (areCycles) return edits.setStep({ kind: "scope", types, to });
-    // Of a whole day's types, one that goes out on the new day anyway only loses this collection.
+    // A type that is due on the new day anyway is skipped here instead of moved.
     const there = dueOn(to);
     const edit: TypeEdit = (type) =>
       there.some(({ id }) => id === type.id)

@@ -31,12 +31,15 @@ export type DayEdits = {
   step: Step | undefined;
   /** A type was changed elsewhere while a question about it was open. */
   wasInterrupted: boolean;
-  /** For as long as its changes stand. */
+  /** The last action, for as long as nobody has overwritten it. */
   undoable: Undoable | undefined;
   setStep: (step: Step | undefined) => void;
   /** All the types as the action would leave them, or the first reason why it cannot be done. */
   preview: (action: DayAction) => EditResult<GarbageType[]>;
-  /** If the action takes away the original day of a move, it first asks what becomes of the new one. */
+  /**
+   * Saves the action. If that would strand a move, it first asks whether to keep the move's new
+   * day.
+   */
   apply: (action: DayAction, movedDays?: "drop" | "keep") => void;
 };
 

@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/app-text";
 import { IconOnlyButton } from "@/components/ui/icon-only-button";
 import { SPACE, TARGET } from "@/components/ui/theme";
 
-/** Less than a panel's own, which leaves a seven-column grid as much width as can be. */
+/** Less padding than a panel's own, to leave a seven-column grid as much width as possible. */
 export const CARD = { padding: SPACE.md - 2 } as const;
 
 type Props = { title: string; detail?: string; closeLabel: string; onClose?: () => void };

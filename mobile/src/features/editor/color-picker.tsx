@@ -22,7 +22,8 @@ export function ColorPicker({
   isInvalid: boolean;
   onChange: (color: string) => void;
 }): ReactNode {
-  const [t, { accent, surface }] = [useMessages(), usePalette()];
+  const t = useMessages();
+  const { accent, surface } = usePalette();
   const width = useWindowDimensions().width < ONE_ROW_FROM ? "25%" : "12.5%";
   return (
     <Section title={t.editor.color}>

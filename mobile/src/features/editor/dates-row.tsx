@@ -7,7 +7,10 @@ import { useMessages } from "@/lib/messages";
 
 type Props = { schedule: Schedule; today: IsoDate; onOpenYear: (date?: IsoDate) => void };
 
-/** What a type holds beside its rules, if anything. It opens the year of the next such date. */
+/**
+ * A row that counts the type's dates and exceptions, if it has any. It opens the year of the next
+ * one.
+ */
 export function DatesRow({ schedule, today, onOpenYear }: Props): ReactNode {
   const t = useMessages();
   const { addedDates = [], knownUntil } = schedule;

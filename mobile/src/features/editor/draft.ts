@@ -1,4 +1,4 @@
-// The form's input, and the fields that it stands for.
+// The editor's draft of a type, and its conversion to and from the stored fields.
 import { type Span, withBreak } from "@garbage/patterns";
 import { changedKeys, mergeFields } from "@garbage/protocol";
 import { type GarbageTypeFields, type HouseholdBreaks, type Schedule } from "@garbage/recurrence";
@@ -19,11 +19,11 @@ import { type Answers, settled } from "./stranded";
 export type Draft = Omit<GarbageTypeFields, "rules" | "note"> & {
   note: string;
   rules: RuleDraft[];
-  /** The rules under which the one-off changes were made. */
+  /** The rules as they were when the moves and skips were made. See stranded.ts. */
   earlierRules: Schedule["rules"];
-  /** What is to become of the moved days that the present rules leave stranded. */
+  /** The user's answers on whether to keep each stranded move. */
   answers: Answers;
-  /** Accepted in the year view, for the household. */
+  /** Breaks accepted in the year view, to be saved to the household. */
   newBreaks: Span[];
 };
 
@@ -81,24 +81,24 @@ function daysOf(draft: Draft): Schedule {
   return settled(earlierDaysOf(draft), finishedRules(draft.rules), draft.answers);
 }
 
-/** What the form says so far, as the household would get it. */
+/** The draft as a schedule, with the household's breaks, for previews. */
 export function scheduleOf(draft: Draft, { breaks, collectsAtNewYear }: HouseholdBreaks): Schedule {
   return { ...daysOf(draft), breaks: draft.newBreaks.reduce(withBreak, breaks), collectsAtNewYear };
 }
 
-/** For the schema to judge. */
+/** The draft as unvalidated input for `garbageTypeSchema`. */
 export function inputOf(draft: Draft): GarbageTypeFields {
   const { earlierRules: _rules, answers: _answers, newBreaks: _breaks, ...fields } = draft;
   return { ...fields, ...daysOf(draft), rules: draft.rules.map(ruleInputOf) };
 }
 
-/** The draft with the days that the year view has made of `scheduleOf(draft)`. */
+/** Writes a schedule that the year view has edited back into the draft. */
 export function withSchedule(draft: Draft, schedule: Schedule): Draft {
   const unfinished = draft.rules.filter((card) => !finishedRuleOf(card));
   const hasSameRules =
     changedKeys({ rules: finishedRules(draft.rules) }, { rules: schedule.rules }).length === 0;
   const all = hasSameRules ? draft.rules : [...schedule.rules.map(cardOf), ...unfinished];
-  // The days take the place of a card that holds nothing. A rule that ended for it stays ended.
+  // Drop blank cards, which the year view's days replace. A rule that ended for one stays ended.
   const cards = all.filter((card) => !isBlank(card));
   return {
     ...draft,
@@ -113,8 +113,8 @@ export const touchedKeys = (before: Draft, after: Draft): string[] =>
   changedKeys(inputOf(before), inputOf(after));
 
 /**
- * `base` with what the user touched taken from `valid`. The schema also tidies what they left alone,
- * and saving that would overwrite another member's change to it.
+ * `base`, with only the fields that the user touched taken from `valid`. The schema also tidies the
+ * other fields, and saving those would overwrite another member's changes.
  */
 export function editedFields(
   base: GarbageTypeFields,

@@ -28,7 +28,7 @@ import { StrandedQuestion } from "./stranded-question";
 import type { Editor } from "./use-editor";
 import type { FieldScroll } from "./use-field-scroll";
 
-/** A type's new field needs a control in this form. */
+/** Fails to compile when a type gains a field, as a reminder to give it a control in this form. */
 type ShownDraft = Handled<
   Draft,
   | "name"

@@ -25,7 +25,7 @@ import type { Subject } from "./use-editor";
 
 type Props = {
   title: string;
-  /** Asked until it gives a subject. */
+  /** Called on each render until it returns a subject. */
   find: () => Subject | undefined;
   opening: YearOpening | undefined;
   whyNot: string;
@@ -63,7 +63,7 @@ export function NewTypeScreen(): ReactNode {
   const t = useMessages();
   const types = useTypes();
   const { like, year } = useLocalSearchParams<{ like?: string; year?: string }>();
-  // `copyCalendar` leaves this for the one screen that it opens.
+  // Set by `copyCalendar`. It is read once and cleared, so that it opens only this screen.
   const [asked] = useState(useCopiedCalendar.getState().opening);
   useEffect(() => useCopiedCalendar.setState({ opening: undefined }), []);
   return (
@@ -95,7 +95,10 @@ export function EditTypeScreen(): ReactNode {
   );
 }
 
-/** The other end of `editUnsavedType`. After a reload nobody is waiting for the type. */
+/**
+ * The screen that `editUnsavedType` opens. After a page reload there is no request, so it
+ * redirects.
+ */
 export function UnsavedTypeScreen(): ReactNode {
   const t = useMessages();
   const types = useTypes();

@@ -17,7 +17,9 @@ import { YearStep } from "./year-step";
 
 type Props = { subject: Subject; opening: YearOpening | undefined };
 
-/** Back leads to the form only from a year that the form has opened. */
+/**
+ * "yearOverForm" is the year view opened from the form. Only there does Back return to the form.
+ */
 type Step = "form" | "yearOverForm" | "year";
 
 export function OpenEditor({ subject, opening }: Props): ReactNode {
@@ -31,7 +33,7 @@ export function OpenEditor({ subject, opening }: Props): ReactNode {
 
   const editor = useEditor(subject, {
     onInvalid(paths, draft) {
-      // The year view has the name, and can say that there are no days. All else is in the form.
+      // The year view can show a bad name and "no days". Any other error needs the form.
       const isEmpty = draft.rules.every(isBlank) && !draft.addedDates?.length;
       const isInYear = (path: string): boolean =>
         path === "name" || (isEmpty && path.startsWith("rules"));

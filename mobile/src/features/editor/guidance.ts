@@ -49,8 +49,8 @@ export function anchorErrorText(
 const latestOf = (dates: IsoDate[]): IsoDate => dates.reduce((a, b) => (a > b ? a : b));
 
 /**
- * One date for each phase of the cycle, which the user can find on the leaflet: around a wrong start
- * date that is still to come, or else the first ones from today or from when the rule begins.
+ * Start dates to offer, one for each week of the cycle. They lie around a start date on the wrong
+ * weekday, or else come first after today or the rule's `from`.
  */
 export function anchorOffers(
   { patterns, limits: { from = "" } }: RuleDraft,
@@ -70,7 +70,7 @@ export function anchorOffers(
   );
 }
 
-/** The days from which a rule can give way to another, so that both keep a part of its period. */
+/** The days on which a new rule can take over, leaving the old one at least one date. */
 export function changeSpan(rule: Rule): { from: IsoDate; to: IsoDate } | undefined {
   const first = firstDateOf(rule, LIMITS.earliestAnchor);
   const to = rule.until ?? LIMITS.latestAnchor;

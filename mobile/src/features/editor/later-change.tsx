@@ -15,12 +15,12 @@ import { changeOffers, changeSpan } from "./guidance";
 type Props = {
   rule: Rule;
   today: IsoDate;
-  /** Absent without room for another rule. */
+  /** Absent if the type has no room for another rule. */
   onSplit: ((date: IsoDate) => void) | undefined;
   style: StyleProp<ViewStyle>;
 };
 
-/** A town's new days from some date on, which must alter no day before it. */
+/** Asks from which date the town's new days apply. The days before it stay as they are. */
 export function LaterChange({ rule, today, onSplit, style }: Props): ReactNode {
   const t = useMessages();
   const [isPicking, setPicking] = useState(false);

@@ -9,7 +9,9 @@ export function isTaken(name: string, taken: readonly string[]): boolean {
   return taken.some((other) => foldName(other) === wanted);
 }
 
-/** By kind, each offer is a name's parts. A kind that the household has by any name is left out. */
+/**
+ * The common names to offer, each in parts. It leaves out kinds that the household has by any name.
+ */
 export function unusedNames(
   offers: Record<string, string[]>,
   taken: readonly string[],

@@ -6,7 +6,10 @@ import { type Patterns, biweeklyWeekdays, toggled, withPattern } from "./rule-dr
 import type { CardProps } from "./rule-options";
 import { StartDate } from "./start-date";
 
-/** A pattern's new field needs a control here or under More. */
+/**
+ * Fails to compile when a pattern gains a field, as a reminder to give it a control here or under
+ * More.
+ */
 type ShownPatterns = {
   weekly: Handled<Patterns["weekly"], "weekdays">;
   monthlyDate: Handled<Patterns["monthlyDate"], "monthDays">;

@@ -1,4 +1,4 @@
-import { LAST_WEEK, type NthPair } from "@garbage/recurrence";
+import { LAST_WEEK, type NthPair, weekRank } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -64,7 +64,7 @@ export function MonthDayGrid({ values, onChange }: GridProps<number>): ReactNode
 }
 
 /** The order that the schema stores: the last week comes after the 5th. */
-const rankOfPair = ({ n, weekday }: NthPair): number => (n === LAST_WEEK ? 6 : n) * 7 + weekday;
+const rankOfPair = ({ n, weekday }: NthPair): number => weekRank(n) * 7 + weekday;
 
 type NthProps = GridProps<NthPair> & { offersLast: boolean };
 

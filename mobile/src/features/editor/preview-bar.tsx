@@ -14,14 +14,12 @@ import { AppText, toneOfDay } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { HAIRLINE, SPACE, usePalette } from "@/components/ui/theme";
 import { useHolidayBook, useHolidayYears } from "@/lib/dates/holidays";
+import { SIGNS } from "@/lib/dates/signs";
 import { useMessages } from "@/lib/messages";
 import { endText, holidayName, nearDay, shortDate } from "@/lib/messages/wording";
 
 import { type Draft, hasDates } from "./draft";
 import { previewOf } from "./preview";
-
-/** Ties a tile to the note about the year-end break. */
-const CHECK_MARK = "?";
 
 function DateTile({
   date,
@@ -34,7 +32,8 @@ function DateTile({
   isHoliday: boolean;
   needsCheck: boolean;
 }): ReactNode {
-  const [t, { well, accentWash, cautionWash }] = [useMessages(), usePalette()];
+  const t = useMessages();
+  const { well, accentWash, cautionWash } = usePalette();
   const weekday = weekdayOf(date);
   const near = nearDay(date, today, t);
   const year = yearOf(date) === yearOf(today) ? undefined : t.date.year(date);
@@ -56,7 +55,7 @@ function DateTile({
       </AppText>
       <AppText size="label">
         {t.date.tile(date)}
-        {needsCheck && CHECK_MARK}
+        {needsCheck && SIGNS.check}
       </AppText>
       {year !== undefined && (
         <AppText size="tiny" tone="muted" style={styles.caption}>
@@ -73,12 +72,11 @@ function DateTile({
 }
 
 function CancelledLine({ date, reason, today }: Cancellation & { today: IsoDate }): ReactNode {
-  const [t, holidays] = [useMessages(), useHolidayBook()];
+  const t = useMessages();
+  const holidays = useHolidayBook();
   const holiday = reason === "holiday" ? holidays.byDate.get(date) : undefined;
-  const [day, why] = [
-    shortDate(date, today, t),
-    holiday ? holidayName(holiday, t) : t.cancelled[reason],
-  ];
+  const day = shortDate(date, today, t);
+  const why = holiday ? holidayName(holiday, t) : t.cancelled[reason];
   return (
     <View
       accessible
@@ -103,7 +101,9 @@ type Props = { draft: Draft; schedule: Schedule; today: IsoDate; onOpenYear: () 
 
 /** Stays in view below the form, so that each tap can be checked against the town's leaflet. */
 export function PreviewBar({ draft, schedule, today, onOpenYear }: Props): ReactNode {
-  const [t, { surface, line }, holidays] = [useMessages(), usePalette(), useHolidayBook()];
+  const t = useMessages();
+  const { surface, line } = usePalette();
+  const holidays = useHolidayBook();
   const { dates, cancelled, end, holidayYears, isPartial, hasWrongStart } = previewOf(
     draft,
     schedule,
@@ -116,7 +116,7 @@ export function PreviewBar({ draft, schedule, today, onOpenYear }: Props): React
   const notes = [
     // On a small phone, the error at the date field can be out of view.
     hasWrongStart && t.editor.previewWrongStart,
-    dates.some(needsCheck) && `${CHECK_MARK} ${t.checkYearEnd}`,
+    dates.some(needsCheck) && `${SIGNS.check} ${t.checkYearEnd}`,
     end
       ? endText(end, today, t)
       : dates.length === 0 && !hasWrongStart && !isPartial && t.editor.previewEmpty,

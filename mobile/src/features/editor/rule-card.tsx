@@ -31,9 +31,9 @@ import type { Places } from "./use-field-scroll";
 type Props = CardProps & {
   position: number;
   places: Places;
-  /** The whole form's, for the dates that it takes away. */
+  /** The whole form's schedule, whose skips and breaks may cancel this rule's first date. */
   schedule: Schedule;
-  /** Absent while the type has nothing else. */
+  /** Absent if this card is the type's only source of dates. */
   onRemove: (() => void) | undefined;
 };
 
@@ -47,9 +47,10 @@ const DAYS_FIELD: { [Kind in Rule["kind"]]: keyof Patterns[Kind] } = {
 
 type NoteProps = { rule: Rule; schedule: Schedule; today: IsoDate };
 
-/** A rule that begins later lies beyond the preview, so its card shows how it starts. */
+/** Shows the first date of a rule that starts later, since the preview may not reach that far. */
 function FirstDate({ rule, schedule, today }: NoteProps): ReactNode {
-  const [t, holidays] = [useMessages(), useHolidayBook()];
+  const t = useMessages();
+  const holidays = useHolidayBook();
   if (!rule.from || rule.from <= today) return null;
   const alone = { ...schedule, rules: [rule], addedDates: [], movedDates: {} };
   const [first] = nextOccurrences(alone, rule.from, 1, holidays.dates);
@@ -77,7 +78,7 @@ export function RuleCard({ position, places, schedule, onRemove, ...props }: Pro
   const t = useMessages();
   const [wantsMore, setWantsMore] = useState(false);
   const hasHiddenError = Object.keys(card.limits).some(errorAt);
-  // An error unfolds the card for good, so that mending it does not fold the field away.
+  // Once an error has opened More, it stays open, so that fixing the error does not hide the field.
   if (hasHiddenError && !wantsMore) setWantsMore(true);
   const finished = finishedRuleOf(card);
   const hint = hintFor(card, t);
@@ -94,7 +95,7 @@ export function RuleCard({ position, places, schedule, onRemove, ...props }: Pro
     onSplit?.(date);
   }
 
-  // The summary and the hint stand below the grid, which therefore stays put from tap to tap.
+  // The summary and the hint come below the grid, so that the grid does not move as they change.
   return (
     <Panel role="group" aria-label={t.editor.rule(position)} style={CARD}>
       {onRemove && (

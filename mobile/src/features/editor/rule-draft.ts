@@ -1,4 +1,4 @@
-// One rule card's input, and the rule that it stands for.
+// The draft of one rule card, and its conversion to and from a rule.
 import { changedKeys } from "@garbage/protocol";
 import {
   type Limits,
@@ -21,9 +21,9 @@ export type RuleDraft = {
   kind: Rule["kind"];
   /** The values of every pattern, so that switching loses none. */
   patterns: Patterns;
-  /** A limit that is switched on but still blank is there, and empty. */
+  /** A limit that is off is undefined. One that is on but still blank is "" or []. */
   limits: Limits;
-  /** These are new days for the card before this one. */
+  /** Set if this card replaces the one before it from some date on. */
   takesOver: RuleBase["takesOver"];
 };
 
@@ -74,7 +74,7 @@ export function biweeklyWeekdays({ weekdays, anchorDate }: Patterns["biweekly"])
   return weekdays.length === 0 && isIsoDate(anchorDate) ? [weekdayOf(anchorDate)] : weekdays;
 }
 
-/** The chosen pattern and the limits, for the schema to judge. */
+/** The card as unvalidated input for `ruleSchema`. */
 export function ruleInputOf({ kind, patterns, limits, takesOver }: RuleDraft): Rule {
   const biweekly = { ...patterns.biweekly, weekdays: biweeklyWeekdays(patterns.biweekly) };
   return { kind, ...{ ...patterns, biweekly }[kind], ...limits, takesOver } as Rule;

@@ -18,7 +18,7 @@ import {
   withPattern,
 } from "./rule-draft";
 
-/** The card ended on the day before `date`, and one that takes over from it with its days blank. */
+/** Splits a card in two: itself, ending the day before `date`, and a blank one that takes over. */
 export function splitOn(card: RuleDraft, date: IsoDate): [RuleDraft, RuleDraft] {
   const next = cardOf({ kind: card.kind, ...card.limits, from: date, takesOver: true });
   return [
@@ -27,7 +27,10 @@ export function splitOn(card: RuleDraft, date: IsoDate): [RuleDraft, RuleDraft] 
   ];
 }
 
-/** The old days end on the eve of the new ones, wherever those start, until that end is set by hand. */
+/**
+ * Replaces a card. A card that it takes over from keeps ending the day before it starts. Setting
+ * that end by hand breaks the link between the two.
+ */
 export function withCard(cards: RuleDraft[], changed: RuleDraft): RuleDraft[] {
   const index = cards.findIndex(({ key }) => key === changed.key);
   const { from, until } = changed.limits;
@@ -41,7 +44,7 @@ export function withCard(cards: RuleDraft[], changed: RuleDraft): RuleDraft[] {
   });
 }
 
-/** Removing new days takes the change back: the old days go on as they did. */
+/** Removes a card. If it had taken over from the card before it, that one goes on in its place. */
 export function withoutCard(cards: RuleDraft[], removed: RuleDraft): RuleDraft[] {
   const periods = cards.map((card) => ({ ...card.limits, takesOver: card.takesOver, card }));
   return withoutRule(periods, cards.indexOf(removed)).map(({ card, until, takesOver }) => ({
@@ -53,7 +56,7 @@ export function withoutCard(cards: RuleDraft[], removed: RuleDraft): RuleDraft[]
 /** A date field may be blank, or half typed. */
 export const dateOrNone = (text = ""): IsoDate | undefined => (isIsoDate(text) ? text : undefined);
 
-/** A card that is not finished takes up its place as a weekly rule would. */
+/** For the limit on rules, an unfinished card counts as a weekly rule. */
 export function hasTooManyCards(cards: RuleDraft[]): boolean {
   const standIn = ({ limits }: RuleDraft): Rule => ({
     kind: "weekly",
@@ -64,7 +67,10 @@ export function hasTooManyCards(cards: RuleDraft[]): boolean {
   return hasTooManyRules(cards.map((card) => finishedRuleOf(card) ?? standIn(card)));
 }
 
-/** One more card. If the type is full until some rule ends, it starts after that. */
+/**
+ * A new blank card, or undefined if none fits. If the type is full until a rule ends, it starts
+ * then.
+ */
 export function cardWithRoom(cards: RuleDraft[]): RuleDraft | undefined {
   const ends = cards.flatMap(({ limits }) => dateOrNone(limits.until) ?? []).sort();
   return [undefined, ...ends]
@@ -72,5 +78,5 @@ export function cardWithRoom(cards: RuleDraft[]): RuleDraft | undefined {
     .find((card) => !hasTooManyCards([...cards, card]));
 }
 
-/** New days take the place of old ones, so only the number of rules in all can be in the way. */
+/** A split adds no rule on any one day, so only the limit on the total can stop it. */
 export const hasRoomToSplit = (cards: RuleDraft[]): boolean => cards.length < LIMITS.rulesInAll;

@@ -24,7 +24,7 @@ export type CardProps = {
   /** By the path within the rule. */
   errorAt: ErrorAt;
   onChange: (card: RuleDraft) => void;
-  /** Ends the rule before a date, and starts another on it. Absent without room for one. */
+  /** Ends the rule before a date, and starts another on it. Absent if there is no room for one. */
   onSplit: ((date: IsoDate) => void) | undefined;
   onPickDates: () => void;
 };
@@ -60,7 +60,8 @@ function DateLimit({
   onChange,
 }: CardProps & { end: "from" | "until" }): ReactNode {
   const t = useMessages();
-  const [value, error] = [card.limits[end], errorAt(end)];
+  const value = card.limits[end];
+  const error = errorAt(end);
   const set = (date?: IsoDate): void => onChange(withLimits(card, { [end]: date }));
   const { from = "" } = card.limits;
   return (
@@ -90,10 +91,12 @@ function DateLimit({
 
 export function RuleOptions(props: CardProps): ReactNode {
   const { card, today, errorAt, onChange, onSplit, onPickDates } = props;
-  const [t, { line }] = [useMessages(), usePalette()];
+  const t = useMessages();
+  const { line } = usePalette();
   const { months }: Handled<Limits, "months" | "from" | "until"> = card.limits;
   const setMonths = (next?: number[]): void => onChange(withLimits(card, { months: next }));
-  const [monthsError, finished] = [errorAt("months"), finishedRuleOf(card)];
+  const monthsError = errorAt("months");
+  const finished = finishedRuleOf(card);
   const group = [styles.group, { borderTopColor: line }];
   return (
     <>

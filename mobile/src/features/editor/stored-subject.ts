@@ -1,3 +1,4 @@
+// Builds the editor's `Subject` for a new or existing type of the household: how it is saved.
 import { type Span, withBreak } from "@garbage/patterns";
 import { type GarbageTypeFields, LIMITS, firstUnknownDay } from "@garbage/recurrence";
 import { router } from "expo-router";
@@ -31,13 +32,13 @@ type Opened = {
   returnsTo: Tab;
 };
 
-/** The form has taken the place of a refused draft, if there was one. */
+/** Drops the type's refused edit, if it has one, since what the form has saved replaces it. */
 async function dropRefusedEdit(id: string): Promise<void> {
   const refused = refusedEditOf(device.state, id);
   if (refused) await dropEdit(device, refused);
 }
 
-/** A second try adds no break twice. */
+/** Saves the breaks accepted in the year view. It is safe to call again after a failure. */
 async function saveNewBreaks({ newBreaks }: Draft): Promise<boolean> {
   if (newBreaks.length === 0) return true;
   const base = breaksOf(device.state);
@@ -48,7 +49,10 @@ async function saveNewBreaks({ newBreaks }: Draft): Promise<boolean> {
   );
 }
 
-/** Another type whose dates run out in the year, or else the next in the list, or else a new one. */
+/**
+ * The next type to copy: one whose dates run out in the year, or the next in the list, or a new
+ * one.
+ */
 function subjectAfter(id: string | undefined, year: Span, returnsTo: Tab): Subject | undefined {
   const types = typesOf(device.state) ?? [];
   const index = types.findIndex((type) => type.id === id);
@@ -72,7 +76,7 @@ function storedSubject({ draft: opened, typeId, base, returnsTo }: Opened): Subj
     id ??= await randomId();
     const fields = base ? editedFields(base, draft, valid) : valid;
     try {
-      // The break goes first: the type has no skips for its days.
+      // Save the breaks first, since the type relies on them and has no skips for their days.
       if (!(await saveNewBreaks(draft))) return false;
       if (!(await saveChanges([{ kind: "type", id, base, fields }], t))) return false;
     } catch (error) {
@@ -114,7 +118,7 @@ export function newSubject(returnsTo: Tab, likeId?: string): Subject | undefined
   return storedSubject({ draft, base: null, returnsTo });
 }
 
-/** An edit of the type that the server refused opens in the type's place. */
+/** If the server refused an edit of the type, the editor opens on that edit instead. */
 export function existingSubject(returnsTo: Tab, typeId: string): Subject | undefined {
   const refused = refusedEditOf(device.state, typeId);
   const type = typesOf(device.state)?.find(({ id }) => id === typeId);

@@ -1,5 +1,5 @@
-// A move or slip is about one day of the pattern. When new rules no longer have that day, the user
-// says whether its new day stays as an extra one.
+// A move or slip is "stranded" when new rules no longer name its original day. The user then
+// chooses whether its new day stays as an added date.
 import {
   type Holidays,
   type IsoDate,
@@ -24,7 +24,9 @@ function strandedMoves(before: Schedule, after: Schedule, holidays: Holidays): M
   return [...lostMoves(before, after, holidays), ...slips];
 }
 
-/** The schedule under other rules. Going back to the old rules brings its moves back. */
+/**
+ * `before` with new rules. Stranded moves are dropped, or become added dates if the user kept them.
+ */
 export function settled(before: Schedule, rules: Rule[], answers: Answers): Schedule {
   const after = withoutStranded(before, { ...before, rules });
   const kept = Object.keys(answers)

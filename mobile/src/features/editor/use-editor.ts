@@ -41,7 +41,7 @@ export type Subject = {
   leave: () => void;
 };
 
-/** The error to show at a field, by its path in the schema. A list's includes its items'. */
+/** The error to show at a field, by its path in the schema. A list also gets its items' errors. */
 export type ErrorAt = (path: string) => FieldErrorCode | undefined;
 
 export type Editor = {
@@ -51,7 +51,7 @@ export type Editor = {
   draft: Draft;
   /** The days that Save would keep. */
   schedule: Schedule;
-  /** The moved days that the rules have left stranded. Nothing is saved until they are answered for. */
+  /** The stranded moves that the user must keep or drop before saving. */
   questions: { moves: Move[]; isUrgent: boolean };
   /** Points out the open questions, if there are any. True if there are none. */
   requireAnswers: () => boolean;
@@ -69,7 +69,7 @@ type Handlers = {
   onNext: () => void;
 };
 
-/** Wrong as soon as it is entered. Anything else may only be unfinished, and waits for Save. */
+/** Errors shown while typing. Any other may only mean "not finished yet", and waits for Save. */
 const SHOWN_AT_ONCE: FieldErrorCode[] = [
   "too_long",
   "too_many",
@@ -84,7 +84,7 @@ const SHOWN_AT_ONCE: FieldErrorCode[] = [
   "added_and_skipped",
 ];
 
-/** Names a card's field by the card and its pattern, since its position can pass to another card. */
+/** Rewrites a schema path to use the card's key and pattern, since its index can change. */
 function fieldAt(path: string, { rules }: Draft): string {
   return path.replace(/^rules\.(\d+)/, (_, index: string) => {
     const card = rules[Number(index)];
@@ -116,7 +116,7 @@ export function useEditor(
     holidays.dates,
   );
   if (isUrgent && unanswered.length === 0) setUrgent(false);
-  // A rule that is being changed strands its moves only for a moment.
+  // Do not ask while a rule is unfinished, since its moves may be stranded only for a moment.
   const isAsking = isUrgent || schedule.rules.length === draft.rules.length;
 
   const [submit, isSaving] = useAction(
@@ -127,7 +127,7 @@ export function useEditor(
         if (year) showToast(t.failure.byCode.type_limit);
         return setDone(true);
       }
-      // Offline, the save has already said what became of it.
+      // Offline, the save has shown its own toast.
       if (!device.state.offline) showToast(t.schedules.saved(valid.name));
       setCurrent({ subject: next, round: round + 1 });
       setDraft(next.draft);
@@ -158,7 +158,7 @@ export function useEditor(
   const errorAt: ErrorAt = (wanted) =>
     shown.find(({ path }) => path === wanted || path.startsWith(`${wanted}.`))?.code;
 
-  /** Locked while saving: input that came too late for the save would be dropped unseen. */
+  /** Ignores input during a save, which would otherwise be shown and then silently lost. */
   function change(changes: Partial<Draft>): void {
     if (!isSaving) setDraft((current) => ({ ...current, ...changes }));
   }

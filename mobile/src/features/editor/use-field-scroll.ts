@@ -4,7 +4,10 @@ import { type View, useWindowDimensions } from "react-native";
 import { TARGET } from "@/components/ui/theme";
 import { type ScrollToView, useScrollToView } from "@/components/ui/use-scroll-to-view";
 
-/** Of the window's height. It shows the field above an error, and keeps the error off the preview. */
+/**
+ * A share of the window's height: enough to show an error's field, with the error above the
+ * preview.
+ */
 const ROOM_ABOVE_ERROR = 0.3;
 
 /** Views of the form that can be scrolled to, each by a name. */

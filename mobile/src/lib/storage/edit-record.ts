@@ -13,19 +13,19 @@ export type FieldsOf = {
 };
 export type RecordKind = keyof FieldsOf;
 
-/** A step of one record from one version to the next. Null is a record that does not exist. */
+/** One record before and after an edit. Null is a record that does not exist. */
 export type Change<K extends RecordKind = RecordKind> = {
   kind: K;
   /** The type's id, the household's for its breaks, and the user's for their reminder. */
   id: string;
-  /** What its author saw. */
+  /** The record as its author saw it before the edit. */
   base: FieldsOf[K] | null;
   fields: FieldsOf[K] | null;
 };
 
 const KINDS: { [K in RecordKind]: K } = { type: "type", reminder: "reminder", breaks: "breaks" };
 
-/** One side of a change. It may hold what only a newer server knows, to be handed back unread. */
+/** A change's `base` or `fields`. It is not validated, so a newer server's fields pass through. */
 export const sideRecord = z.custom<FieldsOf[RecordKind] | null>((side) => typeof side === "object");
 
 export const storedEditRecord = z.object({
@@ -34,10 +34,10 @@ export const storedEditRecord = z.object({
   id: z.string(),
   base: sideRecord,
   fields: sideRecord,
-  /** Null for a record that outlasts a membership. */
+  /** Null for the reminder, which belongs to the user and not to a household. */
   householdId: z.string().nullable(),
   updatedAt: z.string(),
-  /** Of edits that were joined: when each key was changed, if that was before `updatedAt`. */
+  /** For edits that were joined into one: when each key was changed, if before `updatedAt`. */
   changedAt: z.record(z.string(), z.string()).optional(),
   /** The `updatedAt` of the newest version that its author knew. */
   baseUpdatedAt: z.string().optional(),
@@ -54,7 +54,7 @@ export const storedEditRecord = z.object({
   refusalCode: z.string().optional(),
 }) satisfies z.ZodType<Change>;
 
-/** A change in the outbox. Unless it is queued, it stays until its author has dealt with it. */
+/** A change in the outbox. One that is not queued stays as a notice until its author answers it. */
 export type Edit<K extends RecordKind = RecordKind> = Omit<
   z.output<typeof storedEditRecord>,
   keyof Change

@@ -45,7 +45,7 @@ export class JsonStorage {
     return this.writeAll([[entry, value]]);
   }
 
-  /** For what the server can supply again: a full disk must not stop the app from showing it. */
+  /** Writes, and ignores a failure. It is for data that the server can supply again. */
   cache<T>(entry: StorageKey<T>, value: T): Promise<void> {
     return this.write(entry, value).catch(() => {});
   }

@@ -1,4 +1,5 @@
-// Where each record lives. A shape that old records do not fit needs a new version, and a migration.
+// The storage key of each record. A shape that old records do not fit needs a new version and a
+// migration.
 import type { Language } from "@garbage/recurrence";
 import * as z from "zod";
 
@@ -74,7 +75,7 @@ export const STORAGE_KEYS = {
     entry(`${householdFolder(userId, householdId)}types`, snapshotRecord),
   prompts: (userId: string, householdId: string): StorageKey<Prompts> =>
     entry(`${householdFolder(userId, householdId)}prompts`, promptsRecord),
-  /** The role that the user last knew they had. */
+  /** The last role that the user was shown, so that a hand-over is announced once. */
   knownRole: (userId: string, householdId: string): StorageKey<"owner" | "member"> =>
     entry(`${householdFolder(userId, householdId)}known-role`, z.enum(["owner", "member"])),
   feedAlarms: (userId: string): StorageKey<{ morning?: string; evening?: string }> =>

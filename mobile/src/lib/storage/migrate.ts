@@ -22,7 +22,7 @@ const v1ReminderEdit = reminderFieldsRecord.pick({
   remindWhenEmpty: true,
 });
 
-/** It started from what the device showed: the stored type, or the edit queued before it. */
+/** Converts a 0.1.0 type edit. Its base is the stored type, or the edit queued before it. */
 async function typeEditAt(
   storage: JsonStorage,
   key: string,
@@ -41,7 +41,7 @@ async function typeEditAt(
   return { ...edit, kind: "type", id, base };
 }
 
-/** It had no stamp, and may only have been carrying the device's token, which is sent afresh. */
+/** Converts a 0.1.0 reminder edit. One that only carried the device's token is dropped. */
 async function reminderEditAt(
   storage: JsonStorage,
   key: string,
@@ -87,7 +87,7 @@ async function migrateUser(
     await storage.remove({ key });
   }
   if (outbox.some(({ format, status }) => !format && status === "queued")) {
-    // Edits that a full disk leaves apart are only slower to send.
+    // If a full disk stops this, the edits stay separate and are only slower to send.
     await joinQueued(storage, userId).catch(() => {});
   }
 }

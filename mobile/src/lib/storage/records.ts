@@ -26,7 +26,7 @@ const NEVER = new Date(0).toISOString();
 export const sessionRecord = z.object({ token: z.string(), userId: z.string() });
 export type Session = z.output<typeof sessionRecord>;
 
-/** What Sign-in says about the session before. "server": it no longer knew the token. */
+/** How the last session ended, for the sign-in screen. "server": it no longer knew the token. */
 export const lastSessionRecord = z.object({
   endedBy: z.enum(["user", "server", "deletion"]),
   displayName: z.string().optional(),
@@ -100,7 +100,9 @@ export const accountRecord = z.object({
 }) satisfies z.ZodType<Omit<Wire["Account"], "departure">>;
 export type Account = z.output<typeof accountRecord>;
 
-/** Kept whole, with whatever a newer server has added: a later release of the app can read that. */
+/**
+ * Unknown fields from a newer server are kept, so that a later release of the app can read them.
+ */
 export const storedTypeRecord = z
   .looseObject({ id: z.string(), name: z.string(), updatedAt: z.string() })
   .transform(({ householdId: _household, updatedBy: _author, ...type }) => type);

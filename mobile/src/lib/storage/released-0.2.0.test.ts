@@ -21,7 +21,8 @@ async function releasedPhone(prepare = () => {}) {
   const db = await openDatabase(join(releasedFolder("0.2.0"), "schedule.db"));
   const backend = await backendForTest({ db });
   backend.clock.now = Date.parse(server.now);
-  const [items, secrets] = [dump.items, dump.secrets].map((all) => new Map(Object.entries(all)));
+  const items = new Map(Object.entries(dump.items));
+  const secrets = new Map(Object.entries(dump.secrets));
   prepare(items);
   const phone = await newPhone({ ...backend, url: HOME }, { skew: -90_000, items, secrets });
   phone.network = (request) => fetch(new Request(request.url.replace(HOME, backend.url), request));

@@ -1,4 +1,5 @@
-// What this release understands of a schedule. Anything more would make its dates a guess.
+// The schedule fields that this release understands. A type with others gets no dates, not wrong
+// ones.
 import {
   type Break,
   DATE_FIELDS,
@@ -40,7 +41,7 @@ const RULES = {
   },
 } satisfies { [Kind in Rule["kind"]]: Shape<Extract<Rule, { kind: Kind }>> };
 
-/** All that a rule holds decides dates, so a rule must be known whole. A type may hold more. */
+/** Every field of a rule decides dates, so rules are strict. A type may have unknown fields. */
 const typeFieldsRecord = z.object({
   name: z.string(),
   color: z.string(),

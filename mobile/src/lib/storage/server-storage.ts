@@ -25,8 +25,8 @@ export type ServerStorage = {
 const FIRST_SERVER_SECRET = "first-server";
 
 /**
- * The server that was built in at the first start. A later build may have another. It is kept with
- * the keys too, since those outlast an uninstall on iOS, but cannot be read while a phone is locked.
+ * The server that was built in at the first start, since a later build may have another. It is
+ * stored twice: secure storage survives an uninstall on iOS, but cannot be read on a locked phone.
  */
 export async function firstServerOf(
   shared: JsonStorage,
@@ -41,7 +41,7 @@ export async function firstServerOf(
   return url;
 }
 
-/** Null is the first server, whose names have no prefix, as in release 0.1.0. */
+/** `url` is null for the first server, whose keys have no prefix, as in release 0.1.0. */
 export function storageOfServer(
   url: string | null,
   storage: Storage,

@@ -1,3 +1,4 @@
+// Puts the account and the types that the server sent into the device's state and storage.
 import { replaceEqualDeep } from "@tanstack/react-query";
 
 import { STORAGE_KEYS, householdFolder } from "../storage/keys";
@@ -6,7 +7,7 @@ import { FORMAT } from "../storage/upgrade";
 import type { Device } from "../store/device";
 import { countRecords, isUnsent } from "../store/selectors";
 
-/** The server's record counts only if it is of the very membership that this device knew. */
+/** The server's reason counts only if it is about the same membership that this device knew. */
 function reasonForLeaving(
   { id, members }: Household,
   { user, departure }: Account,
@@ -18,8 +19,8 @@ function reasonForLeaving(
 }
 
 /**
- * Takes the server's word on the account. If that ends a membership, the household's data leaves
- * the device, and a notice says why unless the user asked for it here.
+ * Stores the account that the server sent. If a membership has ended, the household's data is
+ * removed from the device, and a notice says why unless the user did it here (`byChoice`).
  */
 export async function adoptAccount(
   device: Device,

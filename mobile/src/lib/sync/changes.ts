@@ -23,7 +23,9 @@ export function effectOf({ base, fields }: Change): "create" | "update" | "delet
   return base ? "update" : "create";
 }
 
-/** Only the `keys` are taken. A record that is new or was deleted is taken whole. */
+/**
+ * Applies the change's `keys` to `found`. A record that is new or was deleted is replaced whole.
+ */
 export function applyChange<K extends RecordKind>(
   found: Side<K>,
   change: Change<K>,
@@ -31,7 +33,7 @@ export function applyChange<K extends RecordKind>(
 ): Side<K> {
   const { kind, base, fields } = change;
   if (!found || !base || !fields) return fields;
-  // The engine cannot say which days a newer server's rule names.
+  // `mergeEdit` needs the engine, which cannot read a newer server's rules.
   const merge = kind === "type" && !isUnderstood(found as object) ? mergeFields : mergeEdit;
   return merge(found, fields, keys);
 }
@@ -41,7 +43,7 @@ export function rebase<K extends RecordKind>(change: Change<K>, found: Side<K>):
   return { kind: change.kind, id: change.id, base: found, fields: applyChange(found, change) };
 }
 
-/** Whether `found` has all that the change made. */
+/** Whether `found` still has every value that the change wrote. */
 export function stands(change: Change, found: Side<RecordKind>): boolean {
   const different = new Set(changedKeys(found, change.fields));
   return !keysOf(change).some((key) => different.has(key));
@@ -52,8 +54,8 @@ export function inverseOf<K extends RecordKind>({ kind, id, base, fields }: Chan
 }
 
 /**
- * If applying the change to `found` overwrites something that its author had not seen, the change
- * that puts that back.
+ * Whether applying the change to `found` overwrites something that its author had not seen. If so,
+ * returns the change that would restore it.
  */
 export function overwrittenBy<K extends RecordKind>(
   change: Change<K>,
@@ -67,7 +69,7 @@ export function overwrittenBy<K extends RecordKind>(
   const unseen = new Set([...changedKeys(change.base, found), ...alsoUnseen]);
   if (!after || !found) return unseen.size > 0 && touched.length > 0 ? undo : undefined;
 
-  // A move that a new pattern has dropped can only come back with the old pattern.
+  // If the new pattern dropped a move, restoring the move needs the old rules too.
   const own = new Set(written);
   const droppedMove = touched.some((key) => !own.has(key));
   const keys = touched.filter(
@@ -76,7 +78,7 @@ export function overwrittenBy<K extends RecordKind>(
   return keys.length > 0 ? { ...undo, fields: mergeFields(after, found, keys) } : undefined;
 }
 
-/** Whether `later` says all that there is to say about what `change` touched. */
+/** Whether `later` overwrites everything that `change` touched. */
 export function supersedes(later: Change, change: Change): boolean {
   if (!sameRecord(later, change)) return false;
   if (!later.fields || !change.base) return true;

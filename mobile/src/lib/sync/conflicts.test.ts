@@ -156,10 +156,8 @@ test.each(["older", "newer"])(
   "a break in January that is %s leaves the other member's year-end break be",
   async (age) => {
     const { owner, mine, theirs } = await family();
-    const [yearEnd, other] = [
-      { from: "12-29", to: "01-03" },
-      { from: "01-25", to: "01-25" },
-    ];
+    const yearEnd = { from: "12-29", to: "01-03" };
+    const other = { from: "01-25", to: "01-25" };
     mine.network = NETWORK.down;
     const edits = [
       () => mine.edit(owner.householdId, { breaks: [other] }, { kind: "breaks" }),

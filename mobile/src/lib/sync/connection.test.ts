@@ -4,7 +4,8 @@ import { family } from "../../../test/family";
 import { NETWORK } from "../../../test/phone";
 import { clockErrorOf } from "../dates/wrong-clock";
 
-const [HOUR, DAY] = [3_600_000, 86_400_000];
+const HOUR = 3_600_000;
+const DAY = 86_400_000;
 
 function watchOffline({ device }) {
   const changes = [];
@@ -20,11 +21,13 @@ test.each([
   ["every other sync is slow", (count) => count % 4 < 2],
 ])("offline begins once and ends once when %s", async (_, isSlow) => {
   const { mine, owner } = await family();
-  const [account, types] = [await mine.device.call((api) => api.GET("/me")), await owner.types()];
+  const account = await mine.device.call((api) => api.GET("/me"));
+  const types = await owner.types();
   vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
   onTestFinished(() => vi.useRealTimers());
   const changes = watchOffline(mine);
-  let [count, hasRecovered] = [0, false];
+  let count = 0;
+  let hasRecovered = false;
   mine.network = async ({ url }) => {
     if (!hasRecovered && isSlow(count++)) vi.advanceTimersByTime(4000);
     return Response.json(url.endsWith("/me") ? account : types);

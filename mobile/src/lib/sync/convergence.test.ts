@@ -45,11 +45,13 @@ async function play(backend, steps, fieldOf) {
     phones.push(await (await newPhone(backend, { skew: (index - 1) * 5 * HOUR })).signIn(person));
   }
 
-  const [edits, notices] = [[], []];
+  const edits = [];
+  const notices = [];
   const collect = (phone) =>
     notices.push(...phone.notices().map((notice) => ({ ...notice, phone })));
   for (const [index, step] of steps.entries()) {
-    const [phone, id] = [phones[step.phone], `${owner.id}-${step.id}`];
+    const phone = phones[step.phone];
+    const id = `${owner.id}-${step.id}`;
     let requests = 0;
     phone.network = (request) => NETWORK[step.faults[requests++ % step.faults.length]](request);
     const base = phone.shown(id);

@@ -16,7 +16,7 @@ const ANSWER_WAIT_MS = 1000;
 
 /** Starts a push and waits a moment for it. A refusal of the session is thrown. */
 async function pushBriefly(device: Device): Promise<void> {
-  // The next sync that gets through sends it. Until then it can be joined with later edits.
+  // Offline, leave the edit for the next sync. Until then, later edits can be joined to it.
   if (device.state.offline) return;
   const pushed = push(device).then(
     () => undefined,
@@ -26,7 +26,9 @@ async function pushBriefly(device: Device): Promise<void> {
   if (isLasting(error)) throw error;
 }
 
-/** The server's time, and later than both the versions being edited and all that is queued. */
+/**
+ * The stamp for a new edit: the server's time, but after the stored versions and all queued edits.
+ */
 function nextStamp(device: Device, changes: Change[]): number {
   const { state } = device;
   const earlier = [
@@ -77,7 +79,8 @@ export async function submit(device: Device, changes: Change[]): Promise<"sent" 
   if (device.state.account?.household?.id !== householdId) throw new ApiError(403, "not_member");
   const left = device.state.outbox.filter((other) => added.some((edit) => sameEdit(other, edit)));
   const refused = left.find(({ status }) => status === "refused");
-  // One that was joined holds earlier changes too, which the form does not.
+  // Throw only for an edit that was not joined. A joined one holds earlier changes that the form
+  // lacks.
   if (refused && edits.length === 1 && edits.some((edit) => sameEdit(edit, refused))) {
     await dropEdit(device, refused);
     throw new ApiError(422, refused.refusalCode ?? "unknown");

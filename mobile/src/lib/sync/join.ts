@@ -5,7 +5,7 @@ import { changedKeys, mergeFields } from "@garbage/protocol";
 import type { Edit } from "../storage/records";
 import { keysOf, sameRecord } from "./changes";
 
-/** Undefined unless `later` starts from what `earlier` left. */
+/** The two edits as one. Undefined unless `later` starts from the values that `earlier` wrote. */
 function joined(earlier: Edit, later: Edit): Edit | undefined {
   const keys = keysOf(earlier);
   const apart = new Set(changedKeys(earlier.fields, later.base));
@@ -27,7 +27,7 @@ function joined(earlier: Edit, later: Edit): Edit | undefined {
   };
 }
 
-/** The outbox with the edits added. What they leave alone stays the same object. */
+/** The outbox with the edits added or joined. Untouched entries keep their identity. */
 export function withEdits(outbox: readonly Edit[], edits: readonly Edit[]): Edit[] {
   const all = [...outbox];
   for (const edit of edits) {

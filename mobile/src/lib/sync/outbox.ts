@@ -1,4 +1,4 @@
-// The outbox's edits, kept alike in storage and in memory.
+// Changes the outbox, keeping storage and memory in step.
 import { StorageError } from "../storage/json-storage";
 import { STORAGE_KEYS, type StorageKey, editKey } from "../storage/keys";
 import type { Edit } from "../storage/records";
@@ -20,7 +20,9 @@ function replaceInMemory(device: Device, old: Edit[], edits: Edit[]): void {
 
 type StorageStep = (edits: Edit[]) => Promise<void>;
 
-/** The signed-in user's stored edits. It stays that user's if they sign out during a write. */
+/**
+ * Writes and removes stored edits. It keeps to this user's folder, even if they sign out meanwhile.
+ */
 function storedOutbox({ userId, storage }: Device): Record<"write" | "remove", StorageStep> {
   const entryOf = (edit: Edit): StorageKey<Edit> => STORAGE_KEYS.edit(userId, edit);
   return {
@@ -30,8 +32,8 @@ function storedOutbox({ userId, storage }: Device): Record<"write" | "remove", S
 }
 
 /**
- * Puts the edits in the place of the old ones, all or none. They show at once, so that the next tap
- * builds on them, and are taken back if storage refuses any.
+ * Replaces the old edits with the new, all or none. Memory changes first, so that the next tap
+ * builds on them, and is rolled back if storage fails.
  */
 export async function replaceEdits(device: Device, old: Edit[], edits: Edit[]): Promise<void> {
   const { session } = device.state;
@@ -53,8 +55,8 @@ export const dropEdit = (device: Device, edit: Edit): Promise<void> =>
   replaceEdits(device, [edit], []);
 
 /**
- * Records how far the sending of edits has come. A full disk does not hold that back: the old edits
- * then stay stored, and get the same answer again after a restart.
+ * Like `replaceEdits`, but a storage failure is ignored so that sending goes on. The old edits then
+ * stay stored, and get the same answer again after a restart.
  */
 export async function noteProgress(device: Device, old: Edit[], edits: Edit[]): Promise<void> {
   const { write, remove } = storedOutbox(device);
@@ -64,7 +66,7 @@ export async function noteProgress(device: Device, old: Edit[], edits: Edit[]): 
     .catch(() => {});
 }
 
-/** From now on nothing is joined to the edit. Null if another tab has sent it or taken it back. */
+/** Stops later edits from being joined to this one. Null if another tab has sent or removed it. */
 export async function markSent(device: Device, queued: Edit): Promise<Edit | null> {
   if (!queued.neverSent) return queued;
   const marked = ({ neverSent: _, ...edit }: Edit): Edit => edit;

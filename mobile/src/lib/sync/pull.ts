@@ -4,16 +4,16 @@ import { accountRecord, holidaysRecord, storedTypeRecord } from "../storage/reco
 import type { Device } from "../store/device";
 import { adoptAccount, adoptTypes } from "./adopt";
 
-/** The last pull's tag, while the device holds just what that pull brought. */
+/** The last pull's ETag, unless the device's data has changed since. */
 function tagOf({ lastPull, state }: Device): string | undefined {
   const isHeld = lastPull?.account === state.account && lastPull?.types === state.snapshot?.types;
-  // Leaving "offline" takes a whole sync's answers.
+  // Send no tag while "offline". Leaving that state takes the two answers of a full pull.
   return isHeld && !state.offline ? lastPull?.tag : undefined;
 }
 
 /**
  * Fetches the account and the types, unless the server says that neither has changed. It starts
- * over if one of this device's writes overtook it.
+ * over if this device wrote something meanwhile, since the reply may be out of date.
  */
 export async function pull(device: Device): Promise<void> {
   const { revision } = device;

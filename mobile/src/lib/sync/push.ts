@@ -1,3 +1,4 @@
+// Sends the outbox's queued edits to the server, one at a time.
 import { type ApiError, isLasting } from "../api/request";
 import type { Edit, RecordKind } from "../storage/records";
 import type { Device } from "../store/device";

@@ -45,7 +45,7 @@ function outcomeIn<F>(reply: unknown): Omit<Reply<F>, "current"> {
   return outcomeRecord.parse(reply) as Omit<Reply<F>, "current">;
 }
 
-/** Only a type can be deleted. */
+/** Refuses null, since only a type can be deleted. */
 function required<T>(value: T | null): T {
   if (value === null) throw new ApiError(422, "invalid");
   return value;
@@ -65,7 +65,7 @@ export const RECORD_KINDS: { [K in RecordKind]: Kind<K> } = {
         fields
           ? api.PUT("/types/{id}", {
               params: { path, query },
-              // Days that are left out would stay as stored.
+              // Send empty lists explicitly: a date field that is left out keeps its stored value.
               body: {
                 addedDates: [],
                 skippedDates: [],

@@ -34,7 +34,7 @@ onlineManager.setEventListener((setOnline) => {
     setOnline(isConnected !== false);
     if (isConnected !== false) return;
     device.connection.onReachable("unreachable");
-    // The server has the last word: one on this very device still answers.
+    // Try anyway: a server on this same device answers with no network.
     void refresh();
   });
   return () => subscription.remove();
@@ -49,7 +49,7 @@ export function refresh(): Promise<void> {
   );
 }
 
-/** Hears what others have changed, if that takes no more than a moment. */
+/** Syncs to see others' changes, but waits at most a second. */
 export async function refreshBriefly(): Promise<void> {
   if (device.state.offline) return;
   await waitAtMost(BRIEF_MS, refresh());

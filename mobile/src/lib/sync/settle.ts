@@ -1,5 +1,5 @@
-// What the server's answer to an edit leaves in the outbox: notices for its author, and the
-// record's next edit. Any of these may have come to nothing. No state and no I/O.
+// Decides what stays in the outbox after the server answers an edit: notices for its author, and
+// the record's next queued edit. The caller drops any that change nothing. No state and no I/O.
 import { type FieldKey, changedKeys, mergeFields } from "@garbage/protocol";
 
 import type { Change, Edit, FieldsOf, RecordKind } from "../storage/records";
@@ -7,27 +7,27 @@ import { applyChange, keysOf, overwrittenBy, rebase, supersedes } from "./change
 
 export type Reply<F = FieldsOf[RecordKind]> = {
   applied: boolean;
-  /** Of an edit that was written in part, the keys that were not. */
+  /** If the edit was written in part: the keys that lost to a newer write. */
   lost?: FieldKey[];
   /** The keys that somebody had written since the author's version, if only to the same value. */
   unseen?: FieldKey[];
-  /** What the edit found, if the server wrote any of it. */
+  /** The record before the edit, if the server wrote any of the edit. */
   previous?: F | null;
-  /** What now stands. */
+  /** The record as it is stored now. */
   current: F | null;
 };
 
-/** If `next` does it all over again, that one takes the edit's place and answers for both. */
-function unlessDoneOver(edit: Edit, notice: Edit, next: Edit | undefined): Edit[] {
+/** If the next queued edit changes the same fields, report any conflict once, with that edit. */
+function unlessSuperseded(edit: Edit, notice: Edit, next: Edit | undefined): Edit[] {
   if (next && supersedes(next, notice)) return [{ ...next, base: edit.base }];
   return next ? [notice, next] : [notice];
 }
 
 export function settleRefusal(edit: Edit, refusalCode: string, next: Edit | undefined): Edit[] {
-  return unlessDoneOver(edit, { ...edit, status: "refused", refusalCode }, next);
+  return unlessSuperseded(edit, { ...edit, status: "refused", refusalCode }, next);
 }
 
-/** The author of `next` knew of their own earlier edit. */
+/** Moves the base of `next` past the author's own earlier edit, which is no conflict. */
 function following({ updatedAt }: Edit, next: Edit): Edit {
   return (next.baseUpdatedAt ?? updatedAt) < updatedAt
     ? { ...next, baseUpdatedAt: updatedAt }
@@ -37,7 +37,9 @@ function following({ updatedAt }: Edit, next: Edit): Edit {
 const replacedNotice = (edit: Edit, undo: Change | undefined): Edit[] =>
   undo ? [{ ...edit, ...undo, status: "replaced" }] : [];
 
-/** A record was created, deleted or brought back, which wins or loses whole. */
+/**
+ * For an edit that creates, deletes or restores a record. Such an edit wins or loses as a whole.
+ */
 function settleWhole(
   edit: Edit,
   { applied, previous, current }: Reply,
@@ -47,7 +49,7 @@ function settleWhole(
     previous === undefined ? applied : changedKeys(previous, edit.fields).length > 0;
   if (!hadEffect) {
     const again = rebase(edit, previous === undefined ? current : previous);
-    return unlessDoneOver(edit, { ...edit, ...again, status: "lost" }, next);
+    return unlessSuperseded(edit, { ...edit, ...again, status: "lost" }, next);
   }
   const undo = previous === undefined ? undefined : overwrittenBy(edit, previous);
   return [...replacedNotice(edit, undo), ...(next ? [next] : [])];
@@ -64,8 +66,9 @@ export function settle(edit: Edit, reply: Reply, next: Edit | undefined): Edit[]
   const written = keys.filter((key) => !refused.has(key));
   const after = applyChange(found, edit, written);
 
-  // Where the edit changed nothing, because it lost or somebody had done the same, the next one goes
-  // on as if it had never been made. Undoing one's own skip then leaves another member's standing.
+  // For keys that this edit did not change, because it lost or somebody had done the same, rebase
+  // the next edit as if this one was never made. Undoing one's own skip then keeps another
+  // member's.
   const changed = new Set(changedKeys(found, after));
   const redone = new Set(next && (next.fields ? keysOf(next) : keys));
   const passedOn = new Set(keys.filter((key) => redone.has(key) && !changed.has(key)));
@@ -79,7 +82,7 @@ export function settle(edit: Edit, reply: Reply, next: Edit | undefined): Edit[]
     ...edit,
     base: mergeFields(fields, reply.current ?? found, missed),
     status: "lost",
-    // One edit can leave both notices.
+    // Its own position, because one edit can leave both a "replaced" and a "lost" notice.
     position: `${edit.position ?? edit.updatedAt}-lost`,
   };
   return [

@@ -3,8 +3,8 @@ import { pull } from "./pull";
 import { push } from "./push";
 
 /**
- * The pull comes first, so that no queued edit lands on a type that this release can no longer
- * read. Its failure stops the push only if the server is out of reach: an edit that has not been
+ * Pulls, then pushes, so that no queued edit lands on a type that this release can no longer read.
+ * After a failed pull it still pushes, unless the server is out of reach: an edit that has not been
  * tried can still be joined with the next.
  */
 export async function sync(device: Device): Promise<void> {

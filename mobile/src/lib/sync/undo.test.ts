@@ -12,7 +12,8 @@ const rules = [{ kind: "weekly", weekdays: [5] }];
 async function imported() {
   const home = await family();
   const { mine, theirs, backend } = home;
-  const [cans, id] = [mine.shown("cans"), mine.device.state.account.household.id];
+  const cans = mine.shown("cans");
+  const id = mine.device.state.account.household.id;
   const noBreaks = mine.shown(id, "breaks");
   const changes = [
     { kind: "breaks", id, base: noBreaks, fields: { ...noBreaks, breaks: [YEAR_END] } },

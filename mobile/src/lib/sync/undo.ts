@@ -7,11 +7,11 @@ import { inverseOf, isKind, keysOf, overwrittenBy, rebase } from "./changes";
 
 export type Undo = {
   changes: Change[];
-  /** The changes that someone has since built on. They are left standing. */
+  /** The changes that are not undone, because someone has edited the same fields since. */
   kept: Change[];
 };
 
-/** Undefined if it would overwrite something that came after the change. */
+/** The change that undoes this one. Undefined if that would overwrite a later edit. */
 function undoneChange(change: Change, state: DeviceState): Change | undefined {
   const inverse = inverseOf(change);
   const shown = shownOf(state, change);
@@ -22,7 +22,7 @@ function undoneChange(change: Change, state: DeviceState): Change | undefined {
 
 /** Takes back what the changes did, and nothing that anyone has done since. */
 export function undoOf(made: Change[], state: DeviceState): Undo {
-  // Backwards, so that the new types make room for the deleted ones.
+  // In reverse order, so that added types are removed before deleted ones return and hit the limit.
   const steps = made.map((change) => ({ change, undo: undoneChange(change, state) })).reverse();
   return {
     changes: steps.flatMap(({ undo }) => (undo && keysOf(undo).length > 0 ? undo : [])),

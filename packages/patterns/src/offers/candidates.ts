@@ -1,4 +1,5 @@
-// Other accounts of the days that the resident has been through. `suggest` picks among them.
+// Finds other patterns that explain the days that the resident has checked. `suggest` picks among
+// them.
 import {
   type IsoDate,
   type Move,
@@ -18,7 +19,7 @@ import { type Evidence, startOfMonth } from "./evidence";
 import { startOfNewRules, withRules } from "./rewrite";
 import { seasonsOf } from "./seasons";
 
-/** What is new about an account, for a screen to put into words. */
+/** An explanation of the checked days (no relation to a user's account), for a screen to word. */
 export type Account =
   | { kind: "pattern"; rules: Rule[]; skipHolidays: boolean }
   | { kind: "change"; rules: Rule[]; from: IsoDate }
@@ -30,7 +31,7 @@ export type Account =
 export type Candidate = {
   account: Account;
   pattern: Pattern;
-  /** The number of exceptions that it has to do away with to be worth asking about. */
+  /** The number of exceptions that it must remove to be worth offering. */
   leastSaving: number;
 };
 
@@ -42,7 +43,7 @@ export type Situation = {
   exceptions: IsoDate[];
 };
 
-/** The days that the resident has been through since `start`. */
+/** The days that the resident has checked since `start`. */
 const daysSince = ({ days, span }: Evidence, start = span.from): Day[] =>
   days.filter(({ date }) => date >= start && date <= span.to);
 
@@ -90,7 +91,7 @@ function otherRules({ schedule, evidence, context }: Situation): Candidate[] {
 
   const seasons = seasonsOf(days, due);
   if (old.length === 0) {
-    // Holidays are brought up only once one has made a difference.
+    // Offer the other holiday setting only if it explains the taps better.
     const restsOnHoliday = ({ pattern }: Candidate): boolean =>
       evidence.exceptionsTo(pattern).length <
       evidence.exceptionsTo({ ...pattern, skipHolidays: schedule.skipHolidays }).length;
@@ -149,9 +150,11 @@ function withoutSlips({ schedule, evidence }: Situation): Candidate[] {
     }));
 }
 
-/** The latest corrections, at which new days may have begun. */
+/** How many of the latest corrections to try as the start of a new pattern. */
 const STARTS_TRIED = 6;
-/** New days must name and mend this many in all, which one moved day does not. */
+/**
+ * A new pattern's hits plus the exceptions that it removes must reach this. One moved day does not.
+ */
 const PROOF_OF_CHANGE = 5;
 
 function laterChanges({ schedule, evidence, context, exceptions }: Situation): Candidate[] {

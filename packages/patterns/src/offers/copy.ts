@@ -22,7 +22,7 @@ export type Copy = {
 };
 
 export type CopyContext = {
-  /** The months on the paper. */
+  /** The months on the paper calendar. */
   year: Span;
   today: IsoDate;
   holidays: Holidays;

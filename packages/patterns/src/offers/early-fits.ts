@@ -38,7 +38,7 @@ const FAMILIES: FitOptions[] = [
 
 const COMMON_WEEKS = ["1,3", "2,4", "1,3,5"];
 
-/** So many towns have these that one month of them is reason enough to ask. */
+/** So many towns use these weeks that one month of them is enough for an offer. */
 function isCommon(rule: Rule): boolean {
   if (rule.kind !== "nthWeekday") return false;
   const weekdays = new Set(rule.nthPairs.map(({ weekday }) => weekday));
@@ -63,8 +63,8 @@ export function reachingBackTo(start: IsoDate, rule: Rule): Rule {
 }
 
 /**
- * The closest rules of each family, likeliest first. Any days at all fit some rule once, so each rule
- * has to have come round again, unless it is a common one or there is only one week to go by.
+ * The closest rules of each family, likeliest first. Any day fits some rule once, so each rule must
+ * have repeated, unless it is a common one or only one week has been tapped.
  */
 export function earlyFits(days: Day[], due: ReadonlySet<IsoDate>): Rule[][] {
   const tally = tallyOf(days, due);

@@ -1,5 +1,5 @@
-// What the taps so far say about the paper. A resident works through it in order, so the days up to
-// the latest tap are right, and of the later ones only those that were tapped.
+// What the taps so far say about the paper calendar. A resident works through it in order, so all
+// days up to the latest tap count as checked. Of the later days, only the tapped ones do.
 import { type IsoDate, type Rule, isListedOn, occurrencesBetween } from "@garbage/recurrence";
 
 import { type Day, type Span, daysOf, exceptionsAmong, isWithin } from "../days";
@@ -7,7 +7,7 @@ import type { Pattern } from "../find-pattern";
 import type { Copy, CopyContext } from "./copy";
 
 export type Evidence = {
-  /** The stretch that the resident has been through. */
+  /** The stretch that the resident has checked. */
   span: Span;
   /** Its days, and the later ones that were tapped. No offer changes any of these. */
   days: Day[];

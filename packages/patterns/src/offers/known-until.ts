@@ -10,7 +10,7 @@ import {
 
 import type { CopyContext } from "./copy";
 
-/** Fewer dates than this are booked pickups, unless they lie as many months apart. */
+/** Fewer dates than this count as booked pickups, unless they lie this many months apart. */
 const LEAFLET_DATES = 3;
 
 const gapsOf = (months: number[]): number[] =>
@@ -27,7 +27,7 @@ function reachTheEnd(dates: IsoDate[], yearEnd: IsoDate): boolean {
   );
 }
 
-/** Whether the new dates go on from the known ones with no longer a pause than those had. */
+/** Whether the gap before the new dates is no longer than the gaps between the known ones. */
 function followsOn(
   first: IsoDate,
   { addedDates = [], knownUntil }: Schedule,

@@ -1,4 +1,4 @@
-// Days off at the New Year are the whole town's, so they belong in the household's break.
+// Turns a type's days off at the New Year into a household break, since they apply to every type.
 import {
   type Break,
   type IsoDate,

@@ -1,4 +1,4 @@
-// Puts another pattern behind a type's days, without changing those that the resident has been through.
+// Replaces a type's pattern without changing the days that the resident has checked.
 import {
   type IsoDate,
   LIMITS,
@@ -77,7 +77,9 @@ export function withRules(
   return { rules, skipHolidays: schedule.skipHolidays, slips: schedule.slips };
 }
 
-/** Undefined if a type cannot hold the exceptions that it would need. */
+/**
+ * Applies the pattern, with exceptions that keep the checked days. Undefined if it needs too many.
+ */
 export function withPattern(
   schedule: Schedule,
   pattern: Pattern,
@@ -93,7 +95,7 @@ export function withPattern(
     skippedDates: schedule.skippedDates?.filter(isUnchecked),
   });
 
-  // The days still to come before the year stay too.
+  // The days from today until the year starts must not change either.
   const from = today < year.from ? today : year.from;
   const keptDays = (version: Schedule): Set<IsoDate> =>
     new Set(

@@ -23,7 +23,7 @@ export type Offer = {
   taken: Copy;
   /** The year's due days then. */
   dates: IsoDate[];
-  /** It goes on from dates that were tapped one by one, rather than correct a pattern. */
+  /** True if it fills in the rest of the year from tapped dates. False if it corrects a pattern. */
   fillsIn: boolean;
   /** Moved days that go with the old pattern. Ask whether to keep them. */
   lostMoves: Move[];
@@ -36,7 +36,7 @@ export type Suggestion = {
 };
 
 const DATES_PER_EXCEPTION = 4;
-/** With this many corrections, and more of them than due days, a pattern is only in the way. */
+/** After this many corrections, and no fewer than the due days, offer to drop the pattern. */
 const HOPELESS = 6;
 
 const keyOf = (account: Offer["account"]): string =>
@@ -61,7 +61,7 @@ function offerOf(
   };
 }
 
-/** Those of the accounts that are worth asking about that leave the fewest exceptions. */
+/** Of the candidates that are worth offering, those that leave the fewest exceptions. */
 function* simplerAccounts(copy: Copy, situation: Situation): Generator<Offer> {
   const { schedule, evidence, context, exceptions } = situation;
   const dueCount = evidence.days.filter(({ date }) => evidence.due.has(date)).length;
@@ -139,7 +139,10 @@ function dayToAskAbout(some: IsoDate[], others: IsoDate[], since = ""): IsoDate 
   return differing.find((date) => date > since) ?? differing[0];
 }
 
-/** The first offer, with the next one that gives other days. Once it is turned down, so are its rivals. */
+/**
+ * The first offer, and as its rival the next that gives other days. A declined offer ends its
+ * group.
+ */
 function suggestionAmong(
   groups: Iterable<Offer>[],
   { declined, checked }: Copy,

@@ -1,4 +1,5 @@
-// Slips: a biweekly date moves, and the later ones of its rule move with it.
+// Edits that make and remove slips. In a slip, a biweekly date moves and the rule's later dates
+// move with it. A "turn" is one date of a biweekly rule.
 import { type IsoDate, daysFrom, plusDays } from "../iso-date";
 import { NO_HOLIDAYS, isNamed, occurrencesBetween, occursOn } from "../occurrences";
 import {
@@ -22,7 +23,7 @@ const alone = (rule: Rule, { slips }: Schedule): Schedule => ({
   skipHolidays: false,
 });
 
-/** The day that the rules name for the collection on `date`. */
+/** The original day of the collection on `date`: where it was moved from, or else `date` itself. */
 const turnOf = (schedule: Schedule, date: IsoDate): IsoDate => originsOf(schedule, date)[0] ?? date;
 
 /** The biweekly rule that names a date, or the day that it was moved from. It need not be due. */
@@ -33,7 +34,10 @@ export function cycleOn(schedule: Schedule, date: IsoDate): BiweeklyRule | undef
     .find((rule) => isNamed(alone(rule, schedule), turn));
 }
 
-/** How far a slip of this date would reach: to the eve of the next one, or to its rule's end. */
+/**
+ * The last day that a slip of this date would affect: the day before the next slip, or the rule's
+ * end.
+ */
 export function cycleEndAfter(schedule: Schedule, date: IsoDate): IsoDate | undefined {
   const cycle = cycleOn(schedule, date);
   if (!cycle) return undefined;
@@ -44,7 +48,7 @@ export function cycleEndAfter(schedule: Schedule, date: IsoDate): IsoDate | unde
   return next ? plusDays(next, -1) : cycle.until;
 }
 
-/** The cycle runs on as it did before the slip, with the moves and the skip that gave way to it. */
+/** Removes a slip, and restores the moves and the skip that it had replaced. */
 export function withoutSlip<T extends Schedule>(fields: T, from: IsoDate): T {
   const { slips = {} } = fields;
   let rest = withoutStrandedMoves([fields], {
@@ -54,7 +58,7 @@ export function withoutSlip<T extends Schedule>(fields: T, from: IsoDate): T {
   for (const [day, to] of Object.entries(slips[from]?.replaced ?? {})) {
     const hasNewerChange = rest.movedDates?.[day] || rest.skippedDates?.includes(day);
     if (hasNewerChange || !isNamed(rest, day)) continue;
-    // A day that was kept as an extra one is the move again.
+    // The move's new day may have been kept as an added date. Turn that back into the move.
     if (to && rest.addedDates?.includes(to)) rest = cleared(rest, to);
     rest = to ? moved(rest, { from: day, to }) : listed(rest, "skippedDates", day);
   }
@@ -79,9 +83,9 @@ function withSlip<T extends Schedule>(fields: T, { from, to }: Move, anchorDate:
 }
 
 /**
- * Moves a biweekly date and the later ones of its rule, up to `cycleEndAfter`. Slipping it again
- * changes the slip, and slipping it home removes it. Moves of the turns that go are dropped: see
- * `lostMoves`.
+ * Moves a biweekly date and the later ones of its rule, up to `cycleEndAfter`. Moving it again
+ * changes the slip, and moving it back to its original day removes the slip. Moves of dates that
+ * the rule no longer names are dropped: see `lostMoves`.
  */
 export function moveCycle<T extends Schedule>(
   fields: T,

@@ -11,7 +11,7 @@ function isDueByRules(schedule: Schedule, date: IsoDate, holidays: Holidays): bo
   return occursOn({ rules, slips, skipHolidays, breaks }, date, holidays);
 }
 
-/** The original days of all that may be collected on a date: its own, and those moved to it. */
+/** The original days of the collections on a date: the date itself, and the days moved to it. */
 function originalsOf(fields: Schedule, date: IsoDate): IsoDate[] {
   return [...originsOf(fields, date), ...(fields.movedDates?.[date] ? [] : [date])];
 }
@@ -30,14 +30,14 @@ function off<T extends Schedule>(
   );
 }
 
-/** If the date had been moved, its new day stays due too. */
+/** Makes a date due. If it had been moved, the day that it moved to stays due too. */
 function on<T extends Schedule>(fields: T, date: IsoDate, needsAdd: (day: IsoDate) => boolean): T {
   const movedTo = fields.movedDates?.[date];
   const due = needsAdd(date) ? listed(fields, "addedDates", date) : cleared(fields, date);
   return movedTo ? on(due, movedTo, needsAdd) : due;
 }
 
-/** Makes a date not due. An added date that no rule makes due is only taken out again. */
+/** Makes a date not due. An added date that no rule makes due is removed, with no skip stored. */
 export function skipDate<T extends Schedule>(
   fields: T,
   date: IsoDate,
@@ -65,7 +65,9 @@ export function addDate<T extends Schedule>(fields: T, date: IsoDate): EditResul
   return checked(on(fields, date, () => true));
 }
 
-/** Switches one day on or off and changes no other. What the rules say anyway is not stored. */
+/**
+ * Switches one day on or off and changes no other. Nothing is stored if the rules already agree.
+ */
 export function setDue<T extends Schedule>(
   fields: T,
   date: IsoDate,
@@ -78,7 +80,7 @@ export function setDue<T extends Schedule>(
     : skipDate(fields, date, holidays);
 }
 
-/** A skipped or moved day as it was before. One that no rule names was a listed date. */
+/** Takes back a day's skip or move. If no rule names the day, it becomes a listed date again. */
 export function backHome<T extends Schedule>(fields: T, original: IsoDate): T {
   return isNamed(fields, original)
     ? cleared(fields, original)
@@ -86,8 +88,9 @@ export function backHome<T extends Schedule>(fields: T, original: IsoDate): T {
 }
 
 /**
- * `from` is either end of an earlier move, a listed date, or a day that a rule names, due or not.
- * The move stands under the original day: moving it again changes it, and moving it home removes it.
+ * Moves one collection. `from` is either end of an earlier move, a listed date, or a day that a
+ * rule names, due or not. A move is stored under its original day, so moving it again changes that
+ * entry, and moving it back removes the entry.
  */
 export function moveDate<T extends Schedule>(
   fields: T,

@@ -1,4 +1,4 @@
-// What a type holds under one original day: it is added, skipped or moved, or left to the rules.
+// Sets what a type stores for one original day: added, skipped, moved, or nothing.
 import { type IsoDate, assertIsoDate } from "../iso-date";
 import type { Move, Schedule } from "../rule";
 
@@ -16,7 +16,9 @@ export const movesOf = ({ movedDates = {} }: Schedule): Move[] =>
 export const originsOf = (schedule: Schedule, date: IsoDate): IsoDate[] =>
   movesOf(schedule).flatMap(({ from, to }) => (to === date ? from : []));
 
-/** A list that becomes empty stays, since a whole save keeps the stored list when one is left out. */
+/**
+ * Removes a date's entry. An emptied list is kept, since a save ignores lists that are left out.
+ */
 export function cleared<T extends Schedule>(fields: T, date: IsoDate): T {
   assertIsoDate(date);
   const { addedDates, skippedDates, movedDates } = fields;

@@ -17,7 +17,7 @@ export function withoutPast<T extends Schedule>(fields: T, before: IsoDate): T {
   const rules = fields.rules.filter(
     (rule) => stays(rule.until ?? start) || slipsOf(rule, slips).some(({ to }) => stays(to)),
   );
-  // However old, a slip sets the weeks of its rule.
+  // Old slips are kept while their rule is, since they still decide its weeks.
   return withSlipsInUse({
     ...fields,
     rules: withTrueTakeOvers(rules),

@@ -1,4 +1,4 @@
-// Each edit gives new fields that are valid, or the reason why there are none.
+// What every edit returns: valid new fields, or the reason why the edit is refused.
 import type { Schedule } from "../rule";
 import { isInRange } from "../validation/date";
 import { hasRuleOrDate } from "../validation/garbage-type";

@@ -1,5 +1,5 @@
-// A move or slip is about one collection. When new rules no longer have that collection, its new day
-// would be an extra one that nobody asked for.
+// Drops "stranded" moves and slips: those whose original day the rules no longer name. If one
+// stayed, its new day would be an extra collection that nobody asked for.
 import type { IsoDate } from "../iso-date";
 import { isNamed, occursOn } from "../occurrences";
 import type { Holidays, Move, Schedule, Slip } from "../rule";
@@ -23,7 +23,10 @@ function hasTurn(
 
 type Test = (schedule: Schedule) => boolean;
 
-/** One that never had an original day stays: that is how a listed date is moved. */
+/**
+ * Whether a change had its original day in every earlier version that holds it, and has lost it. A
+ * change that never had one is kept, since that is how a listed date is moved.
+ */
 function isStranded(
   before: readonly Schedule[],
   after: Schedule,
@@ -45,7 +48,10 @@ export function withoutStrandedMoves<T extends Schedule>(before: readonly Schedu
   return { ...after, movedDates };
 }
 
-/** The same for slips and moves. Slips go in order, since each changes the turns after it. */
+/**
+ * Like `withoutStrandedMoves`, for slips too. Slips are checked in order, as each shifts later
+ * turns.
+ */
 export function withoutStrandedChanges<T extends Schedule>(
   before: readonly Schedule[],
   after: T,
@@ -78,7 +84,7 @@ export function withoutStranded<T extends Schedule>(before: Schedule, after: T):
   return skippedDates ? { ...kept, skippedDates } : kept;
 }
 
-/** The moves whose new day is no longer due because their original day has gone. Ask about these. */
+/** The moves that a change of rules has dropped. The app asks the user about these. */
 export function lostMoves(before: Schedule, after: Schedule, holidays: Holidays): Move[] {
   return movesOf(before)
     .filter(({ from }) => isNamed(before, from) && !isNamed(after, from))

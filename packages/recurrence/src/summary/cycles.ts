@@ -13,8 +13,8 @@ const withStartSaid = (rule: BiweeklyRule): Rule =>
   rule.from && rule.from >= rule.anchorDate ? rule : { ...rule, from: rule.anchorDate };
 
 /**
- * A cycle's words leave out its anchor, so two cycles can read alike. Those that together fill
- * every week become a weekly rule. Others, and one that takes over from another, say their start.
+ * A cycle's summary leaves out its anchor, so two cycles can read the same. Cycles that together
+ * fill every week become a weekly rule. Others, and one that takes over, get their start date.
  */
 export function withCyclesToldApart(rules: readonly Rule[], today?: IsoDate): Rule[] {
   const cycles = rules.filter((rule) => rule.kind === "biweekly");

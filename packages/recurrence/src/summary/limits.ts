@@ -6,7 +6,9 @@ export const ascending = (values: number[]): number[] => [...new Set(values)].so
 
 const following = (month: number): number => (month % 12) + 1;
 
-/** December runs on into January, so a winter is one run. Needs a month left out. */
+/**
+ * Groups months into runs. December runs on into January, so at least one month must be missing.
+ */
 function runsOf(months: number[]): MonthRun[] {
   return months
     .filter((first) => !months.some((month) => following(month) === first))
@@ -25,7 +27,8 @@ function monthsPhrase(months: number[], say: Phrases): string {
 
 function periodPhrase({ from, until }: Limits, say: Phrases, today?: IsoDate): string | undefined {
   const withYear = [from, until].some((end) => end && (!today || yearOf(end) !== yearOf(today)));
-  const [start, end] = [from, until].map((date) => date && say.date(date, withYear));
+  const start = from && say.date(from, withYear);
+  const end = until && say.date(until, withYear);
   if (start && end) return say.between(start, end);
   return start ? say.from(start) : end && say.until(end);
 }

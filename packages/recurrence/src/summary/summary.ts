@@ -87,8 +87,8 @@ function extraDates(schedule: Schedule): IsoDate[] {
 }
 
 /**
- * A whole type as it stands today: without a start that has passed, and without rules that have
- * ended while something goes on. Days that are taken away are for the calendar to show.
+ * Summarises a type as of today. It leaves out a start date that has passed, rules that have ended
+ * (unless nothing else is left), and skipped days, which the calendar shows.
  */
 export function summarizeSchedule(
   schedule: Handled<

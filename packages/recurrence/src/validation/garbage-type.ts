@@ -37,7 +37,7 @@ function byDate<T>(
   return z.record(dateSchema, value).refine((days) => Object.keys(days).length <= most, "too_many");
 }
 
-/** More than a fortnightly cycle has turns in the calendar's three years. */
+/** More than a fortnightly rule's dates in the calendar's three years. */
 const MOST_REPLACED = 100;
 
 const slipSchema = z.object({
@@ -70,7 +70,7 @@ const scheduleShape = {
 /** The fields of a type or a break that decide dates. An app that lacks one must not guess. */
 export const DATE_FIELDS: string[] = Object.keys({ ...scheduleShape, ...breakDaysShape });
 
-/** A type's fields, each checked by itself. Extend this one. */
+/** A type's fields with no checks across fields. Extend this schema, not `garbageTypeSchema`. */
 export const garbageTypeFieldsSchema = z.object({
   name: singleLine(LIMITS.typeName),
   color: z

@@ -2,11 +2,11 @@
 export const LIMITS = {
   typeName: 20,
   note: 200,
-  /** In force on any one day. */
+  /** The most rules in force on any one day. */
   rulesPerType: 4,
-  /** With those that have ended, and those that are yet to start. */
+  /** The most rules in total, counting those that have ended or are yet to start. */
   rulesInAll: 24,
-  /** Added, skipped and moved dates, each by themselves. */
+  /** For each of the added, skipped and moved dates. */
   datesPerList: 400,
   slipsPerType: 24,
   typesPerHousehold: 30,

@@ -75,7 +75,7 @@ const shapes = {
     }),
 } satisfies Record<Rule["kind"], z.ZodType>;
 
-/** One schedule has one stored form: what only restates a default is left out. */
+/** Removes fields that hold their default, so that a rule has only one stored form. */
 function withoutDefaults<
   T extends Handled<Rule, "kind" | "months" | "from" | "until" | "takesOver">,
 >(rule: T): T {
