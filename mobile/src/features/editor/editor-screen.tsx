@@ -18,7 +18,7 @@ import {
 } from "@/lib/store/unsaved-type";
 
 import { CloseButton, closeEditor } from "./close-button";
-import { draftOf } from "./draft";
+import { draftOf } from "./draft/draft";
 import { OpenEditor } from "./editor";
 import { existingSubject, newSubject } from "./stored-subject";
 import type { Subject } from "./use-editor";

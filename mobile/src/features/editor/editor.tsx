@@ -9,11 +9,11 @@ import { useToday } from "@/lib/dates/clock";
 import type { YearOpening } from "@/lib/store/unsaved-type";
 
 import { closeEditor } from "./close-button";
-import { EditorForm } from "./editor-form";
-import { isBlank } from "./rule-draft";
+import { isBlank } from "./draft/rule-draft";
+import { EditorForm } from "./form/editor-form";
+import { useFieldScroll } from "./form/use-field-scroll";
 import { type Subject, useEditor } from "./use-editor";
-import { useFieldScroll } from "./use-field-scroll";
-import { YearStep } from "./year-step";
+import { YearStep } from "./year/year-step";
 
 type Props = { subject: Subject; opening: YearOpening | undefined };
 

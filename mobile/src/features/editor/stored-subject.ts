@@ -18,7 +18,7 @@ import { colorForNewType } from "@/lib/store/type-colors";
 import { usualPutOutBy } from "@/lib/store/usual-time";
 import { dropEdit } from "@/lib/sync/outbox";
 
-import { type Draft, draftOf, duplicateOf, editedFields } from "./draft";
+import { type Draft, draftOf, duplicateOf, editedFields } from "./draft/draft";
 import type { Subject } from "./use-editor";
 
 type Tab = "/schedules" | "/calendar" | "/today";

@@ -20,8 +20,8 @@ import type { GarbageType } from "@/lib/store/garbage-type";
 import { breaksOf } from "@/lib/store/selectors";
 import { device, useDevice } from "@/lib/store/store";
 
-import { type Draft, earlierDaysOf, inputOf, scheduleOf, touchedKeys } from "./draft";
-import { openQuestions } from "./stranded";
+import { type Draft, earlierDaysOf, inputOf, scheduleOf, touchedKeys } from "./draft/draft";
+import { openQuestions } from "./draft/stranded";
 
 /** What the editor is open on. `save` and `remove` resolve to whether the form may close. */
 export type Subject = {

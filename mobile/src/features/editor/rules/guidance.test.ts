@@ -4,9 +4,9 @@ import { expect, test } from "vitest";
 import { en } from "@/lib/messages/en";
 import { ja } from "@/lib/messages/ja";
 
+import { cardOf } from "../draft/rule-draft";
+import { isTaken, unusedNames } from "../names";
 import { anchorOffers, changeOffers, changeSpan } from "./guidance";
-import { isTaken, unusedNames } from "./names";
-import { cardOf } from "./rule-draft";
 
 const TODAY = "2027-01-06";
 

@@ -18,7 +18,7 @@ import {
 import type { Messages } from "@/lib/messages/en";
 import { monthAndDay } from "@/lib/messages/wording";
 
-import type { RuleDraft } from "./rule-draft";
+import type { RuleDraft } from "../draft/rule-draft";
 
 /** For any date of a rule. `blank` is what to say while there is none. */
 export function dateErrorText(code: FieldErrorCode, blank: string, t: Messages): string {

@@ -8,11 +8,11 @@ import { spanFrom } from "@/components/year/year-span";
 import { YearView } from "@/components/year/year-view";
 import { useMessages } from "@/lib/messages";
 
-import { CloseButton } from "./close-button";
-import { type Draft, withSchedule } from "./draft";
-import { rename } from "./names";
-import { SaveButton } from "./save-button";
-import type { Editor } from "./use-editor";
+import { CloseButton } from "../close-button";
+import { type Draft, withSchedule } from "../draft/draft";
+import { rename } from "../names";
+import { SaveButton } from "../save-button";
+import type { Editor } from "../use-editor";
 import { YearHeader } from "./year-header";
 
 type Props = {

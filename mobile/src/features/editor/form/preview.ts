@@ -13,8 +13,8 @@ import {
 
 import { type HolidayBook, decidingHolidayYears } from "@/lib/dates/holiday-book";
 
-import { type Draft, hasDates } from "./draft";
-import { ruleInputOf } from "./rule-draft";
+import { type Draft, hasDates } from "../draft/draft";
+import { ruleInputOf } from "../draft/rule-draft";
 
 const PREVIEW_LENGTH = 5;
 /** How far past a schedule's last date the preview looks for dates that were taken away. */

@@ -1,8 +1,8 @@
 import type { Handled } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 
+import { type Patterns, biweeklyWeekdays, toggled, withPattern } from "../draft/rule-draft";
 import { MonthDayGrid, NthWeekdayGrid, WeekdayChoices } from "./pattern-grids";
-import { type Patterns, biweeklyWeekdays, toggled, withPattern } from "./rule-draft";
 import type { CardProps } from "./rule-options";
 import { StartDate } from "./start-date";
 

@@ -6,7 +6,7 @@ import { AppText, toneOfDay } from "@/components/ui/app-text";
 import { CHOICE_GAP, Choice, ChoiceRow } from "@/components/ui/choice";
 import { useMessages } from "@/lib/messages";
 
-import { toggled } from "./rule-draft";
+import { toggled } from "../draft/rule-draft";
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const WEEKS = [1, 2, 3, 4, 5];

@@ -5,7 +5,7 @@ import { Notice } from "@/components/ui/notice";
 import { useMessages } from "@/lib/messages";
 import { shortDate } from "@/lib/messages/wording";
 
-import type { Answers } from "./stranded";
+import type { Answers } from "../draft/stranded";
 
 type Props = {
   moves: Move[];

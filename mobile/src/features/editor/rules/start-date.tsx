@@ -9,9 +9,9 @@ import { SPACE } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 import { shortDate } from "@/lib/messages/wording";
 
+import type { RuleDraft } from "../draft/rule-draft";
 import { DateOffers } from "./date-offers";
 import { anchorErrorText, anchorOffers } from "./guidance";
-import type { RuleDraft } from "./rule-draft";
 
 type Props = {
   card: RuleDraft;

@@ -11,12 +11,12 @@ import { Row } from "@/components/ui/row";
 import { HAIRLINE, SPACE, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 
+import { type RuleDraft, finishedRuleOf, withLimits, withPattern } from "../draft/rule-draft";
+import type { ErrorAt } from "../use-editor";
 import { CARD } from "./card-heading";
 import { dateErrorText } from "./guidance";
 import { LaterChange } from "./later-change";
 import { MonthChoices } from "./pattern-grids";
-import { type RuleDraft, finishedRuleOf, withLimits, withPattern } from "./rule-draft";
-import type { ErrorAt } from "./use-editor";
 
 export type CardProps = {
   card: RuleDraft;

@@ -18,7 +18,7 @@ import { SIGNS } from "@/lib/dates/signs";
 import { useMessages } from "@/lib/messages";
 import { endText, holidayName, nearDay, shortDate } from "@/lib/messages/wording";
 
-import { type Draft, hasDates } from "./draft";
+import { type Draft, hasDates } from "../draft/draft";
 import { previewOf } from "./preview";
 
 function DateTile({

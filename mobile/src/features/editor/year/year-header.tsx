@@ -8,9 +8,9 @@ import { RADIUS, SPACE, TARGET, usePalette } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 import { markOf } from "@/lib/store/marks";
 
-import { CommonNames } from "./common-names";
-import type { Draft } from "./draft";
-import { isTaken } from "./names";
+import { CommonNames } from "../common-names";
+import type { Draft } from "../draft/draft";
+import { isTaken } from "../names";
 
 type Props = {
   draft: Draft;

@@ -15,17 +15,17 @@ import { useToday } from "@/lib/dates/clock";
 import { useMessages } from "@/lib/messages";
 import { useTypes } from "@/lib/store/store";
 
-import { CloseButton } from "./close-button";
+import { CloseButton } from "../close-button";
+import { CommonNames } from "../common-names";
+import type { Draft } from "../draft/draft";
+import { isTaken, rename } from "../names";
+import { SaveButton } from "../save-button";
+import type { Editor } from "../use-editor";
 import { ColorPicker } from "./color-picker";
-import { CommonNames } from "./common-names";
 import { DaysFields } from "./days-fields";
-import type { Draft } from "./draft";
-import { isTaken, rename } from "./names";
 import { PreviewBar } from "./preview-bar";
 import { PutOutByField } from "./put-out-by-field";
-import { SaveButton } from "./save-button";
 import { StrandedQuestion } from "./stranded-question";
-import type { Editor } from "./use-editor";
 import type { FieldScroll } from "./use-field-scroll";
 
 /** Fails to compile when a type gains a field, as a reminder to give it a control in this form. */

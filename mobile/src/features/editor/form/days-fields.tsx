@@ -8,10 +8,8 @@ import { FieldNote } from "@/components/ui/fields/field-note";
 import { SPACE } from "@/components/ui/theme";
 import { useMessages } from "@/lib/messages";
 
-import { DatesRow } from "./dates-row";
-import { hasDates } from "./draft";
-import { RuleCard } from "./rule-card";
-import type { RuleDraft } from "./rule-draft";
+import { hasDates } from "../draft/draft";
+import type { RuleDraft } from "../draft/rule-draft";
 import {
   cardWithRoom,
   dateOrNone,
@@ -20,8 +18,10 @@ import {
   splitOn,
   withCard,
   withoutCard,
-} from "./rule-list";
-import type { ErrorAt } from "./use-editor";
+} from "../draft/rule-list";
+import { RuleCard } from "../rules/rule-card";
+import type { ErrorAt } from "../use-editor";
+import { DatesRow } from "./dates-row";
 import type { Places } from "./use-field-scroll";
 
 type Props = {

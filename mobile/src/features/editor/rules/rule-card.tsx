@@ -20,13 +20,13 @@ import { useHolidayBook } from "@/lib/dates/holidays";
 import { useMessages } from "@/lib/messages";
 import { shortDate } from "@/lib/messages/wording";
 
+import { type Patterns, finishedRuleOf } from "../draft/rule-draft";
+import type { Places } from "../form/use-field-scroll";
 import { CARD, CardHeading } from "./card-heading";
 import { hintFor } from "./guidance";
 import { PatternFields } from "./pattern-fields";
 import { PatternSwitch } from "./pattern-switch";
-import { type Patterns, finishedRuleOf } from "./rule-draft";
 import { type CardProps, RuleOptions } from "./rule-options";
-import type { Places } from "./use-field-scroll";
 
 type Props = CardProps & {
   position: number;
