@@ -53,6 +53,15 @@ describe("the first taps", () => {
     expect(said(after({}, "04-07 12-04 12-04"))).toEqual(["Every Wed"]);
   });
 
+  it("follow an offer of the last type's days, which is never a one-time pickup", () => {
+    const others = [
+      { ...scheduleOf({ rules: [weekly(3)] }), name: "Cans" },
+      { ...scheduleOf({ addedDates: days("06-09") }), name: "Sofa" },
+    ];
+    const { offer } = suggest(startCopy(scheduleOf({})), { ...CONTEXT, others });
+    expect(offer.account).toEqual({ kind: "sameDays", name: "Cans" });
+  });
+
   it("bring up holidays once one has been left out", () => {
     expect(after({}, "04-05 04-12 04-19 04-26 05-10").offer.account).toMatchObject({
       rules: [weekly(1)],

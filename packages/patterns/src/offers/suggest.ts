@@ -80,6 +80,9 @@ function* simplerAccounts(copy: Copy, situation: Situation): Generator<Offer> {
   }
 }
 
+const isOneTime = ({ rules, addedDates = [] }: Schedule): boolean =>
+  rules.length === 0 && addedDates.length === 1;
+
 /** Types often share their days. Before any tap, only the type that was entered last is offered. */
 function* sameDays(
   copy: Copy,
@@ -89,7 +92,7 @@ function* sameDays(
   const { schedule } = copy;
   const { rules, addedDates = [], movedDates = {} } = schedule;
   if (rules.length + Object.keys(movedDates).length > 0) return;
-  const others = [...context.others].reverse();
+  const others = context.others.filter((other) => !isOneTime(other)).reverse();
   for (const other of evidence ? others : others.slice(0, 1)) {
     const days: Schedule = {
       ...schedule,
