@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexBasis: 140,
     paddingVertical: SPACE.sm,
-    paddingRight: SPACE.xs,
+    paddingRight: SPACE.md,
   },
   buttons: { flexDirection: "row", alignItems: "center" },
 });

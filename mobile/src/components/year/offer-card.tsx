@@ -69,6 +69,7 @@ export function OfferCard({ suggestion, dueDates, context, onTake, onDecline }: 
             </AppText>
           </View>
           <ActionButton
+            kind="secondary"
             label={t.year.take}
             spoken={t.common.labelled(t.year.take, title)}
             onPress={() => onTake(offer)}

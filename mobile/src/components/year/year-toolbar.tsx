@@ -114,7 +114,12 @@ export const YearToolbar = memo(function YearToolbar({ zoom, onZoom, ...start }:
 });
 
 const styles = StyleSheet.create({
-  toolbar: { paddingLeft: SPACE.md, paddingRight: SPACE.lg, paddingBottom: SPACE.sm },
+  toolbar: {
+    paddingTop: SPACE.xs,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.lg,
+    paddingBottom: SPACE.sm,
+  },
   row: {
     flexDirection: "row",
     alignItems: "center",

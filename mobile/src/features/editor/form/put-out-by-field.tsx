@@ -20,15 +20,7 @@ export function PutOutByField({ value, onChange }: Props): ReactNode {
   const say = useMessages().today.putOutBy;
   const usual = usualPutOutBy(useTypes() ?? []) ?? FIRST_TIME;
   if (value === undefined) {
-    return (
-      <ActionButton
-        kind="quiet"
-        icon="add"
-        label={say.add}
-        onPress={() => onChange(usual)}
-        style={styles.add}
-      />
-    );
+    return <ActionButton kind="quiet" icon="add" label={say.add} onPress={() => onChange(usual)} />;
   }
   return (
     <RowPanel>
@@ -43,6 +35,5 @@ export function PutOutByField({ value, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  add: { alignSelf: "flex-start", paddingHorizontal: 0 },
   controls: { flexDirection: "row", alignItems: "center", marginRight: -SPACE.md },
 });

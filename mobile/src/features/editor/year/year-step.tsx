@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from "react";
 import type { TextInput } from "react-native";
 
 import { IconOnlyButton } from "@/components/ui/icon-only-button";
+import { hideToast } from "@/components/ui/overlays/toast";
 import type { YearInput } from "@/components/year/use-copying";
 import { spanFrom } from "@/components/year/year-span";
 import { YearView } from "@/components/year/year-view";
@@ -51,7 +52,11 @@ export function YearStep({
         taken={subject.others.map(({ name }) => name)}
         nameError={nameError && t.textError(nameError, LIMITS.typeName)}
         nameRef={nameRef}
-        onName={(name, color?: string) => rename(editor, name, color)}
+        onName={(name, color?: string) => {
+          // The toast that says the last type was saved lies over the days to tap next.
+          hideToast();
+          rename(editor, name, color);
+        }}
         leading={
           isOverForm ? (
             <IconOnlyButton icon="previous" label={t.common.back} onPress={onForm} />

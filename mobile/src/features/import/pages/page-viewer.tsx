@@ -160,7 +160,7 @@ export function PageViewer({ pages, share, isPinned }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { borderWidth: HAIRLINE, borderRadius: RADIUS, overflow: "hidden" },
-  pinned: { borderTopWidth: HAIRLINE, borderBottomWidth: HAIRLINE, marginBottom: SPACE.xs },
+  pinned: { borderTopWidth: HAIRLINE, borderBottomWidth: HAIRLINE },
   frame: { overflow: "hidden" },
   row: { flexDirection: "row", alignItems: "center" },
   centered: { alignItems: "center", justifyContent: "center" },

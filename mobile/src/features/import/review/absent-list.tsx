@@ -1,3 +1,4 @@
+import { nameWithKind } from "@garbage/protocol";
 import { plusDays } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 
@@ -18,7 +19,7 @@ export function AbsentList({ plan, tick }: Pick<Review, "plan" | "tick">): React
   const rows = [
     ...plan.absent.map((item) => ({
       ...item,
-      name: item.own.fields.name,
+      name: nameWithKind(item.own.fields.name, t.language),
       end: item.fields && eve,
     })),
     ...plan.breakItems

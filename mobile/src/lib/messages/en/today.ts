@@ -19,7 +19,7 @@ export const today = {
   furtherAhead: "Further ahead",
   inDays: (days: number): string => `in ${count(days, "day")}`,
   addFirst: "Add your first garbage type",
-  addFirstHelp: "Have your town's collection leaflet at hand.",
+  addFirstHelp: "Have your town's leaflet at hand.",
   yearEnd: {
     title: "Does collection stop at New Year?",
     body: (days: string): string => `No collection ${days}, every year`,

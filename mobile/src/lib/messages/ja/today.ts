@@ -17,7 +17,7 @@ export const today: Messages["today"] = {
   furtherAhead: "さらに先",
   inDays: (days) => `${days}日後`,
   addFirst: "ごみの種類を登録しましょう",
-  addFirstHelp: "自治体の案内（収集カレンダー）をご用意ください。",
+  addFirstHelp: "自治体の収集案内をご用意ください。",
   yearEnd: {
     title: "年末年始の収集は休みですか？",
     body: (days) => `毎年${days}は収集なし`,
