@@ -33,7 +33,9 @@ export type StepProps = { date: IsoDate; types: GarbageType[]; edits: DayEdits }
 
 type ActionRowProps = { label: string; action: DayAction; edits: DayEdits; datesFrom: IsoDate };
 
-/** A choice with the dates that it leads to, to hold against the leaflet, or else why it cannot be made. */
+/**
+ * A choice with the next dates that it gives, to check against the leaflet, or why it is refused.
+ */
 export function ActionRow({ label, action, edits, datesFrom }: ActionRowProps): ReactNode {
   const t = useMessages();
   const holidays = useHolidayBook().dates;
@@ -57,7 +59,7 @@ export function AddStep({ date, types, edits }: StepProps): ReactNode {
     edits.apply({
       types: [type],
       edit: (fields) => setDue(fields, date, true, holidays),
-      // Among listed dates it is just one more, with no Undo beside it.
+      // A listed date gets no Undo in its own row, so offer the undo bar.
       notice: isListedOn(type, date) ? notice : undefined,
     });
   }

@@ -28,7 +28,7 @@ export function TypeEntry({ entry, date, edits, onOpen }: Props): ReactNode {
   const today = useToday();
   const holidays = useHolidayBook().dates;
   const [isOpen, setOpen] = useState(false);
-  // A skip is worded as a change.
+  // A skip is shown by `oneOff`, so it needs no reason here.
   const cancelledBy = reason === "skipped" ? undefined : reason;
   const canChange = isDue || cancelledBy !== undefined;
   // An extra date is taken away by Undo.
@@ -46,7 +46,7 @@ export function TypeEntry({ entry, date, edits, onOpen }: Props): ReactNode {
     edits.apply({
       types,
       edit: (fields) => cancelDate(fields, date, holidays),
-      // The skip stands under the original day, so this row goes, and its Undo with it.
+      // The skip is stored under the original day, so this row and its Undo vanish. Offer the bar.
       notice: oneOff?.kind === "moved" ? notice : undefined,
     });
   }
