@@ -25,6 +25,7 @@ import { isMonthGrid, listedDays } from "./month-grid";
 import { withMonthsJoined } from "./months";
 import { withBlocksStacked, withDistrictsDown, withMarksAsRules, withWholeDates } from "./reshape";
 import { type Row, asLine, filledCells, isDateCell, isRuleCell } from "./rows";
+import { unstacking } from "./stacked-cells";
 import type { Setting, Table } from "./table";
 
 export type TableReading = {
@@ -180,7 +181,9 @@ export function readTable(written: Row[], setting: Setting): TableReading {
     ...row,
     isUneven: row.isUneven || isShifted(row, layout) || isShort(row, layout),
   });
-  const body = placed.flatMap((own) => (own.isBody ? checked(own.row) : []));
+  const stacked = placed.flatMap((own) => (own.isBody ? checked(own.row) : []));
+  const unstacked = unstacking(stacked, layout);
+  const body = stacked.flatMap(unstacked);
   const isOfOneType = rowIs === "district" && !headings.some(namesType);
   const table = {
     ...layout,
@@ -191,7 +194,9 @@ export function readTable(written: Row[], setting: Setting): TableReading {
   if (rowIs === "type" && !hasDistricts(table)) {
     // A line between two rows may speak of the row above it.
     const lines = placed.flatMap((own) =>
-      own.isBody ? linesOfRow(checked(own.row), table) : asLine(own.row),
+      own.isBody
+        ? unstacked(checked(own.row)).flatMap((row) => linesOfRow(row, table))
+        : asLine(own.row),
     );
     return { lines, table };
   }

@@ -31,7 +31,8 @@ export function withBlocksStacked(rows: Row[]): Row[] {
       const { length } = row.written;
       const isUneven = row.isUneven || (length < cells.length && length % width !== 0);
       const own = range(0, width - 1).map((column) => row.cells[block * width + column] ?? "");
-      return own.some(Boolean) ? [{ ...withCells(row, own), isUneven }] : [];
+      const written = own.map((_, column) => row.written[block * width + column] ?? "");
+      return own.some(Boolean) ? [{ ...withCells(row, own), written, isUneven }] : [];
     }),
   );
   return [...rows.slice(0, at), withCells(header, cells.slice(0, width)), ...blocks];

@@ -10,10 +10,15 @@ import type { Cell } from "./cells";
 /** Breaks at which no phrase ends, however short the line. 水曜 over 日 is not Sunday as well. */
 const MID_PHRASE = /[、，・･～〜第毎隔-]\n|\n曜|曜\n日(?!曜)|\n資源$/;
 
+/** 月・木 or 第1水曜日, which the line below does not go on from if it is one too. */
+const WHOLE_RULE =
+  /^(?:毎週|第[\d１-５・第]+)?[月火水木金土](?:曜日?)?(?:[・、][月火水木金土](?:曜日?)?)*$/;
+
 function runsOn(line: Text, next: Text, cell: Cell): boolean {
   // 4/10 over 4/24 is two dates, and 第1 over 3 is no 13th.
   if (/[\w。]$/.test(line.text) && /^\w/.test(next.text)) return false;
   if (line.text.endsWith("。") || /^[\p{So}※]/u.test(next.text)) return false;
+  if (WHOLE_RULE.test(line.text) && WHOLE_RULE.test(next.text)) return false;
   if (MID_PHRASE.test(`${line.text}\n${next.text}`)) return true;
   return (
     ![line.text, next.text].every(isTypeName) && widthOf(line) + 1.5 * line.size > widthOf(cell)
