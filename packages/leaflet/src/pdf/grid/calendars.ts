@@ -14,6 +14,11 @@ export type Calendar = { pages: [Page, ...Page[]]; months: (DatedGrid & { page: 
 
 const AREA_NAME = new RegExp(`.(?:${AREA.source})[版用]?[】)）]?$`);
 
+/** 2か月に1回の地区 and 全地区 describe areas, and name none. */
+const NO_NAME = new RegExp(
+  `(?:の|収集|回収|対象|該当|一部|回|[毎隔][週月]|^[【(（]?[全各他]|内全)(?:${AREA.source})`,
+);
+
 /** A month that comes again starts the next district. Undefined if any page's months are unsure. */
 export function calendarsOf(pages: Page[], today: string): Calendar[] | undefined {
   const calendars: Calendar[] = [];
@@ -48,11 +53,13 @@ export function nameOf({ pages }: Calendar, all: Calendar[]): string {
     ({ text }) => !elsewhere.has(text) && !PROSE.test(text) && !/曜|^\d+$/.test(text),
   );
   const areas = own.flatMap((phrase) => {
-    const text = phrase.text.split(" ").find((word) => AREA_NAME.test(word));
+    const text = phrase.text.split(" ").find((word) => AREA_NAME.test(word) && !NO_NAME.test(word));
     return text ? { ...phrase, text } : [];
   });
   const name = least(areas.length > 0 || all.length === 1 ? areas : own, ({ size }) => -size);
-  if (name) return bareName(name.text);
+  // A page that names several areas in print of one size is no single area's.
+  const hasRival = areas.some(({ text, size }) => name && text !== name.text && size >= name.size);
+  if (name && (all.length > 1 || !hasRival)) return bareName(name.text);
   return all.length === 1 ? "" : `p.${pages[0].number}`;
 }
 

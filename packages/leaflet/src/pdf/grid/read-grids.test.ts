@@ -134,6 +134,11 @@ describe("months", () => {
     expect(district.problems).toEqual([]);
   });
 
+  test.each([[["2か月に1回の地区"]], [["毎月収集地区"]], [["全地区"]], [["東地区", "西地区"]]])(
+    "a calendar takes no name from %j",
+    async (key) => expect((await read({ key })).name).toBe(""),
+  );
+
   test("each district's pages give a district", async () => {
     const pages = ["東地区", "西地区"].flatMap((name, route) =>
       drawCalendar(sampleYear(route), { key: [name] }),
