@@ -16,7 +16,13 @@ const HOLIDAYS = new Set(
   ),
 );
 
-export const [SUN, MON, TUE, WED, THU, FRI, SAT] = [0, 1, 2, 3, 4, 5, 6];
+export const SUN = 0;
+export const MON = 1;
+export const TUE = 2;
+export const WED = 3;
+export const THU = 4;
+export const FRI = 5;
+export const SAT = 6;
 
 export const weekly = (...weekdays) => ({ kind: "weekly", weekdays });
 export const monthly = (...monthDays) => ({ kind: "monthlyDate", monthDays });
