@@ -1,11 +1,20 @@
 // The last step of reading: turns each sheet into a district, when its types are first asked for.
 import { deferring } from "./deferred";
-import { type Entry, type Sheet, byName, emptySheet, isList, joinEntries, leftOut } from "./entry";
-import { withFootnotesApplied } from "./footnotes";
+import {
+  type Entry,
+  type Sheet,
+  type Unread,
+  byName,
+  emptySheet,
+  isList,
+  joinEntries,
+  leftOut,
+} from "./entry";
 import { withLabelsResolved } from "./labelled-names";
 import type { District, Leaflet, LeafletContext, Problem, RefusalCode } from "./leaflet";
 import { groupBy } from "./lists";
 import { nameAndNote, numberedApart } from "./names";
+import { withNotesApplied } from "./notes/apply-notes";
 import { isLittleUnderstood, listedProblems, withoutEchoes } from "./problem";
 import { withPutOutTimes } from "./put-out-by";
 import { type Route, routeOf, soundRules } from "./route";
@@ -67,7 +76,7 @@ function routeFinder(context: LeafletContext): (sheet: Sheet) => Route {
 
 function workingsOf(sheet: Sheet, route: Route): Workings {
   const typeNames = route.types.map(({ name }) => name);
-  const withHolidaysInDraft = ({ draft, ...problem }: Problem): Problem =>
+  const withHolidaysInDraft = ({ draft, places: _places, ...problem }: Unread): Problem =>
     !draft
       ? problem
       : { ...problem, draft: { ...draft, skipHolidays: draft.skipHolidays ?? sheet.skipHolidays } };
@@ -101,7 +110,7 @@ export function leafletOf(read: Sheet[] | RefusalCode, context: LeafletContext):
       withSample({ name: written.name }, () => sampleOf(written)),
       () => {
         const named = withDistinctNames(withLabelsResolved(written));
-        const sheet = withFootnotesApplied(named, context.today);
+        const sheet = withNotesApplied(named, context.today);
         return workingsOf(sheet, findRoute(sheet));
       },
     ),

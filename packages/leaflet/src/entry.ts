@@ -27,12 +27,15 @@ export type Entry = {
   notes: string[];
 };
 
+/** A line that was not read. It has `places` if several districts share it: those that it names. */
+export type Unread = Problem & { places?: string[] };
+
 /** What the input says of one district. */
 export type Sheet = {
   name: string;
   entries: Entry[];
   breaks: (Break & { source: Source })[];
-  problems: Problem[];
+  problems: Unread[];
   /** For the types that do not say. */
   skipHolidays?: boolean;
   /** Weekdays that are said to have no collection at all. */

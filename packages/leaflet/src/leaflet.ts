@@ -112,6 +112,8 @@ export type ProblemCode =
   | "break_without_dates"
   /** 第2週の水曜. The type is read as the 2nd Wednesday, which is what towns nearly always mean. */
   | "weeks_of_month"
+  /** A line on holidays was taken for the last type alone, and may be meant for all. */
+  | "holidays_of_last_type"
   /** The type is read, as listed dates for 12 months, because its rules do not fit. */
   | "listed_for_a_year"
   /** The type is read, with only as many dates as a type can hold. */

@@ -19,6 +19,10 @@ export const TITLE =
 export const ALL_GARBAGE =
   /^(?:(?:家庭|すべての|全ての)?(?:ごみ|ゴミ)(?:収集|回収)?|ごみ[・と]資源物?|資源[・と]ごみ|全品目|すべて|全て|all(?: types)?|garbage|trash|waste)$/;
 
+/** Every type but those that were just named. */
+export const OTHER_TYPES =
+  /(?:その他|それ以外|そのほか)は|(?:他|ほか|それ以外)の(?:ごみ|ゴミ|品目|資源)/;
+
 /** In a column of districts, all of them. */
 export const EVERYWHERE =
   /^(?:(?:[市区町村]内)?全(?:域|地[区域]|区域|[市町村])(?:共通)?|共通|all(?: areas| districts)?)$/;
@@ -58,7 +62,7 @@ export const FILE_LABEL =
 
 /** Text with one of these may change the dates, so it cannot be put aside as a name or a note. */
 export const QUALIFIER =
-  /[翌隔曜]|[奇偶]数|除[くきい]|休|中止|変更|振り?替|場合|のみ|だけ|限[りる定]|以外の[日月]|ただし|但し|随時|未定|しません|ありません|次の|[春夏秋冬](?!物)|積雪|または|又は|\b(?:except|excluding|only|not?|unless|if|but|or|after|alternat\w*|other than|odd|even|some|most|sometimes|cancel\w*|\w*days?)\b/;
+  /[翌隔曜]|[奇偶]数|除[くきい]|休|中止|変更|(?:日[がは]|[日月火水木金土]に)変わ|振り?替|場合|のみ|だけ|限[りる定]|以外の[日月]|ただし|但し|随時|未定|しません|ありません|次の|[春夏秋冬](?!物)|積雪|または|又は|\b(?:except|excluding|only|not?|unless|if|but|or|after|alternat\w*|other than|odd|even|some|most|sometimes|cancel\w*|\w*days?)\b/;
 
 export const BY_REQUEST = /予約|申し?込|随時|\b(?:request|appointment|reservation|booking)\b/;
 

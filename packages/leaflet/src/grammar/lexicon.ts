@@ -131,7 +131,7 @@ const ROWS: Row[] = [
 
   ["collected", `${COLLECT}を?(?:します|行います|(?:し|行っ)て(?:い|おり)ます|あり(?:ます)?)|(?<=祝日[ :は]?)${COLLECT}(?![^;)])`],
   ["label", `(?<=^|\\()${COLLECT}月(?=$|\\))`],
-  ["label", `の?(?:${COLLECT}(?:曜日|日程|(?:予定|実施|指定)日?|スケジュール|日)?|曜日)|の(?:日程|予定日?|実施日)|の日(?![曜用])|(?:(?:is|are) )?collected|(?:collection|pick-?up)(?: days?| dates?| schedule)?`],
+  ["label", `の?(?:${COLLECT}(?:曜日|日程|(?:予定|実施|指定)日?|スケジュール|日)?|曜日)|の(?:日程|予定日?|実施日)|の日(?![曜用])|(?:(?:is|are|will be) )?collected|(?:collection|pick-?up)(?: days?| dates?| schedule)?`],
   ["filler", "(?<=ます|です|ません)が|のみ|だけ|限定|の間|の?期間|のため|通年|年間|原則|各|です|します|しています|いたします|行います|行っています|となります|になります|ただし|但し|なお|[のにを#\"]|only|on|in|of|the|is|are|during|for|all year(?: round)?|year[- ]round|days?"],
   ["footnote", "[*※] ?\\d{1,2}(?![\\d/月日~・,-]|[週回]目)"],
   ["colon", "[・.]{2,}|[…‥]+|[:=|→⇒]"],

@@ -6,6 +6,7 @@ import { mentionsGarbage, speaksOfDays } from "../evidence";
 import { fold } from "../grammar/tokenize";
 import { LEAFLET_LIMITS, type Problem, type RefusalCode } from "../leaflet";
 import { groupBy, unique } from "../lists";
+import { withPlacesNoted } from "../notes/apply-notes";
 import { type Source, isLittleUnderstood, problemAt } from "../problem";
 import { isShared, readShared } from "../sharing/read-shared";
 import { asLine, isTooLarge, lineCountOf, rowsOf } from "../table/rows";
@@ -111,7 +112,8 @@ function sheetsOf({ lines, tables }: Arrangement, years: Years): Sheet[] {
     shared.isDoubtful =
       isTornApart(lines) ||
       isLittleUnderstood(problems, all.flatMap(({ entries }) => entries).length);
-    const districts = text.districts.map((sheet) => withShared(sheet, shared));
+    const forAll = withPlacesNoted(shared, text.districts);
+    const districts = text.districts.map((sheet) => withShared(sheet, forAll));
     // Types above the first district's heading may be every district's or nobody's, so they stand alone.
     return districts.length === 0 || shared.entries.length > 0 ? [shared, ...districts] : districts;
   }
@@ -140,7 +142,9 @@ function sheetsOf({ lines, tables }: Arrangement, years: Years): Sheet[] {
     own.length > 0
       ? [...listings, { line: own[0]?.entries[0]?.source.line ?? 1, sheets: own }]
       : listings;
-  return mergeListings(all).map((sheet) => withShared(sheet, shared));
+  const districts = mergeListings(all);
+  const forAll = withPlacesNoted(shared, districts);
+  return districts.map((sheet) => withShared(sheet, forAll));
 }
 
 /** Beside a table, "Cans are not collected on holidays" is a note, and not a type that lacks days. */

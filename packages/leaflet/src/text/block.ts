@@ -7,6 +7,7 @@ import type { DateContext } from "../grammar/date-context";
 import { type Days, spansNewYear } from "../grammar/dates";
 import { has } from "../grammar/shape";
 import { fold, isCore, isKind, tokenize } from "../grammar/tokenize";
+import { bareName } from "../names";
 import { type RuleItem, hasClause } from "./items";
 import type { Line } from "./line";
 
@@ -44,6 +45,14 @@ export function isForAllTypes({ clauses, rule }: RuleItem): boolean {
   const isNamed = has(tokenize(rule), "newYear");
   return areShort(days) && (isNamed || days.some((own) => own.from < own.to && spansNewYear(own)));
 }
+
+export const saysHolidays = ({ clauses }: RuleItem): boolean => hasClause(clauses, "holidays");
+
+/** 祝日の収集 opens a section of its own, which is not the last type's. */
+export const headsHolidays = ({ source }: RuleItem): boolean =>
+  /^(?:祝祭?日(?:・年末年始)?(?:の(?:ごみ)?(?:収集|回収))?(?:について)?|(?:public )?holidays?(?: collection)?)$/.test(
+    fold(bareName(source.text.slice(0, 40))),
+  );
 
 /** 第1・3, 隔週 or 月1回 by itself, which says how often and not on which weekday. */
 export function saysHowOften(rule: string): boolean {

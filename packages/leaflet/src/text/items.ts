@@ -1,5 +1,5 @@
 // Classifies each line of a text as a rule, a name, a place, a title or something else.
-import { isGarbageName, mentionsGarbage, speaksOfDays } from "../evidence";
+import { isGarbageName, mentionsGarbage, namesOneKind, speaksOfDays } from "../evidence";
 import { type Clause, clausesOf, isFinished } from "../grammar/clause";
 import { type DateContext, periodIn, withoutFiscalYear } from "../grammar/date-context";
 import { parse } from "../grammar/parse";
@@ -7,6 +7,7 @@ import { has } from "../grammar/shape";
 import { fold, isKind, tokenize } from "../grammar/tokenize";
 import { LEAFLET_LIMITS, type ProblemCode } from "../leaflet";
 import { closedUp, tidy, withoutBullet } from "../names";
+import { dividesHolidays } from "../notes/wording";
 import {
   ADVICE,
   ALL_GARBAGE,
@@ -145,6 +146,10 @@ function piecePart(piece: Piece, text: string, context: DateContext): Part[] {
   const part = rulePart(piece, [], context);
   if (hasClause(part.clauses, "problem") && isProse(part, text))
     return wordsPart(text, text).map((own) => (own.is === "name" ? OTHER_TEXT : own));
+  // 10月から指定袋が変わります gives no start to the rule above it.
+  const isNews = !name && part.says === "limits" && SENTENCE.test(fold(text));
+  if (isNews && (namesOneKind(text) || parse(piece.rule, context).remarks.length > 0))
+    return [OTHER_TEXT];
   const isTitle = TITLE.test(name);
   if (isTitle || (PLACE.test(name) && !isGarbage)) {
     if (isTitle && part.says === "exceptions") return [{ ...part, name: "" }];
@@ -160,6 +165,7 @@ function noticePart(text: string, context: DateContext): Part[] | undefined {
   const words = fold(text);
   const isStatement = SENTENCE.test(words) || QUALIFIER.test(words);
   if (!isStatement || !has(tokenize(text), "holiday", "newYear", "date")) return undefined;
+  if (dividesHolidays(words)) return problem("ambiguous");
   const rule = plainNotice(text);
   const part = rulePart({ name: "", rule }, [], context);
   const isRead = !hasClause(part.clauses, "problem");

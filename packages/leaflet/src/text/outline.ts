@@ -6,10 +6,12 @@ import type { Problem } from "../leaflet";
 import { type Source, problemAt } from "../problem";
 import {
   type Block,
+  headsHolidays,
   isBracketed,
   isEmptyDay,
   isForAllTypes,
   isTiedTo,
+  saysHolidays,
   saysHowOften,
   takesDays,
 } from "./block";
@@ -41,6 +43,7 @@ class Outline {
   private unusedHeading?: Source;
   private unreadNames = 0;
   private typesHaveOwnExceptions = false;
+  private typesHaveOwnHolidays = false;
 
   /** `isClosing` is for the lines below the last one that names days. */
   add(item: Item, next: Item | undefined, isClosing: boolean): void {
@@ -120,14 +123,25 @@ class Outline {
       return block && takesDays(block, item) ? this.append(block, item) : this.openBlock(item);
     }
     if (isForAllTypes(item) && (isClosing || !block || !isBracketed(item))) return false;
+    if (isClosing && block?.hasDays && headsHolidays(item)) {
+      this.block = undefined;
+      return false;
+    }
     if (block && isEmptyDay(block, item)) return false;
     const above = names.at(-1);
     if (above && !above.mayBeTitle && isGarbage(above)) return this.openBlock(item, names.pop());
     // Between two types a line is about the one above. Below the last it is about all, as a rule.
     const isAmongTypes = item.says !== "nothing" && (!isClosing || this.typesHaveOwnExceptions);
     if (!block || !(isAmongTypes || isTiedTo(block, item))) return false;
+    if (isClosing && saysHolidays(item) && !isBracketed(item) && this.areOthersSilent())
+      this.section.problems.push(problemAt(item.source, "holidays_of_last_type"));
     this.typesHaveOwnExceptions ||= item.says === "exceptions";
     return this.append(block, item);
+  }
+
+  /** Whether there are types above the last, and no line has spoken of holidays for any type. */
+  private areOthersSilent(): boolean {
+    return this.section.blocks.length > 1 && !this.typesHaveOwnHolidays;
   }
 
   private openBlock(item: RuleItem, above?: NameItem): true {
@@ -163,6 +177,7 @@ class Outline {
   }
 
   private append(block: Block, item: RuleItem): true {
+    this.typesHaveOwnHolidays ||= saysHolidays(item);
     block.lines.push(item);
     block.notes.push(...item.notes);
     block.hasDays ||= item.says === "days";

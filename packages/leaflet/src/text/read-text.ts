@@ -4,9 +4,10 @@ import { isGarbageName, mayBeType } from "../evidence";
 import { clausesOf } from "../grammar/clause";
 import type { DateContext } from "../grammar/date-context";
 import { type Reading, readRule } from "../grammar/read-rule";
-import { tokenize } from "../grammar/tokenize";
+import { fold, tokenize } from "../grammar/tokenize";
 import { LEAFLET_LIMITS } from "../leaflet";
 import { namesIn } from "../names";
+import { newDaysIn } from "../notes/wording";
 import { problemAt } from "../problem";
 import { type Block, areShort, hasLostItsMonth, isScrambled } from "./block";
 import { withDistrictHeadings } from "./district-headings";
@@ -50,7 +51,9 @@ function addBlock(sheet: Sheet, block: Block, isOnlyHeading: boolean): Entry[] {
     return [];
   }
   const reading = readUnder(block.heading, isOnlyHeading, rule, block.context);
-  if (reading.rules.length > 0 && (isScrambled(block) || hasLostItsMonth(block)))
+  // New days are a note on another line's type, which may spell its name differently.
+  const areNewDays = reading.rules.some(({ from }) => from) && newDaysIn(fold(rule)) !== undefined;
+  if (reading.rules.length > 0 && (areNewDays || isScrambled(block) || hasLostItsMonth(block)))
     reading.problem = "ambiguous";
   reading.remarks.push(...block.notes);
 

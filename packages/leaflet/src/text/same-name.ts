@@ -5,8 +5,9 @@ import { has } from "../grammar/shape";
 import { fold, tokenize } from "../grammar/tokenize";
 import { groupBy, unique } from "../lists";
 import { nameKey } from "../names";
+import { changesDays } from "../notes/wording";
 import { weekdaysOfRule } from "../rules";
-import { ADVICE, EVERYWHERE } from "../vocabulary";
+import { ADVICE, EVERYWHERE, SENTENCE } from "../vocabulary";
 import type { Block } from "./block";
 
 export type Mention = { entry: Entry; block: Block };
@@ -24,6 +25,19 @@ const isWhole = ({ entry, block }: Mention): boolean =>
   !block.lines[0]?.isNameLast &&
   entry.rules.every(({ months, from, until }) => !months && !from && !until) &&
   entry.rules.flatMap(weekdaysOfRule).length > 1;
+
+/** Beside days for all the year, those from a date, or those in a note, may replace them. */
+function mayReplace(own: Mention, first: Mention): boolean {
+  const { rules, source } = own.entry;
+  const isAllYear = first.entry.rules.every(
+    ({ months, from, until }) => !months && !from && !until,
+  );
+  if (!isAllYear || rules.length === 0 || daysOf(own) === daysOf(first)) return false;
+  const isNote = source.text.startsWith("※") || SENTENCE.test(source.text);
+  return (
+    rules.some(({ from, until }) => from && !until) || (isNote && changesDays(fold(source.text)))
+  );
+}
 
 /** Gives the sheet one entry for each type, and a problem for each line that cannot be joined. */
 export function addTypes(sheet: Sheet, mentions: Mention[]): void {
@@ -63,8 +77,12 @@ export function addTypes(sheet: Sheet, mentions: Mention[]): void {
       (own.block.section !== first.block.section ||
         own.entry.source.line >= otherDistrict ||
         (own.entry.skipHolidays === true) !== (first.entry.skipHolidays === true));
-    const repeats = new Set(same.filter(isRepeat));
+    const notes = new Set(same.filter((own) => mayReplace(own, first)));
+    for (const { entry } of notes) sheet.problems.push(leftOut(entry, "ambiguous"));
+    const repeats = new Set(same.filter((own) => isRepeat(own) && !notes.has(own)));
     for (const { entry } of repeats) sheet.problems.push(leftOut(entry, "repeated_name"));
-    return joinEntries(same.filter((own) => !repeats.has(own)).map(({ entry }) => entry));
+    return joinEntries(
+      same.filter((own) => !repeats.has(own) && !notes.has(own)).map(({ entry }) => entry),
+    );
   });
 }

@@ -160,7 +160,7 @@ export function isDoubtfulName(name: string): boolean {
     /^[\d日月火水木金土]|[第①-⑤]|[^ -~]\d|[月火水木金土]$|^[^a-z&/+-]$/.test(chunk) &&
     !mentionsGarbage(chunk);
   return (
-    /[()]|第.?$|[・&+と]$|^[・&+]| and$/.test(outside) ||
+    /[()]|第.?$|[ァ-ヺ一-龠み]は[ァ-ヺ一-龠]|[・&+と]$|^[・&+]| and$/.test(outside) ||
     (/\([^ -~]\)$/.test(folded) && !mentionsGarbage(folded.slice(-3))) ||
     QUALIFIER.test(outside) ||
     BY_REQUEST.test(outside) ||

@@ -52,6 +52,8 @@ export const problems = {
   break_without_dates: "The break has no dates. After saving, add it in Schedules, under Breaks.",
   weeks_of_month:
     "Week 2's Wednesday is taken as the month's 2nd Wednesday, in every such line. Check the dates below.",
+  holidays_of_last_type:
+    "This is applied only to the last type. If it is for all types, set holidays for the others too.",
   listed_for_a_year: `This takes more than ${LIMITS.rulesPerType} rules, so its dates are listed for 12 months. Import it again next year.`,
   too_many_dates: `A type holds ${LIMITS.datesPerList} dates, so the later ones are left out. Import it again before they end.`,
   too_many_breaks: `A household holds ${LIMITS.breaksPerHousehold} breaks, so this one is left out. Add it once another is over.`,

@@ -52,6 +52,8 @@ export const problems: Messages["leaflet"]["problems"] = {
   break_without_dates: "休みの日付が書かれていません。保存後に「収集日」の画面で追加してください。",
   weeks_of_month:
     "「第◯週」は、どの行も「その月の◯回目」として読み取りました。下の日付を確かめてください。",
+  holidays_of_last_type:
+    "最後の種類だけに適用しました。すべての種類に当てはまる場合は、ほかの種類も祝日の設定を変えてください。",
   listed_for_a_year: `ルールが${LIMITS.rulesPerType}つを超えるため、12か月分の日付にしました。来年また取り込んでください。`,
   too_many_dates: `日付は${LIMITS.datesPerList}件までのため、それより先は省きました。終わる前にまた取り込んでください。`,
   too_many_breaks: `休みは${LIMITS.breaksPerHousehold}件までのため、省きました。ほかの休みが終わったら追加してください。`,
