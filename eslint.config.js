@@ -65,6 +65,20 @@ export default defineConfig([
       "@typescript-eslint/no-explicit-any": "error",
     },
   },
+  {
+    // The acceptance checks are never edited.
+    ignores: ["e2e/acceptance.spec.ts"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "VariableDeclarator[id.type='ArrayPattern'] > ArrayExpression:not(:has(> SpreadElement))",
+          message: "Declare each value on a line of its own, not as `const [a, b] = [x, y]`.",
+        },
+      ],
+    },
+  },
   forbid(
     ["packages/**"],
     ["node:*", "react", "react-*"],
