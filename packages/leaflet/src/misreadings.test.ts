@@ -155,3 +155,12 @@ it.each([
     ["南", { 可燃ごみ: [weekly(TUE, FRI)] }],
   ]);
 });
+
+it.each([
+  ["1月5日は1月12日に振替", "2027-01-05", "2027-01-12"],
+  ["12月20日は1月12日に振替", "2026-12-20", "2027-01-12"],
+  ["1月20日は1月4日に振替", "2027-01-20", "2027-01-04"],
+])("a move across today keeps its two dates together: %s", (move, skipped, added) => {
+  const [type] = read(`缶 毎月5日・20日 ${move}`, "2027-01-06").types;
+  expect(type).toMatchObject({ skippedDates: [skipped], addedDates: [added] });
+});

@@ -128,14 +128,25 @@ const dateList = withDays((days, { tokens }) => [
   },
 ]);
 
-const moved = withDays(([from, to]) =>
-  from && to
+const HALF_A_YEAR = 183;
+
+const areFarApart = ([first, second]: Days[]): boolean =>
+  Boolean(first && second && Math.abs(daysFrom(first.from, second.from)) > HALF_A_YEAR);
+
+const moved = withDays((next, { tokens, context }) => {
+  // When only one of the two dates has passed, it is not next year's.
+  const days = areFarApart(next)
+    ? readDays(tokens, { ...context, today: plusDays(context.today, -HALF_A_YEAR) })
+    : next;
+  if (typeof days === "string" || areFarApart(days)) return problem("ambiguous");
+  const [from, to] = days;
+  return from && to
     ? [
         { is: "daysOff", days: [{ ...from, yearly: false }] },
         { is: "dates", dates: [to.from], added: true },
       ]
-    : problem("unreadable"),
-);
+    : problem("unreadable");
+});
 
 function weekdaysOff({ tokens }: Match): Clause[] {
   const weeks = weeksOf(tokens);
