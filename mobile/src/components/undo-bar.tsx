@@ -26,7 +26,6 @@ import { useAction } from "./use-action";
  */
 async function takeBack(action: Undoable, t: Messages): Promise<boolean> {
   const say = t.sync.undo;
-  await refreshBriefly();
   const { changes, kept } = undoOf(action.changes, device.state);
   const names = kept.map((change) => subjectOf(change, t)).join(t.common.listSeparator);
   if (names && changes.length > 0) {
@@ -51,6 +50,8 @@ export function UndoBar({ action, onDone, style }: Props): ReactNode {
   const t = useMessages();
   const { accentWash } = usePalette();
   const [undo, isUndoing] = useAction(async () => {
+    // A bar that stays until it is closed can be hours old, so it first hears what others have done.
+    if (onDone) await refreshBriefly();
     if (await takeBack(action, t)) onDone?.();
   });
   useAnnouncement(useIsFocused() ? action.text : undefined);

@@ -7,7 +7,7 @@ import {
 } from "@garbage/protocol";
 import { type GarbageTypeFields, type HouseholdBreaks, withBreaks } from "@garbage/recurrence";
 import { replaceEqualDeep } from "@tanstack/react-query";
-import { createSelector } from "reselect";
+import { createSelector, weakMapMemoize } from "reselect";
 
 import {
   type Change,
@@ -15,6 +15,7 @@ import {
   type FieldsOf,
   type Household,
   type RecordKind,
+  type StoredType,
   breakFieldsRecord,
   fieldsOfStored,
   reminderFieldsRecord,
@@ -53,43 +54,49 @@ export const reminderOf: (state: DeviceState) => ReminderSetting = createSelecto
     ) ?? DEFAULT_REMINDER,
 );
 
-export const breaksOf: (state: DeviceState) => HouseholdBreaks = createSelector(
-  [(state: DeviceState) => state.account?.household?.breakSetting, outboxOf],
-  (stored, outbox) =>
-    withQueued(breakFieldsRecord.parse(stored ?? NO_BREAKS), outbox, "breaks") ?? NO_BREAKS,
+const queuedOf = (outbox: Edit[], kind: RecordKind): Edit[] =>
+  outbox.filter((edit) => isQueued(edit) && edit.kind === kind);
+
+// Each record is worked out again only when its stored version or its own edits change. Otherwise
+// sending a batch of 30 edits would redo every type, and redraw the calendar, after each reply.
+const shownBreaks = weakMapMemoize(
+  (stored: Household["breakSetting"] | undefined, ...edits: Edit[]) =>
+    withQueued(breakFieldsRecord.parse(stored ?? NO_BREAKS), edits, "breaks") ?? NO_BREAKS,
 );
+const shownType = weakMapMemoize((stored: StoredType | undefined, ...edits: Edit[]) =>
+  withQueued(stored ? fieldsOfStored(stored) : null, edits, "type"),
+);
+
+export const breaksOf = ({ account, outbox }: DeviceState): HouseholdBreaks =>
+  shownBreaks(account?.household?.breakSetting, ...queuedOf(outbox, "breaks"));
 
 /** Every type by its id, in creation order, whether this release understands it or not. */
 const typeFieldsOf = createSelector(
   [(state: DeviceState) => state.snapshot?.types, outboxOf],
   (types, outbox): Map<string, GarbageTypeFields | null> | undefined => {
     if (!types) return undefined;
-    const stored = new Map(types.map((type) => [type.id, fieldsOfStored(type)]));
-    const ids = [
-      ...stored.keys(),
-      ...outbox.filter((edit) => isQueued(edit) && isKind(edit, "type")).map(({ id }) => id),
-    ];
+    const stored = new Map(types.map((type) => [type.id, type]));
+    const edits = queuedOf(outbox, "type");
+    const ids = new Set([...stored.keys(), ...edits.map(({ id }) => id)]);
     return new Map(
-      ids.map((id) => [
+      [...ids].map((id) => [
         id,
-        withQueued(
-          stored.get(id) ?? null,
-          outbox.filter((edit) => edit.id === id),
-          "type",
-        ),
+        shownType(stored.get(id), ...edits.filter((edit) => edit.id === id)),
       ]),
     );
   },
 );
 
 /** Whether this release knows all that decides the type's dates. */
-export function isReadable(fields: object, household: Household | null | undefined): boolean {
-  const records = [fields, ...(household?.breakSetting.breaks ?? [])];
-  return (
-    isUnderstood(fields) &&
-    !records.some((record) => hasNewerDateField(record, household?.dateFields))
-  );
-}
+export const isReadable = weakMapMemoize(
+  (fields: object, household: Household | null | undefined): boolean => {
+    const records = [fields, ...(household?.breakSetting.breaks ?? [])];
+    return (
+      isUnderstood(fields) &&
+      !records.some((record) => hasNewerDateField(record, household?.dateFields))
+    );
+  },
+);
 
 const householdOf = (state: DeviceState): Household | null | undefined => state.account?.household;
 
@@ -118,9 +125,12 @@ export const typesOf: (state: DeviceState) => GarbageType[] | null = createSelec
   },
 );
 
+const NONE: never[] = [];
+
 /** Types with fields from a newer server that this release cannot read. They get no dates. */
 export function unreadableTypesOf(state: DeviceState): { id: string; name: string }[] {
-  return sortedTypesOf(state).unknown;
+  const { unknown } = sortedTypesOf(state);
+  return unknown.length > 0 ? unknown : NONE;
 }
 
 /** While a type is unreadable, no day can be shown as empty. */
