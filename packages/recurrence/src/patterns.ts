@@ -89,8 +89,10 @@ export function patternOf(rule: Rule): Pattern {
   const pattern = unlimitedPatternOf(rule);
   const { first, last } = periodOf(rule);
   const { months } = rule;
-  return (month) =>
-    isAmong(months, month.index) ? pattern(month) & daysWithin(month.index, first, last) : 0;
+  return (month) => {
+    const inPeriod = daysWithin(month.index, first, last);
+    return inPeriod !== 0 && isAmong(months, month.index) ? pattern(month) & inPeriod : 0;
+  };
 }
 
 /** The days of a month that the rule names in at least one year. */
