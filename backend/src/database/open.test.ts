@@ -7,6 +7,7 @@ import { SKILL_SECRET } from "../../test/backend";
 import { launch } from "../../test/command";
 import release from "../../test/fixtures/0.1.0.json";
 import secondRelease from "../../test/fixtures/0.2.0.json";
+import thirdRelease from "../../test/fixtures/0.3.0.json";
 import { backendForTest, releasedFolder } from "../../test/setup";
 import { openDatabase } from "./open";
 
@@ -58,6 +59,20 @@ test("a database of release 0.2.0 opens whole", async () => {
   const query = { assistantUserId: "kitchen", day: "today" };
   const voice = await backend.call("POST", "/voice/query", SKILL_SECRET, query);
   expect(voice.body.speech).toBe("Today's garbage is Cans.");
+});
+
+test("a database of release 0.3.0 opens whole", async () => {
+  const { now, token, key, account, types, inviteCode, feedPath, deletedTypeId } = thirdRelease;
+  const db = await openDatabase(releasedDatabase("0.3.0"));
+  const backend = await backendForTest({ db, now: () => Date.parse(now) });
+  const { dateFields: _notStored, ...household } = account.household;
+  expect((await backend.call("GET", "/me", token)).body).toMatchObject({ ...account, household });
+  const owner = await backend.signUp("Unused", key);
+  expect(await owner.types()).toMatchObject(types);
+  const beforeDelete = { updatedAt: "2027-01-01T00:00:00Z" };
+  expect((await owner.put(beforeDelete, deletedTypeId)).body.applied).toBe(false);
+  expect(await (await fetch(backend.url + feedPath)).text()).toContain("SUMMARY:Batteries");
+  expect((await (await backend.signUp()).join(inviteCode)).status).toBe(200);
 });
 
 test("six listed dates of 0.2.0 are known until the last, and its breaks keep their stamps", async () => {
