@@ -2,6 +2,7 @@ import { TYPE_COLORS } from "@garbage/recurrence";
 
 import { openCalendar } from "./support/calendar";
 import { expect, japan, test } from "./support/fixtures";
+import { loadPhoneFont } from "./support/phone-font";
 import { monthly, sameDayTypes, weekly } from "./support/schedules";
 import {
   button,
@@ -146,6 +147,7 @@ test("Names shows every name whole at any width, and four types take two lines o
   await expect(toggle(legend, "燃やさないごみ Non-burnable")).toBeVisible();
   expect((await legend.boundingBox()).height).toBeLessThanOrEqual(2 * 44);
 
+  await loadPhoneFont(page);
   await option(page, "Names").click();
   const day = dayCell(page, "2027-01-07");
   const names = day.getByTestId("name");
