@@ -7,7 +7,7 @@ export {
   reminderOn,
 } from "./agenda";
 export { breakOn, isYearly, turnOfBreak, withBreaks } from "./breaks";
-export { cycleEndAfter, cycleOn, moveCycle } from "./edits/cycles";
+export { cycleEndAfter, cycleOn, moveCycle, withoutCycleMove } from "./edits/cycles";
 export { addDate, cancelDate, moveDate, restoreDate, setDue, skipDate } from "./edits/dates";
 export { withoutPast } from "./edits/past";
 export type { EditErrorCode, EditResult } from "./edits/result";
@@ -42,14 +42,7 @@ export {
   occursOn,
   skippedBetween,
 } from "./occurrences";
-export {
-  type OneOff,
-  isListed,
-  oneOffOn,
-  oneOffsOf,
-  undoOneOff,
-  withoutCycleMove,
-} from "./one-offs";
+export { type OneOff, isListed, oneOffOn, oneOffsOf, undoOneOff } from "./one-offs";
 export { plainDaysOf } from "./plain-schedule";
 export {
   type Break,
@@ -67,6 +60,7 @@ export {
   weekRank,
 } from "./rule";
 export { hasTooManyRules, withoutRule } from "./rule-list";
+export { startOfSlip } from "./slips";
 export { type Language, PHRASES, WEEKDAY_NAMES } from "./summary/phrases";
 export { summarize, summarizeSchedule } from "./summary/summary";
 export { breakSchema, breaksSchema } from "./validation/break";

@@ -1,5 +1,5 @@
 // Lists the one-off changes to a type's days (added, skipped, moved or slipped), and undoes them.
-import { withoutSlip } from "./edits/cycles";
+import { withoutCycleMove } from "./edits/cycles";
 import { backHome } from "./edits/dates";
 import { cleared, movesOf } from "./edits/day";
 import { type EditResult, checked } from "./edits/result";
@@ -44,10 +44,6 @@ export function oneOffOn(schedule: Schedule, date: IsoDate): OneOff | undefined 
   const skippedDates = only(schedule.skippedDates);
   return oneOffsOf({ ...schedule, addedDates, skippedDates }).get(date);
 }
-
-/** The cycle runs on as it did before the move, up to its next slip. */
-export const withoutCycleMove = <T extends Schedule>(schedule: T, move: Move): T =>
-  withoutSlip(schedule, move.from);
 
 /** Takes back the change that `oneOffOn` gives for the date, if there is one. */
 export function undoOneOff<T extends Schedule>(fields: T, date: IsoDate): EditResult<T> {

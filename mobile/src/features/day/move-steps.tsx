@@ -8,6 +8,7 @@ import {
   moveCycle,
   moveDate,
   occursOn,
+  startOfSlip,
 } from "@garbage/recurrence";
 import type { ReactNode } from "react";
 
@@ -126,7 +127,7 @@ export function ScopeStep(props: StepProps & { to: IsoDate }): ReactNode {
   // A later slip, or a rule that takes over, keeps its own dates.
   const [until] = types.flatMap((type) => cycleEndAfter(type, date) ?? []).sort();
   const end = until && monthAndDay(until, today, t);
-  const shared = { edits, datesFrom: to < date ? to : date };
+  const shared = { edits, datesFrom: startOfSlip({ from: date, to }) };
   return (
     <RowPanel>
       <ActionRow

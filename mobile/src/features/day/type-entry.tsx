@@ -1,5 +1,5 @@
 import { putOutByText } from "@garbage/protocol";
-import { type IsoDate, cancelDate, undoOneOff } from "@garbage/recurrence";
+import { type IsoDate, cancelDate, startOfSlip, undoOneOff } from "@garbage/recurrence";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -54,8 +54,7 @@ export function TypeEntry({ entry, date, edits, onOpen }: Props): ReactNode {
   function undo(): void {
     if (oneOff?.kind !== "cycle")
       return edits.apply({ types, edit: (fields) => undoOneOff(fields, date) });
-    const { from, to } = oneOff.move;
-    edits.setStep({ kind: "undoCycle", types, start: to < from ? to : from });
+    edits.setStep({ kind: "undoCycle", types, start: startOfSlip(oneOff.move) });
   }
 
   return (

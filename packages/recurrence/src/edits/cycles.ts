@@ -49,7 +49,7 @@ export function cycleEndAfter(schedule: Schedule, date: IsoDate): IsoDate | unde
 }
 
 /** Removes a slip, and restores the moves and the skip that it had replaced. */
-export function withoutSlip<T extends Schedule>(fields: T, from: IsoDate): T {
+export function withoutCycleMove<T extends Schedule>(fields: T, { from }: Move): T {
   const { slips = {} } = fields;
   let rest = withoutStrandedMoves([fields], {
     ...fields,
@@ -103,7 +103,7 @@ export function moveCycle<T extends Schedule>(
     fields.movedDates?.[turn] || fields.addedDates?.includes(turn) ? cleared(fields, turn) : fields;
   const earlier = slipsOf(cycle, fields.slips).find((slip) => slip.to === turn);
   const original = earlier?.from ?? turn;
-  const home = earlier ? withoutSlip(unmoved, original) : unmoved;
+  const home = earlier ? withoutCycleMove(unmoved, earlier) : unmoved;
   if (to === original) return checked(home);
 
   const passed = occurrencesBetween(alone(cycle, home), to, plusDays(original, -1), NO_HOLIDAYS);
